@@ -1,0 +1,73 @@
+import { LIMITS } from './limits.js';
+import { counted, formatCount } from './text.js';
+
+/** Every expected failure: its stable code, HTTP status and a sentence fit to show. */
+const CATALOGUE = {
+  invalid: [400, ({ message }) => message],
+  unknown_op: [400, 'This server does not know that kind of change. Update the server or the app.'],
+  code_invalid: [400, 'Code invalid or expired'],
+  wrong_password: [400, 'That is not your current password.'],
+
+  unauthenticated: [401, 'Your session has ended. Sign in again.'],
+  sign_in_failed: [401, 'The e-mail or password is wrong.'],
+
+  forbidden: [403, 'Your role does not allow this.'],
+  no_workspace: [403, 'You are not a member of a workspace.'],
+  other_workspace: [403, 'These changes were made in a workspace that you have left.'],
+
+  not_found: [404, ({ what = 'record' }) => `That ${what} was not found.`],
+  task_reassigned: [404, 'This task was given to someone else before your change arrived.'],
+  address_not_found: [404, 'Address not found. Add the town and country, or place the pin on the map.'],
+
+  id_taken: [409, 'A record with that id already exists.'],
+  email_taken: [409, 'An account with that e-mail already exists.'],
+  code_taken: [409, ({ code, name }) => `The code ${code} already belongs to ${name}.`],
+  already_member: [409, 'This account already belongs to a workspace.'],
+  last_admin: [409, 'A workspace needs an admin. Make someone else an admin first.'],
+  sharing_off: [409, 'Location sharing is off.'],
+  location_deleted: [409, ({ name }) => `${name} has been deleted. An admin can restore it.`],
+  location_not_deleted: [409, ({ name }) => `${name} is not deleted.`],
+  location_has_open_tasks: [
+    409,
+    ({ name, count }) => `${name} has ${counted(count, 'open task')}. Complete or remove open tasks first.`,
+  ],
+  task_completed: [409, ({ name }) => `${name} has already completed this task.`],
+  status_changed: [409, ({ status }) => `This task is ${status} now, so your change was not made.`],
+  status_repeated: [409, ({ status }) => `This task is already ${status}.`],
+  status_jump: [409, ({ from, to }) => `A ${from} task must be active before it is ${to}.`],
+
+  body_too_large: [413, ({ bytes }) => `That is larger than the limit of ${bytes / 1024 / 1024} MB.`],
+  batch_too_large: [413, `Send at most ${LIMITS.batchItems} operations at a time.`],
+  bulk_too_large: [413, `Choose at most ${formatCount(LIMITS.bulkTasks)} at a time.`],
+  workspace_full: [413, `A workspace holds at most ${formatCount(LIMITS.locations)} sites.`],
+  rate_limited: [429, ({ minutes }) => `Too many tries. Try again in ${counted(minutes, 'minute')}.`],
+
+  server_error: [500, 'The server could not do that. Try again.'],
+  unavailable: [503, 'The server cannot reach its database. Try again in a moment.'],
+};
+
+export class Refusal extends Error {
+  /** `details` fill in the sentence; `details.fields` maps field names to their own messages. */
+  constructor(code, details = {}) {
+    const [status, message] = CATALOGUE[code];
+    super(typeof message === 'function' ? message(details) : message);
+    this.code = code;
+    this.status = status;
+    this.fields = details.fields;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...(this.fields && { fields: this.fields }) };
+  }
+}
+
+export const invalidField = (field, message) => new Refusal('invalid', { message, fields: { [field]: message } });
+
+/** Returns what the schema makes of the input, or throws a Refusal that names each bad field. */
+export const validate = (schema, input) => {
+  const result = schema.safeParse(input ?? {});
+  if (result.success) return result.data;
+  const fields = {};
+  for (const { path, message } of result.error.issues) fields[path[0] ?? 'body'] ??= message;
+  throw new Refusal('invalid', { message: result.error.issues[0].message, fields });
+};

@@ -1,0 +1,87 @@
+import { Refusal } from '../errors.js';
+import { LIMITS } from '../limits.js';
+import { codeKeyOf } from '../record-set.js';
+import { bodyOf } from '../schemas/fields.js';
+import { DEFAULT_RADIUS_M, locationSchema } from '../schemas/records.js';
+import { isOpen } from '../tasks.js';
+import { mergeEdit } from './merge.js';
+
+const requireFreeCode = (id, code, { records }) => {
+  const holder = code && records.where('locations', 'codeKey', codeKeyOf({ code })).find((other) => other.id !== id);
+  if (!holder) return;
+  const refusal = new Refusal('code_taken', { code, name: holder.name });
+  throw Object.assign(refusal, { fields: { code: refusal.message } });
+};
+
+const requireRoom = ({ records }) => {
+  if (records.liveLocations >= LIMITS.locations) throw new Refusal('workspace_full');
+};
+
+// A site put in a region that has since been deleted goes where that region's other sites went.
+const liveRegionId = (regionId, decision) =>
+  regionId && (decision.findEver('regions', regionId).deleted ? null : regionId);
+
+export const locationOperations = {
+  'location.create': {
+    kind: 'locations',
+    needs: 'location.edit',
+    schema: locationSchema,
+    run: (site, decision) => {
+      requireRoom(decision);
+      requireFreeCode(site.id, site.code, decision);
+      return decision.create('locations', site.id, {
+        name: site.name,
+        code: site.code ?? null,
+        type: site.type ?? '',
+        address: site.address ?? null,
+        regionId: liveRegionId(site.regionId, decision) ?? null,
+        lat: site.lat,
+        lng: site.lng,
+        radiusM: site.radiusM ?? DEFAULT_RADIUS_M,
+        notes: site.notes ?? '',
+        createdBy: decision.actor.userId,
+        updatedAt: decision.at,
+        deleted: false,
+      });
+    },
+  },
+
+  'location.update': {
+    kind: 'locations',
+    needs: 'location.edit',
+    schema: locationSchema.partial(),
+    run: ({ id, ...patch }, decision) => {
+      const location = decision.find('locations', id);
+      const edit = { ...patch, regionId: liveRegionId(patch.regionId, decision) };
+      const fields = mergeEdit(location, edit, { locationId: id }, decision);
+      requireFreeCode(id, fields.code, decision);
+      return decision.update('locations', location, fields);
+    },
+  },
+
+  'location.delete': {
+    kind: 'locations',
+    needs: 'location.delete',
+    schema: bodyOf({}),
+    run: ({ id }, decision) => {
+      const location = decision.findEver('locations', id);
+      if (location.deleted) throw new Refusal('not_found', { what: 'site' });
+      const count = decision.records.where('tasks', 'locationId', id).filter(isOpen).length;
+      if (count) throw new Refusal('location_has_open_tasks', { name: location.name, count });
+      return decision.update('locations', location, { deleted: true });
+    },
+  },
+
+  'location.restore': {
+    kind: 'locations',
+    needs: 'location.delete',
+    schema: bodyOf({}),
+    run: ({ id }, decision) => {
+      const location = decision.findEver('locations', id);
+      if (!location.deleted) throw new Refusal('location_not_deleted', location);
+      requireRoom(decision);
+      requireFreeCode(id, location.code, decision);
+      return decision.update('locations', location, { deleted: false });
+    },
+  },
+};

@@ -1,0 +1,41 @@
+import { bodyOf } from '../schemas/fields.js';
+import { regionSchema } from '../schemas/records.js';
+import { mergeEdit } from './merge.js';
+
+/** Colours offered for regions. Each is light enough to carry charcoal text. */
+export const REGION_COLOURS = ['#f2b35e', '#c9a0f5', '#5fd0c5', '#f59ac0', '#d5d86a', '#f0956b', '#9db4ff', '#c7a98b'];
+
+const colourFor = (name) =>
+  REGION_COLOURS[Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0) % REGION_COLOURS.length];
+
+const managed = { kind: 'regions', needs: 'region.manage' };
+
+export const regionOperations = {
+  'region.create': {
+    ...managed,
+    schema: regionSchema,
+    run: ({ id, name, colour = colourFor(name) }, decision) =>
+      decision.create('regions', id, { name, colour, updatedAt: decision.at, deleted: false }),
+  },
+
+  'region.update': {
+    ...managed,
+    schema: regionSchema.partial(),
+    run: ({ id, ...patch }, decision) => {
+      const region = decision.find('regions', id);
+      return decision.update('regions', region, mergeEdit(region, patch, { regionId: id }, decision));
+    },
+  },
+
+  'region.delete': {
+    ...managed,
+    schema: bodyOf({}),
+    run: ({ id }, decision) => {
+      const region = decision.find('regions', id);
+      for (const location of decision.records.where('locations', 'regionId', id)) {
+        decision.update('locations', location, { regionId: null });
+      }
+      return decision.update('regions', region, { deleted: true });
+    },
+  },
+};

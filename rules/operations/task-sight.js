@@ -1,0 +1,17 @@
+import { Refusal } from '../errors.js';
+import { can } from '../permissions.js';
+
+/** Whether the task has left the actor's hands since they acted, or since their device last heard from the server. */
+export const wasOvertaken = (task, { actor, records, at, seenAt }) => {
+  if (task.assigneeId === actor.userId) return false;
+  const since = seenAt && seenAt < at ? seenAt : at;
+  return records
+    .where('history', 'taskId', task.id)
+    .some((entry) => entry.action === 'assigned' && entry.from === actor.userId && entry.receivedAt > since);
+};
+
+/** Field evidence may name a task that the actor sees, or that was theirs when they gathered it. */
+export const requireEvidenceFor = (task, decision) => {
+  if (can(decision.actor, 'task.work', task) || wasOvertaken(task, decision)) return;
+  throw new Refusal('not_found', { what: 'task' });
+};

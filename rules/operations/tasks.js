@@ -1,0 +1,120 @@
+import { invalidField, Refusal } from '../errors.js';
+import { authorise, can } from '../permissions.js';
+import { bodyOf } from '../schemas/fields.js';
+import { noteSchema, statusSchema, taskSchema } from '../schemas/records.js';
+import { isOpen, STATUS_MOVES } from '../tasks.js';
+import { mergeEdit } from './merge.js';
+import { requireEvidenceFor, wasOvertaken } from './task-sight.js';
+
+const requireAssignable = (userId, decision) => {
+  if (!userId) return;
+  const member = decision.memberOf(userId);
+  if (!member || member.removedAt) throw invalidField('assigneeId', 'That person is not a member of this workspace.');
+};
+
+const alreadyCompleted = (task, decision) =>
+  new Refusal('task_completed', { name: decision.memberOf(task.completedBy)?.name ?? 'Someone' });
+
+const assignment = (assigneeId, { actor, now }) => ({
+  assigneeId,
+  assignedAt: assigneeId && now,
+  assignedBy: assigneeId && actor.userId,
+});
+
+const createTask = (task, decision) => {
+  requireAssignable(task.assigneeId, decision);
+  return decision.create('tasks', task.id, {
+    locationId: decision.find('locations', task.locationId).id,
+    title: task.title,
+    description: task.description ?? '',
+    ...assignment(task.assigneeId ?? null, decision),
+    status: 'pending',
+    dueAt: task.dueAt ?? null,
+    reminderOffsetMin: task.reminderOffsetMin ?? null,
+    startedAt: null,
+    completedAt: null,
+    completedBy: null,
+    createdBy: decision.actor.userId,
+    createdAt: decision.at,
+    updatedAt: decision.at,
+    deleted: false,
+  });
+};
+
+const updateTask = ({ id, ...patch }, decision) => {
+  const task = decision.find('tasks', id);
+  const subject = { taskId: id };
+  const fields = mergeEdit(task, patch, subject, decision);
+  const changed = (field) => field in fields && fields[field] !== task[field];
+  const log = (action, field) => decision.log(subject, action, { from: task[field], to: fields[field] });
+
+  if (changed('locationId')) {
+    decision.find('locations', fields.locationId);
+    log('moved', 'locationId');
+  }
+  if (changed('assigneeId')) {
+    // A hand-over of open work must not take a task from the person who has finished it meanwhile.
+    const sawItOpen = decision.base.status && decision.base.status !== 'completed';
+    if (sawItOpen && !isOpen(task)) throw alreadyCompleted(task, decision);
+    requireAssignable(fields.assigneeId, decision);
+    Object.assign(fields, assignment(fields.assigneeId, decision), task.status === 'active' && { status: 'pending' });
+    log('assigned', 'assigneeId');
+  }
+  if (changed('dueAt')) log('rescheduled', 'dueAt');
+  const edited = ['title', 'description', 'reminderOffsetMin'].filter(changed);
+  if (edited.length) decision.log(subject, 'edited', { fields: edited });
+  return decision.update('tasks', task, fields);
+};
+
+const requireMove = (task, status, from, decision) => {
+  const move = STATUS_MOVES.find((candidate) => candidate.from === from && candidate.to === status);
+  if (move) authorise(decision.actor, move.needs, task);
+  if (from !== task.status || from === status) {
+    if (task.status === 'completed') throw alreadyCompleted(task, decision);
+    throw new Refusal(task.status === status ? 'status_repeated' : 'status_changed', { status: task.status });
+  }
+  if (!move) throw new Refusal('status_jump', { from, to: status });
+  return move;
+};
+
+const changeStatus = ({ id, status, from }, decision) => {
+  const { actor, at } = decision;
+  const task = decision.find('tasks', id);
+  const mayWork = can(actor, 'task.work', task);
+  if ((!mayWork || status === 'completed') && wasOvertaken(task, decision)) {
+    if (status === 'completed') decision.evidence.push(decision.entry({ taskId: id }, 'completion_refused'));
+    throw new Refusal('task_reassigned');
+  }
+  if (!mayWork) throw new Refusal('not_found', { what: 'task' });
+
+  const move = requireMove(task, status, from ?? task.status, decision);
+  if (move.action === 'reopened') decision.find('locations', task.locationId);
+  decision.log({ taskId: id }, move.action);
+  const completed = status === 'completed';
+  return decision.update('tasks', task, {
+    status,
+    startedAt: task.startedAt ?? at,
+    completedAt: completed ? at : null,
+    completedBy: completed ? actor.userId : null,
+  });
+};
+
+const removeTask = ({ id }, decision) => {
+  const task = decision.find('tasks', id);
+  if (!isOpen(task)) throw alreadyCompleted(task, decision);
+  return decision.update('tasks', task, { deleted: true });
+};
+
+const addNote = ({ id, taskId, text }, decision) => {
+  requireEvidenceFor(decision.find('tasks', taskId), decision);
+  const { actor, at, now } = decision;
+  return decision.create('notes', id, { taskId, authorId: actor.userId, text, createdAt: at, receivedAt: now });
+};
+
+export const taskOperations = {
+  'task.create': { kind: 'tasks', needs: 'task.edit', schema: taskSchema, run: createTask },
+  'task.update': { kind: 'tasks', needs: 'task.edit', schema: taskSchema.partial(), run: updateTask },
+  'task.delete': { kind: 'tasks', needs: 'task.edit', schema: bodyOf({}), run: removeTask },
+  'task.status': { kind: 'tasks', needs: 'task.work', schema: statusSchema, run: changeStatus },
+  'note.create': { kind: 'notes', needs: 'task.work', schema: noteSchema, run: addNote },
+};

@@ -1,0 +1,78 @@
+/** The kinds of record that phones hold, parents before what refers to them. */
+export const KINDS = ['members', 'regions', 'locations', 'tasks', 'notes', 'history', 'visits', 'routes'];
+
+/** What makes a site's code unique: letter case is ignored, and a deleted site gives its code up. */
+export const codeKeyOf = ({ code, deleted }) => (code && !deleted ? code.toLowerCase() : null);
+
+const keyOf = (record, field) => (field === 'codeKey' ? codeKeyOf(record) : record[field]);
+const isLive = (record) => (record && !record.deleted ? 1 : 0);
+const perKind = () => Object.fromEntries(KINDS.map((kind) => [kind, new Map()]));
+
+const addToIndex = (index, key, record) => {
+  if (key === null || key === undefined) return;
+  const group = index.get(key);
+  if (group) group.set(record.id, record);
+  else index.set(key, new Map().set(record.id, record));
+};
+
+/**
+ * Records in memory, as operations read them. `set` stores what is known to be true; `apply` lays an
+ * operation's changes over that, and `rollBack` takes all such changes off again. Records are never mutated.
+ */
+export class RecordSet {
+  constructor() {
+    this.tables = perKind();
+    this.indexes = perKind();
+    /** Per kind: for each id that `apply` changed, the record underneath (undefined for a new one). */
+    this.originals = perKind();
+    this.liveLocations = 0;
+  }
+
+  get(kind, id) {
+    return this.tables[kind].get(id);
+  }
+
+  all(kind) {
+    return Array.from(this.tables[kind].values());
+  }
+
+  /** The records whose field has this value. A field's index is built on first use and kept current. */
+  where(kind, field, value) {
+    let index = this.indexes[kind].get(field);
+    if (!index) {
+      index = new Map();
+      this.tables[kind].forEach((record) => addToIndex(index, keyOf(record, field), record));
+      this.indexes[kind].set(field, index);
+    }
+    const group = index.get(value);
+    return group ? Array.from(group.values()) : [];
+  }
+
+  /** Stores a record, or with `undefined` removes it. Returns the one it replaced. */
+  set(kind, id, record) {
+    const table = this.tables[kind];
+    const previous = table.get(id);
+    if (record) table.set(id, record);
+    else table.delete(id);
+    this.indexes[kind].forEach((index, field) => {
+      if (previous) index.get(keyOf(previous, field))?.delete(id);
+      if (record) addToIndex(index, keyOf(record, field), record);
+    });
+    if (kind === 'locations') this.liveLocations += isLive(record) - isLive(previous);
+    return previous;
+  }
+
+  apply(changes) {
+    for (const { kind, record } of changes) {
+      const previous = this.set(kind, record.id, record);
+      if (!this.originals[kind].has(record.id)) this.originals[kind].set(record.id, previous);
+    }
+  }
+
+  rollBack() {
+    for (const kind of KINDS) {
+      this.originals[kind].forEach((record, id) => this.set(kind, id, record));
+      this.originals[kind].clear();
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { ROLES } from '../permissions.js';
+import { isTimeZone } from '../time.js';
+import { bodyOf, nameField, nullableText, oneOf, requiredText } from './fields.js';
+
+const typedEmail = requiredText('E-mail', 254).toLowerCase();
+const typedPassword = z.string({ error: 'Password is required.' }).min(1, 'Password is required.');
+
+// bcrypt ignores everything past 72 bytes, so a longer password would be weaker than it looks.
+const newPassword = z
+  .string({ error: 'Password is required.' })
+  .min(LIMITS.passwordMinLength, `Use at least ${LIMITS.passwordMinLength} characters.`)
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= LIMITS.passwordMaxBytes,
+    `A password can take at most ${LIMITS.passwordMaxBytes} bytes.`,
+  );
+
+/** A code as typed: letter case, spaces and dashes are ignored. */
+const typedCode = requiredText('Code', 64).transform((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase());
+
+const timeZone = requiredText('Time zone', 64).refine(isTimeZone, 'Use a time zone name such as Europe/London.');
+
+export const registerSchema = bodyOf({
+  name: nameField,
+  email: typedEmail.regex(z.regexes.unicodeEmail, 'Enter an e-mail address such as name@example.com.'),
+  phone: nullableText('Phone', 40).optional(),
+  password: newPassword,
+});
+
+export const signInSchema = bodyOf({ email: typedEmail, password: typedPassword });
+
+export const workspaceSchema = bodyOf({ name: nameField, timeZone: timeZone.optional() });
+
+export const joinSchema = bodyOf({ code: typedCode });
+
+export const roleSchema = bodyOf({ role: oneOf('Role', ROLES) });
+
+export const profileSchema = registerSchema
+  .pick({ name: true, phone: true })
+  .extend({ sharingLocation: z.boolean({ error: 'Location sharing must be true or false.' }) })
+  .partial();

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { formatCount } from '../text.js';
+import { toInstant } from '../time.js';
+
+const text = (label, max) =>
+  z
+    .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
+    .trim()
+    .max(max, `${label} can have at most ${formatCount(max)} characters.`);
+
+export const requiredText = (label, max) => text(label, max).min(1, `${label} is required.`);
+
+/** Text that may be empty. Null counts as empty. */
+export const plainText = (label, max) =>
+  text(label, max)
+    .nullable()
+    .transform((value) => value ?? '');
+
+/** Text that is null when empty. */
+export const nullableText = (label, max) =>
+  text(label, max)
+    .nullable()
+    .transform((value) => value || null);
+
+export const numberBetween = (label, min, max, unit = '') => {
+  const error = `${label} must be a number from ${formatCount(min)} to ${formatCount(max)}${unit}.`;
+  return z.number({ error }).min(min, error).max(max, error);
+};
+
+export const oneOf = (label, values) => z.literal(values, { error: `${label} must be one of: ${values.join(', ')}.` });
+
+export const idField = (label) => {
+  const error = ({ input }) => (input ? `${label} is not a valid id.` : `${label} is required.`);
+  return z.string({ error }).regex(/^[\w-]{1,64}$/, { error });
+};
+
+export const instantField = (label) =>
+  z.iso
+    .datetime({ offset: true, error: `${label} must be an ISO 8601 date and time with a zone.` })
+    .transform(toInstant)
+    .refine((instant) => /^\d{4}-/.test(instant), `${label} is out of range.`);
+
+export const latitudeField = numberBetween('Latitude', -90, 90);
+export const longitudeField = numberBetween('Longitude', -180, 180);
+export const nameField = requiredText('Name', LIMITS.name);
+
+export const bodyOf = (shape) => z.object(shape, { error: 'Send a JSON object.' });

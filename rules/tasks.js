@@ -1,0 +1,39 @@
+import { can } from './permissions.js';
+
+export const TASK_STATUSES = ['pending', 'active', 'completed'];
+
+/** Every status change there is. `action` names it in history. */
+export const STATUS_MOVES = [
+  { from: 'pending', to: 'active', action: 'started', needs: 'task.work' },
+  { from: 'active', to: 'completed', action: 'completed', needs: 'task.work' },
+  { from: 'active', to: 'pending', action: 'paused', needs: 'task.work' },
+  { from: 'completed', to: 'active', action: 'reopened', needs: 'task.reopen' },
+];
+
+export const movesFor = (member, task) =>
+  STATUS_MOVES.filter((move) => move.from === task.status && can(member, move.needs, task));
+
+export const isOpen = (task) => task.status !== 'completed' && !task.deleted;
+
+export const isOverdue = (task, now) => task.dueAt !== null && task.dueAt < now && isOpen(task);
+
+/** Sorts the most urgent first: the earliest due, undated last, active before pending on a tie. */
+export const byUrgency = (a, b) => {
+  if (a.dueAt === b.dueAt) return (b.status === 'active') - (a.status === 'active');
+  if (a.dueAt === null || b.dueAt === null) return a.dueAt === null ? 1 : -1;
+  return a.dueAt < b.dueAt ? -1 : 1;
+};
+
+/** A task's history begins with its creation, which the task itself records. `entries` are the later ones, oldest first. */
+export const creationEntry = (task, entries) => {
+  const firstMove = entries.find((entry) => entry.action === 'assigned');
+  return {
+    id: task.id,
+    workspaceId: task.workspaceId,
+    taskId: task.id,
+    action: 'created',
+    actorId: task.createdBy,
+    at: task.createdAt,
+    to: firstMove ? firstMove.from : task.assigneeId,
+  };
+};
