@@ -1,0 +1,3 @@
+import { runServer } from './src/run-server.js';
+
+await runServer();

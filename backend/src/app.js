@@ -1,0 +1,23 @@
+import { Refusal } from '@field-service/rules';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { answerFailure } from './middleware/errors.middleware.js';
+import api from './routes/api.routes.js';
+
+export const createApp = ({ signingKey, passwordCost, proxyHops, webDir }) => {
+  const app = express().set('etag', false).set('trust proxy', proxyHops);
+  Object.assign(app.locals, { signingKey, passwordCost });
+  // HTTPS is the reverse proxy's job, and a trial on a local network has none.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }), compression());
+  app.use('/api', (req, res, next) => {
+    res.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use('/api', api, () => {
+    throw new Refusal('not_found', { what: 'address' });
+  });
+  app.use(express.static(webDir));
+  app.use(answerFailure);
+  return app;
+};

@@ -1,0 +1,43 @@
+import { defineModel, UNIQUE } from './define.model.js';
+
+export const Installation = defineModel('installation', { _id: String, format: Number, signingKey: String });
+
+export const User = defineModel(
+  'users',
+  { id: String, name: String, email: String, phone: String, passwordHash: String, workspaceId: String },
+  [
+    [{ id: 1 }, UNIQUE],
+    [{ email: 1 }, UNIQUE],
+  ],
+);
+
+export const Session = defineModel('sessions', { id: String, userId: String, expiresAt: Date }, [
+  [{ id: 1 }, UNIQUE],
+  [{ userId: 1 }],
+  [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
+]);
+
+/** `counter` numbers every change in the workspace, `seq` is its own last change, and a restore replaces `epoch`. */
+export const Workspace = defineModel(
+  'workspaces',
+  {
+    id: String,
+    name: String,
+    timeZone: String,
+    ownerId: String,
+    createdAt: String,
+    epoch: String,
+    counter: Number,
+    seq: Number,
+    liveLocations: Number,
+    turn: Number,
+  },
+  [[{ id: 1 }, UNIQUE]],
+);
+
+// Whoever joins knows only the code, so it is unique across workspaces.
+export const Invite = defineModel(
+  'invites',
+  { code: String, workspaceId: String, role: String, expiresAt: String, createdBy: String, usedBy: String },
+  [[{ code: 1 }, UNIQUE], [{ workspaceId: 1, expiresAt: 1 }]],
+);

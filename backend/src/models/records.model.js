@@ -1,0 +1,33 @@
+import { KINDS } from '@field-service/rules';
+import { defineModel, UNIQUE } from './define.model.js';
+
+const LOOKUPS = {
+  members: [['userId']],
+  locations: [['regionId'], ['codeKey']],
+  tasks: [['locationId'], ['assigneeId', 'seq']],
+  notes: [['taskId'], ['readerId', 'seq']],
+  history: [['taskId'], ['readerId', 'seq']],
+  visits: [['locationId', 'at'], ['userId', 'seq'], ['at']],
+};
+
+const keys = (...fields) => Object.fromEntries(['workspaceId', ...fields].map((field) => [field, 1]));
+
+// The shared rules shape and check these records, so the schemas hold only what the server adds.
+const workspaceModel = (name, indexes) =>
+  defineModel(name, { workspaceId: String, id: String, seq: Number }, [[keys('id'), UNIQUE], ...indexes], {
+    strict: false,
+  });
+
+/** One model per kind of record. `seq` is the record's place in the change feed. Times are ISO strings. */
+export const RECORDS = Object.fromEntries(
+  KINDS.map((kind) => [
+    kind,
+    workspaceModel(kind, [[keys('seq')], ...(LOOKUPS[kind] ?? []).map((fields) => [keys(...fields)])]),
+  ]),
+);
+
+/** Says that a task, with its notes and history, has left the sight of `readerId`. */
+export const Departure = workspaceModel('departures', [[keys('readerId', 'seq')]]);
+
+/** The result of each outbox item, so that sending it again changes nothing. */
+export const Receipt = workspaceModel('receipts', []);

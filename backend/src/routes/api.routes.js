@@ -1,0 +1,11 @@
+import { Router } from 'express';
+import accounts from './accounts.routes.js';
+import records from './records.routes.js';
+import workspaces from './workspaces.routes.js';
+
+const api = Router().get('/health', (req, res) => res.json({ status: 'ok' }));
+api.use(records);
+api.use(accounts);
+api.use(workspaces);
+
+export default api;

@@ -1,0 +1,33 @@
+import mongoose from 'mongoose';
+import { Workspace } from '../models/accounts.model.js';
+import { announce } from './signals.service.js';
+import { writeChanges } from './stamping.service.js';
+import { Transaction } from './transaction.service.js';
+
+const DURABLE = { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority', journal: true } };
+const queues = new Map();
+
+const transact = async (workspaceId, work) => {
+  let counter;
+  const outcome = await mongoose.connection.getClient().withSession((session) =>
+    session.withTransaction(async () => {
+      // Writing the workspace first makes writers in other processes wait their turn.
+      const turn = { $inc: { turn: 1 } };
+      const workspace = await Workspace.collection.findOneAndUpdate({ id: workspaceId }, turn, { session });
+      const tx = new Transaction(workspace, session);
+      const result = await work(tx);
+      counter = await writeChanges(tx);
+      return result;
+    }, DURABLE),
+  );
+  announce(workspaceId, counter);
+  return outcome;
+};
+
+/** Runs `work(tx)` in one durable transaction, after the workspace's earlier ones. It may run more than once. */
+export const commit = (workspaceId, work) => {
+  const outcome = (queues.get(workspaceId) ?? Promise.resolve()).then(() => transact(workspaceId, work));
+  const tail = outcome.catch(() => {}).then(() => queues.get(workspaceId) === tail && queues.delete(workspaceId));
+  queues.set(workspaceId, tail);
+  return outcome;
+};

@@ -1,0 +1,69 @@
+import { LIMITS, Refusal } from '@field-service/rules';
+import { Receipt } from '../models/records.model.js';
+import { commit } from './commit.service.js';
+
+const GROUP_ITEMS = 4 * LIMITS.batchItems;
+const openGroups = new Map();
+
+const resultOf = ({ refusal, conflicts }) =>
+  refusal
+    ? { status: 'rejected', error: refusal.toJSON() }
+    : { status: 'applied', ...(conflicts.length && { conflicts }) };
+
+const runGroup = async (tx, requests) => {
+  const { session } = tx;
+  const workspaceId = tx.workspace.id;
+  const ids = requests.flatMap(({ userId, items }) => items.filter(({ id }) => id).map(({ id }) => `${userId}:${id}`));
+  const query = { workspaceId, id: { $in: ids } };
+  const stored = ids.length ? await Receipt.collection.find(query, { session }).toArray() : [];
+  let receipts;
+
+  const runRequest = ({ userId, items }) => {
+    const actor = tx.actor(userId);
+    return items.map((item) => {
+      const id = item.id && `${userId}:${item.id}`;
+      if (receipts.has(id)) return { result: receipts.get(id).result };
+      const outcome = item.refusal ? item : tx.perform(actor, item);
+      const result = resultOf(outcome);
+      if (id) receipts.set(id, { workspaceId, id, result });
+      return { ...outcome, result };
+    });
+  };
+  const answers = await tx.settle(() => {
+    receipts = new Map(stored.map((receipt) => [receipt.id, receipt]));
+    return requests.map((request) => {
+      try {
+        return runRequest(request);
+      } catch (error) {
+        if (error instanceof Refusal) return error;
+        throw error;
+      }
+    });
+  });
+  const fresh = [...receipts.values()].filter((receipt) => !receipt._id);
+  if (fresh.length) await Receipt.collection.insertMany(fresh, { session });
+  return answers;
+};
+
+/**
+ * The one write path. Runs `items` (`{op, payload, id?, at?, base?, seenAt?}`) in order as the member, and returns
+ * `{result, record?, refusal?}` for each. Requests that wait together share one transaction.
+ */
+export const runOperations = async ({ workspaceId, userId }, items) => {
+  let group = openGroups.get(workspaceId);
+  if (!group || group.size + items.length > GROUP_ITEMS) {
+    const opened = { requests: [], size: 0 };
+    const close = () => openGroups.get(workspaceId) === opened && openGroups.delete(workspaceId);
+    opened.answers = commit(workspaceId, (tx) => {
+      close();
+      return runGroup(tx, opened.requests);
+    }).finally(close);
+    openGroups.set(workspaceId, opened);
+    group = opened;
+  }
+  group.size += items.length;
+  const place = group.requests.push({ userId, items }) - 1;
+  const answer = (await group.answers)[place];
+  if (answer instanceof Refusal) throw answer;
+  return answer;
+};

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { decide, nowInstant, RecordSet, Refusal } from '@field-service/rules';
+import { RECORDS } from '../models/records.model.js';
+
+/** The part of a workspace that one transaction has read, and the changes that it has laid over that. */
+export class Transaction extends RecordSet {
+  constructor(workspace, session) {
+    super();
+    Object.assign(this, { workspace, session, now: nowInstant(), liveLocations: workspace.liveLocations });
+    this.asked = new Set();
+    this.wanted = new Map();
+    /** Set this to change the workspace's own `name` or `timeZone`. */
+    this.workspaceChanges = null;
+  }
+
+  want(kind, field, value) {
+    const lookup = `${kind} ${field}`;
+    if (this.asked.has(`${lookup} ${value}`)) return;
+    this.asked.add(`${lookup} ${value}`);
+    if (!this.wanted.has(lookup)) this.wanted.set(lookup, []);
+    this.wanted.get(lookup).push(value);
+  }
+
+  get(kind, id) {
+    const record = super.get(kind, id);
+    if (!record) this.want(kind, 'id', id);
+    return record;
+  }
+
+  where(kind, field, value) {
+    this.want(kind, field, value);
+    return super.where(kind, field, value);
+  }
+
+  async loadWanted() {
+    const { liveLocations, session } = this;
+    for (const [lookup, values] of this.wanted) {
+      const [kind, field] = lookup.split(' ');
+      const query = { workspaceId: this.workspace.id, [field]: { $in: values } };
+      const found = await RECORDS[kind].collection.find(query, { session, projection: { _id: 0 } }).toArray();
+      for (const record of found) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
+    }
+    this.wanted.clear();
+    this.liveLocations = liveLocations;
+  }
+
+  /**
+   * Runs `work`, which reads and applies changes synchronously. While it asks for records that are not loaded,
+   * its changes are taken off, the records are loaded together, and it runs again. Call this once per transaction.
+   */
+  async settle(work) {
+    for (;;) {
+      let outcome;
+      try {
+        outcome = work();
+      } catch (error) {
+        if (!(error instanceof Refusal) || !this.wanted.size) throw error;
+      }
+      if (!this.wanted.size) return outcome;
+      this.rollBack();
+      await this.loadWanted();
+    }
+  }
+
+  /** The member as they are now, so that a role change bites at once. Use inside `settle`. */
+  actor(userId) {
+    const [member] = this.where('members', 'userId', userId);
+    if (!member || member.removedAt) throw new Refusal('no_workspace');
+    return member;
+  }
+
+  /** Decides one operation and applies it. Use inside `settle`. */
+  perform(actor, item) {
+    const { now } = this;
+    const outcome = decide({ at: now, ...item }, { actor, records: this, now, newId: randomUUID });
+    this.apply(outcome.changes);
+    return outcome;
+  }
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '@field-service/rules';
+import { readSettings } from '../../src/config/settings.config.js';
+import { startServer } from '../../src/start-server.js';
+import { throwawayFolder } from './throwaway.js';
+
+// PUT /faults takes `{match, delayMs?, status?, dropReply?, times?}`, and `{}` to clear it.
+// `match` is the start of a request line, such as "POST /api/sync".
+const withFaults = (app) => {
+  let fault = {};
+  return async (req, res) => {
+    if (req.url === '/faults') {
+      fault = { times: Infinity, ...(await json(req)) };
+      return res.end();
+    }
+    if (!fault.match || !`${req.method} ${req.url}`.startsWith(fault.match) || fault.times-- <= 0) return app(req, res);
+    const { delayMs = 0, status, dropReply } = fault;
+    await sleep(delayMs);
+    if (dropReply) res.end = () => res.destroy();
+    if (!status) return app(req, res);
+    res.writeHead(status, { 'Content-Type': 'application/json' });
+    res.end(JSON.stringify({ error: new Refusal(status === 403 ? 'forbidden' : 'server_error') }));
+  };
+};
+
+/** The real server over a throwaway database, with switches to delay, fail, drop a reply or answer 403. */
+export const startStandIn = (overrides) =>
+  startServer(
+    {
+      ...readSettings({}),
+      port: 0,
+      passwordCost: 4,
+      dataDir: throwawayFolder(),
+      mongoUri: process.env.TEST_MONGODB_URI,
+      dbName: `test-${randomUUID()}`,
+      ...overrides,
+    },
+    withFaults,
+  );

@@ -1,0 +1,23 @@
+import { spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { startPrivateDatabase } from '../backend/src/config/private-database.config.js';
+import { throwawayFolder } from '../backend/test/support/throwaway.js';
+
+const testsIn = (folder) =>
+  readdirSync(folder)
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => `${folder}/${name}`);
+
+const STEPS = [
+  ['node_modules/eslint/bin/eslint.js', '.'],
+  ['node_modules/prettier/bin/prettier.cjs', '--check', '.'],
+  ['--test', ...testsIn('rules/test'), ...testsIn('backend/test')],
+  ['node_modules/jest/bin/jest.js'],
+];
+
+// One database server for the whole run. Each test file takes its own database on it.
+const database = await startPrivateDatabase(throwawayFolder());
+const env = { ...process.env, TEST_MONGODB_URI: database.uri };
+const passed = STEPS.every((args) => spawnSync(process.execPath, args, { stdio: 'inherit', env }).status === 0);
+await database.stop();
+process.exit(passed ? 0 : 1);
