@@ -1,0 +1,43 @@
+const { withGradleProperties } = require('expo/config-plugins');
+const { version } = require('./package.json');
+
+const CHARCOAL = '#2e2e2e';
+const { APP_ID = 'org.fieldservice.tracking', GOOGLE_MAPS_API_KEY, ALLOW_HTTP } = process.env;
+
+// Android caps AsyncStorage at 6 MB, and 10,000 sites with 50,000 tasks take over 26.
+const withRoomForTheCache = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((property) => property.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '512' }] };
+  });
+
+module.exports = {
+  name: 'Field Service',
+  slug: 'field-service-tracking',
+  version,
+  scheme: 'fieldservice',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'dark',
+  backgroundColor: CHARCOAL,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: "Connects to your organisation's server on the local network." },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    permissions: ['ACCESS_LOCAL_NETWORK'],
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: './assets/icon.png', output: 'single' },
+  extra: { hasAndroidMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 200, backgroundColor: CHARCOAL }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: ALLOW_HTTP === 'true' } }],
+    ['expo-location', { locationWhenInUsePermission: 'Shows where you are and records where you log a visit.' }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    withRoomForTheCache,
+  ],
+};

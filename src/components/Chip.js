@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { colours, space, surfaces } from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touch from './Touch';
+
+const Chip = ({ title, icon, selected = false, ...props }) => {
+  const ink = selected ? colours.onCream : colours.cream;
+  return (
+    <Touch
+      label={title}
+      role="checkbox"
+      aria-checked={selected}
+      style={[styles.chip, selected && styles.selected]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={16} colour={ink} />}
+      <Text kind="label" colour={ink} numberOfLines={1}>
+        {title}
+      </Text>
+    </Touch>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    ...surfaces.card,
+    ...surfaces.row,
+    gap: space.tight,
+    paddingHorizontal: 12,
+    borderColor: colours.controlEdge,
+    maxWidth: 260,
+  },
+  selected: { backgroundColor: colours.cream },
+});
+
+export default Chip;

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, radii, sizes, space, surfaces } from '../theme';
+import Chip from './Chip';
+import Chooser from './Chooser';
+import Icon from './Icon';
+import Text from './Text';
+import Touch from './Touch';
+
+/** A labelled choice among `options`, as a form field or, with `chip`, as a filter that is lit unless null. */
+const Select = ({ label, options, value, onChange, error, chip }) => {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.title;
+  const chooser = open && (
+    <Chooser title={label} options={options} value={value} onChoose={onChange} onClose={() => setOpen(false)} />
+  );
+  if (chip) {
+    const lit = value !== null && Boolean(chosen);
+    return (
+      <>
+        <Chip
+          title={lit ? chosen : label}
+          label={`${label} filter`}
+          icon="chevron-down"
+          selected={lit}
+          onPress={() => setOpen(true)}
+        />
+        {chooser}
+      </>
+    );
+  }
+  return (
+    <View style={styles.field}>
+      <Text kind="secondary">{label}</Text>
+      <Touch label={label} accessibilityHint={chosen} style={styles.box} onPress={() => setOpen(true)}>
+        <Text style={styles.value}>{chosen ?? 'Choose…'}</Text>
+        <Icon name="chevron-down" />
+      </Touch>
+      {error ? (
+        <Text kind="secondary" role="alert" colour={colours.danger}>
+          {error}
+        </Text>
+      ) : null}
+      {chooser}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: space.tight },
+  box: {
+    ...surfaces.row,
+    minHeight: sizes.control,
+    paddingHorizontal: 12,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colours.inputEdge,
+    backgroundColor: colours.edge,
+  },
+  value: { flex: 1 },
+});
+
+export default Select;

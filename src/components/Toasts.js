@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colours, space } from '../theme';
+import Card from './Card';
+import Text from './Text';
+
+const toastOf =
+  (stripe) =>
+  ({ text1, isVisible }) =>
+    isVisible && (
+      <View role="alert" style={styles.toast}>
+        <Card stripe={stripe}>
+          <Text>{text1}</Text>
+        </Card>
+      </View>
+    );
+
+const LOOKS = { info: toastOf(colours.cream), error: toastOf(colours.danger) };
+
+// Toasts sit below the header, so that they never cover its buttons.
+const Toasts = () => <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 65 + space.gap} />;
+
+const styles = StyleSheet.create({ toast: { width: '92%', maxWidth: 480 } });
+
+export default Toasts;

@@ -1,0 +1,44 @@
+import { can, MINUTE_MS, nowInstant } from '@field-service/rules';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useRecords } from '../stores/records.store';
+import { useSession } from '../stores/session.store';
+
+/**
+ * Reads from the local copy at once, with unsent work laid over it. `select(records)` runs again when a record of
+ * one of the `kinds` or the `key` changes, and components that use the same key share its result.
+ */
+export const useLocal = (key, kinds, select) => {
+  const version = useRecords(({ versions }) => kinds.map((kind) => versions[kind]).join());
+  const read = () => select(useRecords.getState().records) ?? null;
+  const options = { queryFn: read, initialData: read, staleTime: Infinity, structuralSharing: false };
+  return useQuery({ queryKey: ['local', ...key, version], ...options }).data;
+};
+
+/** One record, or undefined. The component redraws only when that record changes. */
+export const useRecord = (kind, id) => useRecords(({ records }) => records.get(kind, id));
+
+export const useAll = (kind) => useLocal(['all', kind], [kind], (records) => records.all(kind));
+
+export const useNameOf = (userId) => useRecords(({ records }) => records.where('members', 'userId', userId)[0]?.name);
+
+export const useIsPending = (id) => useRecords(({ pendingIds }) => pendingIds.has(id));
+
+/** False until the cache has been read or the first sync has finished. */
+export const useReady = () => useRecords(({ ready }) => ready);
+
+export const useMe = () => useSession(({ member }) => member);
+
+export const useZone = () => useSession(({ workspace }) => workspace?.timeZone ?? 'UTC');
+
+export const useCan = (action, record) => useSession(({ member }) => can(member, action, record));
+
+/** The current instant, renewed twice a minute so that tasks turn overdue on screen. */
+export const useNow = () => {
+  const [now, setNow] = useState(nowInstant);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(nowInstant()), MINUTE_MS / 2);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+};

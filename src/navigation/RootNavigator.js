@@ -1,0 +1,50 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import RegisterScreen from '../screens/auth/RegisterScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen';
+import NeedsAttentionScreen from '../screens/shared/NeedsAttentionScreen';
+import { useSession } from '../stores/session.store';
+import { colours, fonts } from '../theme';
+import { SCREENS } from './features';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const regular = { fontFamily: fonts.regular, fontWeight: 'normal' };
+const THEME = {
+  dark: true,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colours.cream,
+    text: colours.cream,
+    background: colours.page,
+    card: colours.card,
+    border: colours.edge,
+  },
+  fonts: { regular, medium: regular, bold: regular, heavy: regular },
+};
+
+const STAGES = {
+  signedOut: Object.entries({ SignIn: SignInScreen, Register: RegisterScreen }),
+  noWorkspace: Object.entries({ WorkspaceSetup: WorkspaceSetupScreen }),
+  member: [...Object.entries({ Tabs, NeedsAttention: NeedsAttentionScreen }), ...SCREENS],
+};
+
+const stageOf = ({ restored, user, member }) => restored && (member ? 'member' : user ? 'noWorkspace' : 'signedOut');
+
+const RootNavigator = () => {
+  const stage = useSession(stageOf);
+  if (!stage) return null;
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => 'Field Service' }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {STAGES[stage].map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,38 @@
+import { signInSchema } from '@field-service/rules';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Field from '../../components/Field';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import ServerField, { EMAIL_INPUT } from './ServerField';
+import { useAccountForm } from './useAccountForm';
+
+const SignInScreen = ({ navigation }) => {
+  const { control, submit, busy, problem } = useAccountForm('/auth/sign-in', signInSchema, { email: '', password: '' });
+  return (
+    <Page>
+      <EmptyState
+        icon="location"
+        title="Welcome"
+        titleKind="greeting"
+        hint="Your sites and their tasks, with or without a signal."
+      />
+      <ServerField control={control} />
+      <Field control={control} {...EMAIL_INPUT} />
+      <Field
+        control={control}
+        name="password"
+        label="Password"
+        icon="lock-closed-outline"
+        secret
+        autoComplete="current-password"
+        onSubmitEditing={submit}
+      />
+      <Notice>{problem}</Notice>
+      <Button title="Sign in" look="secondary" busy={busy} onPress={submit} />
+      <Button title="Create an account" look="link" onPress={() => navigation.navigate('Register')} />
+    </Page>
+  );
+};
+
+export default SignInScreen;

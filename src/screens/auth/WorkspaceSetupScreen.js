@@ -1,0 +1,49 @@
+import { joinSchema, workspaceSchema } from '@field-service/rules';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Field from '../../components/Field';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import Text from '../../components/Text';
+import { useServerForm } from '../../hooks/useServerForm';
+import { admit, signOut } from '../../services/session';
+
+const Choice = ({ title, hint, action, form, ...field }) => (
+  <Card title={title}>
+    <Text kind="secondary">{hint}</Text>
+    <Field control={form.control} onSubmitEditing={form.submit} {...field} />
+    <Notice>{form.problem}</Notice>
+    <Button title={action} busy={form.busy} onPress={form.submit} />
+  </Card>
+);
+
+const WorkspaceSetupScreen = () => {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const create = useServerForm(workspaceSchema, { name: '' }, ({ name }) => admit('/workspaces', { name, timeZone }));
+  const join = useServerForm(joinSchema, { code: '' }, (body) => admit('/workspaces/join', body));
+  return (
+    <Page title="Your workspace">
+      <Choice
+        title="Start a new one"
+        hint="You become its admin, and can invite your crew."
+        action="Create workspace"
+        form={create}
+        name="name"
+        label="Workspace name"
+      />
+      <Choice
+        title="Join your crew"
+        hint="Ask your admin for a 6-character invite code."
+        action="Join with code"
+        form={join}
+        name="code"
+        label="Invite code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Button title="Sign out" look="link" onPress={signOut} />
+    </Page>
+  );
+};
+
+export default WorkspaceSetupScreen;

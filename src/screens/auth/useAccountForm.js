@@ -1,0 +1,15 @@
+import { useServerForm } from '../../hooks/useServerForm';
+import { admit, chooseServer } from '../../services/session';
+import { useSession } from '../../stores/session.store';
+import { serverSchema } from './ServerField';
+
+/** A form that signs in or registers at the server that it names. */
+export const useAccountForm = (path, schema, blank) =>
+  useServerForm(
+    schema.extend({ server: serverSchema }),
+    { ...blank, server: useSession.getState().serverUrl },
+    async ({ server, ...body }) => {
+      await chooseServer(server);
+      await admit(path, body);
+    },
+  );

@@ -1,0 +1,114 @@
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { useBasket } from '../stores/basket.store';
+import { emptyCopy, useRecords } from '../stores/records.store';
+import { SIGNED_OUT, useSession } from '../stores/session.store';
+import { clearCredentials, DEFAULT_SERVER, loadCredentials, saveCredentials } from './credentials';
+import { http, whenAccessIsLost } from './http';
+import { queryClient } from './query-client';
+import { storage } from './storage';
+import { openReplica } from './sync/replica';
+import { warn } from './toast';
+
+let replica = null;
+let turn = Promise.resolve();
+
+// Signing in and out, joining and being removed never overlap.
+const inTurn = (work) => {
+  const outcome = turn.then(work);
+  turn = outcome.catch(() => {});
+  return outcome;
+};
+
+export const currentReplica = () => replica;
+
+const remember = (changes) => {
+  useSession.setState(changes);
+  const { serverUrl, token, user, member, workspace } = useSession.getState();
+  return saveCredentials(serverUrl, { token, user, member, workspace });
+};
+
+const closeWorkspace = async (erase) => {
+  const closing = replica;
+  replica = null;
+  await closing?.close(erase);
+  useRecords.setState(emptyCopy());
+  useBasket.setState(useBasket.getInitialState(), true);
+  queryClient.clear();
+};
+
+const onPage = (page) => {
+  const { member, workspace } = useSession.getState();
+  if (!member) return;
+  if (page.workspace.id !== workspace.id) return refreshAccount().catch(() => {});
+  const me = page.changes.members.find(({ id }) => id === member.id);
+  if (me || JSON.stringify(page.workspace) !== JSON.stringify(workspace)) {
+    remember({ member: me ?? member, workspace: page.workspace }).catch(() => {});
+  }
+};
+
+const enter = async (account) => {
+  await closeWorkspace(true);
+  const { member } = account;
+  const server = useSession.getState().serverUrl;
+  useSession.setState({ token: account.token ?? useSession.getState().token, member: null });
+  const parts = { store: useRecords, storage, http, newId: randomUUID, onPage, onWarning: warn };
+  if (member) replica = await openReplica({ server, member, ...parts });
+  useSession.setState(account);
+};
+
+const adopt = (account) =>
+  inTurn(async () => {
+    await enter(account);
+    await remember({});
+  });
+
+const refreshAccount = async () => adopt((await http.get('/me')).data);
+
+/** Forgets the token and the cache. The outbox stays, for this user in this workspace alone. */
+export const leave = () =>
+  inTurn(async () => {
+    useSession.setState(SIGNED_OUT);
+    await clearCredentials(useSession.getState().serverUrl);
+    await closeWorkspace(true);
+  });
+
+export const signOut = async () => {
+  http.post('/auth/sign-out').catch(() => {});
+  await leave();
+};
+
+/** Posts to a call that answers with an account or a membership, and carries on as that. */
+export const admit = async (path, body) => adopt((await http.post(path, body)).data);
+
+export const chooseServer = async (serverUrl) => {
+  useSession.setState({ serverUrl });
+  await storage.write([['server', serverUrl]]);
+};
+
+const restore = async () => {
+  const serverUrl = (await storage.read(['server']))[0] ?? DEFAULT_SERVER;
+  useSession.setState({ serverUrl });
+  const account = await loadCredentials(serverUrl);
+  if (account) await enter(account);
+};
+
+/** Restores the last session and keeps it in step with the server. Returns a function that stops that. */
+export const startApp = () => {
+  whenAccessIsLost((code) => {
+    const next = code === 'unauthenticated' ? leave() : adopt({ member: null, workspace: null }).then(refreshAccount);
+    next.catch(() => {});
+  });
+  inTurn(restore)
+    .catch(() => warn('The saved session could not be read. Sign in again.'))
+    .then(() => useSession.setState({ restored: true }));
+  const stopWatching = NetInfo.addEventListener(({ isConnected }) => isConnected && replica?.wake());
+  const foreground = AppState.addEventListener('change', (appState) => appState === 'active' && replica?.wake());
+  return () => {
+    stopWatching();
+    foreground.remove();
+    useSession.setState(useSession.getInitialState());
+    inTurn(() => closeWorkspace(false));
+  };
+};

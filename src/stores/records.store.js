@@ -1,0 +1,22 @@
+import { KINDS, RecordSet } from '@field-service/rules';
+import { create } from 'zustand';
+
+let changes = 0;
+
+/** Marks these kinds as changed. No number is used twice, so one workspace's results never serve another. */
+export const newVersions = (kinds) => Object.fromEntries(kinds.map((kind) => [kind, (changes += 1)]));
+
+export const emptyCopy = () => ({
+  records: new RecordSet(),
+  versions: newVersions(KINDS),
+  /** Whether the copy is whole: read from the cache, or brought by a finished first sync. */
+  ready: false,
+  waiting: [],
+  parked: [],
+  pendingIds: new Set(),
+  reachable: true,
+  lastSyncAt: null,
+});
+
+/** The local copy of the records with unsent work laid over it. `versions` says which kinds changed. */
+export const useRecords = create(emptyCopy);
