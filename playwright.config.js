@@ -1,7 +1,9 @@
+const { existsSync } = require('node:fs');
+const { delimiter, join } = require('node:path');
 const { defineConfig } = require('@playwright/test');
-const which = require('which');
 
-const executablePath = process.env.CHROMIUM_BIN ?? which.sync('chromium', { nothrow: true }) ?? undefined;
+const onPath = process.env.PATH.split(delimiter).map((folder) => join(folder, 'chromium'));
+const executablePath = process.env.CHROMIUM_BIN ?? onPath.find((path) => existsSync(path));
 
 module.exports = defineConfig({
   testDir: 'e2e',
