@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { colours, space } from '../../theme';
+
+/** One line about a task, after its icon. */
+const Fact = ({ icon, ...props }) => (
+  <Row style={styles.fact}>
+    <Icon name={icon} size={16} colour={colours.meta} />
+    <Text kind="secondary" style={styles.words} {...props} />
+  </Row>
+);
+
+const styles = StyleSheet.create({ fact: { gap: space.tight }, words: { flex: 1 } });
+
+export default Fact;
