@@ -66,3 +66,15 @@ export const createInvite = async (req, res) => {
   await Invite.create(invite);
   res.status(201).json(invite);
 };
+
+export const listInvites = async (req, res) => {
+  const unused = { workspaceId: req.member.workspaceId, usedBy: null, expiresAt: { $gt: nowInstant() } };
+  res.json({ items: await Invite.find(unused, { _id: 0 }).sort({ expiresAt: -1 }).lean(), next: null });
+};
+
+export const revokeInvite = async (req, res) => {
+  const { code } = validate(joinSchema, req.params);
+  const { deletedCount } = await Invite.deleteOne({ workspaceId: req.member.workspaceId, code, usedBy: null });
+  if (!deletedCount) throw new Refusal('not_found', { what: 'invite' });
+  res.status(204).end();
+};

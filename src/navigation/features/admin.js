@@ -1,3 +1,7 @@
+import TeamScreen from '../../screens/admin/TeamScreen';
 import SettingsScreen from '../../screens/settings/SettingsScreen';
 
-export default { tabs: { Settings: { component: SettingsScreen, icon: 'settings' } }, screens: {} };
+export default {
+  tabs: { Settings: { component: SettingsScreen, icon: 'settings' } },
+  screens: { Team: TeamScreen },
+};

@@ -1,0 +1,59 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Notice from '../../components/Notice';
+import Skeleton from '../../components/Skeleton';
+import Text from '../../components/Text';
+import { useAll, useZone } from '../../hooks/useLocal';
+import { http } from '../../services/http';
+import { formatWhen, ROLE_LABELS } from '../../utils/format';
+import CodeRow from './CodeRow';
+import RolePicker from './RolePicker';
+
+const InvitesCard = () => {
+  const zone = useZone();
+  const [role, setRole] = useState('viewer');
+  // Someone joining uses up a code, so the list is read again when the headcount changes.
+  const headcount = useAll('members').filter(({ removedAt }) => !removedAt).length;
+  const invites = useQuery({
+    queryKey: ['invites', headcount],
+    queryFn: async () => (await http.get('/invites')).data.items,
+  });
+  const change = useMutation({ mutationFn: (call) => call(), onSettled: () => invites.refetch() });
+
+  return (
+    <Card title="Invite someone">
+      <RolePicker value={role} onChange={setRole} />
+      <Button
+        title="Create invite code"
+        busy={change.isPending}
+        onPress={() => change.mutate(() => http.post('/invites', { role }))}
+      />
+      <Notice>{(change.error ?? invites.error)?.message}</Notice>
+      {invites.isError && <Button title="Try again" look="secondary" onPress={() => invites.refetch()} />}
+      {invites.isPending && <Skeleton rows={1} />}
+      {invites.data?.length === 0 && <Text kind="secondary">No unused codes. Each works once, for 7 days.</Text>}
+      {invites.data?.map(({ code, role: granted, expiresAt }) => (
+        <CodeRow
+          key={code}
+          code={code}
+          testID="invite-code"
+          detail={`${ROLE_LABELS[granted]} · until ${formatWhen(expiresAt, zone)}`}
+          message={`Create an account in Field Service, then join our workspace with the code ${code}.`}
+        >
+          <Button
+            title={`Revoke ${code}`}
+            icon="trash-outline"
+            iconOnly
+            look="danger"
+            disabled={change.isPending}
+            onPress={() => change.mutate(() => http.delete(`/invites/${code}`))}
+          />
+        </CodeRow>
+      ))}
+    </Card>
+  );
+};
+
+export default InvitesCard;

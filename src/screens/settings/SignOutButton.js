@@ -1,0 +1,27 @@
+import { counted } from '@field-service/rules';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Confirm from '../../components/Confirm';
+import { signOut } from '../../services/session';
+import { useRecords } from '../../stores/records.store';
+
+const SignOutButton = () => {
+  const unsent = useRecords(({ waiting }) => waiting.length);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button title="Sign out" look="danger" onPress={() => (unsent ? setAsking(true) : signOut())} />
+      {asking && (
+        <Confirm
+          title="Sign out with unsent work?"
+          message={`${counted(unsent, 'change')} still to send. Unsent work stays on this device, and nobody else sees it until you sign in here again.`}
+          action="Sign out anyway"
+          onConfirm={signOut}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default SignOutButton;
