@@ -1,3 +1,4 @@
+export * from './coordinates.js';
 export * from './distance.js';
 export * from './errors.js';
 export * from './limits.js';
