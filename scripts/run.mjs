@@ -14,6 +14,7 @@ const COMMANDS = {
   }),
   demo: withBrowserApp(() => import('./demo.mjs')),
   e2e: withBrowserApp(() => runNode('node_modules/@playwright/test/cli.js', 'test', ...args)),
+  bench: () => import('../bench/run.mjs'),
   test: () => import('./test.mjs'),
   phone: () => runNode(EXPO, 'start', '--dev-client', ...args),
   bundles: () => runNode(EXPO, 'export', '-p', 'ios', '-p', 'android', '--output-dir', '.expo/bundles', ...args),

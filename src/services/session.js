@@ -103,7 +103,7 @@ export const startApp = () => {
   inTurn(restore)
     .catch(() => warn('The saved session could not be read. Sign in again.'))
     .then(() => useSession.setState({ restored: true }));
-  const stopWatching = NetInfo.addEventListener(({ isConnected }) => isConnected && replica?.wake());
+  const stopWatching = NetInfo.addEventListener(() => replica?.wake());
   const foreground = AppState.addEventListener('change', (appState) => appState === 'active' && replica?.wake());
   return () => {
     stopWatching();
