@@ -1,10 +1,12 @@
 import { Router } from 'express';
 import accounts from './accounts.routes.js';
+import imports from './imports.routes.js';
 import records from './records.routes.js';
 import workspaces from './workspaces.routes.js';
 
 const api = Router().get('/health', (req, res) => res.json({ status: 'ok' }));
 api.use(records);
+api.use(imports);
 api.use(accounts);
 api.use(workspaces);
 

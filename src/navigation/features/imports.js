@@ -1,1 +1,3 @@
-export default { tabs: {}, screens: {} };
+import ImportScreen from '../../screens/locations/ImportScreen';
+
+export default { tabs: {}, screens: { Import: ImportScreen } };
