@@ -9,7 +9,10 @@ export const createApp = ({ signingKey, passwordCost, proxyHops, webDir }) => {
   const app = express().set('etag', false).set('trust proxy', proxyHops);
   Object.assign(app.locals, { signingKey, passwordCost });
   // HTTPS is the reverse proxy's job, and a trial on a local network has none.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }), compression());
+  app.use(
+    helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }),
+    compression({ level: 2 }),
+  );
   app.use('/api', (req, res, next) => {
     res.set('Cache-Control', 'no-store');
     next();
