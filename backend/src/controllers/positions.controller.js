@@ -1,0 +1,44 @@
+import {
+  bodyOf,
+  latitudeField,
+  longitudeField,
+  MINUTE_MS,
+  nowInstant,
+  numberBetween,
+  Refusal,
+  toInstant,
+  validate,
+} from '@field-service/rules';
+import { Position } from '../models/positions.model.js';
+import { RECORDS } from '../models/records.model.js';
+
+const RECENT_MS = 10 * MINUTE_MS;
+const SHARING = { sharingLocation: true, removedAt: null };
+
+const positionSchema = bodyOf({
+  lat: latitudeField,
+  lng: longitudeField,
+  accuracyM: numberBetween('Accuracy', 0, 20_000_000, ' m'),
+});
+
+export const reportPosition = async (req, res) => {
+  const fix = validate(positionSchema, req.body);
+  const { workspaceId, id, sharingLocation } = req.member;
+  if (!sharingLocation) throw new Refusal('sharing_off');
+  const key = { workspaceId, memberId: id };
+  await Position.collection.updateOne(key, { $set: { ...fix, at: nowInstant() } }, { upsert: true });
+  // Sharing may have been turned off meanwhile, and this write must not outlive that erasure.
+  if (!(await RECORDS.members.collection.findOne({ workspaceId, id, ...SHARING }))) {
+    await Position.collection.deleteOne(key);
+    throw new Refusal('sharing_off');
+  }
+  res.status(204).end();
+};
+
+export const listPositions = async (req, res) => {
+  const { workspaceId } = req.member;
+  const sharers = await RECORDS.members.collection.distinct('id', { workspaceId, ...SHARING });
+  const filter = { workspaceId, memberId: { $in: sharers }, at: { $gte: toInstant(Date.now() - RECENT_MS) } };
+  const items = await Position.collection.find(filter, { projection: { _id: 0, workspaceId: 0 } }).toArray();
+  res.json({ items, next: null });
+};

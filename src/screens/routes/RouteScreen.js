@@ -1,0 +1,106 @@
+import { counted, LIMITS } from '@field-service/rules';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Confirm from '../../components/Confirm';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import Skeleton from '../../components/Skeleton';
+import Text from '../../components/Text';
+import { useLocal, useReady } from '../../hooks/useLocal';
+import { warn } from '../../services/toast';
+import { addStops } from '../../stores/basket.store';
+import { colours } from '../../theme';
+import { byName } from '../../utils/format';
+import RouteSummary from './RouteSummary';
+import SavedRoute from './SavedRoute';
+import SiteChooser from './SiteChooser';
+import StopRow from './StopRow';
+import { useRoutePlan } from './useRoutePlan';
+
+const savedRoutesOf = (records) =>
+  records
+    .all('routes')
+    .filter((route) => !route.deleted)
+    .sort(byName);
+
+const RouteScreen = ({ navigation }) => {
+  const ready = useReady();
+  const plan = useRoutePlan();
+  const saved = useLocal(['saved-routes'], ['routes'], savedRoutesOf);
+  const [dialog, setDialog] = useState(null);
+  const { stops, skipped } = plan;
+  const close = () => setDialog(null);
+  const add = (site) => {
+    plan.dropSkipped();
+    if (!addStops([site.id])) warn(`A route has at most ${LIMITS.maxStops} stops.`);
+  };
+  const clear = () => {
+    close();
+    plan.clear();
+  };
+
+  if (!ready) {
+    return (
+      <Page title="Route" tab>
+        <Skeleton />
+      </Page>
+    );
+  }
+  const actions = stops.length + skipped > 0 && (
+    <>
+      <Button title="Clear route" icon="trash-outline" iconOnly look="secondary" onPress={() => setDialog('clear')} />
+      {stops.length > 0 && <Button title="Add stop" icon="add" iconOnly onPress={() => setDialog('add')} />}
+    </>
+  );
+  return (
+    <Page title="Route" tab actions={actions}>
+      <Notice colour={colours.warning}>{skipped > 0 && `This route skips ${counted(skipped, 'deleted site')}.`}</Notice>
+      {stops.length ? (
+        <RouteSummary plan={plan} />
+      ) : (
+        <EmptyState
+          icon="navigate-outline"
+          title="No stops yet"
+          hint={`Add ${LIMITS.minStops} to ${LIMITS.maxStops} sites here, or press and hold their pins on the map.`}
+        >
+          <Button title="Add stop" icon="add" onPress={() => setDialog('add')} />
+        </EmptyState>
+      )}
+      {stops.map((stop, index) => (
+        <StopRow
+          key={stop.id}
+          stop={stop}
+          number={index + 1}
+          from={index ? stops[index - 1] : plan.origin}
+          isLast={index === stops.length - 1}
+          onOpen={() => navigation.navigate('LocationDetail', { id: stop.id })}
+          onMove={(step) => plan.move(index, step)}
+          onRemove={() => plan.remove(index)}
+        />
+      ))}
+      {saved.length > 0 && (
+        <Text kind="section" role="heading">
+          Saved routes
+        </Text>
+      )}
+      {saved.map((route) => (
+        <SavedRoute key={route.id} route={route} />
+      ))}
+      {dialog === 'add' && (
+        <SiteChooser title="Add a stop" except={stops.map(({ id }) => id)} onChoose={add} onClose={close} />
+      )}
+      {dialog === 'clear' && (
+        <Confirm
+          title="Clear this route?"
+          message="Its stops are removed. Saved routes stay."
+          action="Clear stops"
+          onConfirm={clear}
+          onClose={close}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default RouteScreen;

@@ -1,0 +1,64 @@
+import { counted, LIMITS } from '@field-service/rules';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useBasket } from '../../stores/basket.store';
+import { colours } from '../../theme';
+import { formatDistance } from '../../utils/format';
+import SaveRouteDialog from './SaveRouteDialog';
+import SegmentButtons from './SegmentButtons';
+import SiteChooser from './SiteChooser';
+
+const HERE = 'Current position';
+
+const startAt = (site) => useBasket.setState({ start: site && { name: site.name, lat: site.lat, lng: site.lng } });
+
+/** The route's length and start point, and what can be done with it. */
+const RouteSummary = ({ plan }) => {
+  const { stops, start, origin } = plan;
+  const [choosing, setChoosing] = useState(false);
+  const [savingFrom, setSavingFrom] = useState(null);
+  const tooFew = stops.length < LIMITS.minStops;
+  const extent = `${counted(stops.length, 'stop')}, in straight lines${origin ? '' : ' from the first stop'}`;
+  return (
+    <Card>
+      <Text kind="figure" centred>{`approx. ${formatDistance(plan.totalKm * 1000)}`}</Text>
+      <Text kind="secondary" centred>
+        {tooFew ? 'Add another stop to optimise or save this route.' : extent}
+      </Text>
+      <Button
+        title={`From: ${start?.name ?? HERE}`}
+        icon="locate"
+        look="secondary"
+        accessibilityHint="Changes the start point"
+        onPress={() => setChoosing(true)}
+      />
+      <Notice colour={colours.warning}>
+        {plan.lost && 'Your position could not be found. Allow location access, or choose a site to start from.'}
+      </Notice>
+      <Row wrap>
+        <Button title="Optimise" busy={plan.locating} disabled={tooFew} style={styles.half} onPress={plan.optimise} />
+        <Button
+          title="Save route"
+          look="secondary"
+          disabled={tooFew || plan.locating}
+          style={styles.half}
+          onPress={async () => setSavingFrom(await plan.findStart())}
+        />
+      </Row>
+      <SegmentButtons stops={stops} start={start} />
+      {choosing && (
+        <SiteChooser title="Start point" noneTitle={HERE} onChoose={startAt} onClose={() => setChoosing(false)} />
+      )}
+      {savingFrom && <SaveRouteDialog origin={savingFrom} stops={stops} onClose={() => setSavingFrom(null)} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 120 } });
+
+export default RouteSummary;

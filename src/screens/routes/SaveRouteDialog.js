@@ -1,0 +1,29 @@
+import { routeSchema } from '@field-service/rules';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import Field from '../../components/Field';
+import { useOperation } from '../../hooks/useOperation';
+import { tell } from '../../services/toast';
+
+const resolver = zodResolver(routeSchema.pick({ name: true }));
+
+const SaveRouteDialog = ({ origin, stops, onClose }) => {
+  const { run, isPending } = useOperation();
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: '' } });
+  const save = handleSubmit(async ({ name }) => {
+    const route = { name, startLat: origin.lat, startLng: origin.lng, stopIds: stops.map(({ id }) => id) };
+    if (!(await run('route.create', route))) return;
+    tell('Route saved.');
+    onClose();
+  });
+  return (
+    <Dialog title="Name this route" onClose={onClose}>
+      <Field control={control} name="name" label="Route name" autoFocus onSubmitEditing={save} />
+      <Button title="Save" busy={isPending} onPress={save} />
+    </Dialog>
+  );
+};
+
+export default SaveRouteDialog;

@@ -1,0 +1,79 @@
+import { counted } from '@field-service/rules';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import Confirm from '../../components/Confirm';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import Touch from '../../components/Touch';
+import { useCan, useIsPending } from '../../hooks/useLocal';
+import { useOperation } from '../../hooks/useOperation';
+import { tell } from '../../services/toast';
+import { useBasket } from '../../stores/basket.store';
+import { colours, space, surfaces } from '../../theme';
+import { formatDistance } from '../../utils/format';
+
+const SavedRoute = ({ route }) => {
+  const [asking, setAsking] = useState(null);
+  const { run } = useOperation();
+  const mayDelete = useCan('route.delete', route);
+  const isPending = useIsPending(route.id);
+  const losesStops = useBasket(({ stopIds }) => stopIds.some((id) => !route.stopIds.includes(id)));
+  const close = () => setAsking(null);
+  const open = () => {
+    close();
+    const start = { name: `Start of ${route.name}`, lat: route.startLat, lng: route.startLng };
+    useBasket.setState({ stopIds: route.stopIds, start, progress: null });
+    tell(`${route.name} opened.`);
+  };
+  const remove = () => {
+    close();
+    run('route.delete', { id: route.id });
+  };
+  return (
+    <Row style={styles.card}>
+      <Touch label={`Open ${route.name}`} style={styles.words} onPress={losesStops ? () => setAsking('open') : open}>
+        <Text kind="strong">{route.name}</Text>
+        <Text kind="secondary">
+          {`${counted(route.stopIds.length, 'stop')} · approx. ${formatDistance(route.totalKm * 1000)}`}
+        </Text>
+      </Touch>
+      {isPending && <Badge title="Pending sync" colour={colours.warning} />}
+      {mayDelete && (
+        <Button
+          title={`Delete ${route.name}`}
+          icon="trash-outline"
+          iconOnly
+          look="link"
+          onPress={() => setAsking('delete')}
+        />
+      )}
+      {asking === 'open' && (
+        <Confirm
+          title={`Open ${route.name}?`}
+          message="It replaces the stops that you have now."
+          action="Replace stops"
+          onConfirm={open}
+          onClose={close}
+        />
+      )}
+      {asking === 'delete' && (
+        <Confirm
+          title={`Delete ${route.name}?`}
+          message="It is removed for the whole team."
+          action="Delete route"
+          onConfirm={remove}
+          onClose={close}
+        />
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.card, paddingVertical: space.gap, paddingLeft: space.gutter, paddingRight: space.tight },
+  words: { flex: 1, justifyContent: 'center' },
+});
+
+export default SavedRoute;

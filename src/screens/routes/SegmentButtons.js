@@ -1,0 +1,31 @@
+import Button from '../../components/Button';
+import Text from '../../components/Text';
+import { openSegment } from '../../services/directions';
+import { useBasket } from '../../stores/basket.store';
+import { segmentsOf } from '../../utils/maps-links';
+
+/** Opens the route in Google Maps a segment at a time. Changing the route starts the count again. */
+const SegmentButtons = ({ stops, start }) => {
+  const routeKey = [start?.lat, start?.lng, ...stops.map(({ id }) => id)].join();
+  const opened = useBasket(({ progress }) => (progress?.routeKey === routeKey ? progress.opened : 0));
+  const segments = segmentsOf(stops, start);
+  const hasNext = opened > 0 && opened < segments.length;
+  const open = async (index) => {
+    if (await openSegment(segments[index])) useBasket.setState({ progress: { routeKey, opened: index + 1 } });
+  };
+  return (
+    <>
+      <Button title="Start in Google Maps" icon="navigate" look="secondary" onPress={() => open(0)} />
+      {hasNext && <Button title="Next segment" icon="play-skip-forward" onPress={() => open(opened)} />}
+      {segments.length > 1 && (
+        <Text kind="caption" centred>
+          {opened
+            ? `Segment ${opened} of ${segments.length} opened.`
+            : `Google Maps opens this route in ${segments.length} segments.`}
+        </Text>
+      )}
+    </>
+  );
+};
+
+export default SegmentButtons;

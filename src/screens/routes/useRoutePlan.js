@@ -1,0 +1,64 @@
+import { pathKm } from '@field-service/rules';
+import { useState } from 'react';
+import { useLocal } from '../../hooks/useLocal';
+import { findMe } from '../../services/position';
+import { tell } from '../../services/toast';
+import { useBasket } from '../../stores/basket.store';
+import { usePosition } from '../../stores/position.store';
+import { optimiseStops } from '../../utils/route-order';
+
+const setStops = (stops) => useBasket.setState({ stopIds: stops.map(({ id }) => id) });
+
+/** The basket as live sites, with its length and the ways to change it. Deleted sites are skipped and counted. */
+export const useRoutePlan = () => {
+  const { stopIds, start } = useBasket();
+  const here = usePosition(({ point }) => point);
+  const [locating, setLocating] = useState(false);
+  const [lost, setLost] = useState(false);
+  const stops = useLocal(['stops', ...stopIds], ['locations'], (records) =>
+    stopIds.map((id) => records.get('locations', id)).filter((site) => site && !site.deleted),
+  );
+  const origin = start ?? here;
+
+  const findStart = async () => {
+    if (start) return start;
+    setLocating(true);
+    const found = await findMe();
+    setLocating(false);
+    setLost(!found);
+    return found;
+  };
+
+  const optimise = async () => {
+    const from = await findStart();
+    // Finding the position takes a while, and the user may have changed the route meanwhile.
+    const basket = useBasket.getState();
+    if (!from || basket.stopIds !== stopIds || basket.start !== start) return;
+    const ordered = optimiseStops(from, stops);
+    setStops(ordered);
+    const changed = ordered.some((stop, index) => stop !== stops[index]);
+    tell(changed ? 'Stops put in a shorter order.' : 'No shorter order was found.');
+  };
+
+  const move = (index, step) => {
+    const moved = [...stops];
+    moved.splice(index + step, 0, ...moved.splice(index, 1));
+    setStops(moved);
+  };
+
+  return {
+    stops,
+    start,
+    origin,
+    skipped: stopIds.length - stops.length,
+    totalKm: pathKm(origin ? [origin, ...stops] : stops),
+    locating,
+    lost: lost && !start,
+    findStart,
+    optimise,
+    move,
+    remove: (index) => setStops(stops.filter((_, other) => other !== index)),
+    dropSkipped: () => setStops(stops),
+    clear: () => useBasket.setState({ stopIds: [], start: null, progress: null }),
+  };
+};
