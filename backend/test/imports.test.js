@@ -30,6 +30,7 @@ const FORMS = {
   'UTF-16': iconv.encode('Name,Lat,Lon\nMühle,52.5,13.25', 'utf-16'),
   'a Windows code page': iconv.encode('Name;Längengrad;Breitengrad\nMühle;13,25;52,5', 'windows-1252'),
   'a title and empty rows': 'Site list, north\n\nTESİS_ADI;ENLEM;BOYLAM\n;;\nMühle;52,5;13,25\n',
+  'a stray zero byte': 'Name,Lat,Lon\nMühle\0,52.5,13.25',
   'one combined column': 'Name,Where\nMühle,"(52.5, 13.25)"',
   'a combined column, longitude first': 'Name,Lon/Lat\nMühle,"13.25, 52.5"',
   WKT: 'Name,geom\nMühle,POINT (13.25 52.5)',

@@ -11,7 +11,8 @@ const SAMPLE_BYTES = 1024 * 1024;
 const SUPERSETS = { 'ISO-8859-1': 'windows-1252', 'ISO-8859-9': 'windows-1254' };
 
 const encodingOf = (bytes) => {
-  if (bytes.subarray(0, 100).includes(0)) return 'utf-16';
+  // In UTF-16 every digit and separator has a zero byte. Other text has at most a stray one.
+  if (bytes.subarray(0, 1000).filter((byte) => byte === 0).length > 5) return 'utf-16';
   if (isUtf8(bytes)) return 'utf-8';
   const names = chardet.analyse(bytes.subarray(0, SAMPLE_BYTES)).map(({ name }) => SUPERSETS[name] ?? name);
   return names.find((name) => /^(windows|ISO-8859|KOI8)/.test(name) && iconv.encodingExists(name)) ?? 'windows-1252';

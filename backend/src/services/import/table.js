@@ -40,7 +40,9 @@ const uniqueHeaders = (cells) => {
 export const readTable = async (bytes, encoding) => {
   const all = [];
   const onRow = (row, values) => {
-    const cells = values.slice(0, MAX_COLUMNS).map((value) => value.trim().normalize());
+    const cells = values
+      .slice(0, MAX_COLUMNS)
+      .map((value) => value.replaceAll('\0', '').replaceAll('\u00a0', ' ').trim().normalize());
     if (cells.some(Boolean) && all.push({ row, cells }) > LIMITS.importRows + TOP_ROWS) throw tooLong();
   };
   const signature = bytes.toString('hex', 0, 4);
