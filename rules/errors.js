@@ -24,6 +24,7 @@ const CATALOGUE = {
   code_taken: [409, ({ code, name }) => `The code ${code} already belongs to ${name}.`],
   already_member: [409, 'This account already belongs to a workspace.'],
   last_admin: [409, 'A workspace needs an admin. Make someone else an admin first.'],
+  admin_reset: [409, 'An admin’s password can be reset only on the server.'],
   sharing_off: [409, 'Location sharing is off.'],
   location_deleted: [409, ({ name }) => `${name} has been deleted. An admin can restore it.`],
   location_not_deleted: [409, ({ name }) => `${name} is not deleted.`],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../permissions.js';
 import { isTimeZone } from '../time.js';
-import { bodyOf, nameField, nullableText, oneOf, requiredText } from './fields.js';
+import { bodyOf, idField, nameField, nullableText, oneOf, requiredText } from './fields.js';
 
 const typedEmail = requiredText('E-mail', 254).toLowerCase();
 const typedPassword = z.string({ error: 'Password is required.' }).min(1, 'Password is required.');
@@ -40,3 +40,13 @@ export const profileSchema = registerSchema
   .pick({ name: true, phone: true })
   .extend({ sharingLocation: z.boolean({ error: 'Location sharing must be true or false.' }) })
   .partial();
+
+export const workspaceChangeSchema = workspaceSchema.partial();
+
+export const passwordChangeSchema = bodyOf({ current: typedPassword, password: newPassword });
+
+export const passwordResetSchema = bodyOf({ email: typedEmail, code: typedCode, password: newPassword });
+
+export const accountDeletionSchema = bodyOf({ password: typedPassword });
+
+export const removalSchema = bodyOf({ handOverTo: idField('Successor').or(z.literal('')).optional() });

@@ -1,20 +1,19 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
-  DAY_MS,
   FOUNDER_ROLE,
   joinSchema,
   nowInstant,
   Refusal,
-  roleSchema,
-  toInstant,
   validate,
+  workspaceChangeSchema,
   workspaceSchema,
 } from '@field-service/rules';
 import { Invite, User, Workspace } from '../models/accounts.model.js';
+import { audit } from '../services/audit.service.js';
 import { commit } from '../services/commit.service.js';
+import { limitGuesses } from '../services/limits.service.js';
+import { actorWho } from '../services/team.service.js';
 import { recordView, workspaceView } from '../services/views.service.js';
-
-const CODE_SYMBOLS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
 const enrol = async (tx, userId, role) => {
   const workspaceId = tx.workspace.id;
@@ -29,6 +28,7 @@ const enrol = async (tx, userId, role) => {
     tx.apply([{ kind: 'members', record }]);
     return record;
   });
+  await audit(member, 'member.join', { role }, tx.session);
   return { workspace: workspaceView(tx.workspace), member: recordView(member, 'members', member) };
 };
 
@@ -41,40 +41,30 @@ export const createWorkspace = async (req, res) => {
   res.status(201).json(await commit(id, (tx) => enrol(tx, req.user.id, FOUNDER_ROLE)));
 };
 
-export const joinWorkspace = async (req, res) => {
-  const { code } = validate(joinSchema, req.body);
-  if (req.member) throw new Refusal('already_member');
+const redeem = async (code, userId) => {
   const usable = { code, usedBy: null, expiresAt: { $gt: nowInstant() } };
   const invite = await Invite.findOne(usable).lean();
   if (!invite) throw new Refusal('code_invalid');
-  const joined = await commit(invite.workspaceId, async (tx) => {
-    const { modifiedCount } = await Invite.updateOne(usable, { usedBy: req.user.id }, { session: tx.session });
+  return commit(invite.workspaceId, async (tx) => {
+    const { modifiedCount } = await Invite.updateOne(usable, { usedBy: userId }, { session: tx.session });
     if (!modifiedCount) throw new Refusal('code_invalid');
-    return enrol(tx, req.user.id, invite.role);
+    return enrol(tx, userId, invite.role);
   });
-  res.json(joined);
 };
 
-export const createInvite = async (req, res) => {
-  const { role } = validate(roleSchema, req.body);
-  const { workspaceId, userId } = req.member;
-  let code;
-  do code = Array.from({ length: 6 }, () => CODE_SYMBOLS[randomInt(CODE_SYMBOLS.length)]).join('');
-  while (await Invite.exists({ code }));
-  const expiresAt = toInstant(Date.now() + 7 * DAY_MS);
-  const invite = { code, workspaceId, role, expiresAt, createdBy: userId, usedBy: null };
-  await Invite.create(invite);
-  res.status(201).json(invite);
+export const joinWorkspace = async (req, res) => {
+  const { code } = validate(joinSchema, req.body);
+  if (req.member) throw new Refusal('already_member');
+  res.json(await limitGuesses(req.ip, `invite ${req.user.id}`, () => redeem(code, req.user.id)));
 };
 
-export const listInvites = async (req, res) => {
-  const unused = { workspaceId: req.member.workspaceId, usedBy: null, expiresAt: { $gt: nowInstant() } };
-  res.json({ items: await Invite.find(unused, { _id: 0 }).sort({ expiresAt: -1 }).lean(), next: null });
-};
-
-export const revokeInvite = async (req, res) => {
-  const { code } = validate(joinSchema, req.params);
-  const { deletedCount } = await Invite.deleteOne({ workspaceId: req.member.workspaceId, code, usedBy: null });
-  if (!deletedCount) throw new Refusal('not_found', { what: 'invite' });
-  res.status(204).end();
+export const updateWorkspace = async (req, res) => {
+  const changes = validate(workspaceChangeSchema, req.body);
+  const workspace = await commit(req.member.workspaceId, async (tx) => {
+    await tx.settle(() => actorWho(tx, req.member, 'workspace.manage'));
+    tx.workspaceChanges = changes;
+    await audit(req.member, 'workspace.update', changes, tx.session);
+    return { ...tx.workspace, ...changes };
+  });
+  res.json(workspaceView(workspace));
 };

@@ -4,7 +4,15 @@ export const Installation = defineModel('installation', { _id: String, format: N
 
 export const User = defineModel(
   'users',
-  { id: String, name: String, email: String, phone: String, passwordHash: String, workspaceId: String },
+  {
+    id: String,
+    name: String,
+    email: String,
+    phone: String,
+    passwordHash: String,
+    workspaceId: String,
+    resetIssued: Object,
+  },
   [
     [{ id: 1 }, UNIQUE],
     [{ email: 1 }, UNIQUE],
@@ -41,3 +49,21 @@ export const Invite = defineModel(
   { code: String, workspaceId: String, role: String, expiresAt: String, createdBy: String, usedBy: String },
   [[{ code: 1 }, UNIQUE], [{ workspaceId: 1, expiresAt: 1 }]],
 );
+
+export const ResetCode = defineModel('resetcodes', { userId: String, digest: String, tries: Number, expiresAt: Date }, [
+  [{ userId: 1 }, UNIQUE],
+  [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
+]);
+
+export const AuditEntry = defineModel(
+  'audit',
+  { id: String, workspaceId: String, at: String, actorId: String, action: String, details: Object },
+  [[{ workspaceId: 1, id: -1 }]],
+  { minimize: false },
+);
+
+/** The counters of rate-limiter-flexible, declared here so that their indexes exist before the first request. */
+export const RateCounter = defineModel('ratecounters', { key: String, points: Number, expire: Date }, [
+  [{ key: 1 }, UNIQUE],
+  [{ expire: 1 }, { expireAfterSeconds: 0 }],
+]);

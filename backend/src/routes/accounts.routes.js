@@ -1,5 +1,13 @@
 import { Router } from 'express';
-import { register, showAccount, signIn, signOut } from '../controllers/accounts.controller.js';
+import {
+  deleteAccount,
+  register,
+  showAccount,
+  signIn,
+  signOut,
+  updateAccount,
+} from '../controllers/accounts.controller.js';
+import { changePassword, resetPassword } from '../controllers/passwords.controller.js';
 import { signedIn } from '../middleware/access.middleware.js';
 import { json } from '../middleware/json.middleware.js';
 
@@ -7,4 +15,8 @@ export default Router()
   .post('/auth/register', json, register)
   .post('/auth/sign-in', json, signIn)
   .post('/auth/sign-out', signedIn, signOut)
-  .get('/me', signedIn, showAccount);
+  .post('/auth/reset-password', json, resetPassword)
+  .get('/me', signedIn, showAccount)
+  .patch('/me', signedIn, json, updateAccount)
+  .delete('/me', signedIn, json, deleteAccount)
+  .post('/me/password', signedIn, json, changePassword);

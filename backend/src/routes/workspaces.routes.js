@@ -1,17 +1,24 @@
 import { Router } from 'express';
-import {
-  createInvite,
-  createWorkspace,
-  joinWorkspace,
-  listInvites,
-  revokeInvite,
-} from '../controllers/workspaces.controller.js';
+import { listAudit } from '../controllers/audit.controller.js';
+import { createInvite, listInvites, revokeInvite } from '../controllers/invites.controller.js';
+import { changeRole, issueResetCode, removeMember } from '../controllers/members.controller.js';
+import { createWorkspace, joinWorkspace, updateWorkspace } from '../controllers/workspaces.controller.js';
 import { memberWho, signedIn } from '../middleware/access.middleware.js';
+import { auditTransfer } from '../middleware/audit.middleware.js';
 import { json } from '../middleware/json.middleware.js';
 
+const teamManager = memberWho('team.manage');
+
 export default Router()
+  .use('/imports', auditTransfer('sites.import'))
+  .use('/exports', auditTransfer('report.export'))
   .post('/workspaces', signedIn, json, createWorkspace)
   .post('/workspaces/join', signedIn, json, joinWorkspace)
-  .post('/invites', memberWho('team.manage'), json, createInvite)
-  .get('/invites', memberWho('team.manage'), listInvites)
-  .delete('/invites/:code', memberWho('team.manage'), revokeInvite);
+  .patch('/workspaces/current', memberWho('workspace.manage'), json, updateWorkspace)
+  .post('/invites', teamManager, json, createInvite)
+  .get('/invites', teamManager, listInvites)
+  .delete('/invites/:code', teamManager, revokeInvite)
+  .patch('/members/:id', teamManager, json, changeRole)
+  .delete('/members/:id', teamManager, removeMember)
+  .post('/members/:id/reset-code', teamManager, issueResetCode)
+  .get('/audit', teamManager, listAudit);

@@ -3,7 +3,7 @@ import Card from '../../components/Card';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useSession } from '../../stores/session.store';
-import { ROLE_LABELS } from '../../utils/format';
+import { formatWhen, ROLE_LABELS } from '../../utils/format';
 import MenuRow from './MenuRow';
 import SignOutButton from './SignOutButton';
 
@@ -11,22 +11,35 @@ const WORKSPACE_PAGES = [
   { title: 'Team', icon: 'people-outline', screen: 'Team', needs: 'team.manage' },
   { title: 'Regions', icon: 'layers-outline', screen: 'Regions', needs: 'region.manage' },
   { title: 'Deleted sites', icon: 'trash-outline', screen: 'DeletedSites', needs: 'location.delete' },
+  { title: 'Name and time zone', icon: 'business-outline', screen: 'Workspace', needs: 'workspace.manage' },
+  { title: 'Audit log', icon: 'document-text-outline', screen: 'Audit', needs: 'team.manage' },
+];
+
+const ACCOUNT_PAGES = [
+  { title: 'Edit profile', icon: 'person-outline', screen: 'Profile' },
+  { title: 'Change password', icon: 'lock-closed-outline', screen: 'Password' },
+  { title: 'Delete my account', icon: 'close-circle-outline', screen: 'DeleteAccount' },
 ];
 
 const SettingsScreen = ({ navigation }) => {
   const { user, member, workspace } = useSession();
   if (!member) return null;
+  const link = ({ title, icon, screen }) => (
+    <MenuRow key={screen} title={title} icon={icon} onPress={() => navigation.navigate(screen)} />
+  );
   return (
     <Page title="Settings" tab>
       <Card title="Your account">
         <Text kind="section">{member.name}</Text>
         <Text kind="secondary">{user.email}</Text>
+        {user.resetIssued && (
+          <Text kind="secondary">{`${user.resetIssued.by} issued a password reset code for your account on ${formatWhen(user.resetIssued.at, workspace.timeZone)}.`}</Text>
+        )}
+        {ACCOUNT_PAGES.map(link)}
       </Card>
       <Card title={workspace.name}>
         <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>
-        {WORKSPACE_PAGES.filter(({ needs }) => can(member, needs)).map(({ title, icon, screen }) => (
-          <MenuRow key={screen} title={title} icon={icon} onPress={() => navigation.navigate(screen)} />
-        ))}
+        {WORKSPACE_PAGES.filter(({ needs }) => can(member, needs)).map(link)}
       </Card>
       <SignOutButton />
     </Page>

@@ -1,0 +1,35 @@
+import { DAY_MS, joinSchema, nowInstant, Refusal, roleSchema, toInstant, validate } from '@field-service/rules';
+import { Invite } from '../models/accounts.model.js';
+import { audit } from '../services/audit.service.js';
+import { randomCode } from '../services/codes.service.js';
+import { commit } from '../services/commit.service.js';
+import { actorWho } from '../services/team.service.js';
+
+export const createInvite = async (req, res) => {
+  const { role } = validate(roleSchema, req.body);
+  const { workspaceId, userId } = req.member;
+  let code;
+  do code = randomCode(6);
+  while (await Invite.exists({ code }));
+  const expiresAt = toInstant(Date.now() + 7 * DAY_MS);
+  const invite = { code, workspaceId, role, expiresAt, createdBy: userId, usedBy: null };
+  await commit(workspaceId, async (tx) => {
+    await tx.settle(() => actorWho(tx, req.member, 'team.manage'));
+    await Invite.create([invite], { session: tx.session });
+    await audit(req.member, 'invite.create', { role }, tx.session);
+  });
+  res.status(201).json(invite);
+};
+
+export const listInvites = async (req, res) => {
+  const unused = { workspaceId: req.member.workspaceId, usedBy: null, expiresAt: { $gt: nowInstant() } };
+  res.json({ items: await Invite.find(unused, { _id: 0 }).sort({ expiresAt: -1 }).lean(), next: null });
+};
+
+export const revokeInvite = async (req, res) => {
+  const { code } = validate(joinSchema, req.params);
+  const invite = await Invite.findOneAndDelete({ workspaceId: req.member.workspaceId, code, usedBy: null }).lean();
+  if (!invite) throw new Refusal('not_found', { what: 'invite' });
+  await audit(req.member, 'invite.revoke', { role: invite.role });
+  res.status(204).end();
+};

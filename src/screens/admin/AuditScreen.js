@@ -1,0 +1,66 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import Skeleton from '../../components/Skeleton';
+import Text from '../../components/Text';
+import { useNameOf, useZone } from '../../hooks/useLocal';
+import { http } from '../../services/http';
+import { formatWhen } from '../../utils/format';
+import AdminPage from './AdminPage';
+
+const DEEDS = {
+  'member.join': ({ role }) => `joined as ${role}`,
+  'member.role': ({ subject, from, role }) => `changed ${subject} from ${from} to ${role}`,
+  'member.remove': ({ subject }) => `removed ${subject}`,
+  'member.leave': () => 'deleted their account',
+  'invite.create': ({ role }) => `created an invite for the ${role} role`,
+  'invite.revoke': ({ role }) => `revoked an invite for the ${role} role`,
+  'reset.issue': ({ subject }) => `issued a reset code for ${subject}`,
+  'reset.use': () => 'set a new password with a reset code',
+  'workspace.update': () => 'changed the workspace settings',
+  'sites.import': () => 'imported sites',
+  'report.export': () => 'exported a report',
+  'location.delete': ({ name }) => `deleted the site ${name}`,
+};
+
+const Entry = ({ entry: { actorId, action, details, at } }) => {
+  const zone = useZone();
+  const actor = useNameOf(actorId) ?? 'Someone';
+  const subject = useNameOf(details.userId) ?? 'someone';
+  return (
+    <Card>
+      <Text>{`${actor} ${DEEDS[action]?.({ ...details, subject }) ?? action}`}</Text>
+      <Text kind="caption">{formatWhen(at, zone)}</Text>
+    </Card>
+  );
+};
+
+const AuditScreen = () => {
+  const log = useInfiniteQuery({
+    queryKey: ['audit'],
+    queryFn: async ({ pageParam }) => (await http.get('/audit', { params: { limit: 50, after: pageParam } })).data,
+    initialPageParam: '',
+    getNextPageParam: ({ next }) => next,
+  });
+  const entries = log.data?.pages.flatMap(({ items }) => items);
+  return (
+    <AdminPage title="Audit log">
+      {log.isPending && <Skeleton />}
+      {entries?.length === 0 && (
+        <EmptyState icon="document-text-outline" title="Nothing yet" hint="Changes to the team will be listed here." />
+      )}
+      {entries?.map((entry) => (
+        <Entry key={entry.id} entry={entry} />
+      ))}
+      <Notice>{log.error?.message}</Notice>
+      {log.isError && <Button title="Try again" look="secondary" onPress={() => log.refetch()} />}
+      {log.hasNextPage && (
+        <Button title="Show older" look="secondary" busy={log.isFetching} onPress={() => log.fetchNextPage()} />
+      )}
+    </AdminPage>
+  );
+};
+
+export default AuditScreen;

@@ -1,0 +1,79 @@
+import { can, counted } from '@field-service/rules';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import Text from '../../components/Text';
+import { useZone } from '../../hooks/useLocal';
+import { http } from '../../services/http';
+import { tell } from '../../services/toast';
+import { formatWhen } from '../../utils/format';
+import AdminPage from './AdminPage';
+import CodeRow from './CodeRow';
+import RemovalCard from './RemovalCard';
+import RolePicker from './RolePicker';
+import { useTeam } from './useTeam';
+
+const RoleCard = ({ member }) => {
+  const [role, setRole] = useState(member.role);
+  const save = useMutation({
+    mutationFn: () => http.patch(`/members/${member.id}`, { role }),
+    onSuccess: () => tell('Role changed'),
+  });
+  return (
+    <Card title="Role">
+      <RolePicker value={role} onChange={setRole} />
+      <Notice>{save.error?.message}</Notice>
+      <Button title="Change role" disabled={role === member.role} busy={save.isPending} onPress={() => save.mutate()} />
+    </Card>
+  );
+};
+
+const ResetCard = ({ member }) => {
+  const zone = useZone();
+  const issue = useMutation({ mutationFn: async () => (await http.post(`/members/${member.id}/reset-code`)).data });
+  const code = issue.data?.code.match(/.{4}/g).join('-');
+  return (
+    <Card title="Forgotten password">
+      <Text kind="secondary">A reset code works once, for an hour. They will see that you issued it.</Text>
+      {code && (
+        <CodeRow
+          code={code}
+          testID="reset-code"
+          detail={`Until ${formatWhen(issue.data.expiresAt, zone)}`}
+          message={`Your Field Service password reset code is ${code}. It works once, for an hour.`}
+        />
+      )}
+      <Notice>{issue.error?.message}</Notice>
+      <Button title="Create reset code" look="secondary" busy={issue.isPending} onPress={() => issue.mutate()} />
+    </Card>
+  );
+};
+
+const MemberScreen = ({ navigation, route }) => {
+  const team = useTeam();
+  const member = team.find(({ id }) => id === route.params.id);
+  if (!member) {
+    return (
+      <AdminPage title="Member">
+        <EmptyState icon="person-outline" title="No longer a member" hint="A new invite code lets them join again." />
+      </AdminPage>
+    );
+  }
+  return (
+    <AdminPage title={member.name}>
+      <Card>
+        <Text selectable>{member.email}</Text>
+        {member.phone ? <Text selectable>{member.phone}</Text> : null}
+        <Text kind="secondary">{counted(member.openTasks, 'open task')}</Text>
+      </Card>
+      <RoleCard key={member.role} member={member} />
+      {!can(member, 'team.manage') && <ResetCard member={member} />}
+      <RemovalCard member={member} others={team.filter((other) => other !== member)} onRemoved={navigation.goBack} />
+    </AdminPage>
+  );
+};
+
+export default MemberScreen;

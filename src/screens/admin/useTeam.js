@@ -1,0 +1,16 @@
+import { isOpen } from '@field-service/rules';
+import { useLocal } from '../../hooks/useLocal';
+import { byName } from '../../utils/format';
+
+/** The present members by name, each with their number of `openTasks`. */
+export const useTeam = () =>
+  useLocal(['team'], ['members', 'tasks'], (records) =>
+    records
+      .all('members')
+      .filter(({ removedAt }) => !removedAt)
+      .map((member) => ({
+        ...member,
+        openTasks: records.where('tasks', 'assigneeId', member.userId).filter(isOpen).length,
+      }))
+      .sort(byName),
+  );

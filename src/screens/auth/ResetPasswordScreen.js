@@ -1,0 +1,46 @@
+import { passwordResetSchema } from '@field-service/rules';
+import Field from '../../components/Field';
+import Text from '../../components/Text';
+import { useServerForm } from '../../hooks/useServerForm';
+import { http } from '../../services/http';
+import { admit, chooseServer } from '../../services/session';
+import { useSession } from '../../stores/session.store';
+import FormPage from '../settings/FormPage';
+import ServerField, { EMAIL_INPUT, serverSchema } from './ServerField';
+
+const schema = passwordResetSchema.extend({ server: serverSchema });
+
+const ResetPasswordScreen = () => {
+  const blank = { server: useSession.getState().serverUrl, email: '', code: '', password: '' };
+  const form = useServerForm(schema, blank, async ({ server, email, code, password }) => {
+    await chooseServer(server);
+    await http.post('/auth/reset-password', { email, code, password });
+    await admit('/auth/sign-in', { email, password });
+  });
+  const { control } = form;
+  return (
+    <FormPage title="Reset password" action="Set new password" look="secondary" form={form}>
+      <Text kind="secondary">Ask your admin for a reset code. If you are an admin, ask whoever runs the server.</Text>
+      <ServerField control={control} />
+      <Field control={control} {...EMAIL_INPUT} />
+      <Field
+        control={control}
+        name="code"
+        label="Reset code"
+        icon="key-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Field
+        control={control}
+        name="password"
+        label="New password"
+        icon="lock-closed-outline"
+        secret
+        autoComplete="new-password"
+      />
+    </FormPage>
+  );
+};
+
+export default ResetPasswordScreen;

@@ -1,0 +1,25 @@
+import { accountDeletionSchema } from '@field-service/rules';
+import Field from '../../components/Field';
+import Text from '../../components/Text';
+import { useServerForm } from '../../hooks/useServerForm';
+import { http } from '../../services/http';
+import { leave } from '../../services/session';
+import FormPage from './FormPage';
+
+const DeleteAccountScreen = () => {
+  const form = useServerForm(accountDeletionSchema, { password: '' }, async (data) => {
+    await http.delete('/me', { data });
+    await leave();
+  });
+  return (
+    <FormPage title="Delete account" action="Delete for good" look="danger" form={form}>
+      <Text>
+        Your e-mail, phone number and position are erased, your open tasks become unassigned, and unsent work is lost.
+        Your name stays on the work that you did. This cannot be undone.
+      </Text>
+      <Field control={form.control} name="password" label="Password" secret autoComplete="current-password" />
+    </FormPage>
+  );
+};
+
+export default DeleteAccountScreen;

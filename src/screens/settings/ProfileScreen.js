@@ -1,0 +1,24 @@
+import { profileSchema } from '@field-service/rules';
+import Field from '../../components/Field';
+import { useMe } from '../../hooks/useLocal';
+import { useServerForm } from '../../hooks/useServerForm';
+import { http } from '../../services/http';
+import { tell } from '../../services/toast';
+import FormPage from './FormPage';
+
+const ProfileScreen = ({ navigation }) => {
+  const me = useMe();
+  const form = useServerForm(profileSchema, { name: me?.name, phone: me?.phone ?? '' }, async (profile) => {
+    await http.patch('/me', profile);
+    tell('Profile saved');
+    navigation.goBack();
+  });
+  return (
+    <FormPage title="Your profile" action="Save profile" form={form}>
+      <Field control={form.control} name="name" label="Name" autoComplete="name" />
+      <Field control={form.control} name="phone" label="Phone (optional)" inputMode="tel" autoComplete="tel" />
+    </FormPage>
+  );
+};
+
+export default ProfileScreen;
