@@ -3,12 +3,14 @@ import accounts from './accounts.routes.js';
 import imports from './imports.routes.js';
 import positions from './positions.routes.js';
 import records from './records.routes.js';
+import reports from './reports.routes.js';
 import workspaces from './workspaces.routes.js';
 
 const api = Router().get('/health', (req, res) => res.json({ status: 'ok' }));
 api.use(records);
 api.use(imports);
 api.use(positions);
+api.use(reports);
 api.use(accounts);
 api.use(workspaces);
 

@@ -1,1 +1,3 @@
-export default { tabs: {}, screens: {} };
+import ReportsScreen from '../../screens/reports/ReportsScreen';
+
+export default { tabs: { Reports: { component: ReportsScreen, icon: 'bar-chart' } }, screens: {} };

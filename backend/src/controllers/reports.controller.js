@@ -1,0 +1,36 @@
+import { can, LIMITS, numberBetween, validate } from '@field-service/rules';
+import { reportFilterSchema } from '@field-service/rules/reports.js';
+import { z } from 'zod';
+import { buildExport } from '../services/exports/exports.service.js';
+import { figuresOf } from '../services/report-figures.service.js';
+import { visitRows } from '../services/report-rows.service.js';
+import { selectForReport } from '../services/report-selection.service.js';
+
+const historyQuery = z.object({
+  limit: z.coerce
+    .number()
+    .pipe(numberBetween('Limit', 1, LIMITS.exportRows).int())
+    .default(20),
+});
+
+const selectionOf = (req) => selectForReport(req.member, validate(reportFilterSchema, req.query));
+
+export const showReport = async (req, res) => {
+  const { perUser, ...figures } = await figuresOf(await selectionOf(req));
+  res.json({ ...figures, ...(can(req.member, 'report.perUser') && { perUser }) });
+};
+
+/** The newest visits of a report, with names in place of ids. */
+export const showVisitHistory = async (req, res) => {
+  const { limit } = validate(historyQuery, req.query);
+  res.json({ items: await visitRows(await selectionOf(req), limit) });
+};
+
+export const exportAs = (format) => async (req, res) => {
+  const selection = await selectionOf(req);
+  const { bytes, rowCount, truncated } = await buildExport(selection, format);
+  res
+    .attachment(`report-${selection.filter.from}-to-${selection.filter.to}.${format}`)
+    .set({ 'X-Row-Count': rowCount, 'X-Truncated': truncated })
+    .send(bytes);
+};

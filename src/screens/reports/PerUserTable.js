@@ -1,0 +1,49 @@
+import { formatCount } from '@field-service/rules';
+import { formatMinutes } from '@field-service/rules/reports.js';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { colours, space } from '../../theme';
+
+const COLUMNS = [
+  ['Visits', (user) => formatCount(user.visitCount)],
+  ['Completed', (user) => formatCount(user.tasksCompleted)],
+  ['Average', (user) => formatMinutes(user.averageCompletionMin)],
+  ['Overdue', (user) => formatCount(user.overdue)],
+];
+
+const describe = (user) => [user.name, ...COLUMNS.map(([title, read]) => `${title}: ${read(user)}`)].join(', ');
+
+/** Each name has a line of its own above its figures, so that long names fit a small phone. */
+const PerUserTable = ({ users }) => (
+  <Card title="Per user">
+    <Row aria-hidden style={styles.cells}>
+      {COLUMNS.map(([title]) => (
+        <Text key={title} kind="caption" style={styles.cell}>
+          {title}
+        </Text>
+      ))}
+    </Row>
+    {users.map((user) => (
+      <View key={user.userId ?? 'unassigned'} accessible role="group" aria-label={describe(user)} style={styles.user}>
+        <Text kind="label">{user.name}</Text>
+        <Row style={styles.cells}>
+          {COLUMNS.map(([title, read]) => (
+            <Text key={title} kind="secondary" style={styles.cell}>
+              {read(user)}
+            </Text>
+          ))}
+        </Row>
+      </View>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  user: { gap: space.tight, paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
+  cells: { gap: 0 },
+  cell: { flex: 1 },
+});
+
+export default PerUserTable;
