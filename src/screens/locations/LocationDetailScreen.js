@@ -1,0 +1,96 @@
+import { byUrgency, isOpen, Refusal } from '@field-service/rules';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Confirm from '../../components/Confirm';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import Text from '../../components/Text';
+import { useCan, useLocal, useRecord } from '../../hooks/useLocal';
+import { useOperation } from '../../hooks/useOperation';
+import { tell, warn } from '../../services/toast';
+import { colours } from '../../theme';
+import TaskCard from '../tasks/TaskCard';
+import RestoreButton from './RestoreButton';
+import SiteActions from './SiteActions';
+import SiteSummary from './SiteSummary';
+import SiteVisits from './SiteVisits';
+import Unavailable, { NO_SITE } from './Unavailable';
+
+const VISITS_SHOWN = 10;
+const TASKS_PER_PAGE = 20;
+
+const newestFirst = (a, b) => (a.at < b.at) - (a.at > b.at);
+
+const LocationDetailScreen = ({ navigation, route }) => {
+  const { id } = route.params;
+  const site = useRecord('locations', id);
+  const tasks = useLocal(['openTasksAtSite', id], ['tasks'], (records) =>
+    records.where('tasks', 'locationId', id).filter(isOpen).sort(byUrgency),
+  );
+  const visits = useLocal(['lastVisitsToSite', id], ['visits'], (records) =>
+    records.where('visits', 'locationId', id).sort(newestFirst).slice(0, VISITS_SHOWN),
+  );
+  const mayEdit = useCan('location.edit');
+  const mayDelete = useCan('location.delete');
+  const { run } = useOperation();
+  const [deleting, setDeleting] = useState(false);
+  const [tasksShown, setTasksShown] = useState(TASKS_PER_PAGE);
+  if (!site) return <Unavailable title="Site" reason={NO_SITE} onBack={navigation.goBack} />;
+
+  const askToDelete = () =>
+    tasks.length
+      ? warn(new Refusal('location_has_open_tasks', { name: site.name, count: tasks.length }).message)
+      : setDeleting(true);
+  const remove = async () => {
+    setDeleting(false);
+    if (!(await run('location.delete', { id }))) return;
+    tell(`${site.name} deleted`);
+    navigation.goBack();
+  };
+  const edit = mayEdit && !site.deleted && (
+    <Button
+      title="Edit site"
+      icon="create-outline"
+      iconOnly
+      look="secondary"
+      onPress={() => navigation.navigate('LocationForm', { id })}
+    />
+  );
+
+  return (
+    <Page title={site.name} onBack={navigation.goBack} actions={edit}>
+      {site.deleted && <Notice colour={colours.warning}>{new Refusal('location_deleted', site).message}</Notice>}
+      <SiteSummary site={site} lastVisit={visits[0]} />
+      {site.deleted ? mayDelete && <RestoreButton site={site} /> : <SiteActions site={site} />}
+      {site.notes ? (
+        <Card title="Notes">
+          <Text selectable>{site.notes}</Text>
+        </Card>
+      ) : null}
+      <Text kind="section" role="heading">{`Open tasks (${tasks.length})`}</Text>
+      {tasks.slice(0, tasksShown).map((task) => (
+        <TaskCard key={task.id} task={task} />
+      ))}
+      {!tasks.length && <Text kind="secondary">No open tasks to show here.</Text>}
+      {tasks.length > tasksShown && (
+        <Button title="Show more tasks" look="link" onPress={() => setTasksShown(tasksShown + TASKS_PER_PAGE)} />
+      )}
+      <SiteVisits visits={visits} />
+      {mayDelete && !site.deleted && (
+        <Button title="Delete site" icon="trash-outline" look="danger" onPress={askToDelete} />
+      )}
+      {deleting && (
+        <Confirm
+          title={`Delete ${site.name}?`}
+          message="It leaves the map and its history stays in reports. An admin can restore it."
+          action="Delete"
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default LocationDetailScreen;

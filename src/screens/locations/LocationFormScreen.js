@@ -1,0 +1,78 @@
+import { useController } from 'react-hook-form';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Confirm from '../../components/Confirm';
+import Dialog from '../../components/Dialog';
+import Field from '../../components/Field';
+import Page from '../../components/Page';
+import Select from '../../components/Select';
+import Text from '../../components/Text';
+import { useCan, useRecord } from '../../hooks/useLocal';
+import AddressField from './AddressField';
+import PositionFields from './PositionFields';
+import Unavailable, { NO_SITE, NOT_ALLOWED } from './Unavailable';
+import { useRegions } from './useRegions';
+import { useSiteForm } from './useSiteForm';
+
+const RegionField = ({ control }) => {
+  const { field } = useController({ control, name: 'regionId' });
+  const options = [
+    { value: null, title: 'No region' },
+    ...useRegions().map(({ id, name }) => ({ value: id, title: name })),
+  ];
+  return <Select label="Region" options={options} value={field.value} onChange={field.onChange} />;
+};
+
+const SiteForm = ({ title, site, onBack }) => {
+  const { control, coordinates, town, place, submit, busy, townQuestion, leaveQuestion } = useSiteForm(site);
+  return (
+    <Page title={title} onBack={onBack}>
+      <Card title="Site">
+        <Field control={control} name="name" label="Name" />
+        <Field control={control} name="type" label="Type" placeholder="For example, substation" />
+        <Field
+          control={control}
+          name="code"
+          label="Code"
+          placeholder="Your own reference, if any"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <RegionField control={control} />
+      </Card>
+      <Card title="Position">
+        <AddressField control={control} onFound={place} />
+        <PositionFields control={control} siteId={site?.id} coordinates={coordinates} town={town} onPlace={place} />
+      </Card>
+      <Field control={control} name="notes" label="Notes" placeholder="Access, hazards, contacts" multiline />
+      <Button title="Save site" busy={busy} onPress={submit} />
+      {townQuestion && (
+        <Dialog title="Save at the town centre?" onClose={townQuestion.onClose}>
+          <Text kind="secondary">{`The pin marks the centre of ${town}, not a street address. Directions will lead there.`}</Text>
+          <Button title="Move the pin" onPress={townQuestion.onClose} />
+          <Button title="Save at town centre" look="secondary" onPress={townQuestion.onConfirm} />
+        </Dialog>
+      )}
+      {leaveQuestion && (
+        <Confirm
+          title="Discard your changes?"
+          message="They have not been saved."
+          action="Discard"
+          {...leaveQuestion}
+        />
+      )}
+    </Page>
+  );
+};
+
+const LocationFormScreen = ({ navigation, route }) => {
+  const id = route.params?.id;
+  const site = useRecord('locations', id);
+  const mayEdit = useCan('location.edit');
+  const page = { title: id ? 'Edit site' : 'New site', onBack: navigation.goBack };
+  if (!mayEdit) return <Unavailable {...page} reason={NOT_ALLOWED} />;
+  if (id && !site) return <Unavailable {...page} reason={NO_SITE} />;
+  return <SiteForm key={id} {...page} site={site} />;
+};
+
+export default LocationFormScreen;

@@ -1,0 +1,87 @@
+import { codeKeyOf, DEFAULT_RADIUS_M, locationSchema, parsePoint, Refusal, writePoint } from '@field-service/rules';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { editOf, useOperation } from '../../hooks/useOperation';
+import { tell } from '../../services/toast';
+import { useRecords } from '../../stores/records.store';
+
+const schema = locationSchema.omit({ lat: true, lng: true }).extend({
+  coordinates: z.string().refine((text) => parsePoint(text) !== null, {
+    error: 'Tap the map, or enter a latitude (-90 to 90) and longitude (-180 to 180), such as 52.1, -1.3.',
+  }),
+});
+
+const valuesOf = (site) => ({
+  name: site?.name ?? '',
+  code: site?.code ?? '',
+  type: site?.type ?? '',
+  address: site?.address ?? '',
+  regionId: site?.regionId ?? null,
+  coordinates: site ? writePoint(site) : '',
+  radiusM: site?.radiusM ?? DEFAULT_RADIUS_M,
+  notes: site?.notes ?? '',
+});
+
+const holderOf = (code, id) =>
+  code &&
+  useRecords
+    .getState()
+    .records.where('locations', 'codeKey', codeKeyOf({ code }))
+    .find((other) => other.id !== id);
+
+/** The site form's values, its saving, and the two questions it may ask: about a town centre, and about leaving. */
+export const useSiteForm = (site) => {
+  const navigation = useNavigation();
+  // Edits are measured against the site as it was opened, so a teammate's change to another field stands.
+  const [opened] = useState(site);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: valuesOf(opened), mode: 'onTouched' });
+  const { run, isPending } = useOperation();
+  const [match, setMatch] = useState(null);
+  const [unconfirmed, setUnconfirmed] = useState(null);
+  const [leaving, setLeaving] = useState(null);
+  const saved = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, ({ data }) =>
+    saved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  const coordinates = form.watch('coordinates');
+  const town = match?.precision === 'town' && writePoint(match) === coordinates ? match.label : null;
+
+  const place = (point) => {
+    form.setValue('coordinates', writePoint(point), { shouldDirty: true, shouldValidate: true });
+    setMatch(point);
+  };
+
+  const save = async ({ coordinates: written, ...fields }) => {
+    setUnconfirmed(null);
+    const isUnmoved = opened && written === writePoint(opened);
+    const values = { ...fields, ...(!isUnmoved && parsePoint(written)) };
+    const record = await (opened ? run('location.update', ...editOf(opened, values)) : run('location.create', values));
+    if (!record) return;
+    saved.current = true;
+    tell('Site saved');
+    navigation.goBack();
+  };
+
+  const submit = form.handleSubmit((values) => {
+    const holder = holderOf(values.code, opened?.id);
+    if (holder)
+      return form.setError('code', { message: new Refusal('code_taken', holder).message }, { shouldFocus: true });
+    return town ? setUnconfirmed(values) : save(values);
+  });
+
+  return {
+    control: form.control,
+    coordinates,
+    town,
+    place,
+    submit,
+    busy: isPending,
+    townQuestion: unconfirmed && { onConfirm: () => save(unconfirmed), onClose: () => setUnconfirmed(null) },
+    leaveQuestion: leaving && { onConfirm: () => navigation.dispatch(leaving), onClose: () => setLeaving(null) },
+  };
+};
