@@ -8,17 +8,34 @@ export const NO_FILTERS = { assigneeId: null, status: null, regionId: null, due:
 export const DUE_LABELS = { overdue: 'Overdue', today: 'Today', week: 'This week', later: 'Later', none: 'No date' };
 const GROUP_LABELS = { ...DUE_LABELS, done: 'Done' };
 
-// Records are never mutated, so each is folded once however often the search changes.
-const searchTexts = new WeakMap();
-const mentions = (record, word) => {
-  if (!record) return false;
-  if (!searchTexts.has(record)) searchTexts.set(record, fold(record.title ?? `${record.name} ${record.code ?? ''}`));
-  return searchTexts.get(record).includes(word);
+// Many tasks share a title or a site, so each title and each site is searched once.
+const searcher = (search, siteOf) => {
+  const words = fold(search).split(/\s+/).filter(Boolean);
+  if (!words.length) return null;
+  const missingByTitle = new Map();
+  const siteTexts = new Map();
+  return (task) => {
+    let missing = missingByTitle.get(task.title);
+    if (!missing) {
+      const title = fold(task.title);
+      missing = words.filter((word) => !title.includes(word));
+      missingByTitle.set(task.title, missing);
+    }
+    if (!missing.length) return true;
+    let text = siteTexts.get(task.locationId);
+    if (text === undefined) {
+      const site = siteOf(task);
+      text = site ? fold(`${site.name} ${site.code ?? ''}`) : '';
+      siteTexts.set(task.locationId, text);
+    }
+    for (let index = 0; index < missing.length; index += 1) if (!text.includes(missing[index])) return false;
+    return true;
+  };
 };
 
 /** The tasks that pass every filter. Each word of the search must be in the title, or the site's name or code. */
 export const filterTasks = (tasks, { assigneeId, status, regionId, due, search }, { siteOf, groupOf }) => {
-  const words = fold(search).split(/\s+/).filter(Boolean);
+  const matches = searcher(search, siteOf);
   const isDue = (group) => group === due || (due === 'week' && group === 'today');
   return tasks.filter(
     (task) =>
@@ -26,7 +43,7 @@ export const filterTasks = (tasks, { assigneeId, status, regionId, due, search }
       (!assigneeId || (task.assigneeId ?? NONE) === assigneeId) &&
       (!due || isDue(groupOf(task))) &&
       (!regionId || (siteOf(task)?.regionId ?? NONE) === regionId) &&
-      (!words.length || words.every((word) => mentions(task, word) || mentions(siteOf(task), word))),
+      (!matches || matches(task)),
   );
 };
 

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { can, memberAsSeenBy, OPERATIONS } from '../index.js';
+import { createWorld } from './support/world.js';
+
+// prettier-ignore
+const ANSWERS = {
+  //                   admin  editor viewer
+  'task.see':         ['all', 'all', 'own'],
+  'visit.see':        ['all', 'all', 'own'],
+  'contact.see':      ['all', 'all', 'own'],
+  'position.see':     ['all', 'all', 'no'],
+  'location.edit':    ['all', 'all', 'no'],
+  'location.import':  ['all', 'all', 'no'],
+  'location.delete':  ['all', 'no',  'no'],
+  'task.edit':        ['all', 'all', 'no'],
+  'task.reopen':      ['all', 'all', 'no'],
+  'task.work':        ['all', 'all', 'own'],
+  'visit.log':        ['all', 'all', 'all'],
+  'route.save':       ['all', 'all', 'all'],
+  'route.delete':     ['all', 'all', 'own'],
+  'report.perUser':   ['all', 'all', 'no'],
+  'report.export':    ['all', 'all', 'no'],
+  'region.manage':    ['all', 'no',  'no'],
+  'team.manage':      ['all', 'no',  'no'],
+  'workspace.manage': ['all', 'no',  'no'],
+};
+
+const recordOf = (userId) => ({ userId, assigneeId: userId, createdBy: userId });
+const answer = (member, action) => {
+  if (can(member, action, recordOf('them'))) return 'all';
+  return can(member, action, recordOf('me')) ? 'own' : 'no';
+};
+
+for (const [action, expected] of Object.entries(ANSWERS)) {
+  test(`who may ${action}`, () => {
+    assert.deepEqual(
+      ['admin', 'editor', 'viewer'].map((role) => answer({ userId: 'me', role }, action)),
+      expected,
+    );
+    for (const outsider of [null, { userId: 'me', role: 'owner' }, { userId: 'me', role: 'admin', removedAt: '2026' }])
+      assert.equal(answer(outsider, action), 'no');
+  });
+}
+
+test('each role is refused exactly these operations', () => {
+  const refused = (who) =>
+    [...OPERATIONS.keys()].filter((op) => createWorld().act(who, op, {}).refusal.code === 'forbidden').sort();
+  const adminOnly = ['location.delete', 'location.restore', 'region.create', 'region.delete', 'region.update'];
+  const editing = ['location.create', 'location.update', 'task.create', 'task.delete', 'task.update'];
+  assert.deepEqual(refused('admin'), []);
+  assert.deepEqual(refused('editor'), adminOnly);
+  assert.deepEqual(refused('viewer'), [...adminOnly, ...editing].sort());
+  assert.equal(refused('gone').length, OPERATIONS.size);
+});
+
+test("contact details are hidden from viewers, and a removed member's from everyone", () => {
+  const member = { userId: 'them', name: 'Them', email: 'them@example.com' };
+  const emailFor = (role, extra) => memberAsSeenBy({ userId: 'me', role }, { ...member, ...extra }).email;
+  assert.equal(emailFor('editor'), 'them@example.com');
+  assert.equal(emailFor('viewer'), undefined);
+  assert.equal(emailFor('admin', { removedAt: '2026' }), undefined);
+});

@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { byUrgency, isOverdue } from '../index.js';
+import { createWorld, minute } from './support/world.js';
+
+const worldAt = (status) => {
+  const world = createWorld();
+  if (status !== 'pending') world.move('viewer', 'pending', 'active');
+  if (status === 'completed') world.move('viewer', 'active', 'completed');
+  return world;
+};
+
+// prettier-ignore
+const MOVES = [
+  // from       to           editor             the assignee
+  ['pending',   'pending',   'status_repeated', 'status_repeated'],
+  ['pending',   'active',    'ok',              'ok'],
+  ['pending',   'completed', 'status_jump',     'status_jump'],
+  ['active',    'pending',   'ok',              'ok'],
+  ['active',    'active',    'status_repeated', 'status_repeated'],
+  ['active',    'completed', 'ok',              'ok'],
+  ['completed', 'pending',   'status_jump',     'status_jump'],
+  ['completed', 'active',    'ok',              'forbidden'],
+  ['completed', 'completed', 'task_completed',  'task_completed'],
+];
+
+for (const [from, to, editor, viewer] of MOVES) {
+  test(`${from} to ${to}`, () => {
+    for (const [who, expected] of Object.entries({
+      admin: editor,
+      editor,
+      viewer,
+      other: 'not_found',
+      gone: 'forbidden',
+    })) {
+      const world = worldAt(from);
+      assert.equal(world.move(who, from, to).refusal?.code ?? 'ok', expected, who);
+      assert.equal(world.task().status, expected === 'ok' ? to : from, who);
+    }
+  });
+}
+
+test('the second of two completions is told who was first', () => {
+  const world = worldAt('completed');
+  assert.equal(world.move('editor', 'active', 'completed').refusal.message, 'viewer has already completed this task.');
+  assert.deepEqual(
+    world.history().map(({ action }) => action),
+    ['started', 'completed'],
+  );
+});
+
+test("an editor's stale Start does not reopen finished work", () => {
+  const world = worldAt('completed');
+  assert.equal(world.move('editor', 'pending', 'active').refusal.code, 'task_completed');
+  assert.equal(world.task().status, 'completed');
+});
+
+test('completedAt is when the button was tapped, not when it arrived', () => {
+  const world = worldAt('active');
+  world.move('viewer', 'active', 'completed', { at: minute(10), now: minute(480) });
+  assert.equal(world.task().completedAt, '2026-03-02T09:10:00.000Z');
+});
+
+test('reopening clears the completion and keeps the first start', () => {
+  const world = worldAt('completed');
+  const { startedAt } = world.task();
+  const { record } = world.move('editor', 'completed', 'active');
+  assert.deepEqual([record.startedAt, record.completedAt, record.completedBy], [startedAt, null, null]);
+});
+
+test('reassigning an active task returns it to pending', () => {
+  assert.equal(worldAt('active').edit('editor', { assigneeId: 'other' }).record.status, 'pending');
+});
+
+test('a hand-over does not take a task that was finished meanwhile', () => {
+  const base = { assigneeId: 'viewer', status: 'active' };
+  assert.equal(worldAt('completed').edit('editor', { assigneeId: 'other' }, { base }).refusal.code, 'task_completed');
+});
+
+test("a former assignee's offline note is kept, and their completion is refused but recorded", () => {
+  const world = worldAt('active');
+  world.edit('editor', { assigneeId: 'other' }, { now: minute(60) });
+  const offline = { at: minute(30), now: minute(90) };
+  const note = { id: 'note', taskId: 'task', text: 'Seal replaced' };
+  assert.equal(world.act('viewer', 'note.create', note, offline).record.text, 'Seal replaced');
+  assert.equal(world.move('viewer', 'active', 'completed', offline).refusal.code, 'task_reassigned');
+  assert.equal(world.history().at(-1).action, 'completion_refused');
+  assert.equal(
+    world.act('viewer', 'note.create', { ...note, id: 'late' }, { now: minute(99) }).refusal.code,
+    'not_found',
+  );
+});
+
+test('a task cannot name a deleted or unknown site, or a removed or unknown person', () => {
+  const world = createWorld();
+  world.act('admin', 'location.create', { id: 'old', name: 'Old pump', lat: 0, lng: 0 });
+  world.act('admin', 'location.delete', { id: 'old' });
+  for (const [fields, code] of [
+    [{ locationId: 'old' }, 'location_deleted'],
+    [{ locationId: 'elsewhere' }, 'not_found'],
+    [{ assigneeId: 'gone' }, 'invalid'],
+    [{ assigneeId: 'stranger' }, 'invalid'],
+  ]) {
+    assert.equal(
+      world.act('editor', 'task.create', { id: 'new', title: 'Paint', locationId: 'site', ...fields }).refusal.code,
+      code,
+    );
+    assert.equal(world.edit('editor', fields).refusal.code, code);
+  }
+});
+
+test('a completed task cannot be removed, nor reopened at a deleted site', () => {
+  const world = worldAt('completed');
+  assert.equal(world.act('editor', 'task.delete', { id: 'task' }).refusal.code, 'task_completed');
+  world.act('admin', 'location.delete', { id: 'site' });
+  assert.equal(world.move('editor', 'completed', 'active').refusal.code, 'location_deleted');
+});
+
+test('a note has 1 to 2,000 characters', () => {
+  const add = (text) => createWorld().act('viewer', 'note.create', { id: 'n', taskId: 'task', text }).refusal?.code;
+  assert.deepEqual([' ', 'x'.repeat(2000), 'x'.repeat(2001)].map(add), ['invalid', undefined, 'invalid']);
+});
+
+test('overdue means open and due before now', () => {
+  const overdue = (status, dueAt) => isOverdue({ status, dueAt }, minute(5));
+  assert.equal(overdue('active', minute(4)), true);
+  assert.equal(overdue('active', minute(5)), false);
+  assert.equal(overdue('completed', minute(4)), false);
+  assert.equal(overdue('pending', null), false);
+});
+
+test('urgency is earliest due first, undated last, and active on a tie', () => {
+  const tasks = [
+    { id: 'd', status: 'active', dueAt: null },
+    { id: 'c', status: 'pending', dueAt: minute(2) },
+    { id: 'b', status: 'active', dueAt: minute(2) },
+    { id: 'a', status: 'pending', dueAt: minute(1) },
+  ];
+  assert.deepEqual(
+    tasks.sort(byUrgency).map(({ id }) => id),
+    ['a', 'b', 'c', 'd'],
+  );
+});
