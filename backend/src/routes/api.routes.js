@@ -2,6 +2,7 @@ import { Router } from 'express';
 import accounts from './accounts.routes.js';
 import imports from './imports.routes.js';
 import positions from './positions.routes.js';
+import geocode from './geocode.routes.js';
 import records from './records.routes.js';
 import reports from './reports.routes.js';
 import workspaces from './workspaces.routes.js';
@@ -12,6 +13,7 @@ api.use(imports);
 api.use(positions);
 api.use(reports);
 api.use(accounts);
+api.use(geocode);
 api.use(workspaces);
 
 export default api;
