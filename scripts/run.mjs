@@ -15,6 +15,7 @@ const COMMANDS = {
   demo: withBrowserApp(() => import('./demo.mjs')),
   e2e: withBrowserApp(() => runNode('node_modules/@playwright/test/cli.js', 'test', ...args)),
   bench: () => import('../bench/run.mjs'),
+  cli: () => runNode('backend/cli.js', ...args),
   test: () => import('./test.mjs'),
   phone: () => runNode(EXPO, 'start', '--dev-client', ...args),
   bundles: () => runNode(EXPO, 'export', '-p', 'ios', '-p', 'android', '--output-dir', '.expo/bundles', ...args),

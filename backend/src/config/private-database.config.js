@@ -17,6 +17,13 @@ const secretIn = (path) => {
   return readFileSync(path, 'utf8');
 };
 
+const passwordOf = (dataDir) => secretIn(join(dataDir, 'db.password'));
+
+const uriOf = (dataDir, port) =>
+  `mongodb://${USER}:${passwordOf(dataDir)}@127.0.0.1:${port}/field-service?authSource=admin&directConnection=true`;
+
+const lockOptions = (dataDir) => ({ lockfilePath: join(dataDir, 'server.lock'), stale: 5000 });
+
 const withAdmin = async (uri, work, timeoutMs = 60_000) => {
   const client = new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: timeoutMs });
   try {
@@ -73,8 +80,7 @@ const stopOrphan = async (uri, dbPath) => {
 const lockFolder = (dataDir) =>
   lockfile
     .lock(dataDir, {
-      lockfilePath: join(dataDir, 'server.lock'),
-      stale: 5000,
+      ...lockOptions(dataDir),
       retries: { retries: 14, factor: 1, minTimeout: 500 },
       // A laptop waking from sleep looks like a lost lock. MongoDB's own lock still guards the files.
       onCompromised: () => {},
@@ -90,9 +96,8 @@ export const startPrivateDatabase = async (dataDir) => {
   const unlock = await lockFolder(dataDir);
   const [keyFile, portFile, logFile] = ['db.key', 'db.port', 'db.log'].map((name) => join(dataDir, name));
   secretIn(keyFile);
-  const password = secretIn(join(dataDir, 'db.password'));
-  const uriAt = (port) =>
-    `mongodb://${USER}:${password}@127.0.0.1:${port}/field-service?authSource=admin&directConnection=true`;
+  const password = passwordOf(dataDir);
+  const uriAt = (port) => uriOf(dataDir, port);
   const lastPort = existsSync(portFile) ? Number(readFileSync(portFile, 'utf8')) : undefined;
   if (lastPort) await stopOrphan(uriAt(lastPort), dbPath);
   const port = await getPort({ port: lastPort, host: '127.0.0.1' });
@@ -119,3 +124,9 @@ export const startPrivateDatabase = async (dataDir) => {
   writeFileSync(portFile, String(port));
   return { uri: uriAt(port), stop };
 };
+
+/** The private database of a running server, or else one started for the caller to stop. */
+export const reachPrivateDatabase = async (dataDir) =>
+  existsSync(dataDir) && (await lockfile.check(dataDir, lockOptions(dataDir)))
+    ? { uri: uriOf(dataDir, readFileSync(join(dataDir, 'db.port'), 'utf8')), stop: async () => {} }
+    : startPrivateDatabase(dataDir);
