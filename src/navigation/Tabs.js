@@ -16,6 +16,8 @@ const tabBar = (props) => (
 
 const optionsOf = (name, icon) => ({
   tabBarAccessibilityLabel: `${name} tab`,
+  // The Tasks tab sets its own overdue badge, so it is mounted from the start.
+  lazy: name !== 'Tasks',
   tabBarIcon: ({ focused, color }) => <Icon name={focused ? icon : `${icon}-outline`} size={22} colour={color} />,
 });
 
