@@ -18,6 +18,11 @@ const OTHER_NAMES = {
 };
 const AREA_KIND = /^(state|province|provincia|county|region) (of|di|de) | (province|county|region|state|oblast)$/;
 
+// Villages are found by their own names only, which keeps the index small.
+const MIN_TRANSLATED_POPULATION = 5_000;
+// Other names include airport codes and, in lower case, machine transliterations.
+const isSpelling = (name) => !/^([A-Z]{0,4}$|[a-z])/.test(name);
+
 const add = (index, key, value) => {
   const values = index.get(key);
   if (!values) index.set(key, [value]);
@@ -42,7 +47,7 @@ const readPlaces = () => {
       county,
       population: Number(population),
     };
-    const spellings = others.split(',').filter((other) => other && !/^[A-Z]{2,4}$/.test(other));
+    const spellings = place.population < MIN_TRANSLATED_POPULATION ? [] : others.split(',').filter(isSpelling);
     for (const spelling of new Set([name, ascii, ...spellings])) add(places, keyOf(spelling), place);
     countries.add(country);
   }
