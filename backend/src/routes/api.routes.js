@@ -9,11 +9,12 @@ import workspaces from './workspaces.routes.js';
 
 const api = Router().get('/health', (req, res) => res.json({ status: 'ok' }));
 api.use(records);
+// Ahead of imports and reports, whose transfers it writes to the audit log.
+api.use(workspaces);
 api.use(imports);
 api.use(positions);
 api.use(reports);
 api.use(accounts);
 api.use(geocode);
-api.use(workspaces);
 
 export default api;
