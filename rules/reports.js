@@ -41,7 +41,7 @@ export const formatMinutes = (minutes) => {
 /** What to tell the reader when an export cannot hold all of a report's rows, otherwise null. */
 export const truncationNotice = ({ visitCount, taskCount }) =>
   visitCount + taskCount > LIMITS.exportRows
-    ? `This export is truncated to the newest ${formatCount(LIMITS.exportRows)} of ${formatCount(visitCount + taskCount)} rows. Narrow the filter to get the rest.`
+    ? `This export is truncated to ${formatCount(LIMITS.exportRows)} of ${formatCount(visitCount + taskCount)} rows. Narrow the filter to get the rest.`
     : null;
 
 /** Divides an export's rows between visits and tasks, so that neither crowds out the other. */

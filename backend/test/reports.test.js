@@ -145,7 +145,7 @@ test('visits to a deleted site by a removed member are still counted and named',
   const { admin, viewer, site, addVisits } = await crew();
   await addVisits([{}]);
   assert.equal((await admin.delete(`/locations/${site.id}`)).status, 204);
-  await RECORDS.members.collection.updateOne({ userId: viewer.user.id }, { $set: { removedAt: MONDAY_0030 } });
+  assert.equal((await admin.delete(`/members/${viewer.member.id}`)).status, 204);
   assert.equal((await admin.get(`/reports?${WEEK}`)).body.perUser[0].name, 'Crew viewer');
   const [visit] = (await admin.get(`/reports/visits?${WEEK}`)).body.items;
   assert.deepEqual([visit.location, visit.user], [NAME, 'Crew viewer']);

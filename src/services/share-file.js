@@ -5,6 +5,6 @@ import { shareAsync } from 'expo-sharing';
 export const shareFile = async ({ name, bytes, mimeType, uti }) => {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
 };
