@@ -3,7 +3,8 @@
 const RADIANS = Math.PI / 180;
 const MAX_LAT = 85;
 const METRES_PER_DEGREE = 111_195;
-const SMALLEST_SPAN = 0.002;
+const SMALLEST_MARGIN = 0.0003;
+const AROUND_ONE_SPOT_M = 500;
 const MARGIN = 0.15;
 
 export const WORLD = { west: -170, east: 170, south: -55, north: 72 };
@@ -27,8 +28,9 @@ export const fitBounds = (points) => {
   }
   const south = points.reduce((least, point) => Math.min(least, point.lat), 90);
   const north = points.reduce((most, point) => Math.max(most, point.lat), -90);
-  const across = Math.min(Math.max((east - west) * MARGIN, SMALLEST_SPAN / 2), (360 - (east - west)) / 2);
-  const up = Math.max((north - south) * MARGIN, SMALLEST_SPAN / 2);
+  if (west === east && south === north) return boundsAround(points[0], AROUND_ONE_SPOT_M);
+  const across = Math.min(Math.max((east - west) * MARGIN, SMALLEST_MARGIN), (360 - (east - west)) / 2);
+  const up = Math.max((north - south) * MARGIN, SMALLEST_MARGIN);
   return {
     west: west - across,
     east: east + across,

@@ -1,1 +1,3 @@
-export default { tabs: {}, screens: {} };
+import MapScreen from '../../screens/map/MapScreen';
+
+export default { tabs: { Map: { component: MapScreen, icon: 'map' } }, screens: {} };

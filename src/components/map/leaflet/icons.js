@@ -1,5 +1,4 @@
 import { formatCount, TASK_STATUSES } from '@field-service/rules';
-import { Asset } from 'expo-asset';
 import L from 'leaflet';
 import { colours, fonts, sizes, type } from '../../../theme';
 import { mapSizes, pinImageOf } from '../../../theme/map';
@@ -35,7 +34,7 @@ const caption = (text) =>
   );
 
 export const imageIcon = (image, name) => {
-  const pin = box({ height: '100%', background: `url("${Asset.fromModule(image).uri}") center / contain` });
+  const pin = box({ height: '100%', background: `url("${image.uri ?? image}") center / contain` });
   if (name) pin.append(caption(name));
   return iconOf(pin, sizes.target);
 };
@@ -60,3 +59,8 @@ const clusterIcon = (marker) => {
 
 export const markerIcon = (marker, named) =>
   marker.site ? imageIcon(pinImageOf(marker.site), named && marker.site.name) : clusterIcon(marker);
+
+export const positionIcon = () => {
+  const dot = { height: '100%', borderRadius: '50%', boxSizing: 'border-box', background: colours.active };
+  return iconOf(box({ ...dot, border: `3px solid ${colours.cream}` }), 18);
+};

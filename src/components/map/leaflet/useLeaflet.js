@@ -19,6 +19,7 @@ const createMap = (element, { still, scrollWheelZoom }) => {
     minZoom: 0,
     maxZoom: 19,
     worldCopyJump: true,
+    trackResize: false,
     scrollWheelZoom,
     ...(still && STILL),
   }).setView([20, 0], 1);

@@ -1,0 +1,30 @@
+import { useSiteFilters } from '../stores/site-filters.store';
+import { NO_FILTERS } from '../utils/site-search';
+import { storage } from './storage';
+
+const KEY = 'map-choices';
+
+const readSaved = async () => JSON.parse((await storage.read([KEY]))[0] ?? 'null');
+
+// Losing the last view costs one tap, so a storage failure here is not worth a message.
+const ignore = () => null;
+
+/** Restores this member's filters and last view, and keeps saving them until the returned function is called. */
+export const rememberMapChoices = (memberId) => {
+  let stopped = false;
+  let unsubscribe;
+  readSaved()
+    .catch(ignore)
+    .then((saved) => {
+      if (stopped) return;
+      const own = saved?.memberId === memberId ? saved : {};
+      const filters = { ...NO_FILTERS, ...own.filters, search: '' };
+      useSiteFilters.setState({ ...useSiteFilters.getInitialState(), ...own, filters, memberId }, true);
+      unsubscribe = useSiteFilters.subscribe((state) => storage.write([[KEY, JSON.stringify(state)]]).catch(ignore));
+    });
+  return () => {
+    stopped = true;
+    unsubscribe?.();
+    useSiteFilters.setState(useSiteFilters.getInitialState(), true);
+  };
+};
