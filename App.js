@@ -5,22 +5,28 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import Toasts from './src/components/Toasts';
 import RootNavigator from './src/navigation/RootNavigator';
+import { reportCrash, startCrashReports } from './src/services/crash-reports';
+import { startLivePosition } from './src/services/live-position';
 import { queryClient } from './src/services/query-client';
 import { startApp } from './src/services/session';
 import { colours } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
 
+startCrashReports();
+
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   useEffect(startApp, []);
+  useEffect(startLivePosition, []);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          {(fontsLoaded || fontError) && <RootNavigator />}
+          <ErrorBoundary onError={reportCrash}>{(fontsLoaded || fontError) && <RootNavigator />}</ErrorBoundary>
           <Toasts />
         </QueryClientProvider>
       </SafeAreaProvider>

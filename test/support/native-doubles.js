@@ -31,3 +31,28 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Sync updates the screens whenever the real server answers, which no `act` can wrap.
 const logError = console.error;
 console.error = (...parts) => /not wrapped in act/.test(parts[0]) || logError(...parts);
+
+// Permission is denied until a test calls `moveTo({lat, lng})`. `moveTo(null)` denies it again.
+jest.mock('expo-location', () => {
+  const watchers = new Set();
+  let fix = null;
+  const permission = async () => ({ granted: Boolean(fix), status: fix ? 'granted' : 'denied', canAskAgain: false });
+  const current = async () => fix ?? Promise.reject(new Error('Not authorized to use location services'));
+  return {
+    Accuracy: { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 },
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync: permission,
+    getBackgroundPermissionsAsync: async () => ({ granted: false, status: 'denied', canAskAgain: false }),
+    getCurrentPositionAsync: current,
+    getLastKnownPositionAsync: current,
+    watchPositionAsync: async (options, watcher) => {
+      await current();
+      watchers.add(watcher);
+      return { remove: () => watchers.delete(watcher) };
+    },
+    moveTo: (point) => {
+      fix = point && { coords: { latitude: point.lat, longitude: point.lng, accuracy: 5 }, timestamp: Date.now() };
+      if (fix) watchers.forEach((watcher) => watcher(fix));
+    },
+  };
+});

@@ -4,6 +4,7 @@ import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useSession } from '../../stores/session.store';
 import { formatWhen, ROLE_LABELS } from '../../utils/format';
+import SharingToggle from '../shared/SharingToggle';
 import MenuRow from './MenuRow';
 import SignOutButton from './SignOutButton';
 
@@ -36,6 +37,10 @@ const SettingsScreen = ({ navigation }) => {
           <Text kind="secondary">{`${user.resetIssued.by} issued a password reset code for your account on ${formatWhen(user.resetIssued.at, workspace.timeZone)}.`}</Text>
         )}
         {ACCOUNT_PAGES.map(link)}
+      </Card>
+      <Card title="Live position">
+        <Text kind="secondary">While this is on and the app is open, admins and editors see where you are.</Text>
+        <SharingToggle />
       </Card>
       <Card title={workspace.name}>
         <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>
