@@ -36,7 +36,13 @@ module.exports = {
   plugins: [
     ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 200, backgroundColor: CHARCOAL }],
     ['expo-build-properties', { android: { usesCleartextTraffic: ALLOW_HTTP === 'true' } }],
-    ['expo-location', { locationWhenInUsePermission: 'Shows where you are and records where you log a visit.' }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Shows where you are, records where you log a visit and, if you turn sharing on, tells your team.',
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     withRoomForTheCache,
   ],

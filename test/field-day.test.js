@@ -88,6 +88,17 @@ test('a shared position follows the phone until sign-out', async () => {
   await sees([]);
 });
 
+test('an admin sees a sharing teammate on the map', async () => {
+  const admin = await newAdmin();
+  await admin.api('post', '/locations', { name: 'Depot', ...DEPOT });
+  const viewer = await newMember(admin, 'viewer');
+  await viewer.api('patch', '/me', { sharingLocation: true });
+  await viewer.api('put', '/positions/me', { ...DEPOT, accuracyM: 5 });
+  await openAppAs(admin);
+  await tap('Crew viewer, just now');
+  expect(screen.getByLabelText('Share my position')).toBeTruthy();
+});
+
 test('a screen that throws is reported and offers a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const onError = jest.fn();

@@ -4,6 +4,7 @@ import MapView, { Marker } from 'react-native-maps';
 import { pinImageOf } from '../../theme/map';
 import { boundsOfRegion, coordinateOf, pointOf, regionOf } from '../../utils/map-bounds';
 import ClusterMarker from './ClusterMarker';
+import TeammateMarker from './TeammateMarker';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 
@@ -11,7 +12,7 @@ const CENTRED = { x: 0.5, y: 0.5 };
  * Pins and clusters. It opens on `view`, moves whenever `target` changes, and reports where it came to rest.
  * Markers have no long-press of their own, so `onLongPress` is given the point that was held.
  */
-const SiteMap = ({ markers, view, target, me, onViewChange, onPress, onLongPress }) => {
+const SiteMap = ({ markers, view, target, me, teammates, onViewChange, onPress, onLongPress, onTeammatePress }) => {
   const map = useRef(null);
   const [first] = useState({ view, target });
   useEffect(() => {
@@ -48,6 +49,9 @@ const SiteMap = ({ markers, view, target, me, onViewChange, onPress, onLongPress
           <ClusterMarker key={marker.key} marker={marker} {...props} />
         );
       })}
+      {teammates.map((teammate) => (
+        <TeammateMarker key={teammate.id} teammate={teammate} onPress={onTeammatePress} />
+      ))}
     </MapView>
   );
 };

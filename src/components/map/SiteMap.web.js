@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import { useEffect, useRef } from 'react';
-import { positionIcon } from './leaflet/icons';
+import { positionIcon, teammateIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
 import { FILL, showBounds, useLeaflet } from './leaflet/useLeaflet';
 
@@ -11,7 +11,7 @@ const boundsOf = (map) => {
 
 /** Pins and clusters. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
 const SiteMap = (props) => {
-  const { markers, target, me } = props;
+  const { markers, target, me, teammates } = props;
   const [element, map] = useLeaflet({ scrollWheelZoom: true });
   const latest = useRef(props);
   const showMarkers = useRef(null);
@@ -42,6 +42,23 @@ const SiteMap = (props) => {
     const dot = L.marker(me, { icon: positionIcon(), interactive: false, keyboard: false }).addTo(map);
     return () => void dot.remove();
   }, [map, me]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const tags = teammates.map((teammate) => {
+      const press = () => latest.current.onTeammatePress(teammate);
+      return L.marker([teammate.lat, teammate.lng], {
+        icon: teammateIcon(teammate),
+        title: teammate.label,
+        zIndexOffset: 1000,
+        autoPanOnFocus: false,
+      })
+        .on('click', press)
+        .on('keydown', ({ originalEvent }) => originalEvent.key === 'Enter' && press())
+        .addTo(map);
+    });
+    return () => tags.forEach((tag) => tag.remove());
+  }, [map, teammates]);
 
   return <div ref={element} role="group" aria-label="Map of sites" style={FILL} />;
 };

@@ -6,12 +6,14 @@ import Button from '../../components/Button';
 import Chooser from '../../components/Chooser';
 import MapLegend from '../../components/map/MapLegend';
 import SiteMap from '../../components/map/SiteMap';
+import { useTeammates } from '../../hooks/useTeammates';
 import { useBasket } from '../../stores/basket.store';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { boundsAround, fitBounds } from '../../utils/map-bounds';
 import { clusterRegions, clusterSites, markerAt, shareOneSpot, viewportOf } from '../../utils/map-markers';
+import SharingToggle from '../shared/SharingToggle';
 import { addToRoute, locate } from './site-actions';
 
 const AROUND_ME_M = 2000;
@@ -32,6 +34,7 @@ const MapPane = ({ sites, regions, target, moveTo }) => {
   const byRegion = useSiteFilters((state) => state.byRegion);
   const stops = useBasket(({ stopIds }) => stopIds.length);
   const me = usePosition(({ point }) => point);
+  const teammates = useTeammates();
 
   const { width, height } = layout ?? windowSize;
   const view = useMemo(() => lastView ?? fitBounds(sites), [lastView, sites]);
@@ -78,10 +81,15 @@ const MapPane = ({ sites, regions, target, moveTo }) => {
           view={view}
           target={target}
           me={me}
+          teammates={teammates}
+          onTeammatePress={(teammate) => moveTo(boundsAround(teammate, AROUND_ME_M))}
           onViewChange={(bounds) => useSiteFilters.setState({ view: bounds })}
           onPress={press}
           onLongPress={hold}
         />
+        <View style={styles.sharing}>
+          <SharingToggle />
+        </View>
         <View style={styles.tools}>
           <Button title="Fit to sites" icon="scan" iconOnly look="secondary" onPress={() => moveTo(fitBounds(sites))} />
           <Button title="Show my position" icon="locate" iconOnly look="secondary" busy={locating} onPress={showMe} />
@@ -104,6 +112,7 @@ const MapPane = ({ sites, regions, target, moveTo }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   tools: { position: 'absolute', top: space.gap, right: space.gap, gap: space.gap },
+  sharing: { position: 'absolute', top: space.gap, right: sizes.target + 2 * space.gap },
   basket: { position: 'absolute', bottom: space.gap, right: space.gap },
 });
 

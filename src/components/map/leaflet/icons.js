@@ -64,3 +64,12 @@ export const positionIcon = () => {
   const dot = { height: '100%', borderRadius: '50%', boxSizing: 'border-box', background: colours.active };
   return iconOf(box({ ...dot, border: `3px solid ${colours.cream}` }), 18);
 };
+
+export const teammateIcon = ({ label }) => {
+  const area = box({ height: '100%', display: 'grid', placeContent: 'center' });
+  const tag = caption(label);
+  Object.assign(tag.style, { top: '75%', maxWidth: '220px', color: colours.onCream, background: colours.cream });
+  const dot = { width: '12px', height: '12px', borderRadius: '50%', border: `3px solid ${colours.card}` };
+  area.append(box({ ...dot, background: colours.cream }), tag);
+  return iconOf(area, sizes.target);
+};
