@@ -98,3 +98,11 @@ test('of twenty accounts that redeem one code at once, one joins', async () => {
   const answers = await Promise.all(accounts.map((account) => account.post('/workspaces/join', { code })));
   assert.equal(answers.filter(({ status }) => status === 200).length, 1);
 });
+
+test('a deleted site is in the audit log', async () => {
+  const { admin, site, task } = await crew();
+  await admin.delete(`/tasks/${task.id}`);
+  await admin.delete(`/locations/${site.id}`);
+  const [{ action, details }] = (await admin.get('/audit')).body.items;
+  assert.deepEqual([action, details], ['location.delete', { name: 'Mill Lane' }]);
+});

@@ -10,7 +10,7 @@ const toastOf =
   ({ text1, isVisible }) =>
     isVisible && (
       <View role="alert" style={styles.toast}>
-        <Card stripe={stripe}>
+        <Card stripe={stripe} style={styles.card}>
           <Text>{text1}</Text>
         </Card>
       </View>
@@ -21,6 +21,6 @@ const LOOKS = { info: toastOf(colours.cream), error: toastOf(colours.danger) };
 // Toasts sit below the header, so that they never cover its buttons.
 const Toasts = () => <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 65 + space.gap} />;
 
-const styles = StyleSheet.create({ toast: { width: '92%', maxWidth: 480 } });
+const styles = StyleSheet.create({ toast: { width: '92%', maxWidth: 480 }, card: { borderColor: colours.cream } });
 
 export default Toasts;

@@ -1,5 +1,4 @@
-import { can, LIMITS, numberBetween, validate } from '@field-service/rules';
-import { reportFilterSchema } from '@field-service/rules/reports.js';
+import { can, LIMITS, numberBetween, reportFilterSchema, validate } from '@field-service/rules';
 import { z } from 'zod';
 import { buildExport } from '../services/exports/exports.service.js';
 import { figuresOf } from '../services/report-figures.service.js';

@@ -4,7 +4,7 @@ import { defineModel, UNIQUE } from './define.model.js';
 const LOOKUPS = {
   members: [['userId']],
   locations: [['regionId'], ['codeKey']],
-  tasks: [['locationId'], ['assigneeId', 'seq']],
+  tasks: [['locationId'], ['assigneeId', 'seq'], ['completedAt', 'dueAt']],
   notes: [['taskId'], ['readerId', 'seq']],
   history: [['taskId'], ['readerId', 'seq']],
   visits: [['locationId', 'at'], ['userId', 'seq'], ['at']],

@@ -1,5 +1,6 @@
 import { LIMITS, Refusal } from '@field-service/rules';
 import { Receipt } from '../models/records.model.js';
+import { audit } from './audit.service.js';
 import { commit } from './commit.service.js';
 
 const GROUP_ITEMS = 4 * LIMITS.batchItems;
@@ -17,6 +18,7 @@ const runGroup = async (tx, requests) => {
   const query = { workspaceId, id: { $in: ids } };
   const stored = ids.length ? await Receipt.collection.find(query, { session }).toArray() : [];
   let receipts;
+  let deletions;
 
   const runRequest = ({ userId, items }) => {
     const actor = tx.actor(userId);
@@ -25,12 +27,14 @@ const runGroup = async (tx, requests) => {
       if (receipts.has(id)) return { result: receipts.get(id).result };
       const outcome = item.refusal ? item : tx.perform(actor, item);
       const result = resultOf(outcome);
+      if (item.op === 'location.delete' && outcome.record) deletions.push([actor, outcome.record]);
       if (id) receipts.set(id, { workspaceId, id, result });
       return { ...outcome, result };
     });
   };
   const answers = await tx.settle(() => {
     receipts = new Map(stored.map((receipt) => [receipt.id, receipt]));
+    deletions = [];
     return requests.map((request) => {
       try {
         return runRequest(request);
@@ -42,6 +46,7 @@ const runGroup = async (tx, requests) => {
   });
   const fresh = [...receipts.values()].filter((receipt) => !receipt._id);
   if (fresh.length) await Receipt.collection.insertMany(fresh, { session });
+  for (const [actor, { name }] of deletions) await audit(actor, 'location.delete', { name }, session);
   return answers;
 };
 

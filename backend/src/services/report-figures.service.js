@@ -1,5 +1,4 @@
-import { dayOf, dayStart, MINUTE_MS } from '@field-service/rules';
-import { daysIn } from '@field-service/rules/reports.js';
+import { dayOf, daysIn, dayStart, MINUTE_MS } from '@field-service/rules';
 import { RECORDS } from '../models/records.model.js';
 import { userNames } from './report-rows.service.js';
 

@@ -1,4 +1,4 @@
-import { truncationNotice } from '@field-service/rules/reports.js';
+import { truncationNotice } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';

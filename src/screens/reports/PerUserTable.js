@@ -1,5 +1,4 @@
-import { formatCount } from '@field-service/rules';
-import { formatMinutes } from '@field-service/rules/reports.js';
+import { formatCount, formatMinutes } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Row from '../../components/Row';

@@ -1,5 +1,4 @@
-import { formatCount } from '@field-service/rules';
-import { formatMinutes } from '@field-service/rules/reports.js';
+import { formatCount, formatMinutes } from '@field-service/rules';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';

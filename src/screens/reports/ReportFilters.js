@@ -1,4 +1,4 @@
-import { reportFilterSchema } from '@field-service/rules/reports.js';
+import { reportFilterSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

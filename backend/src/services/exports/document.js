@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { formatCount } from '@field-service/rules';
-import { formatMinutes } from '@field-service/rules/reports.js';
+import { formatCount, formatMinutes } from '@field-service/rules';
 import PDFDocument from 'pdfkit';
 import { drawTable, MARGIN } from './document-table.js';
 import { HEADERS, printable } from './tables.js';

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { shareRows, truncationNotice } from '@field-service/rules/reports.js';
+import { shareRows, truncationNotice } from '@field-service/rules';
 import { Piscina } from 'piscina';
 import { figuresOf } from '../report-figures.service.js';
 import { lookUp, taskRows, userNames, visitRows } from '../report-rows.service.js';

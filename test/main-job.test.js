@@ -1,0 +1,113 @@
+import { readFileSync } from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pickFile } from '../src/services/pick-file';
+import { closeApp, newAccount, newAdmin, newMember, openApp, openAppAs, PASSWORD } from './support/app';
+import { serverUrl, setFault, signIn, tap, type } from './support/app';
+
+jest.mock('../src/services/pick-file', () => ({ pickFile: jest.fn() }));
+
+const crewWithSite = async () => {
+  const admin = await newAdmin();
+  const viewer = await newMember(admin, 'viewer');
+  const site = await admin.api('post', '/locations', { name: 'Mill Lane', lat: 52.41, lng: -1.51 });
+  const assign = () =>
+    admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id, assigneeId: viewer.user.id });
+  return { admin, viewer, assign };
+};
+
+const until = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected), { interval: 200 });
+
+const openSite = async (name) => {
+  await tap('Show list');
+  await tap(name);
+};
+
+test('Register and create a workspace, import sites and make an invite', async () => {
+  openApp();
+  await tap('Create an account');
+  await type('Name', 'Grid Admin');
+  await type('Server address', serverUrl());
+  await type('E-mail', 'founder@example.com');
+  await type('Password', PASSWORD);
+  await tap('Register');
+  await type('Workspace name', 'North Grid');
+  await tap('Create workspace');
+  await screen.findByLabelText('Add your first site');
+
+  const bytes = new Uint8Array(readFileSync('test/fixtures/sites.csv')).buffer;
+  pickFile.mockResolvedValue({ name: 'sites.csv', bytes });
+  await tap('Import sites');
+  await tap('Choose file');
+  await tap('Confirm import');
+  await tap('Done');
+  await screen.findByText('3 sites');
+
+  await tap('Settings tab');
+  await tap('Team');
+  await tap('Create invite code');
+  expect(await screen.findByTestId('invite-code')).toHaveTextContent(/^[A-Z2-9]{6}$/);
+});
+
+test('Join as viewer', async () => {
+  const { admin } = await crewWithSite();
+  const newcomer = await newAccount('Newcomer');
+  openApp();
+  await signIn(newcomer);
+  await type('Invite code', (await admin.api('post', '/invites', { role: 'viewer' })).code.toLowerCase());
+  await tap('Join with code');
+  await screen.findByLabelText('Mill Lane, completed');
+  expect(screen.queryByLabelText(/^Add site|^Import sites/)).toBeNull();
+  await openSite('Mill Lane');
+  await screen.findByLabelText('Log visit');
+  expect(screen.queryByLabelText(/^Add task|^Edit site|^Delete site/)).toBeNull();
+});
+
+test('Task status flow, as the viewer', async () => {
+  const { admin, viewer, assign } = await crewWithSite();
+  await openAppAs(viewer);
+  await tap('Tasks tab');
+  const { id } = await assign();
+  await tap('Start Inspect');
+  await until(() => admin.api('get', `/tasks/${id}`), { status: 'active', completedAt: null });
+  await tap('Complete Inspect');
+  await until(() => admin.api('get', `/tasks/${id}`), { status: 'completed', completedAt: expect.any(String) });
+});
+
+test("Block location delete, while the admin's pin follows the task", async () => {
+  const { admin, viewer } = await crewWithSite();
+  await openAppAs(admin);
+  await tap('Mill Lane, completed');
+  await tap('Add task');
+  await type('Title', 'Inspect');
+  await tap('Assignee');
+  await tap('Crew viewer');
+  await tap('Save task');
+  await until(() => viewer.api('get', '/tasks'), { items: [{ title: 'Inspect' }] });
+  const [{ id }] = (await viewer.api('get', '/tasks')).items;
+  await tap('Back');
+  await screen.findByLabelText('Mill Lane, pending');
+  await viewer.api('post', `/tasks/${id}/status`, { status: 'active' });
+  await tap('Mill Lane, active');
+  await tap('Delete site');
+  await screen.findByText(/Mill Lane has 1 open task/);
+  await tap('Back');
+  await viewer.api('post', `/tasks/${id}/status`, { status: 'completed' });
+  expect(await screen.findByLabelText('Mill Lane, completed')).toBeTruthy();
+});
+
+test('Offline sync, across a restart of the app', async () => {
+  const { admin, viewer, assign } = await crewWithSite();
+  const { id } = await assign();
+  await openAppAs(viewer);
+  await tap('Tasks tab');
+  await tap('Inspect');
+  await setFault({ match: 'POST /api/sync', status: 503 });
+  await type('Note', 'Gate is stiff');
+  await tap('Add note');
+  await screen.findAllByText(/Pending sync/);
+  await closeApp();
+  expect((await admin.api('get', `/tasks/${id}/notes`)).items).toEqual([]);
+  await setFault({});
+  openApp();
+  await until(() => admin.api('get', `/tasks/${id}/notes`), { items: [{ text: 'Gate is stiff' }] });
+});
