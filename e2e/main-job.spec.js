@@ -89,6 +89,19 @@ test('sites on the map, a task assigned, a viewer completing it', async ({ brows
     await expect(control(admin, 'Mill Lane, completed')).toBeVisible();
   });
 
+  await test.step('A name that looks like HTML shows as text', async () => {
+    const name = '<img src=x onerror=alert(1)>';
+    await tap(admin, 'Add site');
+    await control(admin, 'Name').fill(name);
+    await control(admin, 'Coordinates').fill('51.6, -2.3');
+    await tap(admin, 'Save site');
+    await tap(viewer, 'Map tab');
+    await expect(viewer.locator('.leaflet-marker-pane').getByText(name)).toBeVisible();
+    await tap(viewer, `${name}, completed`);
+    await expect(viewer.getByRole('heading', { name })).toBeVisible();
+    await expect(viewer.locator('img[src="x"]')).toHaveCount(0);
+  });
+
   await test.step('Everything survives a restart', async () => {
     await server.stop();
     server = await runServer(dataDir, new URL(server.url).port);
