@@ -28,7 +28,7 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    permissions: ['ACCESS_LOCAL_NETWORK'],
+    permissions: ['ACCESS_LOCAL_NETWORK', 'SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png', output: 'single' },
@@ -39,10 +39,16 @@ module.exports = {
     [
       'expo-location',
       {
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+        locationAlwaysAndWhenInUsePermission:
+          'Alerts you near a site with your open tasks, even when the app is closed.',
         locationWhenInUsePermission:
-          'Shows where you are, records where you log a visit and, if you turn sharing on, tells your team.',
+          'Shows where you are, alerts you near your sites, records where you log a visit and, if you turn sharing on, tells your team.',
       },
     ],
+    'expo-notifications',
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     withRoomForTheCache,
   ],

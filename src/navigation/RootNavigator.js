@@ -1,9 +1,12 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
 import RegisterScreen from '../screens/auth/RegisterScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen';
 import NeedsAttentionScreen from '../screens/shared/NeedsAttentionScreen';
+import { startAlerts } from '../services/alerts';
+import { PushService } from '../services/alerts/push';
 import { useSession } from '../stores/session.store';
 import { colours, fonts } from '../theme';
 import { SCREENS } from './features';
@@ -33,11 +36,28 @@ const STAGES = {
 
 const stageOf = ({ restored, user, member }) => restored && (member ? 'member' : user ? 'noWorkspace' : 'signedOut');
 
+const openAlert = (navigation, { taskId, locationId }) => {
+  if (taskId) navigation.navigate('TaskDetail', { id: taskId });
+  else if (locationId) navigation.navigate('LocationDetail', { id: locationId });
+  else navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true });
+};
+
 const RootNavigator = () => {
   const stage = useSession(stageOf);
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  useEffect(startAlerts, []);
+  useEffect(() => {
+    if (ready && stage === 'member') return PushService.onReceive((data) => openAlert(navigation, data));
+  }, [navigation, ready, stage]);
   if (!stage) return null;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => 'Field Service' }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={THEME}
+      documentTitle={{ formatter: () => 'Field Service' }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {STAGES[stage].map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

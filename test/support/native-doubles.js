@@ -56,3 +56,28 @@ jest.mock('expo-location', () => {
     },
   };
 });
+
+// Permission is refused until it is requested. `shown` lists what appeared at once.
+jest.mock('expo-notifications', () => {
+  const scheduled = new Map();
+  const shown = [];
+  let granted = false;
+  return {
+    shown,
+    AndroidImportance: { HIGH: 6 },
+    setNotificationHandler: () => {},
+    setNotificationChannelAsync: async () => null,
+    getPermissionsAsync: async () => ({ granted }),
+    requestPermissionsAsync: async () => ({ granted: (granted = true) }),
+    scheduleNotificationAsync: async (request) =>
+      request.trigger?.type ? scheduled.set(request.identifier, request) : shown.push(request.content),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    cancelScheduledNotificationAsync: async (id) => scheduled.delete(id),
+    dismissAllNotificationsAsync: async () => shown.splice(0),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: () => {},
+    addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+  };
+});
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), unregisterAllTasksAsync: async () => {} }));

@@ -5,6 +5,7 @@ import Text from '../../components/Text';
 import { useSession } from '../../stores/session.store';
 import { formatWhen, ROLE_LABELS } from '../../utils/format';
 import SharingToggle from '../shared/SharingToggle';
+import AlertSettings from './AlertSettings';
 import MenuRow from './MenuRow';
 import SignOutButton from './SignOutButton';
 
@@ -42,6 +43,7 @@ const SettingsScreen = ({ navigation }) => {
         <Text kind="secondary">While this is on and the app is open, admins and editors see where you are.</Text>
         <SharingToggle />
       </Card>
+      <AlertSettings />
       <Card title={workspace.name}>
         <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>
         {WORKSPACE_PAGES.filter(({ needs }) => can(member, needs)).map(link)}
