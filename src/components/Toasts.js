@@ -4,15 +4,18 @@ import Toast from 'react-native-toast-message';
 import { colours, space } from '../theme';
 import Card from './Card';
 import Text from './Text';
+import Touch from './Touch';
 
 const toastOf =
   (stripe) =>
-  ({ text1, isVisible }) =>
+  ({ text1, isVisible, onPress }) =>
     isVisible && (
       <View role="alert" style={styles.toast}>
-        <Card stripe={stripe} style={styles.card}>
-          <Text>{text1}</Text>
-        </Card>
+        <Touch label={text1} onPress={onPress}>
+          <Card stripe={stripe} style={styles.card}>
+            <Text>{text1}</Text>
+          </Card>
+        </Touch>
       </View>
     );
 
