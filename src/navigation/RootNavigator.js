@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@reac
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import RegisterScreen from '../screens/auth/RegisterScreen';
+import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen';
 import NeedsAttentionScreen from '../screens/shared/NeedsAttentionScreen';
@@ -29,7 +30,7 @@ const THEME = {
 };
 
 const STAGES = {
-  signedOut: Object.entries({ SignIn: SignInScreen, Register: RegisterScreen }),
+  signedOut: Object.entries({ SignIn: SignInScreen, Register: RegisterScreen, ResetPassword: ResetPasswordScreen }),
   noWorkspace: Object.entries({ WorkspaceSetup: WorkspaceSetupScreen }),
   member: [...Object.entries({ Tabs, NeedsAttention: NeedsAttentionScreen }), ...SCREENS],
 };

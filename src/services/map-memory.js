@@ -9,6 +9,8 @@ const readSaved = async () => JSON.parse((await storage.read([KEY]))[0] ?? 'null
 // Losing the last view costs one tap, so a storage failure here is not worth a message.
 const ignore = () => null;
 
+export const forgetMapChoices = () => storage.remove([KEY]).catch(ignore);
+
 /** Restores this member's filters and last view, and keeps saving them until the returned function is called. */
 export const rememberMapChoices = (memberId) => {
   let stopped = false;

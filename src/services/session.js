@@ -2,10 +2,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { useBasket } from '../stores/basket.store';
+import { usePosition } from '../stores/position.store';
 import { emptyCopy, useRecords } from '../stores/records.store';
 import { SIGNED_OUT, useSession } from '../stores/session.store';
 import { clearCredentials, DEFAULT_SERVER, loadCredentials, saveCredentials } from './credentials';
 import { http, whenAccessIsLost } from './http';
+import { forgetMapChoices } from './map-memory';
 import { queryClient } from './query-client';
 import { storage } from './storage';
 import { openReplica } from './sync/replica';
@@ -66,12 +68,14 @@ const adopt = (account) =>
 
 const refreshAccount = async () => adopt((await http.get('/me')).data);
 
-/** Forgets the token and the cache. The outbox stays, for this user in this workspace alone. */
+/** Forgets the token, the cache, the last position and the map's view. The outbox stays, for this user in this workspace alone. */
 export const leave = () =>
   inTurn(async () => {
     useSession.setState(SIGNED_OUT);
     await clearCredentials(useSession.getState().serverUrl);
     await closeWorkspace(true);
+    usePosition.setState({ point: null });
+    await forgetMapChoices();
   });
 
 export const signOut = async () => {

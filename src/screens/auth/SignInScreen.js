@@ -31,6 +31,7 @@ const SignInScreen = ({ navigation }) => {
       <Notice>{problem}</Notice>
       <Button title="Sign in" look="secondary" busy={busy} onPress={submit} />
       <Button title="Create an account" look="link" onPress={() => navigation.navigate('Register')} />
+      <Button title="Forgot your password?" look="link" onPress={() => navigation.navigate('ResetPassword')} />
     </Page>
   );
 };

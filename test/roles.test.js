@@ -1,0 +1,117 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { usePosition } from '../src/stores/position.store';
+import { newAdmin, newMember, openApp, openAppAs, serverUrl, signIn, tap, type } from './support/app';
+
+const eventually = (check) => waitFor(check, { interval: 200 });
+const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const untilStored = (text) => eventually(async () => expect(await stored()).toContain(text));
+const untilErased = (text) => eventually(async () => expect(await stored()).not.toContain(text));
+
+/** Two members with a task each at one site. The colleague's is under way, and has a note. */
+const crew = async (role) => {
+  const admin = await newAdmin();
+  const me = await newMember(admin, role, 'Day crew');
+  const colleague = await newMember(admin, 'viewer', 'Night crew');
+  const site = await admin.api('post', '/locations', { name: 'Mill Lane', lat: 52.41, lng: -1.51 });
+  const assign = (title, { user }) => admin.api('post', '/tasks', { title, locationId: site.id, assigneeId: user.id });
+  const [mine, theirs] = [await assign('Inspect fence', me), await assign('Replace fuse', colleague)];
+  await colleague.api('post', `/tasks/${theirs.id}/status`, { status: 'active' });
+  await colleague.api('post', `/tasks/${theirs.id}/notes`, { text: 'Cabinet is damp' });
+  return { admin, me, colleague, mine, theirs };
+};
+
+test("a viewer's pins, counts, search and cache show nothing of another's at the same site", async () => {
+  const { me, colleague, theirs } = await crew('viewer');
+  await openAppAs(me);
+  await screen.findByLabelText('Mill Lane, pending');
+  await tap('Show list');
+  expect((await screen.findByLabelText('Mill Lane')).props.accessibilityHint).toMatch(/1 open task$/);
+  await tap('Tasks tab');
+  await screen.findByLabelText('Start Inspect fence');
+  expect(screen.queryByText(/Replace fuse/)).toBeNull();
+  await type('Search tasks', 'fuse');
+  await eventually(() => expect(screen.queryByText(/Inspect fence/)).toBeNull());
+  expect(screen.queryByText(/Replace fuse/)).toBeNull();
+  await untilStored('Inspect fence');
+  const cache = await stored();
+  for (const secret of [theirs.id, 'Replace fuse', 'Cabinet is damp', colleague.user.email]) {
+    expect(cache).not.toContain(secret);
+  }
+});
+
+test("a demoted editor's phone drops what it may not see, and promotion brings it back", async () => {
+  const { admin, me, colleague } = await crew('editor');
+  await openAppAs(me);
+  await screen.findByLabelText('Mill Lane, active');
+  await untilStored('Cabinet is damp');
+  await admin.api('patch', `/members/${me.member.id}`, { role: 'viewer' });
+  await screen.findByLabelText('Mill Lane, pending');
+  await eventually(() => expect(screen.queryByLabelText('Add site')).toBeNull());
+  for (const secret of ['Replace fuse', 'Cabinet is damp', colleague.user.email]) await untilErased(secret);
+  await untilStored('Inspect fence');
+  await admin.api('patch', `/members/${me.member.id}`, { role: 'editor' });
+  await screen.findByLabelText('Mill Lane, active');
+  await screen.findByLabelText('Add site');
+});
+
+test('a removed member goes to Workspace Setup with the cache cleared', async () => {
+  const { admin, me } = await crew('viewer');
+  await openAppAs(me);
+  await untilStored('Inspect fence');
+  await admin.api('delete', `/members/${me.member.id}`);
+  await screen.findByLabelText('Join with code');
+  for (const secret of ['Mill Lane', 'Inspect fence', 'Night crew']) await untilErased(secret);
+});
+
+test('after sign-out nothing of that person remains for the next', async () => {
+  const { me, colleague } = await crew('viewer');
+  await openAppAs(colleague);
+  await untilStored('Replace fuse');
+  await type('Search sites', 'private search');
+  await untilStored('private search');
+  usePosition.setState({ point: { lat: 52.4, lng: -1.5 } });
+  await tap('Settings tab');
+  await tap('Sign out');
+  await screen.findByText('Welcome');
+  for (const secret of ['Mill Lane', 'Replace fuse', 'private search', colleague.user.email]) await untilErased(secret);
+  expect(usePosition.getState().point).toBeNull();
+  await signIn(me);
+  await screen.findByLabelText('Mill Lane, pending');
+  await tap('Tasks tab');
+  await screen.findByLabelText('Start Inspect fence');
+  expect(screen.queryByText(/Replace fuse/)).toBeNull();
+});
+
+test('an admin changes a role, then removes the member and hands their task over', async () => {
+  const { admin, me, colleague, mine } = await crew('viewer');
+  await openAppAs(admin);
+  await tap('Settings tab');
+  await tap('Team');
+  await tap('Day crew');
+  await screen.findByLabelText('Change role');
+  await tap('Editor');
+  await tap('Change role');
+  await eventually(async () => expect((await me.api('get', '/me')).member.role).toBe('editor'));
+  await tap('Hand 1 open task to');
+  await tap('Night crew');
+  await tap('Remove member');
+  await tap('Remove');
+  await screen.findByText('2 members');
+  expect((await admin.api('get', `/tasks/${mine.id}`)).assigneeId).toBe(colleague.user.id);
+});
+
+test('a reset code sets a new password and signs in', async () => {
+  const admin = await newAdmin();
+  const viewer = await newMember(admin, 'viewer');
+  const { code } = await admin.api('post', `/members/${viewer.member.id}/reset-code`);
+  openApp();
+  await tap('Forgot your password?');
+  await type('Reset code', code.match(/.{4}/g).join('-'));
+  await type('Server address', serverUrl());
+  await type('E-mail', viewer.user.email);
+  await type('New password', 'a different password');
+  await tap('Set new password');
+  await tap('Settings tab');
+  expect(await screen.findByText(/^Grid Admin issued a password reset code/)).toBeTruthy();
+});
