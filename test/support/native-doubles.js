@@ -81,3 +81,10 @@ jest.mock('expo-notifications', () => {
 });
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), unregisterAllTasksAsync: async () => {} }));
+
+// Android's picker is a pair of dialogs, which stay open until the user answers.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
