@@ -11,7 +11,7 @@ import RootNavigator from './src/navigation/RootNavigator';
 import { reportCrash, startCrashReports } from './src/services/crash-reports';
 import { startLivePosition } from './src/services/live-position';
 import { queryClient } from './src/services/query-client';
-import { startApp } from './src/services/session';
+import { resumeSession } from './src/services/session';
 import { colours } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
 
@@ -19,7 +19,7 @@ startCrashReports();
 
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  useEffect(startApp, []);
+  useEffect(resumeSession, []);
   useEffect(startLivePosition, []);
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -99,7 +99,7 @@ const restore = async () => {
 };
 
 /** Restores the last session and keeps it in step with the server. Returns a function that stops that. */
-export const startApp = () => {
+export const resumeSession = () => {
   whenAccessIsLost((code) => {
     const next = code === 'unauthenticated' ? leave() : adopt({ member: null, workspace: null }).then(refreshAccount);
     next.catch(() => {});

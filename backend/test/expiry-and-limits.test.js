@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { after, test } from 'node:test';
+import { DAY_MS } from '@field-service/rules';
+import { startPrivateDatabase } from '../src/config/private-database.config.js';
+import { Invite, Session } from '../src/models/accounts.model.js';
+import { newAccount, newAdmin, PASSWORD } from './support/client.js';
+import { startStandIn } from './support/stand-in.js';
+import { throwawayFolder } from './support/throwaway.js';
+
+// Two server processes on one database, each behind one proxy.
+const database = await startPrivateDatabase(throwawayFolder());
+const shared = { mongoUri: database.uri, dbName: 'shared', proxyHops: 1 };
+const { url, stop } = await startStandIn(shared);
+const second = fork('backend/test/support/stand-in-process.js', [JSON.stringify(shared)], { execArgv: [] });
+const [secondUrl] = await once(second, 'message');
+after(async () => {
+  second.disconnect();
+  await Promise.all([once(second, 'exit'), stop()]);
+  await database.stop();
+});
+
+const daysUntil = (time) => Math.round((new Date(time) - Date.now()) / DAY_MS);
+
+test('a session in use is renewed for 60 days, and an unused one lapses', async () => {
+  const account = await newAccount(url, 'Idle');
+  const theirs = { userId: account.user.id };
+  await Session.updateOne(theirs, { expiresAt: Date.now() + DAY_MS });
+  await account.get('/me');
+  assert.equal(daysUntil((await Session.findOne(theirs)).expiresAt), 60);
+  await Session.updateOne(theirs, { expiresAt: Date.now() - 1 });
+  assert.equal((await account.get('/me')).status, 401);
+});
+
+test('an invite lasts 7 days', async () => {
+  const { code, expiresAt } = (await (await newAdmin(url)).post('/invites', { role: 'viewer' })).body;
+  assert.equal(daysUntil(expiresAt), 7);
+  await Invite.updateOne({ code }, { expiresAt: new Date(Date.now() - 1).toISOString() });
+  const { status, body } = await (await newAccount(url, 'Late')).post('/workspaces/join', { code });
+  assert.deepEqual([status, body.error.message], [400, 'Code invalid or expired']);
+});
+
+test('wrong passwords are counted across processes, for the address that the proxy reports', async () => {
+  const { email } = (await newAccount(url, 'Target')).user;
+  const signIn = async (server, address, password) => {
+    const headers = { 'Content-Type': 'application/json', 'X-Forwarded-For': address };
+    const body = JSON.stringify({ email, password });
+    return (await fetch(`${server}/api/auth/sign-in`, { method: 'POST', headers, body })).status;
+  };
+  for (let tries = 0; tries < 10; tries += 1)
+    assert.equal(await signIn(tries % 2 ? url : secondUrl, '127.0.0.2', 'wrong'), 401);
+  assert.equal(await signIn(url, '127.0.0.2', PASSWORD), 429);
+  assert.equal(await signIn(url, '127.0.0.3', PASSWORD), 200);
+});
+
+test('a change made through one process wakes a request held by another', async () => {
+  const admin = await newAdmin(url);
+  const { cursor } = (await admin.get('/sync')).body;
+  const headers = { Authorization: `Bearer ${admin.token}` };
+  const held = fetch(`${secondUrl}/api/sync?cursor=${cursor}&wait=25`, { headers });
+  await new Promise((resolve) => setTimeout(resolve, 300));
+  await admin.post('/regions', { name: 'North' });
+  assert.equal((await (await held).json()).changes.regions[0].name, 'North');
+});
+
+test('answers carry security headers and no CORS grant', async () => {
+  const { headers } = await fetch(`${url}/api/health`, { headers: { Origin: 'http://localhost:1' } });
+  assert.match(headers.get('content-security-policy'), /default-src 'self'/);
+  assert.equal(headers.get('x-content-type-options'), 'nosniff');
+  assert.equal(headers.get('access-control-allow-origin'), null);
+});
