@@ -12,6 +12,9 @@ export const WORLD = { west: -170, east: 170, south: -55, north: 72 };
 /** The same meridian, as the first longitude at or east of `west`. */
 export const eastOf = (west, lng) => lng - 360 * Math.floor((lng - west) / 360);
 
+export const isInside = ({ west, east, south, north }, { lat, lng }) =>
+  lat >= south && lat <= north && eastOf(west, lng) <= east;
+
 export const wrapLng = (lng) => eastOf(-180, lng);
 
 /** Distance north of the equator on a Mercator map, in the unit of one degree of longitude. */

@@ -32,7 +32,7 @@ const RegionHeading = ({ name, colour = colours.meta, openTasks }) => (
 );
 
 /** Sites by name under their regions, or nearest first whatever their region. */
-const SiteList = ({ sites, regions }) => {
+const SiteList = ({ sites, regions, choice: { chosenIds, toggle } }) => {
   const me = usePosition(({ point }) => point);
   const from = useSiteFilters(({ nearestFirst }) => nearestFirst) ? me : null;
   const filters = useSiteFilters((state) => state.filters);
@@ -42,13 +42,18 @@ const SiteList = ({ sites, regions }) => {
     <FlashList
       key={JSON.stringify([filters, Boolean(from)])}
       data={rows}
-      extraData={me}
       keyExtractor={(row) => row.id}
       getItemType={(row) => (row.heading ? 'heading' : 'site')}
       stickyHeaderIndices={headings}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ item }) => (item.heading ? <RegionHeading {...item} /> : <SiteRow site={item} me={me} />)}
+      renderItem={({ item }) =>
+        item.heading ? (
+          <RegionHeading {...item} />
+        ) : (
+          <SiteRow site={item} me={me} selected={chosenIds?.has(item.id)} onToggle={chosenIds && toggle} />
+        )
+      }
     />
   );
 };

@@ -11,7 +11,8 @@ import { pinImageOf } from '../../theme/map';
 import { formatDistance } from '../../utils/format';
 import { addToRoute } from './site-actions';
 
-const SiteRow = ({ site, me }) => {
+/** A site in a list. It opens the site, or with `onToggle` is a checkbox. */
+const SiteRow = ({ site, me, selected, onToggle }) => {
   const navigation = useNavigation();
   const pending = useIsPending(site.id);
   const { code, type, address } = site.location;
@@ -19,14 +20,16 @@ const SiteRow = ({ site, me }) => {
   const work = [site.openTasks && counted(site.openTasks, 'open task'), site.overdue && 'overdue']
     .filter(Boolean)
     .join(', ');
+  const behaviour = onToggle
+    ? { role: 'checkbox', 'aria-checked': selected, onPress: () => onToggle(site.id) }
+    : { onPress: () => navigation.navigate('LocationDetail', { id: site.id }), onLongPress: () => addToRoute(site) };
   return (
     <View style={styles.card}>
       <Touch
         label={site.name}
         accessibilityHint={[details, work].filter(Boolean).join('. ')}
         style={styles.main}
-        onPress={() => navigation.navigate('LocationDetail', { id: site.id })}
-        onLongPress={() => addToRoute(site)}
+        {...behaviour}
       >
         <Image source={pinImageOf(site)} alt="" aria-hidden style={styles.pin} />
         <View style={styles.words}>
@@ -49,11 +52,14 @@ const SiteRow = ({ site, me }) => {
             </Text>
           )}
         </View>
+        {onToggle && <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} />}
       </Touch>
-      <Touch label={`Navigate to ${site.name}`} style={styles.distance} onPress={() => navigateTo(site.location)}>
-        <Icon name="navigate-outline" />
-        {me && <Text kind="caption">{formatDistance(distanceM(me, site))}</Text>}
-      </Touch>
+      {!onToggle && (
+        <Touch label={`Navigate to ${site.name}`} style={styles.distance} onPress={() => navigateTo(site.location)}>
+          <Icon name="navigate-outline" />
+          {me && <Text kind="caption">{formatDistance(distanceM(me, site))}</Text>}
+        </Touch>
+      )}
     </View>
   );
 };
