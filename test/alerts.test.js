@@ -18,17 +18,15 @@ const titles = async () => {
   return Notifications.shown.map(({ title }) => title);
 };
 const addTask = (id, fields) =>
-  useRecords
-    .getState()
-    .records.set('tasks', id, {
-      id,
-      title: id,
-      locationId: 'site',
-      assigneeId: 'me',
-      assignedBy: 'me',
-      status: 'pending',
-      ...fields,
-    });
+  useRecords.getState().records.set('tasks', id, {
+    id,
+    title: id,
+    locationId: 'site',
+    assigneeId: 'me',
+    assignedBy: 'me',
+    status: 'pending',
+    ...fields,
+  });
 let stop;
 
 beforeEach(async () => {

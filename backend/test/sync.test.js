@@ -106,3 +106,14 @@ test('a deleted site is in the audit log', async () => {
   const [{ action, details }] = (await admin.get('/audit')).body.items;
   assert.deepEqual([action, details], ['location.delete', { name: 'Mill Lane' }]);
 });
+
+test('a task completed offline eight hours before it syncs keeps that time', async () => {
+  const { admin, first, task } = await crew();
+  const tappedAt = ago(8 * 60);
+  await push(first, [
+    item('task.status', { id: task.id, status: 'active', from: 'pending' }, { createdAt: ago(9 * 60) }),
+    item('task.status', { id: task.id, status: 'completed', from: 'active' }, { createdAt: tappedAt }),
+  ]);
+  const { completedAt } = (await admin.get(`/tasks/${task.id}`)).body;
+  assert.ok(Math.abs(Date.parse(completedAt) - Date.parse(tappedAt)) < 60_000);
+});
