@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { http } from '../src/services/http';
+import { signOut } from '../src/services/session';
+import { useSession } from '../src/stores/session.store';
 import { closeApp, newAdmin, openApp, openAppAs, setFault, signIn, tap } from './support/app';
 
 test('a signed-in user opens the app with no connection', async () => {
@@ -25,4 +27,16 @@ test('an unreachable server shows a retry message, and the retry works', async (
   await screen.findByText(/Cannot reach the server/);
   await tap('Sign in');
   expect(await screen.findByLabelText('Settings tab')).toBeTruthy();
+});
+
+test('a sign-out that did not reach the server is sent again', async () => {
+  const admin = await newAdmin();
+  await openAppAs(admin);
+  const asBefore = { headers: { Authorization: `Bearer ${useSession.getState().token}` } };
+  await setFault({ match: 'POST /api/auth/sign-out', status: 503, times: 1 });
+  await signOut();
+  expect((await http.get('/me', asBefore)).status).toBe(200);
+  await signIn(admin);
+  await screen.findByLabelText('Settings tab');
+  await waitFor(() => expect(http.get('/me', asBefore)).rejects.toThrow('Your session has ended'), { interval: 200 });
 });

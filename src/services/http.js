@@ -15,7 +15,7 @@ export const whenAccessIsLost = (handler) => {
 http.interceptors.request.use(
   (request) => {
     const { serverUrl, token } = useSession.getState();
-    if (token) request.headers.Authorization = `Bearer ${token}`;
+    if (token) request.headers.Authorization ??= `Bearer ${token}`;
     return { baseURL: `${serverUrl}/api`, ...request };
   },
   null,

@@ -78,8 +78,25 @@ export const leave = () =>
     await forgetMapChoices();
   });
 
+// Tokens of sign-outs that the server has not heard of yet. They are held in memory only.
+const unended = new Set();
+
+const endSessions = () =>
+  unended.forEach((token) =>
+    http.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } }).then(
+      () => unended.delete(token),
+      ({ code }) => code === 'unauthenticated' && unended.delete(token),
+    ),
+  );
+
+const wake = () => {
+  replica?.wake();
+  endSessions();
+};
+
 export const signOut = async () => {
-  http.post('/auth/sign-out').catch(() => {});
+  unended.add(useSession.getState().token);
+  endSessions();
   await leave();
 };
 
@@ -87,6 +104,9 @@ export const signOut = async () => {
 export const admit = async (path, body) => adopt((await http.post(path, body)).data);
 
 export const chooseServer = async (serverUrl) => {
+  // One server's tokens are never shown to another.
+  if (serverUrl !== useSession.getState().serverUrl) unended.clear();
+  endSessions();
   useSession.setState({ serverUrl });
   await storage.write([['server', serverUrl]]);
 };
@@ -107,8 +127,8 @@ export const resumeSession = () => {
   inTurn(restore)
     .catch(() => warn('The saved session could not be read. Sign in again.'))
     .then(() => useSession.setState({ restored: true }));
-  const stopWatching = NetInfo.addEventListener(() => replica?.wake());
-  const foreground = AppState.addEventListener('change', (appState) => appState === 'active' && replica?.wake());
+  const stopWatching = NetInfo.addEventListener(wake);
+  const foreground = AppState.addEventListener('change', (appState) => appState === 'active' && wake());
   return () => {
     stopWatching();
     foreground.remove();
