@@ -26,6 +26,12 @@ export class RecordSet {
     /** Per kind: for each id that `apply` changed, the record underneath (undefined for a new one). */
     this.originals = perKind();
     this.liveLocations = 0;
+    this.watchers = [];
+  }
+
+  /** Calls `watcher(kind, record, previous)` after each change from now on. Either record may be undefined. */
+  watch(watcher) {
+    this.watchers.push(watcher);
   }
 
   get(kind, id) {
@@ -59,6 +65,7 @@ export class RecordSet {
       if (record) addToIndex(index, keyOf(record, field), record);
     });
     if (kind === 'locations') this.liveLocations += isLive(record) - isLive(previous);
+    for (const watcher of this.watchers) watcher(kind, record, previous);
     return previous;
   }
 
