@@ -6,6 +6,7 @@ export * from './operations/decide.js';
 export * from './permissions.js';
 export * from './record-set.js';
 export * from './reports.js';
+export * from './retention.js';
 export * from './schemas/accounts.js';
 export * from './schemas/fields.js';
 export * from './schemas/records.js';

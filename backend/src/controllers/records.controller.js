@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { creationEntry, LIMITS, numberBetween, OPERATIONS, Refusal, validate } from '@field-service/rules';
+import {
+  creationEntry,
+  instantField,
+  LIMITS,
+  numberBetween,
+  OPERATIONS,
+  Refusal,
+  validate,
+} from '@field-service/rules';
 import { z } from 'zod';
 import { RECORDS } from '../models/records.model.js';
 import { runOperations } from '../services/operations.service.js';
@@ -12,10 +20,13 @@ const listQuery = z.object({
     .number()
     .pipe(numberBetween('Limit', 1, LIMITS.pageSize).int())
     .default(LIMITS.pageSize),
+  before: instantField('Before').optional(),
   ...Object.fromEntries(['after', 'regionId', 'locationId', 'assigneeId', 'status'].map((name) => [name, once])),
 });
 
 const FILTERS = { locations: ['regionId'], tasks: ['locationId', 'assigneeId', 'status'], visits: ['locationId'] };
+
+const TIMES = { tasks: 'completedAt', visits: 'at' };
 
 const liveRecords = (member, kind, ...conditions) => ({
   $and: [sightOf(member, kind), { deleted: { $ne: true }, removedAt: null }, ...conditions],
@@ -40,17 +51,37 @@ export const operate =
 
 export const show = (kind) => async (req, res) => res.json(await findVisible(req.member, kind, req.params.id));
 
+const pageById = async ({ collection }, filter, { limit, after }) => {
+  const options = { sort: { id: 1 }, limit: limit + 1, projection: WITHOUT_INTERNALS };
+  const found = await collection.find({ ...filter, id: { $gt: after } }, options).toArray();
+  return { items: found.slice(0, limit), next: found.length > limit ? found[limit - 1].id : null };
+};
+
+// Newest first. A page ends with every record of its last instant, so that the next can start before that instant.
+const pageByTime = async ({ collection }, filter, { limit, after, before }, field) => {
+  const find = (time, options) =>
+    collection.find({ ...filter, [field]: time }, { ...options, projection: WITHOUT_INTERNALS }).toArray();
+  const found = await find({ $lt: after || before }, { sort: { [field]: -1 }, limit });
+  if (found.length < limit) return { items: found, next: null };
+  const next = found.at(-1)[field];
+  return { items: [...found.filter((record) => record[field] !== next), ...(await find(next))], next };
+};
+
 export const list = (kind) => async (req, res) => {
-  const { limit, after = '', ...query } = validate(listQuery, req.query);
+  const query = validate(listQuery, { after: '', ...req.query });
   const conditions = (FILTERS[kind] ?? []).filter((field) => query[field]).map((field) => ({ [field]: query[field] }));
   if (query.regionId && FILTERS[kind]?.includes('locationId')) {
     const inRegion = { workspaceId: req.member.workspaceId, regionId: query.regionId };
     conditions.push({ locationId: { $in: await RECORDS.locations.collection.distinct('id', inRegion) } });
   }
-  const filter = liveRecords(req.member, kind, { id: { $gt: after } }, ...conditions);
-  const found = await RECORDS[kind].collection.find(filter, { sort: { id: 1 }, limit: limit + 1 }).toArray();
-  const items = found.slice(0, limit).map((record) => recordView(req.member, kind, record));
-  res.json({ items, next: found.length > limit ? items.at(-1).id : null });
+  const readPage = query.before && TIMES[kind] ? pageByTime : pageById;
+  const { items, next } = await readPage(
+    RECORDS[kind],
+    liveRecords(req.member, kind, ...conditions),
+    query,
+    TIMES[kind],
+  );
+  res.json({ items: items.map((record) => recordView(req.member, kind, record)), next });
 };
 
 /** A task's notes or history, oldest first. */

@@ -1,9 +1,9 @@
 import { bodyOf, instantField, LIMITS, Refusal, requiredText, toInstant, validate } from '@field-service/rules';
 import { z } from 'zod';
 import { identify } from '../middleware/access.middleware.js';
-import { readFeed } from '../services/feed.service.js';
+import { readFeed } from '../services/feed/feed.service.js';
 import { runOperations } from '../services/operations.service.js';
-import { changeAfter } from '../services/signals.service.js';
+import { watchFromNow } from '../services/signals.service.js';
 
 const MAX_WAIT_S = 25;
 
@@ -59,12 +59,19 @@ export const pull = async (req, res) => {
     clearTimeout(timer);
     hold.abort();
   });
+  const { workspaceId, role } = req.member;
+  let changed = watchFromNow(workspaceId);
   let feed = await readFeed(req.member, cursor);
-  while (wait && !feed.hasNews && (await changeAfter(req.member.workspaceId, feed.counter, hold.signal))) {
+  if (wait && !feed.hasNews) {
+    while (!feed.hasNews && (await changed(hold.signal))) {
+      changed = watchFromNow(workspaceId);
+      feed = await readFeed(req.member, feed.cursor, true);
+    }
+    if (res.closed) return;
     // The session or the role may have changed while the request was held.
     await identify(req);
     if (!req.member) throw new Refusal('no_workspace');
-    feed = await readFeed(req.member, feed.page.cursor);
+    if (req.member.role !== role || req.member.workspaceId !== workspaceId) feed = await readFeed(req.member, cursor);
   }
-  res.json(feed.page);
+  res.type('json').end(feed.text());
 };

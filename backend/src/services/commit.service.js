@@ -8,7 +8,7 @@ const DURABLE = { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majori
 const queues = new Map();
 
 const transact = async (workspaceId, work) => {
-  let counter;
+  let written;
   const outcome = await mongoose.connection.getClient().withSession((session) =>
     session.withTransaction(async () => {
       // Writing the workspace first makes writers in other processes wait their turn.
@@ -16,11 +16,11 @@ const transact = async (workspaceId, work) => {
       const workspace = await Workspace.collection.findOneAndUpdate({ id: workspaceId }, turn, { session });
       const tx = new Transaction(workspace, session);
       const result = await work(tx);
-      counter = await writeChanges(tx);
+      written = { ...workspace, counter: await writeChanges(tx) };
       return result;
     }, DURABLE),
   );
-  announce(workspaceId, counter);
+  announce(written);
   return outcome;
 };
 

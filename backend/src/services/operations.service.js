@@ -1,4 +1,4 @@
-import { LIMITS, Refusal } from '@field-service/rules';
+import { LIMITS, OPERATIONS, Refusal } from '@field-service/rules';
 import { Receipt } from '../models/records.model.js';
 import { audit } from './audit.service.js';
 import { commit } from './commit.service.js';
@@ -11,12 +11,27 @@ const resultOf = ({ refusal, conflicts }) =>
     ? { status: 'rejected', error: refusal.toJSON() }
     : { status: 'applied', ...(conflicts.length && { conflicts }) };
 
+// Asks ahead for the records that the items name, so that most groups are decided in one pass.
+const wantNamedRecords = (tx, { userId, items }) => {
+  const want = (kind, field, value) => kind && typeof value === 'string' && tx.want(kind, field, value);
+  want('members', 'userId', userId);
+  for (const { op, payload } of items) {
+    want(OPERATIONS.get(op)?.kind, 'id', payload?.id);
+    want('members', 'userId', payload?.assigneeId);
+    want('regions', 'id', payload?.regionId);
+    want('locations', 'id', payload?.locationId);
+    want('tasks', 'id', payload?.taskId);
+  }
+};
+
 const runGroup = async (tx, requests) => {
+  requests.forEach((request) => wantNamedRecords(tx, request));
+  await tx.loadWanted();
   const { session } = tx;
   const workspaceId = tx.workspace.id;
   const ids = requests.flatMap(({ userId, items }) => items.filter(({ id }) => id).map(({ id }) => `${userId}:${id}`));
   const query = { workspaceId, id: { $in: ids } };
-  const stored = ids.length ? await Receipt.collection.find(query, { session }).toArray() : [];
+  const stored = ids.length ? await Receipt.collection.find(query, { session, batchSize: GROUP_ITEMS }).toArray() : [];
   let receipts;
   let deletions;
 
@@ -44,8 +59,7 @@ const runGroup = async (tx, requests) => {
       }
     });
   });
-  const fresh = [...receipts.values()].filter((receipt) => !receipt._id);
-  if (fresh.length) await Receipt.collection.insertMany(fresh, { session });
+  receipts.forEach((document) => document._id || tx.write(Receipt, 'insertOne', { document }));
   for (const [actor, { name }] of deletions) await audit(actor, 'location.delete', { name }, session);
   return answers;
 };

@@ -1,29 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, Refusal } from '@field-service/rules';
-import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
 import { Session, User } from '../models/accounts.model.js';
 import { RECORDS } from '../models/records.model.js';
+import { sharedLookup } from './batching.service.js';
 
 const IDLE_MS = 60 * DAY_MS;
 
-// Requests that arrive together share their look-ups. Nothing is cached, so changes bite at once.
-const batched = (load) => new DataLoader(load, { cache: false, batchScheduleFn: setImmediate });
+export const membershipOf = ({ id, workspaceId }) =>
+  workspaceId ? RECORDS.members.collection.findOne({ workspaceId, userId: id, removedAt: null }) : null;
 
-const byId = (model) =>
-  batched(async (ids) => {
-    const found = await model.collection.find({ id: { $in: ids } }).toArray();
-    return ids.map((id) => found.find((record) => record.id === id));
-  });
+const WITH_USER_AND_MEMBER = [
+  { $lookup: { from: User.collection.name, localField: 'userId', foreignField: 'id', as: 'user' } },
+  { $unwind: '$user' },
+  {
+    $lookup: {
+      from: RECORDS.members.collection.name,
+      let: { workspaceId: '$user.workspaceId' },
+      localField: 'userId',
+      foreignField: 'userId',
+      pipeline: [{ $match: { $expr: { $eq: ['$workspaceId', '$$workspaceId'] }, removedAt: null } }],
+      as: 'members',
+    },
+  },
+];
 
-const [sessions, users] = [byId(Session), byId(User)];
-const members = batched(async (accounts) => {
-  const $or = accounts.map(({ id, workspaceId }) => ({ workspaceId, userId: id, removedAt: null }));
-  const found = await RECORDS.members.collection.find({ $or }).toArray();
-  return accounts.map(({ id }) => found.find((member) => member.userId === id) ?? null);
-});
-
-export const membershipOf = async (user) => (user.workspaceId ? members.load(user) : null);
+const findSession = sharedLookup(
+  (ids) =>
+    Session.collection
+      .aggregate([{ $match: { id: { $in: ids } } }, ...WITH_USER_AND_MEMBER], { batchSize: ids.length + 1 })
+      .toArray(),
+  ({ id }) => id,
+);
 
 export const openSession = async (userId, signingKey) => {
   const id = randomUUID();
@@ -39,9 +47,9 @@ export const resolveToken = async (token, signingKey) => {
   } catch {
     throw new Refusal('unauthenticated');
   }
-  const [session, user] = await Promise.all([sessions.load(claims.jti), users.load(claims.sub)]);
-  if (!session || !user || session.expiresAt < Date.now()) throw new Refusal('unauthenticated');
+  const session = await findSession(claims.jti);
+  if (!session || session.expiresAt < Date.now()) throw new Refusal('unauthenticated');
   const expiresAt = Date.now() + IDLE_MS;
   if (expiresAt - session.expiresAt > DAY_MS) await Session.updateOne({ id: session.id }, { expiresAt });
-  return { session, user, member: await membershipOf(user) };
+  return { session, user: session.user, member: session.members[0] ?? null };
 };

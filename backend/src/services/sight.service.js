@@ -13,3 +13,9 @@ export const sightOf = (actor, kind) => {
     return { ...inWorkspace, readerId: { $in: [actor.userId, EVERYONE] } };
   return inWorkspace;
 };
+
+/** A query of `sightOf` as a test of one record. */
+export const testOf = (sight) => {
+  const allowed = Object.entries(sight).map(([field, value]) => [field, value.$in ?? [value]]);
+  return (record) => allowed.every(([field, values]) => values.includes(record[field]));
+};

@@ -2,22 +2,30 @@ import { EventEmitter, once } from 'node:events';
 import { Workspace } from '../models/accounts.model.js';
 
 const emitter = new EventEmitter().setMaxListeners(0);
-const counters = new Map();
+const heard = new Map();
 
-export const announce = (workspaceId, counter) => {
-  if (counter <= counters.get(workspaceId)) return;
-  counters.set(workspaceId, counter);
-  emitter.emit(workspaceId);
+/** Wakes the requests held on a workspace, unless this state of it has been announced before. */
+export const announce = ({ id, epoch, counter }) => {
+  const last = heard.get(id);
+  if (last?.epoch === epoch && last.counter >= counter) return;
+  heard.set(id, { epoch, counter });
+  emitter.emit(id);
 };
 
-/** Resolves to true once the workspace's counter has passed `counter`, or to false when `signal` aborts. */
-export const changeAfter = async (workspaceId, counter, signal) => {
-  if (signal.aborted) return false;
-  if (counters.get(workspaceId) > counter) return true;
-  return once(emitter, workspaceId, { signal }).then(
-    () => true,
-    () => false,
-  );
+/**
+ * Call this before reading a workspace. The function it returns resolves to true once the workspace has changed
+ * since the call, or to false when `signal` aborts.
+ */
+export const watchFromNow = (workspaceId) => {
+  const known = heard.get(workspaceId);
+  return async (signal) => {
+    if (signal.aborted) return false;
+    if (heard.get(workspaceId) !== known) return true;
+    return once(emitter, workspaceId, { signal }).then(
+      () => true,
+      () => false,
+    );
+  };
 };
 
 /** Hears of changes that other server processes commit. Returns a function that stops listening. */
@@ -25,9 +33,14 @@ export const listenToOtherProcesses = () => {
   let stream;
   let retry;
   const listen = () => {
-    stream = Workspace.collection.watch([], { fullDocument: 'updateLookup' });
-    stream.on('change', ({ fullDocument: workspace }) => workspace && announce(workspace.id, workspace.counter));
+    // Taking the turn to write is no news.
+    const news = { $match: { 'updateDescription.updatedFields.turn': { $exists: false } } };
+    stream = Workspace.collection.watch([news], { fullDocument: 'updateLookup' });
+    stream.on('change', ({ fullDocument: workspace }) => workspace && announce(workspace));
+    // Whatever changed while no stream was open is found by reading again.
+    stream.once('resumeTokenChanged', () => emitter.eventNames().forEach((id) => id === 'error' || emitter.emit(id)));
     stream.on('error', () => {
+      clearTimeout(retry);
       retry = setTimeout(listen, 1000).unref();
     });
   };

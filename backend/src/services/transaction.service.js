@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { decide, nowInstant, RecordSet, Refusal } from '@field-service/rules';
+import { decide, LIMITS, nowInstant, RecordSet, Refusal } from '@field-service/rules';
 import { RECORDS } from '../models/records.model.js';
 
 /** The part of a workspace that one transaction has read, and the changes that it has laid over that. */
@@ -11,6 +11,12 @@ export class Transaction extends RecordSet {
     this.wanted = new Map();
     /** Set this to change the workspace's own `name` or `timeZone`. */
     this.workspaceChanges = null;
+    this.writes = [];
+  }
+
+  /** Adds a write, in the driver's form for `MongoClient.bulkWrite`, to the one command that ends the transaction. */
+  write({ collection }, name, details) {
+    this.writes.push({ namespace: `${collection.conn.name}.${collection.name}`, name, ...details });
   }
 
   want(kind, field, value) {
@@ -37,7 +43,9 @@ export class Transaction extends RecordSet {
     for (const [lookup, values] of this.wanted) {
       const [kind, field] = lookup.split(' ');
       const query = { workspaceId: this.workspace.id, [field]: { $in: values } };
-      const found = await RECORDS[kind].collection.find(query, { session, projection: { _id: 0 } }).toArray();
+      const found = await RECORDS[kind].collection
+        .find(query, { session, projection: { _id: 0, json: 0 }, batchSize: LIMITS.pageSize })
+        .toArray();
       for (const record of found) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
     }
     this.wanted.clear();

@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { agedOut, DAY_MS, horizonAt, KINDS, LIMITS, nowInstant, RecordSet, toInstant } from '@field-service/rules';
+import { newAdmin, newMember } from './support/client.js';
+import { startStandIn } from './support/stand-in.js';
+
+const server = await startStandIn();
+after(server.stop);
+
+const daysAgo = (days) => toInstant(Date.now() - days * DAY_MS);
+
+/** Sends `[op, payload]` pairs as work done `days` ago, and returns their payloads. */
+const act = async (client, days, ...actions) => {
+  const items = actions.map(([op, payload]) => ({
+    id: randomUUID(),
+    op,
+    payload: { id: randomUUID(), ...payload },
+    createdAt: daysAgo(days),
+  }));
+  for (let start = 0; start < items.length; start += LIMITS.batchItems) {
+    const batch = items.slice(start, start + LIMITS.batchItems);
+    const { body } = await client.post('/sync', { sentAt: nowInstant(), items: batch });
+    assert.deepEqual(new Set(body.results.map(({ status }) => status)), new Set(['applied']));
+  }
+  return items.map(({ payload }) => payload);
+};
+
+const site = (name) => ['location.create', { name, lat: 52, lng: -1 }];
+
+const finishedTask = async (client, days, fields) => {
+  const [{ id }] = await act(client, days, ['task.create', fields]);
+  const moves = ['active', 'completed'].map((status) => ['task.status', { id, status }]);
+  await act(client, days, ['note.create', { taskId: id, text: fields.title }]);
+  await act(client, days, ...moves);
+  return id;
+};
+
+const newDevice = (client) => {
+  const device = { records: new RecordSet(), cursor: '' };
+  device.pullPage = async () => {
+    const { body } = await client.get(`/sync?cursor=${device.cursor}`);
+    for (const kind of KINDS) {
+      body.removed[kind].forEach((id) => device.records.set(kind, id));
+      body.changes[kind].forEach((record) => device.records.set(kind, record.id, record));
+    }
+    device.cursor = body.cursor;
+    return body;
+  };
+  device.pull = async () => {
+    while ((await device.pullPage()).more);
+    return device;
+  };
+  device.held = (kind, field) =>
+    device.records
+      .all(kind)
+      .map((record) => record[field])
+      .sort();
+  return device;
+};
+
+test('a first sync brings 90 days of work and each site’s latest visit, which is what pruning leaves', async () => {
+  const admin = await newAdmin(server.url);
+  const viewer = await newMember(admin, 'viewer');
+  const veterans = [newDevice(admin), newDevice(viewer)];
+  await Promise.all(veterans.map((device) => device.pull()));
+  const [quiet, busy] = await act(admin, 400, site('Quiet'), site('Busy'));
+  const fields = { locationId: busy.id, assigneeId: viewer.user.id };
+  const oldId = await finishedTask(admin, 91, { ...fields, title: 'Old' });
+  await finishedTask(admin, 89, { ...fields, title: 'Recent' });
+  const [open] = await act(admin, 300, ['task.create', { ...fields, title: 'Open' }]);
+  await act(admin, 300, ['note.create', { taskId: open.id, text: 'Open' }]);
+  const visit = (client, days, { id }) =>
+    act(client, days, ['visit.create', { locationId: id, outcome: 'done', note: `${days}` }]);
+  for (const args of [
+    [viewer, 300, quiet],
+    [viewer, 200, quiet],
+    [admin, 150, quiet],
+    [viewer, 120, busy],
+    [viewer, 10, busy],
+  ])
+    await visit(...args);
+
+  const fresh = await Promise.all([admin, viewer].map((client) => newDevice(client).pull()));
+  for (const [index, device] of fresh.entries()) {
+    assert.deepEqual(device.held('tasks', 'title'), ['Open', 'Recent']);
+    assert.deepEqual(device.held('notes', 'text'), ['Open', 'Recent']);
+    assert.deepEqual(device.held('visits', 'note'), ['10', index ? '200' : '150']);
+    const { records, held } = await veterans[index].pull();
+    agedOut(records, horizonAt(nowInstant())).forEach(([kind, id]) => records.set(kind, id));
+    KINDS.forEach((kind) => assert.deepEqual(held(kind, 'id'), device.held(kind, 'id')));
+  }
+
+  await admin.post(`/tasks/${oldId}/status`, { status: 'active' });
+  for (const device of [await fresh[1].pull(), await newDevice(viewer).pull()]) {
+    assert.deepEqual(device.held('notes', 'text'), ['Old', 'Open', 'Recent']);
+  }
+});
+
+test('older tasks and visits are paged newest first, with none skipped on a tie', async () => {
+  const admin = await newAdmin(server.url);
+  const [{ id: locationId }] = await act(admin, 400, site('Mill Lane'));
+  for (const days of [5, 100, 200, 150]) await finishedTask(admin, days, { locationId, title: `${days}` });
+  const visit = (note) => ['visit.create', { locationId, outcome: 'done', note }];
+  await act(admin, 200, visit('oldest'));
+  await act(admin, -1, visit('tie'), visit('tie'), visit('tie'));
+  const pages = async (path, field) => {
+    const found = [];
+    for (let next = ''; next !== null;) {
+      const { body } = await admin.get(`${path}&limit=2&after=${next}`);
+      found.push(...body.items.map((item) => item[field]));
+      ({ next } = body);
+    }
+    return found;
+  };
+  assert.deepEqual(await pages(`/tasks?before=${daysAgo(90)}`, 'title'), ['100', '150', '200']);
+  assert.deepEqual(await pages(`/visits?locationId=${locationId}&before=${daysAgo(-1)}`, 'note'), [
+    'tie',
+    'tie',
+    'tie',
+    'oldest',
+  ]);
+  assert.equal((await admin.get('/tasks?before=yesterday')).status, 400);
+});
+
+test('a first sync says its size, and ends equal to the server whatever changes between its pages', async () => {
+  const admin = await newAdmin(server.url);
+  const viewer = await newMember(admin, 'viewer');
+  const sites = await act(admin, 0, ...Array.from({ length: LIMITS.pageSize + 10 }, (_, n) => site(`Site ${n}`)));
+  const task = { title: 'Inspect', locationId: sites[0].id, assigneeId: viewer.user.id };
+  const tasks = await act(admin, 0, ...Array(LIMITS.pageSize).fill(['task.create', task]));
+  const device = newDevice(viewer);
+  assert.equal((await device.pullPage()).total, 2 + sites.length + tasks.length);
+  for (const { id } of [sites[0], sites.at(-1)]) await admin.patch(`/locations/${id}`, { name: 'Renamed' });
+  await device.pullPage();
+  for (const { id } of [tasks[0], tasks.at(-1)]) await admin.patch(`/tasks/${id}`, { assigneeId: null });
+  await device.pull();
+  assert.equal(device.held('locations', 'name').filter((name) => name === 'Renamed').length, 2);
+  assert.deepEqual(
+    device.held('tasks', 'id'),
+    tasks
+      .slice(1, -1)
+      .map(({ id }) => id)
+      .sort(),
+  );
+});
+
+test('requests woken together each get only what their member may see', async () => {
+  const admin = await newAdmin(server.url);
+  const viewers = [await newMember(admin, 'viewer'), await newMember(admin, 'viewer')];
+  const [{ id: locationId }] = await act(admin, 0, site('Mill Lane'));
+  const devices = await Promise.all([admin, ...viewers].map((client) => newDevice(client).pull()));
+  const held = [admin, ...viewers].map((client, index) => client.get(`/sync?wait=20&cursor=${devices[index].cursor}`));
+  await admin.get('/me');
+  const work = viewers.flatMap(({ user }) => {
+    const id = randomUUID();
+    return [
+      ['task.create', { id, title: user.id, locationId, assigneeId: user.id }],
+      ['note.create', { taskId: id, text: user.id }],
+    ];
+  });
+  await act(admin, 0, ...work, ['visit.create', { locationId, outcome: 'done' }]);
+  const seen = (await Promise.all(held)).map(({ body: { changes } }) => [
+    changes.tasks.map(({ title }) => title),
+    changes.notes.map(({ text }) => text),
+    changes.visits.length,
+  ]);
+  const [first, second] = viewers.map(({ user }) => [user.id]);
+  assert.deepEqual(seen, [
+    [[...first, ...second], [...first, ...second], 1],
+    [first, first, 0],
+    [second, second, 0],
+  ]);
+});
