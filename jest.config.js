@@ -7,6 +7,7 @@ const TRANSFORMED = [
   '@gorhom',
   '@shopify',
   'standard-navigation',
+  'geodesy',
 ];
 
 const project = (platform) => ({

@@ -1,7 +1,11 @@
-const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+import Dms from 'geodesy/dms.js';
+
+// The library makes a number of nearly any text ("1°75'", "approx 5"), so it is given only these shapes.
+const FRACTION = String.raw`(\.\d+)?`;
 const ANGLE = new RegExp(
-  String.raw`^([NSEW])?\s*([+-])?(${NUMBER})(?:[°:\s]+(${NUMBER})(?:[':\s]+(${NUMBER}))?)?[°'"\s]*([NSEW])?$`,
+  String.raw`^-?\d+([°:\s]+[0-5]?\d([':\s]+([0-5]?\d|60))?)?${FRACTION}[°'"\s]*[NSEW]?$|^-?(\.\d+|\d+${FRACTION}E[+-]\d\d?)$`,
 );
+const AXES = { N: 'lat', S: 'lat', E: 'lng', W: 'lng' };
 const WKT_POINT = /^(?:SRID=\d+;\s*)?POINT\s*Z?M?\s*\(\s*(\S+)\s+([^\s)]+)[^)]*\)$/;
 // In a Google Maps link, the marked place comes before the point asked for, and that before the centre of the view.
 const LINK_POINTS = [
@@ -13,34 +17,33 @@ const LONGEST_NOTATION = 120;
 
 const tidy = (text) =>
   String(text ?? '')
-    .trim()
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
+    .normalize('NFKC')
+    .trim()
     .toUpperCase();
 
-const toNumber = (digits = '0') => Number(digits.replace(',', '.'));
-
 const readAngle = (text) => {
-  const match = text.length <= LONGEST_NOTATION && ANGLE.exec(text);
-  if (!match) return null;
-  const [, before, sign, degrees, minutes, seconds, after] = match;
-  const hasEarlyFraction = (minutes && /\D/.test(degrees)) || (seconds && /\D/.test(minutes));
-  if ((before && after) || hasEarlyFraction || toNumber(minutes) >= 60 || toNumber(seconds) > 60) return null;
-  const side = before ?? after;
-  const size = toNumber(degrees) + toNumber(minutes) / 60 + toNumber(seconds) / 3600;
-  const isNegative = sign === '-' || side === 'S' || side === 'W';
-  return { value: isNegative ? 0 - size : size, axis: side && ('NS'.includes(side) ? 'lat' : 'lng') };
+  if (text.length > LONGEST_NOTATION) return null;
+  const angle = text
+    .replace(/^([NSEW])\s*(.+)/, '$2$1')
+    .replace(/^\+/, '')
+    .replace(',', '.');
+  // Adding zero turns -0 into 0.
+  return ANGLE.test(angle) ? { value: Dms.parse(angle) + 0, axis: AXES[angle.at(-1)] } : null;
 };
 
 const onEarth = (lat, lng) => (Math.abs(lat ?? NaN) <= 90 && Math.abs(lng ?? NaN) <= 180 ? { lat, lng } : null);
 
-/** One angle, as a decimal (point or comma) or degrees, minutes and seconds. Null if it is not one. Range is not checked. */
-export const parseDegrees = (text) => {
-  const written = tidy(text);
-  if (/^[+-]?(\.\d+|\d+(\.\d+)?E[+-]\d{1,2})$/.test(written)) return Number(written);
-  return readAngle(written)?.value ?? null;
+/**
+ * One angle, as a decimal (point or comma) or degrees, minutes and seconds. Null if it is not one, or if its
+ * hemisphere contradicts `axis` ('lat' or 'lng'). Range is not checked.
+ */
+export const parseDegrees = (text, axis) => {
+  const angle = readAngle(tidy(text));
+  return !angle || (axis && angle.axis && angle.axis !== axis) ? null : angle.value;
 };
 
 /** Every way of cutting the text at the separator that leaves two angles. */
@@ -57,8 +60,11 @@ const readPair = (text) => {
   return null;
 };
 
-/** A position from a pair of angles (latitude first, unless hemispheres say otherwise), a WKT point or a map link. */
-export const parsePoint = (text) => {
+/**
+ * A position from a pair of angles, a WKT point or a map link, or null. In a pair, latitude comes first unless
+ * hemispheres or `longitudeFirst` say otherwise.
+ */
+export const parsePoint = (text, { longitudeFirst = false } = {}) => {
   const written = tidy(text);
   if (/^(HTTPS?:|GEO:|WWW\.|MAPS\.|GOOGLE\.)/.test(written)) {
     const match = LINK_POINTS.map((pattern) => pattern.exec(text.trim())).find(Boolean);
@@ -74,8 +80,8 @@ export const parsePoint = (text) => {
   if (!pair) return null;
   const [first, second] = pair;
   if (first.axis && first.axis === second.axis) return null;
-  const isLongitudeFirst = first.axis === 'lng' || second.axis === 'lat';
-  return isLongitudeFirst ? onEarth(second.value, first.value) : onEarth(first.value, second.value);
+  const isSwapped = first.axis || second.axis ? first.axis === 'lng' || second.axis === 'lat' : longitudeFirst;
+  return isSwapped ? onEarth(second.value, first.value) : onEarth(first.value, second.value);
 };
 
 /** A position to six decimals, about 10 cm, as `parsePoint` reads it. */

@@ -95,6 +95,7 @@ const MATRIX = {
   'GET /sync':                    ['200 200 200 200 403 200 403 401'],
   'POST /sync':                   ['200 200 200 200 403 200 403 401', { body: { sentAt: new Date(), items: [] } }],
   'POST /imports/locations':      ['200 200 403 403 403 200 403 401', { body: CSV }],
+  'GET /imports/:id':             ['404 404 403 403 403 404 403 401'],
   'PUT /positions/me':            ['409 409 409 409 403 409 403 401', { body: { ...POINT, accuracyM: 5 } }],
   'GET /positions':               ['200 200 403 403 403 200 403 401'],
   'GET /geocode':                 ['200 200 200 200 403 200 403 401', { query: '?q=52,-1' }],

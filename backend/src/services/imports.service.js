@@ -1,73 +1,111 @@
-import { can, LIMITS, Refusal } from '@field-service/rules';
+import { can, LIMITS, MINUTE_MS, Refusal } from '@field-service/rules';
 import { Piscina } from 'piscina';
+import { ImportProgress } from '../models/imports.model.js';
 import { RECORDS } from '../models/records.model.js';
 import { runOperations } from './operations.service.js';
 
-const CHUNK_ITEMS = 1000;
-const COMPARED = ['id', 'name', 'code', 'type', 'address', 'regionId', 'lat', 'lng', 'radiusM', 'notes'];
-const projection = { _id: 0, ...Object.fromEntries(COMPARED.map((field) => [field, 1])) };
+const PAGE_RECORDS = 2_000;
+const PROGRESS_KEPT_MS = 10 * MINUTE_MS;
+const ALWAYS_COMPARED = ['id', 'deleted', 'name', 'code', 'lat', 'lng', 'regionId'];
+const COMPARED_IF_CHOSEN = ['type', 'address', 'notes', 'radiusM'];
 
 const workers = new Piscina({
   filename: new URL('imports.worker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 2,
-  idleTimeout: 60_000,
+  idleTimeout: 20_000,
   resourceLimits: { maxOldGenerationSizeMb: 1536 },
 });
-const queues = new Map();
 
-const invalid = ({ message, extra }) => Object.assign(new Refusal('invalid', { message }), { extra });
-
-const plan = async (member, file) => {
-  const live = (kind) =>
-    RECORDS[kind].collection.find({ workspaceId: member.workspaceId, deleted: false }, { projection }).toArray();
-  const [locations, regions] = await Promise.all([live('locations'), live('regions')]);
-  const workspace = { locations, regions, mayCreateRegions: can(member, 'region.manage') };
-  const { fault, ...planned } = await workers.run({ ...file, workspace }).catch((error) => {
+const inWorker = async (name, task) => {
+  const { fault, ...result } = await workers.run(task, { name }).catch((error) => {
     if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     return { fault: { message: 'This file is too large to read. Split it and import each part.' } };
   });
-  if (fault) throw invalid(fault);
-  if (locations.length + countOf(planned.items, 'location.create') > LIMITS.locations)
-    throw new Refusal('workspace_full');
-  return planned;
+  if (fault) throw Object.assign(new Refusal('invalid', fault), { extra: fault.extra });
+  return result;
 };
 
-const countOf = (items, op) => items.filter((item) => item.op === op).length;
+const pagesOf = async (kind, workspaceId, fields) => {
+  const projection = { _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) };
+  const cursor = RECORDS[kind].collection.find({ workspaceId }, { projection, batchSize: PAGE_RECORDS });
+  const pages = [];
+  while (await cursor.hasNext()) pages.push(JSON.stringify(cursor.readBufferedDocuments()));
+  return pages;
+};
 
-/** Writes in chunks, so that other changes get their turn. Returns the rows that were refused. */
-const write = async (member, items) => {
-  const refused = [];
-  for (let start = 0; start < items.length; start += CHUNK_ITEMS) {
-    const chunk = items.slice(start, start + CHUNK_ITEMS);
-    (await runOperations(member, chunk)).forEach(({ refusal }, index) => {
+const planFor = async (member, { sites, report }) => {
+  const { workspaceId } = member;
+  const fields = [...ALWAYS_COMPARED, ...COMPARED_IF_CHOSEN.filter((field) => report.columns[field])];
+  const plan = await inWorker('plan', {
+    sites,
+    workspaceId,
+    locationPages: await pagesOf('locations', workspaceId, fields),
+    regionPages: await pagesOf('regions', workspaceId, ['id', 'deleted', 'name']),
+    mayCreateRegions: can(member, 'region.manage'),
+  });
+  if (plan.created && plan.sitesAfter > LIMITS.locations) throw new Refusal('workspace_full');
+  return plan;
+};
+
+const reportOf = ({ report, siteCount }, { created, updated, newRegions, unknownRegions }, refused = []) => ({
+  ...report,
+  created,
+  updated,
+  unchanged: siteCount - created - updated - refused.length,
+  rejected: [...report.rejected, ...refused].sort((a, b) => a.row - b.row),
+  newRegions,
+  unknownRegions,
+});
+
+const noteProgress = ({ workspaceId }, id, saved, total) => {
+  const expiresAt = new Date(Date.now() + PROGRESS_KEPT_MS);
+  return id && ImportProgress.updateOne({ workspaceId, id }, { saved, total, expiresAt }, { upsert: true });
+};
+
+/** Carries out a plan, and sets what became of each row in `outcomes`. False if another import got there first. */
+const carryOut = async (member, { batches, created, updated }, outcomes, progressId) => {
+  let saved = 0;
+  let isComplete = true;
+  for (const batch of batches) {
+    await noteProgress(member, progressId, saved, created + updated);
+    const items = JSON.parse(batch);
+    (await runOperations(member, items)).forEach(({ refusal }, index) => {
+      const { row, op } = items[index];
       if (refusal?.code === 'forbidden') throw refusal;
-      if (refusal) refused.push({ row: chunk[index].row, message: refusal.message });
+      if (!row) return;
+      saved += 1;
+      if (refusal?.code === 'id_taken') isComplete = false;
+      else outcomes.set(row, refusal ? { row, message: refusal.message } : op);
     });
   }
-  return refused;
+  await noteProgress(member, progressId, saved, created + updated);
+  return isComplete;
 };
 
-const run = async (member, file, dryRun) => {
-  const { regionItems, items, rejected, ...report } = await plan(member, file);
-  const refused = dryRun ? [] : await write(member, [...regionItems, ...items]);
-  const refusedRows = new Set(refused.map(({ row }) => row));
-  const applied = items.filter(({ row }) => !refusedRows.has(row));
-  return {
-    ...report,
-    created: countOf(applied, 'location.create'),
-    updated: countOf(applied, 'location.update'),
-    rejected: [...rejected, ...refused].sort((a, b) => a.row - b.row),
-  };
+/** What importing `{bytes, encoding?, sheet?, chosen}` would do. */
+export const previewImport = async (member, file) => {
+  const reading = await inWorker('read', file);
+  return reportOf(reading, await planFor(member, reading));
 };
 
-export const previewImport = (member, file) => run(member, file, true);
+/** Imports the file. Rows whose sites an overlapping import has just created are planned again, as matches. */
+export const importLocations = async (member, file, progressId) => {
+  const reading = await inWorker('read', file);
+  const firstPlan = await planFor(member, reading);
+  const outcomes = new Map();
+  let plan = firstPlan;
+  while (!(await carryOut(member, plan, outcomes, progressId))) plan = await planFor(member, reading);
 
-/** Imports `{bytes, encoding?, chosen}`. A workspace's imports take turns, so that a retry sees the first try's sites. */
-export const importLocations = (member, file) => {
-  const { workspaceId } = member;
-  const report = (queues.get(workspaceId) ?? Promise.resolve()).then(() => run(member, file, false));
-  const tail = report.catch(() => {}).then(() => queues.get(workspaceId) === tail && queues.delete(workspaceId));
-  queues.set(workspaceId, tail);
-  return report;
+  const all = [...outcomes.values()];
+  const [created, updated] = ['location.create', 'location.update'].map((op) => all.filter((one) => one === op).length);
+  const refused = all.filter(({ message }) => message);
+  return reportOf(reading, { ...firstPlan, created, updated }, refused);
+};
+
+/** `{saved, total}` of the import that was given this id, once it has begun to save. */
+export const progressOf = async ({ workspaceId }, id) => {
+  const progress = await ImportProgress.findOne({ workspaceId, id }).lean();
+  if (!progress) throw new Refusal('not_found', { what: 'import' });
+  return { saved: progress.saved, total: progress.total };
 };

@@ -1,21 +1,17 @@
-import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
+import { LIMITS } from '@field-service/rules';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { Unreadable } from './unreadable.js';
 
 const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 200;
-const SAMPLE_BYTES = 1024 * 1024;
-// Spreadsheets save the Windows supersets of these, which add curly quotes, dashes and the euro sign.
-const SUPERSETS = { 'ISO-8859-1': 'windows-1252', 'ISO-8859-9': 'windows-1254' };
-
-const encodingOf = (bytes) => {
-  // In UTF-16 every digit and separator has a zero byte. Other text has at most a stray one.
-  if (bytes.subarray(0, 1000).filter((byte) => byte === 0).length > 5) return 'utf-16';
-  if (isUtf8(bytes)) return 'utf-8';
-  const names = chardet.analyse(bytes.subarray(0, SAMPLE_BYTES)).map(({ name }) => SUPERSETS[name] ?? name);
-  return names.find((name) => /^(windows|ISO-8859|KOI8)/.test(name) && iconv.encodingExists(name)) ?? 'windows-1252';
+const SAMPLE_CHARACTERS = 256 * 1024;
+const WINDOWS_CODE_PAGES = [1252, 1250, 1251, 1253, 1254, 1255, 1256, 1257, 1258].map((page) => `cp${page}`);
+const DETECTION = {
+  includeEncodings: ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', ...WINDOWS_CODE_PAGES],
+  maxBytes: LIMITS.importBytes,
+  compatNames: false,
 };
 
 // Papa's own guess is misled by titles and decimal commas. This counts the rows that agree on a width.
@@ -28,13 +24,14 @@ const agreementOn = (delimiter, text) => {
 };
 
 const separatorOf = (text) => {
-  const scores = SEPARATORS.map((separator) => agreementOn(separator, text.slice(0, SAMPLE_BYTES)));
+  const scores = SEPARATORS.map((separator) => agreementOn(separator, text.slice(0, SAMPLE_CHARACTERS)));
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 };
 
-/** Calls `onRow(number, cells)` for each row, and returns the encoding that it used. */
+/** Calls `onRow(number, cells)` for each row, and returns the `encoding` that it used. */
 export const readCsv = (bytes, chosenEncoding, onRow) => {
-  const encoding = chosenEncoding || encodingOf(bytes);
+  const encoding = chosenEncoding || chardet.detect(bytes, DETECTION).encoding;
+  if (!encoding) throw new Unreadable('This is not a CSV or XLSX file. Save the sites as one of those.');
   if (!iconv.encodingExists(encoding)) throw new Unreadable(`The encoding "${encoding}" is not known.`);
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   let row = 0;
@@ -48,5 +45,5 @@ export const readCsv = (bytes, chosenEncoding, onRow) => {
       onRow(row, data);
     },
   });
-  return encoding;
+  return { encoding };
 };

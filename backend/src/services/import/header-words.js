@@ -30,39 +30,46 @@ const VOCABULARY = {
     within: list(
       'type, typ, tipo, category, categorie, categoria, kategorie, kategori, turu, tipi, art der, energy source',
     ),
-    whole: list('kind, art, tur, tip, soort, rodzaj, fuel, тип'),
+    whole: list(`kind, art, tur, tip, soort, rodzaj, тип, class, classe, clase, fuel, combustible, network, red, rede,
+      rete, reseau, netz`),
   },
   region: {
     within: list(`region, regione, regiao, regio, bolge, bolgesi, province, provincia, provincie, bundesland,
       territory, wojewodztwo, district, bezirk, barrio, ilce, регион`),
-    whole: list('area, zone, zona, state, county, il, departement'),
-    never: list('id, code'),
+    whole: list('area, zone, zona, state, county, il, departement, gebiet, gebied, distrito'),
+    never: list('id, code, manager'),
   },
   address: {
     within: list(`address, adresse, adres, adresi, adress, direccion, domicilio, indirizzo, endereco, morada,
-      anschrift, street, strasse, адрес`),
-    never: list('email, mail, ip, web, mac'),
+      anschrift, street, strasse, calle, rue, straat, ulica, addr, adr, dom, адрес`),
+    never: list('email, mail, ip, web, mac, id, type, number, no'),
+    // Of several addresses, the one that has been tidied or put together.
+    prefer: /\b(full|complet|norm|standard|formatted)/,
   },
   notes: {
     within: list(`notes, note, comments, comment, remarks, notas, observaciones, notizen, bemerkung, bemerkungen,
       remarques, commentaire, opmerkingen, uwagi, notlar, aciklama`),
     whole: list('description, beschreibung, descripcion'),
   },
-  radiusM: { whole: list('radius, radius m, radius metres, radius meters, rayon, raggio, raio, yaricap') },
+  radiusM: {
+    whole: list('radius, proximity radius, alert radius, rayon, raggio, raio, straal, promien, yaricap').flatMap(
+      (word) => ['', ' m', ' metres', ' meters'].map((unit) => word + unit),
+    ),
+  },
 };
 
 const wordsOf = (header) =>
-  fold(header.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+  fold(header.normalize('NFKC').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
     .match(/\p{L}+/gu)
     ?.join(' ') ?? '';
 
 const rankOf = (field, header) => {
-  const { within = [], whole = [], never = [] } = VOCABULARY[field];
+  const { within = [], whole = [], never = [], prefer } = VOCABULARY[field];
   const words = wordsOf(header);
   const has = (word) => ` ${words} `.includes(` ${word} `);
   if (within.includes(words)) return 0;
   if (never.some(has)) return Infinity;
-  if (within.some(has)) return 1 + within.findIndex(has);
+  if (within.some(has)) return 1 + within.findIndex(has) - (prefer?.test(words) ? 0.5 : 0);
   return whole.includes(words) ? 1 + within.length + whole.indexOf(words) : Infinity;
 };
 

@@ -1,15 +1,31 @@
-import { randomUUID } from 'node:crypto';
 import { codeKeyOf, fold } from '@field-service/rules';
-import { placeKeyOf } from './sites.js';
+import { v5 as uuidOf } from 'uuid';
+import { placeKeyOf, rowKeyOf } from './sites.js';
 
-const regionPlanner = (regions, mayCreate) => {
-  const ids = new Map(regions.map(({ id, name }) => [fold(name), id]));
+const isLive = ({ deleted }) => !deleted;
+
+/**
+ * Makes ids from what identifies a record. Two imports that overlap, in any processes, give one new site the same id,
+ * so the write path lets only one of them create it. An id that a deleted or renamed record holds is passed over.
+ */
+const idMaker = (workspaceId, records) => {
+  const taken = new Set(records.map(({ id }) => id));
+  const idFor = (key, attempt = 0) => {
+    const id = uuidOf(Buffer.from(`${workspaceId} ${attempt} ${key}`), uuidOf.URL);
+    return taken.has(id) ? idFor(key, attempt + 1) : id;
+  };
+  return idFor;
+};
+
+const regionPlanner = ({ workspaceId, regions, mayCreateRegions }) => {
+  const idFor = idMaker(workspaceId, regions);
+  const ids = new Map(regions.filter(isLive).map(({ id, name }) => [fold(name), id]));
   const missing = [];
   const idOf = (name) => {
     if (!name) return name === '' ? null : undefined;
     const key = fold(name);
     if (!ids.has(key)) {
-      ids.set(key, mayCreate ? randomUUID() : undefined);
+      ids.set(key, mayCreateRegions ? idFor(`region ${key}`) : undefined);
       missing.push({ id: ids.get(key), name });
     }
     return ids.get(key);
@@ -36,23 +52,31 @@ const matchAll = (sites, locations) => {
   });
 };
 
-/** The operations that bring the workspace in line with the file: `regionItems`, then `items`, each with its row. */
-export const planImport = (sites, { locations, regions, mayCreateRegions }) => {
-  const { idOf, missing } = regionPlanner(regions, mayCreateRegions);
-  const matches = matchAll(sites, locations);
-  const items = sites.flatMap(({ row, fields, region }, index) => {
+/**
+ * The operations that bring the workspace in line with the file, as `items`: new regions, then sites, each with its
+ * row. `workspace` is `{workspaceId, locations, regions, mayCreateRegions}`, with deleted records too.
+ */
+export const planImport = (sites, workspace) => {
+  const { workspaceId, locations, mayCreateRegions } = workspace;
+  const { idOf, missing } = regionPlanner(workspace);
+  const idFor = idMaker(workspaceId, locations);
+  const live = locations.filter(isLive);
+  const matches = matchAll(sites, live);
+  const siteItems = sites.flatMap(({ row, fields, region }, index) => {
     const known = matches[index];
     const changes = Object.entries({ ...fields, regionId: idOf(region) }).filter(
       ([field, value]) => value !== undefined && value !== known?.[field],
     );
-    const payload = { id: known?.id ?? randomUUID(), ...Object.fromEntries(changes) };
+    const payload = { id: known?.id ?? idFor(rowKeyOf(fields)), ...Object.fromEntries(changes) };
     return changes.length ? [{ row, op: known ? 'location.update' : 'location.create', payload }] : [];
   });
+  const created = matches.filter((known) => !known).length;
   const names = missing.map(({ name }) => name);
   return {
-    regionItems: mayCreateRegions ? missing.map((payload) => ({ op: 'region.create', payload })) : [],
-    items,
-    unchanged: sites.length - items.length,
+    items: [...(mayCreateRegions ? missing.map((payload) => ({ op: 'region.create', payload })) : []), ...siteItems],
+    sitesAfter: live.length + created,
+    created,
+    updated: siteItems.length - created,
     newRegions: mayCreateRegions ? names : [],
     unknownRegions: mayCreateRegions ? [] : names,
   };

@@ -2,11 +2,14 @@ import { parseDegrees, parsePoint } from '@field-service/rules';
 import { columnsNamed, namesField } from './header-words.js';
 
 const PROJECTED = /^-?\d{4,8}([.,]\d+)?$|^POINT\D*\d{4}/i;
+const FINE = /\d[.,]\d.*\d[.,]\d|[°º]|^POINT/i;
+const LONGITUDE_FIRST = /(lon|lng).*lat|\bx\W*y\b/i;
 
 const mostly = ({ sample }, test) => sample.filter(test).length > sample.length / 2;
 const within = (limit) => (text) => Math.abs(parseDegrees(text) ?? Infinity) <= limit;
 // "52,53" is one number with a decimal comma, not a point.
-const isPoint = (text) => parseDegrees(text) === null && parsePoint(text) !== null;
+const isPoint = (text) =>
+  parseDegrees(text) === null && Boolean(parsePoint(text) ?? parsePoint(text, { longitudeFirst: true }));
 const decimalsOf = (text) => (/[°º]/.test(text) ? 6 : (/[.,](\d*[1-9])/.exec(text)?.[1].length ?? 0));
 const precisionOf = ({ sample }) => sample.reduce((sum, text) => sum + decimalsOf(text), 0) / sample.length;
 
@@ -19,7 +22,8 @@ const byName = (columns, latField, lngField, fits) =>
   );
 
 const combined = (columns) => {
-  const column = columns.find((candidate) => mostly(candidate, isPoint));
+  // Two whole numbers, as in "12/11" or "29, 30", are more likely a date or a list.
+  const column = columns.find((candidate) => mostly(candidate, (text) => FINE.test(text) && isPoint(text)));
   return column && { coordinates: column.header };
 };
 
@@ -35,6 +39,12 @@ const byValues = (columns, leastDecimals) => {
   const [first, second] = precise.slice(0, 2).sort((a, b) => a.index - b.index);
   if (mustBeLongitude(first) || mustBeLatitude(second)) return pairOf(second, first);
   return { ...pairOf(first, second), orderAssumed: !mustBeLatitude(first) && !mustBeLongitude(second) };
+};
+
+/** Whether a column of pairs has longitude first, as its header says or as values beyond 90° show. */
+export const hasLongitudeFirst = ({ header, sample }) => {
+  const readable = (longitudeFirst) => sample.filter((text) => parsePoint(text, { longitudeFirst })).length;
+  return LONGITUDE_FIRST.test(header) || readable(true) - readable(false) > sample.length / 10;
 };
 
 export const isProjected = (column) => mostly(column, (text) => PROJECTED.test(text));

@@ -1,48 +1,67 @@
-import { inflateRawSync } from 'node:zlib';
+import { finished } from 'node:stream/promises';
 import { LIMITS } from '@field-service/rules';
 import ExcelJS from 'exceljs';
-import { Unreadable } from './unreadable.js';
+import yauzl from 'yauzl';
+import { requireFewRows, Unreadable } from './unreadable.js';
 
-const DIRECTORY_END = 'PK\x05\x06';
-const DIRECTORY_ENTRY = 0x02014b50;
-const DEFLATED = 8;
+const SHEET_PART = /worksheets\/[^/]+\.xml$/;
+const ROW_END_OR_VALUE = /<\/(row|v|is)>/g;
+// ExcelJS expands these cell by cell, and they often cover whole columns.
+const UNUSED_PARTS = ['dataValidations', 'conditionalFormatting', 'extLst'];
 
-// ExcelJS unzips without a limit, and a zip's stated sizes can be false, so each part is unzipped under one first.
-const requireModestSize = (zip) => {
-  let room = LIMITS.importUnzippedBytes;
-  let entry = zip.readUInt32LE(zip.lastIndexOf(DIRECTORY_END) + 16);
-  do {
-    const part = zip.readUInt32LE(entry + 42);
-    const start = part + 30 + zip.readUInt16LE(part + 26) + zip.readUInt16LE(part + 28);
-    if (zip.readUInt16LE(entry + 10) === DEFLATED)
-      room -= inflateRawSync(zip.subarray(start), { maxOutputLength: Math.max(room, 1) }).length;
-    entry += 46 + zip.readUInt16LE(entry + 28) + zip.readUInt16LE(entry + 30) + zip.readUInt16LE(entry + 32);
-  } while (zip.readUInt32LE(entry) === DIRECTORY_ENTRY);
+// A tag that is cut by the end of a chunk is missed, so the count can only be too low.
+const requireFewFilledRows = async (xml) => {
+  let rows = 0;
+  let previous = 'row';
+  for await (const chunk of xml) {
+    for (const [, tag] of chunk.toString('latin1').matchAll(ROW_END_OR_VALUE)) {
+      if (tag === 'row' && previous !== 'row') rows += 1;
+      previous = tag;
+    }
+    requireFewRows(rows);
+  }
+};
+
+// ExcelJS reads a whole workbook into memory without a limit. yauzl fails a part that outgrows its stated size.
+const requireModestSize = async (bytes) => {
+  const zip = await yauzl.fromBufferPromise(bytes);
+  let size = 0;
+  for await (const entry of zip.eachEntry()) {
+    size += entry.uncompressedSize;
+    if (size > LIMITS.importUnzippedBytes) {
+      const megabytes = LIMITS.importUnzippedBytes / 1024 / 1024;
+      throw new Unreadable(`This workbook unzips to more than ${megabytes} MB. Save the sites as CSV.`);
+    }
+    const part = await zip.openReadStreamPromise(entry);
+    await (SHEET_PART.test(entry.fileName) ? requireFewFilledRows(part) : finished(part.resume()));
+  }
 };
 
 const textOf = (value) => {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   if (typeof value !== 'object' || value === null) return String(value ?? '');
-  return value.richText?.map(({ text }) => text).join('') ?? textOf(value.result ?? value.text);
+  return value.richText?.map(({ text }) => text).join('') ?? textOf(value.result ?? value.text ?? value.error);
 };
 
-const open = async (bytes) => {
+const visibleSheets = async (bytes) => {
   try {
-    requireModestSize(bytes);
-    return await new ExcelJS.Workbook().xlsx.load(bytes);
+    await requireModestSize(bytes);
+    const { worksheets } = await new ExcelJS.Workbook().xlsx.load(bytes, { ignoreNodes: UNUSED_PARTS });
+    return worksheets.filter(({ state }) => !/hidden/i.test(state));
   } catch (error) {
-    if (error.code !== 'ERR_BUFFER_TOO_LARGE')
-      throw new Unreadable('This file is not a readable Excel workbook. Save it again as XLSX or CSV.');
-    const megabytes = LIMITS.importUnzippedBytes / 1024 / 1024;
-    throw new Unreadable(`This workbook unzips to more than ${megabytes} MB. Save the sites as CSV.`);
+    if (error instanceof Unreadable) throw error;
+    throw new Unreadable('This file is not a readable Excel workbook. Save it again as XLSX or CSV.');
   }
 };
 
-/** Calls `onRow(number, cells)` for each row of the longest visible sheet, and returns that sheet's name. */
-export const readXlsx = async (bytes, onRow) => {
-  const [sheet] = (await open(bytes)).worksheets
-    .filter(({ state }) => !/hidden/i.test(state))
-    .sort((a, b) => b.actualRowCount - a.actualRowCount);
+/** Calls `onRow(number, cells)` for each row of the chosen sheet, or else the longest. Returns `{sheet, sheets}`. */
+export const readXlsx = async (bytes, chosenSheet, onRow) => {
+  const all = await visibleSheets(bytes);
+  const sheets = all.map(({ name }) => name);
+  const sheet = chosenSheet
+    ? all[sheets.indexOf(chosenSheet)]
+    : all.toSorted((a, b) => b.actualRowCount - a.actualRowCount)[0];
+  if (chosenSheet && !sheet) throw new Unreadable(`The workbook has no sheet called "${chosenSheet}".`, { sheets });
   sheet?.eachRow((row, number) => onRow(number, Array.from(row.values.slice(1), textOf)));
-  return sheet?.name;
+  return { sheet: sheet?.name, sheets };
 };
