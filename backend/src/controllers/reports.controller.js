@@ -2,7 +2,7 @@ import { can, LIMITS, numberBetween, reportFilterSchema, validate } from '@field
 import { z } from 'zod';
 import { buildExport } from '../services/exports/exports.service.js';
 import { figuresOf } from '../services/report-figures.service.js';
-import { visitRows } from '../services/report-rows.service.js';
+import { rowsOf } from '../services/report-rows.service.js';
 import { selectForReport } from '../services/report-selection.service.js';
 
 const historyQuery = z.object({
@@ -22,7 +22,8 @@ export const showReport = async (req, res) => {
 /** The newest visits of a report, with names in place of ids. */
 export const showVisitHistory = async (req, res) => {
   const { limit } = validate(historyQuery, req.query);
-  res.json({ items: await visitRows(await selectionOf(req), limit) });
+  const { visits } = await rowsOf(await selectionOf(req), { visits: limit });
+  res.json({ items: visits });
 };
 
 export const exportAs = (format) => async (req, res) => {

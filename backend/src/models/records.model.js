@@ -1,13 +1,19 @@
 import { KINDS } from '@field-service/rules';
 import { defineModel, UNIQUE } from './define.model.js';
 
+// Each holds every field that a report's figures need, so that adding them up reads no record.
+const REPORTED = {
+  tasks: ['completedAt', 'dueAt', 'createdAt', 'deleted', 'assigneeId', 'locationId', 'startedAt'],
+  visits: ['at', 'userId', 'locationId'],
+};
+
 const LOOKUPS = {
   members: [['userId']],
   locations: [['regionId'], ['codeKey']],
-  tasks: [['locationId'], ['assigneeId', 'seq'], ['completedAt', 'dueAt']],
+  tasks: [['locationId'], ['assigneeId', 'seq'], REPORTED.tasks],
   notes: [['taskId'], ['readerId', 'seq']],
   history: [['taskId'], ['readerId', 'seq']],
-  visits: [['locationId', 'at'], ['userId', 'seq'], ['at']],
+  visits: [['locationId', 'at', 'userId'], ['userId', 'seq'], REPORTED.visits],
 };
 
 const keys = (...fields) => Object.fromEntries(['workspaceId', ...fields].map((field) => [field, 1]));

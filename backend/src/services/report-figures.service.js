@@ -1,41 +1,61 @@
-import { dayOf, daysIn, dayStart, MINUTE_MS } from '@field-service/rules';
+import { DAY_MS, daysIn, dayStart, MINUTE_MS, toInstant } from '@field-service/rules';
 import { RECORDS } from '../models/records.model.js';
+import { memoised } from './memoised.js';
 import { userNames } from './report-rows.service.js';
 
 const COUNT = { $sum: 1 };
 const NOTHING = { visitCount: 0, taskCount: 0, tasksCompleted: 0, workMs: 0, overdue: 0 };
 
-const aggregate = (kind, match, stage) => RECORDS[kind].collection.aggregate([{ $match: match }, stage]).toArray();
+// There is one group per day or per user. Allowed a disk, some builds of MongoDB use it even for so few.
+const group = (kind, $match, $group) =>
+  RECORDS[kind].collection.aggregate([{ $match }, { $group }], { allowDiskUse: false }).toArray();
 
-const visitsByDay = async ({ visits, filter, workspace: { timeZone } }) => {
-  const starts = Array.from({ length: daysIn(filter) + 1 }, (_, later) => dayStart(filter.from, timeZone, later));
-  // A zone that crossed the date line has skipped a day, which then begins at the same instant as the next.
-  const boundaries = [...new Set(starts)];
-  const buckets = await aggregate('visits', visits, { $bucket: { groupBy: '$at', boundaries } });
-  const counts = new Map(buckets.map(({ _id, count }) => [_id, count]));
-  return boundaries.slice(0, -1).map((start) => ({ day: dayOf(start, timeZone), count: counts.get(start) ?? 0 }));
+/** An expression for the day that a visit falls on. It halves the list at each step, where $bucket tries every day. */
+const dayOfVisit = (days) => {
+  if (days.length === 1) return days[0].day;
+  const [earlier, later] = [days.slice(0, days.length >> 1), days.slice(days.length >> 1)];
+  return { $cond: [{ $lt: ['$at', later[0].start] }, dayOfVisit(earlier), dayOfVisit(later)] };
 };
+
+/** Each day of a range with the instant at which it starts. Asking the zone is slow, so an even week is counted out. */
+const daysOf = (range, zone) => {
+  const dayAt = (index) => toInstant(Date.parse(range.from) + index * DAY_MS).slice(0, 10);
+  const startAt = memoised((index) => Date.parse(dayStart(dayAt(index), zone)));
+  return Array.from({ length: daysIn(range) }, (_, index) => {
+    const first = index - (index % 7);
+    const isEven = startAt(first + 7) - startAt(first) === 7 * DAY_MS;
+    return { day: dayAt(index), start: toInstant(isEven ? startAt(first) + (index % 7) * DAY_MS : startAt(index)) };
+  });
+};
+
+const visitsByDay = async ({ visits, filter, workspace }) => {
+  const days = daysOf(filter, workspace.timeZone);
+  const groups = await group('visits', visits, { _id: dayOfVisit(days), count: COUNT });
+  const counts = new Map(groups.map(({ _id, count }) => [_id, count]));
+  return days.map(({ day }) => ({ day, count: counts.get(day) ?? 0 }));
+};
+
+// Naming the format makes parsing several times faster.
+const asDate = (dateString) => ({ $dateFromString: { dateString, format: '%Y-%m-%dT%H:%M:%S.%LZ' } });
+const WORK = ['$completedAt', '$startedAt'];
+// Two phones' clocks can put a completion before its start.
+const WORK_MS = { $sum: { $cond: [{ $gt: WORK }, { $subtract: WORK.map(asDate) }, 0] } };
+
+const add = (a, b) => Object.fromEntries(Object.keys(NOTHING).map((field) => [field, a[field] + (b[field] ?? 0)]));
 
 const talliesByUser = async ({ visits, tasks, overdue }) => {
+  const byAssignee = (match, sums) => group('tasks', match, { _id: '$assigneeId', ...sums });
   const groups = await Promise.all([
-    aggregate('visits', visits, { $group: { _id: '$userId', visitCount: COUNT } }),
-    aggregate('tasks', overdue, { $group: { _id: '$assigneeId', overdue: COUNT } }),
-    aggregate('tasks', tasks, {
-      $group: {
-        _id: '$assigneeId',
-        taskCount: COUNT,
-        tasksCompleted: { $sum: { $cond: [{ $eq: ['$status', 'completed'] }, 1, 0] } },
-        // Two phones' clocks can put a completion before its start.
-        workMs: { $sum: { $max: [0, { $subtract: [{ $toDate: '$completedAt' }, { $toDate: '$startedAt' }] }] } },
-      },
-    }),
+    byAssignee(tasks.completedAt, { taskCount: COUNT, tasksCompleted: COUNT, workMs: WORK_MS }),
+    group('visits', visits, { _id: '$userId', visitCount: COUNT }),
+    byAssignee(tasks.dueAt, { taskCount: COUNT }),
+    byAssignee(tasks.createdAt, { taskCount: COUNT }),
+    byAssignee(overdue, { overdue: COUNT }),
   ]);
   const tallies = new Map();
-  for (const { _id, ...part } of groups.flat()) tallies.set(_id, { ...(tallies.get(_id) ?? NOTHING), ...part });
+  for (const part of groups.flat()) tallies.set(part._id, add(tallies.get(part._id) ?? NOTHING, part));
   return tallies;
 };
-
-const add = (a, b) => Object.fromEntries(Object.keys(NOTHING).map((field) => [field, a[field] + b[field]]));
 
 const withAverage = ({ workMs, ...counts }) => ({
   ...counts,
@@ -55,4 +75,13 @@ export const figuresOf = async (selection) => {
     .map(([userId, tally]) => ({ userId, name: nameOf(userId), ...withAverage(tally) }))
     .sort((a, b) => !a.userId - !b.userId || a.name.localeCompare(b.name));
   return { ...withAverage([...tallies.values()].reduce(add, NOTHING)), visitsPerDay, perUser };
+};
+
+/** Only the number of a report's visits and tasks, which is quicker to get than its figures. */
+export const totalsOf = async ({ visits, tasks }) => {
+  const [visitCount, ...taskCounts] = await Promise.all([
+    RECORDS.visits.collection.countDocuments(visits),
+    ...Object.values(tasks).map((query) => RECORDS.tasks.collection.countDocuments(query)),
+  ]);
+  return { visitCount, taskCount: taskCounts.reduce((sum, count) => sum + count) };
 };

@@ -20,43 +20,42 @@ export const userNames = async (workspace) => {
 
 const pluck = (records, field) => Array.from(records, (record) => record[field]);
 
-const named = async (workspace, rows) => {
-  const [sites, nameOf] = await Promise.all([
-    lookUp('locations', workspace, pluck(rows, 'locationId'), 'name', 'regionId'),
+const newest = (kind, query, dateField, limit, projection) =>
+  RECORDS[kind].collection.find(query, { projection, sort: { [dateField]: -1 }, limit }).toArray();
+
+const newestVisits = (query, limit) =>
+  newest('visits', query, 'at', limit, only('id', 'at', 'locationId', 'userId', 'outcome', 'taskId', 'note'));
+
+const TASK_AS_VISIT = { userId: '$assigneeId', outcome: '$status', task: '$title', note: '$description' };
+
+// Each query is cut to its own newest by the index, which is quicker than sorting all of them together.
+const newestTasks = async (queries, limit) => {
+  const lists = Object.entries(queries).map(([dateField, query]) =>
+    newest('tasks', query, dateField, limit, { ...only('locationId'), at: `$${dateField}`, ...TASK_AS_VISIT }),
+  );
+  const tasks = (await Promise.all(lists)).flat();
+  return tasks.sort((a, b) => (a.at < b.at) - (a.at > b.at)).slice(0, limit);
+};
+
+/**
+ * So many of a selection's newest `visits` and `tasks`, each as `{at, location, region, user, outcome, task, note}`.
+ * A visit also has its `id`.
+ */
+export const rowsOf = async ({ workspace, ...queries }, limits) => {
+  const [visits, tasks, nameOf] = await Promise.all([
+    limits.visits ? newestVisits(queries.visits, limits.visits) : [],
+    limits.tasks ? newestTasks(queries.tasks, limits.tasks) : [],
     userNames(workspace),
   ]);
+  const [sites, visitedFor] = await Promise.all([
+    lookUp('locations', workspace, pluck([...visits, ...tasks], 'locationId'), 'name', 'regionId'),
+    lookUp('tasks', workspace, pluck(visits, 'taskId'), 'title'),
+  ]);
   const regions = await lookUp('regions', workspace, pluck(sites.values(), 'regionId'), 'name');
-  return rows.map(({ id, at, locationId, userId, outcome, task, note }) => {
+  const named = ({ id, at, locationId, userId, outcome, taskId, task = visitedFor.get(taskId)?.title ?? '', note }) => {
     const site = sites.get(locationId);
     const region = regions.get(site?.regionId)?.name ?? '';
     return { id, at, location: site?.name ?? '', region, user: nameOf(userId), outcome, task, note };
-  });
-};
-
-/** The newest visits of a selection, as `{id, at, location, region, user, outcome, task, note}`. */
-export const visitRows = async ({ workspace, visits }, limit) => {
-  if (!limit) return [];
-  const projection = only('id', 'at', 'locationId', 'userId', 'outcome', 'taskId', 'note');
-  const found = await RECORDS.visits.collection.find(visits, { projection, sort: { at: -1 }, limit }).toArray();
-  const tasks = await lookUp('tasks', workspace, pluck(found, 'taskId'), 'title');
-  return named(
-    workspace,
-    found.map((visit) => ({ ...visit, task: tasks.get(visit.taskId)?.title ?? '' })),
-  );
-};
-
-const TASK_AS_ROW = {
-  ...only('id', 'locationId'),
-  at: { $ifNull: ['$completedAt', '$dueAt', '$createdAt'] },
-  userId: '$assigneeId',
-  outcome: '$status',
-  task: '$title',
-  note: '$description',
-};
-
-/** The newest tasks of a selection, in the same shape as visits. */
-export const taskRows = async ({ workspace, tasks }, limit) => {
-  if (!limit) return [];
-  const pipeline = [{ $match: tasks }, { $project: TASK_AS_ROW }, { $sort: { at: -1 } }, { $limit: limit }];
-  return named(workspace, await RECORDS.tasks.collection.aggregate(pipeline).toArray());
+  };
+  return { visits: visits.map(named), tasks: tasks.map(named) };
 };

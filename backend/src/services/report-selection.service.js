@@ -3,6 +3,9 @@ import { Workspace } from '../models/accounts.model.js';
 import { RECORDS } from '../models/records.model.js';
 import { sightOf } from './sight.service.js';
 
+// An index alone can answer "is not text", whereas a test for null reads each record.
+const NO_TIME = { $not: { $gte: '' } };
+
 /** The queries for what a member's report covers. The screen and both exports are built from the same ones. */
 export const selectForReport = async (member, filter) => {
   const { workspaceId } = member;
@@ -19,19 +22,17 @@ export const selectForReport = async (member, filter) => {
       condition,
     ],
   });
-  const tasksWhere = (condition) => narrowed('tasks', 'assigneeId', { deleted: { $ne: true }, ...condition });
+  const tasksWhere = (condition) => narrowed('tasks', 'assigneeId', { deleted: false, ...condition });
   return {
     workspace,
     filter,
     visits: narrowed('visits', 'userId', { at: range }),
-    // A task is dated by its completion, else its due date, else its creation.
-    tasks: tasksWhere({
-      $or: [
-        { completedAt: range },
-        { completedAt: null, dueAt: range },
-        { completedAt: null, dueAt: null, createdAt: range },
-      ],
-    }),
-    overdue: tasksWhere({ completedAt: null, dueAt: { $lt: nowInstant() } }),
+    // A task is dated by its completion, else its due date, else its creation. Each query is named for that field.
+    tasks: {
+      completedAt: tasksWhere({ completedAt: range }),
+      dueAt: tasksWhere({ completedAt: NO_TIME, dueAt: range }),
+      createdAt: tasksWhere({ completedAt: NO_TIME, dueAt: NO_TIME, createdAt: range }),
+    },
+    overdue: tasksWhere({ completedAt: NO_TIME, dueAt: { $lt: nowInstant() } }),
   };
 };

@@ -1,59 +1,35 @@
-// pdfkit's own tables and wrapping are several times slower than placing each line, and cannot repeat a header.
+// pdfkit's own tables are several times slower than placing each cell, and cannot repeat a header.
 
 export const MARGIN = 36;
 const FONT_SIZE = 8;
 const LINE = 10;
 const PADDING = 3;
+const TITLE_SIZE = 13;
 const TITLE_HEIGHT = 22;
+const HEADER_HEIGHT = LINE + 2 * PADDING;
 
-/** Breaks text into lines that fit the width: between words, or inside a word that is itself too wide. */
-const wrap = (doc, text, width) =>
-  text.split('\n').flatMap((paragraph) => {
-    const lines = [''];
-    let used = 0;
-    for (const word of paragraph.split(/\s+/).filter(Boolean)) {
-      const spaced = `${word} `;
-      for (const piece of doc.widthOfString(spaced) > width ? spaced : [spaced]) {
-        const size = doc.widthOfString(piece);
-        if (used + size > width) {
-          lines.push('');
-          used = 0;
-        }
-        lines[lines.length - 1] += piece;
-        used += size;
-      }
-    }
-    return lines.map((line) => line.trim());
-  });
-
-/** Draws a table from the current height on, repeating its title and header on each page that it reaches. */
-export const drawTable = (doc, { title, headers, widths, rows }) => {
+/** Draws a table from the height `top` on, repeating its title and header on each page that it reaches. */
+export const drawTable = ({ doc, regular, bold }, { title, headers, widths, rows }, top = MARGIN) => {
   const lefts = widths.map((_, column) => widths.slice(0, column).reduce((sum, width) => sum + width, MARGIN));
   const right = lefts.at(-1) + widths.at(-1);
-  const linesBelow = (top) => Math.floor((doc.page.height - MARGIN - top - 2 * PADDING) / LINE);
-  const linesPerPage = linesBelow(MARGIN + TITLE_HEIGHT + LINE + 2 * PADDING);
-  let { y } = doc;
+  const linesBelow = (height) => Math.floor((doc.page.height - MARGIN - height - 2 * PADDING) / LINE);
+  const linesPerPage = linesBelow(MARGIN + TITLE_HEIGHT + HEADER_HEIGHT);
+  let y = top;
 
-  const drawLines = (cells, first, count) => {
+  const cellsOf = (pen, row) => row.map((text, column) => pen.wrap(text, FONT_SIZE, widths[column] - 2 * PADDING));
+  const drawLines = (pen, cells, first, count) => {
     cells.forEach((lines, column) =>
-      lines.slice(first, first + count).forEach((line, index) => {
-        if (line) doc.text(line, lefts[column] + PADDING, y + PADDING + index * LINE, { lineBreak: false });
-      }),
+      pen.draw(lines.slice(first, first + count), FONT_SIZE, lefts[column] + PADDING, y + PADDING, LINE),
     );
     y += count * LINE + 2 * PADDING;
     doc.moveTo(MARGIN, y).lineTo(right, y).stroke();
   };
   const drawHeader = () => {
-    doc.font('bold').fontSize(13).text(title, MARGIN, y, { lineBreak: false });
+    bold.draw(bold.wrap(title, TITLE_SIZE), TITLE_SIZE, MARGIN, y);
     y += TITLE_HEIGHT;
-    doc.rect(MARGIN, y, right - MARGIN, LINE + 2 * PADDING).fill('#fff3e5');
-    doc.fillColor('black').strokeColor('#bbbbbb').lineWidth(0.5).fontSize(FONT_SIZE);
-    drawLines(
-      headers.map((header) => [header]),
-      0,
-      1,
-    );
-    doc.font('regular');
+    doc.rect(MARGIN, y, right - MARGIN, HEADER_HEIGHT).fill('#fff3e5');
+    doc.fillColor('black').strokeColor('#bbbbbb').lineWidth(0.5);
+    drawLines(bold, cellsOf(bold, headers), 0, 1);
   };
   const turnPage = () => {
     doc.addPage();
@@ -63,14 +39,14 @@ export const drawTable = (doc, { title, headers, widths, rows }) => {
 
   drawHeader();
   for (const row of rows) {
-    const cells = row.map((text, column) => wrap(doc, text, widths[column] - 2 * PADDING));
+    const cells = cellsOf(regular, row);
     const height = Math.max(...cells.map((lines) => lines.length));
     // A row stays on one page unless it is taller than a page.
     if (linesBelow(y) < (height <= linesPerPage ? height : 1)) turnPage();
     for (let drawn = 0; drawn < height;) {
       if (drawn) turnPage();
       const count = Math.min(height - drawn, linesBelow(y));
-      drawLines(cells, drawn, count);
+      drawLines(regular, cells, drawn, count);
       drawn += count;
     }
   }

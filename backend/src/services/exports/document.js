@@ -1,13 +1,14 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { formatCount, formatMinutes } from '@field-service/rules';
 import PDFDocument from 'pdfkit';
 import { drawTable, MARGIN } from './document-table.js';
+import { MISSING, penOf } from './document-text.js';
 import { HEADERS, printable } from './tables.js';
 
-// The built-in PDF fonts cannot print Turkish, Polish, Greek or Cyrillic.
-const fontFile = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-
+const LEADING = 1.5;
+const GAP = 12;
+const FIGURE_LEFT = 170;
+const MISSING_KEY = `${MISSING} marks characters that this PDF's font lacks. The Excel export has them.`;
 const ROW_WIDTHS = [105, 125, 80, 100, 65, 125, 170];
 const USER_HEADERS = ['User', 'Visits', 'Tasks', 'Completed', 'Average completion', 'Overdue now'];
 const USER_WIDTHS = [240, 100, 100, 100, 130, 100];
@@ -21,30 +22,32 @@ const figureCells = (figures) => [
   formatCount(figures.overdue),
 ];
 
-const drawSummary = (doc, { heading, figures, notice }) => {
-  doc
-    .font('bold')
-    .fontSize(20)
-    .text(printable(`${heading.workspace}: field report`))
-    .moveDown(0.3);
-  doc.font('regular').fontSize(11).text(`${heading.from} to ${heading.to}, times in ${heading.zone}`);
-  doc.text(printable(`${heading.region} · ${heading.user}`)).moveDown();
-  if (notice) doc.font('bold').text(notice).moveDown();
+const drawSummary = (sheet, { heading, figures, notice }) => {
+  const { doc, regular, bold } = sheet;
+  let y = MARGIN;
+  const write = (pen, size, text, left = MARGIN) => {
+    const lines = pen.wrap(printable(text), size, doc.page.width - MARGIN - left);
+    pen.draw(lines, size, left, y, size * LEADING);
+    return lines.length * size * LEADING;
+  };
+  y += write(bold, 20, `${heading.workspace}: field report`);
+  y += write(regular, 11, `${heading.from} to ${heading.to}, times in ${heading.zone}`);
+  y += write(regular, 11, `${heading.region} · ${heading.user}`) + GAP;
+  if (notice) y += write(bold, 11, notice) + GAP;
   figureCells(figures).forEach((figure, index) => {
-    doc.font('regular').text(`${USER_HEADERS[index + 1]}: `, { continued: true });
-    doc.font('bold').text(figure).moveDown(0.3);
+    write(regular, 11, USER_HEADERS[index + 1]);
+    y += write(bold, 11, figure, FIGURE_LEFT);
   });
-  doc.moveDown();
   const rows = figures.perUser.map((user) => [printable(user.name), ...figureCells(user)]);
-  if (rows.length) drawTable(doc, { title: 'Per user', headers: USER_HEADERS, widths: USER_WIDTHS, rows });
+  if (rows.length) drawTable(sheet, { title: 'Per user', headers: USER_HEADERS, widths: USER_WIDTHS, rows }, y + GAP);
 };
 
-const numberPages = (doc) => {
+const drawFooters = ({ doc, regular, bold }) => {
   const { count } = doc.bufferedPageRange();
-  doc.font('regular').fontSize(8);
+  const key = regular.missedAny || bold.missedAny ? ` · ${MISSING_KEY}` : '';
   for (let page = 0; page < count; page += 1) {
     doc.switchToPage(page);
-    doc.text(`Page ${page + 1} of ${count}`, MARGIN, doc.page.height - MARGIN + 10, { lineBreak: false });
+    regular.draw(regular.wrap(`Page ${page + 1} of ${count}${key}`, 8), 8, MARGIN, doc.page.height - MARGIN + 10);
   }
 };
 
@@ -52,24 +55,22 @@ export default ({ tables, ...summary }) => {
   const doc = new PDFDocument({
     size: 'A4',
     layout: 'landscape',
-    margin: MARGIN,
     bufferPages: true,
     info: { Title: `Field report, ${summary.heading.from} to ${summary.heading.to}` },
   });
   const bytes = buffer(doc);
-  doc
-    .registerFont('regular', fontFile('DejaVuSansCondensed'))
-    .registerFont('bold', fontFile('DejaVuSansCondensed-Bold'));
-  drawSummary(doc, summary);
+  const sheet = { doc, regular: penOf(doc, 'regular'), bold: penOf(doc, 'bold') };
+  drawSummary(sheet, summary);
   for (const { title, rows } of tables.filter((table) => table.rows.length)) {
-    drawTable(doc.addPage(), {
+    doc.addPage();
+    drawTable(sheet, {
       title: `${title} (${formatCount(rows.length)})`,
       headers: HEADERS,
       widths: ROW_WIDTHS,
       rows: rows.map(([date, ...texts]) => [dateText(date), ...texts]),
     });
   }
-  numberPages(doc);
+  drawFooters(sheet);
   doc.end();
   return bytes;
 };

@@ -1,15 +1,17 @@
 import { availableParallelism } from 'node:os';
 import { shareRows, truncationNotice } from '@field-service/rules';
 import { Piscina } from 'piscina';
-import { figuresOf } from '../report-figures.service.js';
-import { lookUp, taskRows, userNames, visitRows } from '../report-rows.service.js';
+import { figuresOf, totalsOf } from '../report-figures.service.js';
+import { lookUp, rowsOf, userNames } from '../report-rows.service.js';
 
-// Laying out a file takes seconds of processor time, which would stall every other request.
+// Laying out a file would stall every other request.
 const workers = new Piscina({
   filename: new URL('exports.worker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: Math.ceil(availableParallelism() / 2),
   idleTimeout: 60_000,
+  // Both writers make many short-lived objects, which are cheap to collect only while they are young.
+  resourceLimits: { maxYoungGenerationSizeMb: 128 },
 });
 
 const headingOf = async ({ workspace, filter: { from, to, regionId, userId } }) => ({
@@ -23,16 +25,19 @@ const headingOf = async ({ workspace, filter: { from, to, regionId, userId } }) 
   user: userId ? (await userNames(workspace))(userId) : 'Everyone',
 });
 
+const contentsOf = async (selection, format) => {
+  const totals = await totalsOf(selection);
+  const [rows, heading, figures] = await Promise.all([
+    rowsOf(selection, shareRows(totals)),
+    headingOf(selection),
+    format === 'pdf' && figuresOf(selection),
+  ]);
+  return { ...rows, heading, figures, notice: truncationNotice(totals) };
+};
+
 /** A report as an `xlsx` or `pdf` file. */
 export const buildExport = async (selection, format) => {
-  const figures = await figuresOf(selection);
-  const share = shareRows(figures);
-  const [heading, visits, tasks] = await Promise.all([
-    headingOf(selection),
-    visitRows(selection, share.visits),
-    taskRows(selection, share.tasks),
-  ]);
-  const notice = truncationNotice(figures);
-  const bytes = await workers.run({ format, heading, figures, notice, visits, tasks });
-  return { bytes, rowCount: visits.length + tasks.length, truncated: Boolean(notice) };
+  const [contents] = await Promise.all([contentsOf(selection, format), workers.run(format, { name: 'loadWriter' })]);
+  const bytes = await workers.run({ format, ...contents });
+  return { bytes, rowCount: contents.visits.length + contents.tasks.length, truncated: Boolean(contents.notice) };
 };

@@ -3,6 +3,11 @@ import { tablesOf } from './tables.js';
 // Each writer's library is slow to load, so a worker loads only the one it is asked for.
 const WRITERS = { xlsx: () => import('./workbook.js'), pdf: () => import('./document.js') };
 
+/** Gets the loading done while the database is still finding the rows. */
+export const loadWriter = async (format) => {
+  await WRITERS[format]();
+};
+
 export default async ({ format, visits, tasks, ...report }) => {
   const { default: write } = await WRITERS[format]();
   return write({ ...report, tables: tablesOf({ Visits: visits, Tasks: tasks }, report.heading.zone) });

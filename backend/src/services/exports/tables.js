@@ -1,4 +1,6 @@
-import { HOUR_MS, inZone, MINUTE_MS, toInstant } from '@field-service/rules';
+// Not the package's index, whose schemas would delay each worker's start.
+import { DAY_MS, inZone, MINUTE_MS, toInstant } from '@field-service/rules/time.js';
+import { memoised } from '../memoised.js';
 
 export const HEADERS = ['Date', 'Location', 'Region', 'User', 'Outcome', 'Task', 'Note'];
 
@@ -11,22 +13,20 @@ const OUTCOMES = {
   completed: 'Completed',
 };
 
+const PLAIN = /^[ -~]*$/;
+const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}|\p{Noncharacter_Code_Point}/gu;
+
 /** Drops what XML forbids and fonts cannot draw: control characters, lone surrogates and non-characters. */
-export const printable = (text) =>
-  text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]|\p{Cs}|\p{Noncharacter_Code_Point}/gu, '');
+export const printable = (text) => (PLAIN.test(text) ? text : text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, ''));
 
 /** Turns an instant into a Date whose UTC fields read as the zone's clock did. Asking the zone is slow, so it is cached. */
 const wallClockOf = (zone) => {
-  const offsets = new Map();
-  const offsetAt = (time) => {
-    if (!offsets.has(time)) offsets.set(time, inZone(toInstant(time), zone).offset * MINUTE_MS);
-    return offsets.get(time);
-  };
+  const offsetAt = memoised((time) => inZone(toInstant(time), zone).offset * MINUTE_MS);
   return (instant) => {
     const time = Date.parse(instant);
-    const hour = Math.floor(time / HOUR_MS) * HOUR_MS;
-    const isSteady = offsetAt(hour) === offsetAt(hour + HOUR_MS);
-    return new Date(time + offsetAt(isSteady ? hour : time));
+    const midnight = Math.floor(time / DAY_MS) * DAY_MS;
+    const isSteady = offsetAt(midnight) === offsetAt(midnight + DAY_MS);
+    return new Date(time + offsetAt(isSteady ? midnight : time));
   };
 };
 

@@ -1,26 +1,34 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import ExcelJS from 'exceljs';
+// The streaming writer alone loads in half the time that the whole library takes.
+import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 import { HEADERS } from './tables.js';
 
 const WIDTHS = [18, 32, 20, 24, 14, 36, 60];
 const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left' } };
+const TEXT_STYLE = {};
+const QUICK_ZIP = { zlib: { level: 1 } };
 
 // Spreadsheets read "_x0041_" as the letter A unless its underscore is itself escaped.
 const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') || null;
 
 const addTable = (book, { title, rows }) => {
   const sheet = book.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
-  sheet.columns = HEADERS.map((header, index) => ({ header, width: WIDTHS[index], style: index ? {} : DATE_STYLE }));
+  sheet.columns = HEADERS.map((header, index) => ({ header, width: WIDTHS[index] }));
   sheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
-  for (const [date, ...texts] of rows) sheet.addRow([date, ...texts.map(literal)]).commit();
+  for (const [date, ...texts] of rows) {
+    const row = sheet.addRow([date, ...texts.map(literal)]);
+    // exceljs works out each style object once, and would otherwise give every cell an object of its own.
+    row.eachCell((cell, column) => (cell.style = column === 1 ? DATE_STYLE : TEXT_STYLE));
+    row.commit();
+  }
   sheet.commit();
 };
 
 export default async ({ tables, notice }) => {
   const stream = new PassThrough();
   const bytes = buffer(stream);
-  const book = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
+  const book = new WorkbookWriter({ stream, useStyles: true, useSharedStrings: true, zip: QUICK_ZIP });
   tables.forEach((table) => addTable(book, table));
   if (notice) {
     // On a sheet of its own, at which the file opens, so that the tables hold nothing but rows.

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { after, test } from 'node:test';
+import ExcelJS from 'exceljs';
+import { busyWeek, crew, MONDAY_0030, NAME, WEEK } from './support/report-week.js';
+import { startStandIn } from './support/stand-in.js';
+
+process.env.TZ = 'UTC';
+const { url, stop } = await startStandIn();
+after(stop);
+
+const needsPoppler = { skip: spawnSync('pdftotext', ['-v']).error && 'pdftotext is not installed' };
+
+const workbookOf = ({ body }) => new ExcelJS.Workbook().xlsx.load(body);
+const rowsOf = (book, name) =>
+  book
+    .getWorksheet(name)
+    .getSheetValues()
+    .slice(2)
+    .map((row) => row.slice(1));
+const textOf = ({ body }) => execFileSync('pdftotext', ['-layout', '-', '-'], { input: body, encoding: 'utf8' });
+
+test('the workbook has the rows of the report, with local dates and text as text', async () => {
+  const { admin } = await busyWeek(url);
+  const file = await admin.get(`/exports/xlsx?${WEEK}`);
+  assert.deepEqual([file.headers.get('x-row-count'), file.headers.get('x-truncated')], ['4', 'false']);
+  const book = await workbookOf(file);
+  const [sunday, monday, ...rest] = rowsOf(book, 'Visits');
+  assert.deepEqual(
+    [...monday],
+    [new Date('2024-03-04T00:30Z'), NAME, 'North', 'Crew viewer', 'Done', undefined, '=1+1'],
+  );
+  assert.deepEqual([sunday[6], rest.length, rowsOf(book, 'Tasks').length], ['ab', 0, 2]);
+  const { views, columns } = book.getWorksheet('Visits');
+  assert.deepEqual([views[0].state, views[0].ySplit], ['frozen', 1]);
+  assert.deepEqual(
+    columns.map(({ values }) => values[1]),
+    ['Date', 'Location', 'Region', 'User', 'Outcome', 'Task', 'Note'],
+  );
+});
+
+test('the PDF has the rows of the report, and a note longer than a page', needsPoppler, async () => {
+  const { admin, addVisits } = await busyWeek(url);
+  await addVisits([{ at: '2024-03-07T10:00:00.000Z', note: 'rust '.repeat(1000) }]);
+  const text = textOf(await admin.get(`/exports/pdf?${WEEK}`));
+  assert.equal(text.match(/\w{3} 2024-03-\d\d \d\d:\d\d/g).length, 5);
+  assert.match(text, new RegExp(`Mon 2024-03-04 00:30 +${NAME} .*=1\\+1`));
+  assert.equal(text.match(/rust/g).length, 1000);
+  assert.match(text, /Page 1 of \d/);
+});
+
+test('the PDF repeats its header, and numbers each page', needsPoppler, async () => {
+  const { admin, addVisits } = await crew(url);
+  await addVisits(Array(100).fill({ note: 'x'.repeat(120) }));
+  const pages = textOf(await admin.get(`/exports/pdf?${WEEK}`))
+    .split('\f')
+    .slice(0, -1);
+  assert.match(pages[0], /North Grid: field report[^]*Visits +100\n/);
+  pages.forEach((page, index) => assert.match(page, new RegExp(`Page ${index + 1} of ${pages.length}\n`)));
+  assert.ok(pages.length > 3);
+  for (const page of pages.slice(1)) assert.match(page, /Date +Location +Region +User +Outcome +Task +Note/);
+  assert.equal(pages.join('').match(/x/g).length, 100 * 120);
+});
+
+test('characters that the font lacks are marked in the PDF and kept in Excel', needsPoppler, async () => {
+  const { admin, addVisits } = await crew(url);
+  const note = 'Gate 👷🏽 東京 Cafe\u0301 _x0041_ a\u0007b\uffff';
+  await addVisits([{ note }]);
+  const text = textOf(await admin.get(`/exports/pdf?${WEEK}`));
+  assert.match(text, /Gate \[\?\] \[\?\] Café _x0041_ ab\n/);
+  assert.match(text, /\[\?\] marks characters that this PDF's font lacks/);
+  const [row] = rowsOf(await workbookOf(await admin.get(`/exports/xlsx?${WEEK}`)), 'Visits');
+  assert.match(row[6], /^Gate 👷🏽 東京 Cafe\u0301 /u);
+});
+
+test('tasks are exported newest first, by completion, else due date, else creation', async () => {
+  const { admin, addTasks } = await crew(url);
+  const day = (date) => `2024-03-0${date}T09:00:00.000Z`;
+  await addTasks([
+    { title: 'Due', dueAt: day(5), createdAt: day(4) },
+    { title: 'Done', status: 'completed', startedAt: day(4), completedAt: day(6), dueAt: day(8) },
+    { title: 'Undated', createdAt: day(7), assigneeId: null },
+  ]);
+  const rows = rowsOf(await workbookOf(await admin.get(`/exports/xlsx?${WEEK}`)), 'Tasks');
+  assert.deepEqual(
+    rows.map(([date, , , user, status, title]) => [date.getUTCDate(), user, status, title]),
+    [
+      [7, 'Unassigned', 'Pending', 'Undated'],
+      [6, 'Crew viewer', 'Completed', 'Done'],
+      [5, 'Crew viewer', 'Pending', 'Due'],
+    ],
+  );
+});
+
+test('visits to a deleted site, and work by a removed member, are still counted and named', async () => {
+  const { admin, viewer, site, addVisits, addTasks } = await crew(url);
+  await addVisits([{}]);
+  await addTasks([{ status: 'completed', startedAt: MONDAY_0030, completedAt: MONDAY_0030 }]);
+  assert.equal((await admin.delete(`/locations/${site.id}`)).status, 204);
+  assert.equal((await admin.delete(`/members/${viewer.member.id}`)).status, 204);
+  const filter = `${WEEK}&regionId=${site.regionId}&userId=${viewer.user.id}`;
+  const [{ name, visitCount, tasksCompleted }] = (await admin.get(`/reports?${filter}`)).body.perUser;
+  assert.deepEqual([name, visitCount, tasksCompleted], ['Crew viewer', 1, 1]);
+  const [visit] = (await admin.get(`/reports/visits?${filter}`)).body.items;
+  assert.deepEqual([visit.location, visit.user], [NAME, 'Crew viewer']);
+  const book = await workbookOf(await admin.get(`/exports/xlsx?${filter}`));
+  for (const sheet of ['Visits', 'Tasks']) {
+    assert.deepEqual(rowsOf(book, sheet)[0].slice(1, 4), [NAME, 'North', 'Crew viewer']);
+  }
+});
+
+test('an export stops at 10,000 rows and says so', async (context) => {
+  const { admin, addVisits, addTasks } = await crew(url);
+  await addVisits(Array(10_000).fill({}));
+  await addTasks([{ createdAt: MONDAY_0030 }]);
+  const file = await admin.get(`/exports/xlsx?${WEEK}`);
+  assert.deepEqual([file.headers.get('x-row-count'), file.headers.get('x-truncated')], ['10000', 'true']);
+  const book = await workbookOf(file);
+  assert.deepEqual([rowsOf(book, 'Visits').length, rowsOf(book, 'Tasks').length], [9_999, 1]);
+  assert.match(book.getWorksheet('Notice').getCell('A1').text, /10,000 of 10,001 rows/);
+  await context.test('in the PDF too', needsPoppler, async () => {
+    const text = textOf(await admin.get(`/exports/pdf?${WEEK}`));
+    assert.equal(text.match(/Mon 2024-03-04 00:30/g).length, 10_000);
+    assert.match(text, /10,000 of 10,001 rows/);
+  });
+});
