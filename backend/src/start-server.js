@@ -4,6 +4,7 @@ import mongoose from 'mongoose';
 import { createApp } from './app.js';
 import { openDatabase } from './config/database.config.js';
 import { startPrivateDatabase } from './config/private-database.config.js';
+import { openGazetteer } from './services/geocoding/gazetteer.js';
 import { listenToOtherProcesses } from './services/signals.service.js';
 
 /** Starts the database, if it is ours, and the API. `wrap` may put a handler in front of the app. */
@@ -21,6 +22,8 @@ export const startServer = async (settings, wrap = (app) => app) => {
     const server = createServer(wrap(createApp({ ...settings, ...shared }))).listen(settings.port, settings.host);
     await once(server, 'listening');
     started.push(() => server.close().closeAllConnections());
+    // Ahead of the first address, because a first run has to pack its index.
+    openGazetteer().catch((error) => console.error(error.message));
     return { url: `http://${settings.host}:${server.address().port}`, stop };
   } catch (error) {
     await stop();

@@ -28,6 +28,18 @@ for (const [address, lat, lng] of [
   ['350 5th Ave, New York, NY 10118, USA', 40.71, -74.01],
   ['Saint Louis, Missouri', 38.63, -90.2],
   ['Kadıköy, İstanbul', 41.01, 28.97],
+  ['sisli', 41.06, 28.99],
+  ['Москва', 55.75, 37.62],
+  ['1600 Pennsylvania Avenue, Washington, DC 20500', 38.9, -77.04],
+  ['5 Main St, Holland, Michigan, United States', 42.79, -86.11],
+  ['Las Vegas, New Mexico', 35.59, -105.22],
+  ['Athens, Georgia', 33.96, -83.38],
+  ['Tbilisi, Georgia', 41.69, 44.83],
+  ['Richmond, Surrey, UK', 51.46, -0.31],
+  ['Junín 1116, Recoleta, Buenos Aires, Argentina', -34.59, -58.39],
+  ['Sydney 2000, Australia', -33.87, 151.21],
+  ['1 Fullerton Road, Singapore 049213', 1.29, 103.85],
+  ['Via Nazionale 5, Roma', 41.89, 12.51],
 ]) {
   test(`"${address}" finds its town`, async () => {
     const found = await best(address);
@@ -43,6 +55,13 @@ test('nonsense is not found', async () => {
     '99 Nowhere Street, Zzyzzqq',
     'this is not a real place',
     'Munich, Japan',
+    'Munich, Texas',
+    'Munich, TX 75001',
+    '3 Dam Road, Qwxzzy, Washington, United States',
+    'Qwxzzy, New Mexico',
+    'Texas',
+    'California, USA',
+    'https://maps.app.goo.gl/a',
   ]) {
     const { status, body } = await lookUp(address);
     assert.deepEqual([status, body.error?.code], [404, 'address_not_found'], address);
@@ -63,6 +82,26 @@ test("a workspace's sites guide its own look-ups and nobody else's", async () =>
   const known = { label: '4 Mill Lane, Boston (Depot)', lat: 52.97, lng: -0.03, precision: 'address' };
   assert.deepEqual(await best('4 mill lane boston', local), known);
   assert.equal((await best('4 Mill Lane, Boston')).precision, 'town');
+});
+
+test("a site's address is known however much of it is typed, but not in another town or once deleted", async () => {
+  const local = await newAdmin(url);
+  const site = (await local.post('/locations', { name: 'Post', address: 'Torstraße 165', lat: 52.53, lng: 13.4 })).body;
+  await local.post('/locations', { name: 'Pier', address: '7 Quay Road, Poole', lat: 50.71, lng: -1.99 });
+  await local.post('/locations', { name: 'Farm', address: 'Manor Farm, Bodmin', lat: 50.47, lng: -4.7 });
+  const precisionOf = async (address) => (await best(address, local))?.precision;
+  for (const address of ['torstr. 165', 'Torstrasse 165, 10115 Berlin', '7 quay rd', 'Manor Farm, Bodmin'])
+    assert.equal(await precisionOf(address), 'address', address);
+  for (const address of ['Torstraße 165, Hamburg', 'Torstraße 16, Berlin', '77 Quay Road, Poole'])
+    assert.equal(await precisionOf(address), 'town', address);
+  await local.delete(`/locations/${site.id}`);
+  assert.equal(await precisionOf('Torstraße 165, Berlin'), 'town');
+});
+
+test('a province that is named outweighs the nearness of sites', async () => {
+  const local = await newAdmin(url);
+  await local.post('/locations', { name: 'Depot', lat: 48.86, lng: 2.35 });
+  assert.equal((await best('Paris, Texas', local)).label, 'Paris, Texas, United States');
 });
 
 test('a look-up needs a member and an address', async () => {

@@ -1,48 +1,59 @@
-import { LIMITS, MINUTE_MS, parsePoint, writePoint } from '@field-service/rules';
-import { Piscina } from 'piscina';
+import { distanceKm, LIMITS, parsePoint, writePoint } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
+import { openGazetteer } from './gazetteer.js';
+import { findTowns } from './towns.js';
 import { keyOf } from './words.js';
 
 const MAX_RESULTS = 8;
-const SITES_SAMPLED = 200;
+const CELLS_PER_DEGREE = 4;
+const TOWN_REACH_KM = 50;
 
-// The gazetteer is large and slow to read, so it lives in a worker that ends when nobody is looking addresses up.
-const worker = new Piscina({
-  filename: new URL('towns.worker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 30 * MINUTE_MS,
-});
+const sites = () => RECORDS.locations.collection;
 
-const sitesOf = (workspaceId) =>
-  RECORDS.locations.collection
-    .find({ workspaceId, deleted: false }, { projection: { _id: 0, name: 1, address: 1, lat: 1, lng: 1 } })
+/** One point for each cell of about 25 km that holds any of the workspace's sites. */
+const spreadOf = (workspaceId) => {
+  const cell = ['$lat', '$lng'].map((axis) => ({ $floor: { $multiply: [axis, CELLS_PER_DEGREE] } }));
+  const points = { _id: cell, lat: { $avg: '$lat' }, lng: { $avg: '$lng' } };
+  return sites()
+    .aggregate([{ $match: { workspaceId, deleted: false } }, { $group: points }])
     .toArray();
+};
 
-/** Sites with this address, or whose address begins with this house number and street. */
-const sitesAt = (address, sites) => {
+const isStreet = (key) => /\d/.test(key) && /\p{L}{3}/u.test(key) && key.includes(' ');
+
+/** Sites with this address. Either side may leave out what follows the street, but the town must not be another. */
+const sitesAt = async (workspaceId, address, town) => {
   const wanted = keyOf(address);
-  const isStreet = /\d/.test(wanted) && /\p{L}{3}/u.test(wanted) && wanted.includes(' ');
-  const matches = (key) => key === wanted || (isStreet && key.startsWith(`${wanted} `));
-  return wanted ? sites.filter((site) => site.address && matches(keyOf(site.address))) : [];
+  const matches = (site) => {
+    const key = keyOf(site.address);
+    if (key === wanted || (isStreet(wanted) && key.startsWith(`${wanted} `))) return true;
+    return isStreet(key) && wanted.startsWith(`${key} `) && (!town || distanceKm(town, site) < TOWN_REACH_KM);
+  };
+  // Addresses that match have the same first number, which spares reading most of them.
+  const [number] = /\d+/.exec(wanted) ?? [];
+  const similar = new RegExp(number ? `^\\D*${number}(\\D|$)` : '^\\D+$');
+  const options = { projection: { _id: 0, name: 1, address: 1, lat: 1, lng: 1 }, batchSize: 1_000 };
+  const found = [];
+  for await (const site of sites().find({ workspaceId, deleted: false, address: similar }, options))
+    if (matches(site) && found.push(site) === MAX_RESULTS) break;
+  return found;
 };
 
 /** Positions for an address, best first, each `{label, lat, lng, precision}`. */
 export const findAddress = async (workspaceId, address) => {
   const point = parsePoint(address);
   if (point) return [{ label: writePoint(point), ...point, precision: 'exact' }];
-  if (address.length > LIMITS.address || /^https?:/i.test(address)) return [];
+  if (address.length > LIMITS.address || /^https?:/i.test(address) || !keyOf(address)) return [];
 
-  const sites = await sitesOf(workspaceId);
-  const step = Math.ceil(sites.length / SITES_SAMPLED);
-  const towns = await worker.run({ address, near: sites.filter((_, index) => index % step === 0) });
+  const [gazetteer, near] = await Promise.all([openGazetteer(), spreadOf(workspaceId)]);
+  const towns = findTowns(gazetteer, address, near);
   // A site whose address is only a town's name says nothing about where another site in that town is.
-  const known = towns[0]?.isWholeAddress ? [] : sitesAt(address, sites);
+  const known = towns[0]?.isWholeAddress ? [] : await sitesAt(workspaceId, address, towns[0]);
   return [
-    ...known.map((site) => ({
-      label: `${site.address} (${site.name})`,
-      lat: site.lat,
-      lng: site.lng,
+    ...known.map(({ name, lat, lng, ...site }) => ({
+      label: `${site.address} (${name})`,
+      lat,
+      lng,
       precision: 'address',
     })),
     ...towns.map(({ label, lat, lng }) => ({ label, lat, lng, precision: 'town' })),

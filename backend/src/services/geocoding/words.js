@@ -8,6 +8,8 @@ const SPELLED_OUT = new Map(
     street: 'st',
     road: 'rd',
     avenue: 'ave',
+    boulevard: 'blvd',
+    highway: 'hwy',
     mount: 'mt',
     fort: 'ft',
   }),
@@ -17,13 +19,14 @@ const SPELLED_OUT = new Map(
 export const wordsOf = (text) =>
   (
     fold(text)
+      .replace(/strasse\b/g, 'str')
       .replace(/['’]|(?<=\b\p{L})\./gu, '')
       .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
   ).map((word) => SPELLED_OUT.get(word) ?? word);
 
 // Most of the gazetteer's names are one plain word, which needs none of that work.
 export const keyOf = (text) => {
-  if (!/^[a-z]+$/i.test(text)) return wordsOf(text).join(' ');
+  if (!/^[a-z]+(?<!strasse)$/i.test(text)) return wordsOf(text).join(' ');
   const word = text.toLowerCase();
   return SPELLED_OUT.get(word) ?? word;
 };
