@@ -17,20 +17,11 @@ const FIELDS = {
   radiusM: 'Radius',
 };
 
-const ENCODINGS = {
-  'utf-8': 'UTF-8',
-  'utf-16': 'UTF-16',
-  'windows-1252': 'Western European',
-  'windows-1250': 'Central European',
-  'windows-1254': 'Turkish',
-  'windows-1257': 'Baltic',
-  'windows-1253': 'Greek',
-  'windows-1251': 'Cyrillic',
-};
-
-const ColumnChoices = ({ layout: { headers, columns, encoding }, choices, onChoose }) => {
-  const options = [{ value: '', title: 'Not imported' }, ...headers.map((title) => ({ value: title, title }))];
-  const encodings = Object.entries({ [encoding]: encoding, ...ENCODINGS }).map(([value, title]) => ({ value, title }));
+const ColumnChoices = ({ reading: { headers, examples, columns }, choices, onChoose }) => {
+  const options = [
+    { value: '', title: 'None' },
+    ...headers.map((title, index) => ({ value: title, title, detail: examples[index] })),
+  ];
   return (
     <Card title="Columns">
       <Text kind="secondary">
@@ -49,14 +40,6 @@ const ColumnChoices = ({ layout: { headers, columns, encoding }, choices, onChoo
           </View>
         ))}
       </View>
-      {encoding ? (
-        <Select
-          label="Text encoding"
-          options={encodings}
-          value={choices.encoding ?? encoding}
-          onChange={(value) => onChoose('encoding', value)}
-        />
-      ) : null}
     </Card>
   );
 };

@@ -1,33 +1,41 @@
 import { counted, formatCount } from '@field-service/rules';
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Card from '../../../components/Card';
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '../../../components/EmptyState';
 import Text from '../../../components/Text';
-import { useLocal } from '../../../hooks/useLocal';
+import { http } from '../../../services/http';
 import { colours, radii } from '../../../theme';
 
-/** The server saves in chunks, so progress is the number of sites that have reached this device since the start. */
-const ImportProgress = ({ total }) => {
-  const sites = useLocal(['live-site-count'], ['locations'], (records) => records.liveLocations);
-  const [before] = useState(sites);
-  const added = Math.max(0, Math.min(total, sites - before));
+const POLL_MS = 400;
+
+/** How many sites the server has saved. It has no figure until it has the whole file and has read it. */
+const ImportProgress = ({ importId, fileName }) => {
+  const { data } = useQuery({
+    queryKey: ['import', importId],
+    queryFn: async () => (await http.get(`/imports/${importId}`)).data,
+    refetchInterval: POLL_MS,
+  });
+  const percent = data?.total ? Math.floor((100 * data.saved) / data.total) : 0;
   return (
-    <Card title="Importing">
-      <ActivityIndicator color={colours.cream} />
-      <Text centred>{total ? `${formatCount(added)} of ${counted(total, 'site')} added` : 'Updating sites…'}</Text>
-      {total > 0 && (
-        <View
-          role="progressbar"
-          aria-label="Import progress"
-          aria-valuemin={0}
-          aria-valuemax={total}
-          aria-valuenow={added}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${(100 * added) / total}%` }]} />
-        </View>
-      )}
-    </Card>
+    <EmptyState icon="cloud-upload" title="Importing" hint={fileName}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Import progress"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+      <Text kind="strong" centred>
+        {data ? `${formatCount(data.saved)} of ${counted(data.total, 'site')} saved` : 'Sending the file…'}
+      </Text>
+      <Text kind="caption" centred>
+        If this is cut short, import the file again. No site is added twice.
+      </Text>
+    </EmptyState>
   );
 };
 
