@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
 import { after, test } from 'node:test';
-import ExcelJS from 'exceljs';
+import { pagesOf, rowsOf, workbookOf } from './support/read-export.js';
 import { busyWeek, crew, MONDAY_0030, NAME, WEEK } from './support/report-week.js';
 import { startStandIn } from './support/stand-in.js';
 
@@ -9,22 +8,14 @@ process.env.TZ = 'UTC';
 const { url, stop } = await startStandIn();
 after(stop);
 
-const needsPoppler = { skip: spawnSync('pdftotext', ['-v']).error && 'pdftotext is not installed' };
-
-const workbookOf = ({ body }) => new ExcelJS.Workbook().xlsx.load(body);
-const rowsOf = (book, name) =>
-  book
-    .getWorksheet(name)
-    .getSheetValues()
-    .slice(2)
-    .map((row) => row.slice(1));
-const textOf = ({ body }) => execFileSync('pdftotext', ['-layout', '-', '-'], { input: body, encoding: 'utf8' });
+const bookFor = async (person, query = WEEK) => workbookOf((await person.get(`/exports/xlsx?${query}`)).body);
+const pagesFor = async (person) => pagesOf((await person.get(`/exports/pdf?${WEEK}`)).body);
 
 test('the workbook has the rows of the report, with local dates and text as text', async () => {
   const { admin } = await busyWeek(url);
   const file = await admin.get(`/exports/xlsx?${WEEK}`);
   assert.deepEqual([file.headers.get('x-row-count'), file.headers.get('x-truncated')], ['4', 'false']);
-  const book = await workbookOf(file);
+  const book = await workbookOf(file.body);
   const [sunday, monday, ...rest] = rowsOf(book, 'Visits');
   assert.deepEqual(
     [...monday],
@@ -39,37 +30,35 @@ test('the workbook has the rows of the report, with local dates and text as text
   );
 });
 
-test('the PDF has the rows of the report, and a note longer than a page', needsPoppler, async () => {
+test('the PDF has the rows of the report, and a note longer than a page', async () => {
   const { admin, addVisits } = await busyWeek(url);
   await addVisits([{ at: '2024-03-07T10:00:00.000Z', note: 'rust '.repeat(1000) }]);
-  const text = textOf(await admin.get(`/exports/pdf?${WEEK}`));
+  const text = (await pagesFor(admin)).join(' ');
   assert.equal(text.match(/\w{3} 2024-03-\d\d \d\d:\d\d/g).length, 5);
   assert.match(text, new RegExp(`Mon 2024-03-04 00:30 +${NAME} .*=1\\+1`));
   assert.equal(text.match(/rust/g).length, 1000);
   assert.match(text, /Page 1 of \d/);
 });
 
-test('the PDF repeats its header, and numbers each page', needsPoppler, async () => {
+test('the PDF repeats its header, and numbers each page', async () => {
   const { admin, addVisits } = await crew(url);
   await addVisits(Array(100).fill({ note: 'x'.repeat(120) }));
-  const pages = textOf(await admin.get(`/exports/pdf?${WEEK}`))
-    .split('\f')
-    .slice(0, -1);
-  assert.match(pages[0], /North Grid: field report[^]*Visits +100\n/);
-  pages.forEach((page, index) => assert.match(page, new RegExp(`Page ${index + 1} of ${pages.length}\n`)));
+  const pages = await pagesFor(admin);
+  assert.match(pages[0], /North Grid: field report[^]*Visits +100 /);
+  pages.forEach((page, index) => assert.match(page, new RegExp(`Page ${index + 1} of ${pages.length}$`)));
   assert.ok(pages.length > 3);
   for (const page of pages.slice(1)) assert.match(page, /Date +Location +Region +User +Outcome +Task +Note/);
   assert.equal(pages.join('').match(/x/g).length, 100 * 120);
 });
 
-test('characters that the font lacks are marked in the PDF and kept in Excel', needsPoppler, async () => {
+test('characters that the font lacks are marked in the PDF and kept in Excel', async () => {
   const { admin, addVisits } = await crew(url);
   const note = 'Gate 👷🏽 東京 Cafe\u0301 _x0041_ a\u0007b\uffff';
   await addVisits([{ note }]);
-  const text = textOf(await admin.get(`/exports/pdf?${WEEK}`));
-  assert.match(text, /Gate \[\?\] \[\?\] Café _x0041_ ab\n/);
+  const text = (await pagesFor(admin)).join(' ');
+  assert.match(text, /Gate \[\?\] \[\?\] Café _x0041_ ab /);
   assert.match(text, /\[\?\] marks characters that this PDF's font lacks/);
-  const [row] = rowsOf(await workbookOf(await admin.get(`/exports/xlsx?${WEEK}`)), 'Visits');
+  const [row] = rowsOf(await bookFor(admin), 'Visits');
   assert.match(row[6], /^Gate 👷🏽 東京 Cafe\u0301 /u);
 });
 
@@ -81,7 +70,7 @@ test('tasks are exported newest first, by completion, else due date, else creati
     { title: 'Done', status: 'completed', startedAt: day(4), completedAt: day(6), dueAt: day(8) },
     { title: 'Undated', createdAt: day(7), assigneeId: null },
   ]);
-  const rows = rowsOf(await workbookOf(await admin.get(`/exports/xlsx?${WEEK}`)), 'Tasks');
+  const rows = rowsOf(await bookFor(admin), 'Tasks');
   assert.deepEqual(
     rows.map(([date, , , user, status, title]) => [date.getUTCDate(), user, status, title]),
     [
@@ -103,24 +92,22 @@ test('visits to a deleted site, and work by a removed member, are still counted 
   assert.deepEqual([name, visitCount, tasksCompleted], ['Crew viewer', 1, 1]);
   const [visit] = (await admin.get(`/reports/visits?${filter}`)).body.items;
   assert.deepEqual([visit.location, visit.user], [NAME, 'Crew viewer']);
-  const book = await workbookOf(await admin.get(`/exports/xlsx?${filter}`));
+  const book = await bookFor(admin, filter);
   for (const sheet of ['Visits', 'Tasks']) {
     assert.deepEqual(rowsOf(book, sheet)[0].slice(1, 4), [NAME, 'North', 'Crew viewer']);
   }
 });
 
-test('an export stops at 10,000 rows and says so', async (context) => {
+test('an export stops at 10,000 rows and says so', async () => {
   const { admin, addVisits, addTasks } = await crew(url);
   await addVisits(Array(10_000).fill({}));
   await addTasks([{ createdAt: MONDAY_0030 }]);
   const file = await admin.get(`/exports/xlsx?${WEEK}`);
   assert.deepEqual([file.headers.get('x-row-count'), file.headers.get('x-truncated')], ['10000', 'true']);
-  const book = await workbookOf(file);
+  const book = await workbookOf(file.body);
   assert.deepEqual([rowsOf(book, 'Visits').length, rowsOf(book, 'Tasks').length], [9_999, 1]);
   assert.match(book.getWorksheet('Notice').getCell('A1').text, /10,000 of 10,001 rows/);
-  await context.test('in the PDF too', needsPoppler, async () => {
-    const text = textOf(await admin.get(`/exports/pdf?${WEEK}`));
-    assert.equal(text.match(/Mon 2024-03-04 00:30/g).length, 10_000);
-    assert.match(text, /10,000 of 10,001 rows/);
-  });
+  const pages = await pagesFor(admin);
+  assert.match(pages[0], /10,000 of 10,001 rows/);
+  assert.equal(pages.join(' ').match(/Mon 2024-03-04 00:30/g).length, 10_000);
 });

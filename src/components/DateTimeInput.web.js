@@ -35,3 +35,4 @@ const style = {
 };
 
 export default DateTimeInput;
+export { style as inputStyle };

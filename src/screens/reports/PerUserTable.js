@@ -5,21 +5,22 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { colours, space } from '../../theme';
 
+// A title, a share of the width, and the figure.
 const COLUMNS = [
-  ['Visits', (user) => formatCount(user.visitCount)],
-  ['Completed', (user) => formatCount(user.tasksCompleted)],
-  ['Average', (user) => formatMinutes(user.averageCompletionMin)],
-  ['Overdue', (user) => formatCount(user.overdue)],
+  ['Visits', 16, (user) => formatCount(user.visitCount)],
+  ['Completed', 21, (user) => formatCount(user.tasksCompleted)],
+  ['Average', 27, (user) => formatMinutes(user.averageCompletionMin)],
+  ['Overdue', 16, (user) => formatCount(user.overdue)],
 ];
 
-const describe = (user) => [user.name, ...COLUMNS.map(([title, read]) => `${title}: ${read(user)}`)].join(', ');
+const describe = (user) => [user.name, ...COLUMNS.map(([title, , read]) => `${title}: ${read(user)}`)].join(', ');
 
 /** Each name has a line of its own above its figures, so that long names fit a small phone. */
 const PerUserTable = ({ users }) => (
   <Card title="Per user">
     <Row aria-hidden style={styles.cells}>
-      {COLUMNS.map(([title]) => (
-        <Text key={title} kind="caption" style={styles.cell}>
+      {COLUMNS.map(([title, flex]) => (
+        <Text key={title} kind="caption" style={{ flex }}>
           {title}
         </Text>
       ))}
@@ -28,8 +29,8 @@ const PerUserTable = ({ users }) => (
       <View key={user.userId ?? 'unassigned'} accessible role="group" aria-label={describe(user)} style={styles.user}>
         <Text kind="label">{user.name}</Text>
         <Row style={styles.cells}>
-          {COLUMNS.map(([title, read]) => (
-            <Text key={title} kind="secondary" style={styles.cell}>
+          {COLUMNS.map(([title, flex, read]) => (
+            <Text key={title} kind="secondary" style={{ flex }}>
               {read(user)}
             </Text>
           ))}
@@ -42,7 +43,6 @@ const PerUserTable = ({ users }) => (
 const styles = StyleSheet.create({
   user: { gap: space.tight, paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
   cells: { gap: 0 },
-  cell: { flex: 1 },
 });
 
 export default PerUserTable;

@@ -36,10 +36,12 @@ const Report = ({ filter }) => {
       <Row>
         <StatTile label="Visits" figure={formatCount(visitCount)} />
         <StatTile label="Tasks" figure={formatCount(taskCount)} />
-        <StatTile label="Overdue now" figure={formatCount(overdue)} colour={overdue ? colours.danger : undefined} />
       </Row>
       <Row>
         <StatTile label="Tasks completed" figure={formatCount(tasksCompleted)} />
+        <StatTile label="Overdue now" figure={formatCount(overdue)} colour={overdue ? colours.danger : undefined} />
+      </Row>
+      <Row>
         <StatTile label="Average completion time" figure={formatMinutes(averageCompletionMin)} />
       </Row>
       {isEmpty && (

@@ -1,15 +1,12 @@
-import { reportFilterSchema } from '@field-service/rules';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
-import Field from '../../components/Field';
+import DayInput from '../../components/DayInput';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
+import Text from '../../components/Text';
 import { useAll, useCan } from '../../hooks/useLocal';
+import { space } from '../../theme';
 import { byName } from '../../utils/format';
-
-const DAY_FORMAT = 'YYYY-MM-DD';
 
 const optionsOf = (anyTitle, records, idField) => [
   { value: null, title: anyTitle },
@@ -19,39 +16,15 @@ const optionsOf = (anyTitle, records, idField) => [
   })),
 ];
 
-/** Typed dates take effect as soon as they make a valid range. */
 const ReportFilters = ({ filter, quickRanges, onChange }) => {
   const regions = useAll('regions').filter((region) => !region.deleted);
   const members = useAll('members');
   const seesOthers = useCan('report.perUser');
-  const { control, getValues, setValue, reset, trigger, clearErrors } = useForm({
-    resolver: zodResolver(reportFilterSchema),
-    defaultValues: { from: filter.from, to: filter.to },
-  });
 
-  const chooseRange = (range) => {
-    reset(range);
-    onChange(range);
-  };
-  const typeDay = async (name, text) => {
-    setValue(name, text);
-    const range = getValues();
-    if (text.length < DAY_FORMAT.length) clearErrors(name);
-    else if (await trigger()) onChange(range);
-  };
-  const dayField = (name, label) => (
+  const day = (label, field) => (
     <View style={styles.day}>
-      <Field
-        control={control}
-        name={name}
-        label={label}
-        placeholder={DAY_FORMAT}
-        maxLength={DAY_FORMAT.length}
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        onChangeText={(text) => typeDay(name, text)}
-        onBlur={() => trigger()}
-      />
+      <Text kind="secondary">{label}</Text>
+      <DayInput label={label} value={filter[field]} onChange={(value) => onChange({ [field]: value })} />
     </View>
   );
   const choice = (label, field, options) => (
@@ -72,20 +45,23 @@ const ReportFilters = ({ filter, quickRanges, onChange }) => {
             key={title}
             title={title}
             selected={range.from === filter.from && range.to === filter.to}
-            onPress={() => chooseRange(range)}
+            onPress={() => onChange(range)}
           />
         ))}
+      </Row>
+      <Row>
+        {day('From', 'from')}
+        {day('To', 'to')}
+      </Row>
+      <Row wrap>
         {choice('Region', 'regionId', optionsOf('All regions', regions, 'id'))}
         {seesOthers && choice('User', 'userId', optionsOf('Everyone', members, 'userId'))}
       </Row>
-      <Row>
-        {dayField('from', 'From')}
-        {dayField('to', 'To')}
-      </Row>
+      {!seesOthers && <Text kind="secondary">These are your own visits and tasks.</Text>}
     </>
   );
 };
 
-const styles = StyleSheet.create({ day: { flex: 1, alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ day: { flex: 1, gap: space.tight } });
 
 export default ReportFilters;

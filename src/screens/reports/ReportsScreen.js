@@ -1,27 +1,32 @@
-import { inZone, nowInstant } from '@field-service/rules';
+import { inZone, reportFilterSchema } from '@field-service/rules';
 import { useState } from 'react';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import { useZone } from '../../hooks/useLocal';
+import { useCan, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import Report from './Report';
 import ReportFilters from './ReportFilters';
 
-const rangeOf = (unit, zone) => {
-  const now = inZone(nowInstant(), zone);
-  return { from: now.startOf(unit).toISODate(), to: now.endOf(unit).toISODate() };
-};
-
 const ReportsScreen = () => {
-  const zone = useZone();
-  const quickRanges = { 'This week': rangeOf('week', zone), 'This month': rangeOf('month', zone) };
-  const [filter, setFilter] = useState(quickRanges['This week']);
+  const now = inZone(useNow(), useZone());
+  const rangeOf = (unit) => ({ from: now.startOf(unit).toISODate(), to: now.endOf(unit).toISODate() });
+  const quickRanges = { 'This week': rangeOf('week'), 'This month': rangeOf('month') };
+  const [chosen, setChosen] = useState(quickRanges['This week']);
+  // A choice that is no longer on offer must not go on narrowing the report unseen.
+  const region = useRecord('regions', chosen.regionId);
+  const filter = {
+    ...chosen,
+    regionId: region && !region.deleted ? region.id : undefined,
+    userId: useCan('report.perUser') ? chosen.userId : undefined,
+  };
+  const problem = reportFilterSchema.safeParse(filter).error?.issues[0].message;
   return (
     <Page title="Reports" tab>
       <ReportFilters
         filter={filter}
         quickRanges={quickRanges}
-        onChange={(change) => setFilter((current) => ({ ...current, ...change }))}
+        onChange={(change) => setChosen((current) => ({ ...current, ...change }))}
       />
-      <Report key={JSON.stringify(filter)} filter={filter} />
+      {problem ? <Notice>{problem}</Notice> : <Report key={JSON.stringify(filter)} filter={filter} />}
     </Page>
   );
 };

@@ -60,7 +60,7 @@ const VisitHistory = ({ filter, total }) => {
 const styles = StyleSheet.create({
   visit: { gap: space.tight },
   later: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
-  site: { flex: 1 },
+  site: { flex: 1, minWidth: 0 },
 });
 
 export default VisitHistory;

@@ -1,29 +1,31 @@
-import { counted, inZone } from '@field-service/rules';
+import { counted, formatCount, inZone } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
-import { BarChart, Grid, YAxis } from 'react-native-svg-charts';
+import { AreaChart, BarChart, Grid, YAxis } from 'react-native-svg-charts';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { colours, fonts, space } from '../../theme';
 
 const HEIGHT = 160;
 const INSET = { top: 10, bottom: 10 };
-const AXIS_WIDTH = 36;
+const AXIS_WIDTH = 42;
 const DAYS_NAMED = 7;
+const MOST_BARS = 92;
 
 const dayText = (day, format) => inZone(day, 'UTC').toFormat(format);
 
-const describe = (days) =>
-  days
-    .filter(({ count }) => count)
-    .map(({ day, count }) => `${dayText(day, 'ccc d LLL')}: ${counted(count, 'visit')}`)
-    .join(', ') || 'none';
+const describe = (days) => {
+  const busy = days.filter(({ count }) => count);
+  if (busy.length > MOST_BARS) return `visits on ${formatCount(busy.length)} of ${counted(days.length, 'day')}`;
+  return busy.map(({ day, count }) => `${dayText(day, 'ccc d LLL')}: ${counted(count, 'visit')}`).join(', ') || 'none';
+};
 
-/** One bar a day. Up to a week names every day, and a longer range its two ends. */
+/** One bar a day, or one outline where bars would be too thin. Up to a week names every day, and more its two ends. */
 const VisitsChart = ({ days }) => {
   const counts = days.map(({ count }) => count);
   const max = Math.max(1, ...counts);
   const numberOfTicks = Math.min(4, max);
   const namesAll = days.length <= DAYS_NAMED;
+  const Chart = days.length <= MOST_BARS ? BarChart : AreaChart;
   return (
     <Card title="Visits per day">
       <View accessible role="img" aria-label={`Visits per day: ${describe(days)}`}>
@@ -35,7 +37,7 @@ const VisitsChart = ({ days }) => {
             svg={{ fill: colours.meta, fontSize: 12, fontFamily: fonts.regular }}
             style={styles.axis}
           />
-          <BarChart
+          <Chart
             data={counts}
             yMin={0}
             yMax={max}
@@ -47,7 +49,7 @@ const VisitsChart = ({ days }) => {
             style={styles.fill}
           >
             <Grid direction="HORIZONTAL" belowChart svg={{ stroke: colours.edge }} />
-          </BarChart>
+          </Chart>
         </View>
         <View style={styles.days}>
           {(namesAll ? days : [days[0], days.at(-1)]).map(({ day }) => (

@@ -5,15 +5,16 @@ import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 import { HEADERS } from './tables.js';
 
 const WIDTHS = [18, 32, 20, 24, 14, 36, 60];
-const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left' } };
-const TEXT_STYLE = {};
+const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left', vertical: 'top' } };
+const TEXT_STYLE = { alignment: { vertical: 'top', wrapText: true } };
+const PAGE = { orientation: 'landscape', fitToPage: true, fitToWidth: 1, fitToHeight: 0 };
 const QUICK_ZIP = { zlib: { level: 1 } };
 
 // Spreadsheets read "_x0041_" as the letter A unless its underscore is itself escaped.
 const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') || null;
 
 const addTable = (book, { title, rows }) => {
-  const sheet = book.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
+  const sheet = book.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }], pageSetup: PAGE });
   sheet.columns = HEADERS.map((header, index) => ({ header, width: WIDTHS[index] }));
   sheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
   for (const [date, ...texts] of rows) {

@@ -1,0 +1,136 @@
+import { execFileSync } from 'node:child_process';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { written } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-file-system', () => {
+  const written = new Map();
+  class File {
+    constructor(folder, name) {
+      this.uri = `${folder}/${name}`;
+    }
+    create() {}
+    write(bytes) {
+      written.set(this.uri, bytes);
+    }
+  }
+  return { File, Paths: { cache: 'file:///cache' }, written };
+});
+
+afterEach(() => jest.clearAllMocks());
+
+// The readers need Node itself, which the phone presets hide.
+const COUNT_ROWS = `
+  import { buffer } from 'node:stream/consumers';
+  import { countRows } from './backend/test/support/read-export.js';
+  console.log(JSON.stringify(await countRows(process.argv[1], await buffer(process.stdin))));`;
+const countRows = (uri) =>
+  JSON.parse(
+    execFileSync(process.execPath, ['--input-type=module', '-e', COUNT_ROWS, uri], { input: written.get(uri) }),
+  );
+
+const seesTotals = async (totals) => {
+  for (const [label, figure] of Object.entries(totals)) await screen.findByLabelText(`${label}: ${figure}`);
+};
+
+const pickDay = async (label, day) => {
+  const control = await screen.findByLabelText(new RegExp(`^${label}: `));
+  const date = new Date(`${day}T12:00:00Z`);
+  if (Platform.OS === 'ios') return fireEvent(control, 'valueChange', {}, date);
+  fireEvent.press(control);
+  act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+};
+
+/** Three visits and two tasks today. One visit and the completed task are the viewer's, in the North region. */
+const workingDay = async () => {
+  const admin = await newAdmin();
+  const viewer = await newMember(admin, 'viewer');
+  const region = await admin.api('post', '/regions', { name: 'North' });
+  const mast = await admin.api('post', '/locations', { name: 'Mast', lat: 53, lng: -2, regionId: region.id });
+  const depot = await admin.api('post', '/locations', { name: 'Depot', lat: 52, lng: -2 });
+  const visit = (person, site, note) => person.api('post', '/visits', { locationId: site.id, outcome: 'done', note });
+  await visit(viewer, mast, 'Fence mended');
+  await visit(admin, depot, 'Keys collected');
+  await visit(admin, depot, 'Keys returned');
+  await admin.api('post', '/tasks', { title: 'Sweep', locationId: depot.id });
+  const task = await admin.api('post', '/tasks', { title: 'Paint', locationId: mast.id, assigneeId: viewer.user.id });
+  for (const status of ['active', 'completed']) await viewer.api('post', `/tasks/${task.id}/status`, { status });
+  return { admin, viewer, region, depot, visit };
+};
+
+const openReportsAs = async (person) => {
+  await openAppAs(person);
+  await tap('Reports tab');
+};
+
+test('acceptance check 11: export', async () => {
+  const { admin } = await workingDay();
+  await openReportsAs(await newMember(admin, 'editor'));
+  const totals = { Visits: 3, Tasks: 2 };
+  await seesTotals(totals);
+  for (const [button, ending, mimeType] of [
+    ['Export Excel', 'xlsx', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+    ['Export PDF', 'pdf', 'application/pdf'],
+  ]) {
+    await waitFor(() => expect(screen.getByLabelText(button)).toBeEnabled());
+    await tap(button);
+    const file = expect.stringMatching(`^file:.*\\.${ending}$`);
+    await waitFor(() => expect(shareAsync).toHaveBeenLastCalledWith(file, expect.objectContaining({ mimeType })));
+    expect(countRows(shareAsync.mock.lastCall[0])).toEqual(totals);
+  }
+});
+
+test('filters narrow the figures, the history and the per-user table', async () => {
+  const { admin, region } = await workingDay();
+  await openReportsAs(admin);
+  await seesTotals({ Visits: 3, 'Tasks completed': 1, 'Overdue now': 0 });
+  expect(screen.getByLabelText(/^Visits per day: .*3 visits$/)).toBeTruthy();
+  expect(screen.getByLabelText(/^Crew viewer, Visits: 1, Completed: 1/)).toBeTruthy();
+
+  for (const label of ['User filter', 'Grid Admin']) await tap(label);
+  await seesTotals({ Visits: 2, Tasks: 0 });
+  await screen.findByText('Keys returned');
+  expect(screen.queryByText('Fence mended')).toBeNull();
+
+  for (const label of ['Region filter', 'North']) await tap(label);
+  await screen.findByText('No visits or tasks');
+  await admin.api('delete', `/regions/${region.id}`);
+  await seesTotals({ Visits: 2 });
+
+  await pickDay('To', '2020-01-31');
+  await screen.findByText('The range must not end before it starts.');
+  await pickDay('From', '2020-01-01');
+  await screen.findByText('No visits or tasks');
+  await tap('This month');
+  await seesTotals({ Visits: 2 });
+});
+
+test('a viewer sees their own figures, kept up to date, and no exports', async () => {
+  const { viewer, depot, visit } = await workingDay();
+  await openReportsAs(viewer);
+  await seesTotals({ Visits: 1, Tasks: 1 });
+  expect(screen.queryByLabelText(/^(Export|User filter)/)).toBeNull();
+  expect(screen.queryByText('Per user')).toBeNull();
+  await visit(viewer, depot, 'Van loaded');
+  await seesTotals({ Visits: 2 });
+  await screen.findByText('Van loaded');
+  expect(screen.queryByText('Keys returned')).toBeNull();
+});
+
+test('a slow report shows a skeleton, and a failed report or export says so', async () => {
+  const { admin } = await workingDay();
+  await setFault({ match: 'GET /api/reports', delayMs: 1000, status: 500 });
+  await openReportsAs(admin);
+  await screen.findByLabelText('Loading');
+  await screen.findByText('The report did not load');
+  await setFault({ match: 'GET /api/exports', status: 403 });
+  await tap('Try again');
+  await seesTotals({ Visits: 3 });
+  await tap('Export PDF');
+  await screen.findByText('Your role does not allow this.');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
