@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pickFile } from '../src/services/pick-file';
-import { closeApp, newAccount, newAdmin, newMember, openApp, openAppAs, PASSWORD } from './support/app';
-import { serverUrl, setFault, signIn, tap, type } from './support/app';
+import { newAccount, newAdmin, newMember, openApp, openAppAs, PASSWORD } from './support/app';
+import { serverUrl, signIn, tap, type, until } from './support/app';
 
 jest.mock('../src/services/pick-file', () => ({ pickFile: jest.fn() }));
 
@@ -15,14 +15,12 @@ const crewWithSite = async () => {
   return { admin, viewer, assign };
 };
 
-const until = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected), { interval: 200 });
-
 const openSite = async (name) => {
   await tap('Show list');
   await tap(name);
 };
 
-test('Register and create a workspace, import sites and make an invite', async () => {
+test('acceptance check 1: register and create a workspace, then import sites and make an invite', async () => {
   openApp();
   await tap('Create an account');
   await type('Name', 'Grid Admin');
@@ -48,7 +46,7 @@ test('Register and create a workspace, import sites and make an invite', async (
   expect(await screen.findByTestId('invite-code')).toHaveTextContent(/^[A-Z2-9]{6}$/);
 });
 
-test('Join as viewer', async () => {
+test('acceptance check 3: join as viewer', async () => {
   const { admin } = await crewWithSite();
   const newcomer = await newAccount('Newcomer');
   openApp();
@@ -93,21 +91,4 @@ test("Block location delete, while the admin's pin follows the task", async () =
   await tap('Back');
   await viewer.api('post', `/tasks/${id}/status`, { status: 'completed' });
   expect(await screen.findByLabelText('Mill Lane, completed')).toBeTruthy();
-});
-
-test('Offline sync, across a restart of the app', async () => {
-  const { admin, viewer, assign } = await crewWithSite();
-  const { id } = await assign();
-  await openAppAs(viewer);
-  await tap('Tasks tab');
-  await tap('Inspect');
-  await setFault({ match: 'POST /api/sync', status: 503 });
-  await type('Note', 'Gate is stiff');
-  await tap('Add note');
-  await screen.findAllByText(/Pending sync/);
-  await closeApp();
-  expect((await admin.api('get', `/tasks/${id}/notes`)).items).toEqual([]);
-  await setFault({});
-  openApp();
-  await until(() => admin.api('get', `/tasks/${id}/notes`), { items: [{ text: 'Gate is stiff' }] });
 });

@@ -1,112 +1,85 @@
 import { randomUUID } from 'node:crypto';
-import { KINDS } from '@field-service/rules';
+import { KINDS, Refusal } from '@field-service/rules';
 import fc from 'fast-check';
-import { create } from 'zustand';
-import { openReplica } from '../src/services/sync/replica';
-import { emptyCopy } from '../src/stores/records.store';
-import { newAdmin, newMember, serverUrl } from './support/app';
-
-const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-
-/** The real sync code on a storage of its own, over a link that loses the requests and replies it is told to. */
-const newDevice = async (person) => {
-  const disk = new Map();
-  const device = { person, losses: [], full: false };
-  const storage = {
-    keys: async () => [...disk.keys()],
-    read: async (keys) => keys.map((key) => disk.get(key)),
-    write: async (pairs) => {
-      if (device.full) throw new Error('database or disk is full');
-      pairs.forEach((pair) => disk.set(...pair));
-    },
-    remove: async (keys) => keys.forEach((key) => disk.delete(key)),
-    claim: async () => () => {},
-  };
-  const overLink = async (call) => {
-    const loss = device.losses.shift();
-    const data = loss !== 'request' && (await call());
-    if (loss) throw new Error(`The ${loss} was lost.`);
-    return { data };
-  };
-  const http = {
-    post: (path, body) => overLink(() => person.api('post', path, body)),
-    get: (path, { params }) =>
-      sleep(params.wait ? 30 : 0).then(() => overLink(() => person.api('get', `${path}?cursor=${params.cursor}`))),
-  };
-  device.restart = async () => {
-    await device.replica?.close(false);
-    device.store = create(emptyCopy);
-    const parts = { store: device.store, storage, http, newId: randomUUID, onPage: () => {}, onWarning: () => {} };
-    device.replica = await openReplica({ server: serverUrl(), member: person.member, ...parts });
-  };
-  device.caughtUp = async () => {
-    device.losses = [];
-    const since = new Date().toISOString();
-    const isCurrent = ({ waiting, ready, lastSyncAt }) => !waiting.length && ready && lastSyncAt > since;
-    for (device.replica.wake(); !isCurrent(device.store.getState()); device.replica.wake()) await sleep(100);
-  };
-  await device.restart();
-  return device;
-};
+import { newAdmin, newMember } from './support/app';
+import { newDevice, sleep } from './support/device';
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 const NEXT_STATUS = { pending: 'active', active: 'completed', completed: 'active' };
+const CREATED_KINDS = { 'note.create': 'notes', 'visit.create': 'visits', 'task.create': 'tasks' };
 
-test.each([1, 2])(
-  'five devices end equal to the server, with each note applied once or parked (seed %i)',
+test.each([1, 2, 3])(
+  'five devices end equal to the server, with each operation applied once or parked (seed %i)',
   async (seed) => {
     const admin = await newAdmin();
     const people = [admin];
     for (const role of ['editor', 'viewer', 'viewer', 'viewer']) people.push(await newMember(admin, role));
     const site = await admin.api('post', '/locations', { name: 'Mill Lane', lat: 52, lng: -1 });
-    for (const { user } of people)
-      await admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id, assigneeId: user.id });
-    const devices = await Promise.all(people.map(newDevice));
-    await Promise.all(devices.map((device) => device.caughtUp()));
+    const newTask = ({ user }) => ({ title: 'Inspect', locationId: site.id, assigneeId: user.id });
+    for (const person of people) await admin.api('post', '/tasks', newTask(person));
+    const sentItems = new Map();
+    const tamper = ({ items }) => items.forEach((item) => sentItems.set(item.id, item));
+    const devices = await Promise.all(people.map(async (person) => (await newDevice(person, { tamper })).caughtUp()));
 
-    const written = [];
+    const accepted = [];
     const submit = (device, op, payload) =>
-      device.replica.submit(op, [{ payload }]).catch((error) => expect(error.status).toBeLessThan(500));
+      device.submit(op, payload).then(
+        ({ id }) => accepted.push({ device, op, id }),
+        (error) => expect(error).toBeInstanceOf(Refusal),
+      );
     const ACTIONS = {
-      note: async (device, task) => {
-        const id = randomUUID();
-        if (await submit(device, 'note.create', { id, taskId: task.id, text: id })) written.push(id);
-      },
+      note: (device, task) => submit(device, 'note.create', { taskId: task.id, text: randomUUID() }),
+      visit: (device, task) =>
+        submit(device, 'visit.create', { taskId: task.id, locationId: site.id, outcome: 'done' }),
       status: (device, { id, status }) =>
         submit(device, 'task.status', { id, from: status, status: NEXT_STATUS[status] }),
+      create: (device, task, other) => submit(device, 'task.create', newTask(other)),
+      remove: (device, { id }) => submit(device, 'task.delete', { id }),
       reassign: (device, { id }, other) => submit(devices[seed % 2], 'task.update', { id, assigneeId: other.user.id }),
       rename: (device, task, other) => submit(device, 'location.update', { id: site.id, name: other.user.email }),
+      changeRole: async (device, task, { member }) => {
+        if (member.id === admin.member.id) return;
+        Object.assign(
+          member,
+          await admin.api('patch', `/members/${member.id}`, { role: member.role === 'viewer' ? 'editor' : 'viewer' }),
+        );
+      },
       loseRequest: (device) => device.losses.push('request', 'request'),
       loseReply: (device) => device.losses.push('reply'),
+      toggleSignal: (device) => Object.assign(device, { offline: !device.offline }),
       restart: (device) => device.restart(),
     };
-    const step = fc.tuple(fc.constantFrom('note', ...Object.keys(ACTIONS)), fc.nat(4), fc.nat(4));
-    for (const [action, first, second] of fc.sample(step, { seed, numRuns: 150, unbiased: true })) {
-      const tasks = devices[first].store.getState().records.all('tasks');
-      if (tasks.length) await ACTIONS[action](devices[first], tasks[second % tasks.length], people[second]);
+    const step = fc.tuple(fc.constantFrom('note', 'status', ...Object.keys(ACTIONS)), fc.nat(4), fc.nat(4));
+    for (const [action, first, second] of fc.sample(step, { seed, numRuns: 200, unbiased: true })) {
+      const tasks = devices[first].all('tasks').filter(({ deleted }) => !deleted);
+      const task = tasks[second % tasks.length];
+      if (task || ACTIONS[action].length < 2) await ACTIONS[action](devices[first], task, people[second]);
       await sleep(5);
     }
 
     // Once to send everything, and again to hear what the others sent.
     for (const device of [...devices, ...devices]) await device.caughtUp();
-    await Promise.all(devices.map(({ replica }) => replica.close(false)));
-    for (const { person, store } of devices) {
-      const { changes } = await person.api('get', '/sync');
-      for (const kind of KINDS) expect(byId(store.getState().records.all(kind))).toEqual(byId(changes[kind]));
+    for (const device of devices) {
+      const { changes } = await device.person.api('get', '/sync');
+      device.offline = true;
+      await device.restart();
+      for (const kind of KINDS) expect(byId(device.all(kind))).toEqual(byId(changes[kind]));
     }
-    const applied = (await admin.api('get', '/sync')).changes.notes.map(({ id }) => id);
-    const parked = devices.flatMap(({ store }) => store.getState().parked.filter(({ op }) => op === 'note.create'));
-    expect(written.length).toBeGreaterThan(5);
-    expect([...applied, ...parked.map(({ parts }) => parts[0].payload.id)].sort()).toEqual(written.sort());
+
+    // Every accepted operation reached the server under one id, and each that made no record is parked.
+    expect(accepted.length).toBeGreaterThan(20);
+    expect(sentItems.size).toBe(accepted.length);
+    const { changes, removed } = await admin.api('get', '/sync');
+    const parked = devices.flatMap((device) => device.state().parked);
+    const isParked = (op, id) => parked.some((entry) => entry.op === op && entry.parts[0].payload.id === id);
+    for (const { op, id } of accepted.filter((one) => one.op in CREATED_KINDS)) {
+      const kind = CREATED_KINDS[op];
+      expect(id in byId(changes[kind]) || removed[kind].includes(id)).toBe(!isParked(op, id));
+    }
+    const kept = new Set(changes.tasks.map(({ id }) => id));
+    const moves = accepted.filter(({ op, id }) => op === 'task.status' && kept.has(id));
+    const parkedMoves = parked.filter(({ op, parts }) => op === 'task.status' && kept.has(parts[0].payload.id));
+    const logged = changes.history.filter(({ action }) => /^(started|paused|completed|reopened)$/.test(action));
+    expect(logged.length + parkedMoves.length).toBe(moves.length);
   },
 );
-
-test('with full storage the user is told, and the change does not show', async () => {
-  const device = await newDevice(await newAdmin());
-  await device.caughtUp();
-  device.full = true;
-  const payload = { id: randomUUID(), name: 'Mill Lane', lat: 52, lng: -1 };
-  await expect(device.replica.submit('location.create', [{ payload }])).rejects.toThrow('storage is full');
-  await device.replica.close(false);
-  expect(device.store.getState().records.all('locations')).toEqual([]);
-});

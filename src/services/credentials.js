@@ -3,6 +3,7 @@ import { storage } from './storage';
 
 export const DEFAULT_SERVER = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 export const CHOOSES_SERVER = true;
+export const ASKS_TO_KEEP = false;
 
 // The account is kept in app storage, so a token that outlives a reinstall in the iOS keychain is never used.
 export const loadCredentials = async (server) => {

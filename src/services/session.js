@@ -8,6 +8,7 @@ import { SIGNED_OUT, useSession } from '../stores/session.store';
 import { clearCredentials, DEFAULT_SERVER, loadCredentials, saveCredentials } from './credentials';
 import { http, whenAccessIsLost } from './http';
 import { forgetMapChoices } from './map-memory';
+import { outboxMirror } from './outbox-mirror';
 import { queryClient } from './query-client';
 import { storage } from './storage';
 import { openReplica } from './sync/replica';
@@ -27,8 +28,8 @@ export const currentReplica = () => replica;
 
 const remember = (changes) => {
   useSession.setState(changes);
-  const { serverUrl, token, user, member, workspace } = useSession.getState();
-  return saveCredentials(serverUrl, { token, user, member, workspace });
+  const { serverUrl, token, kept, user, member, workspace } = useSession.getState();
+  return saveCredentials(serverUrl, { token, kept, user, member, workspace });
 };
 
 const closeWorkspace = async (erase) => {
@@ -55,7 +56,7 @@ const enter = async (account) => {
   const { member } = account;
   const server = useSession.getState().serverUrl;
   useSession.setState({ token: account.token ?? useSession.getState().token, member: null });
-  const parts = { store: useRecords, storage, http, newId: randomUUID, onPage, onWarning: warn };
+  const parts = { store: useRecords, storage, mirror: outboxMirror, http, newId: randomUUID, onPage, onWarning: warn };
   if (member) replica = await openReplica({ server, member, ...parts });
   useSession.setState(account);
 };
@@ -71,8 +72,9 @@ const refreshAccount = async () => adopt((await http.get('/me')).data);
 /** Forgets the token, the cache, the last position and the map's view. The outbox stays, for this user in this workspace alone. */
 export const leave = () =>
   inTurn(async () => {
+    const { serverUrl, token } = useSession.getState();
     useSession.setState(SIGNED_OUT);
-    await clearCredentials(useSession.getState().serverUrl);
+    await clearCredentials(serverUrl, token);
     await closeWorkspace(true);
     usePosition.setState({ point: null });
     await forgetMapChoices();
@@ -101,7 +103,7 @@ export const signOut = async () => {
 };
 
 /** Posts to a call that answers with an account or a membership, and carries on as that. */
-export const admit = async (path, body) => adopt((await http.post(path, body)).data);
+export const admit = async (path, body, choices) => adopt({ ...(await http.post(path, body)).data, ...choices });
 
 export const chooseServer = async (serverUrl) => {
   // One server's tokens are never shown to another.
@@ -124,11 +126,23 @@ export const resumeSession = () => {
     const next = code === 'unauthenticated' ? leave() : adopt({ member: null, workspace: null }).then(refreshAccount);
     next.catch(() => {});
   });
-  inTurn(restore)
-    .catch(() => warn('The saved session could not be read. Sign in again.'))
-    .then(() => useSession.setState({ restored: true }));
+  // The keychain cannot be read before the phone's first unlock, so a failed read is tried again in the foreground.
+  let unread = false;
+  const resume = async () => {
+    unread = await inTurn(restore).then(
+      () => false,
+      () => true,
+    );
+    if (unread && AppState.currentState !== 'background') warn('The saved session could not be read. Sign in again.');
+    useSession.setState({ restored: !unread || AppState.currentState !== 'background' });
+  };
+  resume();
   const stopWatching = NetInfo.addEventListener(wake);
-  const foreground = AppState.addEventListener('change', (appState) => appState === 'active' && wake());
+  const foreground = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return;
+    if (unread && !useSession.getState().token) resume();
+    else wake();
+  });
   return () => {
     stopWatching();
     foreground.remove();

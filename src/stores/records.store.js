@@ -15,6 +15,10 @@ export const emptyCopy = () => ({
   parked: [],
   pendingIds: new Set(),
   reachable: true,
+  /** Whether the last try to send waiting work failed. */
+  stalled: false,
+  /** How far a first sync of several pages has come, from 0 to 1. */
+  progress: null,
   lastSyncAt: null,
 });
 

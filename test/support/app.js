@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import App from '../../App';
 
@@ -62,6 +62,10 @@ export const newMember = async (admin, role, name = `Crew ${role}`) => {
 export const tap = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Waits for what `read` resolves to to match. */
+export const until = (read, expected) =>
+  waitFor(async () => expect(await read()).toMatchObject(expected), { interval: 200 });
 
 let app = null;
 

@@ -1,17 +1,18 @@
 import { registerSchema } from '@field-service/rules';
-import Button from '../../components/Button';
 import Field from '../../components/Field';
-import Notice from '../../components/Notice';
-import Page from '../../components/Page';
-import ServerField, { EMAIL_INPUT } from './ServerField';
+import FormPage from '../settings/FormPage';
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
+import KeepField from './KeepField';
+import ServerField from './ServerField';
 import { useAccountForm } from './useAccountForm';
 
 const BLANK = { name: '', email: '', phone: '', password: '' };
 
-const RegisterScreen = ({ navigation }) => {
-  const { control, submit, busy, problem } = useAccountForm('/auth/register', registerSchema, BLANK);
+const RegisterScreen = () => {
+  const form = useAccountForm('/auth/register', registerSchema, BLANK);
+  const { control } = form;
   return (
-    <Page title="Create an account" onBack={navigation.goBack}>
+    <FormPage title="Create an account" action="Register" look="secondary" form={form}>
       <ServerField control={control} />
       <Field control={control} name="name" label="Name" icon="person-outline" autoComplete="name" />
       <Field control={control} {...EMAIL_INPUT} />
@@ -23,19 +24,9 @@ const RegisterScreen = ({ navigation }) => {
         inputMode="tel"
         autoComplete="tel"
       />
-      <Field
-        control={control}
-        name="password"
-        label="Password"
-        icon="lock-closed-outline"
-        secret
-        autoComplete="new-password"
-        placeholder="At least 8 characters"
-        onSubmitEditing={submit}
-      />
-      <Notice>{problem}</Notice>
-      <Button title="Register" look="secondary" busy={busy} onPress={submit} />
-    </Page>
+      <Field control={control} {...NEW_PASSWORD_INPUT} onSubmitEditing={form.submit} />
+      <KeepField control={control} />
+    </FormPage>
   );
 };
 

@@ -6,7 +6,8 @@ import { http } from '../../services/http';
 import { admit, chooseServer } from '../../services/session';
 import { useSession } from '../../stores/session.store';
 import FormPage from '../settings/FormPage';
-import ServerField, { EMAIL_INPUT, serverSchema } from './ServerField';
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
+import ServerField, { serverSchema } from './ServerField';
 
 const schema = passwordResetSchema.extend({ server: serverSchema });
 
@@ -31,14 +32,7 @@ const ResetPasswordScreen = () => {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Field
-        control={control}
-        name="password"
-        label="New password"
-        icon="lock-closed-outline"
-        secret
-        autoComplete="new-password"
-      />
+      <Field control={control} {...NEW_PASSWORD_INPUT} label="New password" />
     </FormPage>
   );
 };

@@ -10,15 +10,6 @@ export const serverSchema = z
   .refine((url) => /^https?:\/\/[^\s/]\S*$/i.test(url), "Enter the address of your organisation's server.")
   .transform((url) => url.replace(/\/+$/, ''));
 
-export const EMAIL_INPUT = {
-  name: 'email',
-  label: 'E-mail',
-  icon: 'mail-outline',
-  inputMode: 'email',
-  autoCapitalize: 'none',
-  autoComplete: 'email',
-};
-
 const ServerField = ({ control }) =>
   CHOOSES_SERVER && (
     <Field

@@ -4,7 +4,9 @@ import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import ServerField, { EMAIL_INPUT } from './ServerField';
+import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
+import KeepField from './KeepField';
+import ServerField from './ServerField';
 import { useAccountForm } from './useAccountForm';
 
 const SignInScreen = ({ navigation }) => {
@@ -19,15 +21,8 @@ const SignInScreen = ({ navigation }) => {
       />
       <ServerField control={control} />
       <Field control={control} {...EMAIL_INPUT} />
-      <Field
-        control={control}
-        name="password"
-        label="Password"
-        icon="lock-closed-outline"
-        secret
-        autoComplete="current-password"
-        onSubmitEditing={submit}
-      />
+      <Field control={control} {...PASSWORD_INPUT} autoComplete="current-password" onSubmitEditing={submit} />
+      <KeepField control={control} />
       <Notice>{problem}</Notice>
       <Button title="Sign in" look="secondary" busy={busy} onPress={submit} />
       <Button title="Create an account" look="link" onPress={() => navigation.navigate('Register')} />

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { useServerForm } from '../../hooks/useServerForm';
 import { admit, chooseServer } from '../../services/session';
 import { useSession } from '../../stores/session.store';
@@ -6,10 +7,10 @@ import { serverSchema } from './ServerField';
 /** A form that signs in or registers at the server that it names. */
 export const useAccountForm = (path, schema, blank) =>
   useServerForm(
-    schema.extend({ server: serverSchema }),
-    { ...blank, server: useSession.getState().serverUrl },
-    async ({ server, ...body }) => {
+    schema.extend({ server: serverSchema, kept: z.boolean() }),
+    { ...blank, server: useSession.getState().serverUrl, kept: false },
+    async ({ server, kept, ...body }) => {
       await chooseServer(server);
-      await admit(path, body);
+      await admit(path, body, { kept });
     },
   );

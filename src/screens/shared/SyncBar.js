@@ -7,25 +7,35 @@ import { useZone } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours, space, surfaces } from '../../theme';
 import { formatWhen } from '../../utils/format';
+import { countUnsent } from '../../utils/outbox-entries';
 
-const countOf = (entries) => entries.reduce((total, { parts, sent }) => total + (sent ? 0 : parts.length), 0);
-
-/** One quiet line, shown only while offline or when something was refused. */
-const SyncBar = ({ onPress }) => {
-  const { reachable, waiting, parked, lastSyncAt } = useRecords();
-  const zone = useZone();
-  if (reachable && !parked.length) return null;
+const wordsOf = ({ reachable, stalled, progress, waiting, parked, lastSyncAt }, zone) => {
+  const unsent = reachable && !stalled ? 0 : countUnsent(waiting);
   const words = [
     !reachable && 'Offline',
-    countOf(waiting) && `${counted(countOf(waiting), 'change')} waiting`,
-    parked.length && `${counted(countOf(parked), 'change needs', 'changes need')} attention`,
-    !reachable && lastSyncAt && `Last sync ${formatWhen(lastSyncAt, zone)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    progress !== null &&
+      `${reachable ? 'Downloading your workspace' : 'Download paused'}: ${Math.floor(progress * 100)}%`,
+    unsent && `${counted(unsent, 'change')} waiting`,
+    parked.length && `${counted(countUnsent(parked), 'change needs', 'changes need')} attention`,
+    (!reachable || unsent) && lastSyncAt && `Last sync ${formatWhen(lastSyncAt, zone)}`,
+  ];
+  return words.filter(Boolean).join(' · ');
+};
+
+const iconOf = ({ reachable, parked }) => {
+  if (!reachable) return 'cloud-offline-outline';
+  return parked.length ? 'alert-circle-outline' : 'sync-outline';
+};
+
+/** One quiet line, shown only while offline, during a first sync, or when work is held up or was refused. */
+const SyncBar = ({ onPress }) => {
+  const zone = useZone();
+  const words = useRecords((state) => wordsOf(state, zone));
+  const icon = useRecords(iconOf);
+  if (!words) return null;
   return (
     <Touch label={words} onPress={onPress} style={styles.bar}>
-      <Icon name={reachable ? 'alert-circle-outline' : 'cloud-offline-outline'} size={16} colour={colours.warning} />
+      <Icon name={icon} size={16} colour={colours.warning} />
       <Text kind="caption" colour={colours.warning} style={styles.words}>
         {words}
       </Text>

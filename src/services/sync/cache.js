@@ -1,6 +1,8 @@
 const FORMAT = 1;
 // Android cannot read a stored row of more than about 2 MB, and a character takes up to three bytes.
 const CHUNK_CHARACTERS = 150_000;
+// New records leave room for those in the chunk to grow.
+const FILLED_TO = 130_000;
 
 export const keysUnder = async (storage, prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
 
@@ -8,53 +10,71 @@ export const keysUnder = async (storage, prefix) => (await storage.keys()).filte
 export const createCache = (storage, prefix) => {
   const indexKey = `${prefix}index`;
   let chunks = [];
-  let homes = null;
+  // Per kind, made on its first change: the chunk that holds each id, and the chunk that takes new records.
+  let shelves = {};
 
-  const homeOf = (kind, id) => {
-    homes ??= new Map(chunks.flatMap((chunk) => [...chunk.records.keys()].map((key) => [chunk.kind + key, chunk])));
-    return homes.get(kind + id);
+  const takeOut = (chunk, id) => {
+    const place = chunk.records.findIndex((record) => record.id === id);
+    chunk.size -= JSON.stringify(chunk.records.splice(place, 1)[0]).length;
+    chunk.dirty = true;
   };
 
-  const place = (kind, id, record) => {
-    let home = homeOf(kind, id);
-    if (home?.records.has(id)) {
-      home.size -= JSON.stringify(home.records.get(id)).length;
-      home.records.delete(id);
-      home.dirty = true;
+  const newShelf = (kind) => {
+    const homes = new Map();
+    for (const chunk of chunks.filter((one) => one.kind === kind)) {
+      for (const { id } of [...chunk.records]) {
+        // A save that was cut short can leave a record in two chunks. The next pull brings it again.
+        if (homes.has(id)) takeOut(homes.get(id), id);
+        homes.set(id, chunk);
+      }
     }
-    if (!record) return;
-    const size = JSON.stringify(record).length;
-    const fits = (chunk) => chunk?.kind === kind && chunk.size + size <= CHUNK_CHARACTERS;
-    if (!fits(home)) home = chunks.find(fits);
-    if (!home) chunks.push((home = { key: prefix + Math.random(), kind, size: 0, records: new Map() }));
-    Object.assign(home, { size: home.size + size, dirty: true }).records.set(id, record);
-    homes.set(kind + id, home);
+    return { homes, filling: null };
+  };
+
+  const roomyChunk = (kind) => {
+    const roomy = chunks.find((chunk) => chunk.kind === kind && chunk.size < FILLED_TO / 2);
+    return roomy ?? chunks[chunks.push({ key: prefix + Math.random(), kind, size: 0, records: [] }) - 1];
   };
 
   return {
-    place,
+    /** Stores a record, or with `undefined` removes it. */
+    place(kind, id, record) {
+      const shelf = (shelves[kind] ??= newShelf(kind));
+      let home = shelf.homes.get(id);
+      if (home) takeOut(home, id);
+      if (!record) return shelf.homes.delete(id);
+      const size = JSON.stringify(record).length;
+      if (!(home?.size + size <= CHUNK_CHARACTERS)) {
+        if (!(shelf.filling?.size + size <= FILLED_TO)) shelf.filling = roomyChunk(kind);
+        home = shelf.filling;
+      }
+      home.records.push(record);
+      home.size += size;
+      home.dirty = true;
+      shelf.homes.set(id, home);
+    },
 
-    /** Passes each record to `visit` and returns the saved state, or null if any part is missing or unreadable. */
-    async load(visit) {
+    /** Passes each chunk's kind and records to `take` and returns the saved state, or null if any part is missing or unreadable. */
+    async load(take) {
+      let index;
       try {
-        const { format, state, keys } = JSON.parse((await storage.read([indexKey]))[0]);
-        if (format !== FORMAT) return null;
-        chunks = (await storage.read(keys)).map((text, index) => {
-          const { kind, records } = JSON.parse(text);
-          return { key: keys[index], kind, size: text.length, records: new Map(records.map((one) => [one.id, one])) };
-        });
-        chunks.forEach(({ kind, records }) => records.forEach((record) => visit(kind, record)));
-        return state;
+        index = JSON.parse((await storage.read([indexKey]))[0]);
+        if (index.format !== FORMAT) return null;
+        chunks = (await storage.read(index.keys)).map((text, place) => ({
+          key: index.keys[place],
+          size: text.length,
+          ...JSON.parse(text),
+        }));
       } catch {
         return null;
       }
+      chunks.forEach(({ kind, records }) => take(kind, records));
+      return index.state;
     },
 
     async save(state) {
       const dirty = chunks.filter((chunk) => chunk.dirty);
-      await storage.write(
-        dirty.map(({ key, kind, records }) => [key, JSON.stringify({ kind, records: [...records.values()] })]),
-      );
+      await storage.write(dirty.map(({ key, kind, records }) => [key, JSON.stringify({ kind, records })]));
       dirty.forEach((chunk) => Object.assign(chunk, { dirty: false }));
       await storage.write([[indexKey, JSON.stringify({ format: FORMAT, state, keys: chunks.map(({ key }) => key) })]]);
     },
@@ -67,7 +87,7 @@ export const createCache = (storage, prefix) => {
 
     forget() {
       chunks = [];
-      homes = null;
+      shelves = {};
     },
   };
 };

@@ -2,22 +2,37 @@ import { decide, KINDS, nowInstant } from '@field-service/rules';
 import { newVersions } from '../../stores/records.store';
 import { itemsOf } from './outbox';
 
+const pendingIdsOf = (waiting) => {
+  const ids = new Set();
+  for (const { sent, parts } of waiting) {
+    if (!sent) parts.forEach(({ payload }) => ids.add(payload.id).add(payload.taskId ?? payload.id));
+  }
+  return ids;
+};
+
 /** Keeps the store's records equal to the server's, with the waiting entries laid over them. */
-export const createLocalCopy = (store, newId, currentActor) => {
+export const createLocalCopy = (store, newId, member) => {
   const { records } = store.getState();
   const touched = new Set();
 
+  const outcomeOf = ({ op, payload, createdAt }) => {
+    const actor = records.get('members', member.id) ?? member;
+    return decide({ op, payload, at: createdAt }, { actor, records, now: nowInstant(), newId });
+  };
+
   const layOver = (entry) =>
-    itemsOf(entry).map((item) => {
-      const context = { actor: currentActor(), records, now: nowInstant(), newId };
-      const outcome = decide({ op: item.op, payload: item.payload, at: item.createdAt }, context);
-      records.apply(outcome.changes);
-      outcome.changes.forEach(({ kind }) => touched.add(kind));
-      return outcome;
+    itemsOf(entry).forEach((item) => {
+      const { changes } = outcomeOf(item);
+      records.apply(changes);
+      changes.forEach(({ kind }) => touched.add(kind));
     });
 
   const set = (kind, id, record) => {
-    records.set(kind, id, record);
+    if (records.set(kind, id, record) !== record) touched.add(kind);
+  };
+
+  const fill = (kind, list) => {
+    for (let place = 0; place < list.length; place += 1) records.set(kind, list[place].id, list[place]);
     touched.add(kind);
   };
 
@@ -29,15 +44,19 @@ export const createLocalCopy = (store, newId, currentActor) => {
     waiting.forEach(layOver);
   };
 
+  /** Shows the changes so far, and `state` with them. Screens are not woken for each page of a first sync. */
   const publish = (state) => {
-    const { versions, waiting } = { ...store.getState(), ...state };
-    const payloads = waiting
-      .filter(({ sent }) => !sent)
-      .flatMap((entry) => itemsOf(entry).map(({ payload }) => payload));
-    const pendingIds = new Set(payloads.flatMap(({ id, taskId }) => (taskId ? [id, taskId] : [id])));
-    store.setState({ ...state, pendingIds, versions: { ...versions, ...newVersions([...touched]) } });
-    touched.clear();
+    const before = store.getState();
+    const { waiting, ready } = { ...before, ...state };
+    const pendingIds = waiting === before.waiting ? before.pendingIds : pendingIdsOf(waiting);
+    const shows = touched.size && (ready || before.ready);
+    const versions = shows ? { ...before.versions, ...newVersions([...touched]) } : before.versions;
+    if (shows) touched.clear();
+    store.setState({ ...state, pendingIds, versions });
   };
 
-  return { records, layOver, set, rebase, publish };
+  /** What each of an entry's items would come to. Nothing is changed. */
+  const tryOut = (entry) => itemsOf(entry).map(outcomeOf);
+
+  return { records, tryOut, layOver, set, fill, rebase, publish };
 };

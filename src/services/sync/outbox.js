@@ -13,15 +13,35 @@ export const itemsOf = ({ id, op, shared, parts, createdAt, seenAt }) =>
     seenAt,
   }));
 
-/** Unsent and refused work, one key per entry so that no write can damage another. */
-export const createOutbox = (storage, prefix) => ({
+// An entry that cannot be read is left where it is, and the others go on.
+const readable = (texts) =>
+  texts.flatMap((text) => {
+    try {
+      const entry = JSON.parse(text);
+      return entry.format === FORMAT ? [entry] : [];
+    } catch {
+      return [];
+    }
+  });
+
+/** Unsent and refused work, one key per entry so that no write can damage another. `mirror` holds a second copy. */
+export const createOutbox = (storage, mirror, prefix) => ({
   async load() {
-    const texts = await storage.read(await keysUnder(storage, prefix));
-    return texts
-      .filter(Boolean)
-      .map((text) => JSON.parse(text))
-      .sort((a, b) => a.order - b.order);
+    const stored = readable(await storage.read(await keysUnder(storage, prefix)));
+    const mirrored = readable((await mirror?.readAll().catch(() => [])) ?? []).filter(({ owner }) => owner === prefix);
+    const byId = new Map([...mirrored, ...stored].map((entry) => [entry.id, entry]));
+    return [...byId.values()].sort((a, b) => a.order - b.order);
   },
-  save: (entry) => storage.write([[prefix + entry.id, JSON.stringify({ format: FORMAT, ...entry })]]),
-  remove: (entries) => storage.remove(entries.map(({ id }) => prefix + id)),
+
+  async save(entry) {
+    const text = JSON.stringify({ ...entry, format: FORMAT, owner: prefix });
+    await storage.write([[prefix + entry.id, text]]);
+    await mirror?.write(entry.id, text).catch(() => {});
+  },
+
+  async remove(entries) {
+    if (!entries.length) return;
+    await mirror?.remove(entries.map(({ id }) => id)).catch(() => {});
+    await storage.remove(entries.map(({ id }) => prefix + id));
+  },
 });

@@ -1,7 +1,7 @@
 const LONGEST_PAUSE_MS = 30_000;
 
 /** Sends, then pulls, for as long as it runs. A pull is held open when there is nothing else to do. */
-export const startRunner = ({ push, pull, onReachable }) => {
+export const startRunner = ({ push, pull, onRound }) => {
   let interruption;
   let stopped = false;
 
@@ -25,7 +25,7 @@ export const startRunner = ({ push, pull, onReachable }) => {
       const pushed = await succeeds(push());
       const pulled = !stopped && (await succeeds(pull(signal, pushed && !failures)));
       if (signal.aborted) continue;
-      onReachable(pulled);
+      onRound({ reachable: pulled, stalled: !pushed });
       failures = pushed && pulled ? 0 : failures + 1;
       if (failures) await pause(Math.min(LONGEST_PAUSE_MS, 500 * 2 ** failures) * (0.5 + Math.random() / 2), signal);
     }

@@ -1,0 +1,2 @@
+// A browser has no second place that would outlast IndexedDB.
+export const outboxMirror = null;

@@ -1,0 +1,111 @@
+import { agedOut, hasAged, horizonAt, KINDS, MINUTE_MS } from '@field-service/rules';
+
+const HOLD_S = 25;
+const TIMEOUT_MS = 60_000;
+const CACHE_RETRY_MS = 10 * MINUTE_MS;
+const CACHE_FULL = "This device's storage is full. Free some space, or the app will need a signal to open.";
+
+const countOf = (lists) => KINDS.reduce((total, kind) => total + lists[kind].length, 0);
+
+/** What screens are told of the saved state of the copy. */
+export const standingOf = ({ whole, seenAt, received, total }) => ({
+  ready: Boolean(whole),
+  lastSyncAt: whole ? seenAt : null,
+  progress: !whole && total ? Math.min(received / total, 0.99) : null,
+});
+
+/**
+ * Brings the server's changes into the copy and the cache. `state` is what the cache was saved with: the `cursor`, the
+ * server's time `seenAt`, and whether the copy is `whole`, or else how many of the `total` records it has `received`.
+ */
+export const createPuller = ({ member, store, http, outbox, cache, copy, closing, onPage, onWarning }, state) => {
+  let caughtUp = false;
+  let cacheFullAt = null;
+
+  const keep = (kind, id, record) => {
+    copy.set(kind, id, record);
+    cache?.place(kind, id, record);
+  };
+
+  const absorb = ({ reset, removed, changes }) => {
+    if (reset) {
+      KINDS.forEach((kind) => copy.records.all(kind).forEach(({ id }) => copy.set(kind, id)));
+      cache?.forget();
+    }
+    for (const kind of KINDS) {
+      removed[kind].forEach((id) => keep(kind, id));
+      changes[kind].forEach((record) => keep(kind, record.id, record));
+    }
+  };
+
+  // A cache that does not fit is dropped, since the server can send it again.
+  const save = async (page) => {
+    if (page.reset) await cache.evict();
+    if (cacheFullAt && Date.now() - cacheFullAt < CACHE_RETRY_MS) return;
+    await cache.save(state).catch(() => {
+      if (!cacheFullAt) onWarning(CACHE_FULL);
+      cacheFullAt = Date.now();
+      return cache.evict();
+    });
+  };
+
+  const advance = (page) => {
+    const before = page.reset ? {} : state;
+    const { cursor, now: seenAt, total = before.total } = page;
+    if (before.whole || !page.more) return { cursor, seenAt, whole: true, prunedOn: before.prunedOn };
+    return { cursor, seenAt, total, received: (before.received ?? 0) + countOf(page.changes) + countOf(page.removed) };
+  };
+
+  const take = async (page, sent) => {
+    // Sent work stays laid over the copy until a pull that began after it has brought the result. A restored backup
+    // may lack it, so after a reset it is sent again.
+    const isRepeated = (entry) => page.reset && entry.sent === 'applied';
+    const done = new Set(page.more ? [] : sent.filter((entry) => !isRepeated(entry)));
+    let { waiting } = store.getState();
+    if (done.size || page.reset) {
+      waiting = waiting
+        .filter((entry) => !done.has(entry))
+        .map((entry) => (isRepeated(entry) ? { ...entry, sent: false } : entry));
+    }
+
+    const horizon = horizonAt(page.now);
+    const day = page.now.slice(0, 10);
+    state = advance(page);
+    const prunes = !page.more && (state.prunedOn !== day || page.changes.tasks.some((task) => hasAged(task, horizon)));
+    if (prunes) state.prunedOn = day;
+    if (prunes || page.reset || done.size || countOf(page.changes) || countOf(page.removed)) {
+      copy.rebase(waiting, () => {
+        absorb(page);
+        if (prunes) agedOut(copy.records, horizon).forEach(([kind, id]) => keep(kind, id));
+      });
+    }
+    copy.publish({ waiting, ...standingOf(state) });
+    onPage(page);
+    if (cache) await save(page);
+    await outbox.remove([...done]);
+  };
+
+  /** Pulls one page. With `mayHold`, a copy that is up to date waits for news until `interruption` aborts. */
+  const pull = async (interruption, mayHold) => {
+    const { waiting } = store.getState();
+    const wait = mayHold && caughtUp && !waiting.length ? HOLD_S : 0;
+    const request = {
+      params: { cursor: state.cursor, wait },
+      signal: wait ? interruption : closing,
+      timeout: TIMEOUT_MS,
+    };
+    const { data: page } = await http.get('/sync', request);
+    if (closing.aborted) return;
+    if (page.workspace.id !== member.workspaceId) {
+      onPage(page);
+      throw new Error('This account has moved to another workspace.');
+    }
+    caughtUp = !page.more;
+    await take(
+      page,
+      waiting.filter(({ sent }) => sent),
+    );
+  };
+
+  return { pull, seenAt: () => state.seenAt };
+};

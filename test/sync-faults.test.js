@@ -1,0 +1,211 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, LIMITS, toInstant } from '@field-service/rules';
+import { groupRefused } from '../src/utils/outbox-entries';
+import { newAdmin, newMember } from './support/app';
+import { newDevice, sleep } from './support/device';
+
+const PLACE = { lat: 52, lng: -1 };
+const online = async (person, settings) => (await newDevice(person, settings)).caughtUp();
+const listOf = async (person, path) => (await person.api('get', path)).items;
+const sitesNamed = (count) =>
+  Array.from({ length: count }, (_, n) => ({ payload: { id: randomUUID(), name: `Site ${n}` } }));
+
+let admin;
+let site;
+let task;
+
+beforeEach(async () => {
+  admin = await newAdmin();
+  site = await admin.api('post', '/locations', { name: 'Mill Lane', ...PLACE });
+  task = await admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id });
+});
+
+test('a visit whose reply is dropped is sent again and saved once', async () => {
+  const posts = [];
+  const device = await online(admin, { tamper: (body) => void posts.push(body) });
+  device.blocks = (method) => method === 'get';
+  await sleep(100);
+  device.losses.push('reply');
+  await device.submit('visit.create', { locationId: site.id, outcome: 'done' });
+  await device.until(() => posts.length > 1);
+  await device.caughtUp();
+  expect(await listOf(admin, '/visits')).toHaveLength(1);
+  expect(device.state().parked).toEqual([]);
+});
+
+test('an edit to a site since deleted is parked with its reason, and the notes behind it arrive', async () => {
+  const doomed = await admin.api('post', '/locations', { name: 'Old Yard', ...PLACE });
+  const device = await online(admin);
+  device.offline = true;
+  await device.submit('location.update', { id: doomed.id, notes: 'Gate code 4411' });
+  for (const text of ['First', 'Second']) await device.submit('note.create', { taskId: task.id, text });
+  await admin.api('delete', `/locations/${doomed.id}`);
+  await device.caughtUp();
+  await device.restart();
+  expect((await listOf(admin, `/tasks/${task.id}/notes`)).map(({ text }) => text)).toEqual(['First', 'Second']);
+  const error = { message: 'Old Yard has been deleted. An admin can restore it.' };
+  expect(device.state().parked).toMatchObject([{ error, parts: [{ payload: { notes: 'Gate code 4411' } }] }]);
+});
+
+test('work that depends on a refused item is parked with it, and a retry keeps a visit’s time', async () => {
+  const device = await online(admin);
+  device.offline = true;
+  const { id: locationId } = await device.submit('location.create', { name: 'New Yard', code: 'A1', ...PLACE });
+  await device.submit('task.delete', { id: task.id });
+  const { id: taskId } = await device.submit('task.create', { title: 'Survey', locationId });
+  await device.submit('note.create', { taskId, text: 'Level ground' });
+  const visit = await device.submit('visit.create', { locationId, outcome: 'done' });
+  await admin.api('patch', `/locations/${site.id}`, { code: 'A1' });
+  await admin.api('delete', `/tasks/${task.id}`);
+  await device.caughtUp();
+  const groups = groupRefused(device.state().parked);
+  expect(groups.map((group) => group.map(({ op }) => op))).toEqual([
+    ['location.create', 'task.create', 'note.create', 'visit.create'],
+    ['task.delete'],
+  ]);
+
+  await admin.api('patch', `/locations/${site.id}`, { code: 'B2' });
+  await device.caughtUp();
+  await sleep(1500);
+  for (const entry of groups[0]) await device.replica.retry(entry);
+  await device.caughtUp();
+  expect(await listOf(admin, `/tasks/${taskId}/notes`)).toHaveLength(1);
+  expect(Date.parse((await listOf(admin, '/visits'))[0].at) - Date.parse(visit.at)).toBeLessThan(1500);
+  expect(device.state().parked).toHaveLength(1);
+});
+
+test('50 queued changes stay visible and pending after a restart, and through pulls while uploads fail', async () => {
+  const device = await online(admin);
+  device.blocks = (method) => method === 'post';
+  for (let n = 0; n < 49; n += 1) await device.submit('note.create', { taskId: task.id, text: `Note ${n}` });
+  await device.submit('location.update', { id: site.id, name: 'Mill Lane North' });
+  await device.restart();
+  await admin.api('patch', `/locations/${site.id}`, { type: 'Substation' });
+  await device.until(({ records, stalled }) => stalled && records.get('locations', site.id).type);
+  const { records, pendingIds } = device.state();
+  expect(records.get('locations', site.id)).toMatchObject({ name: 'Mill Lane North', type: 'Substation' });
+  expect([site, ...records.all('notes')].filter(({ id }) => pendingIds.has(id))).toHaveLength(50);
+  await device.caughtUp();
+  expect(await listOf(admin, `/tasks/${task.id}/notes`)).toHaveLength(49);
+});
+
+const inAYear = (instant) => toInstant(Date.parse(instant) + 365 * DAY_MS);
+const yearFast = ({ sentAt, items, ...rest }) => ({
+  ...rest,
+  sentAt: inAYear(sentAt),
+  items: items.map((item) => ({ ...item, createdAt: inAYear(item.createdAt) })),
+});
+
+test.each([
+  ['the earlier', 'right', undefined],
+  ['the later', 'right', undefined],
+  ['the earlier', 'a year fast', yearFast],
+  ['the later', 'a year fast', yearFast],
+])(
+  'of two offline edits the later name stands, when %s syncs first and the earlier clock is %s',
+  async (who, clock, tamper) => {
+    const [earlier, later] = [await online(admin, { tamper }), await online(await newMember(admin, 'editor'))];
+    earlier.offline = later.offline = true;
+    await earlier.submit(
+      'location.update',
+      { id: site.id, name: 'Earlier', notes: 'Dog' },
+      { name: site.name, notes: '' },
+    );
+    await sleep(1000);
+    await later.submit('location.update', { id: site.id, name: 'Later', type: 'Mast' }, { name: site.name, type: '' });
+    const [first, second] = who === 'the earlier' ? [earlier, later] : [later, earlier];
+    for (const device of [first, second, first]) await device.caughtUp();
+    for (const device of [first, second])
+      expect(device.all('locations')).toMatchObject([{ name: 'Later', notes: 'Dog', type: 'Mast' }]);
+    expect(first.warnings).toEqual([]);
+    expect(second.warnings).toEqual([expect.stringMatching(/^Someone else also changed (Earlier|Later)\./)]);
+  },
+);
+
+test('the note and visit of a technician whose task was reassigned while offline still arrive', async () => {
+  const viewer = await newMember(admin, 'viewer');
+  await admin.api('patch', `/tasks/${task.id}`, { assigneeId: viewer.user.id });
+  const device = await online(viewer);
+  device.offline = true;
+  await device.submit('note.create', { taskId: task.id, text: 'Fence is down' });
+  await admin.api('patch', `/tasks/${task.id}`, { assigneeId: admin.user.id });
+  await device.submit('visit.create', { locationId: site.id, taskId: task.id, outcome: 'issue' });
+  await device.caughtUp();
+  expect(await listOf(admin, `/tasks/${task.id}/notes`)).toMatchObject([{ text: 'Fence is down' }]);
+  expect(await listOf(admin, '/visits')).toMatchObject([{ taskId: task.id }]);
+  expect([...device.all('tasks'), ...device.state().parked]).toEqual([]);
+});
+
+test('full storage evicts the cache for the outbox, and past that the user is told and nothing shows', async () => {
+  const device = await online(admin);
+  device.offline = true;
+  await sleep(100);
+  device.capacity = [...device.disk.values()].join('').length;
+  await device.submit('note.create', { taskId: task.id, text: 'Fits once the cache has gone' });
+  const tooLong = device.submit('note.create', { taskId: task.id, text: 'x'.repeat(LIMITS.note) });
+  await expect(tooLong).rejects.toThrow('storage is full');
+  expect(device.all('notes')).toHaveLength(1);
+  await device.restart();
+  await device.caughtUp();
+  expect(await listOf(admin, `/tasks/${task.id}/notes`)).toHaveLength(1);
+  expect(device.warnings).toEqual([expect.stringContaining('storage is full')]);
+});
+
+test('a first sync reports its progress and resumes where it was cut, and an edit then rewrites one chunk', async () => {
+  const source = await online(admin);
+  await source.replica.submit('location.create', sitesNamed(LIMITS.pageSize + 500), PLACE);
+  await source.caughtUp();
+  const device = await newDevice(admin, { blocks: (method, path) => !path.endsWith('cursor=') });
+  await device.until(({ reachable }) => !reachable);
+  await device.restart();
+  expect(device.state()).toMatchObject({ ready: false, progress: expect.closeTo(0.8, 1) });
+  const asked = [];
+  device.blocks = (method, path) => void asked.push(path);
+  await device.until(({ ready }) => ready);
+  expect(asked).not.toContain('/sync?cursor=');
+  expect(device.all('locations')).toHaveLength(LIMITS.pageSize + 501);
+
+  await device.caughtUp();
+  device.writes.length = 0;
+  await admin.api('patch', `/locations/${site.id}`, { name: 'Mill Ln' });
+  await device.caughtUp();
+  expect(device.writes.filter((key) => !key.endsWith('index'))).toHaveLength(1);
+});
+
+test('a bulk action that is cut between batches goes on from there', async () => {
+  const sent = [];
+  const device = await online(admin, { tamper: ({ items }) => void sent.push(items[0].id) });
+  device.blocks = () => sent.length === 2;
+  await device.replica.submit('location.create', sitesNamed(LIMITS.batchItems + 1), PLACE);
+  await device.until(() => sent.length > 2);
+  await device.caughtUp();
+  expect(sent.filter((id) => id === sent[0])).toHaveLength(1);
+  expect(await listOf(admin, '/locations')).toHaveLength(LIMITS.batchItems + 2);
+});
+
+test('a damaged cache is fetched again, and a damaged outbox entry holds up no other', async () => {
+  const device = await online(admin);
+  device.offline = true;
+  for (const text of ['Damaged', 'Whole']) await device.submit('note.create', { taskId: task.id, text });
+  await device.replica.close(false);
+  device.disk.forEach((text, key) => /Damaged|Mill Lane/.test(text) && device.disk.set(key, text.slice(0, 40)));
+  await device.restart();
+  await device.caughtUp();
+  expect(device.all('locations')).toHaveLength(1);
+  expect(device.all('notes')).toMatchObject([{ text: 'Whole' }]);
+});
+
+test('a device drops a task that has aged out, with its notes', async () => {
+  const longAgo = ({ items, ...rest }) => ({
+    ...rest,
+    items: items.map((item) => ({ ...item, seenAt: null, createdAt: toInstant(Date.now() - 100 * DAY_MS) })),
+  });
+  const device = await online(admin, { tamper: longAgo });
+  await device.submit('note.create', { taskId: task.id, text: 'Done long ago' });
+  for (const status of ['active', 'completed']) await device.submit('task.status', { id: task.id, status });
+  await device.caughtUp();
+  device.offline = true;
+  await device.restart();
+  expect(['tasks', 'notes', 'history'].flatMap(device.all)).toEqual([]);
+  expect(device.all('locations')).toHaveLength(1);
+});
