@@ -13,6 +13,9 @@ const dayField = (label) => {
     .refine((day) => day >= '1970' && day < '3000', { error: `${label} is out of range.`, abort: true });
 };
 
+// As in the lists' filters, an empty value is no filter.
+const narrowing = (label) => z.preprocess((id) => id || undefined, idField(label).optional()).optional();
+
 /** The number of days from one day to another, both included. */
 export const daysIn = ({ from, to }) => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 
@@ -20,8 +23,8 @@ export const reportFilterSchema = z
   .object({
     from: dayField('From'),
     to: dayField('To'),
-    regionId: idField('Region').optional(),
-    userId: idField('User').optional(),
+    regionId: narrowing('Region'),
+    userId: narrowing('User'),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The range must not end before it starts.' })
   .refine((range) => daysIn(range) <= MAX_REPORT_DAYS, {

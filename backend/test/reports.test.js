@@ -32,6 +32,7 @@ test('filters narrow a report, and a viewer gets only their own figures', async 
   };
   assert.deepEqual(await counts(admin, `&regionId=${region.id}`), [1, 1, 0, true]);
   assert.deepEqual(await counts(admin, `&userId=${admin.user.id}`), [1, 0, 0, true]);
+  assert.deepEqual(await counts(admin, '&regionId=&userId='), [2, 2, 2, true]);
   assert.deepEqual(await counts(viewer, ''), [1, 1, 1, false]);
   assert.deepEqual(await counts(viewer, `&userId=${admin.user.id}`), [0, 0, 0, false]);
   assert.equal((await viewer.get(`/reports/visits?${WEEK}`)).body.items.length, 1);
