@@ -1,43 +1,53 @@
-import { randomBytes } from 'node:crypto';
-import { resolve } from 'node:path';
-import mongoose from 'mongoose';
-import { openDatabase } from './src/config/database.config.js';
-import { reachPrivateDatabase } from './src/config/private-database.config.js';
-import { readSettings } from './src/config/settings.config.js';
-import { User } from './src/models/accounts.model.js';
-import { restoreBackup, writeBackup } from './src/services/backup.service.js';
-import { replacePassword } from './src/services/credentials.service.js';
+#!/usr/bin/env node
+import { createRequire } from 'node:module';
 
-const settings = readSettings();
+const HELP = `Usage: field-service-tracking [command]
 
-// npm runs scripts in the project's folder, and says in INIT_CWD where the user typed the command.
-const pathOf = (file) => resolve(process.env.INIT_CWD ?? '', file);
+Commands
+  serve                    Run the API and the browser app. This is the default.
+  backup [file]            Write every account and record to a new file.
+  restore <file>           Replace every account and record with those of a backup.
+  reset-password <e-mail>  Give an account a new password, and print it.
+  --help, --version
+
+Settings, from the environment
+  PORT, HOST    Where to listen. Default: 4000 on 127.0.0.1.
+  DATA_DIR      The private database's folder. Default: your application-data folder.
+  MONGODB_URI   A replica set to use in place of the private database.
+  MONGOD_BIN    The mongod that runs the private database.
+  TRUST_PROXY   How many reverse proxies stand in front. Default: 0.
+  MAP_TILE_URL  Your own tile server, for the browser's map.`;
+
+// Loaded on demand, so that help comes at once.
+const maintenance = (task) => async (argument) => {
+  console.log(await (await import('./src/maintenance.js'))[task](argument));
+};
 
 const COMMANDS = {
-  backup: (file) => writeBackup(pathOf(file)).then(() => `Saved ${pathOf(file)}`),
-  restore: (file) => restoreBackup(pathOf(file)).then(() => `Restored ${pathOf(file)}`),
-  'reset-password': async (email) => {
-    const user = await User.findOne({ email: email.trim().toLowerCase() }).lean();
-    if (!user) throw new Error(`No account has the e-mail ${email}.`);
-    const password = randomBytes(9).toString('hex');
-    await replacePassword(user.id, password, settings.passwordCost);
-    return `The new password is ${password}`;
+  serve: { argumentCounts: [0], run: () => import('./server.js') },
+  backup: { argumentCounts: [0, 1], run: maintenance('backup') },
+  restore: { argumentCounts: [1], run: maintenance('restore') },
+  'reset-password': { argumentCounts: [1], run: maintenance('resetPassword') },
+  '--version': {
+    argumentCounts: [0],
+    run: () => console.log(createRequire(import.meta.url)('../package.json').version),
   },
 };
 
-const [command, argument] = process.argv.slice(2);
-let database;
-try {
-  if (!Object.hasOwn(COMMANDS, command) || !argument) {
-    throw new Error('Usage: backup <file> | restore <file> | reset-password <e-mail>');
+const words = process.argv.slice(2);
+const [name = 'serve', ...rest] = words;
+const isUnderstood = COMMANDS[name]?.argumentCounts?.includes(rest.length) && !rest[0]?.startsWith('-');
+
+if (name === 'help' || words.includes('--help') || words.includes('-h')) {
+  console.log(HELP);
+} else if (!isUnderstood) {
+  console.error(`"${words.join(' ')}" is not a complete command.\n\n${HELP}`);
+  process.exitCode = 2;
+} else {
+  try {
+    await COMMANDS[name].run(...rest);
+  } catch (error) {
+    console.error(error.message);
+    process.exit(1);
   }
-  database = settings.mongoUri ? null : await reachPrivateDatabase(settings.dataDir);
-  await openDatabase(settings.mongoUri ?? database.uri);
-  console.log(await COMMANDS[command](argument));
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-} finally {
-  await mongoose.disconnect();
-  await database?.stop();
 }

@@ -44,6 +44,7 @@ const CATALOGUE = {
   rate_limited: [429, ({ minutes }) => `Too many tries. Try again in ${counted(minutes, 'minute')}.`],
 
   server_error: [500, 'The server could not do that. Try again.'],
+  restoring: [503, 'The server is restoring a backup. Try again in a moment.'],
   unavailable: [503, 'The server cannot reach its database. Try again in a moment.'],
 };
 

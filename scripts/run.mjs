@@ -7,15 +7,24 @@ const withBrowserApp = (work) => () => {
   return work();
 };
 
+// npm runs scripts in the project's folder. Relative paths should start where the user typed the command.
+const runCommand = (...words) => {
+  process.chdir(process.env.INIT_CWD ?? '.');
+  process.argv.splice(2, Infinity, ...words);
+  return import('../backend/cli.js');
+};
+
 const COMMANDS = {
   start: withBrowserApp(() => {
     console.log('Starting the database and the server…');
-    return import('../backend/server.js');
+    return runCommand(...args);
   }),
   demo: withBrowserApp(() => import('./demo.mjs')),
   e2e: withBrowserApp(() => runNode('node_modules/@playwright/test/cli.js', 'test', ...args)),
   bench: () => import('../bench/run.mjs'),
-  cli: () => runNode('backend/cli.js', ...args),
+  drill: () => import('./drill/drill.mjs'),
+  'install-check': () => runNode('--test', '--test-reporter=spec', 'scripts/install.test.mjs'),
+  cli: () => runCommand(...args),
   test: () => import('./test.mjs'),
   phone: () => runNode(EXPO, 'start', '--dev-client', ...args),
   bundles: () => runNode(EXPO, 'export', '-p', 'ios', '-p', 'android', '--output-dir', '.expo/bundles', ...args),

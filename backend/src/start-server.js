@@ -1,11 +1,20 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
 import mongoose from 'mongoose';
 import { createApp } from './app.js';
 import { openDatabase } from './config/database.config.js';
 import { startPrivateDatabase } from './config/private-database.config.js';
 import { openGazetteer } from './services/geocoding/gazetteer.js';
+import { watchAvailability } from './services/availability.service.js';
 import { listenToOtherProcesses } from './services/signals.service.js';
+import { finishSwap } from './services/swap.service.js';
+
+const explainListening = ({ code }, { host, port }) => {
+  if (code === 'EADDRINUSE') return `Port ${port} is in use: set PORT to a free one.`;
+  if (code === 'EACCES') return `This user may not listen on port ${port}: set PORT to one above 1023.`;
+  return `${host} is not an address of this machine: set HOST to one that is, or to 0.0.0.0.`;
+};
 
 /** Starts the database, if it is ours, and the API. `wrap` may put a handler in front of the app. */
 export const startServer = async (settings, wrap = (app) => app) => {
@@ -18,15 +27,19 @@ export const startServer = async (settings, wrap = (app) => app) => {
     if (database) started.push(database.stop);
     started.push(() => mongoose.disconnect());
     const shared = await openDatabase(settings.mongoUri ?? database.uri, settings.dbName);
-    started.push(listenToOtherProcesses());
+    await finishSwap();
+    started.push(watchAvailability(), listenToOtherProcesses());
     const server = createServer(wrap(createApp({ ...settings, ...shared }))).listen(settings.port, settings.host);
-    await once(server, 'listening');
+    await once(server, 'listening').catch((error) => {
+      throw new Error(explainListening(error, settings));
+    });
     started.push(() => server.close().closeAllConnections());
     // Ahead of the first address, because a first run has to pack its index.
     openGazetteer().catch((error) => console.error(error.message));
-    return { url: `http://${settings.host}:${server.address().port}`, stop };
+    const host = isIPv6(settings.host) ? `[${settings.host}]` : settings.host;
+    return { url: `http://${host}:${server.address().port}`, stop };
   } catch (error) {
     await stop();
-    throw error.code === 'EADDRINUSE' ? new Error(`Port ${settings.port} is in use. Set PORT to a free one.`) : error;
+    throw error;
   }
 };

@@ -1,132 +1,133 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
-import mongoose from 'mongoose';
 import lockfile from 'proper-lockfile';
-import { findMongod } from './mongod-binary.config.js';
+import { eventually, spawnMongod, withAdmin } from './mongod.config.js';
 
 const USER = 'field-service';
-const [NOT_INITIALISED, AUTHENTICATION_FAILED] = [94, 18];
+const [AUTHENTICATION_FAILED, INVALID_CONFIGURATION, NOT_INITIALISED] = [18, 93, 94];
+const [FIRST_PAUSE_MS, LONGEST_PAUSE_MS] = [500, 30_000];
+
+const numberIn = (path) => (existsSync(path) && Number(readFileSync(path, 'utf8'))) || undefined;
 
 const secretIn = (path) => {
-  if (!existsSync(path)) writeFileSync(path, randomBytes(48).toString('hex'), { mode: 0o600 });
+  if (!existsSync(path)) writeFileSync(path, randomBytes(48).toString('hex'), { mode: 0o600, flush: true });
   return readFileSync(path, 'utf8');
 };
 
 const passwordOf = (dataDir) => secretIn(join(dataDir, 'db.password'));
+const portOf = (dataDir) => numberIn(join(dataDir, 'db.port'));
 
-const uriOf = (dataDir, port) =>
-  `mongodb://${USER}:${passwordOf(dataDir)}@127.0.0.1:${port}/field-service?authSource=admin&directConnection=true`;
+const uriOf = (dataDir) =>
+  `mongodb://${USER}:${passwordOf(dataDir)}@127.0.0.1:${portOf(dataDir)}/field-service?authSource=admin&directConnection=true`;
+
+/** The id of the process that has the folder's database open, or last had if it was killed. */
+export const mongodIdIn = (dataDir) => numberIn(join(dataDir, 'db', 'mongod.lock'));
+
+export const hasPrivateDatabase = (dataDir) => existsSync(join(dataDir, 'db.port'));
 
 const lockOptions = (dataDir) => ({ lockfilePath: join(dataDir, 'server.lock'), stale: 5000 });
 
-const withAdmin = async (uri, work, timeoutMs = 60_000) => {
-  const client = new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: timeoutMs });
+const lockFolder = async (dataDir) => {
   try {
-    return await work((await client.connect()).db('admin'));
-  } finally {
-    await client.close();
-  }
-};
-
-const untilPrimary = async (admin) => {
-  for (let tries = 0; tries < 1200; tries += 1) {
-    if ((await admin.command({ hello: 1 })).isWritablePrimary) return;
-    await sleep(50);
-  }
-  throw new Error('The private database did not become ready.');
-};
-
-const replicaSet = (port) => ({ _id: 'private', members: [{ _id: 0, host: `127.0.0.1:${port}` }] });
-
-const firstRun = (port, password) =>
-  withAdmin(`mongodb://127.0.0.1:${port}/?directConnection=true`, async (admin) => {
-    await admin.command({ replSetGetStatus: 1 }).catch((error) => {
-      if (error.code === NOT_INITIALISED) return admin.command({ replSetInitiate: replicaSet(port) });
-    });
-    await untilPrimary(admin);
-    await admin.command({ createUser: USER, pwd: password, roles: ['root'] });
-  });
-
-const resume = (uri, port, movedPort) =>
-  withAdmin(uri, async (admin) => {
-    // A forced reconfiguration is refused until the server has read its stored one.
-    for (let tries = 0; movedPort; tries += 1) {
-      try {
-        await admin.command({ replSetReconfig: { ...replicaSet(port), version: 1 }, force: true });
-        break;
-      } catch (error) {
-        if (tries > 100) throw error;
-        await sleep(100);
-      }
-    }
-    await untilPrimary(admin);
-  });
-
-// A server that was killed leaves its database running. The folder's lock shows that nobody owns it now.
-const stopOrphan = async (uri, dbPath) => {
-  const lock = join(dbPath, 'mongod.lock');
-  const running = () => existsSync(lock) && readFileSync(lock, 'utf8').trim() !== '';
-  if (!running()) return;
-  const askToStop = (admin) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 }).catch(() => true);
-  const answered = await withAdmin(uri, askToStop, 1000).catch(() => false);
-  for (let tries = 0; answered && running() && tries < 300; tries += 1) await sleep(100);
-};
-
-const lockFolder = (dataDir) =>
-  lockfile
-    .lock(dataDir, {
+    mkdirSync(join(dataDir, 'db'), { recursive: true, mode: 0o700 });
+    accessSync(join(dataDir, 'db'), constants.W_OK);
+    return await lockfile.lock(dataDir, {
       ...lockOptions(dataDir),
-      retries: { retries: 14, factor: 1, minTimeout: 500 },
+      retries: { retries: 28, factor: 1, minTimeout: 250 },
       // A laptop waking from sleep looks like a lost lock. MongoDB's own lock still guards the files.
       onCompromised: () => {},
-    })
-    .catch((error) => {
-      throw error.code === 'ELOCKED' ? new Error(`Another server is already using ${dataDir}.`) : error;
     });
-
-/** Runs a password-protected, one-member replica set on loopback, with its files in `dataDir`. */
-export const startPrivateDatabase = async (dataDir) => {
-  const dbPath = join(dataDir, 'db');
-  mkdirSync(dbPath, { recursive: true, mode: 0o700 });
-  const unlock = await lockFolder(dataDir);
-  const [keyFile, portFile, logFile] = ['db.key', 'db.port', 'db.log'].map((name) => join(dataDir, name));
-  secretIn(keyFile);
-  const password = passwordOf(dataDir);
-  const uriAt = (port) => uriOf(dataDir, port);
-  const lastPort = existsSync(portFile) ? Number(readFileSync(portFile, 'utf8')) : undefined;
-  if (lastPort) await stopOrphan(uriAt(lastPort), dbPath);
-  const port = await getPort({ port: lastPort, host: '127.0.0.1' });
-
-  const options = { dbpath: dbPath, port, bind_ip: '127.0.0.1', replSet: 'private', keyFile, logpath: logFile };
-  const flags = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
-  flags.push('--logappend', '--quiet', '--setParameter=shutdownTimeoutMillisForSignaledShutdown=0');
-  if (process.platform !== 'win32') flags.push('--nounixsocket');
-  const mongod = spawn(await findMongod(), flags, { stdio: 'ignore' });
-  const exited = once(mongod, 'exit');
-  const stop = async () => {
-    mongod.kill();
-    await exited;
-    await unlock().catch(() => {});
-  };
-
-  const ready = resume(uriAt(port), port, lastPort && lastPort !== port).catch((error) => {
-    if (error.code !== AUTHENTICATION_FAILED) throw error;
-    return firstRun(port, password);
-  });
-  if (!(await Promise.race([ready.then(() => true), exited.then(() => false)]))) {
-    throw new Error(`The private database stopped while starting. See ${logFile}.`);
+  } catch (error) {
+    if (error.code === 'ELOCKED') throw new Error(`Another server is already using ${dataDir}.`);
+    throw new Error(`The data folder ${dataDir} cannot be written to: set DATA_DIR to one that can.`);
   }
-  writeFileSync(portFile, String(port));
-  return { uri: uriAt(port), stop };
+};
+
+// A server that was killed leaves its database running. The folder's lock shows that nobody owns it now.
+// It is asked to stop with the folder's password, since its process id may by now belong to something else.
+const stopOrphan = async (dataDir) => {
+  if (!mongodIdIn(dataDir)) return;
+  const askToStop = (admin) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 }).catch(() => true);
+  const answered = await withAdmin(uriOf(dataDir), askToStop, 2000).catch(() => false);
+  if (answered) await eventually(() => !mongodIdIn(dataDir));
+};
+
+// Forms the set on the first run, and tells it its new address after the port has changed.
+const becomePrimary = async (admin, port) => {
+  const set = { _id: 'private', version: 1, members: [{ _id: 0, host: `127.0.0.1:${port}` }] };
+  const repair = ({ code }) => {
+    if (code === NOT_INITIALISED) return admin.command({ replSetInitiate: set });
+    if (code === INVALID_CONFIGURATION) return admin.command({ replSetReconfig: set, force: true });
+  };
+  const isPrimary = async () => {
+    if ((await admin.command({ hello: 1 })).isWritablePrimary) return true;
+    // Either repair is refused until the server has read its stored configuration.
+    await admin
+      .command({ replSetGetStatus: 1 })
+      .catch(repair)
+      .catch(() => {});
+  };
+  if (!(await eventually(isPrimary))) throw new Error('No primary');
+};
+
+const prepare = (dataDir, port) =>
+  withAdmin(uriOf(dataDir), (admin) => becomePrimary(admin, port)).catch((error) => {
+    if (error.code !== AUTHENTICATION_FAILED) throw error;
+    // Until it has a user, MongoDB lets a caller on loopback create one.
+    return withAdmin(`mongodb://127.0.0.1:${port}/?directConnection=true`, async (admin) => {
+      await becomePrimary(admin, port);
+      await admin.command({ createUser: USER, pwd: passwordOf(dataDir), roles: ['root'] });
+    });
+  });
+
+/** Starts `mongod` again whenever it ends, more slowly if it keeps ending. Returns a function that stops it. */
+const supervise = (first, options) => {
+  const stopping = new AbortController();
+  let mongod = first;
+  const watching = (async () => {
+    for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
+      const startedAt = Date.now();
+      await mongod.exited;
+      if (Date.now() - startedAt > LONGEST_PAUSE_MS) pauseMs = FIRST_PAUSE_MS;
+      await sleep(pauseMs, null, { signal: stopping.signal }).catch(() => {});
+      if (stopping.signal.aborted) return;
+      console.error(`The private database stopped, and is being started again. Its log is ${options.logpath}.`);
+      mongod = await spawnMongod(options).catch((error) => console.error(error.message) ?? mongod);
+      if (stopping.signal.aborted) mongod.kill();
+    }
+  })();
+  return () => {
+    stopping.abort();
+    mongod.kill();
+    return watching;
+  };
+};
+
+/** Keeps a password-protected, one-member replica set running on loopback, with its files in `dataDir`. */
+export const startPrivateDatabase = async (dataDir) => {
+  const unlock = await lockFolder(dataDir);
+  const [dbpath, keyFile, logpath] = ['db', 'db.key', 'db.log'].map((name) => join(dataDir, name));
+  secretIn(keyFile);
+  await stopOrphan(dataDir);
+  const port = await getPort({ port: portOf(dataDir), host: '127.0.0.1' });
+  writeFileSync(join(dataDir, 'db.port'), String(port));
+
+  const options = { dbpath, port, replSet: 'private', keyFile, logpath };
+  const mongod = await spawnMongod(options);
+  const failed = () => false;
+  if (!(await Promise.race([prepare(dataDir, port).then(() => true, failed), mongod.exited.then(failed)]))) {
+    await mongod.kill();
+    throw new Error(`The private database did not start: see ${logpath}.`);
+  }
+  const stopMongod = supervise(mongod, options);
+  return { uri: uriOf(dataDir), stop: () => stopMongod().then(() => unlock().catch(() => {})) };
 };
 
 /** The private database of a running server, or else one started for the caller to stop. */
 export const reachPrivateDatabase = async (dataDir) =>
-  existsSync(dataDir) && (await lockfile.check(dataDir, lockOptions(dataDir)))
-    ? { uri: uriOf(dataDir, readFileSync(join(dataDir, 'db.port'), 'utf8')), stop: async () => {} }
+  hasPrivateDatabase(dataDir) && (await lockfile.check(dataDir, lockOptions(dataDir)))
+    ? { uri: uriOf(dataDir), stop: async () => {} }
     : startPrivateDatabase(dataDir);

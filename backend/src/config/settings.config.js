@@ -1,15 +1,22 @@
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 
 export const userFolders = envPaths('field-service-tracking', { suffix: '' });
 
+const wholeNumber = (name, text, most) => {
+  if (!/^\d+$/.test(text) || Number(text) > most) throw new Error(`${name} must be a whole number from 0 to ${most}.`);
+  return Number(text);
+};
+
+/** A variable that is set but empty counts as unset. */
 export const readSettings = (env = process.env) => ({
-  port: Number(env.PORT ?? 4000),
-  host: env.HOST ?? '127.0.0.1',
-  dataDir: env.DATA_DIR ?? userFolders.data,
-  mongoUri: env.MONGODB_URI,
+  port: wholeNumber('PORT', env.PORT || '4000', 65535),
+  host: env.HOST || '127.0.0.1',
+  dataDir: resolve(env.DATA_DIR || userFolders.data),
+  mongoUri: env.MONGODB_URI || undefined,
   // How many reverse proxies stand in front, so that limits see the caller's own address.
-  proxyHops: Number(env.TRUST_PROXY ?? 0),
+  proxyHops: wholeNumber('TRUST_PROXY', env.TRUST_PROXY || '0', 10),
   webDir: fileURLToPath(new URL('../../../dist', import.meta.url)),
   passwordCost: 12,
 });

@@ -1,17 +1,44 @@
 import { Refusal } from '@field-service/rules';
+import { interruption, lacksPrimary, outages } from '../services/availability.service.js';
+
+const CONNECTION_FAILURE = /^(Mongo(ose)?(Network|ServerSelection)|(Mongo)?PoolCleared)/;
 
 const asRefusal = (error) => {
   if (error instanceof Refusal) return error;
   if (error.type === 'entity.too.large') return new Refusal('body_too_large', { bytes: error.limit });
   if (error.status >= 400 && error.status < 500)
     return new Refusal('invalid', { message: 'The request could not be read.' });
+  if (interruption()) return new Refusal(interruption());
+  if (lacksPrimary() || CONNECTION_FAILURE.test(error.name)) return new Refusal('unavailable');
   console.error(error.stack);
-  return new Refusal(/^Mongo(ose)?(Network|ServerSelection)/.test(error.name) ? 'unavailable' : 'server_error');
+  return new Refusal('server_error');
 };
+
+const refuse = (res, refusal) => res.status(refusal.status).json({ error: refusal, ...refusal.extra });
 
 /** Turns a failure into `{error}`, with anything in the refusal's `extra` beside it. */
 export const answerFailure = (error, req, res, next) => {
+  // The handler of a request that an outage has answered fails when it, too, tries to answer.
+  if (res.locals.isAbandoned) return;
   if (res.headersSent) return next(error);
-  const refusal = asRefusal(error);
-  res.status(refusal.status).json({ error: refusal, ...refusal.extra });
+  refuse(res, asRefusal(error));
+};
+
+const unanswered = new Set();
+
+// The driver would keep these waiting, and retrying, for up to two minutes.
+outages.on('down', () => {
+  for (const res of unanswered) {
+    if (res.headersSent) continue;
+    res.locals.isAbandoned = true;
+    refuse(res, new Refusal('unavailable'));
+  }
+});
+
+/** Answers 503 at once while the database is down or being restored, also to requests that are waiting for it. */
+export const whileAvailable = (req, res, next) => {
+  if (interruption()) throw new Refusal(interruption());
+  unanswered.add(res);
+  res.on('close', () => unanswered.delete(res));
+  next();
 };

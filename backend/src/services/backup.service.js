@@ -1,65 +1,52 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { pipeline as connect } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
 import mongoose from 'mongoose';
-import { AuditEntry, Invite, User, Workspace } from '../models/accounts.model.js';
-import { Departure, Receipt, RECORDS } from '../models/records.model.js';
+import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
+import { Position } from '../models/positions.model.js';
+import { readBackupFile, writeBackupFile } from './backup-file.service.js';
+import { pendingSwap, swapIn } from './swap.service.js';
 
-const { EJSON } = mongoose.mongo.BSON;
-const HEADER = JSON.stringify({ backup: 'field-service-tracking', format: 1 });
-const BATCH = 1000;
+const BATCH = 2000;
 
-// Sessions and the signing key stay out, so that a restore revives no ended session and a backup holds no key.
-const MODELS = [User, Workspace, Invite, AuditEntry, Departure, Receipt, ...Object.values(RECORDS)];
+// Every model is backed up but these. Leaving the signing key and the sessions as they are keeps devices signed in,
+// revives no ended session and puts no key in the file. Positions and reset codes are short-lived, and are emptied.
+const LEFT_ALONE = [Installation, Session, RateCounter];
+const EMPTIED = [Position, ResetCode];
 
-/** Writes one moment's records to a new file, as gzipped lines of `[collection, document]`. */
+const modelsBut = (...left) => Object.values(mongoose.models).filter((model) => !left.includes(model));
+const savedNames = () => modelsBut(...LEFT_ALONE, ...EMPTIED).map(({ collection }) => collection.name);
+const noCounts = () => Object.fromEntries(savedNames().map((name) => [name, 0]));
+
+/** Writes one moment's records to a new file. Returns how many each collection held. */
 export const writeBackup = (path) =>
-  mongoose.connection.getClient().withSession({ snapshot: true }, (session) => {
-    async function* lines() {
-      yield `${HEADER}\n`;
-      for (const { collection } of MODELS) {
-        for await (const record of collection.find({}, { session }))
-          yield `${EJSON.stringify([collection.name, record])}\n`;
+  mongoose.connection.getClient().withSession({ snapshot: true }, async (session) => {
+    const counts = noCounts();
+    // The connection's own read concern would overrule the session's.
+    const moment = { session, readConcern: { level: 'snapshot' } };
+    async function* batches() {
+      if (await pendingSwap(moment)) throw new Error('a restore is under way');
+      for (const name of savedNames()) {
+        const cursor = mongoose.connection.db.collection(name).find({}, { ...moment, raw: true, batchSize: BATCH });
+        while (await cursor.hasNext()) {
+          const records = cursor.readBufferedDocuments();
+          counts[name] += records.length;
+          yield [name, records];
+        }
       }
     }
-    return pipeline(lines, createGzip(), createWriteStream(path, { flags: 'wx', mode: 0o600 }));
+    await writeBackupFile(path, batches());
+    return counts;
   });
 
-const insertFrom = async (path, session) => {
-  let batch = { documents: [] };
-  const flush = () =>
-    batch.documents.length && mongoose.connection.collection(batch.name).insertMany(batch.documents, { session });
-  let header;
-  // A read error destroys the stream, which ends the loop below with that error.
-  for await (const line of createInterface(connect(createReadStream(path), createGunzip(), () => {}))) {
-    if (header === undefined) header = line;
-    if (header !== HEADER) break;
-    if (line === header) continue;
-    const [name, document] = EJSON.parse(line);
-    if (name !== batch.name || batch.documents.length === BATCH) {
-      await flush();
-      batch = { name, documents: [] };
+/** Replaces every record with the backup's, all or nothing. Returns how many each collection now holds. */
+export const restoreBackup = async (path) => {
+  const counts = noCounts();
+  await swapIn(modelsBut(...LEFT_ALONE), async (staged) => {
+    for await (const [name, records] of readBackupFile(path, savedNames())) {
+      await staged(name).insertMany(records);
+      counts[name] += records.length;
     }
-    batch.documents.push(document);
-  }
-  if (header !== HEADER) throw new Error(`${path} is not a backup that this release can read.`);
-  await flush();
+    // A new epoch makes every device sync afresh.
+    await staged(Workspace.collection.name).updateMany({}, { $set: { epoch: randomUUID() } });
+  });
+  return counts;
 };
-
-/** Replaces every record with the backup's, all or nothing. New epochs make devices sync afresh. */
-export const restoreBackup = (path) =>
-  mongoose.connection.getClient().withSession((session) =>
-    session.withTransaction(async () => {
-      const before = await Workspace.collection.find({}, { session }).toArray();
-      for (const { collection } of MODELS) await collection.deleteMany({}, { session });
-      await insertFrom(path, session);
-      await Workspace.collection.updateMany({}, { $set: { epoch: randomUUID() } }, { session });
-      // A running server expects counters never to go back.
-      for (const { id, counter } of before) {
-        await Workspace.collection.updateOne({ id }, { $max: { counter: counter + 1 } }, { session });
-      }
-    }),
-  );

@@ -39,10 +39,13 @@ export const listenToOtherProcesses = () => {
     stream.on('change', ({ fullDocument: workspace }) => workspace && announce(workspace));
     // Whatever changed while no stream was open is found by reading again.
     stream.once('resumeTokenChanged', () => emitter.eventNames().forEach((id) => id === 'error' || emitter.emit(id)));
-    stream.on('error', () => {
+    const listenAgain = () => {
       clearTimeout(retry);
       retry = setTimeout(listen, 1000).unref();
-    });
+    };
+    stream.on('error', listenAgain);
+    // A restore replaces the collection, which ends the stream.
+    stream.on('change', ({ operationType }) => operationType === 'invalidate' && listenAgain());
   };
   listen();
   return async () => {

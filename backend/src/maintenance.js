@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import { resolve } from 'node:path';
+import { counted, nowInstant } from '@field-service/rules';
+import mongoose from 'mongoose';
+import { openDatabase } from './config/database.config.js';
+import { hasPrivateDatabase, reachPrivateDatabase } from './config/private-database.config.js';
+import { readSettings } from './config/settings.config.js';
+import { User } from './models/accounts.model.js';
+import { restoreBackup, writeBackup } from './services/backup.service.js';
+import { replacePassword } from './services/credentials.service.js';
+import { finishSwap } from './services/swap.service.js';
+
+// The server's commands. Each works whether or not the server is running, and returns a line to print.
+const settings = readSettings();
+
+const withDatabase = async (work) => {
+  const database = settings.mongoUri ? null : await reachPrivateDatabase(settings.dataDir);
+  try {
+    await openDatabase(settings.mongoUri ?? database.uri);
+    await finishSwap();
+    return await work();
+  } finally {
+    await mongoose.disconnect();
+    await database?.stop();
+  }
+};
+
+// A mistyped DATA_DIR must not yield an empty backup.
+const withExistingDatabase = (work) => {
+  if (settings.mongoUri || hasPrivateDatabase(settings.dataDir)) return withDatabase(work);
+  throw new Error(`There is no database in ${settings.dataDir}: set DATA_DIR or MONGODB_URI as for the server.`);
+};
+
+const summary = ({ workspaces, locations, tasks }) =>
+  `${counted(workspaces, 'workspace')}, ${counted(locations, 'site')} and ${counted(tasks, 'task')}`;
+
+export const backup = (file = `field-service-${nowInstant().slice(0, 19).replaceAll(':', '')}Z.backup`) =>
+  withExistingDatabase(async () => `Saved ${summary(await writeBackup(resolve(file)))} to ${resolve(file)}`);
+
+export const restore = (file) =>
+  withDatabase(async () => `Restored ${summary(await restoreBackup(resolve(file)))} from ${resolve(file)}`);
+
+export const resetPassword = (email) =>
+  withExistingDatabase(async () => {
+    const user = await User.findOne({ email: email.trim().toLowerCase() }).lean();
+    if (!user) throw new Error(`No account has the e-mail ${email}.`);
+    const password = randomBytes(9).toString('hex');
+    await replacePassword(user.id, password, settings.passwordCost);
+    return `The new password is ${password}`;
+  });

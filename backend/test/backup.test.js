@@ -1,0 +1,212 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import mongoose from 'mongoose';
+import { eventually } from '../src/config/mongod.config.js';
+import { User } from '../src/models/accounts.model.js';
+import { defineModel } from '../src/models/define.model.js';
+import { writeBackupFile } from '../src/services/backup-file.service.js';
+import { restoreBackup, writeBackup } from '../src/services/backup.service.js';
+import { pendingSwap, swapIn } from '../src/services/swap.service.js';
+import { clientOf, newAdmin, PASSWORD } from './support/client.js';
+import { commandWith } from './support/server-process.js';
+import { startStandIn } from './support/stand-in.js';
+import { throwawayFolder } from './support/throwaway.js';
+
+const dataDir = throwawayFolder();
+const { url, stop } = await startStandIn({ dataDir, mongoUri: undefined, dbName: undefined });
+after(stop);
+
+const { db } = mongoose.connection;
+const { run } = commandWith({ DATA_DIR: dataDir });
+let files = 0;
+const newPath = () => join(dataDir, `${(files += 1)}.backup`);
+const addSite = (admin, name) => admin.post('/locations', { name, lat: 1, lng: 1 });
+const sitesOf = async (admin) => (await admin.get('/locations')).body.items.map(({ name }) => name).sort();
+const collectionNames = async () => (await db.collections()).map(({ collectionName }) => collectionName).sort();
+const isUp = async () => (await clientOf(url).get('/health')).status === 200;
+
+const restore = async (path) => {
+  await restoreBackup(path);
+  await eventually(isUp);
+};
+
+/** An admin whose backup holds the site "Before", and who has since added "Later". */
+const backedUpAdmin = async () => {
+  const [admin, path] = [await newAdmin(url), newPath()];
+  await addSite(admin, 'Before');
+  await writeBackup(path);
+  await addSite(admin, 'Later');
+  return { admin, path };
+};
+
+test('the commands save a private file, never overwrite one, and restore into a new folder', async (t) => {
+  const [admin, path] = [await newAdmin(url), newPath()];
+  await addSite(admin, 'Şişli 𝟙');
+  assert.equal((await run('backup', path)).stdout, `Saved 1 workspace, 1 site and 0 tasks to ${path}\n`);
+  assert.equal(statSync(path).mode & 0o777, 0o600);
+  const saved = readFileSync(path);
+  assert.equal((await run('backup', path)).stderr, `No backup was written to ${path}: it already exists.\n`);
+  assert.deepEqual(readFileSync(path), saved);
+  const { signingKey } = await db.collection('installation').findOne({ _id: 'installation' });
+  assert.ok(!gunzipSync(saved).includes(signingKey));
+
+  const elsewhere = commandWith({ DATA_DIR: throwawayFolder() });
+  assert.equal(
+    (await elsewhere.run('restore', path)).stdout,
+    `Restored 1 workspace, 1 site and 0 tasks from ${path}\n`,
+  );
+  const server = await elsewhere.serve();
+  t.after(() => server.stop());
+  const { body } = await clientOf(server.url).post('/auth/sign-in', { email: admin.user.email, password: PASSWORD });
+  assert.deepEqual(await sitesOf(clientOf(server.url, body.token)), ['Şişli 𝟙']);
+});
+
+test('a restore brings back the records and the indexes of every model, a new one included', async (t) => {
+  const Gadget = defineModel('gadgets', { at: Date }, [[{ at: 1 }]]);
+  await Gadget.init();
+  t.after(() => mongoose.deleteModel('gadgets'));
+  await Gadget.create({ at: new Date(0) });
+  const snapshot = async () => {
+    const all = {};
+    for (const name of await collectionNames()) {
+      const records = await db
+        .collection(name)
+        .find({}, { projection: { epoch: 0 }, sort: '_id' })
+        .toArray();
+      const indexes = (await db.collection(name).indexes()).map(({ name, unique }) => `${name} ${unique}`).sort();
+      all[name] = { records, indexes };
+    }
+    return all;
+  };
+  const [admin, path] = [await newAdmin(url), newPath()];
+  const locationId = (await addSite(admin, 'Before')).body.id;
+  const { id } = (await admin.post('/tasks', { title: 'Inspect', locationId, assigneeId: admin.user.id })).body;
+  await admin.post(`/tasks/${id}/notes`, { text: 'Gate is locked' });
+  const before = await snapshot();
+  await writeBackup(path);
+  await admin.delete(`/tasks/${id}`);
+  await Gadget.deleteMany();
+  await restore(path);
+  assert.deepEqual(await snapshot(), before);
+});
+
+test('a restore wakes a held pull, devices start afresh, and pulls wait again although the counter fell', async () => {
+  const { admin, path } = await backedUpAdmin();
+  for (const name of ['C', 'D', 'E']) await addSite(admin, name);
+  const { cursor } = (await admin.get('/sync')).body;
+  const held = admin.get(`/sync?cursor=${cursor}&wait=25`);
+  await restore(path);
+  // Woken in mid-swap it is told to try again. Left alone it would answer 200 with no news.
+  const { status, body: woken } = await held;
+  assert.ok(status === 200 ? woken.reset : woken.error.code === 'restoring');
+
+  const { body: afresh } = await admin.get(`/sync?cursor=${cursor}`);
+  assert.deepEqual([afresh.reset, afresh.changes.locations.map(({ name }) => name)], [true, ['Before']]);
+  const next = admin.get(`/sync?cursor=${afresh.cursor}&wait=25`);
+  assert.equal(await Promise.race([next, sleep(300, 'held')]), 'held');
+  await addSite(admin, 'After');
+  assert.deepEqual(
+    (await next).body.changes.locations.map(({ name }) => name),
+    ['After'],
+  );
+});
+
+test('under writes, a backup is one moment, and a restore answers only 201 or 503 and leaves no mixture', async () => {
+  const [admin, path] = [await newAdmin(url), newPath()];
+  const statuses = new Set();
+  let isWriting = true;
+  const write = async () => {
+    while (isWriting) {
+      statuses.add((await addSite(admin, 'Site')).status);
+      await sleep(2);
+    }
+  };
+  const writers = [write(), write(), write()];
+  await eventually(() => statuses.size);
+  await writeBackup(path);
+  await restore(path);
+  isWriting = false;
+  await Promise.all(writers);
+
+  assert.deepEqual([...statuses].sort(), [201, 503]);
+  const {
+    id: workspaceId,
+    counter,
+    liveLocations,
+  } = await db.collection('workspaces').findOne({ id: admin.workspace.id });
+  const numbers = (await db.collection('locations').find({ workspaceId }).toArray()).map(({ seq }) => seq);
+  assert.deepEqual(
+    [numbers.length, new Set(numbers).size, Math.max(...numbers)],
+    [liveLocations, liveLocations, counter],
+  );
+});
+
+test('a cut, damaged, foreign or missing file changes nothing', async () => {
+  const { admin, path } = await backedUpAdmin();
+  const [good, names] = [readFileSync(path), await collectionNames()];
+  const flipped = (at) => good.map((byte, index) => (index === at ? byte ^ 1 : byte));
+  const newer = newPath();
+  await writeBackupFile(newer, [['widgets', [mongoose.mongo.BSON.serialize({ _id: 1 })]]]);
+  const bad = [
+    ...[0, 30, good.length >> 1, good.length - 1].map((length) => good.subarray(0, length)),
+    flipped(good.length >> 1),
+    flipped(good.length - 6),
+    gzipSync(gunzipSync(good).subarray(0, -3)),
+    gzipSync('name,lat,lng\n'),
+    'name,lat,lng\n',
+    readFileSync(newer),
+  ];
+  for (const bytes of bad) {
+    writeFileSync(path, bytes);
+    await assert.rejects(restoreBackup(path), /^Error: Nothing was restored .* cut short, damaged or not a backup/);
+  }
+  await assert.rejects(restoreBackup(newPath()), /Nothing was restored .* there is no such file/);
+  assert.deepEqual(await sitesOf(admin), ['Before', 'Later']);
+  assert.deepEqual(await collectionNames(), names);
+});
+
+test('a backup that fails leaves no file', async () => {
+  const path = newPath();
+  const failing = (function* () {
+    yield ['users', []];
+    throw new Error('The connection closed.');
+  })();
+  await assert.rejects(writeBackupFile(path, failing), {
+    message: `No backup was written to ${path}: The connection closed.`,
+  });
+  assert.equal(existsSync(path), false);
+});
+
+test('the server finishes a restore whose command is killed once it has committed', async () => {
+  const { admin, path } = await backedUpAdmin();
+  const restoring = run('restore', path);
+  assert.ok(await eventually(pendingSwap));
+  restoring.kill('SIGKILL');
+  assert.equal((await restoring).status, 'SIGKILL');
+  await eventually(async () => !(await pendingSwap()) && isUp());
+  assert.deepEqual(await sitesOf(admin), ['Before']);
+});
+
+test('of two restores at once the later stands, and the other leaves nothing behind', async () => {
+  const { admin, path } = await backedUpAdmin();
+  const names = await collectionNames();
+  const earlier = swapIn([User], async (staged) => {
+    await staged('users').insertOne({ id: 'stray' });
+    await restore(path);
+  });
+  await assert.rejects(earlier, /another restore/);
+  assert.deepEqual(await sitesOf(admin), ['Before']);
+  assert.deepEqual(await collectionNames(), names);
+});
+
+test("the server command resets an admin's password and ends their sessions", async () => {
+  const admin = await newAdmin(url);
+  const { email } = admin.user;
+  const password = (await run('reset-password', email.toUpperCase())).stdout.trim().split(' ').at(-1);
+  assert.equal((await admin.get('/me')).status, 401);
+  assert.equal((await clientOf(url).post('/auth/sign-in', { email, password })).status, 200);
+});
