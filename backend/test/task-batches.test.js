@@ -71,3 +71,25 @@ test('a task cannot name a site or a person from another workspace', async () =>
   assert.equal((await admin.post('/tasks', { ...shared, locationId: (await newSite(outsider)).id })).status, 404);
   assert.equal((await admin.post('/tasks', { ...shared, assigneeId: outsider.user.id })).status, 400);
 });
+
+test("an editor's offline Start, arriving after the completion, does not reopen the task", async () => {
+  const { admin, viewer, ids } = await round(1);
+  const path = `/tasks/${ids[0]}`;
+  for (const status of ['active', 'completed']) await viewer.post(`${path}/status`, { status });
+  const { body } = await push(admin, 'task.status', [{ id: ids[0], from: 'pending', status: 'active' }]);
+  assert.equal(body.results[0].error.message, 'Crew viewer has already completed this task.');
+  assert.equal((await admin.get(path)).body.status, 'completed');
+});
+
+test('no open task names a removed member or a deleted site, even by being reopened', async () => {
+  const { admin, viewer, ids, shared } = await round(1);
+  const move = (status) => admin.post(`/tasks/${ids[0]}/status`, { status });
+  for (const status of ['active', 'completed']) await move(status);
+  await admin.delete(`/members/${viewer.member.id}`);
+  assert.equal((await admin.post('/tasks', shared)).status, 400);
+  assert.equal((await move('active')).body.assigneeId, null);
+  await move('completed');
+  await admin.delete(`/locations/${shared.locationId}`);
+  assert.equal((await admin.post('/tasks', { ...shared, assigneeId: null })).body.error.code, 'location_deleted');
+  assert.equal((await move('active')).body.error.code, 'location_deleted');
+});

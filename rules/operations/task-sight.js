@@ -1,13 +1,14 @@
 import { Refusal } from '../errors.js';
 import { can } from '../permissions.js';
 
-/** Whether the task has left the actor's hands since they acted, or since their device last heard from the server. */
+/** Whether someone else took the task from the actor since they acted, or since their device last synced. */
 export const wasOvertaken = (task, { actor, records, at, seenAt }) => {
   if (task.assigneeId === actor.userId) return false;
   const since = seenAt && seenAt < at ? seenAt : at;
   return records
     .where('history', 'taskId', task.id)
-    .some((entry) => entry.action === 'assigned' && entry.from === actor.userId && entry.receivedAt > since);
+    .filter(({ action, from, actorId }) => action === 'assigned' && from === actor.userId && actorId !== from)
+    .some(({ receivedAt }) => receivedAt > since);
 };
 
 /** Field evidence may name a task that the actor sees, or that was theirs when they gathered it. */

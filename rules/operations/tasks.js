@@ -6,10 +6,15 @@ import { isOpen, STATUS_MOVES } from '../tasks.js';
 import { mergeEdit } from './merge.js';
 import { requireEvidenceFor, wasOvertaken } from './task-sight.js';
 
-const requireAssignable = (userId, decision) => {
-  if (!userId) return;
+const isAssignable = (userId, decision) => {
+  if (!userId) return true;
   const member = decision.memberOf(userId);
-  if (!member || member.removedAt) throw invalidField('assigneeId', 'That person is not a member of this workspace.');
+  return Boolean(member) && !member.removedAt;
+};
+
+const requireAssignable = (userId, decision) => {
+  if (!isAssignable(userId, decision))
+    throw invalidField('assigneeId', 'That person is not a member of this workspace.');
 };
 
 const alreadyCompleted = (task, decision) =>
@@ -77,6 +82,14 @@ const requireMove = (task, status, from, decision) => {
   return move;
 };
 
+// Finished work may name a site or a person that has since gone. Open work may not.
+const reopening = (task, decision) => {
+  decision.find('locations', task.locationId);
+  if (isAssignable(task.assigneeId, decision)) return null;
+  decision.log({ taskId: task.id }, 'assigned', { from: task.assigneeId, to: null });
+  return assignment(null, decision);
+};
+
 const changeStatus = ({ id, status, from }, decision) => {
   const { actor, at } = decision;
   const task = decision.find('tasks', id);
@@ -88,10 +101,10 @@ const changeStatus = ({ id, status, from }, decision) => {
   if (!mayWork) throw new Refusal('not_found', { what: 'task' });
 
   const move = requireMove(task, status, from ?? task.status, decision);
-  if (move.action === 'reopened') decision.find('locations', task.locationId);
   decision.log({ taskId: id }, move.action);
   const completed = status === 'completed';
   return decision.update('tasks', task, {
+    ...(move.action === 'reopened' && reopening(task, decision)),
     status,
     startedAt: task.startedAt ?? at,
     completedAt: completed ? at : null,

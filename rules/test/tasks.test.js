@@ -141,3 +141,20 @@ test('urgency is earliest due first, undated last, and active on a tie', () => {
     ['a', 'b', 'c', 'd'],
   );
 });
+
+test('a task reopened after its assignee was removed is unassigned', () => {
+  const world = worldAt('completed');
+  world.records.set('members', 'viewer', { ...world.records.get('members', 'viewer'), removedAt: minute(9) });
+  const { record } = world.move('editor', 'completed', 'active');
+  assert.deepEqual([record.status, record.assigneeId], ['active', null]);
+  assert.deepEqual([world.history().at(-1).action, world.history().at(-1).from], ['assigned', 'viewer']);
+});
+
+test('an editor who gave their own task away may still complete it', () => {
+  const world = createWorld();
+  const offline = { seenAt: minute(0) };
+  world.edit('admin', { assigneeId: 'editor' });
+  world.edit('editor', { assigneeId: 'viewer' }, offline);
+  world.move('editor', 'pending', 'active', offline);
+  assert.equal(world.move('editor', 'active', 'completed', offline).record.completedBy, 'editor');
+});
