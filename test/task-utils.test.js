@@ -1,17 +1,22 @@
-import { dueGrouper, fromWallTime, quickDueChoices, toWallTime } from '../src/utils/due';
+import { RecordSet } from '@field-service/rules';
+import fc from 'fast-check';
+import { dueEnds, formatNear, fromWallTime, quickDueChoices, toWallTime } from '../src/utils/due';
+import { NONE } from '../src/utils/filters';
+import { TaskIndex, taskIndexOf } from '../src/utils/task-index';
 import {
-  filterTasks,
   groupTasks,
+  isNewFor,
   NO_FILTERS,
-  NONE,
   rowsOf,
   sitesWithOpenTask,
+  titlesOf,
   workloadOf,
 } from '../src/utils/task-list';
 import { timelineOf } from '../src/utils/timeline';
 
 const ZONE = 'Europe/Berlin';
-const groupOf = dueGrouper('2026-03-25T10:00:00.000Z', ZONE);
+const NOW = '2026-03-25T10:00:00.000Z';
+const ENDS = dueEnds(NOW, ZONE);
 const SITES = { north: { name: 'Şişli pump', code: 'P-1', regionId: 'r' }, south: { name: 'Mast', regionId: null } };
 const task = (id, dueAt, fields) => ({
   id,
@@ -28,8 +33,15 @@ const TASKS = [
   task('sunday', '2026-03-29T21:59:00.000Z'),
   task('monday', '2026-03-29T22:00:00.000Z', { assigneeId: null }),
   task('undated', null, { title: 'Paint', locationId: 'south' }),
-  task('finished', '2026-03-01T00:00:00.000Z', { status: 'completed', locationId: 'south' }),
+  task('finished', '2026-03-01T00:00:00.000Z', { status: 'completed', completedAt: NOW, locationId: 'south' }),
 ];
+const recordsWith = (tasks) => {
+  const records = new RecordSet();
+  Object.entries(SITES).forEach(([id, site]) => records.set('locations', id, { id, ...site }));
+  tasks.forEach((one) => records.set('tasks', one.id, one));
+  return records;
+};
+const listOf = (records, filters) => groupTasks(taskIndexOf(records), { ...NO_FILTERS, ...filters }, ENDS);
 const idsOf = (rows) => rows.map((row) => row.heading ?? row.id).join();
 
 test.each([
@@ -45,13 +57,13 @@ test('a cleared date is no date', () => expect(fromWallTime('', ZONE)).toBeNull(
 
 test('quick choices are at 17:00 across a clock change, and never in the past', () => {
   expect(quickDueChoices('2026-03-28T18:00:00.000Z', ZONE)).toEqual([
-    { title: 'Tomorrow', dueAt: '2026-03-29T15:00:00.000Z' },
-    { title: 'In a week', dueAt: '2026-04-04T15:00:00.000Z' },
+    { title: 'Tomorrow', value: '2026-03-29T15:00:00.000Z' },
+    { title: 'In a week', value: '2026-04-04T15:00:00.000Z' },
   ]);
 });
 
 test("groups follow the workspace's days and week", () => {
-  expect(idsOf(rowsOf(groupTasks(TASKS, groupOf)))).toBe(
+  expect(idsOf(rowsOf(listOf(recordsWith([...TASKS].reverse())), 100))).toBe(
     'Overdue,late,Today,tonight,This week,sunday,Later,monday,No date,undated,Done,finished',
   );
 });
@@ -64,16 +76,15 @@ test.each([
   [{ search: ' mast PAINT' }, 'undated'],
   [{ search: 'sisli p-1', due: 'overdue' }, 'late'],
 ])('filters by %j', (filters, expected) => {
-  const siteOf = ({ locationId }) => SITES[locationId];
-  expect(idsOf(filterTasks(TASKS, { ...NO_FILTERS, ...filters }, { siteOf, groupOf }))).toBe(expected);
+  expect(idsOf(Object.values(listOf(recordsWith(TASKS), filters)).flat())).toBe(expected);
 });
 
 test('workload and repeats count only open tasks', () => {
-  expect(Object.fromEntries(workloadOf(TASKS, groupOf))).toEqual({
+  expect(Object.fromEntries(workloadOf(TASKS, ENDS))).toEqual({
     u: { pending: 3, active: 1, overdue: 1, today: 1 },
     [NONE]: { pending: 1, active: 0, overdue: 0, today: 0 },
   });
-  expect([...sitesWithOpenTask(TASKS, 'inspect ')]).toEqual(['north']);
+  expect([...sitesWithOpenTask(titlesOf(TASKS), 'inspect ')]).toEqual(['north']);
 });
 
 test('the timeline starts with the first assignee, and puts notes among the changes', () => {
@@ -85,4 +96,87 @@ test('the timeline starts with the first assignee, and puts notes among the chan
     'A added a note',
     'Editor assigned it to B',
   ]);
+});
+
+test.each([
+  ['2026-03-24T22:59:00.000Z', 'Yesterday 23:59'],
+  ['2026-03-24T23:00:00.000Z', 'Today 00:00'],
+  ['2026-03-26T16:00:00.000Z', 'Tomorrow 17:00'],
+  ['2026-03-29T12:00:00.000Z', 'Sun 29 Mar 14:00'],
+  ['2027-01-04T08:00:00.000Z', '4 Jan 2027 09:00'],
+])('%s reads "%s"', (instant, words) => expect(formatNear(instant, NOW, ZONE)).toBe(words));
+
+test('a task is new for a day, unless its assignee took it or has started it', () => {
+  const given = task('t', null, { assignedBy: 'boss', assignedAt: '2026-03-24T10:01:00.000Z', startedAt: null });
+  const others = [{ assignedAt: '2026-03-24T09:59:00.000Z' }, { assignedBy: 'u' }, { startedAt: NOW }];
+  expect([{}, ...others].map((fields) => isNewFor('u', { ...given, ...fields }, NOW))).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+});
+
+test('starting a task leaves it where it is among those due with it', () => {
+  const round = ['a', 'b', 'c'].map((id) => task(id, null));
+  const records = recordsWith(round);
+  listOf(records);
+  records.set('tasks', 'b', { ...round[1], status: 'active' });
+  expect(listOf(records).none.map(({ id, status }) => `${id} ${status}`)).toEqual([
+    'a pending',
+    'b active',
+    'c pending',
+  ]);
+});
+
+test('after more changes than are worth moving, the index is sorted afresh', () => {
+  const records = recordsWith(TASKS);
+  listOf(records);
+  for (let n = 0; n < 600; n += 1) records.set('tasks', `n${n}`, task(`n${n}`, '2026-03-01T00:00:00.000Z'));
+  expect(
+    listOf(records)
+      .overdue.map(({ id }) => id)
+      .indexOf('late'),
+  ).toBe(600);
+  expect(taskIndexOf(records).tasks).toHaveLength(606);
+});
+
+test('whatever changes, the index kept up to date lists what a new one would', () => {
+  const instant = fc.constantFrom(...TASKS.map(({ dueAt }) => dueAt).filter(Boolean));
+  const siteId = fc.constantFrom('north', 'south', 'unsynced');
+  const anyTask = fc.record({
+    id: fc.constantFrom(...'abcdef'),
+    title: fc.constantFrom('Inspect', 'Paint'),
+    status: fc.constantFrom('pending', 'active', 'completed'),
+    dueAt: fc.option(instant),
+    completedAt: instant,
+    locationId: siteId,
+    deleted: fc.constantFrom(false, false, false, true),
+  });
+  const anySite = fc.record({
+    id: siteId,
+    name: fc.constantFrom('Mast', 'Pump'),
+    regionId: fc.constantFrom('r', null),
+  });
+  const step = fc.oneof(
+    anyTask.map((record) => (records) => records.apply([{ kind: 'tasks', record }])),
+    anyTask.map(
+      ({ id }) =>
+        (records) =>
+          records.set('tasks', id, undefined),
+    ),
+    anySite.map((record) => (records) => records.apply([{ kind: 'locations', record }])),
+    fc.constantFrom((records) => records.rollBack(), taskIndexOf),
+  );
+  const rows = ({ tasks, titles, sites }) => tasks.map((one, at) => [one, titles[at], sites[at]]);
+  const times = ({ tasks }) => tasks.map((one) => (one.status === 'completed' ? one.completedAt : one.dueAt));
+  const property = fc.property(fc.array(step, { maxLength: 60, size: 'max' }), (steps) => {
+    const records = recordsWith(TASKS);
+    taskIndexOf(records);
+    steps.forEach((run) => run(records));
+    const [kept, fresh] = [taskIndexOf(records), new TaskIndex(records)];
+    expect(times(kept)).toEqual(times(fresh));
+    expect(rows(kept)).toEqual(expect.arrayContaining(rows(fresh)));
+  });
+  fc.assert(property, { seed: 4, numRuns: 300 });
 });

@@ -7,10 +7,10 @@ import Button from './Button';
 
 const toMinute = (date) => new Date(date.getTime() - (date.getTime() % 60_000)).toISOString();
 
-/** Picks an instant by the clocks of `zone`, whatever the phone's own zone is. `value` may be null. */
-const DateTimeInput = ({ label, value, zone, onChange }) => {
+/** Picks an instant by the clocks of `zone`, whatever the phone's own is. With no `value` it opens at `suggestion`. */
+const DateTimeInput = ({ label, value, suggestion, zone, onChange }) => {
   const [open, setOpen] = useState(false);
-  const shown = value ? new Date(value) : new Date();
+  const shown = new Date(value ?? suggestion);
   const choose = (_, date) => onChange(toMinute(date));
 
   // Android has no combined picker, so the time dialog follows the date dialog.
@@ -18,7 +18,7 @@ const DateTimeInput = ({ label, value, zone, onChange }) => {
     DateTimePickerAndroid.open({ mode, value: date, timeZoneName: zone, is24Hour: true, onValueChange });
   const press = () => {
     if (Platform.OS === 'android') return ask('date', shown, (_, day) => ask('time', day, choose));
-    if (!value) onChange(toMinute(shown));
+    if (!value) onChange(suggestion);
     setOpen(!value || !open);
   };
 

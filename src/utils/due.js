@@ -1,8 +1,9 @@
-import { dayOf, dayStart, inZone, toInstant } from '@field-service/rules';
+import { DAY_MS, dayOf, dayStart, inZone, toInstant } from '@field-service/rules';
 
 const END_OF_WORK = { hour: 17, minute: 0, second: 0, millisecond: 0 };
+const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-export const REMINDER_LABELS = { 15: '15 minutes before', 60: '1 hour before', 1440: '1 day before' };
+export const REMINDER_LABELS = { 15: '15 min', 60: '1 hour', 1440: '1 day' };
 
 /** What the zone's clocks show at an instant, as "YYYY-MM-DDTHH:mm". */
 export const toWallTime = (instant, zone) => inZone(instant, zone).toFormat("yyyy-MM-dd'T'HH:mm");
@@ -13,22 +14,26 @@ export const fromWallTime = (wallTime, zone) => {
   return time.isValid ? toInstant(time.toMillis()) : null;
 };
 
+/** The end of the working day, some days after an instant. */
+export const endOfWork = (instant, zone, days) =>
+  toInstant(inZone(instant, zone).plus({ days }).set(END_OF_WORK).toMillis());
+
 /** The end of the working day today, tomorrow and in a week, leaving out what has passed. */
 export const quickDueChoices = (now, zone) =>
   Object.entries({ Today: 0, Tomorrow: 1, 'In a week': 7 })
-    .map(([title, days]) => ({ title, dueAt: toInstant(inZone(now, zone).plus({ days }).set(END_OF_WORK).toMillis()) }))
-    .filter(({ dueAt }) => dueAt > now);
+    .map(([title, days]) => ({ title, value: endOfWork(now, zone, days) }))
+    .filter(({ value }) => value > now);
 
-/** Returns the function that names a task's group in the list. Weeks end on Sunday. */
-export const dueGrouper = (now, zone) => {
-  const today = dayOf(now, zone);
-  const tomorrow = dayStart(today, zone, 1);
-  const nextWeek = dayStart(today, zone, 8 - inZone(now, zone).weekday);
-  return ({ status, dueAt }) => {
-    if (status === 'completed') return 'done';
-    if (dueAt === null) return 'none';
-    if (dueAt < now) return 'overdue';
-    if (dueAt < tomorrow) return 'today';
-    return dueAt < nextWeek ? 'week' : 'later';
-  };
+/** The instant before which a task is overdue, due today and due this week. Weeks end on Sunday. */
+export const dueEnds = (now, zone) => {
+  const day = dayOf(now, zone);
+  return { overdue: now, today: dayStart(day, zone, 1), week: dayStart(day, zone, 8 - inZone(now, zone).weekday) };
+};
+
+/** An instant in few words: "Today 17:00", "Tue 5 Jan 09:30", and with its year when that is another. */
+export const formatNear = (instant, now, zone) => {
+  const [time, today] = [inZone(instant, zone), inZone(now, zone)];
+  const days = (Date.parse(time.toISODate()) - Date.parse(today.toISODate())) / DAY_MS;
+  const day = NEAR_DAYS[days] ?? time.toFormat(time.year === today.year ? 'ccc d LLL' : 'd LLL yyyy');
+  return `${day} ${time.toFormat('HH:mm')}`;
 };

@@ -1,93 +1,105 @@
-import { fold, isOpen } from '@field-service/rules';
-
-/** The filter value for "no assignee" and "no region". No id has this form. */
-export const NONE = '(none)';
+import { DAY_MS, fold, isOpen, isOverdue } from '@field-service/rules';
+import { NONE, wordsOf } from './filters';
+import { COMPLETED, UNDATED } from './task-index';
 
 export const NO_FILTERS = { assigneeId: null, status: null, regionId: null, due: null, search: '' };
 
 export const DUE_LABELS = { overdue: 'Overdue', today: 'Today', week: 'This week', later: 'Later', none: 'No date' };
 const GROUP_LABELS = { ...DUE_LABELS, done: 'Done' };
 
-// Many tasks share a title or a site, so each title and each site is searched once.
-const searcher = (search, siteOf) => {
-  const words = fold(search).split(/\s+/).filter(Boolean);
-  if (!words.length) return null;
-  const missingByTitle = new Map();
-  const siteTexts = new Map();
-  return (task) => {
-    let missing = missingByTitle.get(task.title);
-    if (!missing) {
-      const title = fold(task.title);
-      missing = words.filter((word) => !title.includes(word));
-      missingByTitle.set(task.title, missing);
-    }
-    if (!missing.length) return true;
-    let text = siteTexts.get(task.locationId);
-    if (text === undefined) {
-      const site = siteOf(task);
-      text = site ? fold(`${site.name} ${site.code ?? ''}`) : '';
-      siteTexts.set(task.locationId, text);
-    }
-    for (let index = 0; index < missing.length; index += 1) if (!text.includes(missing[index])) return false;
-    return true;
-  };
+/** The list lays out every row that it is given, so it gets more only as it is scrolled. */
+export const ROWS_PER_PAGE = 200;
+
+// The hot loop of every filter and keystroke. Without a JIT, each call or iterator in it costs milliseconds.
+const tasksBetween = ({ tasks, titles, sites }, from, to, { assigneeId, status, regionId, search }) => {
+  const words = wordsOf(search);
+  if (!assigneeId && !status && !regionId && !words.length) return tasks.slice(from, to);
+  const assignee = assigneeId === NONE ? null : assigneeId;
+  const found = [];
+  for (let at = from; at < to; at += 1) {
+    if (assigneeId && tasks[at].assigneeId !== assignee) continue;
+    if (status && tasks[at].status !== status) continue;
+    if (regionId && sites[at].regionId !== regionId) continue;
+    let left = words.length;
+    while (left && (sites[at].text.includes(words[left - 1]) || titles[at].includes(words[left - 1]))) left -= 1;
+    if (!left) found.push(tasks[at]);
+  }
+  return found;
 };
 
-/** The tasks that pass every filter. Each word of the search must be in the title, or the site's name or code. */
-export const filterTasks = (tasks, { assigneeId, status, regionId, due, search }, { siteOf, groupOf }) => {
-  const matches = searcher(search, siteOf);
-  const isDue = (group) => group === due || (due === 'week' && group === 'today');
-  return tasks.filter(
-    (task) =>
-      (!status || task.status === status) &&
-      (!assigneeId || (task.assigneeId ?? NONE) === assigneeId) &&
-      (!due || isDue(groupOf(task))) &&
-      (!regionId || (siteOf(task)?.regionId ?? NONE) === regionId) &&
-      (!matches || matches(task)),
-  );
-};
-
-/** Tasks by group, in the order given, except that the latest completion comes first. */
-export const groupTasks = (tasks, groupOf) => {
-  const groups = Object.fromEntries(Object.keys(GROUP_LABELS).map((group) => [group, []]));
-  for (const task of tasks) groups[groupOf(task)].push(task);
-  groups.done.sort((a, b) => (a.completedAt < b.completedAt) - (a.completedAt > b.completedAt));
+/**
+ * The tasks that pass every filter, under each of the list's groups: by due date, but the latest completion first.
+ * Each word of the search must be in the title, or the site's name or code. `ends` is from `dueEnds`.
+ */
+export const groupTasks = (index, filters, ends) => {
+  const { due } = filters;
+  const rankAfter = { ...ends, later: UNDATED, none: COMPLETED };
+  const groups = {};
+  let from = 0;
+  for (const group of Object.keys(GROUP_LABELS)) {
+    const to = group === 'done' ? index.tasks.length : index.countBefore(rankAfter[group]);
+    const isWanted = !due || group === due || (due === 'week' && group === 'today');
+    groups[group] = isWanted ? tasksBetween(index, from, to, filters) : [];
+    from = to;
+  }
+  groups.done.reverse();
   return groups;
 };
 
-/** The list's rows: each group that has tasks, after its heading. */
-export const rowsOf = (groups) =>
-  [].concat(
-    ...Object.entries(groups).map(([id, tasks]) =>
-      tasks.length ? [{ id, heading: GROUP_LABELS[id], count: tasks.length }].concat(tasks) : [],
-    ),
-  );
+const openGroupsOf = (groups) => Object.keys(DUE_LABELS).map((group) => groups[group]);
+
+export const openTasksIn = (groups) => [].concat(...openGroupsOf(groups));
+
+export const countOpen = (groups) => openGroupsOf(groups).reduce((total, { length }) => total + length, 0);
+
+/** The list's first `limit` rows: each group that has tasks, after its heading. */
+export const rowsOf = (groups, limit) =>
+  Object.entries(groups)
+    .filter(([, tasks]) => tasks.length)
+    .flatMap(([id, tasks]) => [{ id, heading: GROUP_LABELS[id], count: tasks.length }, ...tasks.slice(0, limit)])
+    .slice(0, limit);
+
+export const countOverdue = (records, userId, now) =>
+  records.where('tasks', 'assigneeId', userId).filter((task) => isOverdue(task, now)).length;
+
+/** Whether someone else gave this person the task in the last day, and it has not been started since. */
+export const isNewFor = (userId, task, now) =>
+  task.assigneeId === userId &&
+  task.assignedBy !== userId &&
+  task.status === 'pending' &&
+  !(task.startedAt > task.assignedAt) &&
+  Date.parse(now) - Date.parse(task.assignedAt) < DAY_MS;
 
 export const NO_WORK = { pending: 0, active: 0, overdue: 0, today: 0 };
 
 /** Counts of open tasks for each assignee, and for `NONE`. */
-export const workloadOf = (tasks, groupOf) => {
+export const workloadOf = (tasks, ends) => {
   const loads = new Map();
-  for (const task of tasks.filter(isOpen)) {
+  tasks.forEach((task) => {
+    if (!isOpen(task)) return;
     const key = task.assigneeId ?? NONE;
-    if (!loads.has(key)) loads.set(key, { ...NO_WORK });
-    const load = loads.get(key);
-    const group = groupOf(task);
+    const load = loads.get(key) ?? loads.set(key, { ...NO_WORK }).get(key);
     load[task.status] += 1;
-    if (group in load) load[group] += 1;
-  }
+    if (task.dueAt !== null && task.dueAt < ends.today) load[task.dueAt < ends.overdue ? 'overdue' : 'today'] += 1;
+  });
   return loads;
 };
 
-/** The sites that already have an open task with this title. */
-export const sitesWithOpenTask = (tasks, title) => {
-  const wanted = fold(title.trim());
-  return new Set(tasks.filter((task) => isOpen(task) && fold(task.title) === wanted).map((task) => task.locationId));
+/** Each title in use, latest first, as `{text, latest, openAt}`: folded, its latest task, and where it is open. */
+export const titlesOf = (tasks) => {
+  const titles = new Map();
+  tasks.forEach((task) => {
+    if (task.deleted) return;
+    if (!titles.has(task.title)) titles.set(task.title, { text: fold(task.title), latest: task, openAt: [] });
+    const used = titles.get(task.title);
+    if (task.createdAt > used.latest.createdAt) used.latest = task;
+    if (isOpen(task)) used.openAt.push(task.locationId);
+  });
+  return [...titles.values()].sort((a, b) => (a.latest.createdAt < b.latest.createdAt ? 1 : -1));
 };
 
-/** The latest task of each title, latest first. */
-export const latestByTitle = (tasks) => {
-  const latest = new Map();
-  for (const task of tasks) if (!(latest.get(task.title)?.createdAt > task.createdAt)) latest.set(task.title, task);
-  return [...latest.values()].sort((a, b) => (a.createdAt < b.createdAt) - (a.createdAt > b.createdAt));
+/** The sites that already have an open task with this title, whatever its letter case and accents. */
+export const sitesWithOpenTask = (titles, title) => {
+  const wanted = fold(title.trim());
+  return new Set(titles.filter(({ text }) => text === wanted).flatMap(({ openAt }) => openAt));
 };

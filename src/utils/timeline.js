@@ -46,7 +46,7 @@ export const timelineOf = (task, history, notes, names) => {
     at: createdAt,
     text,
   }));
-  const entries = [...history, ...noted].filter(({ action }) => action in ACTIONS).sort(byTime);
+  const entries = [...history, ...noted].filter(({ action }) => action in ACTIONS && action !== 'created').sort(byTime);
   return [creationEntry(task, entries), ...entries].map((entry) => {
     const [icon, words] = ACTIONS[entry.action];
     const sentence = `${names.person(entry.actorId)} ${words(entry, names)}`;

@@ -1,8 +1,9 @@
 import TaskDetailScreen from '../../screens/tasks/TaskDetailScreen';
 import TaskFormScreen from '../../screens/tasks/TaskFormScreen';
-import TaskListScreen from '../../screens/tasks/TaskListScreen';
+import TasksTab from '../../screens/tasks/TasksTab';
+import WorkloadScreen from '../../screens/tasks/WorkloadScreen';
 
 export default {
-  tabs: { Tasks: { component: TaskListScreen, icon: 'checkbox' } },
-  screens: { TaskDetail: TaskDetailScreen, TaskForm: TaskFormScreen },
+  tabs: { Tasks: { component: TasksTab, icon: 'checkbox' } },
+  screens: { TaskDetail: TaskDetailScreen, TaskForm: TaskFormScreen, Workload: WorkloadScreen },
 };

@@ -1,96 +1,73 @@
-import { counted } from '@field-service/rules';
+import { counted, nowInstant } from '@field-service/rules';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
-import Chooser from '../../components/Chooser';
 import Confirm from '../../components/Confirm';
 import Dialog from '../../components/Dialog';
-import Row from '../../components/Row';
-import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
-import { colours, space, surfaces } from '../../theme';
+import { useZone } from '../../hooks/useLocal';
+import { space } from '../../theme';
+import { endOfWork } from '../../utils/due';
+import AssigneeChooser from './AssigneeChooser';
+import BottomBar from './BottomBar';
 import DueField from './DueField';
-import { changesSomething, taskEdit } from './task-edit';
-import { useAssigneeOptions } from './useTasks';
+import { useBulkEdit } from './useBulkEdit';
 
 const Reschedule = ({ title, onChoose, onClose }) => {
-  const [dueAt, setDueAt] = useState(null);
+  const zone = useZone();
+  const [dueAt, setDueAt] = useState(() => endOfWork(nowInstant(), zone, 1));
+  const save = () => {
+    onClose();
+    onChoose(dueAt);
+  };
   return (
     <Dialog title={title} onClose={onClose}>
       <ScrollView>
         <DueField value={dueAt} onChange={setDueAt} />
       </ScrollView>
-      <Button
-        title={dueAt ? 'Save due date' : 'Remove due date'}
-        look={dueAt ? 'main' : 'secondary'}
-        onPress={() => onChoose(dueAt)}
-      />
+      <Button title={dueAt ? 'Save due date' : 'Remove due date'} onPress={save} />
     </Dialog>
   );
 };
 
 /** Reassigns, reschedules or removes the chosen open `tasks` as one action. */
 const BulkBar = ({ tasks, onDone }) => {
-  const { runMany, isPending } = useOperation();
-  const people = useAssigneeOptions();
+  const { reassign, reschedule, remove, isPending } = useBulkEdit(onDone);
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
   const these = counted(tasks.length, 'task');
-
-  const apply = async (op, parts, outcome) => {
-    close();
-    if (parts.length && !(await runMany(op, parts))) return;
-    tell(`${counted(parts.length, 'task')} ${outcome}`);
-    onDone();
-  };
-  const update = (values, outcome) =>
-    apply('task.update', tasks.map((task) => taskEdit(task, values)).filter(changesSomething), outcome);
-  const remove = () =>
-    apply(
-      'task.delete',
-      tasks.map(({ id }) => ({ payload: { id } })),
-      'removed',
-    );
   const button = (name) => ({ title: name, disabled: !tasks.length || isPending, onPress: () => setAsking(name) });
+  const removeAll = () => {
+    close();
+    remove(tasks);
+  };
 
   return (
-    <View style={styles.bar}>
-      <Row wrap style={surfaces.column}>
-        <Button {...button('Reassign')} style={styles.grow} />
-        <Button {...button('Reschedule')} look="secondary" style={styles.grow} />
-        <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" />
-      </Row>
+    <BottomBar>
+      <Button {...button('Reassign')} style={styles.grow} />
+      <Button {...button('Reschedule')} look="secondary" style={styles.grow} />
+      <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" style={styles.tall} />
       {asking === 'Reassign' && (
-        <Chooser
-          title={`Give ${these} to`}
-          options={people}
-          onChoose={(assigneeId) => update({ assigneeId }, 'reassigned')}
-          onClose={close}
-        />
+        <AssigneeChooser title={`Give ${these} to`} onChoose={(userId) => reassign(tasks, userId)} onClose={close} />
       )}
       {asking === 'Reschedule' && (
-        <Reschedule
-          title={`Reschedule ${these}`}
-          onChoose={(dueAt) => update({ dueAt }, 'rescheduled')}
-          onClose={close}
-        />
+        <Reschedule title={`Reschedule ${these}`} onChoose={(dueAt) => reschedule(tasks, dueAt)} onClose={close} />
       )}
       {asking === 'Remove' && (
         <Confirm
           title={`Remove ${these}?`}
           message="Removed tasks leave everyone's lists, with their notes. This cannot be undone."
           action="Remove"
-          onConfirm={remove}
+          onConfirm={removeAll}
           onClose={close}
         />
       )}
-    </View>
+    </BottomBar>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { padding: space.gap, backgroundColor: colours.card, borderTopWidth: 1, borderTopColor: colours.edge },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.gap },
+  tall: { alignSelf: 'stretch' },
 });
 
 export default BulkBar;

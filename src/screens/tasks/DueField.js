@@ -1,31 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import Chip from '../../components/Chip';
 import DateTimeInput from '../../components/DateTimeInput';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
 import { useNow, useZone } from '../../hooks/useLocal';
-import { colours, space } from '../../theme';
+import { colours } from '../../theme';
 import { quickDueChoices } from '../../utils/due';
+import ChipField from './ChipField';
 
-const DueField = ({ value, onChange, error }) => {
+const DueField = (props) => {
+  const { value, onChange } = props;
   const zone = useZone();
   const now = useNow();
+  const quick = quickDueChoices(now, zone);
+  const place = zone.split('/').at(-1).replace(/_/g, ' ');
   return (
-    <View style={styles.field}>
-      <Text kind="secondary">Due ({zone.replace(/_/g, ' ')} time)</Text>
-      <DateTimeInput label="Due date and time" value={value} zone={zone} onChange={onChange} />
-      <Row wrap style={styles.field}>
-        {[...quickDueChoices(now, zone), { title: 'No date', dueAt: null }].map(({ title, dueAt }) => (
-          <Chip key={title} title={title} selected={value === dueAt} onPress={() => onChange(dueAt)} />
-        ))}
-      </Row>
-      <Notice>{error}</Notice>
+    <ChipField label={`Due, in ${place} time`} choices={[...quick, { title: 'No date', value: null }]} {...props}>
+      <DateTimeInput label="Due" value={value} suggestion={quick[0].value} zone={zone} onChange={onChange} />
       <Notice colour={colours.warning}>{value && value < now && 'That time has passed.'}</Notice>
-    </View>
+    </ChipField>
   );
 };
-
-const styles = StyleSheet.create({ field: { gap: space.tight } });
 
 export default DueField;

@@ -2,14 +2,15 @@ import { counted } from '@field-service/rules';
 import { useMemo, useState } from 'react';
 import Button from '../../components/Button';
 import Chooser from '../../components/Chooser';
-import Select from '../../components/Select';
+import Notice from '../../components/Notice';
+import { useRecord } from '../../hooks/useLocal';
+import { useRecords } from '../../stores/records.store';
+import { colours } from '../../theme';
+import PickField from './PickField';
 import { useChoices } from './useTasks';
 
-/** Chooses one site or, with `onChooseMany`, every site of a region. */
-const SiteField = ({ onChooseMany, ...props }) => {
+const SitePicker = (props) => {
   const sites = useChoices('locations');
-  const regions = useChoices('regions');
-  const [open, setOpen] = useState(false);
   const options = useMemo(
     () =>
       sites.map(({ id, name, code, address }) => ({
@@ -19,26 +20,41 @@ const SiteField = ({ onChooseMany, ...props }) => {
       })),
     [sites],
   );
-  const idsIn = (regionId) => sites.filter((site) => !regionId || site.regionId === regionId).map(({ id }) => id);
-  const regionOptions = () =>
-    [...regions, { id: null, name: 'All sites' }].flatMap(({ id, name }) => {
-      const { length } = idsIn(id);
-      return length ? [{ value: id, title: name, detail: counted(length, 'site') }] : [];
-    });
+  return <Chooser options={options} {...props} />;
+};
+
+const RegionPicker = ({ onChoose, onClose }) => {
+  const sites = useChoices('locations');
+  const regions = useChoices('regions');
+  const idsIn = new Map([...regions.map(({ id }) => [id, []]), [null, sites.map(({ id }) => id)]]);
+  sites.forEach(({ id, regionId }) => regionId && idsIn.get(regionId)?.push(id));
+  const options = [...regions, { id: null, name: 'All sites' }]
+    .filter(({ id }) => idsIn.get(id).length)
+    .map(({ id, name }) => ({ value: id, title: name, detail: counted(idsIn.get(id).length, 'site') }));
+  return (
+    <Chooser
+      title="One task at each site in"
+      options={options}
+      onChoose={(regionId) => onChoose(idsIn.get(regionId))}
+      onClose={onClose}
+    />
+  );
+};
+
+/** Chooses one site or, with `onChooseMany`, every site of a region. */
+const SiteField = ({ onChooseMany, ...props }) => {
+  const site = useRecord('locations', props.value);
+  const [open, setOpen] = useState(false);
+  const hasSites = useRecords(({ records }) => records.liveLocations > 0);
+  if (!hasSites && !site)
+    return <Notice colour={colours.warning}>A task needs a site. Add one on the Map tab first.</Notice>;
   return (
     <>
-      <Select label="Site" options={options} {...props} />
-      {onChooseMany && sites.length > 1 && (
+      <PickField label="Site" icon="location-outline" chosen={site?.name} Picker={SitePicker} {...props} />
+      {onChooseMany && !site && (
         <Button title="Choose a whole region" icon="layers-outline" look="secondary" onPress={() => setOpen(true)} />
       )}
-      {open && (
-        <Chooser
-          title="One task at each site in"
-          options={regionOptions()}
-          onChoose={(regionId) => onChooseMany(idsIn(regionId))}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {open && <RegionPicker onChoose={onChooseMany} onClose={() => setOpen(false)} />}
     </>
   );
 };

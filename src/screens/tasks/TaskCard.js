@@ -1,80 +1,105 @@
-import { DAY_MS } from '@field-service/rules';
+import { distanceM, isOpen, isOverdue } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
+import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useMe, useNameOf, useRecord, useZone } from '../../hooks/useLocal';
+import { useIsPending, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { usePosition } from '../../stores/position.store';
 import { colours, sizes, space } from '../../theme';
-import { formatDistance, formatWhen, STATUS_LABELS } from '../../utils/format';
+import { formatNear } from '../../utils/due';
+import { formatDistance, STATUS_LABELS } from '../../utils/format';
+import { isNewFor } from '../../utils/task-list';
 import Fact from './Fact';
 import StatusButtons from './StatusButtons';
-import TaskBadges from './TaskBadges';
 
-const isNewFor = (me, task) =>
-  task.assigneeId === me?.userId &&
-  task.assignedBy !== me.userId &&
-  task.status === 'pending' &&
-  !(task.startedAt > task.assignedAt) &&
-  Date.now() - Date.parse(task.assignedAt) < DAY_MS;
-
-/** A task in a list. It opens the task, or with `onToggle` is a checkbox. */
-const TaskCard = ({ task, distanceM, selected, onToggle }) => {
+/**
+ * A task in a list. It opens the task, or is a checkbox while `selected` is true or false. A long press calls
+ * `onToggle` too. `isOlder` says that the device does not hold it.
+ * In a list that `isMine`, it shows the distance to the site in place of the assignee.
+ */
+const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
   const navigation = useNavigation();
-  const me = useMe();
+  const myId = useMe()?.userId;
+  const now = useNow();
   const zone = useZone();
+  const time = task.completedAt ?? task.dueAt;
+  const when = time ? formatNear(time, now, zone) : 'No due date';
   const site = useRecord('locations', task.locationId);
   const assignee = useNameOf(task.assigneeId) ?? 'Unassigned';
-  const place = [site?.name ?? 'Unknown site', distanceM >= 0 && formatDistance(distanceM)].filter(Boolean).join(' · ');
-  const when = task.completedAt
-    ? `Finished ${formatWhen(task.completedAt, zone)}`
-    : task.dueAt && `Due ${formatWhen(task.dueAt, zone)}`;
-  const behaviour = onToggle
-    ? { role: 'checkbox', 'aria-checked': selected, onPress: () => onToggle(task.id) }
-    : { onPress: () => navigation.navigate('TaskDetail', { id: task.id }) };
+  const distance = usePosition(({ point }) => isMine && point && site && formatDistance(distanceM(point, site)));
+  const isUnsent = useIsPending(task.id);
+  const isLate = isOverdue(task, now);
+  const isNew = isNewFor(myId, task, now);
+  const whenIcon = task.completedAt ? 'checkmark-circle-outline' : isLate ? 'alert-circle' : 'time-outline';
+  const place = site?.name ?? 'Unknown site';
+  const isSelecting = selected !== undefined;
+  const toggle = onToggle && isOpen(task) ? () => onToggle(task.id) : undefined;
+  const behaviour = isSelecting
+    ? { role: 'checkbox', 'aria-checked': selected, onPress: toggle }
+    : {
+        onPress: () => navigation.navigate('TaskDetail', { id: task.id, ...(isOlder && { older: task }) }),
+        onLongPress: toggle,
+      };
+  const spoken = [isNew && 'New', STATUS_LABELS[task.status], place, distance, isLate && 'Overdue', when, assignee];
 
   return (
-    <Card stripe={colours[task.status]}>
+    <Card stripe={colours[task.status]} style={selected && styles.selected}>
       <Touch
         label={task.title}
-        accessibilityHint={[STATUS_LABELS[task.status], place, assignee, when].filter(Boolean).join(', ')}
-        style={styles.summary}
+        accessibilityHint={spoken.filter(Boolean).join(', ')}
+        style={styles.face}
         {...behaviour}
       >
-        <Row>
-          <Text kind="strong" numberOfLines={2} style={styles.title}>
+        <Row style={styles.top}>
+          <Text kind="strong" numberOfLines={2} style={styles.fill}>
             {task.title}
           </Text>
-          {onToggle ? (
-            <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} />
-          ) : (
-            <Icon name="chevron-forward" size={16} colour={colours.meta} />
-          )}
+          <Badge title={isNew ? 'New' : STATUS_LABELS[task.status]} colour={colours[isNew ? 'cream' : task.status]} />
         </Row>
-        <Fact icon="location-outline" numberOfLines={1}>
+        <Fact icon="location-outline" colour={colours.cream} numberOfLines={1} aside={isUnsent && 'Pending sync'}>
           {place}
         </Fact>
-        <Fact icon="person-outline" numberOfLines={1}>
-          {assignee}
-        </Fact>
-        {when ? <Fact icon="time-outline">{when}</Fact> : null}
+        <View style={[styles.foot, isOpen(task) && !isSelecting && styles.besideButton]}>
+          <Fact icon={whenIcon} colour={isLate ? colours.danger : undefined}>
+            {when}
+          </Fact>
+          {!isMine && (
+            <Fact icon="person-outline" numberOfLines={1}>
+              {assignee}
+            </Fact>
+          )}
+          {distance ? <Fact icon="navigate-outline">{distance}</Fact> : null}
+        </View>
       </Touch>
-      <Row style={styles.foot}>
-        <TaskBadges task={task} isNew={isNewFor(me, task)} />
-        {!onToggle && <StatusButtons task={task} inRow style={styles.button} />}
-      </Row>
+      <View style={[styles.corner, isSelecting && styles.untouchable]}>
+        {isSelecting ? (
+          <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} size={28} />
+        ) : (
+          <StatusButtons task={task} inRow style={styles.button} />
+        )}
+      </View>
     </Card>
   );
 };
 
+const BUTTON_WIDTH = 28 + 80 * Dimensions.get('window').fontScale;
+
 const styles = StyleSheet.create({
-  summary: { gap: space.tight },
-  title: { flex: 1 },
-  foot: { justifyContent: 'space-between' },
-  button: { minHeight: sizes.target },
+  // The whole card is the target, with the button laid over its corner: a button may not hold another.
+  face: { margin: -space.gutter, paddingHorizontal: space.gutter, paddingVertical: 12, gap: space.tight },
+  top: { alignItems: 'flex-start', gap: space.tight },
+  fill: { flex: 1 },
+  foot: { gap: space.tight, paddingRight: 32 },
+  besideButton: { minHeight: sizes.target, paddingRight: BUTTON_WIDTH },
+  corner: { position: 'absolute', right: 12, bottom: 10 },
+  untouchable: { pointerEvents: 'none' },
+  button: { minHeight: sizes.target, width: BUTTON_WIDTH, paddingHorizontal: 0 },
+  selected: { borderColor: colours.cream },
 });
 
 export default memo(TaskCard);

@@ -1,108 +1,93 @@
-import { isOpen } from '@field-service/rules';
-import { useState } from 'react';
+import { isOpen, isOverdue, movesFor } from '@field-service/rules';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
-import Icon from '../../components/Icon';
-import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import Touch from '../../components/Touch';
-import { useCan, useNameOf, useRecord, useZone } from '../../hooks/useLocal';
+import { useCan, useIsPending, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { navigateTo } from '../../services/directions';
-import { colours, surfaces } from '../../theme';
+import { colours, space } from '../../theme';
 import { REMINDER_LABELS } from '../../utils/due';
-import { formatWhen } from '../../utils/format';
+import { formatWhen, STATUS_LABELS } from '../../utils/format';
+import ActionPage from './ActionPage';
 import Fact from './Fact';
+import ReopenOlder from './ReopenOlder';
+import SiteCard from './SiteCard';
 import StatusButtons from './StatusButtons';
-import TaskBadges from './TaskBadges';
 import TaskGone from './TaskGone';
 import Timeline from './Timeline';
 
-const SiteCard = ({ site, taskId, navigation }) => (
-  <Card>
-    <Touch
-      label={`Open ${site.name}`}
-      style={surfaces.row}
-      onPress={() => navigation.navigate('LocationDetail', { id: site.id })}
-    >
-      <Icon name="location" />
-      <Text kind="strong" style={styles.fill}>
-        {site.name}
-      </Text>
-      <Icon name="chevron-forward" size={16} colour={colours.meta} />
-    </Touch>
-    {site.address ? <Text kind="secondary">{site.address}</Text> : null}
-    <Row wrap>
-      <Button
-        title="Navigate"
-        icon="navigate-outline"
-        look="secondary"
-        style={styles.grow}
-        onPress={() => navigateTo(site)}
-      />
-      <Button
-        title="Log visit"
-        icon="clipboard-outline"
-        look="secondary"
-        style={styles.grow}
-        onPress={() => navigation.navigate('VisitLog', { locationId: site.id, taskId })}
-      />
-    </Row>
-  </Card>
-);
-
-const TaskDetailScreen = ({ navigation, route }) => {
-  const { id } = route.params;
-  const task = useRecord('tasks', id);
-  const site = useRecord('locations', task?.locationId);
-  const assignee = useNameOf(task?.assigneeId);
+const Summary = ({ task, site }) => {
+  const assignee = useNameOf(task.assigneeId);
   const zone = useZone();
-  const mayEdit = useCan('task.edit');
+  const isLate = isOverdue(task, useNow());
+  const isUnsent = useIsPending(task.id);
+  return (
+    <Card stripe={colours[task.status]}>
+      <Text kind="title" role="heading">
+        {task.title}
+      </Text>
+      <Row wrap style={styles.badges}>
+        <Badge title={STATUS_LABELS[task.status]} colour={colours[task.status]} />
+        {isLate && <Badge title="Overdue" colour={colours.danger} />}
+        {isUnsent && <Badge title="Pending sync" colour={colours.warning} />}
+      </Row>
+      <Fact icon="person-outline">{assignee ?? 'Unassigned'}</Fact>
+      <Fact icon="time-outline">{task.dueAt ? `Due ${formatWhen(task.dueAt, zone)}` : 'No due date'}</Fact>
+      {isOpen(task) && task.dueAt && task.reminderOffsetMin ? (
+        <Fact icon="notifications-outline">Reminder {REMINDER_LABELS[task.reminderOffsetMin]} before</Fact>
+      ) : null}
+      {task.completedAt ? (
+        <Fact icon="checkmark-circle-outline">Finished {formatWhen(task.completedAt, zone)}</Fact>
+      ) : null}
+      {site?.deleted && <Fact icon="trash-outline">Its site, {site.name}, was deleted</Fact>}
+      {task.description ? <Text selectable>{task.description}</Text> : null}
+    </Card>
+  );
+};
+
+/** Takes the task's `id`, and as `older` the task itself when it is too old for the device to hold. */
+const TaskDetailScreen = ({ navigation, route }) => {
+  const { id, older } = route.params;
+  const held = useRecord('tasks', id);
+  const task = held ?? older;
+  const site = useRecord('locations', task?.locationId);
+  const me = useMe();
+  const mayEdit = useCan('task.edit') && held;
   const { run } = useOperation();
   const [removing, setRemoving] = useState(false);
+  useEffect(() => {
+    if (held && older) navigation.setParams({ older: undefined });
+  }, [navigation, held, older]);
   if (!task || task.deleted) return <TaskGone />;
 
   const remove = async () => {
     setRemoving(false);
     if (await run('task.delete', { id })) navigation.goBack();
   };
-  const edit = mayEdit && (
-    <Button
-      title="Edit task"
-      icon="create-outline"
-      iconOnly
-      look="secondary"
-      onPress={() => navigation.navigate('TaskForm', { id })}
-    />
+  const quiet = { iconOnly: true, look: 'secondary' };
+  const actions = mayEdit && (
+    <>
+      {isOpen(task) && <Button title="Remove task" icon="trash-outline" {...quiet} onPress={() => setRemoving(true)} />}
+      <Button
+        title="Edit task"
+        icon="create-outline"
+        {...quiet}
+        onPress={() => navigation.navigate('TaskForm', { id })}
+      />
+    </>
   );
+  const Moves = held ? StatusButtons : ReopenOlder;
+  const footer = movesFor(me, task).length > 0 && <Moves task={task} style={styles.grow} />;
 
   return (
-    <Page title="Task" onBack={navigation.goBack} actions={edit}>
-      <Card stripe={colours[task.status]}>
-        <Text kind="title" role="heading">
-          {task.title}
-        </Text>
-        <TaskBadges task={task} />
-        {task.description ? <Text selectable>{task.description}</Text> : null}
-        <Fact icon="person-outline">{assignee ?? 'Unassigned'}</Fact>
-        <Fact icon="time-outline">{task.dueAt ? `Due ${formatWhen(task.dueAt, zone)}` : 'No due date'}</Fact>
-        {task.dueAt && task.reminderOffsetMin ? (
-          <Fact icon="notifications-outline">Reminder {REMINDER_LABELS[task.reminderOffsetMin]}</Fact>
-        ) : null}
-        {task.completedAt ? (
-          <Fact icon="checkmark-circle-outline">Finished {formatWhen(task.completedAt, zone)}</Fact>
-        ) : null}
-        {site?.deleted && <Fact icon="trash-outline">Its site, {site.name}, was deleted</Fact>}
-        <Row wrap>
-          <StatusButtons task={task} style={styles.grow} />
-        </Row>
-      </Card>
-      {site && !site.deleted && <SiteCard site={site} taskId={id} navigation={navigation} />}
-      <Timeline task={task} />
-      {mayEdit && isOpen(task) && <Button title="Remove task" look="danger" onPress={() => setRemoving(true)} />}
+    <ActionPage title="Task" onBack={navigation.goBack} actions={actions} footer={footer}>
+      <Summary task={task} site={site} />
+      {site && !site.deleted && <SiteCard site={site} taskId={held?.id} navigation={navigation} />}
+      <Timeline task={task} isOlder={!held} />
       {removing && (
         <Confirm
           title="Remove this task?"
@@ -112,10 +97,10 @@ const TaskDetailScreen = ({ navigation, route }) => {
           onClose={() => setRemoving(false)}
         />
       )}
-    </Page>
+    </ActionPage>
   );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ badges: { gap: space.tight }, grow: { flexGrow: 1 } });
 
 export default TaskDetailScreen;

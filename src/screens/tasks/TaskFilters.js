@@ -1,11 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import Button from '../../components/Button';
 import Chip from '../../components/Chip';
+import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Select from '../../components/Select';
 import { useCan, useMe } from '../../hooks/useLocal';
 import { space } from '../../theme';
+import { NONE } from '../../utils/filters';
 import { STATUS_LABELS } from '../../utils/format';
-import { DUE_LABELS, NONE } from '../../utils/task-list';
+import { DUE_LABELS, NO_FILTERS } from '../../utils/task-list';
 import { useChoices } from './useTasks';
 
 const optionsOf = (any, entries) => [[null, any], ...entries].map(([value, title]) => ({ value, title }));
@@ -17,12 +20,32 @@ const TaskFilters = ({ filters, onChange }) => {
   const people = useChoices('members').map(({ userId, name }) => [userId, name]);
   const bind = (name) => ({ value: filters[name], onChange: (value) => onChange({ ...filters, [name]: value }) });
   const assignee = bind('assigneeId');
+  const isFiltering = Object.keys(NO_FILTERS).some((name) => name !== 'search' && filters[name]);
   return (
     <>
-      <SearchBox label="Search tasks" {...bind('search')} />
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+      <Row style={styles.tight}>
+        <SearchBox label="Search tasks" style={styles.search} {...bind('search')} />
         {seesAll && <Chip title="All" selected={!assignee.value} onPress={() => assignee.onChange(null)} />}
         {seesAll && <Chip title="Mine" selected={assignee.value === myId} onPress={() => assignee.onChange(myId)} />}
+      </Row>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.toEdges}
+        contentContainerStyle={[styles.tight, styles.inset]}
+      >
+        {isFiltering && (
+          <Button title="Clear filters" icon="close" iconOnly look="secondary" onPress={() => onChange(NO_FILTERS)} />
+        )}
+        {seesAll && (
+          <Select
+            chip
+            label="Assignee"
+            options={optionsOf('Anyone', [[NONE, 'Unassigned'], ...people])}
+            {...assignee}
+          />
+        )}
         <Select
           chip
           label="Status"
@@ -36,19 +59,16 @@ const TaskFilters = ({ filters, onChange }) => {
           options={optionsOf('Any region', [...regions, [NONE, 'No region']])}
           {...bind('regionId')}
         />
-        {seesAll && (
-          <Select
-            chip
-            label="Assignee"
-            options={optionsOf('Anyone', [[NONE, 'Unassigned'], ...people])}
-            {...assignee}
-          />
-        )}
       </ScrollView>
     </>
   );
 };
 
-const styles = StyleSheet.create({ chips: { gap: space.tight } });
+const styles = StyleSheet.create({
+  tight: { gap: space.tight },
+  search: { flex: 1 },
+  toEdges: { marginHorizontal: -space.gutter },
+  inset: { paddingHorizontal: space.gutter },
+});
 
 export default TaskFilters;

@@ -1,100 +1,93 @@
-import { counted, LIMITS, REMINDER_OFFSETS_MIN } from '@field-service/rules';
-import { useState } from 'react';
+import { counted, LIMITS } from '@field-service/rules';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import Confirm from '../../components/Confirm';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
-import Page from '../../components/Page';
-import Select from '../../components/Select';
-import Text from '../../components/Text';
-import { useRecord } from '../../hooks/useLocal';
+import { useNameOf, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
-import { REMINDER_LABELS } from '../../utils/due';
+import ActionPage from './ActionPage';
+import AssigneeChooser from './AssigneeChooser';
+import BulkPreview from './BulkPreview';
+import DiscardGuard from './DiscardGuard';
 import DueField from './DueField';
+import PickField from './PickField';
+import ReminderField from './ReminderField';
 import SiteField from './SiteField';
 import TaskGone from './TaskGone';
 import TitleSuggestions from './TitleSuggestions';
 import { useTaskForm } from './useTaskForm';
-import { useAssigneeOptions } from './useTasks';
-
-const REMINDERS = [
-  { value: null, title: 'None' },
-  ...REMINDER_OFFSETS_MIN.map((value) => ({ value, title: REMINDER_LABELS[value] })),
-];
 
 const useInput = (control, name) => {
   const { field, fieldState } = useController({ control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 };
 
-const BulkPreview = ({ siteIds, repeats, skip, setSkip, onCancel }) => (
-  <Card stripe={colours.cream}>
-    <Text kind="strong">{counted(siteIds.length, 'task')} will be created</Text>
-    <Text kind="secondary">
-      {repeats
-        ? `${counted(repeats, 'site already has', 'sites already have')} this task open.`
-        : 'One at each chosen site.'}
-    </Text>
-    {repeats > 0 && (
-      <Chip
-        title="Skip those sites"
-        icon={skip ? 'checkbox' : 'square-outline'}
-        selected={skip}
-        onPress={() => setSkip(!skip)}
-      />
-    )}
-    <Notice>
-      {siteIds.length > LIMITS.bulkTasks && `At most ${counted(LIMITS.bulkTasks, 'task')} can be created at once.`}
-    </Notice>
-    <Button title="Choose other sites" look="secondary" onPress={onCancel} />
-  </Card>
-);
-
 const TaskForm = ({ onBack, ...subject }) => {
   const { task } = subject;
-  const { form, bulk, chooseSites, save, isPending, leaving } = useTaskForm(subject);
+  const { form, bulk, chooseSites, save, isPending, isSaved } = useTaskForm(subject);
   const { control, setValue, getValues, formState } = form;
   const site = useInput(control, 'locationId');
   const assignee = useInput(control, 'assigneeId');
   const due = useInput(control, 'dueAt');
   const reminder = useInput(control, 'reminderOffsetMin');
-  const people = useAssigneeOptions();
+  const assigneeName = useNameOf(assignee.value) ?? 'Unassigned';
   const isTakenOver = task?.status === 'active' && assignee.value !== task.assigneeId;
+  const scroller = useRef(null);
+  const suggested = useRef('');
 
+  // A suggestion replaces the description of the one before it, but never one that was typed.
   const reuse = ({ title, description }) => {
     setValue('title', title, { shouldDirty: true, shouldValidate: true });
-    if (!getValues('description')) setValue('description', description, { shouldDirty: true });
+    if (!['', suggested.current].includes(getValues('description'))) return;
+    setValue('description', description, { shouldDirty: true });
+    suggested.current = description;
+  };
+  const saveOrShowErrors = async () => {
+    await save();
+    if (['title', 'locationId'].some((name) => form.getFieldState(name).invalid)) {
+      scroller.current?.scrollTo({ y: 0 });
+    }
   };
 
+  const count = bulk?.sites.length;
+  const footer = (
+    <Button
+      title={bulk ? `Create ${counted(count, 'task')}` : 'Save task'}
+      busy={isPending}
+      disabled={count === 0 || count > LIMITS.bulkTasks}
+      style={styles.fill}
+      onPress={saveOrShowErrors}
+    />
+  );
+
   return (
-    <Page title={task ? 'Edit task' : bulk ? 'New tasks' : 'New task'} onBack={onBack}>
+    <ActionPage
+      title={task ? 'Edit task' : bulk ? 'New tasks' : 'New task'}
+      onBack={onBack}
+      footer={footer}
+      scrollRef={scroller}
+    >
       <Field control={control} name="title" label="Title" />
       {!task && <TitleSuggestions control={control} onChoose={reuse} />}
-      <Field control={control} name="description" label="Description" multiline />
       {bulk ? (
         <BulkPreview {...bulk} onCancel={() => chooseSites(undefined)} />
       ) : (
         <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />
       )}
-      <Select label="Assignee" options={people} {...assignee} />
+      <PickField label="Assignee" icon="person-outline" chosen={assigneeName} Picker={AssigneeChooser} {...assignee} />
       <Notice colour={colours.warning}>{isTakenOver && 'Reassigning an active task returns it to pending.'}</Notice>
       <DueField {...due} />
-      {due.value ? <Select label="Reminder" options={REMINDERS} {...reminder} /> : null}
-      <Notice>{Object.keys(formState.errors).length > 0 && 'Not saved yet. Check the fields above.'}</Notice>
-      <Button title="Save task" busy={isPending} disabled={bulk?.siteIds.length === 0} onPress={() => save()} />
-      {leaving && (
-        <Confirm
-          title="Discard your changes?"
-          message="What you entered has not been saved."
-          action="Discard"
-          onConfirm={leaving.discard}
-          onClose={leaving.stay}
-        />
-      )}
-    </Page>
+      {due.value ? <ReminderField {...reminder} /> : null}
+      <Field control={control} name="description" label="Description" multiline />
+      <DiscardGuard
+        unsaved={formState.isDirty}
+        isSaved={isSaved}
+        title="Discard your changes?"
+        message="What you entered has not been saved."
+      />
+    </ActionPage>
   );
 };
 
@@ -105,5 +98,7 @@ const TaskFormScreen = ({ navigation, route }) => {
   if (id && !task) return <TaskGone />;
   return <TaskForm task={task} locationId={locationId} locationIds={locationIds} onBack={navigation.goBack} />;
 };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default TaskFormScreen;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import Skeleton from '../../components/Skeleton';
 import { useReady } from '../../hooks/useLocal';
+import FirstSync from './FirstSync';
 
 /** Stands where a task would, while it loads or once it has left this person's sight. */
 const TaskGone = () => (
@@ -14,7 +14,7 @@ const TaskGone = () => (
         hint="It was removed or given to someone else. Go back to see your tasks."
       />
     ) : (
-      <Skeleton />
+      <FirstSync />
     )}
   </Page>
 );

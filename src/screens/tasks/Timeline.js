@@ -1,22 +1,24 @@
 import { noteSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Confirm from '../../components/Confirm';
 import Field from '../../components/Field';
 import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
 import Row from '../../components/Row';
+import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useCan, useIsPending, useLocal, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { colours, space } from '../../theme';
+import { http } from '../../services/http';
+import { colours, radii, space } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import { timelineOf } from '../../utils/timeline';
+import DiscardGuard from './DiscardGuard';
 
 const Entry = ({ entry, zone }) => {
   const isPending = useIsPending(entry.id) && Boolean(entry.text);
@@ -26,8 +28,14 @@ const Entry = ({ entry, zone }) => {
         <Icon name={entry.icon} size={16} />
       </View>
       <View style={styles.words}>
-        <Text kind="secondary">{entry.sentence}</Text>
-        {entry.text ? <Text selectable>{entry.text}</Text> : null}
+        <Text kind="secondary" colour={!entry.text && colours.cream}>
+          {entry.sentence}
+        </Text>
+        {entry.text ? (
+          <Text selectable style={styles.note}>
+            {entry.text}
+          </Text>
+        ) : null}
         <Row wrap>
           <Text kind="caption">{formatWhen(entry.at, zone)}</Text>
           {isPending && <Badge title="Pending sync" colour={colours.warning} />}
@@ -38,52 +46,71 @@ const Entry = ({ entry, zone }) => {
 };
 
 const NoteForm = ({ taskId }) => {
-  const navigation = useNavigation();
   const { run, isPending } = useOperation();
-  const [leaving, setLeaving] = useState(null);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(noteSchema),
     defaultValues: { taskId, text: '' },
   });
-  usePreventRemove(formState.isDirty, ({ data }) => setLeaving(data.action));
   const add = handleSubmit(async (note) => (await run('note.create', note)) && reset());
-  const discard = () => {
-    setLeaving(null);
-    navigation.dispatch(leaving);
-  };
   return (
     <>
       <Field control={control} name="text" label="Note" multiline />
       <Button title="Add note" look="secondary" busy={isPending} onPress={() => add()} />
-      {leaving && (
-        <Confirm
-          title="Discard your note?"
-          message="It has not been added to the task."
-          action="Discard"
-          onConfirm={discard}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      <DiscardGuard
+        unsaved={formState.isDirty}
+        title="Discard your note?"
+        message="It has not been added to the task."
+      />
     </>
   );
 };
 
-const Timeline = ({ task }) => {
+/** Shows the `history` and `notes` that `read(records, kind)` gives. `source` names where it finds them. */
+const Entries = ({ task, source, read }) => {
   const zone = useZone();
-  const mayNote = useCan('task.work', task);
-  const entries = useLocal(['timeline', task.id, zone], ['history', 'notes', 'members', 'locations'], (records) =>
-    timelineOf(task, records.where('history', 'taskId', task.id), records.where('notes', 'taskId', task.id), {
-      person: (userId) => records.where('members', 'userId', userId)[0]?.name ?? 'A former member',
-      site: (id) => records.get('locations', id)?.name ?? 'another site',
-      zone,
-    }),
+  const entries = useLocal(
+    ['timeline', task.id, source, zone],
+    ['history', 'notes', 'members', 'locations'],
+    (records) =>
+      timelineOf(task, read(records, 'history'), read(records, 'notes'), {
+        person: (userId) => records.where('members', 'userId', userId)[0]?.name ?? 'A former member',
+        site: (id) => records.get('locations', id)?.name ?? 'another site',
+        zone,
+      }),
   );
+  return entries.map((entry) => <Entry key={entry.id} entry={entry} zone={zone} />);
+};
+
+const OlderEntries = ({ task }) => {
+  const get = async (kind) => (await http.get(`/tasks/${task.id}/${kind}`)).data.items;
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['older-timeline', task.id],
+    queryFn: async () => {
+      const [history, notes] = await Promise.all([get('history'), get('notes')]);
+      return { history, notes };
+    },
+  });
+  if (data) return <Entries task={task} source="server" read={(_, kind) => data[kind]} />;
+  if (isFetching) return <Skeleton rows={2} />;
+  return (
+    <>
+      <Notice>{error?.message}</Notice>
+      <Button title="Try again" look="secondary" onPress={() => refetch()} />
+    </>
+  );
+};
+
+/** A task that `isOlder` than the device keeps has its timeline on the server, and takes no more notes. */
+const Timeline = ({ task, isOlder }) => {
+  const mayNote = useCan('task.work', task);
   return (
     <Card title="Timeline">
-      {entries.map((entry) => (
-        <Entry key={entry.id} entry={entry} zone={zone} />
-      ))}
-      {mayNote && <NoteForm key={task.id} taskId={task.id} />}
+      {isOlder ? (
+        <OlderEntries task={task} />
+      ) : (
+        <Entries task={task} source="device" read={(records, kind) => records.where(kind, 'taskId', task.id)} />
+      )}
+      {mayNote && !isOlder && <NoteForm key={task.id} taskId={task.id} />}
     </Card>
   );
 };
@@ -98,6 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colours.edge,
   },
+  note: { padding: space.gap, borderRadius: radii.tile, backgroundColor: colours.edge, overflow: 'hidden' },
   words: { flex: 1, gap: 2 },
 });
 

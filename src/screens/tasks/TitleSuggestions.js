@@ -1,25 +1,33 @@
 import { fold } from '@field-service/rules';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import { space } from '../../theme';
-import { latestByTitle } from '../../utils/task-list';
-import { useTasks } from './useTasks';
+import { useTitles } from './useTasks';
 
 const MAX_SUGGESTIONS = 5;
 
 /** Titles used before that match what has been typed. `onChoose` gets the latest task with that title. */
 const TitleSuggestions = ({ control, onChoose }) => {
   const title = useWatch({ control, name: 'title' });
-  const tasks = useTasks();
-  const used = useMemo(() => latestByTitle(tasks).map((task) => ({ task, text: fold(task.title) })), [tasks]);
+  const [chosen, setChosen] = useState(null);
+  const choose = (task) => {
+    setChosen(task.title);
+    onChoose(task);
+  };
   const typed = fold(title.trim());
-  const matches = used.filter(({ task, text }) => task.title !== title && text.includes(typed));
-  if (!matches.length) return null;
+  const matches = useTitles().filter(({ text }) => text.includes(typed));
+  if (!matches.length || title === chosen) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
-      {matches.slice(0, MAX_SUGGESTIONS).map(({ task }) => (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {matches.slice(0, MAX_SUGGESTIONS).map(({ latest: task }) => (
         <Chip
           key={task.id}
           title={task.title}
@@ -27,13 +35,13 @@ const TitleSuggestions = ({ control, onChoose }) => {
           icon="time-outline"
           role="button"
           aria-checked={undefined}
-          onPress={() => onChoose(task)}
+          onPress={() => choose(task)}
         />
       ))}
     </ScrollView>
   );
 };
 
-const styles = StyleSheet.create({ chips: { gap: space.tight } });
+const styles = StyleSheet.create({ strip: { flexGrow: 0 }, chips: { gap: space.tight } });
 
 export default TitleSuggestions;

@@ -1,13 +1,14 @@
 import { counted, taskSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useLocal } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell } from '../../services/toast';
 import { sitesWithOpenTask } from '../../utils/task-list';
 import { changesSomething, taskEdit } from './task-edit';
-import { useChoices, useTasks } from './useTasks';
+import { useTitles } from './useTasks';
 
 const bulkSchema = taskSchema.omit({ locationId: true });
 
@@ -29,17 +30,18 @@ const valuesOf = ({
 
 /** The sites of a bulk action: those chosen that still exist, less any skipped for having the task already. */
 const useBulk = (chosenIds, title) => {
-  const sites = useChoices('locations');
-  const tasks = useTasks();
+  const titles = useTitles();
+  const { siteOf } = useLocal(['tasks', 'sites'], ['locations'], (records) => ({
+    siteOf: (id) => records.get('locations', id),
+  }));
   const [skip, setSkip] = useState(true);
   return useMemo(() => {
     if (!chosenIds) return null;
-    const chosen = new Set(chosenIds);
-    const liveIds = sites.map(({ id }) => id).filter((id) => chosen.has(id));
-    const taken = sitesWithOpenTask(tasks, title);
-    const freeIds = liveIds.filter((id) => !taken.has(id));
-    return { siteIds: skip ? freeIds : liveIds, repeats: liveIds.length - freeIds.length, skip, setSkip };
-  }, [chosenIds, sites, tasks, title, skip]);
+    const live = [...new Set(chosenIds)].map(siteOf).filter((site) => site && !site.deleted);
+    const taken = sitesWithOpenTask(titles, title);
+    const free = live.filter(({ id }) => !taken.has(id));
+    return { sites: skip ? free : live, repeats: live.length - free.length, skip, setSkip };
+  }, [chosenIds, siteOf, titles, title, skip]);
 };
 
 /** Edits `task`, or creates one task, or one at each of `locationIds`. */
@@ -47,7 +49,6 @@ export const useTaskForm = ({ task, locationId, locationIds }) => {
   const navigation = useNavigation();
   const { run, runMany, isPending } = useOperation();
   const [chosenIds, chooseSites] = useState(locationIds);
-  const [leaving, setLeaving] = useState(null);
   const saved = useRef(false);
   const form = useForm({
     resolver: zodResolver(chosenIds ? bulkSchema : taskSchema),
@@ -55,15 +56,11 @@ export const useTaskForm = ({ task, locationId, locationIds }) => {
   });
   const bulk = useBulk(chosenIds, useWatch({ control: form.control, name: 'title' }));
 
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
-    saved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
-
   const store = (values) => {
     if (bulk)
       return runMany(
         'task.create',
-        bulk.siteIds.map((id) => ({ payload: { locationId: id } })),
+        bulk.sites.map(({ id }) => ({ payload: { locationId: id } })),
         values,
       );
     if (!task) return run('task.create', values);
@@ -81,10 +78,5 @@ export const useTaskForm = ({ task, locationId, locationIds }) => {
     navigation.goBack();
   });
 
-  const discard = () => {
-    setLeaving(null);
-    navigation.dispatch(leaving);
-  };
-
-  return { form, bulk, chooseSites, save, isPending, leaving: leaving && { discard, stay: () => setLeaving(null) } };
+  return { form, bulk, chooseSites, save, isPending, isSaved: () => saved.current };
 };

@@ -1,26 +1,21 @@
-import { isOpen } from '@field-service/rules';
 import { useCallback, useMemo, useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
-import { filterTasks, groupTasks, NO_FILTERS, rowsOf } from '../../utils/task-list';
-import { useGroupOf, useTasks } from './useTasks';
+import { taskIndexOf } from '../../utils/task-index';
+import { groupTasks, NO_FILTERS, openTasksIn } from '../../utils/task-list';
+import { useOlderTasks } from './useOlderTasks';
+import { useDueEnds } from './useTasks';
 
-/** The list's filters, rows and selection. `chosenIds` is null unless tasks are being selected. */
+/** The list's filters, groups and selection. `chosen` is null unless tasks are being selected. */
 export const useTaskList = () => {
-  const tasks = useTasks();
-  const groupOf = useGroupOf();
-  const siteOf = useLocal(['tasks', 'sites'], ['locations'], (records) => ({
-    find: (task) => records.get('locations', task.locationId),
-  })).find;
   const [filters, setFilters] = useState(NO_FILTERS);
   const [chosenIds, setChosenIds] = useState(null);
-  const isSelecting = chosenIds !== null;
-
-  const shown = useMemo(
-    () => filterTasks(isSelecting ? tasks.filter(isOpen) : tasks, filters, { siteOf, groupOf }),
-    [tasks, isSelecting, filters, siteOf, groupOf],
-  );
-  const groups = useMemo(() => groupTasks(shown, groupOf), [shown, groupOf]);
-  const rows = useMemo(() => rowsOf(groups), [groups]);
+  const ends = useDueEnds();
+  const { held, hasTasks } = useLocal(['tasks', 'list', filters, ends], ['tasks', 'locations'], (records) => {
+    const index = taskIndexOf(records);
+    return { held: groupTasks(index, filters, ends), hasTasks: index.tasks.length > 0 };
+  });
+  const older = useOlderTasks(filters, ends);
+  const groups = useMemo(() => ({ ...held, done: held.done.concat(older.tasks) }), [held, older.tasks]);
 
   const toggle = useCallback((id) => {
     setChosenIds((before) => {
@@ -29,13 +24,12 @@ export const useTaskList = () => {
       return ids;
     });
   }, []);
-  const choose = (some) => setChosenIds(some && new Set(some.map(({ id }) => id)));
-  const chooseMatching = (wanted) => {
-    setFilters(wanted);
-    choose(filterTasks(tasks, wanted, { siteOf, groupOf }));
-  };
-  // An action never reaches a task that the filters hide.
-  const chosen = chosenIds && shown.filter(({ id }) => chosenIds.has(id));
+  const choose = useCallback((tasks) => setChosenIds(tasks && new Set(tasks.map(({ id }) => id))), []);
+  // An action never reaches a task that the filters hide, or that has been completed meanwhile.
+  const chosen = useMemo(
+    () => chosenIds && openTasksIn(groups).filter(({ id }) => chosenIds.has(id)),
+    [chosenIds, groups],
+  );
 
-  return { tasks, shown, groups, rows, siteOf, filters, setFilters, chosenIds, chosen, toggle, choose, chooseMatching };
+  return { groups, hasTasks, older, filters, setFilters, chosenIds, chosen, toggle, choose };
 };

@@ -1,0 +1,17 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import Confirm from '../../components/Confirm';
+
+/** While `unsaved`, asks before the screen is left. `isSaved()` lets a save leave without waiting for a redraw. */
+const DiscardGuard = ({ unsaved, isSaved, ...words }) => {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(unsaved, ({ data }) => (isSaved?.() ? navigation.dispatch(data.action) : setLeaving(data.action)));
+  const discard = () => {
+    setLeaving(null);
+    navigation.dispatch(leaving);
+  };
+  return leaving && <Confirm {...words} action="Discard" onConfirm={discard} onClose={() => setLeaving(null)} />;
+};
+
+export default DiscardGuard;

@@ -1,0 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
+import Button from '../../components/Button';
+import { http } from '../../services/http';
+import { warn } from '../../services/toast';
+
+/** The device does not hold this task, so the server is asked directly. The next sync then brings it. */
+const ReopenOlder = ({ task, style }) => {
+  const { mutate, isPending, isSuccess } = useMutation({
+    mutationFn: () => http.post(`/tasks/${task.id}/status`, { from: task.status, status: 'active' }),
+    onError: ({ message }) => warn(message),
+  });
+  const busy = isPending || isSuccess;
+  return <Button title="Reopen" icon="refresh" look="secondary" busy={busy} style={style} onPress={() => mutate()} />;
+};
+
+export default ReopenOlder;

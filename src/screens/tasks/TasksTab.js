@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMe, useNow } from '../../hooks/useLocal';
+import { useRecords } from '../../stores/records.store';
+import { colours } from '../../theme';
+import { countOverdue } from '../../utils/task-list';
+import TaskListScreen from './TaskListScreen';
+
+// The badge waits for changes to settle, so that it takes nothing from start-up or from a first sync.
+const SETTLE_MS = 500;
+const MOST_ON_BADGE = 99;
+
+const OverdueBadge = ({ navigation }) => {
+  const userId = useMe()?.userId;
+  const now = useNow();
+  const version = useRecords(({ versions }) => versions.tasks);
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setCount(countOverdue(useRecords.getState().records, userId, now)), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [userId, now, version]);
+  useEffect(() => {
+    const tabBarBadge = count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : count || undefined;
+    navigation.setOptions({ tabBarBadge, tabBarBadgeStyle: styles.badge });
+  }, [navigation, count]);
+  return null;
+};
+
+/** Mounted at start-up for its badge. The list, and the index behind it, wait until the tab is first opened. */
+const TasksTab = ({ navigation, route }) => {
+  const [opened, setOpened] = useState(navigation.isFocused);
+  useEffect(() => navigation.addListener('focus', () => setOpened(true)), [navigation]);
+  return (
+    <>
+      <OverdueBadge navigation={navigation} />
+      {opened && <TaskListScreen navigation={navigation} route={route} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ badge: { end: -12, backgroundColor: colours.danger, color: colours.onCream } });
+
+export default TasksTab;
