@@ -33,7 +33,9 @@ const Select = ({ label, options, value, onChange, error, chip }) => {
     <View style={styles.field}>
       <Text kind="secondary">{label}</Text>
       <Touch label={label} accessibilityHint={chosen} style={styles.box} onPress={() => setOpen(true)}>
-        <Text style={styles.value}>{chosen ?? 'Choose…'}</Text>
+        <Text numberOfLines={2} style={styles.value}>
+          {chosen ?? 'Choose…'}
+        </Text>
         <Icon name="chevron-down" />
       </Touch>
       {error ? (

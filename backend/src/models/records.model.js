@@ -9,7 +9,7 @@ const REPORTED = {
 
 const LOOKUPS = {
   members: [['userId']],
-  locations: [['regionId'], ['codeKey']],
+  locations: [['regionId'], ['codeKey'], ['address']],
   tasks: [['locationId'], ['assigneeId', 'seq'], REPORTED.tasks],
   notes: [['taskId'], ['readerId', 'seq']],
   history: [['taskId'], ['readerId', 'seq']],

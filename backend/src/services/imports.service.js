@@ -13,8 +13,9 @@ const workers = new Piscina({
   filename: new URL('imports.worker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 2,
-  idleTimeout: 20_000,
-  resourceLimits: { maxOldGenerationSizeMb: 1536 },
+  // A worker gives its memory back only by ending.
+  idleTimeout: 3_000,
+  resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1536 },
 });
 
 const inWorker = async (name, task) => {

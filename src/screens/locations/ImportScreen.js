@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useCan } from '../../hooks/useLocal';
+import FileExample from './import/FileExample';
 import ImportPreview from './import/ImportPreview';
 import ImportProgress from './import/ImportProgress';
 import ImportSummary from './import/ImportSummary';
@@ -11,14 +12,16 @@ import RejectedRows from './import/RejectedRows';
 import { useImport } from './import/useImport';
 
 const Start = ({ flow: { picking } }) => (
-  <EmptyState
-    icon="document-text"
-    title="Add sites from a spreadsheet"
-    hint="Choose a CSV or XLSX file with a name, latitude and longitude for each site. You can check it before anything is saved."
-  >
+  <>
+    <EmptyState
+      icon="document-text"
+      title="Add sites from a spreadsheet"
+      hint="Choose a CSV or XLSX file. You can check it before anything is saved."
+    />
+    <FileExample />
     <Notice>{picking.error?.message}</Notice>
     <Button title="Choose file" icon="folder-open-outline" onPress={() => picking.mutate()} />
-  </EmptyState>
+  </>
 );
 
 const Result = ({ report, onDone }) => (

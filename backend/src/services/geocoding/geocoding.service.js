@@ -5,19 +5,18 @@ import { findTowns } from './towns.js';
 import { keyOf } from './words.js';
 
 const MAX_RESULTS = 8;
-const CELLS_PER_DEGREE = 4;
+const SITES_SAMPLED = 500;
 const TOWN_REACH_KM = 50;
 
 const sites = () => RECORDS.locations.collection;
 
-/** One point for each cell of about 25 km that holds any of the workspace's sites. */
-const spreadOf = (workspaceId) => {
-  const cell = ['$lat', '$lng'].map((axis) => ({ $floor: { $multiply: [axis, CELLS_PER_DEGREE] } }));
-  const points = { _id: cell, lat: { $avg: '$lat' }, lng: { $avg: '$lng' } };
-  return sites()
-    .aggregate([{ $match: { workspaceId, deleted: false } }, { $group: points }])
+// Ids are random, so the first by id are a fair sample, and the same one each time.
+const sampleOf = (workspaceId) =>
+  sites()
+    .find({ workspaceId, deleted: false }, { projection: { _id: 0, lat: 1, lng: 1 } })
+    .sort({ id: 1 })
+    .limit(SITES_SAMPLED)
     .toArray();
-};
 
 const isStreet = (key) => /\d/.test(key) && /\p{L}{3}/u.test(key) && key.includes(' ');
 
@@ -32,7 +31,11 @@ const sitesAt = async (workspaceId, address, town) => {
   // Addresses that match have the same first number, which spares reading most of them.
   const [number] = /\d+/.exec(wanted) ?? [];
   const similar = new RegExp(number ? `^\\D*${number}(\\D|$)` : '^\\D+$');
-  const options = { projection: { _id: 0, name: 1, address: 1, lat: 1, lng: 1 }, batchSize: 1_000 };
+  const options = {
+    projection: { _id: 0, name: 1, address: 1, lat: 1, lng: 1 },
+    hint: { workspaceId: 1, address: 1 },
+    batchSize: 1_000,
+  };
   const found = [];
   for await (const site of sites().find({ workspaceId, deleted: false, address: similar }, options))
     if (matches(site) && found.push(site) === MAX_RESULTS) break;
@@ -45,7 +48,7 @@ export const findAddress = async (workspaceId, address) => {
   if (point) return [{ label: writePoint(point), ...point, precision: 'exact' }];
   if (address.length > LIMITS.address || /^https?:/i.test(address) || !keyOf(address)) return [];
 
-  const [gazetteer, near] = await Promise.all([openGazetteer(), spreadOf(workspaceId)]);
+  const [gazetteer, near] = await Promise.all([openGazetteer(), sampleOf(workspaceId)]);
   const towns = findTowns(gazetteer, address, near);
   // A site whose address is only a town's name says nothing about where another site in that town is.
   const known = towns[0]?.isWholeAddress ? [] : await sitesAt(workspaceId, address, towns[0]);

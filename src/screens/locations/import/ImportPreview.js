@@ -49,7 +49,11 @@ const ImportPreview = ({ flow }) => {
         {reading.headers ? (
           <ColumnChoices reading={reading} choices={choices} onChoose={choose} />
         ) : (
-          preview.isPending && <Skeleton />
+          preview.isPending && (
+            <View style={styles.unpadded}>
+              <Skeleton />
+            </View>
+          )
         )}
         {hasReport && <SampleSites sites={reading.sample} />}
         {hasReport && <RejectedRows rows={reading.rejected} />}
@@ -61,6 +65,7 @@ const ImportPreview = ({ flow }) => {
 
 const styles = StyleSheet.create({
   content: { ...surfaces.column, padding: space.gutter, gap: space.gutter },
+  unpadded: { margin: -space.gutter },
   footer: { borderTopWidth: 1, borderTopColor: colours.edge },
 });
 
