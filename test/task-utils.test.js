@@ -166,7 +166,11 @@ test('whatever changes, the index kept up to date lists what a new one would', (
           records.set('tasks', id, undefined),
     ),
     anySite.map((record) => (records) => records.apply([{ kind: 'locations', record }])),
-    fc.constantFrom((records) => records.rollBack(), taskIndexOf),
+    fc.constantFrom(
+      (records) => records.rollBack(),
+      taskIndexOf,
+      (records) => taskIndexOf(records).prepare(2),
+    ),
   );
   const rows = ({ tasks, titles, sites }) => tasks.map((one, at) => [one, titles[at], sites[at]]);
   const times = ({ tasks }) => tasks.map((one) => (one.status === 'completed' ? one.completedAt : one.dueAt));
@@ -175,6 +179,7 @@ test('whatever changes, the index kept up to date lists what a new one would', (
     taskIndexOf(records);
     steps.forEach((run) => run(records));
     const [kept, fresh] = [taskIndexOf(records), new TaskIndex(records)];
+    [kept, fresh].forEach((index) => index.prepare());
     expect(times(kept)).toEqual(times(fresh));
     expect(rows(kept)).toEqual(expect.arrayContaining(rows(fresh)));
   });

@@ -29,8 +29,8 @@ const factsOf = ({ name = '', code, regionId } = {}) => ({
 });
 
 /**
- * A record set's `tasks` in list order. At the same places, `titles` holds each one's folded title and `sites` its
- * site's `{text, regionId}`, so that a filter looks nothing up.
+ * A record set's `tasks` in list order. At the same places, as far as `prepare` has come, `titles` holds each one's
+ * folded title and `sites` its site's `{text, regionId}`, so that a filter looks nothing up.
  */
 export class TaskIndex {
   constructor(records, tasks = records.all('tasks')) {
@@ -42,8 +42,8 @@ export class TaskIndex {
 
   build(tasks) {
     this.tasks = sorted(tasks);
-    this.titles = this.tasks.map(({ title }) => this.titleOf(title));
-    this.sites = this.tasks.map(({ locationId }) => this.siteOf(locationId));
+    this.titles = [];
+    this.sites = [];
     /** For each task changed since `catchUp`, the version that the index holds. */
     this.outdated = new Map();
   }
@@ -54,6 +54,15 @@ export class TaskIndex {
 
   siteOf(id) {
     return this.siteFacts.get(id) ?? this.siteFacts.set(id, factsOf(this.records.get('locations', id))).get(id);
+  }
+
+  /** Fills in `titles` and `sites` for up to `count` more tasks. Returns whether any are left. */
+  prepare(count = Infinity) {
+    for (const task of this.tasks.slice(this.sites.length, this.sites.length + count)) {
+      this.titles.push(this.titleOf(task.title));
+      this.sites.push(this.siteOf(task.locationId));
+    }
+    return this.sites.length < this.tasks.length;
   }
 
   /** How many tasks rank before `rank`. */
@@ -80,6 +89,7 @@ export class TaskIndex {
     // With a character added, a rank comes after all its ties.
     const to = from >= 0 && rankOf(before) === rankOf(task) ? from : this.countBefore(`${rankOf(task)}!`);
     this.tasks.splice(to, 0, task);
+    if (to > this.sites.length) return;
     this.titles.splice(to, 0, this.titleOf(task.title));
     this.sites.splice(to, 0, this.siteOf(task.locationId));
   }

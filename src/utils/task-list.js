@@ -34,6 +34,7 @@ const tasksBetween = ({ tasks, titles, sites }, from, to, { assigneeId, status, 
 export const groupTasks = (index, filters, ends) => {
   const { due } = filters;
   const rankAfter = { ...ends, later: UNDATED, none: COMPLETED };
+  if (filters.regionId || filters.search) index.prepare();
   const groups = {};
   let from = 0;
   for (const group of Object.keys(GROUP_LABELS)) {
