@@ -11,7 +11,7 @@ const AssigneeChooser = ({ except, ...props }) => {
       title: name,
       detail: `${formatCount(pending + active)} open · ${formatCount(overdue)} overdue`,
     }));
-  return <Chooser options={options} {...props} />;
+  return <Chooser {...props} options={options} />;
 };
 
 export default AssigneeChooser;

@@ -3,10 +3,10 @@ import { useMemo, useState } from 'react';
 import Button from '../../components/Button';
 import Chooser from '../../components/Chooser';
 import Notice from '../../components/Notice';
+import Select from '../../components/Select';
 import { useRecord } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
-import PickField from './PickField';
 import { useChoices } from './useTasks';
 
 const SitePicker = (props) => {
@@ -20,7 +20,7 @@ const SitePicker = (props) => {
       })),
     [sites],
   );
-  return <Chooser options={options} {...props} />;
+  return <Chooser {...props} options={options} />;
 };
 
 const RegionPicker = ({ onChoose, onClose }) => {
@@ -50,7 +50,12 @@ const SiteField = ({ onChooseMany, ...props }) => {
     return <Notice colour={colours.warning}>A task needs a site. Add one on the Map tab first.</Notice>;
   return (
     <>
-      <PickField label="Site" icon="location-outline" chosen={site?.name} Picker={SitePicker} {...props} />
+      <Select
+        label="Site"
+        options={site ? [{ value: site.id, title: site.name }] : []}
+        Picker={SitePicker}
+        {...props}
+      />
       {onChooseMany && !site && (
         <Button title="Choose a whole region" icon="layers-outline" look="secondary" onPress={() => setOpen(true)} />
       )}

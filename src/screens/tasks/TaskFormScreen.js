@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
+import Select from '../../components/Select';
 import { useNameOf, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
 import ActionPage from './ActionPage';
@@ -12,7 +13,6 @@ import AssigneeChooser from './AssigneeChooser';
 import BulkPreview from './BulkPreview';
 import DiscardGuard from './DiscardGuard';
 import DueField from './DueField';
-import PickField from './PickField';
 import ReminderField from './ReminderField';
 import SiteField from './SiteField';
 import TaskGone from './TaskGone';
@@ -32,7 +32,7 @@ const TaskForm = ({ onBack, ...subject }) => {
   const assignee = useInput(control, 'assigneeId');
   const due = useInput(control, 'dueAt');
   const reminder = useInput(control, 'reminderOffsetMin');
-  const assigneeName = useNameOf(assignee.value) ?? 'Unassigned';
+  const chosenPerson = { value: assignee.value, title: useNameOf(assignee.value) ?? 'Unassigned' };
   const isTakenOver = task?.status === 'active' && assignee.value !== task.assigneeId;
   const scroller = useRef(null);
   const suggested = useRef('');
@@ -76,7 +76,7 @@ const TaskForm = ({ onBack, ...subject }) => {
       ) : (
         <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />
       )}
-      <PickField label="Assignee" icon="person-outline" chosen={assigneeName} Picker={AssigneeChooser} {...assignee} />
+      <Select label="Assignee" options={[chosenPerson]} Picker={AssigneeChooser} {...assignee} />
       <Notice colour={colours.warning}>{isTakenOver && 'Reassigning an active task returns it to pending.'}</Notice>
       <DueField {...due} />
       {due.value ? <ReminderField {...reminder} /> : null}

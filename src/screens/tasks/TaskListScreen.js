@@ -1,5 +1,6 @@
 import { formatCount, horizonAt, nowInstant } from '@field-service/rules';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -9,6 +10,7 @@ import { useCan, useMe, useReady } from '../../hooks/useLocal';
 import { findMe } from '../../services/position';
 import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
+import { space } from '../../theme';
 import { countOpen, NO_FILTERS, openTasksIn } from '../../utils/task-list';
 import BulkBar from './BulkBar';
 import FirstSync from './FirstSync';
@@ -37,6 +39,12 @@ const AskForPosition = () =>
   usePosition(({ access }) => access === 'unasked') && (
     <Button title="Show distances" icon="locate-outline" look="link" onPress={() => findMe()} />
   );
+
+const NoneCompleted = () => (
+  <Text kind="secondary" centred style={styles.none}>
+    No completed tasks match so far.
+  </Text>
+);
 
 const ShowOlder = ({ error, hasMore, isFetching, showMore }) => (
   <>
@@ -103,7 +111,7 @@ const TaskListScreen = ({ navigation, route }) => {
   const header = hasTasks && (
     <>
       <TaskFilters filters={filters} onChange={setFilters} />
-      {!chosen && <TaskTiles groups={groups} filters={filters} onChange={setFilters} />}
+      <TaskTiles groups={groups} filters={filters} onChange={setFilters} />
       {!chosen && isMine && <TodaysRoute groups={groups} />}
       {!chosen && isMine && <AskForPosition />}
     </>
@@ -133,7 +141,7 @@ const TaskListScreen = ({ navigation, route }) => {
           isMine={isMine}
           maySelect={mayEdit}
           header={header}
-          empty={empty}
+          empty={older.isOffered ? <NoneCompleted /> : empty}
           footer={older.isOffered && <ShowOlder {...older} />}
         />
       ) : (
@@ -143,5 +151,7 @@ const TaskListScreen = ({ navigation, route }) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ none: { padding: space.dialog } });
 
 export default TaskListScreen;

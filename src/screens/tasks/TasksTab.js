@@ -6,19 +6,29 @@ import { colours } from '../../theme';
 import { countOverdue } from '../../utils/task-list';
 import TaskListScreen from './TaskListScreen';
 
-// The badge waits for changes to settle, so that it takes nothing from start-up or from a first sync.
-const SETTLE_MS = 500;
+// The badge follows a moment behind, so that it takes nothing from start-up or from a first sync.
+const DELAY_MS = 500;
 const MOST_ON_BADGE = 99;
 
 const OverdueBadge = ({ navigation }) => {
   const userId = useMe()?.userId;
   const now = useNow();
-  const version = useRecords(({ versions }) => versions.tasks);
   const [count, setCount] = useState(0);
   useEffect(() => {
-    const timer = setTimeout(() => setCount(countOverdue(useRecords.getState().records, userId, now)), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [userId, now, version]);
+    let timer = null;
+    const recount = () => {
+      timer = null;
+      const { ready, records } = useRecords.getState();
+      setCount(ready ? countOverdue(records, userId, now) : 0);
+    };
+    const soon = () => (timer ??= setTimeout(recount, DELAY_MS));
+    const unsubscribe = useRecords.subscribe(soon);
+    soon();
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [userId, now]);
   useEffect(() => {
     const tabBarBadge = count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : count || undefined;
     navigation.setOptions({ tabBarBadge, tabBarBadgeStyle: styles.badge });
