@@ -56,7 +56,7 @@ const doTheMainJob = async (url) => {
 const installAndUse = async (t, name, source) => {
   const home = join(folder, name);
   mkdirSync(home);
-  await npm(home, 'install', '--global', '--install-links', '--prefix', home, source);
+  await npm(home, 'install', '--global', '--prefix', home, source);
   assert.equal(existsSync(join(home, 'lib/node_modules', NAME, 'node_modules/react-native')), false);
 
   const { run, serve } = commandWith({ DATA_DIR: 'data' }, { program: [join(home, 'bin', NAME)], cwd: home });
