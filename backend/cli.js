@@ -16,7 +16,7 @@ Settings, from the environment
   MONGODB_URI   A replica set to use in place of the private database.
   MONGOD_BIN    The mongod that runs the private database.
   TRUST_PROXY   How many reverse proxies stand in front. Default: 0.
-  MAP_TILE_URL  Your own tile server, for the browser's map.`;
+  MAP_TILE_URL  Your own tile server, for the browser's map. MAP_TILE_CREDIT is its attribution.`;
 
 // Loaded on demand, so that help comes at once.
 const maintenance = (task) => async (argument) => {
@@ -41,7 +41,7 @@ const isUnderstood = COMMANDS[name]?.argumentCounts?.includes(rest.length) && !r
 if (name === 'help' || words.includes('--help') || words.includes('-h')) {
   console.log(HELP);
 } else if (!isUnderstood) {
-  console.error(`"${words.join(' ')}" is not a complete command.\n\n${HELP}`);
+  console.error(`Not understood: ${words.join(' ')}\n\n${HELP}`);
   process.exitCode = 2;
 } else {
   try {

@@ -12,7 +12,7 @@ const SITES = 900;
 const url = await runServer({
   dataDir: throwawayFolder(),
   mongoUri: undefined,
-  port: Number(process.env.PORT ?? 4001),
+  port: Number(process.env.PORT || 4001),
 });
 const password = randomBytes(6).toString('hex');
 
@@ -20,16 +20,15 @@ const people = [];
 for (const role of ROLES) {
   const account = { name: `Demo ${role}`, email: `${role}@example.com`, password };
   const { token, user } = (await clientOf(url).post('/auth/register', account)).body;
-  const person = { ...clientOf(url, token), user, role };
+  const person = { ...clientOf(url, token), user, role, outbox: [] };
   if (people.length) await person.post('/workspaces/join', (await people[0].post('/invites', { role })).body);
   else await person.post('/workspaces', { name: 'Demo Grid', timeZone: 'Europe/London' });
   people.push(person);
 }
 
-const items = [];
-const add = (op, fields) => {
+const add = (op, fields, person = people[0]) => {
   const payload = { id: randomUUID(), ...fields };
-  items.push({ id: randomUUID(), op, payload, createdAt: nowInstant() });
+  person.outbox.push({ id: randomUUID(), op, payload, createdAt: nowInstant() });
   return payload.id;
 };
 const pick = (list) => list[Math.floor(Math.random() * list.length)];
@@ -43,14 +42,21 @@ for (let number = 1; number <= SITES; number += 1) {
   const locationId = add('location.create', site);
   if (number % 4) continue;
   const dueAt = toInstant(Date.now() + around(3, 7) * DAY_MS);
-  const id = add('task.create', { title: pick(TITLES), locationId, assigneeId: pick(people).user.id, dueAt });
+  const assignee = pick(people);
+  const id = add('task.create', { title: pick(TITLES), locationId, assigneeId: assignee.user.id, dueAt });
   if (number % 8) continue;
-  add('task.status', { id, status: 'active' });
+  add('task.status', { id, status: 'active' }, assignee);
   if (number % 16) continue;
-  add('task.status', { id, status: 'completed' });
-  add('visit.create', { locationId, taskId: id, outcome: 'done', ...position });
+  add('task.status', { id, status: 'completed' }, assignee);
+  add('visit.create', { locationId, taskId: id, outcome: 'done', ...position }, assignee);
 }
-while (items.length) await people[0].post('/sync', { sentAt: nowInstant(), items: items.splice(0, LIMITS.batchItems) });
+for (const { outbox, post } of people) {
+  while (outbox.length) {
+    const { body } = await post('/sync', { sentAt: nowInstant(), items: outbox.splice(0, LIMITS.batchItems) });
+    const error = body.error ?? body.results.find((result) => result.error)?.error;
+    if (error) throw new Error(`The demo's records were refused: ${error.message}`);
+  }
+}
 
 console.log('This workspace is generated, and is gone when you stop the server. Sign in as:');
 people.forEach(({ role, user }) => console.log(`  ${role.padEnd(7)} ${user.email.padEnd(19)} ${password}`));
