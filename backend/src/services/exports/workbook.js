@@ -5,8 +5,9 @@ import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 import { HEADERS } from './tables.js';
 
 const WIDTHS = [18, 32, 20, 24, 14, 36, 60];
-const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left', vertical: 'top' } };
-const TEXT_STYLE = { alignment: { vertical: 'top', wrapText: true } };
+const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left' } };
+// Not wrapped: LibreOffice leaves these rows one line high, and would print their lines over each other.
+const TEXT_STYLE = {};
 const PAGE = { orientation: 'landscape', fitToPage: true, fitToWidth: 1, fitToHeight: 0 };
 const QUICK_ZIP = { zlib: { level: 1 } };
 
