@@ -1,23 +1,10 @@
 import assert from 'node:assert/strict';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { after, test } from 'node:test';
-import { startPrivateDatabase } from '../src/config/private-database.config.js';
+import { test } from 'node:test';
 import { RECORDS } from '../src/models/records.model.js';
 import { clientOf, newAdmin, newMember } from './support/client.js';
-import { startStandIn } from './support/stand-in.js';
-import { throwawayFolder } from './support/throwaway.js';
+import { startTwoServers } from './support/two-servers.js';
 
-const database = await startPrivateDatabase(throwawayFolder());
-const settings = { mongoUri: database.uri, dbName: 'imports' };
-const { url, stop } = await startStandIn(settings);
-const other = fork('backend/test/support/stand-in-process.js', [JSON.stringify(settings)], { execArgv: [] });
-const [otherUrl] = await once(other, 'message');
-after(async () => {
-  other.disconnect();
-  await Promise.all([once(other, 'exit'), stop()]);
-  await database.stop();
-});
+const [url, otherUrl] = await startTwoServers();
 
 const send = (person, file, query = {}) =>
   person.post(`/imports/locations?${new URLSearchParams(query)}`, Buffer.from(file));

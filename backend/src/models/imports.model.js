@@ -8,4 +8,6 @@ export const ImportProgress = defineModel(
     [{ workspaceId: 1, id: 1 }, UNIQUE],
     [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
   ],
+  // A figure may be lost in a crash, so the import does not wait for the disk.
+  { writeConcern: { w: 1, j: false } },
 );

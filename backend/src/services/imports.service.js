@@ -106,7 +106,7 @@ export const importLocations = async (member, file, progressId) => {
 
 /** `{saved, total}` of the import that was given this id, once it has begun to save. */
 export const progressOf = async ({ workspaceId }, id) => {
-  const progress = await ImportProgress.findOne({ workspaceId, id }).lean();
+  const progress = await ImportProgress.findOne({ workspaceId, id }).readConcern('local').lean();
   if (!progress) throw new Refusal('not_found', { what: 'import' });
   return { saved: progress.saved, total: progress.total };
 };
