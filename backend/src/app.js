@@ -4,15 +4,17 @@ import express from 'express';
 import helmet from 'helmet';
 import { answerFailure } from './middleware/errors.middleware.js';
 import api from './routes/api.routes.js';
+import { basemapRoutes } from './routes/basemap.routes.js';
 
-export const createApp = ({ signingKey, passwordCost, proxyHops, webDir }) => {
+export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, mapTiles }) => {
   const app = express().set('etag', false).set('trust proxy', proxyHops);
   Object.assign(app.locals, { signingKey, passwordCost });
-  // HTTPS is the reverse proxy's job, and a trial on a local network has none.
-  app.use(
-    helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }),
-    compression({ level: 2 }),
-  );
+  const directives = {
+    // HTTPS is the reverse proxy's job, and a trial on a local network has none.
+    upgradeInsecureRequests: null,
+    imgSrc: ["'self'", 'data:', ...(mapTiles ? [mapTiles.source] : [])],
+  };
+  app.use(helmet({ contentSecurityPolicy: { directives } }), compression({ level: 2 }));
   app.use('/api', (req, res, next) => {
     res.set('Cache-Control', 'no-store');
     next();
@@ -20,6 +22,7 @@ export const createApp = ({ signingKey, passwordCost, proxyHops, webDir }) => {
   app.use('/api', api, () => {
     throw new Refusal('not_found', { what: 'address' });
   });
+  app.use('/basemap', basemapRoutes(mapTiles));
   app.use(express.static(webDir));
   app.use(answerFailure);
   return app;

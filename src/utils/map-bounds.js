@@ -12,14 +12,16 @@ export const WORLD = { west: -170, east: 170, south: -55, north: 72 };
 /** The same meridian, as the first longitude at or east of `west`. */
 export const eastOf = (west, lng) => lng - 360 * Math.floor((lng - west) / 360);
 
-export const isInside = ({ west, east, south, north }, { lat, lng }) =>
-  lat >= south && lat <= north && eastOf(west, lng) <= east;
-
 export const wrapLng = (lng) => eastOf(-180, lng);
+
+/** The same meridian, as the longitude closest to `other`. */
+export const nearestTo = (other, lng) => eastOf(other - 180, lng);
 
 /** Distance north of the equator on a Mercator map, in the unit of one degree of longitude. */
 export const mercatorY = (lat) =>
   Math.log(Math.tan(Math.PI / 4 + (Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS) / 2)) / RADIANS;
+
+export const latitudeOf = (y) => Math.atan(Math.sinh(y * RADIANS)) / RADIANS;
 
 /** The narrowest bounds that show every point with a margin, going round the globe whichever way is shorter. */
 export const fitBounds = (points) => {
@@ -46,12 +48,6 @@ export const boundsAround = ({ lat, lng }, metres) => {
   const up = metres / METRES_PER_DEGREE;
   const across = Math.min(90, up / Math.cos(lat * RADIANS));
   return { west: lng - across, east: lng + across, south: Math.max(-90, lat - up), north: Math.min(90, lat + up) };
-};
-
-/** What a pin's own map shows: its circle, or failing that the surroundings of `fallbackCentre`. */
-export const boundsForPin = (point, radiusM, fallbackCentre) => {
-  if (point) return boundsAround(point, Math.max(radiusM * 2, 500));
-  return fallbackCentre ? boundsAround(fallbackCentre, 20_000) : WORLD;
 };
 
 export const regionOf = ({ west, east, south, north }) => ({

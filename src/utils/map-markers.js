@@ -1,12 +1,13 @@
 import { counted, distanceM, formatCount, TASK_STATUSES } from '@field-service/rules';
-import { eastOf, mercatorY } from './map-bounds';
-import { groupByRegion } from './site-search';
+import { eastOf, fitBounds, latitudeOf, mercatorY, nearestTo } from './map-bounds';
+import { NO_REGION } from './site-search';
+import { groupOf, sitesIn } from './site-tree';
 
 export const MAX_MARKERS = 150;
-const CELL_PX = 48;
-const TOUCHING_PX = 46;
+const SPACING_PX = 50;
 const REACH_PX = 30;
 const SAME_SPOT_M = 30;
+const NARROW_DEGREES = 10;
 
 /** What a map of this size shows when fitted to the bounds. `scale` is in points per degree of longitude. */
 export const viewportOf = ({ west, east, south, north }, { width, height }) => {
@@ -17,76 +18,130 @@ export const viewportOf = ({ west, east, south, north }, { width, height }) => {
   return { west: x - across, east: x + across, bottom: y - up, top: y + up, scale };
 };
 
-const markerOf = ({ sites, lat, lng }, region) => {
-  if (sites.length === 1 && !region) {
-    const [site] = sites;
-    const label = `${site.name}, ${site.status}${site.overdue ? ', overdue' : ''}`;
-    return { key: `${site.id} ${label}`, label, lat, lng, site, sites };
+/** The largest parts of the group that lie wholly in view and are at most `largest` degrees across. */
+const partsInView = (group, viewport, largest = Infinity) => {
+  const { bottom, top } = viewport;
+  const found = [];
+  const collect = (part, west, east) => {
+    if (part.east < west || part.west >= east || part.top < bottom || part.bottom > top) return;
+    const isInside = part.west >= west && part.east < east && part.bottom >= bottom && part.top <= top;
+    if (isInside && part.east - part.west <= largest && part.top - part.bottom <= largest) found.push(part);
+    else for (let index = 0; index < part.parts.length; index += 1) collect(part.parts[index], west, east);
+  };
+  const west = eastOf(-180, viewport.west);
+  const east = west + viewport.east - viewport.west;
+  if (group) collect(group, west, east);
+  // What lies past the 180° meridian.
+  if (group && east > 180) collect(group, -180, Math.min(west, east - 360));
+  return found;
+};
+
+export const sitesWithin = (group, { west, east, south, north }) =>
+  sitesIn({ parts: partsInView(group, { west, east, bottom: mercatorY(south), top: mercatorY(north) }) });
+
+const addTo = (lists, key, value) => (lists.has(key) ? lists.get(key).push(value) : lists.set(key, [value]));
+const joined = (parts) => (parts.length > 1 ? groupOf(parts) : parts[0]);
+const largestFirst = (a, b) => b.group.count - a.group.count;
+
+const markerOf = ({ key, group, x, y, region }) => {
+  if (!group.parts && !region) {
+    const label = `${group.name}, ${group.status}${group.overdue ? ', overdue' : ''}`;
+    return { key: group.id, label, name: group.name, lat: group.lat, lng: x, group, site: group };
   }
-  const mix = { pending: 0, active: 0, completed: 0 };
-  sites.forEach((site) => (mix[site.status] += 1));
-  const parts = TASK_STATUSES.filter((status) => mix[status]).map((status) => `${formatCount(mix[status])} ${status}`);
-  const label = `${region?.name ?? 'Cluster'}, ${counted(sites.length, 'site')}: ${parts.join(', ')}`;
-  const { name, colour } = region ?? {};
-  return { key: `${sites[0].id} ${label} ${colour}`, label, lat, lng, sites, mix, name, colour };
+  const { count, pending, active, overdue } = group;
+  const mix = { pending, active, completed: count - pending - active, overdue };
+  const parts = [...TASK_STATUSES, 'overdue'].filter((one) => mix[one]).map((one) => `${formatCount(mix[one])} ${one}`);
+  const label = `${region?.name ?? 'Cluster'}, ${counted(count, 'site')}: ${parts.join(', ')}`;
+  return { key, label, name: region?.name, lat: latitudeOf(y), lng: x, group, count, mix, region };
 };
 
-const gather = (group, sites, lat, lng) => {
-  const share = sites.length / (group.sites.length + sites.length);
-  group.lat += (lat - group.lat) * share;
-  group.lng += (lng - group.lng) * share;
-  for (const site of sites) group.sites.push(site);
-};
-
-const pointsApart = (a, b, scale) => Math.hypot(a.lng - b.lng, mercatorY(a.lat) - mercatorY(b.lat)) * scale;
-
-// Neighbouring cells can have their centres side by side, where one marker would hide the other.
-const withoutOverlaps = (cells, scale) => {
+/** Each cell that would touch a fuller one joins it, until few enough are left. */
+const spacedOut = (cells, spacing) => {
   const kept = [];
-  for (const cell of cells.sort((a, b) => b.sites.length - a.sites.length)) {
+  for (const cell of cells) {
+    const { x, y } = cell;
     const near = kept.find(
-      (other) => Math.abs(other.lng - cell.lng) * scale < TOUCHING_PX && pointsApart(other, cell, scale) < TOUCHING_PX,
+      (other) => (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < spacing * spacing,
     );
-    if (near) for (const site of cell.sites) near.sites.push(site);
-    else kept.push(cell);
+    if (near) near.parts.push(cell.group);
+    else kept.push({ key: cell.key, x, y, parts: [cell.group] });
   }
-  return kept;
+  return kept.length > MAX_MARKERS ? spacedOut(cells, spacing * 1.2) : kept;
 };
 
-/** Pins and clusters for the sites in view, in one pass. Cells are fixed to the globe, so panning keeps them. */
-export const clusterSites = (sites, { west, east, bottom, top, scale }) => {
-  let side = 2 ** (Math.ceil(Math.log2(CELL_PX / scale) * 2) / 2);
-  while (((east - west) / side + 2) * ((top - bottom) / side + 2) > MAX_MARKERS) side *= Math.SQRT2;
-  const [firstColumn, firstRow] = [Math.floor(west / side), Math.floor(bottom / side)];
-  const cells = new Map();
-  for (const site of sites) {
-    const lng = eastOf(west, site.lng);
-    if (lng > east) continue;
-    const y = mercatorY(site.lat);
-    if (y < bottom || y > top) continue;
-    const index = (Math.floor(lng / side) - firstColumn) * MAX_MARKERS + Math.floor(y / side) - firstRow;
-    if (cells.has(index)) gather(cells.get(index), [site], site.lat, lng);
-    else cells.set(index, { sites: [site], lat: site.lat, lng });
-  }
-  return withoutOverlaps([...cells.values()], scale).map((cell) => markerOf(cell));
+/** Pins and clusters for the group's sites in view. Cells are fixed to the globe, so panning keeps them. */
+export const clusterSites = (group, viewport) => {
+  const { west, east, bottom, top, scale } = viewport;
+  const spacing = Math.max(SPACING_PX / scale, Math.sqrt(((east - west) * (top - bottom)) / MAX_MARKERS));
+  // Cells are squares of the site tree, so most are summed up already.
+  const across = 2 ** Math.round(Math.log2(360 / spacing));
+  const side = 360 / across;
+  const byCell = new Map();
+  partsInView(group, viewport, side).forEach((part) =>
+    addTo(byCell, Math.floor((part.x + 180) / side) * across + Math.floor((part.y + 180) / side), part),
+  );
+  const cells = Array.from(byCell, ([cell, parts]) => {
+    const members = joined(parts);
+    return { key: `${across} ${cell}`, group: members, x: eastOf(west, members.x), y: members.y };
+  });
+  return spacedOut(cells.sort(largestFirst), spacing).map(({ parts, ...at }) =>
+    markerOf({ ...at, group: joined(parts) }),
+  );
 };
 
-/** One cluster for each region, at the middle of its sites. */
-export const clusterRegions = (sites, regions, { west, east }) =>
-  groupByRegion(sites, regions)
-    .slice(0, MAX_MARKERS)
-    .map(({ region, sites: members }) => {
-      const mean = (read) => members.reduce((total, site) => total + read(site), 0) / members.length;
-      const lng = mean((site) => eastOf(members[0].lng - 180, site.lng));
-      const centre = { lat: mean((site) => site.lat), lng: eastOf((west + east) / 2 - 180, lng) };
-      return { ...markerOf({ sites: members, ...centre }, region), regionId: region.id };
-    });
+const regionGroups = new WeakMap();
 
-/** Whether zooming in could not part these sites. */
-export const shareOneSpot = (sites) => sites.every((site) => distanceM(sites[0], site) <= SAME_SPOT_M);
+/** A map from each region's id to the group of its sites among `parts`. Each part is split up only once. */
+const splitByRegion = (parts) => {
+  const lists = new Map();
+  parts.forEach((part) => {
+    if (!part.parts) return addTo(lists, part.regionId, part);
+    if (!regionGroups.has(part)) regionGroups.set(part, splitByRegion(part.parts));
+    return regionGroups.get(part).forEach((group, id) => addTo(lists, id, group));
+  });
+  lists.forEach((members, id) => lists.set(id, joined(members)));
+  return lists;
+};
+
+/** The group's mean longitude as the map counts from `west`, also when its sites lie either side of 180°. */
+const middleOf = (group, west) =>
+  Math.abs(eastOf(west, group.east) - eastOf(west, group.west) - (group.east - group.west)) < 1
+    ? eastOf(west, group.x)
+    : group.parts.reduce((sum, part) => sum + middleOf(part, west) * part.count, 0) / group.count;
+
+/** One cluster for each region, at the middle of its sites in view. Past the limit, the smallest share a cluster. */
+export const clusterRegions = (group, regions, viewport) => {
+  const known = new Map(regions.map((region) => [region.id, region]));
+  const clusters = Array.from(splitByRegion(partsInView(group, viewport)), ([key, members]) => ({
+    key,
+    group: members,
+    region: known.get(key) ?? NO_REGION,
+  })).sort(largestFirst);
+  if (clusters.length > MAX_MARKERS) {
+    clusters.push({ key: 'others', group: groupOf(clusters.splice(MAX_MARKERS - 1).map((one) => one.group)) });
+  }
+  return clusters.map((one) => markerOf({ ...one, x: middleOf(one.group, viewport.west), y: one.group.y }));
+};
+
+/** A few points that span the group. A wide group gives its parts' corners, which show the short way round the globe. */
+const cornersOf = (group) => {
+  if (!group.parts) return [group];
+  if (group.east - group.west > NARROW_DEGREES) return group.parts.flatMap(cornersOf);
+  return [
+    { lat: latitudeOf(group.bottom), lng: group.west },
+    { lat: latitudeOf(group.top), lng: group.east },
+  ];
+};
+
+export const fitGroup = (group) => fitBounds(group ? cornersOf(group) : []);
+
+/** Whether zooming in could not part the group's sites. */
+export const isOneSpot = (group) =>
+  cornersOf(group).every((corner, _, [first]) => distanceM(first, corner) <= SAME_SPOT_M);
 
 /** The marker under a finger at this point, if any. */
-export const markerAt = (markers, { lat, lng }, { west, scale }) => {
-  const apart = (marker) => pointsApart(marker, { lat, lng: eastOf(west, lng) }, scale);
+export const markerAt = (markers, { lat, lng }, { scale }) => {
+  const apart = (marker) =>
+    Math.hypot(nearestTo(marker.lng, lng) - marker.lng, mercatorY(lat) - mercatorY(marker.lat)) * scale;
   return markers.filter((marker) => apart(marker) <= REACH_PX).sort((a, b) => apart(a) - apart(b))[0];
 };

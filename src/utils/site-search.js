@@ -1,68 +1,36 @@
-import { byUrgency, fold, isOpen, isOverdue } from '@field-service/rules';
+import { fold } from '@field-service/rules';
 
 export const NO_FILTERS = { search: '', regionId: null, type: null, status: null, assigneeId: null, overdue: false };
 
 /** Stands for "no region" or "no assignee" in a filter, where null means "any". */
 export const NONE = 'none';
 
+export const NO_REGION = { id: NONE, name: 'No region' };
+
 export const isFiltering = (filters) => Object.keys(NO_FILTERS).some((name) => filters[name] !== NO_FILTERS[name]);
 
-/** For each site with open tasks: the most urgent one, how many there are and who has them. */
-export const openWorkBySite = (tasks) => {
-  const work = new Map();
-  for (const task of tasks) {
-    if (!isOpen(task)) continue;
-    if (!work.has(task.locationId)) work.set(task.locationId, { urgent: task, assigneeIds: [] });
-    const entry = work.get(task.locationId);
-    entry.assigneeIds.push(task.assigneeId ?? NONE);
-    if (byUrgency(task, entry.urgent) < 0) entry.urgent = task;
-  }
-  return work;
+/** What tells a location from its namesakes, on one line. */
+export const detailOf = ({ code, type, address }) => [code, type, address].filter(Boolean).join(' · ');
+
+/** What a search looks through. It is folded once, however many keys are pressed. */
+export const searchTextOf = (site) => {
+  const { name, code, address, type } = site.location;
+  return (site.searchText ??= fold(`${name} ${code ?? ''} ${address ?? ''} ${type ?? ''}`));
 };
 
-/** A location as the map and the list show it. */
-export const siteOf = (location, work, now) => ({
-  id: location.id,
-  name: location.name,
-  lat: location.lat,
-  lng: location.lng,
-  regionId: location.regionId ?? NONE,
-  location,
-  status: work?.urgent.status ?? 'completed',
-  overdue: Boolean(work) && isOverdue(work.urgent, now),
-  openTasks: work?.assigneeIds.length ?? 0,
-  assigneeIds: work?.assigneeIds ?? [],
-});
+const assigneeOf = (task) => task.assigneeId ?? NONE;
 
-// Records are never mutated, so each is folded once however many keys are pressed.
-const searchTexts = new WeakMap();
-const searchTextOf = (location) => {
-  if (!searchTexts.has(location)) {
-    const { name, code, address, type } = location;
-    searchTexts.set(location, fold([name, code, address, type].filter(Boolean).join(' ')));
-  }
-  return searchTexts.get(location);
-};
-
-/** The sites that pass every filter and contain every word of the search. */
-export const filterSites = (sites, { search, regionId, type, status, assigneeId, overdue }) => {
-  const words = fold(search).split(/\s+/).filter(Boolean);
-  return sites.filter(
-    (site) =>
-      (regionId === null || site.regionId === regionId) &&
-      (type === null || site.location.type === type) &&
-      (status === null || site.status === status) &&
-      (assigneeId === null || site.assigneeIds.includes(assigneeId)) &&
-      (!overdue || site.overdue) &&
-      words.every((word) => searchTextOf(site.location).includes(word)),
-  );
-};
-
-/** `{region, sites}` in the order of `regions`, then the sites with no region. Empty groups are left out. */
-export const groupByRegion = (sites, regions) => {
-  const groups = new Map(
-    [...regions, { id: NONE, name: 'No region' }].map((region) => [region.id, { region, sites: [] }]),
-  );
-  sites.forEach((site) => (groups.get(site.regionId) ?? groups.get(NONE)).sites.push(site));
-  return [...groups.values()].filter((group) => group.sites.length);
+/** A function that tells whether a site passes every filter and contains every word of the search. */
+export const testOf = ({ search, regionId, type, status, assigneeId, overdue }) => {
+  const tests = [
+    regionId !== null && ((site) => site.regionId === regionId),
+    type !== null && ((site) => site.type === type),
+    status !== null && ((site) => site.status === status),
+    overdue && ((site) => site.overdue > 0),
+    ...fold(search)
+      .split(/\s+/)
+      .map((word) => word && ((site) => (site.searchText ?? searchTextOf(site)).includes(word))),
+    assigneeId !== null && ((site) => (site.assigneeIds ??= site.tasks.map(assigneeOf)).includes(assigneeId)),
+  ].filter(Boolean);
+  return tests.length ? tests.reduce((first, next) => (site) => first(site) && next(site)) : () => true;
 };

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
+import { readMapTiles } from './map-tiles.config.js';
 
 export const userFolders = envPaths('field-service-tracking', { suffix: '' });
 
@@ -18,5 +19,6 @@ export const readSettings = (env = process.env) => ({
   // How many reverse proxies stand in front, so that limits see the caller's own address.
   proxyHops: wholeNumber('TRUST_PROXY', env.TRUST_PROXY || '0', 10),
   webDir: fileURLToPath(new URL('../../../dist', import.meta.url)),
+  mapTiles: readMapTiles(env),
   passwordCost: 12,
 });

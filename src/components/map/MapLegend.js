@@ -25,13 +25,13 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.gap,
-    padding: space.tight,
+    justifyContent: 'space-evenly',
+    columnGap: space.tight,
+    paddingVertical: space.tight,
     backgroundColor: colours.card,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  pin: { width: 24, height: 24 },
+  entry: { flexDirection: 'row', alignItems: 'center' },
+  pin: { width: 20, height: 20 },
 });
 
 export default MapLegend;

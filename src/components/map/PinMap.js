@@ -1,42 +1,34 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
-import { colours, radii } from '../../theme';
-import { mapColours } from '../../theme/map';
+import { CENTRED, mapColours, pinFrame } from '../../theme/map';
 import { PIN_IMAGES } from '../../theme/pin-images';
-import { boundsForPin, coordinateOf, pointOf, regionOf } from '../../utils/map-bounds';
-import Notice from '../Notice';
-import { canShowMap, NO_MAP } from './map-support';
+import { coordinateOf, pointOf, regionOf } from '../../utils/map-bounds';
+import { canShowMap } from './map-support';
+import { usePinView } from './usePinView';
 
-/** One position with its radius. With `onChange`, a tap or a drag moves it. */
-const PinMap = ({ point, radiusM = 0, onChange, fallbackCentre, style }) => {
+/** One position with its radius, or without a `point` the `emptyView`. With `onChange`, a tap or a drag moves it. */
+const PinMap = (props) => {
+  const { point, radiusM, onChange, style } = props;
   const map = useRef(null);
-  const placedHere = useRef(null);
-  const region = regionOf(boundsForPin(point, radiusM, fallbackCentre));
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
-  const follows = !point || point.lat !== placedHere.current?.lat || point.lng !== placedHere.current?.lng;
-  useEffect(() => {
-    if (follows) map.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta }, 200);
-  }, [follows, latitude, longitude, latitudeDelta, longitudeDelta]);
-
-  if (!canShowMap()) return <Notice colour={colours.warning}>{NO_MAP}</Notice>;
-  const place = ({ nativeEvent }) => {
-    placedHere.current = pointOf(nativeEvent.coordinate);
-    onChange(placedHere.current);
-  };
+  const show = useCallback((bounds) => map.current?.animateToRegion(regionOf(bounds), 200), []);
+  const { bounds, place } = usePinView(props, show);
+  if (!canShowMap()) return null;
+  const move = onChange && (({ nativeEvent }) => place(pointOf(nativeEvent.coordinate)));
   return (
-    <View style={[styles.frame, style]} pointerEvents={onChange ? 'auto' : 'none'}>
+    <View style={[pinFrame, style]} pointerEvents={onChange ? 'auto' : 'none'}>
       <MapView
         ref={map}
         accessibilityLabel="Site position"
         style={StyleSheet.absoluteFill}
-        initialRegion={region}
+        initialRegion={regionOf(bounds)}
         userInterfaceStyle="dark"
         toolbarEnabled={false}
-        onPress={onChange && place}
+        onPress={move}
       >
         {point && (
           <Circle
+            testID="radius"
             center={coordinateOf(point)}
             radius={radiusM}
             strokeColor={mapColours.radius}
@@ -45,18 +37,17 @@ const PinMap = ({ point, radiusM = 0, onChange, fallbackCentre, style }) => {
         )}
         {point && (
           <Marker
+            accessibilityLabel="Site pin"
             coordinate={coordinateOf(point)}
             image={PIN_IMAGES.chosen}
-            anchor={{ x: 0.5, y: 0.5 }}
+            anchor={CENTRED}
             draggable={Boolean(onChange)}
-            onDragEnd={place}
+            onDragEnd={move}
           />
         )}
       </MapView>
     </View>
   );
 };
-
-const styles = StyleSheet.create({ frame: { height: 220, borderRadius: radii.card, overflow: 'hidden' } });
 
 export default PinMap;

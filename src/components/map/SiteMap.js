@@ -1,12 +1,27 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { pinImageOf } from '../../theme/map';
+import { CENTRED, pinImageOf } from '../../theme/map';
 import { boundsOfRegion, coordinateOf, pointOf, regionOf } from '../../utils/map-bounds';
+import { lookOf } from './cluster-look';
 import ClusterMarker from './ClusterMarker';
 import TeammateMarker from './TeammateMarker';
+import { useLatest } from './useLatest';
 
-const CENTRED = { x: 0.5, y: 0.5 };
+const looksTheSame = ({ marker: a }, { marker: b }) => lookOf(a) === lookOf(b) && a.lat === b.lat && a.lng === b.lng;
+
+const SiteMarker = memo(({ marker, onPress }) => {
+  const props = {
+    accessibilityLabel: marker.label,
+    coordinate: coordinateOf(marker),
+    onPress: () => onPress(marker.key),
+  };
+  return marker.site ? (
+    <Marker image={pinImageOf(marker.site)} anchor={CENTRED} tracksViewChanges={false} {...props} />
+  ) : (
+    <ClusterMarker marker={marker} {...props} />
+  );
+}, looksTheSame);
 
 /**
  * Pins and clusters. It opens on `view`, moves whenever `target` changes, and reports where it came to rest.
@@ -16,8 +31,17 @@ const SiteMap = ({ markers, view, target, me, teammates, onViewChange, onPress, 
   const map = useRef(null);
   const [first] = useState({ view, target });
   useEffect(() => {
-    if (target !== first.target) map.current?.animateToRegion(regionOf(target), 300);
+    if (target && target !== first.target) map.current?.animateToRegion(regionOf(target), 300);
   }, [first, target]);
+
+  const latest = useLatest({ markers, onPress });
+  const press = useCallback(
+    (key) => {
+      const marker = latest.current.markers.find((one) => one.key === key);
+      if (marker) latest.current.onPress(marker);
+    },
+    [latest],
+  );
 
   return (
     <MapView
@@ -36,19 +60,9 @@ const SiteMap = ({ markers, view, target, me, teammates, onViewChange, onPress, 
       onRegionChangeComplete={(region) => onViewChange(boundsOfRegion(region))}
       onLongPress={({ nativeEvent }) => onLongPress(pointOf(nativeEvent.coordinate))}
     >
-      {markers.map((marker) => {
-        const props = {
-          accessibilityLabel: marker.label,
-          coordinate: coordinateOf(marker),
-          anchor: CENTRED,
-          onPress: () => onPress(marker),
-        };
-        return marker.site ? (
-          <Marker key={marker.key} image={pinImageOf(marker.site)} tracksViewChanges={false} {...props} />
-        ) : (
-          <ClusterMarker key={marker.key} marker={marker} {...props} />
-        );
-      })}
+      {markers.map((marker) => (
+        <SiteMarker key={marker.key} marker={marker} onPress={press} />
+      ))}
       {teammates.map((teammate) => (
         <TeammateMarker key={teammate.id} teammate={teammate} onPress={onTeammatePress} />
       ))}

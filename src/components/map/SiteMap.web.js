@@ -2,7 +2,8 @@ import L from 'leaflet';
 import { useEffect, useRef } from 'react';
 import { positionIcon, teammateIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
-import { FILL, showBounds, useLeaflet } from './leaflet/useLeaflet';
+import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
+import { useLatest } from './useLatest';
 
 const boundsOf = (map) => {
   const bounds = map.getBounds();
@@ -11,54 +12,55 @@ const boundsOf = (map) => {
 
 /** Pins and clusters. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
 const SiteMap = (props) => {
-  const { markers, target, me, teammates } = props;
-  const [element, map] = useLeaflet({ scrollWheelZoom: true });
-  const latest = useRef(props);
-  const showMarkers = useRef(null);
-  useEffect(() => {
-    latest.current = props;
-  });
+  const { markers, view, target, me, teammates } = props;
+  const { element, map, keepTownsClear } = useLeaflet({ scrollWheelZoom: true });
+  const latest = useLatest(props);
+  const layer = useRef(null);
 
   useEffect(() => {
     if (!map) return;
     map.on('moveend', () => latest.current.onViewChange(boundsOf(map)));
-    showMarkers.current = markerLayer(map, {
+    layer.current = markerLayer(map, {
       onPress: (marker) => latest.current.onPress(marker),
       onLongPress: (marker) => latest.current.onLongPress(marker),
     });
-  }, [map]);
+  }, [map, latest]);
 
   // Setting a target sets the view too, so the view is where a new map and a moved one should both go.
   useEffect(() => {
     if (map) showBounds(map, latest.current.view);
-  }, [map, target]);
+  }, [map, target, latest]);
 
   useEffect(() => {
-    if (map) showMarkers.current(markers);
-  }, [map, markers]);
+    if (!map) return;
+    layer.current.show(markers);
+    keepTownsClear(layer.current.placeNames);
+  }, [map, markers, keepTownsClear]);
 
   useEffect(() => {
     if (!map || !me) return undefined;
-    const dot = L.marker(me, { icon: positionIcon(), interactive: false, keyboard: false }).addTo(map);
+    const options = { icon: positionIcon(), interactive: false, keyboard: false, zIndexOffset: 1000 };
+    const dot = L.marker(inView(map, me), options).addTo(map);
     return () => void dot.remove();
-  }, [map, me]);
+  }, [map, me, view]);
 
   useEffect(() => {
     if (!map) return undefined;
     const tags = teammates.map((teammate) => {
       const press = () => latest.current.onTeammatePress(teammate);
-      return L.marker([teammate.lat, teammate.lng], {
+      const options = {
         icon: teammateIcon(teammate),
         title: teammate.label,
         zIndexOffset: 1000,
         autoPanOnFocus: false,
-      })
+      };
+      return L.marker(inView(map, teammate), options)
         .on('click', press)
         .on('keydown', ({ originalEvent }) => originalEvent.key === 'Enter' && press())
         .addTo(map);
     });
     return () => tags.forEach((tag) => tag.remove());
-  }, [map, teammates]);
+  }, [map, teammates, view, latest]);
 
   return <div ref={element} role="group" aria-label="Map of sites" style={FILL} />;
 };

@@ -1,41 +1,28 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { colours, radii, space } from '../../theme';
 import { coordinateOf } from '../../utils/map-bounds';
 import Text from '../Text';
-
-const DRAWING_MS = 400;
-const CENTRED = { x: 0.5, y: 0.5 };
+import DrawnMarker from './DrawnMarker';
 
 /** A teammate's name and the age of their position, on a cream tag. */
-const TeammateMarker = ({ teammate, onPress }) => {
-  const { label } = teammate;
-  const [drawn, setDrawn] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(label), DRAWING_MS);
-    return () => clearTimeout(timer);
-  }, [label]);
-  return (
-    <Marker
-      accessibilityLabel={label}
-      coordinate={coordinateOf(teammate)}
-      anchor={CENTRED}
-      zIndex={1}
-      tracksViewChanges={drawn !== label}
-      onPress={() => onPress(teammate)}
-    >
-      <View collapsable={false} style={styles.tag}>
-        <Text kind="label" colour={colours.onCream} allowFontScaling={false}>
-          {label}
-        </Text>
-      </View>
-    </Marker>
-  );
-};
+const TeammateMarker = ({ teammate, onPress }) => (
+  <DrawnMarker
+    look={teammate.label}
+    accessibilityLabel={teammate.label}
+    coordinate={coordinateOf(teammate)}
+    zIndex={1}
+    style={styles.tag}
+    onPress={() => onPress(teammate)}
+  >
+    <Text kind="label" colour={colours.onCream} allowFontScaling={false}>
+      {teammate.label}
+    </Text>
+  </DrawnMarker>
+);
 
 const styles = StyleSheet.create({
   tag: { maxWidth: 180, padding: space.tight, borderRadius: radii.card, backgroundColor: colours.cream },
 });
 
-export default TeammateMarker;
+export default memo(TeammateMarker);

@@ -10,17 +10,21 @@ import { http } from '../../services/http';
 
 const PRECISION_LABELS = { exact: 'Exact position', address: 'Address of one of your sites', town: 'Town centre' };
 
-/** The address, and its look-up. The best match goes to `onFound` at once, and the others are offered. */
-const AddressField = ({ control, onFound }) => {
+/**
+ * The address, and its look-up. The best match goes to `onFound` at once, and the others are offered.
+ * Leaving the field looks it up too, but that never moves a pin which has been placed.
+ */
+const AddressField = ({ control, isPlaced, onFound }) => {
   const address = useWatch({ control, name: 'address' }).trim();
   const [choosing, setChoosing] = useState(false);
   const lookUp = useMutation({
-    mutationFn: async (q) => (await http.get('/geocode', { params: { q } })).data.results,
-    onSuccess: ([best]) => onFound(best),
+    mutationFn: async ({ q }) => (await http.get('/geocode', { params: { q } })).data.results,
+    onSuccess: ([best], { q, asked }) => q === address && (asked || !isPlaced) && onFound(best),
   });
-  const isCurrent = lookUp.variables === address;
+  const isCurrent = lookUp.variables?.q === address;
   const matches = (isCurrent && lookUp.data) || [];
-  const find = () => address && lookUp.mutate(address);
+  const find = () => address && lookUp.mutate({ q: address, asked: true });
+  const findUnasked = () => address && !isPlaced && !isCurrent && lookUp.mutate({ q: address });
 
   return (
     <>
@@ -31,6 +35,7 @@ const AddressField = ({ control, onFound }) => {
         placeholder="Street, town, country"
         returnKeyType="search"
         onSubmitEditing={find}
+        onBlur={findUnasked}
       />
       <Button
         title="Find address"

@@ -11,10 +11,9 @@ import Touch from '../../components/Touch';
 import { useCan, useLocal, useReady } from '../../hooks/useLocal';
 import { space, surfaces } from '../../theme';
 import { byName } from '../../utils/format';
+import { detailOf } from '../../utils/site-search';
 import RestoreButton from './RestoreButton';
 import Unavailable, { NOT_ALLOWED } from './Unavailable';
-
-const detailOf = ({ code, type, address }) => [code, type, address].filter(Boolean).join(' · ');
 
 const DeletedSitesScreen = ({ navigation }) => {
   const sites = useLocal(['deletedSites'], ['locations'], (records) =>

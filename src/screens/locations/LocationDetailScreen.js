@@ -61,8 +61,9 @@ const LocationDetailScreen = ({ navigation, route }) => {
   return (
     <Page title={site.name} onBack={navigation.goBack} actions={edit}>
       {site.deleted && <Notice colour={colours.warning}>{new Refusal('location_deleted', site).message}</Notice>}
-      <SiteSummary site={site} lastVisit={visits[0]} />
-      {site.deleted ? mayDelete && <RestoreButton site={site} /> : <SiteActions site={site} />}
+      <SiteSummary site={site} lastVisit={visits[0]}>
+        {site.deleted ? mayDelete && <RestoreButton site={site} /> : <SiteActions site={site} />}
+      </SiteSummary>
       {site.notes ? (
         <Card title="Notes">
           <Text selectable>{site.notes}</Text>

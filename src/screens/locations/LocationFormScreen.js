@@ -24,7 +24,7 @@ const RegionField = ({ control }) => {
 };
 
 const SiteForm = ({ title, site, onBack }) => {
-  const { control, coordinates, town, place, submit, busy, townQuestion, leaveQuestion } = useSiteForm(site);
+  const { control, point, town, place, submit, busy, townQuestion, leaveQuestion } = useSiteForm(site);
   return (
     <Page title={title} onBack={onBack}>
       <Card title="Site">
@@ -41,8 +41,8 @@ const SiteForm = ({ title, site, onBack }) => {
         <RegionField control={control} />
       </Card>
       <Card title="Position">
-        <AddressField control={control} onFound={place} />
-        <PositionFields control={control} siteId={site?.id} coordinates={coordinates} town={town} onPlace={place} />
+        <AddressField control={control} isPlaced={Boolean(point)} onFound={place} />
+        <PositionFields control={control} siteId={site?.id} point={point} town={town} onPlace={place} />
       </Card>
       <Field control={control} name="notes" label="Notes" placeholder="Access, hazards, contacts" multiline />
       <Button title="Save site" busy={busy} onPress={submit} />

@@ -1,12 +1,12 @@
-import { LIMITS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import { useCan } from '../../hooks/useLocal';
 import { navigateTo } from '../../services/directions';
-import { tell, warn } from '../../services/toast';
-import { addStops, useBasket } from '../../stores/basket.store';
+import { useBasket } from '../../stores/basket.store';
+import { space } from '../../theme';
+import { addToRoute, openTab } from '../map/site-actions';
 
 const SiteActions = ({ site }) => {
   const navigation = useNavigation();
@@ -14,10 +14,6 @@ const SiteActions = ({ site }) => {
   const isOnRoute = useBasket(({ stopIds }) => stopIds.includes(site.id));
   const here = { locationId: site.id };
   const secondary = { look: 'secondary', style: styles.action };
-
-  const addToRoute = () =>
-    addStops([site.id]) ? tell('Added to the route') : warn(`A route has at most ${LIMITS.maxStops} stops.`);
-  const openRoute = () => navigation.navigate('Tabs', { screen: 'Route' }, { pop: true });
 
   return (
     <Row wrap>
@@ -35,12 +31,14 @@ const SiteActions = ({ site }) => {
         title={isOnRoute ? 'View route' : 'Add to route'}
         icon="git-branch-outline"
         {...secondary}
-        onPress={isOnRoute ? openRoute : addToRoute}
+        onPress={() => (isOnRoute ? openTab(navigation, 'Route') : addToRoute(site))}
       />
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: space.tight, gap: space.tight },
+});
 
 export default SiteActions;

@@ -1,68 +1,99 @@
 import { distanceM, writePoint } from '@field-service/rules';
-import { useMutation } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import { canShowMap } from '../../components/map/map-support';
 import PinMap from '../../components/map/PinMap';
-import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import Touch from '../../components/Touch';
 import { useIsPending, useRecord, useZone } from '../../hooks/useLocal';
-import { findMe } from '../../services/position';
 import { usePosition } from '../../stores/position.store';
-import { colours, radii } from '../../theme';
+import { colours, space, surfaces } from '../../theme';
 import { formatDistance, formatWhen } from '../../utils/format';
+import { showOnMap, useLocate } from '../map/site-actions';
 
-const Fact = ({ icon, children }) =>
+// The header cuts off longer names.
+const LONGEST_TITLE = 28;
+
+const Fact = ({ icon, children, ...props }) =>
   children ? (
     <Row>
       <Icon name={icon} size={18} colour={colours.meta} />
-      <Text selectable style={styles.fact}>
+      <Text selectable style={styles.fact} {...props}>
         {children}
       </Text>
     </Row>
   ) : null;
 
-const SiteSummary = ({ site, lastVisit }) => {
+const Distance = ({ site }) => {
+  const me = usePosition(({ point }) => point);
+  const { locating, locate } = useLocate();
+  if (me) return <Fact icon="walk-outline">{`${formatDistance(distanceM(me, site))} from you`}</Fact>;
+  return (
+    <Touch label="Distance from me" disabled={locating} style={styles.ask} onPress={locate}>
+      <Fact icon="walk-outline" selectable={false} style={styles.link}>
+        {locating ? 'Finding your position…' : 'Distance from me'}
+      </Fact>
+    </Touch>
+  );
+};
+
+/** A site's map and facts, with its actions between them as `children`. */
+const SiteSummary = ({ site, lastVisit, children }) => {
+  const navigation = useNavigation();
   const region = useRecord('regions', site.regionId);
   const isPending = useIsPending(site.id);
   const zone = useZone();
-  const me = usePosition((position) => position.point);
-  const locate = useMutation({ mutationFn: () => findMe() });
   return (
-    <Card>
-      <PinMap point={site} radiusM={site.radiusM} style={styles.map} />
-      <Row wrap>
-        <Badge title={region?.name ?? 'No region'} colour={region?.colour ?? colours.pending} />
-        {site.type ? <Badge title={site.type} colour={colours.cream} /> : null}
-        {isPending && <Badge title="Pending sync" colour={colours.warning} />}
-      </Row>
-      <Fact icon="pricetag-outline">{site.code}</Fact>
-      <Fact icon="home-outline">{site.address}</Fact>
-      <Fact icon="location-outline">{`${writePoint(site)} · ${site.radiusM} m radius`}</Fact>
-      <Fact icon="time-outline">{lastVisit && `Last visited ${formatWhen(lastVisit.at, zone)}`}</Fact>
-      <Fact icon="walk-outline">{me && `${formatDistance(distanceM(me, site))} from you`}</Fact>
-      {!me && (
-        <Button
-          title="Distance from me"
-          icon="locate"
-          look="link"
-          busy={locate.isPending}
-          onPress={() => locate.mutate()}
-        />
+    <>
+      {site.name.length > LONGEST_TITLE && (
+        <Text kind="strong" selectable>
+          {site.name}
+        </Text>
       )}
-      <Notice>
-        {!me && locate.isSuccess && 'Your position is not available. Allow location access and try again.'}
-      </Notice>
-    </Card>
+      {canShowMap() && (
+        <View>
+          <PinMap point={site} radiusM={site.radiusM} style={styles.map} />
+          {!site.deleted && (
+            <Button
+              title="Show on the map"
+              icon="map-outline"
+              iconOnly
+              look="secondary"
+              style={styles.expand}
+              onPress={() => showOnMap(navigation, site.id)}
+            />
+          )}
+        </View>
+      )}
+      {children}
+      <Card>
+        <Row wrap>
+          <Badge title={region?.name ?? 'No region'} colour={region?.colour ?? colours.pending} />
+          {site.type ? <Badge title={site.type} colour={colours.cream} /> : null}
+          {isPending && <Badge title="Pending sync" colour={colours.warning} />}
+        </Row>
+        <Fact icon="pricetag-outline">{site.code}</Fact>
+        <Fact icon="home-outline">{site.address}</Fact>
+        <Fact icon="location-outline">{writePoint(site)}</Fact>
+        <Fact icon="radio-button-on-outline">{`Alerts within ${site.radiusM} m`}</Fact>
+        <Fact icon="time-outline">{lastVisit && `Last visited ${formatWhen(lastVisit.at, zone)}`}</Fact>
+        <Distance site={site} />
+      </Card>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  map: { height: 170, borderRadius: radii.tile, overflow: 'hidden' },
+  map: { ...surfaces.card, height: 180 },
+  expand: { position: 'absolute', top: space.gap, right: space.gap },
   fact: { flex: 1 },
+  ask: { justifyContent: 'center', marginVertical: -space.gap },
+  link: { textDecorationLine: 'underline' },
 });
 
 export default SiteSummary;

@@ -1,16 +1,17 @@
 import { codeKeyOf, DEFAULT_RADIUS_M, locationSchema, parsePoint, Refusal, writePoint } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { editOf, useOperation } from '../../hooks/useOperation';
 import { tell } from '../../services/toast';
 import { useRecords } from '../../stores/records.store';
+import { revealSite } from '../map/site-actions';
 
 const schema = locationSchema.omit({ lat: true, lng: true }).extend({
   coordinates: z.string().refine((text) => parsePoint(text) !== null, {
-    error: 'Tap the map, or enter a latitude (-90 to 90) and longitude (-180 to 180), such as 52.1, -1.3.',
+    error: 'Enter a latitude (-90 to 90) and longitude (-180 to 180), such as 52.1, -1.3, or a full Google Maps link.',
   }),
 });
 
@@ -39,7 +40,7 @@ export const useSiteForm = (site) => {
   const [opened] = useState(site);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: valuesOf(opened), mode: 'onTouched' });
   const { run, isPending } = useOperation();
-  const [match, setMatch] = useState(null);
+  const [townMatch, setTownMatch] = useState(null);
   const [unconfirmed, setUnconfirmed] = useState(null);
   const [leaving, setLeaving] = useState(null);
   const saved = useRef(false);
@@ -49,11 +50,15 @@ export const useSiteForm = (site) => {
   );
 
   const coordinates = form.watch('coordinates');
-  const town = match?.precision === 'town' && writePoint(match) === coordinates ? match.label : null;
+  const point = useMemo(() => parsePoint(coordinates), [coordinates]);
+  const town = point && townMatch && writePoint(point) === writePoint(townMatch) ? townMatch.label : null;
 
-  const place = (point) => {
-    form.setValue('coordinates', writePoint(point), { shouldDirty: true, shouldValidate: true });
-    setMatch(point);
+  const fill = (name, value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const place = (found) => {
+    fill('coordinates', writePoint(found));
+    if (found.precision === 'town') setTownMatch(found);
+    // Coordinates or a map link, pasted as the address, give the position and are no address.
+    if (found.precision === 'exact') fill('address', '');
   };
 
   const save = async ({ coordinates: written, ...fields }) => {
@@ -63,6 +68,7 @@ export const useSiteForm = (site) => {
     const record = await (opened ? run('location.update', ...editOf(opened, values)) : run('location.create', values));
     if (!record) return;
     saved.current = true;
+    if (!opened) revealSite(record.id);
     tell('Site saved');
     navigation.goBack();
   };
@@ -76,7 +82,7 @@ export const useSiteForm = (site) => {
 
   return {
     control: form.control,
-    coordinates,
+    point,
     town,
     place,
     submit,

@@ -1,74 +1,86 @@
 import { counted } from '@field-service/rules';
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import Chooser from '../../components/Chooser';
 import MapLegend from '../../components/map/MapLegend';
 import SiteMap from '../../components/map/SiteMap';
+import Text from '../../components/Text';
 import { useTeammates } from '../../hooks/useTeammates';
-import { useBasket } from '../../stores/basket.store';
+import { tell } from '../../services/toast';
 import { usePosition } from '../../stores/position.store';
-import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
-import { sizes, space } from '../../theme';
-import { boundsAround, fitBounds } from '../../utils/map-bounds';
-import { clusterRegions, clusterSites, markerAt, shareOneSpot, viewportOf } from '../../utils/map-markers';
-import SharingToggle from '../shared/SharingToggle';
-import { addToRoute, locate } from './site-actions';
+import { changeFilters, moveMap, useSiteFilters } from '../../stores/site-filters.store';
+import { space } from '../../theme';
+import { byName } from '../../utils/format';
+import { boundsAround } from '../../utils/map-bounds';
+import { clusterRegions, clusterSites, fitGroup, isOneSpot, markerAt, viewportOf } from '../../utils/map-markers';
+import { detailOf, NO_FILTERS } from '../../utils/site-search';
+import { sitesIn } from '../../utils/site-tree';
+import MapOverlay from './MapOverlay';
+import { addToRoute, useLocate } from './site-actions';
 
-const AROUND_ME_M = 2000;
+const AROUND_PERSON_M = 2000;
 
-const optionOf = (site) => ({
-  value: site.id,
-  title: site.name,
-  detail: [site.location.code, site.location.type, counted(site.openTasks, 'open task')].filter(Boolean).join(' · '),
-});
+const goTo = (person) => moveMap(boundsAround(person, AROUND_PERSON_M));
+const keepView = (view) => useSiteFilters.setState({ view });
 
-const MapPane = ({ sites, regions, target, moveTo }) => {
+const SpotChooser = ({ sites, onChoose, onClose }) => (
+  <Chooser
+    title={`${counted(sites.length, 'site')} here`}
+    options={sites.map(({ id, name, location, tasks }) => ({
+      value: id,
+      title: name,
+      detail: [detailOf(location), counted(tasks.length, 'open task')].filter(Boolean).join(' · '),
+    }))}
+    onChoose={(id) => onChoose(sites.find((site) => site.id === id))}
+    onClose={onClose}
+  />
+);
+
+/** Where the map is to go. A map behind another screen has no size to fit to, so this waits for the user's return. */
+const useTarget = () => {
+  const wanted = useSiteFilters((state) => state.target);
+  const [target, setTarget] = useState(wanted);
+  if (useIsFocused() && target !== wanted) setTarget(wanted);
+  return target?.bounds;
+};
+
+const MapPane = ({ matches, regions }) => {
   const navigation = useNavigation();
   const windowSize = useWindowDimensions();
   const [layout, setLayout] = useState(null);
-  const [choice, setChoice] = useState(null);
-  const [locating, setLocating] = useState(false);
+  const [spot, setSpot] = useState(null);
   const lastView = useSiteFilters((state) => state.view);
   const byRegion = useSiteFilters((state) => state.byRegion);
-  const stops = useBasket(({ stopIds }) => stopIds.length);
   const me = usePosition(({ point }) => point);
   const teammates = useTeammates();
+  const target = useTarget();
+  const { locating, locate } = useLocate(goTo);
 
   const { width, height } = layout ?? windowSize;
-  const view = useMemo(() => lastView ?? fitBounds(sites), [lastView, sites]);
+  const view = useMemo(() => lastView ?? fitGroup(matches), [lastView, matches]);
   const viewport = useMemo(() => viewportOf(view, { width, height }), [view, width, height]);
   const markers = useMemo(
-    () => (byRegion ? clusterRegions(sites, regions, viewport) : clusterSites(sites, viewport)),
-    [byRegion, sites, regions, viewport],
+    () => (byRegion ? clusterRegions(matches, regions, viewport) : clusterSites(matches, viewport)),
+    [byRegion, matches, regions, viewport],
   );
 
   const open = ({ id }) => navigation.navigate('LocationDetail', { id });
-  const choose = (marker, onChoose) =>
-    setChoice({
-      title: `${counted(marker.sites.length, 'site')} here`,
-      options: marker.sites.map(optionOf),
-      onChoose: (id) => onChoose(marker.sites.find((site) => site.id === id)),
-    });
+  const pick = ({ group, count }, onChoose) =>
+    count > 1 ? setSpot({ sites: sitesIn(group).sort(byName), onChoose }) : onChoose(group);
   const press = (marker) => {
-    if (marker.site) return open(marker.site);
-    if (marker.regionId) {
+    if (marker.region) {
       useSiteFilters.setState({ byRegion: false });
-      return changeFilters({ regionId: marker.regionId });
-    }
-    return shareOneSpot(marker.sites) ? choose(marker, open) : moveTo(fitBounds(marker.sites));
+      changeFilters({ regionId: marker.region.id });
+    } else if (isOneSpot(marker.group)) pick(marker, open);
+    else moveMap(fitGroup(marker.group));
   };
   const hold = (point) => {
     const marker = markerAt(markers, point, viewport);
-    if (marker?.site) addToRoute(marker.site);
-    else if (marker && shareOneSpot(marker.sites)) choose(marker, addToRoute);
-  };
-  const showMe = async () => {
-    setLocating(true);
-    const point = await locate();
-    setLocating(false);
-    if (point) moveTo(boundsAround(point, AROUND_ME_M));
+    if (marker && isOneSpot(marker.group)) pick(marker, addToRoute);
+    else if (marker) tell('Zoom in, then hold a pin to add it to the route.');
   };
   const measure = ({ nativeEvent }) =>
     nativeEvent.layout.width && nativeEvent.layout.height && setLayout(nativeEvent.layout);
@@ -82,29 +94,34 @@ const MapPane = ({ sites, regions, target, moveTo }) => {
           target={target}
           me={me}
           teammates={teammates}
-          onTeammatePress={(teammate) => moveTo(boundsAround(teammate, AROUND_ME_M))}
-          onViewChange={(bounds) => useSiteFilters.setState({ view: bounds })}
+          onTeammatePress={goTo}
+          onViewChange={keepView}
           onPress={press}
           onLongPress={hold}
         />
-        <View style={styles.sharing}>
-          <SharingToggle />
-        </View>
         <View style={styles.tools}>
-          <Button title="Fit to sites" icon="scan" iconOnly look="secondary" onPress={() => moveTo(fitBounds(sites))} />
-          <Button title="Show my position" icon="locate" iconOnly look="secondary" busy={locating} onPress={showMe} />
-        </View>
-        {stops > 0 && (
           <Button
-            title={`Route · ${counted(stops, 'stop')}`}
-            icon="navigate"
-            style={styles.basket}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Route' }, { pop: true })}
+            title="Fit to sites"
+            icon="scan"
+            iconOnly
+            look="secondary"
+            disabled={!matches}
+            onPress={() => moveMap(fitGroup(matches))}
           />
+          <Button title="Show my position" icon="locate" iconOnly look="secondary" busy={locating} onPress={locate} />
+        </View>
+        {!matches && (
+          <Card style={styles.nothing}>
+            <Text kind="strong" centred>
+              No sites match
+            </Text>
+            <Button title="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
+          </Card>
         )}
+        <MapOverlay />
       </View>
       <MapLegend />
-      {choice && <Chooser {...choice} onClose={() => setChoice(null)} />}
+      {spot && <SpotChooser {...spot} onClose={() => setSpot(null)} />}
     </View>
   );
 };
@@ -112,8 +129,7 @@ const MapPane = ({ sites, regions, target, moveTo }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   tools: { position: 'absolute', top: space.gap, right: space.gap, gap: space.gap },
-  sharing: { position: 'absolute', top: space.gap, right: sizes.target + 2 * space.gap },
-  basket: { position: 'absolute', bottom: space.gap, right: space.gap },
+  nothing: { position: 'absolute', top: space.gap, alignSelf: 'center' },
 });
 
-export default MapPane;
+export default memo(MapPane);

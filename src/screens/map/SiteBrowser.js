@@ -1,12 +1,13 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import { canShowMap, NO_MAP } from '../../components/map/map-support';
 import Notice from '../../components/Notice';
+import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
-import { colours, space } from '../../theme';
-import { NO_FILTERS } from '../../utils/site-search';
+import { colours, sizes, space } from '../../theme';
+import { useRegions } from '../locations/useRegions';
+import MapOverlay from './MapOverlay';
 import MapPane from './MapPane';
 import SiteCountBar from './SiteCountBar';
 import SiteFilters from './SiteFilters';
@@ -15,40 +16,59 @@ import { useCamera } from './useCamera';
 import { useSiteChoice } from './useSiteChoice';
 import { useSites } from './useSites';
 
-/** Search and filters over the map, the list, or both side by side. */
-const SiteBrowser = (panes) => {
-  const filters = useSiteFilters((state) => state.filters);
-  const { locations, regions, matches } = useSites(filters);
-  const camera = useCamera(matches, filters, locations.length);
+const SIDE_WIDTH = 400;
+
+const SiteSearch = () => (
+  <SearchBox
+    label="Search sites"
+    value={useSiteFilters(({ filters }) => filters.search)}
+    onChange={(search) => changeFilters({ search })}
+    style={styles.fill}
+  />
+);
+
+/** Search and filters over the map, the list, or on a wide window both side by side. */
+const SiteBrowser = () => {
+  const { sites, filters, test, matches } = useSites();
+  const regions = useRegions();
   const choice = useSiteChoice();
+  const listShown = useSiteFilters((state) => state.listShown);
+  const both = useWindowDimensions().width >= sizes.wide && canShowMap();
   // Sites are ticked in the list, so on a narrow screen it takes the map's place meanwhile.
-  const { withMap, withList } = choice.chosenIds && !panes.withList ? { withMap: false, withList: true } : panes;
+  const canSwitch = canShowMap() && !both && !choice.chosenIds;
+  const withMap = both || (canSwitch && !listShown);
+  const withList = both || !withMap;
+  useCamera(matches, filters);
 
   return (
     <>
-      <SearchBox
-        label="Search sites"
-        value={filters.search}
-        onChange={(search) => changeFilters({ search })}
-        style={styles.search}
-      />
-      <SiteFilters locations={locations} regions={regions} forMap={withMap} forList={withList} />
-      <SiteCountBar sites={matches} withMap={withMap} choice={choice} />
-      {!canShowMap() && <Notice colour={colours.warning}>{NO_MAP}</Notice>}
-      <View style={styles.panes}>
-        {withList && (
-          <View style={withMap ? styles.side : styles.fill}>
-            <SiteList choice={choice} sites={matches} regions={regions} />
-          </View>
-        )}
-        {withMap && <MapPane sites={matches} regions={regions} {...camera} />}
-        {matches.length === 0 && (
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.nothing}>
-            <EmptyState icon="search" title="No sites match" hint="Try fewer words or filters.">
-              <Button title="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
-            </EmptyState>
-          </ScrollView>
-        )}
+      <View style={[styles.controls, both && styles.controlsInLine]}>
+        <Row style={[styles.search, both && styles.side]}>
+          <SiteSearch />
+          {canSwitch && (
+            <Button
+              title={listShown ? 'Show map' : 'Show list'}
+              icon={listShown ? 'map-outline' : 'list'}
+              iconOnly
+              look="secondary"
+              onPress={() => useSiteFilters.setState({ listShown: !listShown })}
+            />
+          )}
+        </Row>
+        <SiteFilters types={sites.types} regions={regions} forMap={withMap} forList={withList} />
+      </View>
+      <View style={[styles.fill, both && styles.panesInLine]}>
+        <View style={both ? styles.side : withList && styles.fill}>
+          <SiteCountBar matches={matches} withMap={withMap} choice={choice} />
+          {!canShowMap() && (
+            <View style={styles.notice}>
+              <Notice colour={colours.warning}>{NO_MAP}</Notice>
+            </View>
+          )}
+          {withList && <SiteList sites={sites} test={test} regions={regions} choice={choice} />}
+          {!withMap && <MapOverlay />}
+        </View>
+        {withMap && <MapPane matches={matches} regions={regions} />}
       </View>
     </>
   );
@@ -56,10 +76,12 @@ const SiteBrowser = (panes) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  search: { marginHorizontal: space.gutter, marginVertical: space.gap },
-  panes: { flex: 1, flexDirection: 'row' },
-  side: { width: 380 },
-  nothing: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colours.page },
+  controls: { paddingTop: space.gap, rowGap: space.gap },
+  controlsInLine: { flexDirection: 'row', alignItems: 'flex-start', paddingBottom: space.gap },
+  search: { paddingHorizontal: space.gutter },
+  panesInLine: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.edge },
+  side: { width: SIDE_WIDTH },
+  notice: { paddingHorizontal: space.gutter, paddingBottom: space.gap },
 });
 
 export default SiteBrowser;

@@ -10,12 +10,13 @@ import { useCan } from '../../hooks/useLocal';
 import { warn } from '../../services/toast';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { sizes, space } from '../../theme';
-import { isInside } from '../../utils/map-bounds';
+import { sitesWithin } from '../../utils/map-markers';
+import { sitesIn } from '../../utils/site-tree';
 
 const idsOf = (sites) => sites.map(({ id }) => id);
 
-/** How many `sites` match, and the ways to give many a task: all of them, those in view, or those ticked. */
-const SiteCountBar = ({ sites, withMap, choice }) => {
+/** How many sites match, and the ways to give many a task: all of them, those in view, or those ticked. */
+const SiteCountBar = ({ matches, withMap, choice }) => {
   const navigation = useNavigation();
   const canAssign = useCan('task.edit');
   const [ways, setWays] = useState(null);
@@ -30,7 +31,7 @@ const SiteCountBar = ({ sites, withMap, choice }) => {
   };
   const chooseSome = () => {
     const { view } = useSiteFilters.getState();
-    const inView = withMap && view ? sites.filter((site) => isInside(view, site)) : [];
+    const inView = withMap && view ? sitesWithin(matches, view) : [];
     if (!inView.length) return choice.start();
     return setWays([
       {
@@ -47,7 +48,7 @@ const SiteCountBar = ({ sites, withMap, choice }) => {
   return (
     <Row style={styles.bar}>
       <Text kind="label" aria-live="polite" style={styles.count}>
-        {chosenIds ? `${formatCount(chosenIds.length)} selected` : counted(sites.length, 'site')}
+        {chosenIds ? `${formatCount(chosenIds.length)} selected` : counted(matches?.count ?? 0, 'site')}
       </Text>
       {chosenIds && (
         <>
@@ -62,9 +63,9 @@ const SiteCountBar = ({ sites, withMap, choice }) => {
           <Button title="Stop selecting" icon="close" iconOnly look="link" onPress={choice.stop} />
         </>
       )}
-      {!chosenIds && canAssign && sites.length > 0 && (
+      {!chosenIds && canAssign && matches && (
         <>
-          <Button {...link} title="Add task to all" onPress={() => assign(idsOf(sites))} />
+          <Button {...link} title="Add task to all" onPress={() => assign(idsOf(sitesIn(matches)))} />
           <Button title="Select sites" icon="checkmark-done" iconOnly look="link" onPress={chooseSome} />
         </>
       )}
@@ -83,7 +84,7 @@ const SiteCountBar = ({ sites, withMap, choice }) => {
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.target, paddingLeft: space.gutter, paddingRight: space.gap, gap: 0 },
   count: { flex: 1 },
-  link: { minHeight: sizes.target, flexShrink: 1 },
+  link: { minHeight: sizes.target, flexShrink: 1, paddingHorizontal: space.tight, gap: space.tight },
 });
 
 export default SiteCountBar;

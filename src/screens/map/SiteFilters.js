@@ -1,64 +1,62 @@
 import { canForAll } from '@field-service/rules';
-import { useMemo } from 'react';
+import { memo, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import Chip from '../../components/Chip';
+import Row from '../../components/Row';
 import Select from '../../components/Select';
 import { useAll, useMe } from '../../hooks/useLocal';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
 import { byName, STATUS_LABELS } from '../../utils/format';
-import { isFiltering, NO_FILTERS, NONE } from '../../utils/site-search';
-import { locate } from './site-actions';
+import { isFiltering, NO_FILTERS, NO_REGION, NONE } from '../../utils/site-search';
+import { useLocate } from './site-actions';
 
-const STATUSES = Object.entries({ ...STATUS_LABELS, completed: 'No open tasks' }).map(([value, title]) => ({
-  value,
-  title,
-}));
+const STATUSES = Object.entries({ ...STATUS_LABELS, completed: 'No open tasks' }).map(([id, name]) => ({ id, name }));
 
-const SiteFilters = ({ locations, regions, forMap, forList }) => {
-  const filters = useSiteFilters((state) => state.filters);
-  const byRegion = useSiteFilters((state) => state.byRegion);
+/** A chip that filters by one of `choices`. It is hidden when there are none. */
+const Filter = ({ name, label, any, choices }) => {
+  const value = useSiteFilters(({ filters }) => filters[name]);
+  // A filter on a region, type or member that has gone would hide every site, with no chip lit to say why.
+  const isGone = value !== null && !choices.some(({ id }) => id === value);
+  useEffect(() => {
+    if (isGone) changeFilters({ [name]: null });
+  }, [isGone, name]);
+  if (!choices.length) return null;
+  const options = [{ value: null, title: any }, ...choices.map((one) => ({ value: one.id, title: one.name }))];
+  return <Select chip label={label} value={value} options={options} onChange={(id) => changeFilters({ [name]: id })} />;
+};
+
+const NearestFirst = () => {
   const located = usePosition(({ point }) => Boolean(point));
-  const nearestFirst = useSiteFilters((state) => state.nearestFirst) && located;
-  const seesEveryone = canForAll(useMe(), 'task.see');
-  const people = useAll('members')
-    .filter((member) => !member.removedAt)
-    .sort(byName)
-    .map(({ userId, name }) => ({ value: userId, title: name }));
-  const types = useMemo(
-    () =>
-      [...new Set(locations.map(({ type }) => type))]
-        .filter(Boolean)
-        .sort()
-        .map((type) => ({ value: type, title: type })),
-    [locations],
-  );
-
-  const select = (label, name, any, options) => (
-    <Select
-      chip
-      label={label}
-      value={filters[name]}
-      options={[{ value: null, title: any }, ...options]}
-      onChange={(value) => changeFilters({ [name]: value })}
+  const selected = useSiteFilters(({ nearestFirst }) => nearestFirst) && located;
+  const { locating, locate } = useLocate(() => useSiteFilters.setState({ nearestFirst: true }));
+  const stop = () => useSiteFilters.setState({ nearestFirst: false });
+  return (
+    <Chip
+      title="Nearest first"
+      icon="locate"
+      selected={selected}
+      disabled={locating}
+      onPress={selected ? stop : locate}
     />
   );
-  const toggleNearest = async () => useSiteFilters.setState({ nearestFirst: !nearestFirst && Boolean(await locate()) });
-  const regionOptions = [
-    ...regions.map(({ id, name }) => ({ value: id, title: name })),
-    { value: NONE, title: 'No region' },
-  ];
+};
 
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
-      {isFiltering({ ...filters, search: '' }) && (
+const SiteFilters = ({ types, regions, forMap, forList }) => {
+  const [overdue, byRegion, isNarrowed] = useSiteFilters(
+    useShallow((state) => [state.filters.overdue, state.byRegion, isFiltering({ ...state.filters, search: '' })]),
+  );
+  const members = useAll('members')
+    .filter((member) => !member.removedAt)
+    .sort(byName)
+    .map(({ userId, name }) => ({ id: userId, name }));
+  const assignees = canForAll(useMe(), 'task.see') ? [{ id: NONE, name: 'Unassigned' }, ...members] : [];
+
+  const chips = (
+    <>
+      {isNarrowed && (
         <Chip
           title="Clear"
           label="Clear all filters"
@@ -68,11 +66,7 @@ const SiteFilters = ({ locations, regions, forMap, forList }) => {
           onPress={() => changeFilters(NO_FILTERS)}
         />
       )}
-      {select('Region', 'regionId', 'All regions', regionOptions)}
-      {select('Status', 'status', 'Any status', STATUSES)}
-      {types.length > 0 && select('Type', 'type', 'All types', types)}
-      <Chip title="Overdue" selected={filters.overdue} onPress={() => changeFilters({ overdue: !filters.overdue })} />
-      {seesEveryone && select('Assignee', 'assigneeId', 'Anyone', [{ value: NONE, title: 'Unassigned' }, ...people])}
+      <Filter name="regionId" label="Region" any="All regions" choices={[...regions, NO_REGION]} />
       {forMap && (
         <Chip
           title="Group by region"
@@ -81,14 +75,34 @@ const SiteFilters = ({ locations, regions, forMap, forList }) => {
           onPress={() => useSiteFilters.setState({ byRegion: !byRegion })}
         />
       )}
-      {forList && <Chip title="Nearest first" icon="locate" selected={nearestFirst} onPress={toggleNearest} />}
+      {forList && <NearestFirst />}
+      <Filter name="status" label="Status" any="Any status" choices={STATUSES} />
+      <Chip title="Overdue" selected={overdue} onPress={() => changeFilters({ overdue: !overdue })} />
+      <Filter name="type" label="Type" any="All types" choices={types.map((id) => ({ id, name: id })).sort(byName)} />
+      <Filter name="assigneeId" label="Assignee" any="Anyone" choices={assignees} />
+    </>
+  );
+
+  // Both panes mean a wide window, and likely a mouse, which cannot swipe a strip along.
+  return forMap && forList ? (
+    <Row wrap style={styles.wrapped}>
+      {chips}
+    </Row>
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+    >
+      {chips}
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.gap, paddingHorizontal: space.gutter },
+  strip: { gap: space.tight, paddingHorizontal: space.gutter },
+  wrapped: { flex: 1, gap: space.tight, paddingRight: space.gutter },
 });
 
-export default SiteFilters;
+export default memo(SiteFilters);

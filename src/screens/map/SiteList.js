@@ -1,72 +1,96 @@
-import { counted, distanceKm } from '@field-service/rules';
+import { counted } from '@field-service/rules';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
 import Text from '../../components/Text';
 import { usePosition } from '../../stores/position.store';
-import { useSiteFilters } from '../../stores/site-filters.store';
+import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { colours, space, surfaces } from '../../theme';
-import { groupByRegion } from '../../utils/site-search';
+import { inDistanceOrder, sitesPassing, underRegions } from '../../utils/site-order';
+import { NO_FILTERS } from '../../utils/site-search';
+import { OVERLAY_HEIGHT } from './MapOverlay';
 import SiteRow from './SiteRow';
 
-const headedRows = (sites, regions) =>
-  groupByRegion(sites, regions).flatMap((group) => {
-    const openTasks = group.sites.reduce((total, site) => total + site.openTasks, 0);
-    return [{ ...group.region, heading: true, openTasks }, ...group.sites];
-  });
+const STAY_PUT = { disabled: true };
 
-const nearestRows = (sites, me) =>
-  sites
-    .map((site) => [distanceKm(me, site), site])
-    .sort((a, b) => a[0] - b[0])
-    .map(([, site]) => site);
+const keyOf = (row) => row.id;
+const typeOf = (row) => (row.isHeading ? 'heading' : 'site');
+// To about 100 m, so that a wavering fix does not shuffle the rows.
+const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) });
 
-const RegionHeading = ({ name, colour = colours.meta, openTasks }) => (
+const RegionHeading = ({ name, colour = colours.meta, count, openTasks }) => (
   <View style={styles.heading}>
     <View style={[styles.dot, { backgroundColor: colour }]} />
-    <Text kind="strong" role="heading" numberOfLines={1} style={styles.name}>
-      {name}
-    </Text>
-    <Text kind="secondary">{counted(openTasks, 'open task')}</Text>
+    <View style={styles.words}>
+      <Text kind="strong" role="heading" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text kind="caption">{`${counted(count, 'site')} · ${counted(openTasks, 'open task')}`}</Text>
+    </View>
   </View>
 );
 
-/** Sites by name under their regions, or nearest first whatever their region. */
-const SiteList = ({ sites, regions, choice: { chosenIds, toggle } }) => {
-  const me = usePosition(({ point }) => point);
-  const from = useSiteFilters(({ nearestFirst }) => nearestFirst) ? me : null;
-  const filters = useSiteFilters((state) => state.filters);
-  const rows = useMemo(() => (from ? nearestRows(sites, from) : headedRows(sites, regions)), [sites, regions, from]);
-  const headings = useMemo(() => rows.flatMap((row, index) => (row.heading ? [index] : [])), [rows]);
-  return (
+/** The sites that pass `test`: by name under their regions, or nearest first whatever their region. */
+const SiteList = ({ sites, test, regions, choice: { chosenIds, toggle } }) => {
+  const nearestFirst = useSiteFilters((state) => state.nearestFirst);
+  const from = usePosition(useShallow(({ point }) => (nearestFirst && point ? roughly(point) : null)));
+  const byName = sites.byName();
+  const order = useMemo(() => (from ? inDistanceOrder(byName, from) : byName), [byName, from]);
+  const { rows, headings } = useMemo(() => {
+    const passing = sitesPassing(order, test);
+    return from ? { rows: passing } : underRegions(passing, regions);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new snapshot puts new sites in the same slots
+  }, [sites, order, test, regions, from]);
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [test, nearestFirst]);
+
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.isHeading ? (
+        <RegionHeading {...item} />
+      ) : (
+        <SiteRow site={item} selected={chosenIds?.has(item.id)} onToggle={chosenIds && toggle} />
+      ),
+    [chosenIds, toggle],
+  );
+
+  return rows.length ? (
     <FlashList
-      key={JSON.stringify([filters, Boolean(from)])}
+      ref={list}
       data={rows}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => (row.heading ? 'heading' : 'site')}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
       stickyHeaderIndices={headings}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ item }) =>
-        item.heading ? (
-          <RegionHeading {...item} />
-        ) : (
-          <SiteRow site={item} me={me} selected={chosenIds?.has(item.id)} onToggle={chosenIds && toggle} />
-        )
-      }
+      contentContainerStyle={styles.rows}
     />
+  ) : (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
+      <EmptyState icon="search" title="No sites match" hint="Try fewer words or filters.">
+        <Button title="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
+      </EmptyState>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  rows: { paddingBottom: OVERLAY_HEIGHT },
   heading: {
     ...surfaces.row,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.gap,
+    paddingVertical: space.tight,
     backgroundColor: colours.page,
   },
   dot: { width: 12, height: 12, borderRadius: 6 },
-  name: { flex: 1 },
+  words: { flex: 1 },
 });
 
-export default SiteList;
+export default memo(SiteList);

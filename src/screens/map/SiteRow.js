@@ -1,23 +1,41 @@
 import { counted, distanceM } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
+import { canShowMap } from '../../components/map/map-support';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useIsPending } from '../../hooks/useLocal';
 import { navigateTo } from '../../services/directions';
+import { usePosition } from '../../stores/position.store';
 import { colours, space, surfaces } from '../../theme';
 import { pinImageOf } from '../../theme/map';
 import { formatDistance } from '../../utils/format';
-import { addToRoute } from './site-actions';
+import { detailOf } from '../../utils/site-search';
+import { addToRoute, showOnMap } from './site-actions';
+
+/** How far away the site is. It centres the map there, or where there is no map, starts directions. */
+const DistanceButton = ({ site }) => {
+  const navigation = useNavigation();
+  const distance = usePosition(({ point }) => point && formatDistance(distanceM(point, site)));
+  const [label, icon, onPress] = canShowMap()
+    ? [`Show ${site.name} on the map`, 'location-outline', () => showOnMap(navigation, site.id)]
+    : [`Navigate to ${site.name}`, 'navigate-outline', () => navigateTo(site.location)];
+  return (
+    <Touch label={label} accessibilityHint={distance ?? undefined} style={styles.distance} onPress={onPress}>
+      <Icon name={icon} />
+      {distance && <Text kind="caption">{distance}</Text>}
+    </Touch>
+  );
+};
 
 /** A site in a list. It opens the site, or with `onToggle` is a checkbox. */
-const SiteRow = ({ site, me, selected, onToggle }) => {
+const SiteRow = ({ site, selected, onToggle }) => {
   const navigation = useNavigation();
   const pending = useIsPending(site.id);
-  const { code, type, address } = site.location;
-  const details = [code, type, address].filter(Boolean).join(' · ');
-  const work = [site.openTasks && counted(site.openTasks, 'open task'), site.overdue && 'overdue']
+  const details = detailOf(site.location);
+  const work = [site.tasks.length && counted(site.tasks.length, 'open task'), site.overdue && 'overdue']
     .filter(Boolean)
     .join(', ');
   const behaviour = onToggle
@@ -54,12 +72,7 @@ const SiteRow = ({ site, me, selected, onToggle }) => {
         </View>
         {onToggle && <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} />}
       </Touch>
-      {!onToggle && (
-        <Touch label={`Navigate to ${site.name}`} style={styles.distance} onPress={() => navigateTo(site.location)}>
-          <Icon name="navigate-outline" />
-          {me && <Text kind="caption">{formatDistance(distanceM(me, site))}</Text>}
-        </Touch>
-      )}
+      {!onToggle && <DistanceButton site={site} />}
     </View>
   );
 };
@@ -69,7 +82,7 @@ const styles = StyleSheet.create({
   main: { ...surfaces.row, flex: 1, padding: space.gap },
   pin: { width: 40, height: 40 },
   words: { flex: 1, gap: 2 },
-  distance: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.gutter, gap: 2 },
+  distance: { alignItems: 'center', justifyContent: 'center', minWidth: 60, paddingRight: space.tight, gap: 2 },
 });
 
-export default SiteRow;
+export default memo(SiteRow);

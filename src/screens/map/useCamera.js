@@ -1,34 +1,24 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useSiteFilters } from '../../stores/site-filters.store';
-import { fitBounds } from '../../utils/map-bounds';
+import { useEffect, useRef } from 'react';
+import { useRecords } from '../../stores/records.store';
+import { moveMap, useSiteFilters } from '../../stores/site-filters.store';
+import { fitGroup } from '../../utils/map-markers';
+
+const isBulk = (added, before) => added > Math.min(20, before / 10);
 
 /**
- * Where the map is sent. It fits the matches when the filters change, and when sites were added while the user was
- * on another screen or arrive in bulk. A colleague's new site does not pull the map from under a finger.
+ * Fits the map to the matches when the filters change and when sites arrive in bulk, unless the same action sent it
+ * somewhere. One more site among many does not pull the map from under a finger.
  */
-export const useCamera = (matches, filters, total) => {
-  const focused = useIsFocused();
-  const [target, setTarget] = useState(null);
-  const moveTo = useCallback((bounds) => {
-    useSiteFilters.setState({ view: bounds });
-    setTarget({ ...bounds });
-  }, []);
-
+export const useCamera = (matches, filters) => {
+  const total = useRecords(({ records }) => records.liveLocations);
   const seen = useRef({ filters, total });
   useEffect(() => {
-    // A map behind another screen has no size to fit to, so this waits for the user's return.
-    if (!focused) {
-      seen.current.away = true;
-      return;
-    }
     const before = seen.current;
+    const { view, target, filters: latest } = useSiteFilters.getState();
+    if (filters !== latest) return;
+    const grew = isBulk(total - before.total, before.total);
+    const wasRefiltered = filters !== before.filters && filters !== target?.filters;
     seen.current = { filters, total };
-    const grew = total - before.total > (before.away ? 0 : before.total / 10);
-    if (matches.length && (grew || filters !== before.filters || !useSiteFilters.getState().view)) {
-      moveTo(fitBounds(matches));
-    }
-  }, [matches, filters, total, focused, moveTo]);
-
-  return { target, moveTo };
+    if (matches && (grew || wasRefiltered || !view)) moveMap(fitGroup(matches));
+  }, [matches, filters, total]);
 };

@@ -1,8 +1,14 @@
-import { formatCount, TASK_STATUSES } from '@field-service/rules';
 import L from 'leaflet';
-import { colours, fonts, sizes, type } from '../../../theme';
-import { mapSizes, pinImageOf } from '../../../theme/map';
+import { colours, fonts, radii, sizes, type } from '../../../theme';
+import { mapColours, mapSizes, pinImageOf } from '../../../theme/map';
+import { arcsOf, countOf } from '../cluster-look';
+import { shiftedBy } from './labels';
 
+const CITY = 200_000;
+const ROUND = { borderRadius: '50%', boxSizing: 'border-box' };
+const NAME = { maxWidth: `${mapSizes.caption.width}px` };
+
+// Names are set as text, never as HTML.
 const box = (style, text = '') => {
   const element = document.createElement('div');
   Object.assign(element.style, style);
@@ -12,64 +18,67 @@ const box = (style, text = '') => {
 
 const iconOf = (html, side) => L.divIcon({ html, className: '', iconSize: [side, side] });
 
-const caption = (text) =>
+export const caption = (text, style) =>
   box(
     {
-      position: 'absolute',
-      top: '88%',
-      left: '50%',
-      transform: 'translateX(-50%)',
-      maxWidth: '110px',
-      padding: '0 4px',
-      borderRadius: '4px',
+      padding: '0 5px',
+      borderRadius: `${radii.badge}px`,
+      boxSizing: 'border-box',
       overflow: 'hidden',
       textOverflow: 'ellipsis',
       whiteSpace: 'nowrap',
       pointerEvents: 'none',
-      fontSize: `${type.caption.fontSize}px`,
+      font: `${type.caption.fontSize}px/${mapSizes.caption.height}px ${fonts.regular}`,
       color: colours.cream,
       background: colours.card,
+      ...style,
     },
     text,
   );
 
-export const imageIcon = (image, name) => {
-  const pin = box({ height: '100%', background: `url("${image.uri ?? image}") center / contain` });
-  if (name) pin.append(caption(name));
-  return iconOf(pin, sizes.target);
-};
+const pinOf = (image) => box({ height: '100%', background: `url("${image.uri ?? image}") center / contain` });
 
-const ringOf = ({ mix, sites }) => {
-  let before = 0;
-  const stops = TASK_STATUSES.map((status) => {
-    before += mix[status];
-    return `${colours[status]} 0 ${(before / sites.length) * 100}%`;
-  });
-  return `conic-gradient(${stops.join()})`;
-};
+export const imageIcon = (image) => iconOf(pinOf(image), sizes.target);
 
-const clusterIcon = (marker) => {
-  const round = { height: '100%', borderRadius: '50%', boxSizing: 'border-box' };
-  const ring = box({ ...round, padding: `${mapSizes.ring}px`, background: marker.colour ?? ringOf(marker) });
+const ringOf = (marker) => {
+  const stops = arcsOf(marker).map(({ colour, end }) => `${colour} 0 ${end * 100}%`);
+  const ring = box({ ...ROUND, height: '100%', padding: `${mapSizes.ring}px`, background: `conic-gradient(${stops})` });
   const face = { display: 'grid', placeContent: 'center', font: `12px ${fonts.bold}`, color: colours.cream };
-  ring.append(box({ ...round, ...face, background: colours.card }, formatCount(marker.sites.length)));
-  if (marker.name) ring.append(caption(marker.name));
-  return iconOf(ring, mapSizes.cluster);
+  ring.append(box({ ...ROUND, ...face, height: '100%', background: colours.card }, countOf(marker)));
+  if (marker.mix.overdue) {
+    const side = `${mapSizes.badge}px`;
+    const corner = { position: 'absolute', top: 0, right: 0, width: side, height: side };
+    ring.append(box({ ...ROUND, ...corner, border: `2px solid ${colours.card}`, background: colours.danger }));
+  }
+  return ring;
 };
 
-export const markerIcon = (marker, named) =>
-  marker.site ? imageIcon(pinImageOf(marker.site), named && marker.site.name) : clusterIcon(marker);
-
-export const positionIcon = () => {
-  const dot = { height: '100%', borderRadius: '50%', boxSizing: 'border-box', background: colours.active };
-  return iconOf(box({ ...dot, border: `3px solid ${colours.cream}` }), 18);
+/** A pin or a cluster as `icon`, and the element that holds its name, if it has one. */
+export const markerIcon = (marker) => {
+  const face = marker.site ? pinOf(pinImageOf(marker.site)) : ringOf(marker);
+  const name = marker.name && face.appendChild(caption(marker.name, NAME));
+  return { icon: iconOf(face, marker.site ? sizes.target : mapSizes.cluster), name };
 };
+
+export const positionIcon = () =>
+  iconOf(box({ ...ROUND, height: '100%', background: colours.active, border: `3px solid ${colours.cream}` }), 18);
 
 export const teammateIcon = ({ label }) => {
   const area = box({ height: '100%', display: 'grid', placeContent: 'center' });
-  const tag = caption(label);
-  Object.assign(tag.style, { top: '75%', maxWidth: '220px', color: colours.onCream, background: colours.cream });
-  const dot = { width: '12px', height: '12px', borderRadius: '50%', border: `3px solid ${colours.card}` };
-  area.append(box({ ...dot, background: colours.cream }), tag);
+  const dot = { width: '18px', height: '18px', border: `3px solid ${colours.card}`, background: colours.cream };
+  const tag = { ...shiftedBy([0, 20]), maxWidth: '220px', color: colours.onCream, background: colours.cream };
+  area.append(box({ ...ROUND, ...dot }), caption(label, tag));
   return iconOf(area, sizes.target);
 };
+
+export const townIcon = ({ name, population }, shift) =>
+  iconOf(
+    caption(name, {
+      ...NAME,
+      ...shiftedBy(shift),
+      color: population >= CITY ? mapColours.city : mapColours.town,
+      background: 'none',
+      textShadow: `0 0 2px ${mapColours.water}, 0 0 3px ${mapColours.water}`,
+    }),
+    0,
+  );

@@ -1,8 +1,12 @@
 import L from 'leaflet';
+import { mapSizes } from '../../../theme/map';
+import { lookOf } from '../cluster-look';
 import { markerIcon } from './icons';
+import { boxAt, isFree, shiftedBy, shiftsAround, sizeOf } from './labels';
 
 const HOLD_MS = 500;
-const MOST_NAMED = 25;
+
+const sideOf = ({ site }) => (site ? mapSizes.pin : mapSizes.cluster);
 
 const listen = (map, element, { press, hold }) => {
   let timer;
@@ -23,27 +27,28 @@ const listen = (map, element, { press, hold }) => {
   return () => held || press();
 };
 
-/** Returns a function that shows the given markers, touching only those that came, went or moved. */
+/**
+ * `show(markers)` touches only the markers that came, went or changed. `placeNames()` shows each name that has room,
+ * and returns the boxes that markers and names then take up.
+ */
 export const markerLayer = (map, { onPress, onLongPress }) => {
   let shown = new Map();
 
-  const add = (marker, named) => {
-    const layer = L.marker([marker.lat, marker.lng], { icon: markerIcon(marker, named), autoPanOnFocus: false });
-    const entry = { layer: layer.addTo(map), marker };
-    const element = layer.getElement();
-    element.setAttribute('aria-label', marker.label);
-    element.title = marker.label;
+  const add = (marker) => {
+    const { icon, name } = markerIcon(marker);
+    const layer = L.marker([marker.lat, marker.lng], { icon, title: marker.label, autoPanOnFocus: false }).addTo(map);
+    const entry = { layer, name, marker };
+    layer.getElement().setAttribute('aria-label', marker.label);
     const actions = { press: () => onPress(entry.marker), hold: () => onLongPress(entry.marker) };
-    layer.on('click', listen(map, element, actions));
+    layer.on('click', listen(map, layer.getElement(), actions));
     return entry;
   };
 
-  return (markers) => {
-    const named = markers.length <= MOST_NAMED;
+  const show = (markers) => {
     const next = new Map();
     for (const marker of markers) {
-      const key = `${marker.key} ${named}`;
-      const entry = shown.get(key) ?? add(marker, named);
+      const key = `${marker.key} ${lookOf(marker)}`;
+      const entry = shown.get(key) ?? add(marker);
       entry.marker = marker;
       entry.layer.setLatLng([marker.lat, marker.lng]);
       next.set(key, entry);
@@ -51,4 +56,20 @@ export const markerLayer = (map, { onPress, onLongPress }) => {
     shown.forEach(({ layer }, key) => next.has(key) || layer.remove());
     shown = next;
   };
+
+  const placeNames = () => {
+    const entries = [...shown.values()];
+    const taken = entries.map(({ marker }) => boxAt(map, marker, { width: sideOf(marker) }));
+    for (const { marker, name } of entries.filter((entry) => entry.name)) {
+      const size = sizeOf(marker.name);
+      const shift = shiftsAround(sideOf(marker), size).find((one) => isFree(map, taken, boxAt(map, marker, size, one)));
+      name.hidden = !shift;
+      if (!shift) continue;
+      Object.assign(name.style, shiftedBy(shift));
+      taken.push(boxAt(map, marker, size, shift));
+    }
+    return taken;
+  };
+
+  return { show, placeNames };
 };

@@ -1,0 +1,86 @@
+// A quadtree of sites on the Mercator square, where `x` is longitude and `y` is in the same unit. Nodes are never
+// mutated: a change makes new nodes along one path, so whatever was worked out for the other nodes still holds.
+
+const LEAF_SITES = 64;
+const SMALLEST_SIDE = 1e-6;
+
+const leafAt = (left, bottom, side) => ({ left, bottom, side, sites: [], quarters: null });
+
+export const EMPTY_TREE = leafAt(-180, -180, 360);
+
+// Here and in `groupOf`, plain loops and locals: they run over every site, and phones have no JIT.
+const byQuarter = (sites, middleX, middleY) => {
+  const quarters = [[], [], [], []];
+  for (let index = 0, { length } = sites; index < length; index += 1) {
+    const site = sites[index];
+    const quarter = quarters[site.x < middleX ? (site.y < middleY ? 0 : 2) : site.y < middleY ? 1 : 3];
+    quarter[quarter.length] = site;
+  }
+  return quarters;
+};
+
+/** The tree without the sites that are `gone` and with those `added`. */
+export const changeTree = (node, gone, added) => {
+  if (!gone.length && !added.length) return node;
+  const { left, bottom, side } = node;
+  const half = side / 2;
+  if (node.quarters) {
+    const [goneFrom, addedTo] = [gone, added].map((sites) => byQuarter(sites, left + half, bottom + half));
+    return { ...node, quarters: node.quarters.map((one, index) => changeTree(one, goneFrom[index], addedTo[index])) };
+  }
+  const leaving = new Set(gone);
+  const sites = node.sites.length ? node.sites.filter((site) => !leaving.has(site)).concat(added) : added;
+  if (sites.length <= LEAF_SITES || side < SMALLEST_SIDE) return { ...node, sites };
+  const quarters = [0, 1, 2, 3].map((index) => leafAt(left + half * (index % 2), bottom + half * (index >> 1), half));
+  return changeTree({ ...node, sites: null, quarters }, [], sites);
+};
+
+/**
+ * Sums up `parts`, which are sites or other groups: how many sites, in what state, their middle and their extent.
+ * A site carries the same fields, as a group of one.
+ */
+export const groupOf = (parts) => {
+  let { west, east, bottom, top } = parts[0];
+  let count = 0;
+  let pending = 0;
+  let active = 0;
+  let overdue = 0;
+  let x = 0;
+  let y = 0;
+  for (let index = 0, { length } = parts; index < length; index += 1) {
+    const part = parts[index];
+    const weight = part.count;
+    count += weight;
+    pending += part.pending;
+    active += part.active;
+    overdue += part.overdue;
+    x += part.x * weight;
+    y += part.y * weight;
+    if (part.west < west) west = part.west;
+    if (part.east > east) east = part.east;
+    if (part.bottom < bottom) bottom = part.bottom;
+    if (part.top > top) top = part.top;
+  }
+  return { parts, count, pending, active, overdue, x: x / count, y: y / count, west, east, bottom, top };
+};
+
+/** Returns a function from a tree to the group of its sites that pass `test`, or null. It skips nodes it has seen. */
+export const createMatcher = (test) => {
+  const known = new WeakMap();
+  const match = (node) => {
+    let group = known.get(node);
+    if (group === undefined) {
+      const parts = node.quarters ? node.quarters.map(match).filter(Boolean) : node.sites.filter(test);
+      group = parts.length > 1 ? groupOf(parts) : (parts[0] ?? null);
+      known.set(node, group);
+    }
+    return group;
+  };
+  return match;
+};
+
+export const sitesIn = (group, sites = []) => {
+  if (group?.parts) group.parts.forEach((part) => sitesIn(part, sites));
+  else if (group) sites.push(group);
+  return sites;
+};

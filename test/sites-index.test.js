@@ -1,0 +1,133 @@
+import { byUrgency, isOpen, isOverdue } from '@field-service/rules';
+import fc from 'fast-check';
+import { inDistanceOrder, sitesPassing, underRegions } from '../src/utils/site-order';
+import { NO_FILTERS, NONE, testOf } from '../src/utils/site-search';
+import { createMatcher, sitesIn } from '../src/utils/site-tree';
+import { grid, indexOf, matchesOf, NOW } from './support/sites';
+
+const instant = (day) => `2027-01-${day}T00:00:00.000Z`;
+const listed = (index, filters) => sitesPassing(index.read(NOW).byName(), testOf({ ...NO_FILTERS, ...filters }));
+const namesOf = (sites) => sites.map(({ name }) => name);
+
+test('after any changes the index agrees with the records', () => {
+  const id = fc.nat(89);
+  const location = fc.record({
+    name: fc.constantFrom('a', 'b', 'c', 'd'),
+    type: fc.constantFrom('', 'Mast', 'Depot'),
+    lat: fc.integer({ min: 50, max: 53 }),
+    lng: fc.constantFrom(-180, 0, 1, 180),
+    deleted: fc.constantFrom(false, false, true),
+  });
+  const task = fc.record({
+    locationId: fc.nat(9),
+    status: fc.constantFrom('pending', 'active', 'completed'),
+    dueAt: fc.constantFrom(null, instant(10), instant(12), instant(14)),
+  });
+  const change = fc.oneof(
+    fc.tuple(fc.constant('locations'), id, fc.option(location, { nil: undefined })),
+    fc.tuple(fc.constant('tasks'), fc.nat(20), fc.option(task, { nil: undefined })),
+  );
+  fc.assert(
+    fc.property(fc.array(fc.array(change, { maxLength: 30 }), { maxLength: 8 }), (batches) => {
+      const { records, read } = indexOf(grid(80, 9, 0.1).map((site) => ({ ...site, name: 'b', type: '' })));
+      const match = createMatcher(() => true);
+      batches.forEach((batch, day) => {
+        batch.forEach(([kind, key, fields]) => records.set(kind, key, fields && { id: key, ...fields }));
+        const now = instant(10 + day);
+        const live = records.all('locations').filter(({ deleted }) => !deleted);
+        const expected = live.map((one) => {
+          const tasks = records.where('tasks', 'locationId', one.id).filter(isOpen).sort(byUrgency);
+          return [one, tasks[0]?.status ?? 'completed', tasks.length, tasks.some((open) => isOverdue(open, now))];
+        });
+        const { tree, types, byName } = read(now);
+        const found = sitesIn(match(tree)).map((one) => [one.location, one.status, one.tasks.length, one.overdue > 0]);
+        const byId = ([a], [b]) => a.id - b.id;
+        expect(found.sort(byId)).toEqual(expected.sort(byId));
+        expect(byName().map(({ site }) => site.name)).toEqual(namesOf(live).sort());
+        expect(new Set(types)).toEqual(new Set(live.map(({ type }) => type).filter(Boolean)));
+      });
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
+
+test("one task's change redoes its own site and tests only that site's neighbours", () => {
+  const { records, read } = indexOf(grid(10_000, 100, 0.01), [{ locationId: 77 }]);
+  let tested = 0;
+  const match = createMatcher(() => (tested += 1));
+  const before = read(NOW);
+  const [sites, order] = [new Set(sitesIn(match(before.tree))), before.byName()];
+  expect(read(NOW)).toBe(before);
+
+  tested = 0;
+  records.set('tasks', 0, { ...records.get('tasks', 0), status: 'active' });
+  const group = match(read(NOW).tree);
+  expect(sitesIn(group).filter((site) => !sites.has(site))).toMatchObject([{ id: 77, status: 'active' }]);
+  expect(group).toMatchObject({ count: 10_000, active: 1, pending: 0 });
+  expect(tested).toBeLessThanOrEqual(64);
+  expect(read(NOW).byName()).toBe(order);
+});
+
+test('search reads name, code, address and type, ignoring case and accents', () => {
+  const index = indexOf([
+    { name: 'Şişli', type: 'Trafo merkezi' },
+    { name: 'Depot', code: 'D-7', address: 'Şişli Cd. 4' },
+  ]);
+  const found = (search) => namesOf(listed(index, { search }));
+  expect(found('SISLI')).toEqual(['Depot', 'Şişli']);
+  expect(found(' sisli  d-7 ')).toEqual(['Depot']);
+  expect(found('trafo')).toEqual(['Şişli']);
+  expect(found('null')).toEqual([]);
+});
+
+test('filters combine, and the map and the list agree', () => {
+  const index = indexOf(
+    [
+      { regionId: 'n', type: 'Mast' },
+      { regionId: 'n', type: 'Mast' },
+      { regionId: 'n', type: 'Depot' },
+      { type: 'Mast' },
+    ],
+    [
+      { locationId: 0, assigneeId: 'u1', dueAt: instant('01') },
+      { locationId: 1, assigneeId: 'u1', status: 'active' },
+      { locationId: 1, assigneeId: null },
+      { locationId: 2, assigneeId: 'u2', status: 'completed' },
+    ],
+  );
+  for (const [filters, ids] of [
+    [{ regionId: 'n', type: 'Mast' }, [0, 1]],
+    [{ regionId: NONE }, [3]],
+    [{ assigneeId: 'u1', status: 'active' }, [1]],
+    [{ assigneeId: 'u1', overdue: true, search: 'site' }, [0]],
+    [{ assigneeId: NONE }, [1]],
+    [{ assigneeId: 'u2' }, []],
+    [{ status: 'completed' }, [2, 3]],
+  ]) {
+    expect(listed(index, filters).map(({ id }) => id)).toEqual(ids);
+    expect(sitesIn(matchesOf(index, filters)).map(({ id }) => id)).toEqual(ids);
+  }
+});
+
+test('the list is by name under regions with their open tasks, or by distance', () => {
+  const index = indexOf(
+    [
+      { name: 'Mast 10', regionId: 'n', lat: 1 },
+      { name: 'mast 9', regionId: 'n', lat: 3 },
+      { name: 'Église', regionId: 'n', lat: 2 },
+      { name: 'Annex', lat: 4 },
+    ],
+    [{ locationId: 0 }, { locationId: 1 }, { locationId: 1, status: 'completed' }],
+  );
+  const { rows, headings } = underRegions(listed(index), [
+    { id: 'e', name: 'Empty' },
+    { id: 'n', name: 'North' },
+  ]);
+  expect(namesOf(rows)).toEqual(['North', 'Église', 'mast 9', 'Mast 10', 'No region', 'Annex']);
+  expect(headings.map((place) => [rows[place].count, rows[place].openTasks])).toEqual([
+    [3, 2],
+    [1, 0],
+  ]);
+  const nearest = inDistanceOrder(index.read(NOW).byName(), { lat: 0, lng: 0 });
+  expect(nearest.map(({ site }) => site.name)).toEqual(['Mast 10', 'Église', 'mast 9', 'Annex']);
+});
