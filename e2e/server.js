@@ -3,8 +3,8 @@ const { once } = require('node:events');
 const { createInterface } = require('node:readline');
 
 /** Runs the shipped server on `dataDir`, and resolves once it prints its address. */
-exports.runServer = async (dataDir, port = '0') => {
-  const env = { ...process.env, PORT: port, DATA_DIR: dataDir, MONGODB_URI: undefined };
+exports.runServer = async (dataDir, port = '0', settings = {}) => {
+  const env = { ...process.env, PORT: port, DATA_DIR: dataDir, MONGODB_URI: undefined, ...settings };
   const child = spawn(process.execPath, ['backend/server.js'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const stop = () => {

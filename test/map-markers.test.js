@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { arcsOf } from '../src/components/map/cluster-look';
-import { boundsAround, boundsOfRegion, eastOf, mercatorY } from '../src/utils/map-bounds';
+import { boundsAround, boundsOfRegion, clearOfControls, eastOf, mercatorY } from '../src/utils/map-bounds';
 import { clusterRegions, clusterSites, fitGroup, isOneSpot, markerAt } from '../src/utils/map-markers';
 import { MAX_MARKERS, viewportOf } from '../src/utils/map-markers';
 import { NONE } from '../src/utils/site-search';
@@ -10,7 +10,7 @@ import { grid, indexOf, matchesOf } from './support/sites';
 const PHONE = { width: 390, height: 520 };
 
 const groupOf = (locations, tasks) => matchesOf(indexOf(locations, tasks));
-const fitted = (group, size = PHONE) => viewportOf(fitGroup(group), size);
+const fitted = (group, size = PHONE) => viewportOf(clearOfControls(fitGroup(group), size), size);
 const markersOf = (group, size) => clusterSites(group, fitted(group, size));
 const idsIn = (markers) => markers.flatMap(({ group }) => sitesIn(group).map(({ id }) => id)).sort((a, b) => a - b);
 
@@ -78,6 +78,12 @@ test('sites either side of the 180° meridian are fitted the short way round and
   expect(markerAt(markersOf(group), { lat: 0, lng: -179 }, fitted(group)).site.id).toBe(1);
   expect(markerAt(markersOf(group), { lat: 0, lng: 180 }, fitted(group))).toBeUndefined();
   expect(boundsOfRegion({ latitude: 0, longitude: 180, latitudeDelta: 2, longitudeDelta: -358 }).east).toBe(181);
+});
+
+test("fitted sites lie clear of the map's buttons", () => {
+  const group = groupOf([{ lat: 50 }, { lat: 53, lng: 5 }]);
+  const { west, east, bottom, scale } = fitted(group, { width: 320, height: 260 });
+  expect(Math.min(0 - west, east - 5, mercatorY(50) - bottom) * scale).toBeGreaterThan(70);
 });
 
 test('a cluster either parts when zoomed to, or is one spot', () => {

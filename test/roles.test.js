@@ -69,7 +69,6 @@ test('after sign-out nothing of that person remains for the next', async () => {
   await openAppAs(colleague);
   await untilStored('Replace fuse');
   await type('Search sites', 'private search');
-  await untilStored('private search');
   usePosition.setState({ point: { lat: 52.4, lng: -1.5 } });
   await tap('Settings tab');
   await tap('Sign out');

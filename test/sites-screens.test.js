@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { usePosition } from '../src/stores/position.store';
-import { newAdmin, newMember, openAppAs, setFault, tap, type } from './support/app';
+import { newAdmin, newMember, openAppAs, setFault, tap, type, until } from './support/app';
 
 const MILL = { name: 'Mill Lane', code: 'ML-1', type: 'Mast', lat: 52.41, lng: -1.51 };
 
@@ -12,8 +12,7 @@ afterEach(() => {
 
 const shows = (label) => screen.findByLabelText(label);
 const holds = (label, value) => waitFor(() => expect(screen.getByLabelText(label).props.value).toEqual(value));
-const onServer = (admin, path, items) =>
-  waitFor(async () => expect((await admin.api('get', path)).items).toMatchObject(items), { interval: 200 });
+const onServer = (admin, path, items) => until(() => admin.api('get', path), { items });
 const touch = (label, event, latitude, longitude) =>
   fireEvent(screen.getAllByLabelText(label).at(-1), event, { nativeEvent: { coordinate: { latitude, longitude } } });
 

@@ -18,6 +18,7 @@ test('a square has its largest towns first, and smaller ones appear as squares s
   assert.equal(britain.length, 60);
   assert.ok(!britain.includes('Truro'));
   assert.ok((await namesIn('8/124/86')).includes('Truro'));
+  assert.equal((await namesIn('8/147/98'))[0], 'İzmir');
   assert.deepEqual(await namesIn('8/100/100'), []);
 });
 

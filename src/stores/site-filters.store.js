@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { clearOfControls } from '../utils/map-bounds';
 import { NO_FILTERS } from '../utils/site-search';
 
 /**
@@ -13,10 +14,22 @@ export const useSiteFilters = create(() => ({
   listShown: false,
   view: null,
   target: null,
+  mapSize: null,
 }));
 
 export const changeFilters = (patch) =>
   useSiteFilters.setState(({ filters }) => ({ filters: { ...filters, ...patch } }));
 
 export const moveMap = (bounds) =>
-  useSiteFilters.setState(({ filters }) => ({ view: bounds, target: { bounds, filters } }));
+  useSiteFilters.setState(({ filters, mapSize }) => {
+    const view = mapSize ? clearOfControls(bounds, mapSize) : bounds;
+    return { view, target: { bounds, view, filters } };
+  });
+
+export const resizeMap = ({ width, height }) => {
+  if (!width || !height) return;
+  const { mapSize, target } = useSiteFilters.getState();
+  useSiteFilters.setState({ mapSize: { width, height } });
+  // Until now there was no size by which to keep the target clear of the buttons.
+  if (target && !mapSize) moveMap(target.bounds);
+};

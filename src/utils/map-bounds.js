@@ -3,9 +3,11 @@
 const RADIANS = Math.PI / 180;
 const MAX_LAT = 85;
 const METRES_PER_DEGREE = 111_195;
-const SMALLEST_MARGIN = 0.0003;
+const SMALLEST_MARGIN = 0.00005;
 const AROUND_ONE_SPOT_M = 500;
-const MARGIN = 0.15;
+const MARGIN = 0.03;
+// In points: the map's buttons, and half a marker.
+const CLEARANCE = { sides: 72, top: 36, bottom: 78 };
 
 export const WORLD = { west: -170, east: 170, south: -55, north: 72 };
 
@@ -48,6 +50,21 @@ export const boundsAround = ({ lat, lng }, metres) => {
   const up = metres / METRES_PER_DEGREE;
   const across = Math.min(90, up / Math.cos(lat * RADIANS));
   return { west: lng - across, east: lng + across, south: Math.max(-90, lat - up), north: Math.min(90, lat + up) };
+};
+
+/** Wider bounds, so that on a map of this size nothing within the given ones lies under a button. */
+export const clearOfControls = ({ west, east, south, north }, { width, height }) => {
+  const [bottom, top] = [mercatorY(south), mercatorY(north)];
+  const roomAcross = Math.max(width - 2 * CLEARANCE.sides, width / 2);
+  const roomUp = Math.max(height - CLEARANCE.top - CLEARANCE.bottom, height / 2);
+  const degreesPerPoint = Math.max((east - west) / roomAcross, (top - bottom) / roomUp);
+  const across = Math.min(CLEARANCE.sides * degreesPerPoint, (360 - (east - west)) / 2);
+  return {
+    west: west - across,
+    east: east + across,
+    south: latitudeOf(bottom - CLEARANCE.bottom * degreesPerPoint),
+    north: latitudeOf(top + CLEARANCE.top * degreesPerPoint),
+  };
 };
 
 export const regionOf = ({ west, east, south, north }) => ({

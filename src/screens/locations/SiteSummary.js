@@ -1,6 +1,6 @@
 import { distanceM, writePoint } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -16,8 +16,8 @@ import { colours, space, surfaces } from '../../theme';
 import { formatDistance, formatWhen } from '../../utils/format';
 import { showOnMap, useLocate } from '../map/site-actions';
 
-// The header cuts off longer names.
-const LONGEST_TITLE = 28;
+// The header holds about one letter of the name for this much of the window's width, and cuts off the rest.
+const POINTS_PER_LETTER = 14;
 
 const Fact = ({ icon, children, ...props }) =>
   children ? (
@@ -48,9 +48,10 @@ const SiteSummary = ({ site, lastVisit, children }) => {
   const region = useRecord('regions', site.regionId);
   const isPending = useIsPending(site.id);
   const zone = useZone();
+  const { width } = useWindowDimensions();
   return (
     <>
-      {site.name.length > LONGEST_TITLE && (
+      {site.name.length > width / POINTS_PER_LETTER && (
         <Text kind="strong" selectable>
           {site.name}
         </Text>

@@ -11,7 +11,7 @@ import Text from '../../components/Text';
 import { useTeammates } from '../../hooks/useTeammates';
 import { tell } from '../../services/toast';
 import { usePosition } from '../../stores/position.store';
-import { changeFilters, moveMap, useSiteFilters } from '../../stores/site-filters.store';
+import { changeFilters, moveMap, resizeMap, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
 import { byName } from '../../utils/format';
 import { boundsAround } from '../../utils/map-bounds';
@@ -44,13 +44,13 @@ const useTarget = () => {
   const wanted = useSiteFilters((state) => state.target);
   const [target, setTarget] = useState(wanted);
   if (useIsFocused() && target !== wanted) setTarget(wanted);
-  return target?.bounds;
+  return target?.view;
 };
 
-const MapPane = ({ matches, regions }) => {
+const MapPane = ({ matches, regions, isAlone }) => {
   const navigation = useNavigation();
   const windowSize = useWindowDimensions();
-  const [layout, setLayout] = useState(null);
+  const mapSize = useSiteFilters((state) => state.mapSize);
   const [spot, setSpot] = useState(null);
   const lastView = useSiteFilters((state) => state.view);
   const byRegion = useSiteFilters((state) => state.byRegion);
@@ -59,7 +59,7 @@ const MapPane = ({ matches, regions }) => {
   const target = useTarget();
   const { locating, locate } = useLocate(goTo);
 
-  const { width, height } = layout ?? windowSize;
+  const { width, height } = mapSize ?? windowSize;
   const view = useMemo(() => lastView ?? fitGroup(matches), [lastView, matches]);
   const viewport = useMemo(() => viewportOf(view, { width, height }), [view, width, height]);
   const markers = useMemo(
@@ -82,12 +82,10 @@ const MapPane = ({ matches, regions }) => {
     if (marker && isOneSpot(marker.group)) pick(marker, addToRoute);
     else if (marker) tell('Zoom in, then hold a pin to add it to the route.');
   };
-  const measure = ({ nativeEvent }) =>
-    nativeEvent.layout.width && nativeEvent.layout.height && setLayout(nativeEvent.layout);
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} onLayout={measure}>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => resizeMap(nativeEvent.layout)}>
         <SiteMap
           markers={markers}
           view={view}
@@ -110,7 +108,7 @@ const MapPane = ({ matches, regions }) => {
           />
           <Button title="Show my position" icon="locate" iconOnly look="secondary" busy={locating} onPress={locate} />
         </View>
-        {!matches && (
+        {!matches && isAlone && (
           <Card style={styles.nothing}>
             <Text kind="strong" centred>
               No sites match

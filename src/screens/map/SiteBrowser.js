@@ -68,7 +68,7 @@ const SiteBrowser = () => {
           {withList && <SiteList sites={sites} test={test} regions={regions} choice={choice} />}
           {!withMap && <MapOverlay />}
         </View>
-        {withMap && <MapPane matches={matches} regions={regions} />}
+        {withMap && <MapPane matches={matches} regions={regions} isAlone={!withList} />}
       </View>
     </>
   );

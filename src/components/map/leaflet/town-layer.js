@@ -9,7 +9,7 @@ const TILE_PX = 512;
 const DEEPEST_TILES = 10;
 const BEARING_ZOOM = 12;
 const BREATHING_PX = 44;
-const SIDESTEPS = [14, -14, 27, -27, 40, -40].map((down) => [0, down]);
+const SIDESTEPS = [16, -16, 33, -33].map((down) => [0, down]);
 const WINDS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
 
 /** The largest towns of each square in view, largest first. The squares grow as the map zooms out. */
@@ -59,12 +59,15 @@ export const addTowns = (map, takenBoxes) => {
     for (const town of towns) {
       const size = sizeOf(town.name);
       const room = { width: size.width + BREATHING_PX, height: size.height + BREATHING_PX };
+      if (!isFree(map, taken, boxAt(map, town, size))) continue;
       const isUnderMarker = markers.some((box) => box.overlaps(boxAt(map, town, size)));
       // A name steps aside for a marker, which often stands right on the town.
       const shift = (isUnderMarker ? SIDESTEPS : [[0, 0]]).find((one) => {
         const box = boxAt(map, town, size, one);
         return isFree(map, markers, box) && isFree(map, taken, box);
       });
+      // A city keeps its place even unnamed, or one of its suburbs would be named instead.
+      taken.push(boxAt(map, town, room));
       if (!shift) continue;
       taken.push(boxAt(map, town, room, shift));
       const options = { icon: townIcon(town, shift), pane: 'towns', interactive: false, keyboard: false };

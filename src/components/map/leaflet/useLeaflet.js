@@ -42,7 +42,8 @@ const addControls = (map, still) => {
   const side = `${sizes.target}px`;
   const dark = { background: colours.card, color: colours.cream, borderColor: colours.controlEdge };
   L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
-  if (!still) L.control.zoom({ position: 'bottomleft' }).addTo(map);
+  // Fingers can pinch, and a phone has no room to spare.
+  if (!still && !matchMedia('(pointer: coarse)').matches) L.control.zoom({ position: 'bottomleft' }).addTo(map);
   restyle(map, '.leaflet-control-scale-line', { ...dark, textShadow: 'none', borderColor: colours.meta });
   restyle(map, '.leaflet-bar', { border: `1px solid ${colours.controlEdge}`, borderRadius: `${radii.card}px` });
   restyle(map, '.leaflet-bar', { overflow: 'hidden' });

@@ -1,0 +1,157 @@
+const { once } = require('node:events');
+const { readFileSync } = require('node:fs');
+const { createServer } = require('node:http');
+const { expect, test } = require('./fixtures');
+const { runServer } = require('./server');
+
+const add = async (admin, path, body) => (await admin.post(path, body)).body;
+const townNames = (page) => page.locator('.leaflet-towns-pane .leaflet-marker-icon > div').filter({ visible: true });
+
+const twoRegions = async (admin) => {
+  const [north, south] = await Promise.all(['North', 'South'].map((name) => add(admin, '/regions', { name })));
+  await add(admin, '/locations', { name: 'Moor Top', lat: 55, lng: -2, regionId: north.id });
+  await add(admin, '/locations', { name: 'Fell End', lat: 54, lng: -3, regionId: north.id });
+  await add(admin, '/locations', { name: 'Quay', lat: 51, lng: -1, regionId: south.id });
+};
+
+test('acceptance check 2: add a location by address', async ({ admin, open }) => {
+  const { page, control, tap, fill, text } = await open(admin);
+  await tap('Add your first site');
+  await fill({ Name: 'Harbour Mast', Address: '12 Fore Street, St Austell, UK' });
+  await tap('Find address');
+  await expect(control('Coordinates')).toHaveValue(/^50\.3\d*, -4\.[78]\d*$/);
+  await tap('Save site', 'Move the pin');
+
+  const centre = await control('Coordinates').inputValue();
+  await control('Site position').click({ position: { x: 240, y: 70 } });
+  await expect(control('Coordinates')).not.toHaveValue(centre);
+  const tapped = await control('Coordinates').inputValue();
+  const pin = page.locator('.leaflet-marker-draggable');
+  await pin.dragTo(control('Site position'), { targetPosition: { x: 200, y: 180 } });
+  await expect(control('Coordinates')).not.toHaveValue(tapped);
+  await expect(text(/The pin is at the centre/)).toBeHidden();
+  await tap('Save site');
+  await expect(control('Harbour Mast, completed')).toBeInViewport();
+});
+
+test('acceptance check 5: block location delete', async ({ admin, open }) => {
+  const site = await add(admin, '/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
+  const task = await add(admin, '/tasks', { title: 'Inspect', locationId: site.id });
+  await admin.post(`/tasks/${task.id}/status`, { status: 'active' });
+  const { tap, text } = await open(admin);
+  await tap('Mill Lane, active', 'Delete site');
+  await expect(text(/Mill Lane has 1 open task/)).toBeVisible();
+  expect((await admin.get(`/locations/${site.id}`)).body.deleted).toBe(false);
+});
+
+test('acceptance check 10: region filter', async ({ admin, open }) => {
+  await twoRegions(admin);
+  const { page, control, tap } = await open(admin, { viewport: { width: 1280, height: 800 } });
+  await expect(control('Quay, completed')).toBeVisible();
+  const [row, map] = await Promise.all(['Quay', 'Map of sites'].map((label) => control(label).boundingBox()));
+  expect(row.x + row.width).toBeLessThan(map.x);
+
+  await tap('Region filter', 'North', 'Zoom out', 'Zoom out');
+  for (const label of ['Moor Top', 'Fell End', 'Moor Top, completed', 'Fell End, completed']) {
+    await expect(control(label)).toBeVisible();
+  }
+  await expect(page.getByLabel(/Quay/).filter({ visible: true })).toHaveCount(0);
+
+  const scale = await page.locator('.leaflet-control-scale').innerText();
+  const before = await control('Moor Top, completed').boundingBox();
+  await page.reload();
+  await expect(control('Region filter')).toContainText('North');
+  await expect(page.locator('.leaflet-control-scale')).toHaveText(scale);
+  expect((await control('Moor Top, completed').boundingBox()).x).toBeCloseTo(before.x, -1);
+});
+
+test('clusters zoom, one spot opens a chooser and a long-press fills the basket, across 180°', async ({
+  admin,
+  open,
+}) => {
+  for (const [name, lat, lng] of [
+    ['Bay A', -16.8, 179.99],
+    ['Bay B', -16.8, 179.99],
+    ['Jetty', -16.8, -179.99],
+    ['Far Point', -18.1, 177.4],
+  ]) {
+    await add(admin, '/locations', { name, lat, lng });
+  }
+  const { page, control, tap, text } = await open(admin, { viewport: { width: 320, height: 568 } });
+  await tap('Cluster, 3 sites: 3 completed');
+  await control('Jetty, completed').click({ delay: 700 });
+  await expect(control('Route · 1 stop')).toBeVisible();
+  await expect(control('Log visit')).toBeHidden();
+  await tap('Cluster, 2 sites: 2 completed');
+  await expect(text('2 sites here')).toBeVisible();
+  await tap('Bay B');
+  await expect(page.getByRole('heading', { name: 'Bay B' })).toBeVisible();
+  await tap('Back', 'Fit to sites', 'Far Point, completed');
+  await expect(page.getByRole('heading', { name: 'Far Point' })).toBeVisible();
+});
+
+test('the map names towns without collisions, has a true scale and asks no other server', async ({
+  admin,
+  open,
+  server,
+}) => {
+  await twoRegions(admin);
+  const { page, control, tap, signIn, text } = await open(null, { viewport: { width: 1280, height: 800 } });
+  const origins = new Set();
+  page.on('request', (request) => /^http/.test(request.url()) && origins.add(new URL(request.url()).origin));
+  await signIn(admin);
+  await expect(townNames(page).getByText('London', { exact: true })).toBeVisible();
+  const boxes = await townNames(page).evaluateAll((names) =>
+    names.map((name) => name.getBoundingClientRect().toJSON()),
+  );
+  const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+  expect(boxes.length).toBeGreaterThan(15);
+  expect(boxes.filter((a, index) => boxes.slice(0, index).some((b) => overlap(a, b)))).toEqual([]);
+
+  // Fell End and Quay are 359 km apart.
+  const [a, b] = await Promise.all(['Fell End', 'Quay'].map((name) => control(`${name}, completed`).boundingBox()));
+  const scale = page.locator('.leaflet-control-scale-line');
+  const kmPerPixel = parseFloat(await scale.innerText()) / (await scale.boundingBox()).width;
+  expect((Math.hypot(a.x - b.x, a.y - b.y) * kmPerPixel) / 359).toBeCloseTo(1, 1);
+
+  await tap('Show Moor Top on the map');
+  await expect(text(/^[\d.]+ k?m (north|south|east|west)\S* of \w/)).toBeVisible();
+  expect([...origins]).toEqual([server.url]);
+});
+
+test('the sharing switch is in sight on the map, on the list and with no sites', async ({ admin, open }) => {
+  const { control, tap, fill, text } = await open(admin, { viewport: { width: 320, height: 568 } });
+  const isUncovered = () => control('Share my position').click({ trial: true });
+  await expect(text('No sites yet')).toBeVisible();
+  await isUncovered();
+  await twoRegions(admin);
+  await tap('Fit to sites');
+  await isUncovered();
+  await fill({ 'Search sites': 'nothing' });
+  await expect(text('No sites match')).toBeVisible();
+  await isUncovered();
+  await tap('Show list');
+  await expect(control('Share my position')).toBeInViewport({ ratio: 1 });
+});
+
+test("MAP_TILE_URL draws the operator's own tiles", async ({ page }, { outputDir }) => {
+  const { newAdmin, PASSWORD } = await import('../backend/test/support/client.js');
+  const tiles = createServer((req, res) => res.end(readFileSync('assets/icon.png'))).listen(0, '127.0.0.1');
+  await once(tiles, 'listening');
+  const MAP_TILE_URL = `http://127.0.0.1:${tiles.address().port}/{z}/{x}/{y}.png`;
+  const server = await runServer(outputDir, '0', { MAP_TILE_URL, MAP_TILE_CREDIT: '<b>Our survey</b>' });
+  try {
+    const admin = await newAdmin(server.url);
+    await twoRegions(admin);
+    await page.goto(server.url);
+    await page.getByLabel('E-mail').fill(admin.user.email);
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await page.getByLabel('Sign in', { exact: true }).click();
+    await expect(page.locator('img.leaflet-tile-loaded').first()).toBeVisible();
+    await expect(page.getByText('<b>Our survey</b>')).toBeVisible();
+    await expect(townNames(page)).toHaveCount(0);
+  } finally {
+    await server.stop();
+    tiles.close().closeAllConnections();
+  }
+});
