@@ -33,7 +33,7 @@ test('acceptance check 1: register and create a workspace, then import sites and
   await screen.findByLabelText('Add your first site');
 
   const bytes = new Uint8Array(readFileSync('test/fixtures/sites.csv')).buffer;
-  pickFile.mockResolvedValue({ name: 'sites.csv', bytes });
+  pickFile.mockResolvedValue({ name: 'sites.csv', size: bytes.byteLength, read: async () => bytes });
   await tap('Import sites');
   await tap('Choose file');
   await tap('Confirm import');
