@@ -23,6 +23,9 @@ const ignoreMissing = (error) => {
   if (error.code !== NAMESPACE_NOT_FOUND) throw error;
 };
 
+// Servers stop taking requests before a swap, and start again after it.
+const letServersNotice = () => sleep(2 * SWAP_CHECK_MS);
+
 const overtaken = () => new Error('Nothing was restored: another restore is under way.');
 
 /** The swap that is committed and not yet finished, if any. */
@@ -32,8 +35,7 @@ export const pendingSwap = (options) => Installation.collection.findOne({ ...SWA
 export const finishSwap = async () => {
   const swap = await pendingSwap();
   if (!swap) return;
-  // Gives every server time to notice, and to stop taking requests.
-  await sleep(2 * SWAP_CHECK_MS);
+  await letServersNotice();
   // Writes and pulls begin with their workspace. An empty collection takes the workspaces' place first, which waits
   // for writes in progress and stops later ones, and the new workspaces come last.
   const last = Workspace.collection.name;
@@ -75,4 +77,5 @@ export const swapIn = async (models, fill) => {
     throw overtaken();
   }
   await finishSwap();
+  await letServersNotice();
 };
