@@ -62,6 +62,13 @@ test('characters that the font lacks are marked in the PDF and kept in Excel', a
   assert.match(row[6], /^Gate 👷🏽 東京 Cafe\u0301 /u);
 });
 
+test('a workbook row is as tall as its note, up to what Excel allows', async () => {
+  const { admin, other, addVisits } = await crew(url);
+  await addVisits(['One\n\nThree', 'rust '.repeat(1000)].map((note) => ({ note, locationId: other.id })));
+  const rows = (await bookFor(admin)).getWorksheet('Visits').getRows(2, 2);
+  assert.deepEqual(new Set(rows.map(({ height }) => height)), new Set([45, 409]));
+});
+
 test('tasks are exported newest first, by completion, else due date, else creation', async () => {
   const { admin, addTasks } = await crew(url);
   const day = (date) => `2024-03-0${date}T09:00:00.000Z`;

@@ -1,6 +1,6 @@
 import { can, LIMITS, numberBetween, reportFilterSchema, validate } from '@field-service/rules';
 import { z } from 'zod';
-import { buildExport } from '../services/exports/exports.service.js';
+import { buildExport, prepareExport } from '../services/exports/exports.service.js';
 import { figuresOf } from '../services/report-figures.service.js';
 import { rowsOf } from '../services/report-rows.service.js';
 import { selectForReport } from '../services/report-selection.service.js';
@@ -17,6 +17,8 @@ const selectionOf = (req) => selectForReport(req.member, validate(reportFilterSc
 export const showReport = async (req, res) => {
   const { perUser, ...figures } = await figuresOf(await selectionOf(req));
   res.json({ ...figures, ...(can(req.member, 'report.perUser') && { perUser }) });
+  // The export buttons are now on their screen.
+  if (can(req.member, 'report.export')) prepareExport('xlsx').catch((error) => console.error(error.stack));
 };
 
 /** The newest visits of a report, with names in place of ids. */

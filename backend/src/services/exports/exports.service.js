@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { shareRows, truncationNotice } from '@field-service/rules';
+import { MINUTE_MS, shareRows, truncationNotice } from '@field-service/rules';
 import { Piscina } from 'piscina';
 import { figuresOf, totalsOf } from '../report-figures.service.js';
 import { lookUp, rowsOf, userNames } from '../report-rows.service.js';
@@ -9,7 +9,7 @@ const workers = new Piscina({
   filename: new URL('exports.worker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: Math.ceil(availableParallelism() / 2),
-  idleTimeout: 60_000,
+  idleTimeout: 5 * MINUTE_MS,
   // Both writers make many short-lived objects, which are cheap to collect only while they are young.
   resourceLimits: { maxYoungGenerationSizeMb: 128 },
 });
@@ -35,9 +35,12 @@ const contentsOf = async (selection, format) => {
   return { ...rows, heading, figures, notice: truncationNotice(totals) };
 };
 
+/** Has a worker start and load a format's library, which takes about as long as writing a file. */
+export const prepareExport = (format) => workers.run(format, { name: 'loadWriter' });
+
 /** A report as an `xlsx` or `pdf` file. */
 export const buildExport = async (selection, format) => {
-  const [contents] = await Promise.all([contentsOf(selection, format), workers.run(format, { name: 'loadWriter' })]);
+  const [contents] = await Promise.all([contentsOf(selection, format), prepareExport(format)]);
   const bytes = await workers.run({ format, ...contents });
   return { bytes, rowCount: contents.visits.length + contents.tasks.length, truncated: Boolean(contents.notice) };
 };

@@ -3,7 +3,6 @@ import { tablesOf } from './tables.js';
 // Each writer's library is slow to load, so a worker loads only the one it is asked for.
 const WRITERS = { xlsx: () => import('./workbook.js'), pdf: () => import('./document.js') };
 
-/** Gets the loading done while the database is still finding the rows. */
 export const loadWriter = async (format) => {
   await WRITERS[format]();
 };
