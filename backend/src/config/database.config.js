@@ -4,6 +4,8 @@ import mongoose from 'mongoose';
 import { Installation } from '../models/accounts.model.js';
 
 const FORMAT = 1;
+// The first wire version that has a bulk write across collections.
+const MONGODB_8 = 25;
 const MODELS_FOLDER = new URL('../models/', import.meta.url);
 const [UNAUTHORISED, AUTHENTICATION_FAILED] = [13, 18];
 
@@ -48,8 +50,9 @@ export const openDatabase = async (uri, dbName) => {
   await mongoose.connect(uri, { ...OPTIONS, dbName }).catch((error) => {
     throw new Error(explainConnection(error));
   });
-  const { setName, msg } = await mongoose.connection.db.admin().command({ hello: 1 });
+  const { setName, msg, maxWireVersion } = await mongoose.connection.db.admin().command({ hello: 1 });
   if (!setName && msg !== 'isdbgrid') throw new Error('MONGODB_URI must name a replica set: writes use transactions.');
+  if (maxWireVersion < MONGODB_8) throw new Error('MONGODB_URI must name MongoDB 8.0 or newer.');
   await prepareModels();
 
   const fresh = { format: FORMAT, signingKey: randomBytes(48).toString('hex') };
