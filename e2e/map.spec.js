@@ -78,6 +78,8 @@ test('clusters zoom, one spot opens a chooser and a long-press fills the basket,
     await add(admin, '/locations', { name, lat, lng });
   }
   const { page, control, tap, text } = await open(admin, { viewport: { width: 320, height: 568 } });
+  // The first fit keeps the outermost site clear of the buttons at the map's edge.
+  await expect.poll(async () => (await control('Far Point, completed').boundingBox()).x).toBeGreaterThan(44);
   await tap('Cluster, 3 sites: 3 completed');
   await control('Jetty, completed').click({ delay: 700 });
   await expect(control('Route · 1 stop')).toBeVisible();

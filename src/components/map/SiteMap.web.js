@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { positionIcon, teammateIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
@@ -16,6 +16,7 @@ const SiteMap = (props) => {
   const { element, map, keepTownsClear } = useLeaflet({ scrollWheelZoom: true });
   const latest = useLatest(props);
   const layer = useRef(null);
+  const [first] = useState({ view, target });
 
   useEffect(() => {
     if (!map) return;
@@ -26,10 +27,9 @@ const SiteMap = (props) => {
     });
   }, [map, latest]);
 
-  // Setting a target sets the view too, so the view is where a new map and a moved one should both go.
   useEffect(() => {
-    if (map) showBounds(map, latest.current.view);
-  }, [map, target, latest]);
+    if (map) showBounds(map, target === first.target ? first.view : target);
+  }, [map, first, target]);
 
   useEffect(() => {
     if (!map) return;
