@@ -157,3 +157,18 @@ test("MAP_TILE_URL draws the operator's own tiles", async ({ page }, { outputDir
     tiles.close().closeAllConnections();
   }
 });
+
+test('a pin that is first needed with no connection still has its image', async ({ admin, open }) => {
+  await twoRegions(admin);
+  const { page, context, control, tap, fill } = await open(admin);
+  await expect(control('Quay, completed')).toBeVisible();
+  const failed = [];
+  page.on('requestfailed', (request) => request.resourceType() === 'image' && failed.push(request.url()));
+  await context.setOffline(true);
+  await tap('Add site');
+  await fill({ Name: 'Yard', Coordinates: '52, -1' });
+  await expect(page.locator('.leaflet-marker-draggable')).toBeVisible();
+  await tap('Save site');
+  await expect(control('Yard, completed')).toBeVisible();
+  expect(failed.filter((url) => url.includes('/pins/'))).toEqual([]);
+});

@@ -7,3 +7,8 @@ export const PIN_IMAGES = {
   activeOverdue: require('../../assets/pins/web/active-overdue.png'),
   chosen: require('../../assets/pins/web/chosen.png'),
 };
+
+// Loaded at once and held, so that a pin can change its look with no connection.
+export const LOADED_PINS = Object.values(PIN_IMAGES).map((image) =>
+  Object.assign(new Image(), { src: image.uri ?? image }),
+);
