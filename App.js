@@ -8,19 +8,23 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import Toasts from './src/components/Toasts';
 import RootNavigator from './src/navigation/RootNavigator';
-import { reportCrash, startCrashReports } from './src/services/crash-reports';
+import { startAlerts } from './src/services/alerts';
+import { keepBasket } from './src/services/basket';
+import { reportCrash } from './src/services/crash-reports';
 import { startLivePosition } from './src/services/live-position';
+import { followPosition } from './src/services/position';
 import { queryClient } from './src/services/query-client';
 import { resumeSession } from './src/services/session';
 import { colours } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
 
-startCrashReports();
-
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  useEffect(resumeSession, []);
+  useEffect(keepBasket, []);
+  useEffect(startAlerts, []);
   useEffect(startLivePosition, []);
+  useEffect(followPosition, []);
+  useEffect(resumeSession, []);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const CHARCOAL = '#2e2e2e';
@@ -11,6 +11,15 @@ const withRoomForTheCache = (config) =>
     const others = gradle.modResults.filter((property) => property.key !== key);
     return { ...gradle, modResults: [...others, { type: 'property', key, value: '512' }] };
   });
+
+// Notifications are made on the device, so the app needs no push entitlement. expo-notifications adds one regardless.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+const UNUSED_PERMISSIONS = ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'];
 
 module.exports = {
   name: 'Field Service',
@@ -29,7 +38,7 @@ module.exports = {
     package: APP_ID,
     allowBackup: false,
     permissions: ['ACCESS_LOCAL_NETWORK', 'SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map((name) => `android.permission.${name}`),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png', output: 'single' },
   extra: { hasAndroidMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
@@ -41,13 +50,17 @@ module.exports = {
       {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
-        isAndroidForegroundServiceEnabled: false,
+        isAndroidForegroundServiceEnabled: true,
         locationAlwaysAndWhenInUsePermission:
-          'Alerts you near a site with your open tasks, even when the app is closed.',
+          'Alerts you near a site with your open tasks and, if you turn sharing on, tells your team where you are, even when the app is closed.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationWhenInUsePermission:
           'Shows where you are, alerts you near your sites, records where you log a visit and, if you turn sharing on, tells your team.',
       },
     ],
+    // A later plugin's changes are made first.
+    withoutRemotePush,
     'expo-notifications',
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     withRoomForTheCache,

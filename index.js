@@ -1,6 +1,10 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
-import { listenToFences } from './src/services/alerts/proximity';
+import { defineProximityTasks } from './src/services/alerts/proximity';
+import { startCrashReports } from './src/services/crash-reports';
+import { defineSharingTask } from './src/services/live-position';
 
-listenToFences();
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN, process.env.NODE_ENV);
+defineProximityTasks();
+defineSharingTask();
 registerRootComponent(App);

@@ -5,6 +5,7 @@ export * from './limits.js';
 export * from './operations/decide.js';
 export * from './permissions.js';
 export * from './record-set.js';
+export * from './reminders.js';
 export * from './reports.js';
 export * from './retention.js';
 export * from './schemas/accounts.js';

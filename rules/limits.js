@@ -21,4 +21,5 @@ export const LIMITS = {
   maxRadiusM: 2_000,
   minStops: 2,
   maxStops: 25,
+  positionAgeMin: 10,
 };

@@ -7,6 +7,7 @@ import { openDatabase } from './config/database.config.js';
 import { startPrivateDatabase } from './config/private-database.config.js';
 import { openGazetteer } from './services/geocoding/gazetteer.js';
 import { watchAvailability } from './services/availability.service.js';
+import { startReminders } from './services/reminders.service.js';
 import { listenToOtherProcesses } from './services/signals.service.js';
 import { finishSwap } from './services/swap.service.js';
 
@@ -29,6 +30,7 @@ export const startServer = async (settings, wrap = (app) => app) => {
     const shared = await openDatabase(settings.mongoUri ?? database.uri, settings.dbName);
     await finishSwap();
     started.push(watchAvailability(), listenToOtherProcesses());
+    started.push(startReminders());
     const server = createServer(wrap(createApp({ ...settings, ...shared }))).listen(settings.port, settings.host);
     await once(server, 'listening').catch((error) => {
       throw new Error(explainListening(error, settings));

@@ -75,7 +75,7 @@ test('a restore brings back the records and the indexes of every model, a new on
     for (const name of await collectionNames()) {
       const records = await db
         .collection(name)
-        .find({}, { projection: { epoch: 0 }, sort: '_id' })
+        .find({}, { projection: { epoch: 0, doneUntil: 0 }, sort: '_id' })
         .toArray();
       const indexes = (await db.collection(name).indexes()).map(({ name, unique }) => `${name} ${unique}`).sort();
       all[name] = { records, indexes };

@@ -1,11 +1,16 @@
-import { MINUTE_MS } from '@field-service/rules';
+import { LIMITS, MINUTE_MS } from '@field-service/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { http } from '../services/http';
 import { useAll, useCan, useMe, useNow } from './useLocal';
 
-const RECENT_MINUTES = 10;
+// Ages are counted on the server's clock, because the phone's may be wrong.
+const fetchPositions = async () => {
+  const { items, now } = (await http.get('/positions')).data;
+  const clockError = Date.now() - Date.parse(now);
+  return items.map((position) => ({ ...position, at: Date.parse(position.at) + clockError }));
+};
 
 /** Teammates seen in the last ten minutes, as `{id, lat, lng, label}`. Empty for those who may not see them. */
 export const useTeammates = () => {
@@ -16,7 +21,7 @@ export const useTeammates = () => {
   const now = useNow();
   const { data } = useQuery({
     queryKey: ['positions'],
-    queryFn: async () => (await http.get('/positions')).data.items,
+    queryFn: fetchPositions,
     enabled: allowed && focused,
     refetchInterval: MINUTE_MS / 2,
   });
@@ -24,8 +29,8 @@ export const useTeammates = () => {
     () =>
       ((allowed && data) || []).flatMap(({ memberId, lat, lng, at }) => {
         const name = members.find(({ id }) => id === memberId)?.name;
-        const minutes = Math.floor((Date.parse(now) - Date.parse(at)) / MINUTE_MS);
-        if (!name || memberId === myId || minutes >= RECENT_MINUTES) return [];
+        const minutes = Math.floor((Date.parse(now) - at) / MINUTE_MS);
+        if (!name || memberId === myId || minutes >= LIMITS.positionAgeMin) return [];
         return [{ id: memberId, lat, lng, label: `${name}, ${minutes < 1 ? 'just now' : `${minutes} min ago`}` }];
       }),
     [allowed, data, members, myId, now],

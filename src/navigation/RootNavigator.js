@@ -5,8 +5,8 @@ import RegisterScreen from '../screens/auth/RegisterScreen';
 import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen';
+import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
 import NeedsAttentionScreen from '../screens/shared/NeedsAttentionScreen';
-import { startAlerts } from '../services/alerts';
 import { PushService } from '../services/alerts/push';
 import { useSession } from '../stores/session.store';
 import { colours, fonts } from '../theme';
@@ -31,7 +31,7 @@ const THEME = {
 
 const STAGES = {
   signedOut: Object.entries({ SignIn: SignInScreen, Register: RegisterScreen, ResetPassword: ResetPasswordScreen }),
-  noWorkspace: Object.entries({ WorkspaceSetup: WorkspaceSetupScreen }),
+  noWorkspace: Object.entries({ WorkspaceSetup: WorkspaceSetupScreen, DeleteAccount: DeleteAccountScreen }),
   member: [...Object.entries({ Tabs, NeedsAttention: NeedsAttentionScreen }), ...SCREENS],
 };
 
@@ -47,9 +47,8 @@ const RootNavigator = () => {
   const stage = useSession(stageOf);
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  useEffect(startAlerts, []);
   useEffect(() => {
-    if (ready && stage === 'member') return PushService.onReceive((data) => openAlert(navigation, data));
+    if (ready && stage === 'member') return PushService.onOpen((data) => openAlert(navigation, data));
   }, [navigation, ready, stage]);
   if (!stage) return null;
   return (
@@ -61,7 +60,7 @@ const RootNavigator = () => {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {STAGES[stage].map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen key={name} navigationKey={stage} name={name} component={component} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

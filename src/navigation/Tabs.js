@@ -1,6 +1,7 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import LocationBanner from '../screens/shared/LocationBanner';
 import SyncBar from '../screens/shared/SyncBar';
 import { colours } from '../theme';
 import { TABS } from './features';
@@ -9,6 +10,9 @@ const Tab = createBottomTabNavigator();
 
 const tabBar = (props) => (
   <>
+    {props.state.routeNames[props.state.index] === 'Map' && (
+      <LocationBanner onPress={() => props.navigation.navigate('Settings')} />
+    )}
     <SyncBar onPress={() => props.navigation.navigate('NeedsAttention')} />
     <BottomTabBar {...props} />
   </>

@@ -15,15 +15,19 @@ const restore = async (key) => {
   }
 };
 
-/** Stores each user's basket as it changes, and brings it back whenever they enter their workspace. */
+/** Stores each user's basket as it changes, and brings it back whenever they enter their workspace. Returns its stop. */
 export const keepBasket = () => {
-  useSession.subscribe((session, previous) => {
+  const stopRestoring = useSession.subscribe((session, previous) => {
     const key = keyOf(session);
     if (key && key !== keyOf(previous)) restore(key).catch(() => warn('Your last route could not be read.'));
   });
-  useBasket.subscribe((basket) => {
+  const stopStoring = useBasket.subscribe((basket) => {
     const key = keyOf(useSession.getState());
     if (!key || isUntouched(basket)) return;
     storage.write([[key, JSON.stringify(basket)]]).catch(() => warn('The route could not be kept on this device.'));
   });
+  return () => {
+    stopRestoring();
+    stopStoring();
+  };
 };

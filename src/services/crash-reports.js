@@ -1,26 +1,26 @@
-import { scrubBreadcrumb, scrubEvent } from '../utils/crash-report';
+// Breadcrumbs quote addresses, console output and what was touched. A native crash passes through no filter of ours,
+// so none are recorded at all.
+const PRIVATE = {
+  sendDefaultPii: false,
+  maxBreadcrumbs: 0,
+  enableAutoSessionTracking: false,
+  enableAutoPerformanceTracing: false,
+  beforeSend: ({ user, request, extra, breadcrumbs, ...event }) => event,
+};
 
 let loading = null;
 
-const load = async (dsn) => {
-  const Sentry = await import('@sentry/react-native');
-  Sentry.init({
-    dsn,
-    sendDefaultPii: false,
-    enableAutoSessionTracking: false,
-    enableAutoPerformanceTracing: false,
-    beforeBreadcrumb: scrubBreadcrumb,
-    beforeSend: scrubEvent,
-  });
-  return Sentry;
-};
+const loadSentry = () => import('@sentry/react-native');
 
 /** Loads Sentry, which then captures unhandled errors. Without a DSN, and in tests, it does nothing. */
-export const startCrashReports = () => {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  if (dsn && process.env.NODE_ENV !== 'test') loading ??= load(dsn).catch(() => null);
+export const startCrashReports = (dsn, environment, load = loadSentry) => {
+  if (!dsn || environment === 'test') return;
+  loading = load()
+    .then((Sentry) => {
+      Sentry.init({ dsn, environment, ...PRIVATE });
+      return Sentry;
+    })
+    .catch((error) => console.warn('Crash reports are off:', error));
 };
 
-export const reportCrash = (error) => {
-  loading?.then((Sentry) => Sentry?.captureException(error));
-};
+export const reportCrash = (error) => loading?.then((Sentry) => Sentry?.captureException(error));

@@ -1,69 +1,89 @@
 import { distanceM, MINUTE_MS } from '@field-service/rules';
-import * as Location from 'expo-location';
-import { AppState } from 'react-native';
 import { usePosition } from '../stores/position.store';
 import { useSession } from '../stores/session.store';
+import { clearAlerts } from './alerts';
+import { inTurn } from './alerts/memory';
+import { loadCredentials } from './credentials';
+import { inBackground, onForeground } from './foreground';
 import { http } from './http';
-import { findMe } from './position';
+import { findMe, findMeQuietly, pointOf, RECENT_FIX_MS } from './position';
+import { storage } from './storage';
+import { sharingTask } from './tracker';
 
 const MOVED_M = 100;
-const WATCHING = { accuracy: Location.Accuracy.High, distanceInterval: MOVED_M / 4 };
+const CHECK_MS = 5000;
 
-const ignore = () => {};
+let last = null;
 
-/** Reports the position until the returned function is called. A report that fails is dropped, never queued. */
-const share = () => {
-  let stopped = false;
-  let last = null;
-  let watch = null;
+const isSharing = (account) => Boolean(account?.member?.sharingLocation);
+const isOld = () => !last || Date.now() - last.at >= MINUTE_MS;
+const isDue = (point) => Boolean(point) && (isOld() || distanceM(last.point, point) >= MOVED_M);
 
-  const send = (fix) => {
-    if (stopped) return;
-    last = fix;
-    http.put('/positions/me', fix).catch(ignore);
-  };
-  const onMove = ({ coords, mocked }) => {
-    if (stopped || mocked) return;
-    const point = { lat: coords.latitude, lng: coords.longitude };
-    usePosition.setState({ point });
-    if (distanceM(last, point) >= MOVED_M) send({ ...point, accuracyM: coords.accuracy ?? 0 });
-  };
-  const report = async () => {
-    const fix = await findMe();
-    if (!fix || stopped) return;
-    send(fix);
-    watch ??= Location.watchPositionAsync(WATCHING, onMove).catch(ignore);
-  };
-  // Only the first report may ask for permission, so that a refusal is not met with a prompt every minute.
-  const reportIfAllowed = async () => {
-    if (AppState.currentState !== 'background' && (await Location.getForegroundPermissionsAsync()).granted) {
-      await report();
-    }
-  };
-
-  report().catch(ignore);
-  const timer = setInterval(() => reportIfAllowed().catch(ignore), MINUTE_MS);
-  return () => {
-    stopped = true;
-    clearInterval(timer);
-    watch?.then((subscription) => subscription?.remove()).catch(ignore);
-  };
+// A report that fails is dropped, never queued: an old position would mislead.
+const report = (point, { serverUrl, token }) => {
+  last = { point, at: Date.now() };
+  return http.put('/positions/me', point, {
+    baseURL: `${serverUrl}/api`,
+    headers: { Authorization: `Bearer ${token}` },
+  });
 };
 
-/** Shares the position whenever the signed-in member has sharing on. Returns a function that stops that. */
+// The system can wake the app for a fix with no screen, and so no session, loaded.
+const currentAccount = async () => {
+  if (useSession.getState().restored) return useSession.getState();
+  const [serverUrl] = await storage.read(['server']);
+  return { serverUrl, ...(await loadCredentials(serverUrl)) };
+};
+
+const reportFromBackground = async (fix) => {
+  const point = pointOf(fix);
+  if (!isDue(point) || Date.now() - fix.timestamp > RECENT_FIX_MS) return;
+  const account = await currentAccount();
+  const refusal = isSharing(account) ? await report(point, account).catch((error) => error) : { code: 'sharing_off' };
+  if (refusal.code === 'sharing_off') await inTurn(() => sharingTask.set(false));
+  if (['unauthenticated', 'no_workspace'].includes(refusal.code)) await inTurn(clearAlerts);
+};
+
+/** Must run as the entry file loads: the system drops a task that is undefined when its event arrives. */
+export const defineSharingTask = () => sharingTask.onFix(reportFromBackground);
+
+const followInBackground = () =>
+  inTurn(() => {
+    const [session, { access }] = [useSession.getState(), usePosition.getState()];
+    const on = isSharing(session) && access === 'always';
+    if (session.restored && access && !(on && inBackground())) return sharingTask.set(on);
+  });
+
+/** Reports the position every minute or 100 m while the signed-in member has sharing on. Returns its stop. */
 export const startLivePosition = () => {
-  let stop = null;
-  const follow = ({ member }) => {
-    if (Boolean(member?.sharingLocation) === Boolean(stop)) return;
-    stop?.();
-    stop = member?.sharingLocation ? share() : null;
+  let looking = null;
+  const offer = (point) => {
+    const session = useSession.getState();
+    if (isSharing(session) && isDue(point)) report(point, session).catch(() => {});
   };
-  follow(useSession.getState());
-  const unsubscribe = useSession.subscribe(follow);
-  return () => {
-    unsubscribe();
-    stop?.();
+  // Someone who stands still gets no fixes from the watch. The one found here arrives through the store.
+  const look = () => {
+    if (!isSharing(useSession.getState()) || !isOld() || inBackground()) return;
+    looking ??= findMeQuietly().finally(() => (looking = null));
   };
+  const resume = () => {
+    look();
+    followInBackground();
+  };
+  const timer = setInterval(look, CHECK_MS);
+  const stops = [
+    useSession.subscribe((now, before) => {
+      if (!isSharing(now)) last = null;
+      if (isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
+    }),
+    usePosition.subscribe((now, before) => {
+      if (now.point !== before.point) offer(now.point);
+      if (now.access !== before.access) followInBackground();
+    }),
+    onForeground(resume),
+    () => clearInterval(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
 };
 
 /** Turns sharing on or off. Rejects, with a sentence for the user, if that cannot be done. */

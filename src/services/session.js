@@ -5,6 +5,7 @@ import { useBasket } from '../stores/basket.store';
 import { usePosition } from '../stores/position.store';
 import { emptyCopy, useRecords } from '../stores/records.store';
 import { SIGNED_OUT, useSession } from '../stores/session.store';
+import { deliverNotices } from './alerts/push';
 import { clearCredentials, DEFAULT_SERVER, loadCredentials, saveCredentials } from './credentials';
 import { http, whenAccessIsLost } from './http';
 import { forgetMapChoices } from './map-memory';
@@ -45,6 +46,7 @@ const onPage = (page) => {
   const { member, workspace } = useSession.getState();
   if (!member) return;
   if (page.workspace.id !== workspace.id) return refreshAccount().catch(() => {});
+  deliverNotices(page.notices);
   const me = page.changes.members.find(({ id }) => id === member.id);
   if (me || JSON.stringify(page.workspace) !== JSON.stringify(workspace)) {
     remember({ member: me ?? member, workspace: page.workspace }).catch(() => {});

@@ -1,4 +1,7 @@
 import { create } from 'zustand';
 
-/** `wanted` is the user's switch. The rest is what the device allows, and null until it has been read. */
-export const useAlerts = create(() => ({ wanted: null, notifications: null, location: null, background: null }));
+/**
+ * `wanted` is the user's switch and `allowed` the device's permission, each null until it has been read.
+ * `hasTasks` says whether there is anything to be alerted about.
+ */
+export const useAlerts = create(() => ({ wanted: null, allowed: null, hasTasks: false, bannerClosed: false }));

@@ -1,4 +1,9 @@
 import { create } from 'zustand';
 
-/** Where this device was last found, or null before the first fix. */
-export const usePosition = create(() => ({ point: null }));
+/**
+ * `point` is where this device was last found, as `{lat, lng, accuracyM}`, or null. `access` is what the app may do
+ * with its location: 'unasked', 'denied', 'foreground' or 'always', and null until that has been read.
+ */
+export const usePosition = create(() => ({ point: null, access: null }));
+
+export const isGranted = (access) => access === 'foreground' || access === 'always';

@@ -1,46 +1,42 @@
-import { distanceM, MINUTE_MS } from '@field-service/rules';
+import { REMINDER_LIFE_MS, reminderOf } from '@field-service/rules';
+import { formatWhen } from './format';
 
-// iOS keeps 64 pending notifications and 20 geofences.
-const MAX_REMINDERS = 60;
-const MAX_FENCES = 20;
+// iOS keeps 64 pending notifications.
+const MAX_SCHEDULED = 60;
 
-export const COOLDOWN_MS = 120 * MINUTE_MS;
-
-/** The soonest reminders still to come. An id changes whenever its time or wording does. */
-export const remindersFor = (tasks, now, describeDue) =>
-  tasks
-    .filter((task) => task.dueAt && task.reminderOffsetMin)
-    .map((task) => ({ task, at: Date.parse(task.dueAt) - task.reminderOffsetMin * MINUTE_MS }))
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MAX_REMINDERS)
-    .map(({ task, at }) => {
-      const [title, body] = [`Reminder: ${task.title}`, describeDue(task.dueAt)];
-      return { id: `task:${task.id}:${at}:${title}:${body}`, at, title, body, data: { taskId: task.id } };
-    });
-
-export const assignmentNotice = (tasks) =>
-  tasks.length === 1
-    ? { title: `New task: ${tasks[0].title}`, data: { taskId: tasks[0].id } }
-    : { title: `${tasks.length} new tasks assigned to you`, data: {} };
-
-export const proximityNotice = ({ id, name, open }) => ({
-  title: `Near ${name}: ${open} open ${open === 1 ? 'task' : 'tasks'}`,
-  data: { locationId: id },
-});
-
-/** The sites of these tasks, each with how many of them it has. */
-export const sitesOf = (tasks, records) => {
-  const counts = new Map();
-  tasks.forEach(({ locationId }) => counts.set(locationId, (counts.get(locationId) ?? 0) + 1));
-  return Array.from(counts.keys(), (id) => records.get('locations', id))
-    .filter((site) => site && !site.deleted)
-    .map(({ id, name, lat, lng, radiusM }) => ({ id, name, lat, lng, radiusM, open: counts.get(id) }));
+/**
+ * Decides which reminders are `due` to show now and which are `coming`, so that each shows once, whether the
+ * server's push or the device's own schedule is first. `pushed` and `pending` are sets of ids: what the server has
+ * sent, and what the system still holds. `shown` and `scheduled` give the time of each id that was, earlier.
+ */
+export const planReminders = (tasks, { pushed, pending, shown = {}, scheduled = {} }, now) => {
+  const fired = Object.entries(scheduled).filter(([id, at]) => at <= now && !pending.has(id));
+  const isAlive = (at) => at > now - REMINDER_LIFE_MS;
+  const done = new Map([...Object.entries(shown), ...fired].filter(([, at]) => isAlive(at)));
+  const [due, coming] = [[], []];
+  for (const task of tasks) {
+    const { id, at } = reminderOf(task) ?? {};
+    if (!id || !isAlive(at) || done.has(id)) continue;
+    // Android can sit on a reminder for an hour past its time.
+    if (pushed.has(id) || (pending.has(id) && at <= now)) due.push({ id, at, task });
+    else if (at > now) coming.push({ id, at, task });
+  }
+  due.forEach(({ id, at }) => done.set(id, at));
+  return { due, coming: coming.sort((a, b) => a.at - b.at).slice(0, MAX_SCHEDULED), shown: Object.fromEntries(done) };
 };
 
-export const nearestSites = (sites, point) =>
-  sites
-    .map((site) => ({ site, away: point ? distanceM(point, site) : 0 }))
-    .sort((a, b) => a.away - b.away)
-    .slice(0, MAX_FENCES)
-    .map(({ site }) => site);
+export const reminderNotice = (reminders, zone) => {
+  if (reminders.length > 1) return { title: `Reminders for ${reminders.length} tasks` };
+  const [{ id, task }] = reminders;
+  return {
+    id,
+    title: `Reminder: ${task.title}`,
+    body: `Due ${formatWhen(task.dueAt, zone)}`,
+    data: { taskId: task.id },
+  };
+};
+
+export const assignmentNotice = (tasks) =>
+  tasks.length > 1
+    ? { title: `${tasks.length} new tasks assigned to you` }
+    : { title: `New task: ${tasks[0].title}`, data: { taskId: tasks[0].id } };

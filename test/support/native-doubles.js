@@ -32,55 +32,26 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const logError = console.error;
 console.error = (...parts) => /not wrapped in act/.test(parts[0]) || logError(...parts);
 
-// Permission is denied until a test calls `moveTo({lat, lng})`. `moveTo(null)` denies it again.
-jest.mock('expo-location', () => {
-  const watchers = new Set();
-  let fix = null;
-  const permission = async () => ({ granted: Boolean(fix), status: fix ? 'granted' : 'denied', canAskAgain: false });
-  const current = async () => fix ?? Promise.reject(new Error('Not authorized to use location services'));
-  return {
-    Accuracy: { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 },
-    getForegroundPermissionsAsync: permission,
-    requestForegroundPermissionsAsync: permission,
-    getBackgroundPermissionsAsync: async () => ({ granted: false, status: 'denied', canAskAgain: false }),
-    getCurrentPositionAsync: current,
-    getLastKnownPositionAsync: current,
-    watchPositionAsync: async (options, watcher) => {
-      await current();
-      watchers.add(watcher);
-      return { remove: () => watchers.delete(watcher) };
+jest.mock('expo-location', () => require('./location-double').location);
+jest.mock('expo-task-manager', () => require('./location-double').taskManager);
+jest.mock('expo-notifications', () => require('./notifications-double'));
+
+// The app is on screen until a test calls `AppState.become('background')`.
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const listeners = new Set();
+  const appState = {
+    currentState: 'active',
+    addEventListener: (event, listener) => {
+      if (event === 'change') listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
     },
-    moveTo: (point) => {
-      fix = point && { coords: { latitude: point.lat, longitude: point.lng, accuracy: 5 }, timestamp: Date.now() };
-      if (fix) watchers.forEach((watcher) => watcher(fix));
+    become: (state) => {
+      appState.currentState = state;
+      listeners.forEach((listener) => listener(state));
     },
   };
+  return { __esModule: true, default: appState };
 });
-
-// Permission is refused until it is requested. `shown` lists what appeared at once.
-jest.mock('expo-notifications', () => {
-  const scheduled = new Map();
-  const shown = [];
-  let granted = false;
-  return {
-    shown,
-    AndroidImportance: { HIGH: 6 },
-    setNotificationHandler: () => {},
-    setNotificationChannelAsync: async () => null,
-    getPermissionsAsync: async () => ({ granted }),
-    requestPermissionsAsync: async () => ({ granted: (granted = true) }),
-    scheduleNotificationAsync: async (request) =>
-      request.trigger?.type ? scheduled.set(request.identifier, request) : shown.push(request.content),
-    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
-    cancelScheduledNotificationAsync: async (id) => scheduled.delete(id),
-    dismissAllNotificationsAsync: async () => shown.splice(0),
-    getLastNotificationResponse: () => null,
-    clearLastNotificationResponse: () => {},
-    addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
-  };
-});
-
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), unregisterAllTasksAsync: async () => {} }));
 
 // Android's picker is a pair of dialogs, which stay open until the user answers.
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,6 +1,7 @@
 import {
   bodyOf,
   latitudeField,
+  LIMITS,
   longitudeField,
   MINUTE_MS,
   nowInstant,
@@ -9,10 +10,10 @@ import {
   toInstant,
   validate,
 } from '@field-service/rules';
+import { Session } from '../models/accounts.model.js';
 import { Position } from '../models/positions.model.js';
 import { RECORDS } from '../models/records.model.js';
 
-const RECENT_MS = 10 * MINUTE_MS;
 const SHARING = { sharingLocation: true, removedAt: null };
 
 const positionSchema = bodyOf({
@@ -27,8 +28,12 @@ export const reportPosition = async (req, res) => {
   if (!sharingLocation) throw new Refusal('sharing_off');
   const key = { workspaceId, memberId: id };
   await Position.collection.updateOne(key, { $set: { ...fix, at: nowInstant() } }, { upsert: true });
-  // Sharing may have been turned off meanwhile, and this write must not outlive that erasure.
-  if (!(await RECORDS.members.collection.findOne({ workspaceId, id, ...SHARING }))) {
+  // Sharing or the session may have ended meanwhile, and this write must not outlive that erasure.
+  const standing = await Promise.all([
+    RECORDS.members.collection.findOne({ workspaceId, id, ...SHARING }),
+    Session.collection.findOne({ id: req.session.id }),
+  ]);
+  if (!standing.every(Boolean)) {
     await Position.collection.deleteOne(key);
     throw new Refusal('sharing_off');
   }
@@ -38,7 +43,11 @@ export const reportPosition = async (req, res) => {
 export const listPositions = async (req, res) => {
   const { workspaceId } = req.member;
   const sharers = await RECORDS.members.collection.distinct('id', { workspaceId, ...SHARING });
-  const filter = { workspaceId, memberId: { $in: sharers }, at: { $gte: toInstant(Date.now() - RECENT_MS) } };
+  const filter = {
+    workspaceId,
+    memberId: { $in: sharers },
+    at: { $gte: toInstant(Date.now() - LIMITS.positionAgeMin * MINUTE_MS) },
+  };
   const items = await Position.collection.find(filter, { projection: { _id: 0, workspaceId: 0 } }).toArray();
-  res.json({ items, next: null });
+  res.json({ items, next: null, now: nowInstant() });
 };

@@ -18,6 +18,10 @@ const LOOKUPS = {
 
 const keys = (...fields) => Object.fromEntries(['workspaceId', ...fields].map((field) => [field, 1]));
 
+// The reminder scheduler looks across workspaces. Only open tasks that have a reminder are in its index.
+const partialFilterExpression = { reminderOffsetMin: { $gt: 0 }, completedAt: null };
+const ACROSS_WORKSPACES = { tasks: [[{ reminderOffsetMin: 1, dueAt: 1 }, { partialFilterExpression }]] };
+
 // The shared rules shape and check these records, so the schemas hold only what the server adds.
 const workspaceModel = (name, indexes) =>
   defineModel(name, { workspaceId: String, id: String, seq: Number }, [[keys('id'), UNIQUE], ...indexes], {
@@ -28,7 +32,11 @@ const workspaceModel = (name, indexes) =>
 export const RECORDS = Object.fromEntries(
   KINDS.map((kind) => [
     kind,
-    workspaceModel(kind, [[keys('seq')], ...(LOOKUPS[kind] ?? []).map((fields) => [keys(...fields)])]),
+    workspaceModel(kind, [
+      [keys('seq')],
+      ...(LOOKUPS[kind] ?? []).map((fields) => [keys(...fields)]),
+      ...(ACROSS_WORKSPACES[kind] ?? []),
+    ]),
   ]),
 );
 

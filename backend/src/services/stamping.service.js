@@ -1,12 +1,13 @@
 import { codeKeyOf, KINDS } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { Workspace } from '../models/accounts.model.js';
+import { Notice } from '../models/notices.model.js';
 import { Departure, RECORDS } from '../models/records.model.js';
 import { EVERYONE } from './sight.service.js';
 import { isGone, withoutInternals } from './views.service.js';
 
 const CHILD_KINDS = ['notes', 'history'];
-const FEEDS = [...KINDS, 'departures'];
+const FEEDS = [...KINDS, 'departures', 'notices'];
 
 const sightChanged = (task, before) =>
   task.assigneeId !== before.assigneeId || task.deleted || (before.completedAt && !task.completedAt);
@@ -65,6 +66,7 @@ export const writeChanges = async (tx) => {
     const isNew = (id) => originals[kind].has(id) && !originals[kind].get(id);
     changed[kind].forEach((id) => stamp(RECORDS[kind], storedForm(tx, kind, id), isNew(id)));
   }
+  tx.notices.forEach((notice) => stamp(Notice, notice, true));
 
   const own = tx.workspaceChanges && { ...tx.workspaceChanges, seq: ++counter };
   const update = { $set: { ...own, counter, latest, liveLocations: tx.liveLocations } };

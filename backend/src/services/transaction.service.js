@@ -11,6 +11,8 @@ export class Transaction extends RecordSet {
     this.wanted = new Map();
     /** Set this to change the workspace's own `name` or `timeZone`. */
     this.workspaceChanges = null;
+    /** New pushes, which take their places in the feed with the records. */
+    this.notices = [];
     this.writes = [];
   }
 

@@ -38,7 +38,8 @@ const RouteSummary = ({ plan }) => {
         onPress={() => setChoosing(true)}
       />
       <Notice colour={colours.warning}>
-        {plan.lost && 'Your position could not be found. Allow location access, or choose a site to start from.'}
+        {plan.lost &&
+          'Your position could not be found, so the route starts at its first stop. You can choose another start.'}
       </Notice>
       <Row wrap>
         <Button title="Optimise" busy={plan.locating} disabled={tooFew} style={styles.half} onPress={plan.optimise} />

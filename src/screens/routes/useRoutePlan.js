@@ -20,24 +20,24 @@ export const useRoutePlan = () => {
   );
   const origin = start ?? here;
 
+  // With no position to be had, the route starts at its first stop.
   const findStart = async () => {
-    if (start) return start;
+    if (origin) return origin;
     setLocating(true);
     const found = await findMe();
     setLocating(false);
     setLost(!found);
-    return found;
+    return found ?? stops[0];
   };
 
   const optimise = async () => {
     const from = await findStart();
     // Finding the position takes a while, and the user may have changed the route meanwhile.
     const basket = useBasket.getState();
-    if (!from || basket.stopIds !== stopIds || basket.start !== start) return;
+    if (basket.stopIds !== stopIds || basket.start !== start) return;
     const ordered = optimiseStops(from, stops);
     setStops(ordered);
-    const changed = ordered.some((stop, index) => stop !== stops[index]);
-    tell(changed ? 'Stops put in a shorter order.' : 'No shorter order was found.');
+    if (ordered.every((stop, index) => stop === stops[index])) tell('No shorter order was found.');
   };
 
   const move = (index, step) => {
@@ -53,7 +53,7 @@ export const useRoutePlan = () => {
     skipped: stopIds.length - stops.length,
     totalKm: pathKm(origin ? [origin, ...stops] : stops),
     locating,
-    lost: lost && !start,
+    lost: lost && !origin,
     findStart,
     optimise,
     move,

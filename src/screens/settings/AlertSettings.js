@@ -1,53 +1,46 @@
-import { useState } from 'react';
-import { Linking } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Notice from '../../components/Notice';
+import Chip from '../../components/Chip';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { askForBackground, askForLocation, setAlertsWanted } from '../../services/alerts';
-import { HAS_FENCES } from '../../services/alerts/fences';
+import { askForNotifications, setAlertsWanted } from '../../services/alerts';
+import { notifier } from '../../services/alerts/notifier';
 import { warn } from '../../services/toast';
+import { HAS_BACKGROUND } from '../../services/tracker';
 import { useAlerts } from '../../stores/alerts.store';
+import PermissionBanner from './PermissionBanner';
 
 const AlertSettings = () => {
-  const { wanted, notifications, location, background } = useAlerts();
-  const [asked, setAsked] = useState(false);
-  const on = Boolean(wanted && notifications);
-  const attempt = (change) => () =>
-    change().then(
-      () => setAsked(true),
-      () => warn('The alert setting could not be changed. Try again.'),
-    );
-  const blocked = asked && wanted && !notifications;
+  const { wanted, allowed } = useAlerts();
+  const toggle = () => setAlertsWanted(!wanted).catch(() => warn('The setting could not be changed. Try again.'));
   return (
     <Card title="Alerts">
+      <Row>
+        <Chip
+          role="switch"
+          label="Notifications"
+          title={wanted ? 'Notifications on' : 'Notifications off'}
+          icon={wanted ? 'notifications' : 'notifications-off-outline'}
+          selected={Boolean(wanted)}
+          onPress={toggle}
+        />
+      </Row>
       <Text kind="secondary">
-        {`Notifications are ${on ? 'on' : 'off'} for task reminders, new tasks and nearby sites with your open tasks.`}
+        For task reminders, new tasks and nearby sites with your open tasks.
+        {!HAS_BACKGROUND && ' In a browser they show only while this page is open.'}
       </Text>
-      {!HAS_FENCES && <Text kind="secondary">In a browser they show only while this page is open.</Text>}
-      <Button
-        look="secondary"
-        title={`Turn notifications ${on ? 'off' : 'on'}`}
-        onPress={attempt(() => setAlertsWanted(!on))}
-      />
-      {blocked && <Notice>Notifications are blocked. Allow them in the phone’s settings.</Notice>}
-      {on && !location && (
-        <>
-          <Notice>Proximity alerts are off because this app may not use your location.</Notice>
-          <Button look="secondary" title="Allow location" onPress={attempt(askForLocation)} />
-        </>
+      {wanted && !allowed && (
+        <PermissionBanner
+          effect="This app may not show notifications, so you get no reminders or proximity alerts."
+          action="Allow notifications"
+          ask={askForNotifications}
+        />
       )}
-      {on && location && HAS_FENCES && !background && (
+      {wanted && allowed && notifier.mayBeLate() && (
         <>
-          <Text kind="secondary">
-            To get proximity alerts while the app is closed, allow precise location all the time. Alerts do not send
-            your position to anyone.
-          </Text>
-          <Button look="secondary" title="Allow background location" onPress={attempt(askForBackground)} />
+          <Text kind="secondary">Unless you allow “Alarms & reminders”, Android can show a reminder an hour late.</Text>
+          <Button look="secondary" title="Allow exact reminders" onPress={notifier.askForExactAlarms} />
         </>
-      )}
-      {HAS_FENCES && asked && wanted && !(on && background) && (
-        <Button look="link" title="Open phone settings" onPress={() => Linking.openSettings()} />
       )}
     </Card>
   );

@@ -4,8 +4,8 @@ import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useSession } from '../../stores/session.store';
 import { formatWhen, ROLE_LABELS } from '../../utils/format';
-import SharingToggle from '../shared/SharingToggle';
 import AlertSettings from './AlertSettings';
+import LocationSettings from './LocationSettings';
 import MenuRow from './MenuRow';
 import SignOutButton from './SignOutButton';
 
@@ -39,10 +39,7 @@ const SettingsScreen = ({ navigation }) => {
         )}
         {ACCOUNT_PAGES.map(link)}
       </Card>
-      <Card title="Live position">
-        <Text kind="secondary">While this is on and the app is open, admins and editors see where you are.</Text>
-        <SharingToggle />
-      </Card>
+      <LocationSettings />
       <AlertSettings />
       <Card title={workspace.name}>
         <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>

@@ -1,26 +1,37 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import Chip from '../../components/Chip';
 import { setSharing } from '../../services/live-position';
 import { tell, warn } from '../../services/toast';
+import { HAS_BACKGROUND } from '../../services/tracker';
+import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
+import BackgroundLocationDialog from './BackgroundLocationDialog';
 
 const SharingToggle = () => {
   const sharing = useSession(({ member }) => Boolean(member?.sharingLocation));
+  const [explaining, setExplaining] = useState(false);
   const { mutate, isPending } = useMutation({
     mutationFn: setSharing,
-    onSuccess: (_, on) => tell(on ? 'Admins and editors can see where you are.' : 'Your position is no longer shared.'),
+    onSuccess: (_, on) => {
+      tell(on ? 'Admins and editors can see where you are.' : 'Your position is no longer shared.');
+      setExplaining(on && HAS_BACKGROUND && usePosition.getState().access !== 'always');
+    },
     onError: ({ message }) => warn(message),
   });
   return (
-    <Chip
-      role="switch"
-      label="Share my position"
-      title={sharing ? 'Sharing position' : 'Share my position'}
-      icon={sharing ? 'radio' : 'radio-outline'}
-      selected={sharing}
-      disabled={isPending}
-      onPress={() => mutate(!sharing)}
-    />
+    <>
+      <Chip
+        role="switch"
+        label="Share my position"
+        title={sharing ? 'Sharing position' : 'Share my position'}
+        icon={sharing ? 'radio' : 'radio-outline'}
+        selected={sharing}
+        disabled={isPending}
+        onPress={() => mutate(!sharing)}
+      />
+      {explaining && <BackgroundLocationDialog onClose={() => setExplaining(false)} />}
+    </>
   );
 };
 

@@ -1,25 +1,29 @@
-import { MINUTE_MS } from '@field-service/rules';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { findMe } from '../../services/position';
+import { findMe, RECENT_FIX_MS } from '../../services/position';
+import { usePosition } from '../../stores/position.store';
+import { COARSE_M } from '../../utils/proximity';
 
-// A vaguer fix, such as the phone's "approximate location", cannot show that someone was at a site.
-const COARSE_M = 500;
-const STALE_MS = 2 * MINUTE_MS;
+const usable = (point) => (point && point.accuracyM <= COARSE_M ? point : null);
 
-/** Looks for the position on opening. `fix` is undefined while looking, and null without a usable one. */
+/**
+ * Looks for the position on opening, and takes any later fix. `fix` is undefined while looking, and null without a
+ * usable one. `currentFix()` resolves to the one to save.
+ */
 export const useVisitFix = () => {
   const [fix, setFix] = useState();
-  const search = useRef(null);
-  const currentFix = useCallback(() => {
-    if (!search.current || Date.now() - search.current.began > STALE_MS) {
-      const result = findMe().then((found) => (found && found.accuracyM <= COARSE_M ? found : null));
-      result.then(setFix);
-      search.current = { began: Date.now(), result };
-    }
-    return search.current.result;
+  const latest = useRef(null);
+  const adopt = useCallback((search) => {
+    const result = search.then(usable);
+    latest.current = { at: Date.now(), result };
+    result.then((point) => latest.current.result === result && setFix(point));
+    return result;
   }, []);
   useEffect(() => {
-    currentFix();
-  }, [currentFix]);
+    adopt(findMe());
+    return usePosition.subscribe(({ point }, before) => {
+      if (point !== before.point && usable(point)) adopt(Promise.resolve(point));
+    });
+  }, [adopt]);
+  const currentFix = () => (Date.now() - latest.current.at > RECENT_FIX_MS ? adopt(findMe()) : latest.current.result);
   return { fix, currentFix };
 };

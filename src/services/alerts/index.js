@@ -1,81 +1,71 @@
-import { isOpen, MINUTE_MS } from '@field-service/rules';
-import * as Location from 'expo-location';
-import { AppState } from 'react-native';
+import { isOpen } from '@field-service/rules';
+import { shallow } from 'zustand/shallow';
 import { useAlerts } from '../../stores/alerts.store';
 import { usePosition } from '../../stores/position.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
-import { remindersFor, sitesOf } from '../../utils/alerts';
-import { formatWhen } from '../../utils/format';
-import { fencesAllowed } from './fences';
+import { sitesOf } from '../../utils/proximity';
+import { onForeground } from '../foreground';
+import { livePoint } from '../position';
+import { fenceTask, stopTasks } from '../tracker';
+import { noticeAssignments } from './assignments';
 import { inTurn, keep, recall } from './memory';
-import { checkPoint, pointOf, watchSites } from './proximity';
+import { notifier } from './notifier';
+import { checkPoint, watchSites } from './proximity';
 import { PushService } from './push';
-import { noticeAssignments, setReminders } from './task-notices';
+import { distrustReminders, hasPushedReminders, receiveReminder, setReminders } from './reminders';
 
 const SETTLE_MS = 1000;
-let watching = false;
 
-const readAccess = async () => {
-  const location = await Location.getForegroundPermissionsAsync().catch(() => ({}));
-  useAlerts.setState({
-    wanted: (await recall('wanted')) ?? true,
-    notifications: await PushService.isAllowed(),
-    location: Boolean(location.granted),
-    background: await fencesAllowed(),
-  });
-};
+// The records that the alerts were last made from. Most changes in a workspace touch none of them.
+let madeFrom = null;
 
-const clear = async () => {
-  watching = false;
+/** Ends every background task, fence and reminder, and takes down what is showing. */
+export const clearAlerts = async () => {
+  await stopTasks();
   await watchSites(null, []);
   await setReminders([]);
-  await PushService.dismissAll();
+  await notifier.dismissAll();
 };
 
 const reconcile = async () => {
-  await readAccess();
-  const { restored, member, workspace } = useSession.getState();
+  const { member, workspace } = useSession.getState();
   const { ready, records } = useRecords.getState();
-  if (restored && !member) return clear();
   if (!member || !ready) return;
-  const { wanted, notifications } = useAlerts.getState();
-  const on = wanted && notifications;
   const tasks = records.where('tasks', 'assigneeId', member.userId).filter(isOpen);
-  const sites = on ? sitesOf(tasks, records) : [];
-  const describeDue = (dueAt) => `Due ${formatWhen(dueAt, workspace.timeZone)}`;
-  await PushService.register(member.id);
+  const sources = [...tasks, ...tasks.map(({ locationId }) => records.get('locations', locationId))];
+  if (shallow(sources, madeFrom) && !hasPushedReminders()) return;
+  const on = useAlerts.getState().wanted && useAlerts.getState().allowed;
+  useAlerts.setState({ hasTasks: tasks.length > 0 });
   await noticeAssignments(member, tasks, on);
-  await setReminders(on ? remindersFor(tasks, Date.now(), describeDue) : []);
-  watching = sites.length > 0;
-  await watchSites(member.id, sites);
+  await setReminders(on ? tasks : [], workspace.timeZone);
+  const point = livePoint();
+  await watchSites(member.id, on ? sitesOf(tasks, records) : [], point);
+  await checkPoint(point);
+  madeFrom = sources;
 };
 
-const check = (point) => point && inTurn(() => checkPoint(point));
+const refresh = () =>
+  inTurn(async () => {
+    madeFrom = null;
+    useAlerts.setState({ wanted: (await recall('wanted')) ?? true, allowed: await notifier.isAllowed() });
+    await reconcile();
+  });
 
-const lookAround = () => {
-  if (!watching || !useAlerts.getState().location || AppState.currentState === 'background') return;
-  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-    .then(pointOf, () => null)
-    .then(check);
+export const askForNotifications = async () => {
+  await notifier.ask();
+  await refresh();
 };
-
-const refresh = () => inTurn(reconcile).then(lookAround);
 
 export const setAlertsWanted = async (wanted) => {
   await keep('wanted', wanted);
-  if (wanted) await PushService.ask();
-  await refresh();
+  await (wanted ? askForNotifications() : refresh());
 };
 
-export const askForLocation = async () => {
-  await Location.requestForegroundPermissionsAsync();
-  await refresh();
-};
-
-export const askForBackground = async () => {
-  await Location.requestBackgroundPermissionsAsync();
-  await refresh();
+const followSession = ({ restored, member, workspace }, before) => {
+  if (member && member.id !== before.member?.id) PushService.register(member.id).catch(() => {});
+  if (restored && !member && (before.member || !before.restored)) inTurn(clearAlerts);
+  if (member?.id !== before.member?.id || workspace?.timeZone !== before.workspace?.timeZone) refresh();
 };
 
 /** Keeps reminders, notices and fences in step with the user's tasks, and never prompts. Returns its stop. */
@@ -84,22 +74,27 @@ export const startAlerts = () => {
   const soon = () => {
     timer ??= setTimeout(() => {
       timer = null;
-      refresh();
+      inTurn(reconcile);
     }, SETTLE_MS);
   };
   const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.locations].join();
-  const poll = setInterval(lookAround, MINUTE_MS);
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && soon());
   const stops = [
-    useSession.subscribe((now, before) => (before.member && !now.member ? refresh() : soon())),
+    useSession.subscribe(followSession),
     useRecords.subscribe((now, before) => stamp(now) !== stamp(before) && soon()),
-    usePosition.subscribe(({ point }) => check(point)),
+    usePosition.subscribe(({ point, access }, before) => {
+      if (access !== before.access) refresh();
+      if (point !== before.point) inTurn(() => checkPoint(point));
+    }),
+    PushService.onReceive((payload) => {
+      receiveReminder(payload);
+      soon();
+    }),
+    onForeground(() => {
+      fenceTask.distrust();
+      distrustReminders();
+      refresh();
+    }),
+    () => clearTimeout(timer),
   ];
-  refresh();
-  return () => {
-    stops.forEach((stop) => stop());
-    foreground?.remove();
-    clearInterval(poll);
-    clearTimeout(timer);
-  };
+  return () => stops.forEach((stop) => stop());
 };

@@ -1,47 +1,71 @@
 import { distanceM } from '@field-service/rules';
-import * as Location from 'expo-location';
-import { COOLDOWN_MS, nearestSites, proximityNotice } from '../../utils/alerts';
-import { fencesAllowed, onFenceEvent, setFences } from './fences';
+import { MAX_FENCES, nearestSites, proximityNotice, sightingAt, trackStays } from '../../utils/proximity';
+import { lastKnownPoint, pointOf } from '../position';
+import { backgroundAllowed, fenceTask, movementTask } from '../tracker';
 import { inTurn, keep, recall } from './memory';
 import { PushService } from './push';
 
-export const pointOf = (fix) => (fix && !fix.mocked ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : null);
+const SIGNIFICANT_M = 250;
+// Android cannot read back a stored row of more than about 2 MB.
+const MAX_STORED = 3000;
+const NOBODY = { memberId: null, sites: [] };
 
-const lastPoint = () => Location.getLastKnownPositionAsync().then(pointOf, () => null);
+let watched = null;
+let fencedAround = null;
 
-const announce = async (memberId, site) => {
-  const now = Date.now();
-  const recent = Object.entries((await recall(`near:${memberId}`)) ?? {}).filter(([, at]) => now - at < COOLDOWN_MS);
-  if (recent.some(([id]) => id === site.id)) return;
-  await PushService.show(proximityNotice(site));
-  await keep(`near:${memberId}`, Object.fromEntries([...recent, [site.id, now]]));
+// The list is stored as well, because the system can wake the app with no session loaded.
+const recallWatched = async () => (watched ??= (await recall('watched')) ?? NOBODY);
+
+const record = async (memberId, sighting) => {
+  const name = `stays:${memberId}`;
+  const before = (await recall(name)) ?? {};
+  const { stays, arrivals } = trackStays(before, sighting, Date.now());
+  if (JSON.stringify(stays) !== JSON.stringify(before)) await keep(name, stays);
+  if (arrivals.length) await PushService.register(memberId);
+  for (const site of arrivals) await PushService.notify(proximityNotice(site));
 };
 
-const placeFences = async (sites, point) =>
-  setFences(sites.length && (await fencesAllowed()) ? nearestSites(sites, point ?? (await lastPoint())) : []);
-
-/** The list is stored, because a fence can wake the app with no session loaded. */
-export const watchSites = async (memberId, sites) => {
-  await keep('watched', { memberId, sites });
-  await placeFences(sites);
+const placeFences = async (sites, point) => {
+  const allowed = await backgroundAllowed();
+  await fenceTask.set(allowed ? nearestSites(sites, point, MAX_FENCES) : []);
+  await movementTask.set(allowed && sites.length > MAX_FENCES);
+  fencedAround = point;
 };
 
+const refence = async (sites, point) => {
+  const moved = point && (!fencedAround || distanceM(fencedAround, point) >= SIGNIFICANT_M);
+  if (moved && sites.length > MAX_FENCES) await placeFences(sites, point);
+};
+
+/** Watches these sites for the member, around `point` or else the last known position. */
+export const watchSites = async (memberId, sites, point) => {
+  watched = { memberId, sites };
+  const centre = sites.length ? (point ?? (await lastKnownPoint())) : null;
+  await keep('watched', { memberId, sites: nearestSites(sites, centre, MAX_STORED) });
+  await placeFences(sites, centre);
+};
+
+/** Alerts for the sites that the point has just entered, and moves the fences along with it. */
 export const checkPoint = async (point) => {
-  const { memberId, sites = [] } = (await recall('watched')) ?? {};
-  for (const site of sites) if (distanceM(point, site) <= site.radiusM) await announce(memberId, site);
-  await placeFences(sites, point);
+  const { memberId, sites } = await recallWatched();
+  if (!memberId || !point) return;
+  await record(memberId, sightingAt(point, sites));
+  await refence(sites, point);
+};
+
+const checkCrossing = async (siteId, entered) => {
+  const { memberId, sites } = await recallWatched();
+  if (!memberId) return;
+  const isCrossed = ({ id }) => id === siteId;
+  await record(memberId, {
+    inside: entered ? sites.filter(isCrossed) : [],
+    isOutside: (site) => !entered && isCrossed(site),
+  });
+  await refence(sites, await lastKnownPoint());
 };
 
 /** Must run as the entry file loads: the system drops a task that is undefined when its event arrives. */
-export const listenToFences = () =>
-  onFenceEvent((siteId, entered) =>
-    inTurn(async () => {
-      const { memberId, sites = [] } = (await recall('watched')) ?? {};
-      const site = sites.find(({ id }) => id === siteId);
-      if (entered && site) {
-        await PushService.register(memberId);
-        await announce(memberId, site);
-      }
-      await placeFences(sites);
-    }),
-  );
+export const defineProximityTasks = () => {
+  fenceTask.onCrossing((siteId, entered) => inTurn(() => checkCrossing(siteId, entered)));
+  movementTask.onFix((fix) => inTurn(() => checkPoint(pointOf(fix))));
+};

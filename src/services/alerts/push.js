@@ -1,49 +1,26 @@
-import * as Notifications from 'expo-notifications';
+import { notifier } from './notifier';
 
-const channelId = 'alerts';
-const SHOWN = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+const receivers = new Set();
 let recipient = null;
 
-// Android 13 asks for permission only once a channel exists.
-const createChannel = () =>
-  Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Tasks and nearby sites',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+/** Hands over the payloads that the server's `send` queued, as each sync brings them. */
+export const deliverNotices = (payloads) =>
+  payloads.forEach((payload) => receivers.forEach((receive) => receive(payload)));
 
-const contentOf = ({ title, body, data }) => ({ title, body, data: { memberId: recipient, ...data } });
-
-/** Notifications made on the device. A push vendor would go behind `register` and `onReceive`. */
+/** Push without a vendor: payloads come with the change feed, and notifications are made on the device. */
 export const PushService = {
+  /** Makes this device the member's, so that a notification left by someone else opens nothing. */
   register: async (memberId) => {
     recipient = memberId;
-    Notifications.setNotificationHandler({ handleNotification: async () => SHOWN });
-    await createChannel();
+    await notifier.prepare();
   },
-  /** Calls the handler with the data of each tapped notification, including one that launched the app. */
+  /** Calls the handler with each payload that the server sends. Returns a function that stops that. */
   onReceive: (handler) => {
-    const deliver = (response) => {
-      if (!response) return;
-      Notifications.clearLastNotificationResponse();
-      handler(response.notification.request.content.data ?? {});
-    };
-    deliver(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(deliver);
-    return () => subscription.remove();
+    receivers.add(handler);
+    return () => receivers.delete(handler);
   },
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
-  ask: async () => {
-    await createChannel();
-    await Notifications.requestPermissionsAsync();
-  },
-  show: (notice) => Notifications.scheduleNotificationAsync({ content: contentOf(notice), trigger: { channelId } }),
-  scheduledIds: async () => (await Notifications.getAllScheduledNotificationsAsync()).map((one) => one.identifier),
-  schedule: (notice) =>
-    Notifications.scheduleNotificationAsync({
-      identifier: notice.id,
-      content: contentOf(notice),
-      trigger: { type: 'date', date: notice.at, channelId },
-    }),
-  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  /** Shows `{id?, title, body?, data?}` at the time `at`, or without one at once. */
+  notify: (notice, at) => notifier.post({ ...notice, data: { ...notice.data, memberId: recipient } }, at),
+  /** Calls the handler with the `data` of each of the member's notifications that is tapped. */
+  onOpen: (handler) => notifier.onTap((data) => data.memberId === recipient && handler(data)),
 };

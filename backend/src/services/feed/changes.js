@@ -1,4 +1,5 @@
 import { canForAll, KINDS, LIMITS } from '@field-service/rules';
+import { Notice } from '../../models/notices.model.js';
 import { Departure, RECORDS } from '../../models/records.model.js';
 import { sightOf, testOf } from '../sight.service.js';
 import { AS_JSON } from './page.js';
@@ -7,6 +8,7 @@ const reading = new Map();
 
 const sourcesOf = (actor) => [
   ...KINDS.map((kind) => [RECORDS[kind].collection, sightOf(actor, kind)]),
+  [Notice.collection, { workspaceId: actor.workspaceId, memberId: actor.id }],
   ...(canForAll(actor, 'task.see')
     ? []
     : [[Departure.collection, { workspaceId: actor.workspaceId, readerId: actor.userId }]]),

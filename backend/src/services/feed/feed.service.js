@@ -35,7 +35,7 @@ export const readFeed = async (actor, cursor, wasHeld) => {
     more: Boolean(first) || position < workspace.counter,
     reset: Boolean(cursor) && !known,
     total: first && !known ? await countFirstSync(actor) : undefined,
-    notices: [],
+    notices: page.notices,
   };
   return {
     cursor: fields.cursor,

@@ -9,13 +9,14 @@ export const AS_JSON = { _id: 0, found: { $ifNull: ['$json', '$$ROOT'] } };
 /** The records of one answer to a member, kept as JSON text. */
 export class Page {
   constructor(actor) {
-    Object.assign(this, { actor, changes: perKind(), removed: perKind(), size: 0 });
+    Object.assign(this, { actor, changes: perKind(), removed: perKind(), notices: [], size: 0 });
   }
 
   /** Adds a record, or its stored JSON. */
   add(kind, record) {
     this.size += 1;
     if (typeof record === 'string') this.changes[kind].push(record);
+    else if (kind === 'notices') this.notices.push(record.payload);
     else if (kind === 'departures')
       KINDS.forEach((gone) => record.ids[gone]?.forEach((id) => this.removed[gone].push(id)));
     else if (isGone(kind, record)) this.removed[kind].push(record.id);

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { askForLocation } from '../../services/position';
+import { HAS_BACKGROUND } from '../../services/tracker';
+import { isGranted, usePosition } from '../../stores/position.store';
+import BackgroundLocationDialog from '../shared/BackgroundLocationDialog';
+import SharingToggle from '../shared/SharingToggle';
+import PermissionBanner from './PermissionBanner';
+import Refused from './Refused';
+
+const BackgroundOffer = () => {
+  const [step, setStep] = useState(null);
+  return (
+    <>
+      <Text kind="secondary">
+        Sharing and proximity alerts stop when you leave the app. To keep them going, allow precise location all the
+        time.
+      </Text>
+      <Button look="secondary" title="Allow background location" onPress={() => setStep('explaining')} />
+      {step === 'explaining' && <BackgroundLocationDialog onClose={(asked) => setStep(asked ? 'asked' : null)} />}
+      {step === 'asked' && <Refused />}
+    </>
+  );
+};
+
+const LocationSettings = () => {
+  const access = usePosition((position) => position.access);
+  return (
+    <Card title="Location">
+      <Row>
+        <SharingToggle />
+      </Row>
+      <Text kind="secondary">
+        {`While this is on, admins and editors see where you are${access === 'always' ? ', even with the app closed' : ''}.`}
+      </Text>
+      {access && !isGranted(access) && (
+        <PermissionBanner
+          effect="This app may not use your location, so proximity alerts are off, your position is not shared and visits are saved as unverified."
+          action="Allow location"
+          ask={askForLocation}
+        />
+      )}
+      {HAS_BACKGROUND && access === 'foreground' && <BackgroundOffer />}
+    </Card>
+  );
+};
+
+export default LocationSettings;

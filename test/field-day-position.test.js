@@ -1,0 +1,120 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { gps, moveTo, tasks } from 'expo-location';
+import { signOut } from '../src/services/session';
+import { newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
+import { allow, become, DEPOT, goTo, killApp, later, northOfDepot } from './support/phone';
+
+const crew = async () => {
+  const admin = await newAdmin();
+  const viewer = await newMember(admin, 'viewer');
+  const seen = async () => (await admin.api('get', '/positions')).items;
+  const sees = (...points) => waitFor(async () => expect(await seen()).toMatchObject(points));
+  return { admin, viewer, seen, sees };
+};
+
+const openSharing = async (access) => {
+  const team = await crew();
+  await team.viewer.api('patch', '/me', { sharingLocation: true });
+  allow(access, DEPOT);
+  await openAppAs(team.viewer);
+  await team.sees(DEPOT);
+  if (access === 'always') await waitFor(() => expect(tasks.has('live-position')).toBe(true));
+  return team;
+};
+
+test('a position is sent after 100 m or 60 s, and not after sign-out', async () => {
+  const { seen, sees } = await openSharing('foreground');
+  await goTo(northOfDepot(90));
+  expect(await seen()).toMatchObject([DEPOT]);
+  await goTo(northOfDepot(110));
+  await sees(northOfDepot(110));
+  await goTo(northOfDepot(120));
+  later(1);
+  await sees(northOfDepot(120));
+  await act(signOut);
+  await goTo(DEPOT);
+  await sees();
+});
+
+test('background permission is explained before it is asked for', async () => {
+  const { viewer, sees } = await crew();
+  gps.answers = { foreground: 'granted', background: 'granted' };
+  await goTo(DEPOT);
+  await openAppAs(viewer);
+  await tap('Settings tab');
+  await tap('Share my position');
+  await screen.findByText(/uses your location even when the app is closed/);
+  await tap('Not now');
+  await sees(DEPOT);
+  expect([gps.prompts, tasks.size]).toEqual([['foreground'], 0]);
+  await tap('Allow background location');
+  await tap('Continue');
+  await waitFor(() =>
+    expect(tasks.get('live-position')).toMatchObject({ distanceInterval: 0, pausesUpdatesAutomatically: false }),
+  );
+  await become('background');
+  await goTo(northOfDepot(500));
+  await sees(northOfDepot(500));
+  await become('active');
+  await tap('Share my position');
+  await sees();
+  await waitFor(() => expect(tasks.size).toBe(0));
+});
+
+test('sharing cannot be turned on without a position', async () => {
+  const { viewer } = await crew();
+  moveTo(null);
+  await openAppAs(viewer);
+  await tap('Settings tab');
+  await tap('Share my position');
+  await screen.findByText(/Allow location access/);
+  expect((await viewer.api('get', '/me')).member.sharingLocation).toBe(false);
+});
+
+test('the closed app goes on sharing by the same rule, until the member is removed', async () => {
+  const { admin, viewer, seen } = await openSharing('always');
+  await killApp();
+  for (const [minutes, metres, sent] of [
+    [0, 200, 200],
+    [0, 250, 200],
+    [1, 260, 260],
+  ]) {
+    later(minutes);
+    await goTo(northOfDepot(metres));
+    expect(await seen()).toMatchObject([northOfDepot(sent)]);
+  }
+  await admin.api('delete', `/members/${viewer.member.id}`);
+  await goTo(DEPOT);
+  expect(tasks.size).toBe(0);
+});
+
+test('a position that could not be sent is not sent later', async () => {
+  const { seen } = await openSharing('always');
+  await become('background');
+  await setFault({ match: 'PUT /api/positions', status: 500 });
+  await goTo(northOfDepot(500));
+  await setFault({});
+  await become('active');
+  expect(await seen()).toMatchObject([DEPOT]);
+});
+
+test('an admin sees a teammate with the age of the fix, for ten minutes, whatever their own clock says', async () => {
+  const { admin, viewer } = await crew();
+  await admin.api('post', '/locations', { name: 'Depot', ...DEPOT });
+  await viewer.api('patch', '/me', { sharingLocation: true });
+  await viewer.api('put', '/positions/me', { ...DEPOT, accuracyM: 5 });
+  const timers = jest.spyOn(global, 'setInterval');
+  later(60);
+  await openAppAs(admin);
+  await tap('Crew viewer, just now');
+  expect(screen.getByLabelText('Share my position')).toBeTruthy();
+  await setFault({ match: 'GET /api/positions', status: 500 });
+  const pass = (minutes) => {
+    later(minutes);
+    act(() => timers.mock.calls.filter(([, every]) => every === 30_000).forEach(([tick]) => void tick()));
+  };
+  pass(9);
+  await screen.findByLabelText('Crew viewer, 9 min ago');
+  pass(1);
+  await waitFor(() => expect(screen.queryByLabelText(/^Crew viewer/)).toBeNull());
+});

@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { reportCrash, startCrashReports } from '../src/services/crash-reports';
+import * as format from '../src/utils/format';
+import { newAdmin, newMember, openAppAs, PASSWORD, tap, type } from './support/app';
+import { DEPOT } from './support/phone';
+
+const DSN = 'https://key@localhost/1';
+
+const sentryDouble = () => {
+  const Sentry = { init: jest.fn(), captureException: jest.fn() };
+  return [Sentry, jest.fn(async () => Sentry)];
+};
+
+test('a member changes their profile and password, and then deletes their account', async () => {
+  const admin = await newAdmin();
+  const viewer = await newMember(admin, 'viewer');
+  await openAppAs(viewer);
+  await tap('Settings tab');
+  await tap('Edit profile');
+  await type('Name', 'Night crew');
+  await type('Phone (optional)', '+44 20 7946 0000');
+  await tap('Save profile');
+  await screen.findByText('Night crew');
+  expect((await viewer.api('get', '/me')).user.phone).toBe('+44 20 7946 0000');
+
+  await tap('Change password');
+  await type('Current password', PASSWORD);
+  await type('New password', 'another long phrase');
+  await tap('Save password');
+  await screen.findByText('Password changed');
+
+  await tap('Delete my account');
+  await type('Password', 'another long phrase');
+  await tap('Delete for good');
+  await screen.findByLabelText('Sign in');
+  expect((await admin.api('get', '/members')).items.filter(({ removedAt }) => !removedAt)).toHaveLength(1);
+});
+
+test('crash reports are off without a DSN and in tests', async () => {
+  const [, load] = sentryDouble();
+  startCrashReports(undefined, 'production', load);
+  startCrashReports(DSN, process.env.NODE_ENV, load);
+  expect(load).not.toHaveBeenCalled();
+});
+
+test('a crash report holds no personal data', async () => {
+  const [Sentry, load] = sentryDouble();
+  startCrashReports(DSN, 'production', load);
+  await reportCrash(new Error('Broken'));
+  const [options] = Sentry.init.mock.lastCall;
+  expect(options).toMatchObject({ dsn: DSN, sendDefaultPii: false, maxBreadcrumbs: 0 });
+  const personal = { user: { email: 'a' }, request: { url: 'b' }, extra: { c: 1 }, breadcrumbs: [{ message: 'd' }] };
+  expect(options.beforeSend({ message: 'Broken', ...personal })).toEqual({ message: 'Broken' });
+});
+
+test('a screen that throws is reported, and offers a way back that keeps the session', async () => {
+  const [Sentry, load] = sentryDouble();
+  startCrashReports(DSN, 'production', load);
+  const admin = await newAdmin();
+  await admin.api('post', '/locations', { name: 'Depot', ...DEPOT });
+  await openAppAs(admin);
+  await tap('Route tab');
+  await tap('Add stop');
+  const error = new Error('Broken');
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(format, 'formatDistance').mockImplementation(() => {
+    throw error;
+  });
+  await tap('Depot');
+  await screen.findByText('Something went wrong');
+  await waitFor(() => expect(Sentry.captureException).toHaveBeenCalledWith(error));
+  broken.mockRestore();
+  await tap('Back to the start');
+  await tap('Route tab');
+  await screen.findByLabelText('Stop 1: Depot');
+});

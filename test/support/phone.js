@@ -1,0 +1,64 @@
+import { act } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
+import { inTurn } from '../../src/services/alerts/memory';
+import { closeApp } from './app';
+
+export const DEPOT = { lat: 53, lng: -2 };
+
+export const northOfDepot = (metres) => ({ lat: DEPOT.lat + metres / 111_195, lng: DEPOT.lng });
+
+/** Waits until the alert work that has been set off is done. */
+export const settled = () =>
+  act(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    await inTurn(() => {});
+  });
+
+export const goTo = async (point) => {
+  await act(() => Location.travel(point));
+  await settled();
+};
+
+export const become = async (state) => {
+  act(() => AppState.become(state));
+  await settled();
+};
+
+/** Moves the phone's clock on. The server's stays. */
+export const later = (minutes) => {
+  const now = Date.now.getMockImplementation?.() ?? Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + minutes * 60_000);
+};
+
+/** A user who has allowed notifications, and location 'always' or in the 'foreground', and is at a point. */
+export const allow = (access, point) => {
+  Notifications.tray.status = 'granted';
+  if (access === 'always') Location.gps.status.background = 'granted';
+  Location.moveTo(point);
+};
+
+export const titles = () => Notifications.tray.shown.map(({ title }) => title);
+
+/** Ends the app's process. The system then loads the entry file afresh, with no screen, for each event. */
+export const killApp = async () => {
+  await closeApp();
+  AppState.become('background');
+  Location.endProcess();
+  jest.isolateModules(() => {
+    jest.doMock('expo', () => ({ registerRootComponent: () => {} }));
+    jest.doMock('../../App', () => null);
+    require('../../index');
+  });
+};
+
+beforeEach(() => {
+  Location.reinstall();
+  Notifications.reinstall();
+  AppState.become('active');
+  require('../../src/services/alerts/proximity').defineProximityTasks();
+  require('../../src/services/live-position').defineSharingTask();
+});
+
+afterEach(() => jest.restoreAllMocks());
