@@ -5,8 +5,10 @@ import { mergeEdit } from './merge.js';
 /** Colours offered for regions. Each is light enough to carry charcoal text. */
 export const REGION_COLOURS = ['#f2b35e', '#c9a0f5', '#5fd0c5', '#f59ac0', '#d5d86a', '#f0956b', '#9db4ff', '#c7a98b'];
 
-const colourFor = (name) =>
-  REGION_COLOURS[Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0) % REGION_COLOURS.length];
+/** The colour for a new region beside `count` others. */
+export const nextRegionColour = (count) => REGION_COLOURS[count % REGION_COLOURS.length];
+
+const colourFor = (name) => nextRegionColour(Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0));
 
 const managed = { kind: 'regions', needs: 'region.manage' };
 

@@ -1,6 +1,6 @@
 import { can, MINUTE_MS, nowInstant } from '@field-service/rules';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useRecords } from '../stores/records.store';
 import { useSession } from '../stores/session.store';
 
@@ -33,12 +33,21 @@ export const useZone = () => useSession(({ workspace }) => workspace?.timeZone ?
 
 export const useCan = (action, record) => useSession(({ member }) => can(member, action, record));
 
-/** The current instant, renewed twice a minute so that tasks turn overdue on screen. */
-export const useNow = () => {
-  const [now, setNow] = useState(nowInstant);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(nowInstant()), MINUTE_MS / 2);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
+const clock = { now: null, listeners: new Set(), timer: null };
+
+const followClock = (listener) => {
+  clock.listeners.add(listener);
+  clock.timer ??= setInterval(() => {
+    clock.now = nowInstant();
+    clock.listeners.forEach((tell) => tell());
+  }, MINUTE_MS / 2);
+  return () => {
+    clock.listeners.delete(listener);
+    if (clock.listeners.size) return;
+    clearInterval(clock.timer);
+    Object.assign(clock, { now: null, timer: null });
+  };
 };
+
+/** The current instant, the same on every screen, and renewed twice a minute so that tasks turn overdue there. */
+export const useNow = () => useSyncExternalStore(followClock, () => (clock.now ??= nowInstant()));

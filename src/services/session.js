@@ -27,10 +27,9 @@ const inTurn = (work) => {
 
 export const currentReplica = () => replica;
 
-const remember = (changes) => {
-  useSession.setState(changes);
+const remember = () => {
   const { serverUrl, token, kept, user, member, workspace } = useSession.getState();
-  return saveCredentials(serverUrl, { token, kept, user, member, workspace });
+  return token && saveCredentials(serverUrl, { token, kept, user, member, workspace });
 };
 
 const closeWorkspace = async (erase) => {
@@ -49,7 +48,8 @@ const onPage = (page) => {
   deliverNotices(page.notices);
   const me = page.changes.members.find(({ id }) => id === member.id);
   if (me || JSON.stringify(page.workspace) !== JSON.stringify(workspace)) {
-    remember({ member: me ?? member, workspace: page.workspace }).catch(() => {});
+    useSession.setState({ member: me ?? member, workspace: page.workspace });
+    inTurn(remember).catch(() => {});
   }
 };
 
@@ -63,13 +63,21 @@ const enter = async (account) => {
   useSession.setState(account);
 };
 
-const adopt = (account) =>
+/** Carries on as `account`, unless the session that `token` began has ended meanwhile. */
+const adopt = (account, token) =>
   inTurn(async () => {
+    if (token !== useSession.getState().token) return;
     await enter(account);
-    await remember({});
+    await remember();
   });
 
-const refreshAccount = async () => adopt((await http.get('/me')).data);
+/** Makes a call that answers with an account or a membership, and carries on as that. */
+const adoptAnswer = async (request, choices) => {
+  const { token } = useSession.getState();
+  await adopt({ ...(await http(request)).data, ...choices }, token);
+};
+
+const refreshAccount = () => adoptAnswer({ url: '/me' });
 
 /** Forgets the token, the cache, the last position and the map's view. The outbox stays, for this user in this workspace alone. */
 export const leave = () =>
@@ -104,8 +112,8 @@ export const signOut = async () => {
   await leave();
 };
 
-/** Posts to a call that answers with an account or a membership, and carries on as that. */
-export const admit = async (path, body, choices) => adopt({ ...(await http.post(path, body)).data, ...choices });
+/** Signs in, registers, or creates or joins a workspace. */
+export const admit = (url, data, choices) => adoptAnswer({ method: 'post', url, data }, choices);
 
 export const chooseServer = async (serverUrl) => {
   // One server's tokens are never shown to another.
@@ -125,8 +133,8 @@ const restore = async () => {
 /** Restores the last session and keeps it in step with the server. Returns a function that stops that. */
 export const resumeSession = () => {
   whenAccessIsLost((code) => {
-    const next = code === 'unauthenticated' ? leave() : adopt({ member: null, workspace: null }).then(refreshAccount);
-    next.catch(() => {});
+    const lose = () => adopt({ member: null, workspace: null }, useSession.getState().token).then(refreshAccount);
+    (code === 'unauthenticated' ? leave() : lose()).catch(() => {});
   });
   // The keychain cannot be read before the phone's first unlock, so a failed read is tried again in the foreground.
   let unread = false;

@@ -1,4 +1,4 @@
-import { counted, REGION_COLOURS } from '@field-service/rules';
+import { counted, nextRegionColour } from '@field-service/rules';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
@@ -60,7 +60,7 @@ const RegionsScreen = ({ navigation }) => {
   const page = { title: 'Regions', onBack: navigation.goBack };
   if (!mayManage || !ready) return <Unavailable {...page} reason={NOT_ALLOWED} />;
 
-  const add = () => setEditing({ name: '', colour: REGION_COLOURS[regions.length % REGION_COLOURS.length] });
+  const add = () => setEditing({ name: '', colour: nextRegionColour(regions.length) });
   const remove = () => {
     setDeleting(null);
     run('region.delete', { id: deleting.id });

@@ -1,4 +1,4 @@
-import { codeKeyOf, fold } from '@field-service/rules';
+import { codeKeyOf, fold, nextRegionColour } from '@field-service/rules';
 import { v5 as uuidOf } from 'uuid';
 import { placeKeyOf, rowKeyOf } from './sites.js';
 
@@ -25,8 +25,9 @@ const regionPlanner = ({ workspaceId, regions, mayCreateRegions }) => {
     if (!name) return name === '' ? null : undefined;
     const key = fold(name);
     if (!ids.has(key)) {
+      const colour = nextRegionColour(ids.size);
       ids.set(key, mayCreateRegions ? idFor(`region ${key}`) : undefined);
-      missing.push({ id: ids.get(key), name });
+      missing.push({ id: ids.get(key), name, colour });
     }
     return ids.get(key);
   };
