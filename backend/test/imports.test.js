@@ -101,3 +101,10 @@ test('an admin creates regions, an editor is told which were left blank, and a v
   assert.deepEqual([body.newRegions, body.updated], [['North'], 2]);
   assert.deepEqual(await tally(editor, file), [0, 0, 2, 0]);
 });
+
+test('imported regions each get their own colour', async () => {
+  const admin = await newAdmin(url);
+  await send(admin, 'name,lat,lng,region\nMill,52,1,AD\nWeir,53,1,BC\nQuay,54,1,CB');
+  const { items } = (await admin.get('/regions')).body;
+  assert.equal(new Set(items.map(({ colour }) => colour)).size, 3);
+});
