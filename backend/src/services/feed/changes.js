@@ -2,7 +2,7 @@ import { canForAll, KINDS, LIMITS } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
 import { Departure, RECORDS } from '../../models/records.model.js';
 import { sightOf, testOf } from '../sight.service.js';
-import { AS_JSON } from './page.js';
+import { AS_JSON, Page } from './page.js';
 
 const reading = new Map();
 
@@ -32,14 +32,15 @@ const readShared = async (collection, sight, seq, { id: workspaceId, epoch }) =>
   return (await reading.get(key)).filter(testOf(sight));
 };
 
-/** Fills a page with the changes numbered after `from`. Returns the number that it has read up to. */
-export const readChanges = async (page, workspace, from, wasHeld) => {
+/** A `page` of the changes numbered after `from`, and the `position` that it reaches. */
+export const readChanges = async (actor, workspace, from, wasHeld) => {
+  const page = new Page(actor);
   const to = Math.min(workspace.counter, from + LIMITS.pageSize);
   const hasChanged = ([{ name }]) => to > from && !(workspace.latest?.[name] <= from);
   const collect = async ([collection, sight]) => {
     const records = await (wasHeld ? readShared : readOwn)(collection, sight, { $gt: from, $lte: to }, workspace);
     records.forEach((record) => page.add(collection.name, record));
   };
-  await Promise.all(sourcesOf(page.actor).filter(hasChanged).map(collect));
-  return to;
+  await Promise.all(sourcesOf(actor).filter(hasChanged).map(collect));
+  return { page, position: to };
 };

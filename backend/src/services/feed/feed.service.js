@@ -4,7 +4,6 @@ import { sharedLookup } from '../batching.service.js';
 import { workspaceView } from '../views.service.js';
 import { readChanges } from './changes.js';
 import { countFirstSync, readFirstSync } from './first-sync.js';
-import { Page } from './page.js';
 
 const findWorkspace = sharedLookup(
   (ids) => Workspace.collection.find({ id: { $in: ids } }).toArray(),
@@ -27,9 +26,10 @@ export const readFeed = async (actor, cursor, wasHeld) => {
   const known = placeOf(cursor, reader, workspace.counter);
   const place = known ?? { position: workspace.counter, first: { step: 0, after: 0 } };
 
-  const page = new Page(actor);
-  const first = place.first && (await readFirstSync(page, place.first));
-  const position = place.first ? place.position : await readChanges(page, workspace, place.position, wasHeld);
+  const reading = place.first
+    ? readFirstSync(actor, reader + place.position, place.first)
+    : readChanges(actor, workspace, place.position, wasHeld);
+  const { page, next: first, position = place.position } = await reading;
   const fields = {
     cursor: reader + (first ? [position, first.step, first.after].join('.') : position),
     more: Boolean(first) || position < workspace.counter,

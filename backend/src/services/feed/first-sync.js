@@ -1,8 +1,10 @@
 import { horizonAt, KINDS, LIMITS, nowInstant } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { sightOf } from '../sight.service.js';
-import { AS_JSON } from './page.js';
+import { AS_JSON, Page } from './page.js';
 
+const MOST_READ_AHEAD = 16;
+const READ_AHEAD_MS = 5000;
 const AGES_BY = { tasks: 'completedAt', notes: 'closedAt', history: 'closedAt', visits: 'at' };
 
 const queryOf = (actor, kind, horizon) => ({
@@ -20,7 +22,7 @@ const addOldLatestVisits = async (page, locationIds, horizon) => {
     { $sort: { locationId: -1, at: -1 } },
     { $group: { _id: '$locationId', visit: { $first: '$$ROOT' } } },
     { $match: { 'visit.at': { $lt: horizon } } },
-  ]);
+  ], { allowDiskUse: false });
   for (const { visit } of await latest.toArray()) page.add('visits', visit);
 };
 
@@ -31,20 +33,17 @@ export const countFirstSync = async (actor) => {
   return (await Promise.all(KINDS.map(count))).reduce((sum, found) => sum + found);
 };
 
-/**
- * Fills a page with what a device holds, one kind after another, from the record after number `after` of the kind at
- * `step`. Returns where the next page starts, or nothing at the end.
- */
-export const readFirstSync = async (page, { step, after }) => {
+const readPage = async (actor, { step, after }) => {
+  const page = new Page(actor);
   const horizon = horizonAt(nowInstant());
   for (; step < KINDS.length; [step, after] = [step + 1, 0]) {
     const kind = KINDS[step];
     const limit = LIMITS.pageSize - page.size;
-    if (limit <= 0) return { step, after };
+    if (limit <= 0) return { page, next: { step, after } };
     const projection = { ...AS_JSON, seq: 1, ...(kind === 'locations' && { id: 1 }) };
     const query = { ...queryOf(page.actor, kind, horizon), seq: { $gt: after } };
     const rows = await RECORDS[kind].collection
-      .find(query, { projection, sort: { seq: 1 }, limit, batchSize: limit + 1 })
+      .find(query, { projection, sort: { seq: 1 }, limit, batchSize: limit + 1, enableUtf8Validation: false })
       .toArray();
     rows.forEach(({ found }) => page.add(kind, found));
     if (kind === 'locations')
@@ -53,6 +52,26 @@ export const readFirstSync = async (page, { step, after }) => {
         rows.map(({ id }) => id),
         horizon,
       );
-    if (rows.length === limit) return { step, after: rows.at(-1).seq };
+    if (rows.length === limit) return { page, next: { step, after: rows.at(-1).seq } };
   }
+  return { page };
+};
+
+const readAhead = new Map();
+
+/**
+ * A `page` of what a device holds, one kind after another, from the record after number `after` of the kind at `step`,
+ * and the place of the `next` page, if any. That page is read while this one travels. `name` tells this sync from others.
+ */
+export const readFirstSync = async (actor, name, place) => {
+  const keyOf = ({ step, after }) => `${name} ${step} ${after}`;
+  const early = readAhead.get(keyOf(place));
+  readAhead.delete(keyOf(place));
+  const read = (await early) ?? (await readPage(actor, place));
+  if (read.next && readAhead.size < MOST_READ_AHEAD) {
+    const key = keyOf(read.next);
+    readAhead.set(key, readPage(actor, read.next).catch(() => {}));
+    setTimeout(() => readAhead.delete(key), READ_AHEAD_MS).unref();
+  }
+  return read;
 };
