@@ -49,7 +49,7 @@ export const installPackages = () =>
 export const buildBrowserApp = () =>
   whenStale(
     'dist/.built',
-    ['App.js', 'app.config.js', 'assets', 'index.js', 'package-lock.json', 'rules', 'src'],
+    ['App.js', 'app.config.js', 'assets', 'index.js', 'package-lock.json', 'public', 'rules', 'src'],
     () => {
       console.log('Building the browser app…');
       runNode(EXPO, 'export', '--platform', 'web');

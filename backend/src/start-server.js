@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 import mongoose from 'mongoose';
 import { createApp } from './app.js';
 import { openDatabase } from './config/database.config.js';
 import { startPrivateDatabase } from './config/private-database.config.js';
+import { createServerFor } from './http-server.js';
 import { openGazetteer } from './services/geocoding/gazetteer.js';
 import { watchAvailability } from './services/availability.service.js';
 import { startReminders } from './services/reminders.service.js';
@@ -31,7 +31,8 @@ export const startServer = async (settings, wrap = (app) => app) => {
     await finishSwap();
     started.push(watchAvailability(), listenToOtherProcesses());
     started.push(startReminders());
-    const server = createServer(wrap(createApp({ ...settings, ...shared }))).listen(settings.port, settings.host);
+    const app = createApp({ ...settings, ...shared });
+    const server = createServerFor(app, wrap(app)).listen(settings.port, settings.host);
     await once(server, 'listening').catch((error) => {
       throw new Error(explainListening(error, settings));
     });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, Refusal } from '@field-service/rules';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { Session, User } from '../models/accounts.model.js';
 import { RECORDS } from '../models/records.model.js';
 import { sharedLookup } from './batching.service.js';
@@ -39,15 +40,21 @@ export const openSession = async (userId, signingKey) => {
   return jwt.sign({}, signingKey, { subject: userId, jwtid: id });
 };
 
+// A signature needs checking only once. Whether its session still stands is asked on every request.
+const sessionIds = new LRUCache({
+  max: 5000,
+  memoMethod: (token, stale, { context: signingKey }) => {
+    try {
+      return jwt.verify(token, signingKey, { algorithms: ['HS256'] }).jti;
+    } catch {
+      throw new Refusal('unauthenticated');
+    }
+  },
+});
+
 /** `{session, user, member}` for a token, as they are now. */
 export const resolveToken = async (token, signingKey) => {
-  let claims;
-  try {
-    claims = jwt.verify(token, signingKey, { algorithms: ['HS256'] });
-  } catch {
-    throw new Refusal('unauthenticated');
-  }
-  const session = await findSession(claims.jti);
+  const session = await findSession(sessionIds.memo(token, { context: signingKey }));
   if (!session || session.expiresAt < Date.now()) throw new Refusal('unauthenticated');
   const expiresAt = Date.now() + IDLE_MS;
   if (expiresAt - session.expiresAt > DAY_MS) await Session.updateOne({ id: session.id }, { expiresAt });

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { decide, LIMITS, nowInstant, RecordSet, Refusal } from '@field-service/rules';
+import { LRUCache } from 'lru-cache';
 import { RECORDS } from '../models/records.model.js';
+
+// Every transaction needs members, and they seldom change. The key names their last change, so it cannot go stale.
+const teams = new LRUCache({ maxSize: 20_000, sizeCalculation: (team) => team.length + 1 });
 
 /** The part of a workspace that one transaction has read, and the changes that it has laid over that. */
 export class Transaction extends RecordSet {
@@ -40,14 +44,24 @@ export class Transaction extends RecordSet {
     return super.where(kind, field, value);
   }
 
+  find(kind, query) {
+    const options = { session: this.session, projection: { _id: 0, json: 0 }, batchSize: LIMITS.pageSize };
+    return RECORDS[kind].collection.find({ workspaceId: this.workspace.id, ...query }, options).toArray();
+  }
+
+  async members() {
+    const { id, epoch, counter, latest } = this.workspace;
+    const key = `${id} ${epoch} ${latest?.members ?? counter}`;
+    const team = teams.get(key) ?? (await this.find('members'));
+    teams.set(key, team);
+    return team;
+  }
+
   async loadWanted() {
-    const { liveLocations, session } = this;
+    const { liveLocations } = this;
     for (const [lookup, values] of this.wanted) {
       const [kind, field] = lookup.split(' ');
-      const query = { workspaceId: this.workspace.id, [field]: { $in: values } };
-      const found = await RECORDS[kind].collection
-        .find(query, { session, projection: { _id: 0, json: 0 }, batchSize: LIMITS.pageSize })
-        .toArray();
+      const found = await (kind === 'members' ? this.members() : this.find(kind, { [field]: { $in: values } }));
       for (const record of found) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
     }
     this.wanted.clear();

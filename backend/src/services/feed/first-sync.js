@@ -17,12 +17,15 @@ const addOldLatestVisits = async (page, locationIds, horizon) => {
   const visits = RECORDS.visits.collection;
   const { workspaceId } = page.actor;
   if (!locationIds.length || !(await visits.findOne({ workspaceId, at: { $lt: horizon } }))) return;
-  const latest = visits.aggregate([
-    { $match: { ...sightOf(page.actor, 'visits'), locationId: { $in: locationIds } } },
-    { $sort: { locationId: -1, at: -1 } },
-    { $group: { _id: '$locationId', visit: { $first: '$$ROOT' } } },
-    { $match: { 'visit.at': { $lt: horizon } } },
-  ], { allowDiskUse: false });
+  const latest = visits.aggregate(
+    [
+      { $match: { ...sightOf(page.actor, 'visits'), locationId: { $in: locationIds } } },
+      { $sort: { locationId: -1, at: -1 } },
+      { $group: { _id: '$locationId', visit: { $first: '$$ROOT' } } },
+      { $match: { 'visit.at': { $lt: horizon } } },
+    ],
+    { allowDiskUse: false },
+  );
   for (const { visit } of await latest.toArray()) page.add('visits', visit);
 };
 
@@ -70,7 +73,10 @@ export const readFirstSync = async (actor, name, place) => {
   const read = (await early) ?? (await readPage(actor, place));
   if (read.next && readAhead.size < MOST_READ_AHEAD) {
     const key = keyOf(read.next);
-    readAhead.set(key, readPage(actor, read.next).catch(() => {}));
+    readAhead.set(
+      key,
+      readPage(actor, read.next).catch(() => {}),
+    );
     setTimeout(() => readAhead.delete(key), READ_AHEAD_MS).unref();
   }
   return read;
