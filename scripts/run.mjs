@@ -21,7 +21,7 @@ const COMMANDS = {
   }),
   demo: withBrowserApp(() => import('./demo.mjs')),
   e2e: withBrowserApp(() => runNode('node_modules/@playwright/test/cli.js', 'test', ...args)),
-  bench: () => import('../bench/run.mjs'),
+  bench: withBrowserApp(() => import('../bench/run.mjs')),
   drill: () => import('./drill/drill.mjs'),
   'install-check': () => runNode('--test', '--test-reporter=spec', 'scripts/install.test.mjs'),
   cli: () => runCommand(...args),
