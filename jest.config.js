@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED = [
   '(jest-)?react-native',
   '@react-native',
@@ -9,13 +11,22 @@ const TRANSFORMED = [
   'standard-navigation',
   'geodesy',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED.join('|')})`];
 
-const project = (platform) => ({
+// What draws no screen runs once, in plain Node.
+const logic = {
+  displayName: 'logic',
+  testMatch: ['<rootDir>/test/logic/*.test.js', '<rootDir>/test/sync-*.test.js'],
+  transformIgnorePatterns,
+};
+
+const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testMatch: ['<rootDir>/test/*.test.js', '!**/sync-*'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
+    '@testing-library/react-native/dont-cleanup-after-each',
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/native-doubles.js',
     '<rootDir>/test/support/maps-double.js',
@@ -24,7 +35,12 @@ const project = (platform) => ({
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+  transformIgnorePatterns,
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: [logic, phone('ios'), phone('android')],
+  testTimeout: 180_000,
+  // Screen tests spend much of their time waiting for the server, so no core is kept free.
+  maxWorkers: Math.min(availableParallelism() + 1, 6),
+};

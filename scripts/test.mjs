@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { startPrivateDatabase } from '../backend/src/config/private-database.config.js';
 import { throwawayFolder } from '../backend/test/support/throwaway.js';
 
@@ -11,7 +12,7 @@ const testsIn = (folder) =>
 const STEPS = [
   ['node_modules/eslint/bin/eslint.js', '.'],
   ['node_modules/prettier/bin/prettier.cjs', '--check', '.'],
-  ['--test', ...testsIn('rules/test'), ...testsIn('backend/test')],
+  ['--test', `--test-concurrency=${availableParallelism() + 1}`, ...testsIn('rules/test'), ...testsIn('backend/test')],
   ['node_modules/jest/bin/jest.js'],
 ];
 

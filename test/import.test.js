@@ -2,7 +2,7 @@ import { LIMITS } from '@field-service/rules';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { http } from '../src/services/http';
-import { newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
+import { newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
 
 const mockFiles = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -24,7 +24,6 @@ const openImportAs = async (person) => {
   await openAppAs(person);
   await tap('Import sites');
 };
-const see = (label) => screen.findByLabelText(label);
 
 test('a file is previewed, corrected, confirmed with progress, and its sites reach the map', async () => {
   const admin = await newAdmin();
@@ -39,9 +38,9 @@ test('a file is previewed, corrected, confirmed with progress, and its sites rea
   expect(screen.queryByLabelText('Confirm import')).toBeNull();
   await tap('Name column');
   await tap('Bank');
-  for (const tile of ['To add: 1', 'To update: 1', 'Unchanged: 1', 'Rejected: 1']) await see(tile);
+  for (const tile of ['To add: 1', 'To update: 1', 'Unchanged: 1', 'Rejected: 1']) await shows(tile);
   expect(screen.getByText('Row 5: Latitude is blank.')).toBeTruthy();
-  expect((await see('Longitude column')).props.accessibilityHint).toBe('Lon');
+  expect((await shows('Longitude column')).props.accessibilityHint).toBe('Lon');
   expect((await admin.api('get', '/locations')).items).toHaveLength(2);
 
   // The import's answer is held back, so that the server's own figure is seen first.
@@ -54,7 +53,7 @@ test('a file is previewed, corrected, confirmed with progress, and its sites rea
   await screen.findByText('2 of 2 sites saved');
   http.interceptors.response.eject(holder);
   release();
-  for (const tile of ['Added: 1', 'Updated: 1']) await see(tile);
+  for (const tile of ['Added: 1', 'Updated: 1']) await shows(tile);
   await tap('Done');
   await screen.findAllByText('3 sites');
 });
@@ -72,7 +71,7 @@ test('a failed preview or import can be tried again, and an editor hears which r
   await screen.findByText(/Cannot reach the server.*not be added twice/);
   await tap('Confirm import');
   await screen.findByText('Import finished');
-  await see('Unchanged: 1');
+  await shows('Unchanged: 1');
   expect((await editor.api('get', '/locations')).items).toHaveLength(1);
 });
 

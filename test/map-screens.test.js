@@ -10,7 +10,7 @@ import { useBasket } from '../src/stores/basket.store';
 import { pinImageOf } from '../src/theme/map';
 import { PIN_IMAGES } from '../src/theme/pin-images';
 import { boundsAround, coordinateOf, regionOf } from '../src/utils/map-bounds';
-import { closeApp, newAdmin, newMember, openApp, openAppAs, setFault, tap, type } from './support/app';
+import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap, type } from './support/app';
 import { grid } from './support/sites';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
@@ -25,12 +25,9 @@ const Marker = jest.spyOn(maps, 'Marker');
 
 afterEach(() => {
   canShowMap.mockImplementation(() => true);
-  Location.moveTo(null);
   act(() => Dimensions.set({ window: PHONE }));
 });
 
-const shows = (label) => screen.findByLabelText(label);
-const hides = (label) => waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
 const onMap = (event, ...details) => fireEvent(screen.getByTestId('site-map'), event, ...details);
 const hold = (point) => onMap('longPress', { nativeEvent: { coordinate: coordinateOf(point) } });
 const panTo = (point, metres) => onMap('regionChangeComplete', regionOf(boundsAround(point, metres)));
@@ -79,11 +76,11 @@ test('pins show their status with a legend, and filters combine', async () => {
   expect(imageOf('Fell End, completed')).toBe(PIN_IMAGES.completed);
   expect(screen.getByLabelText('Legend')).toHaveTextContent('PendingActiveNo open tasksOverdue');
 
-  for (const label of ['Type filter', 'Mast']) await tap(label);
+  await tap('Type filter', 'Mast');
   await screen.findByText('2 sites');
-  for (const label of ['Assignee filter', 'Grid Admin', 'Overdue']) await tap(label);
+  await tap('Assignee filter', 'Grid Admin', 'Overdue');
   await screen.findByText('1 site');
-  for (const label of ['Status filter', 'Active']) await tap(label);
+  await tap('Status filter', 'Active');
   await screen.findByText('No sites match');
   await shows('Share my position');
   await tap('Clear filters');
@@ -93,7 +90,7 @@ test('pins show their status with a legend, and filters combine', async () => {
 test('filters, the last view and search work after a restart with no connection', async () => {
   const { admin, fell } = await twoRegions();
   await openAppAs(admin);
-  for (const label of ['Region filter', 'North']) await tap(label);
+  await tap('Region filter', 'North');
   await screen.findByText('2 sites');
   await shows('Moor Top, completed');
   panTo(fell, 3000);
@@ -113,7 +110,7 @@ test('filters, the last view and search work after a restart with no connection'
 test('a filter on a region is dropped when the region is deleted', async () => {
   const { admin, north } = await twoRegions();
   await openAppAs(admin);
-  for (const label of ['Region filter', 'North']) await tap(label);
+  await tap('Region filter', 'North');
   await screen.findByText('2 sites');
   await admin.api('delete', `/regions/${north.id}`);
   expect(await screen.findByText('3 sites')).toBeTruthy();

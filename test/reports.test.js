@@ -91,12 +91,12 @@ test('filters narrow the figures, the history and the per-user table', async () 
   expect(screen.getByLabelText(/^Visits per day: .*3 visits$/)).toBeTruthy();
   expect(screen.getByLabelText(/^Crew viewer, Visits: 1, Completed: 1/)).toBeTruthy();
 
-  for (const label of ['User filter', 'Grid Admin']) await tap(label);
+  await tap('User filter', 'Grid Admin');
   await seesTotals({ Visits: 2, Tasks: 0 });
   await screen.findByText('Keys returned');
   expect(screen.queryByText('Fence mended')).toBeNull();
 
-  for (const label of ['Region filter', 'North']) await tap(label);
+  await tap('Region filter', 'North');
   await screen.findByText('No visits or tasks');
   await admin.api('delete', `/regions/${region.id}`);
   await seesTotals({ Visits: 2 });

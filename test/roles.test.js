@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { usePosition } from '../src/stores/position.store';
-import { newAdmin, newMember, openApp, openAppAs, serverUrl, signIn, tap, type } from './support/app';
+import { eventually, hides, newAdmin, newMember, openApp, openAppAs } from './support/app';
+import { serverUrl, signIn, tap, type } from './support/app';
 
-const eventually = (check) => waitFor(check, { interval: 200 });
 const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 const untilStored = (text) => eventually(async () => expect(await stored()).toContain(text));
 const untilErased = (text) => eventually(async () => expect(await stored()).not.toContain(text));
@@ -47,7 +47,7 @@ test("a demoted editor's phone drops what it may not see, and promotion brings i
   await untilStored('Cabinet is damp');
   await admin.api('patch', `/members/${me.member.id}`, { role: 'viewer' });
   await screen.findByLabelText('Mill Lane, pending');
-  await eventually(() => expect(screen.queryByLabelText('Add site')).toBeNull());
+  await hides('Add site');
   for (const secret of ['Replace fuse', 'Cabinet is damp', colleague.user.email]) await untilErased(secret);
   await untilStored('Inspect fence');
   await admin.api('patch', `/members/${me.member.id}`, { role: 'editor' });

@@ -1,18 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { usePosition } from '../src/stores/position.store';
-import { newAdmin, newMember, openAppAs, setFault, tap, type, until } from './support/app';
+import { newAdmin, newMember, onServer, openAppAs, setFault, shows, tap, type } from './support/app';
 
 const MILL = { name: 'Mill Lane', code: 'ML-1', type: 'Mast', lat: 52.41, lng: -1.51 };
 
-afterEach(() => {
-  Location.moveTo(null);
-  usePosition.setState({ point: null });
-});
-
-const shows = (label) => screen.findByLabelText(label);
 const holds = (label, value) => waitFor(() => expect(screen.getByLabelText(label).props.value).toEqual(value));
-const onServer = (admin, path, items) => until(() => admin.api('get', path), { items });
 const touch = (label, event, latitude, longitude) =>
   fireEvent(screen.getAllByLabelText(label).at(-1), event, { nativeEvent: { coordinate: { latitude, longitude } } });
 
@@ -113,7 +105,7 @@ test('the form warns of a site within 25 m, states its limits and keeps what was
 
 test('a new site is shown on the map, whatever filter would hide it', async () => {
   await openWithMill();
-  for (const label of ['Type filter', 'Mast', 'Add site']) await tap(label);
+  await tap('Type filter', 'Mast', 'Add site');
   await type('Name', 'Depot');
   await type('Coordinates', '40, 3');
   await tap('Save site');
@@ -170,7 +162,7 @@ test('a delete is refused when a task reaches the server first, and the site com
   const { admin, site } = await openWithMill();
   const editor = await newMember(admin, 'editor');
   await setFault({ match: 'POST /api/sync', status: 503 });
-  for (const label of ['Mill Lane, completed', 'Delete site', 'Delete']) await tap(label);
+  await tap('Mill Lane, completed', 'Delete site', 'Delete');
   await shows('Add your first site');
   await editor.api('post', '/tasks', { title: 'Inspect', locationId: site.id });
   await setFault({});
@@ -194,19 +186,19 @@ test('of a delete and a new task sent at the same moment, exactly one succeeds',
 
 test('an admin deletes a site and restores it', async () => {
   const { admin, site } = await openWithMill();
-  for (const label of ['Mill Lane, completed', 'Delete site', 'Delete']) await tap(label);
+  await tap('Mill Lane, completed', 'Delete site', 'Delete');
   await shows('Add your first site');
   await onServer(admin, '/locations', []);
-  for (const label of ['Settings tab', 'Deleted sites', 'Restore Mill Lane']) await tap(label);
+  await tap('Settings tab', 'Deleted sites', 'Restore Mill Lane');
   await screen.findByText('No deleted sites');
-  for (const label of ['Back', 'Map tab']) await tap(label);
+  await tap('Back', 'Map tab');
   await shows('Mill Lane, completed');
   await onServer(admin, '/locations', [{ id: site.id }]);
 });
 
 test('an admin adds, renames, recolours and deletes a region', async () => {
   const { admin, site } = await openWithMill();
-  for (const label of ['Settings tab', 'Regions', 'Add your first region', 'Save region']) await tap(label);
+  await tap('Settings tab', 'Regions', 'Add your first region', 'Save region');
   await screen.findByText('Name is required.');
   await type('Region name', 'Nort');
   await tap('Save region');
@@ -218,7 +210,7 @@ test('an admin adds, renames, recolours and deletes a region', async () => {
   const [region] = (await admin.api('get', '/regions')).items;
   await admin.api('patch', `/locations/${site.id}`, { regionId: region.id });
   await screen.findByText('1 site');
-  for (const label of ['Delete North', 'Delete']) await tap(label);
+  await tap('Delete North', 'Delete');
   await screen.findByText('No regions yet');
   await onServer(admin, '/locations', [{ regionId: null }]);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, LIMITS, toInstant } from '@field-service/rules';
 import { groupRefused } from '../src/utils/outbox-entries';
-import { newAdmin, newMember } from './support/app';
+import { newAdmin, newMember } from './support/server';
 import { newDevice, sleep } from './support/device';
 
 const PLACE = { lat: 52, lng: -1 };

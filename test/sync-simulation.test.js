@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { KINDS, Refusal } from '@field-service/rules';
 import fc from 'fast-check';
-import { newAdmin, newMember } from './support/app';
+import { newAdmin, newMember } from './support/server';
 import { newDevice, sleep } from './support/device';
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { newMember, setFault, tap } from './support/app';
-import { inDays, newCrew, openTasksAs, push, tapEach, tasksOf, until } from './support/task-crew';
+import { eventually, newMember, setFault, tap } from './support/app';
+import { inDays, newCrew, openTasksAs, push, tasksOf } from './support/task-crew';
 
 const titlesOf = async (person) => (await tasksOf(person)).map(({ title }) => title).sort();
 
@@ -10,14 +10,14 @@ test("a region's round reuses a title with its description, and skips the site t
   await assign('Inspect', { description: 'Check the oil', dueAt: inDays(-1) });
   await openTasksAs(admin);
   await screen.findByLabelText('Inspect');
-  await tapEach('Add task', 'Use Inspect', 'Choose a whole region', 'North', 'Assignee');
+  await tap('Add task', 'Use Inspect', 'Choose a whole region', 'North', 'Assignee');
   await screen.findByText('1 open · 1 overdue');
-  await tapEach('Crew viewer', 'Tomorrow');
+  await tap('Crew viewer', 'Tomorrow');
   await screen.findByText('1 site already has this task open.');
   await tap('Skip those sites');
   await screen.findByText('2 tasks will be created');
-  await tapEach('Skip those sites', 'Create 1 task');
-  await until(async () => expect(await tasksOf(viewer)).toHaveLength(2));
+  await tap('Skip those sites', 'Create 1 task');
+  await eventually(async () => expect(await tasksOf(viewer)).toHaveLength(2));
   expect((await tasksOf(viewer)).find(({ locationId }) => locationId === sites[1].id)).toMatchObject({
     description: 'Check the oil',
     dueAt: expect.any(String),
@@ -35,8 +35,8 @@ test('each workload figure opens its list', async () => {
     ['Crew viewer, Active: 1', 'Begun'],
     ['Unassigned, Pending: 1', 'Spare'],
   ]) {
-    await tapEach('Workload', figure);
-    await until(() => expect(screen.getAllByText(/^(Late|Begun|Spare)$/)).toEqual([screen.getByText(title)]));
+    await tap('Workload', figure);
+    await eventually(() => expect(screen.getAllByText(/^(Late|Begun|Spare)$/)).toEqual([screen.getByText(title)]));
     await screen.findByLabelText('To do: 1');
   }
 });
@@ -48,7 +48,7 @@ test('a hand-over, a new date and a removal all work offline', async () => {
   await openTasksAs(admin);
   await screen.findByLabelText('Paint');
   await setFault({ match: 'POST /api/sync', status: 503 });
-  await tapEach('Workload', 'Hand over: Crew viewer', 'Night crew');
+  await tap('Workload', 'Hand over: Crew viewer', 'Night crew');
   await screen.findByLabelText('Night crew, Pending: 3');
   await tap('Back');
   fireEvent(await screen.findByLabelText('Mow'), 'longPress');
@@ -56,11 +56,13 @@ test('a hand-over, a new date and a removal all work offline', async () => {
   await screen.findByText('Remove 1 task?');
   await tap('Remove');
   await screen.findByText('1 task removed');
-  await tapEach('Select tasks', 'Select all', 'Reschedule', 'In a week', 'Save due date');
+  await tap('Select tasks', 'Select all', 'Reschedule', 'In a week', 'Save due date');
   await screen.findByText('2 tasks rescheduled');
   expect(await titlesOf(viewer)).toEqual(['Inspect', 'Mow', 'Paint']);
   await setFault({});
-  await until(async () => expect((await tasksOf(next)).map(({ dueAt }) => dueAt > inDays(6))).toEqual([true, true]));
+  await eventually(async () =>
+    expect((await tasksOf(next)).map(({ dueAt }) => dueAt > inDays(6))).toEqual([true, true]),
+  );
   expect([await titlesOf(viewer), await titlesOf(next)]).toEqual([[], ['Inspect', 'Paint']]);
 });
 
@@ -81,7 +83,7 @@ test('a task too old for the device is listed on request, shows its timeline and
   await tap('Show older');
   await screen.findByText(/The server could not do that/);
   await setFault({ match: `GET /api/tasks/${id}`, status: 500 });
-  await tapEach('Show older', 'Old survey');
+  await tap('Show older', 'Old survey');
   await screen.findByLabelText('Try again');
   await setFault({});
   await tap('Try again');

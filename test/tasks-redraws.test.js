@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { tap, type } from './support/app';
-import { inDays, newCrew, openTasksAs, push, until } from './support/task-crew';
+import { eventually, tap, type } from './support/app';
+import { inDays, newCrew, openTasksAs, push } from './support/task-crew';
 
 // A row's face is labelled with its title, so the labels drawn say which rows were.
 const mockDrawn = new Set();
@@ -33,7 +33,9 @@ test('only rows on screen are drawn, and a keystroke, a change or a selection re
   await push(admin, ids.map(job));
   await openTasksAs(admin);
   await screen.findByLabelText('Job 5');
-  await until(async () => expect(await drawnBy(() => new Promise((resolve) => setTimeout(resolve, 700)))).toEqual([]));
+  await eventually(async () =>
+    expect(await drawnBy(() => new Promise((resolve) => setTimeout(resolve, 700)))).toEqual([]),
+  );
   expect(screen.getAllByLabelText(/^Job/).length).toBeLessThan(30);
 
   const search = async () => {
@@ -50,7 +52,7 @@ test('only rows on screen are drawn, and a keystroke, a change or a selection re
   const startHere = async () => {
     await tap('Start Job 1');
     await screen.findByLabelText('Complete Job 1');
-    await until(() => expect(screen.queryByText('Pending sync')).toBeNull());
+    await eventually(() => expect(screen.queryByText('Pending sync')).toBeNull());
   };
   expect(await drawnBy(startHere)).toEqual(['Job 1']);
 

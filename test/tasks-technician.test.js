@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { gps } from 'expo-location';
 import { useBasket } from '../src/stores/basket.store';
-import { usePosition } from '../src/stores/position.store';
-import { openAppAs, setFault, tap, type } from './support/app';
-import { inDays, newCrew, openTasksAs, push, tapEach, tasksOf, until } from './support/task-crew';
+import { eventually, hides, openAppAs, setFault, tap, type } from './support/app';
+import { goTo } from './support/phone';
+import { inDays, newCrew, openTasksAs, push, tasksOf } from './support/task-crew';
 
 const statusesOf = async (person) => (await tasksOf(person)).map(({ status }) => status).sort();
 
@@ -12,7 +13,8 @@ test('acceptance check 4: task status flow', async () => {
   await openTasksAs(viewer);
   await screen.findByText('Tasks assigned to you will appear here.');
   const { id, status } = await assign('Inspect');
-  const becomes = (fields) => until(async () => expect(await admin.api('get', `/tasks/${id}`)).toMatchObject(fields));
+  const becomes = (fields) =>
+    eventually(async () => expect(await admin.api('get', `/tasks/${id}`)).toMatchObject(fields));
   expect(status).toBe('pending');
   await tap('Inspect');
   await screen.findByLabelText('Start');
@@ -22,7 +24,7 @@ test('acceptance check 4: task status flow', async () => {
   await tap('Complete');
   await becomes({ status: 'completed', completedAt: expect.any(String), completedBy: viewer.user.id });
   await screen.findByText('Crew viewer completed it');
-  await until(() => expect(screen.queryByLabelText(/^(Start|Complete|Pause|Reopen)$/)).toBeNull());
+  await eventually(() => expect(screen.queryByLabelText(/^(Start|Complete|Pause|Reopen)$/)).toBeNull());
 });
 
 test('a double tap on Start neither completes the task nor starts another', async () => {
@@ -35,7 +37,7 @@ test('a double tap on Start neither completes the task nor starts another', asyn
   [first, first, second].forEach((button) => fireEvent.press(button, samePlace));
   clock.mockRestore();
   await screen.findByLabelText('Complete Inspect');
-  await until(async () => expect(await statusesOf(viewer)).toEqual(['active', 'pending']));
+  await eventually(async () => expect(await statusesOf(viewer)).toEqual(['active', 'pending']));
   expect(screen.getByLabelText('Start Paint')).toBeTruthy();
 });
 
@@ -43,11 +45,17 @@ test("my list marks new work, gives distances and puts today's sites on the rout
   const { viewer, sites, assign } = await newCrew();
   await assign('Inspect', { dueAt: inDays(-1), locationId: sites[1].id });
   await assign('Paint', { dueAt: inDays(20) });
+  gps.answers.foreground = 'granted';
+  await goTo({ lat: 53.01, lng: -1.5 });
   await openTasksAs(viewer);
   expect(await screen.findAllByText('New')).toHaveLength(2);
-  act(() => usePosition.setState({ point: { lat: 53.01, lng: -1.5 } }));
+  expect([gps.prompts, screen.queryByText(/ km$/)]).toEqual([[], null]);
+  await tap('Show distances');
   await screen.findByText('1.1 km');
   await screen.findByText('110 km');
+  await hides('Show distances');
+  await goTo({ lat: 53.002, lng: -1.5 });
+  await screen.findByText('222 m');
   await tap("Add today's sites to route");
   expect(useBasket.getState().stopIds).toEqual([sites[1].id]);
 });
@@ -73,7 +81,7 @@ test('the tab shows my overdue count before it is opened', async () => {
     await assign('Inspect', fields);
   }
   await openAppAs(admin);
-  await until(() => expect(screen.getByLabelText('Tasks tab')).toHaveTextContent(/3/));
+  await eventually(() => expect(screen.getByLabelText('Tasks tab')).toHaveTextContent(/3/));
   expect(screen.queryByLabelText('Search tasks', { includeHiddenElements: true })).toBeNull();
 });
 
@@ -93,7 +101,7 @@ test('a typed note is not lost without a question, and a task that is taken away
   await openTasksAs(viewer);
   await tap('Inspect');
   await type('Note', 'Gate is stiff');
-  await tapEach('Back', 'Cancel', 'Add note');
+  await tap('Back', 'Cancel', 'Add note');
   await screen.findByText('Crew viewer added a note');
   await admin.api('patch', `/tasks/${id}`, { assigneeId: null });
   expect(await screen.findByText('This task is no longer here')).toBeTruthy();

@@ -1,25 +1,11 @@
 import assert from 'node:assert/strict';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { DAY_MS } from '@field-service/rules';
-import { startPrivateDatabase } from '../src/config/private-database.config.js';
 import { Invite, Session } from '../src/models/accounts.model.js';
 import { newAccount, newAdmin, PASSWORD } from './support/client.js';
-import { startStandIn } from './support/stand-in.js';
-import { throwawayFolder } from './support/throwaway.js';
+import { startTwoServers } from './support/two-servers.js';
 
-// Two server processes on one database, each behind one proxy.
-const database = await startPrivateDatabase(throwawayFolder());
-const shared = { mongoUri: database.uri, dbName: 'shared', proxyHops: 1 };
-const { url, stop } = await startStandIn(shared);
-const second = fork('backend/test/support/stand-in-process.js', [JSON.stringify(shared)], { execArgv: [] });
-const [secondUrl] = await once(second, 'message');
-after(async () => {
-  second.disconnect();
-  await Promise.all([once(second, 'exit'), stop()]);
-  await database.stop();
-});
+const [url, secondUrl] = await startTwoServers({ proxyHops: 1 });
 
 const daysUntil = (time) => Math.round((new Date(time) - Date.now()) / DAY_MS);
 

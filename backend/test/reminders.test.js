@@ -1,30 +1,23 @@
 import assert from 'node:assert/strict';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@field-service/rules';
-import { startPrivateDatabase } from '../src/config/private-database.config.js';
 import { RECORDS } from '../src/models/records.model.js';
 import { withPush } from '../src/services/push.service.js';
 import { remindersBetween, sendDueReminders } from '../src/services/reminders.service.js';
 import { clientOf, newAdmin, newMember } from './support/client.js';
+import { forkStandIn } from './support/fork-stand-in.js';
 import { startStandIn } from './support/stand-in.js';
-import { throwawayFolder } from './support/throwaway.js';
+import { newDatabase } from './support/test-database.js';
 
-const database = await startPrivateDatabase(throwawayFolder());
-const { url, stop } = await startStandIn({ mongoUri: database.uri });
+const database = await newDatabase();
+const { url, stop } = await startStandIn(database.settings);
 after(async () => {
   await stop();
   await database.stop();
 });
 
-const startProcess = async (dbName) => {
-  const settings = JSON.stringify({ mongoUri: database.uri, dbName });
-  const child = fork('backend/test/support/stand-in-process.js', [settings], { execArgv: [] });
-  const [address] = await once(child, 'message');
-  return { url: address, stop: () => Promise.all([once(child, 'exit'), child.disconnect()]) };
-};
+const startProcess = (dbName) => forkStandIn({ ...database.settings, dbName });
 
 const crew = async (server = url) => {
   const admin = await newAdmin(server);

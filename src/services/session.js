@@ -156,7 +156,7 @@ export const resumeSession = () => {
   return () => {
     stopWatching();
     foreground.remove();
-    useSession.setState(useSession.getInitialState());
-    inTurn(() => closeWorkspace(false));
+    // In turn, so that work which is still queued cannot bring the session back.
+    inTurn(() => closeWorkspace(false).finally(() => useSession.setState(useSession.getInitialState())));
   };
 };

@@ -1,7 +1,7 @@
 import { byUrgency, isOpen } from '@field-service/rules';
 import { mercatorY } from './map-bounds';
 import { inNameOrder } from './site-order';
-import { NONE } from './site-search';
+import { NONE } from './filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
 
 /** A location with its open `tasks`, as the map and the list show it. To `groupOf` it is a group of one. */

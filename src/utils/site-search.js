@@ -1,9 +1,7 @@
 import { fold } from '@field-service/rules';
+import { NONE, wordsOf } from './filters';
 
 export const NO_FILTERS = { search: '', regionId: null, type: null, status: null, assigneeId: null, overdue: false };
-
-/** Stands for "no region" or "no assignee" in a filter, where null means "any". */
-export const NONE = 'none';
 
 export const NO_REGION = { id: NONE, name: 'No region' };
 
@@ -27,9 +25,7 @@ export const testOf = ({ search, regionId, type, status, assigneeId, overdue }) 
     type !== null && ((site) => site.type === type),
     status !== null && ((site) => site.status === status),
     overdue && ((site) => site.overdue > 0),
-    ...fold(search)
-      .split(/\s+/)
-      .map((word) => word && ((site) => (site.searchText ?? searchTextOf(site)).includes(word))),
+    ...wordsOf(search).map((word) => (site) => (site.searchText ?? searchTextOf(site)).includes(word)),
     assigneeId !== null && ((site) => (site.assigneeIds ??= site.tasks.map(assigneeOf)).includes(assigneeId)),
   ].filter(Boolean);
   return tests.length ? tests.reduce((first, next) => (site) => first(site) && next(site)) : () => true;

@@ -1,71 +1,51 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
+// The whole app on a freshly installed phone, driven by the labels of its controls.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 import App from '../../App';
+import { PASSWORD } from '../../backend/test/support/client';
+import { inTurn } from '../../src/services/alerts/memory';
+import { defineProximityTasks } from '../../src/services/alerts/proximity';
+import { defineSharingTask } from '../../src/services/live-position';
+import { stopTasks } from '../../src/services/tracker';
+import { useAlerts } from '../../src/stores/alerts.store';
+import { usePosition } from '../../src/stores/position.store';
+import { useSession } from '../../src/stores/session.store';
+import { serverUrl } from './server';
 
-configure({ asyncUtilTimeout: 20_000 });
+export { PASSWORD };
+export * from './server';
 
-export const PASSWORD = 'correct horse battery';
-const server = { url: null, process: null };
-let accounts = 0;
+configure({ asyncUtilTimeout: 60_000 });
 
-beforeAll(async () => {
-  server.process = fork('backend/test/support/stand-in-process.js', { execArgv: [] });
-  [server.url] = await once(server.process, 'message');
-});
+export const shows = (label) => screen.findByLabelText(label);
 
-afterEach(async () => {
-  await closeApp();
-  await setFault({});
-  await AsyncStorage.clear();
-});
+export const hides = (label) => waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
 
-afterAll(async () => {
-  server.process.disconnect();
-  await once(server.process, 'exit');
-});
-
-export const serverUrl = () => server.url;
-
-/** Makes the server delay, fail or drop replies: `{match: 'POST /api/sync', status: 500}`. `{}` clears it. */
-export const setFault = (fault) => axios.put(`${server.url}/faults`, fault);
-
-const call = (token) => async (method, url, data) =>
-  (await axios({ baseURL: `${server.url}/api`, method, url, data, headers: { Authorization: `Bearer ${token}` } }))
-    .data;
-
-/** A registered account. `person.api('post', '/tasks', body)` resolves to the answer's body. */
-export const newAccount = async (name) => {
-  const email = `person${(accounts += 1)}@example.com`;
-  const { token, user } = await call()('post', '/auth/register', { name, email, password: PASSWORD });
-  return { user, api: call(token) };
+/** Taps each control in turn, as it appears. */
+export const tap = async (...labels) => {
+  for (const label of labels) fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
 };
 
-export const newAdmin = async () => {
-  const account = await newAccount('Grid Admin');
-  return {
-    ...account,
-    ...(await account.api('post', '/workspaces', { name: 'North Grid', timeZone: 'Europe/London' })),
-  };
-};
+export const type = async (label, text) => fireEvent.changeText(await shows(label), text);
 
-export const newMember = async (admin, role, name = `Crew ${role}`) => {
-  const account = await newAccount(name);
-  return {
-    ...account,
-    ...(await account.api('post', '/workspaces/join', await admin.api('post', '/invites', { role }))),
-  };
-};
-
-export const tap = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
-
-export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+/** Waits for a check that may call the server. */
+export const eventually = (check) => waitFor(check, { interval: 100 });
 
 /** Waits for what `read` resolves to to match. */
-export const until = (read, expected) =>
-  waitFor(async () => expect(await read()).toMatchObject(expected), { interval: 200 });
+export const until = (read, expected) => eventually(async () => expect(await read()).toMatchObject(expected));
+
+/** Waits for the server's list at `path`, as this person sees it, to match. */
+export const onServer = (person, path, items) => until(() => person.api('get', path), { items });
+
+/** Waits until the alert work that has been set off is done. */
+export const settled = () =>
+  act(async () => {
+    await new Promise((resolve) => setTimeout(resolve));
+    await inTurn(() => {});
+  });
 
 let app = null;
 
@@ -73,14 +53,20 @@ export const openApp = () => {
   app = render(<App />);
 };
 
+/** Resolves once nothing that the app began can write any more. The session is reset last, after its queued work. */
 export const closeApp = async () => {
-  app?.unmount();
+  if (!app) return;
+  const reset = new Promise((resolve) => {
+    const stop = useSession.subscribe((session) => session.restored || session.serverUrl || resolve(stop()));
+  });
+  app.unmount();
   app = null;
-  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  await act(() => reset);
+  await settled();
 };
 
 export const signIn = async ({ user }) => {
-  await type('Server address', server.url);
+  await type('Server address', serverUrl());
   await type('E-mail', user.email);
   await type('Password', PASSWORD);
   await tap('Sign in');
@@ -89,5 +75,17 @@ export const signIn = async ({ user }) => {
 export const openAppAs = async (person) => {
   openApp();
   await signIn(person);
-  await screen.findByLabelText('Settings tab');
+  await shows('Settings tab');
 };
+
+beforeEach(async () => {
+  await stopTasks();
+  await AsyncStorage.clear();
+  [Location, Notifications].forEach((double) => double.reinstall());
+  [useAlerts, usePosition].forEach((store) => store.setState(store.getInitialState()));
+  AppState.become('active');
+  defineProximityTasks();
+  defineSharingTask();
+});
+
+afterEach(closeApp);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { create } from 'zustand';
 import { openReplica } from '../../src/services/sync/replica';
 import { emptyCopy } from '../../src/stores/records.store';
-import { serverUrl } from './app';
+import { serverUrl } from './server';
 
 export const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 

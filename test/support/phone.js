@@ -2,19 +2,11 @@ import { act } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
-import { inTurn } from '../../src/services/alerts/memory';
-import { closeApp } from './app';
+import { closeApp, settled } from './app';
 
 export const DEPOT = { lat: 53, lng: -2 };
 
 export const northOfDepot = (metres) => ({ lat: DEPOT.lat + metres / 111_195, lng: DEPOT.lng });
-
-/** Waits until the alert work that has been set off is done. */
-export const settled = () =>
-  act(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 20));
-    await inTurn(() => {});
-  });
 
 export const goTo = async (point) => {
   await act(() => Location.travel(point));
@@ -30,6 +22,15 @@ export const become = async (state) => {
 export const later = (minutes) => {
   const now = Date.now.getMockImplementation?.() ?? Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => now() + minutes * 60_000);
+};
+
+/** Call before opening the app. The function returned moves the clock on, and fires the app's half-minute timers. */
+export const controlTicks = () => {
+  const { calls } = jest.spyOn(global, 'setInterval').mock;
+  return (minutes) => {
+    later(minutes);
+    act(() => calls.filter(([, every]) => every === 30_000).forEach(([tick]) => void tick()));
+  };
 };
 
 /** A user who has allowed notifications, and location 'always' or in the 'foreground', and is at a point. */
@@ -52,13 +53,5 @@ export const killApp = async () => {
     require('../../index');
   });
 };
-
-beforeEach(() => {
-  Location.reinstall();
-  Notifications.reinstall();
-  AppState.become('active');
-  require('../../src/services/alerts/proximity').defineProximityTasks();
-  require('../../src/services/live-position').defineSharingTask();
-});
 
 afterEach(() => jest.restoreAllMocks());

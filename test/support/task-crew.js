@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, nowInstant, toInstant } from '@field-service/rules';
-import { waitFor } from '@testing-library/react-native';
 import { newAdmin, newMember, openAppAs, tap } from './app';
-
-export const until = (check) => waitFor(check, { interval: 200 });
-
-export const tapEach = async (...labels) => {
-  for (const label of labels) await tap(label);
-};
 
 export const inDays = (days) => toInstant(Date.now() + days * DAY_MS);
 

@@ -1,21 +1,16 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { after } from 'node:test';
-import { startPrivateDatabase } from '../../src/config/private-database.config.js';
+import { forkStandIn } from './fork-stand-in.js';
 import { startStandIn } from './stand-in.js';
-import { throwawayFolder } from './throwaway.js';
+import { newDatabase } from './test-database.js';
 
 /** The addresses of two servers on one database, the first in this process. Both stop after the file's tests. */
 export const startTwoServers = async (overrides) => {
-  const database = await startPrivateDatabase(throwawayFolder());
-  const shared = { mongoUri: database.uri, dbName: 'shared', ...overrides };
-  const { url, stop } = await startStandIn(shared);
-  const second = fork('backend/test/support/stand-in-process.js', [JSON.stringify(shared)], { execArgv: [] });
-  const [secondUrl] = await once(second, 'message');
+  const database = await newDatabase();
+  const shared = { ...database.settings, ...overrides };
+  const servers = [await startStandIn(shared), await forkStandIn(shared)];
   after(async () => {
-    second.disconnect();
-    await Promise.all([once(second, 'exit'), stop()]);
+    await Promise.all(servers.map((server) => server.stop()));
     await database.stop();
   });
-  return [url, secondUrl];
+  return servers.map(({ url }) => url);
 };

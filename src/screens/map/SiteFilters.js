@@ -10,7 +10,8 @@ import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
 import { byName, STATUS_LABELS } from '../../utils/format';
-import { isFiltering, NO_FILTERS, NO_REGION, NONE } from '../../utils/site-search';
+import { NONE } from '../../utils/filters';
+import { isFiltering, NO_FILTERS, NO_REGION } from '../../utils/site-search';
 import { useLocate } from './site-actions';
 
 const STATUSES = Object.entries({ ...STATUS_LABELS, completed: 'No open tasks' }).map(([id, name]) => ({ id, name }));

@@ -1,9 +1,10 @@
 import { byUrgency, isOpen, isOverdue } from '@field-service/rules';
 import fc from 'fast-check';
-import { inDistanceOrder, sitesPassing, underRegions } from '../src/utils/site-order';
-import { NO_FILTERS, NONE, testOf } from '../src/utils/site-search';
-import { createMatcher, sitesIn } from '../src/utils/site-tree';
-import { grid, indexOf, matchesOf, NOW } from './support/sites';
+import { NONE } from '../../src/utils/filters';
+import { inDistanceOrder, sitesPassing, underRegions } from '../../src/utils/site-order';
+import { NO_FILTERS, testOf } from '../../src/utils/site-search';
+import { createMatcher, sitesIn } from '../../src/utils/site-tree';
+import { grid, indexOf, matchesOf, NOW } from '../support/sites';
 
 const instant = (day) => `2027-01-${day}T00:00:00.000Z`;
 const listed = (index, filters) => sitesPassing(index.read(NOW).byName(), testOf({ ...NO_FILTERS, ...filters }));

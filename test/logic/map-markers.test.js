@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { arcsOf } from '../src/components/map/cluster-look';
-import { boundsAround, boundsOfRegion, clearOfControls, eastOf, mercatorY } from '../src/utils/map-bounds';
-import { clusterRegions, clusterSites, fitGroup, isOneSpot, markerAt } from '../src/utils/map-markers';
-import { MAX_MARKERS, viewportOf } from '../src/utils/map-markers';
-import { NONE } from '../src/utils/site-search';
-import { sitesIn } from '../src/utils/site-tree';
-import { grid, indexOf, matchesOf } from './support/sites';
+import { arcsOf } from '../../src/components/map/cluster-look';
+import { NONE } from '../../src/utils/filters';
+import { boundsAround, boundsOfRegion, clearOfControls, eastOf, mercatorY } from '../../src/utils/map-bounds';
+import { clusterRegions, clusterSites, fitGroup, isOneSpot, markerAt } from '../../src/utils/map-markers';
+import { MAX_MARKERS, viewportOf } from '../../src/utils/map-markers';
+import { sitesIn } from '../../src/utils/site-tree';
+import { grid, indexOf, matchesOf } from '../support/sites';
 
 const PHONE = { width: 390, height: 520 };
 

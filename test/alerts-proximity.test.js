@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, replayFences, tasks } from 'expo-location';
 import { tapNotification, tray } from 'expo-notifications';
 import { signOut } from '../src/services/session';
-import { closeApp, newAdmin, newMember, openApp, openAppAs, tap } from './support/app';
-import { allow, become, goTo, killApp, later, northOfDepot, settled, titles } from './support/phone';
+import { closeApp, newAdmin, newMember, openApp, openAppAs, settled, tap } from './support/app';
+import { allow, become, goTo, killApp, later, northOfDepot, titles } from './support/phone';
 
 const NEAR = 'Near Mast 0: 1 open task';
 const fences = () => tasks.get('site-fences')?.regions ?? [];

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, tasks } from 'expo-location';
 import { signOut } from '../src/services/session';
-import { newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
-import { allow, become, DEPOT, goTo, killApp, later, northOfDepot } from './support/phone';
+import { hides, newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
+import { allow, become, controlTicks, DEPOT, goTo, killApp, later, northOfDepot } from './support/phone';
 
 const crew = async () => {
   const admin = await newAdmin();
@@ -103,18 +103,14 @@ test('an admin sees a teammate with the age of the fix, for ten minutes, whateve
   await admin.api('post', '/locations', { name: 'Depot', ...DEPOT });
   await viewer.api('patch', '/me', { sharingLocation: true });
   await viewer.api('put', '/positions/me', { ...DEPOT, accuracyM: 5 });
-  const timers = jest.spyOn(global, 'setInterval');
+  const pass = controlTicks();
   later(60);
   await openAppAs(admin);
   await tap('Crew viewer, just now');
   expect(screen.getByLabelText('Share my position')).toBeTruthy();
   await setFault({ match: 'GET /api/positions', status: 500 });
-  const pass = (minutes) => {
-    later(minutes);
-    act(() => timers.mock.calls.filter(([, every]) => every === 30_000).forEach(([tick]) => void tick()));
-  };
   pass(9);
   await screen.findByLabelText('Crew viewer, 9 min ago');
   pass(1);
-  await waitFor(() => expect(screen.queryByLabelText(/^Crew viewer/)).toBeNull());
+  await hides(/^Crew viewer/);
 });
