@@ -59,26 +59,32 @@ test('acceptance check 7: split long routes', async ({ admin, browser, open }) =
 });
 
 test('acceptance check 8: proximity alert', async ({ admin, open }) => {
-  await addTask(admin);
-  const { page, context, control } = await open(admin, AT_DEPOT);
+  const viewer = await admin.invite('viewer');
+  await addTask(admin, { assigneeId: viewer.user.id });
+  const { page, context, control, tap, text } = await open(viewer, AT_DEPOT);
   const alert = control('Near Mast 1: 1 open task');
-  const stayAt = async (metres) => {
-    await context.setGeolocation(northOfDepot(metres));
-    await page.waitForTimeout(2000);
+  // The task's distance says when the app has the new position. The pause gives a wrong alert time to show.
+  const stayAway = async (metres) => {
+    await context.setGeolocation(northOfDepot(1000 - metres));
+    await expect(text(new RegExp(`^${metres} m$`))).toBeVisible();
+    await page.waitForTimeout(1500);
   };
-  await stayAt(780);
+  await tap('Tasks tab');
+  await stayAway(220);
   expect(await alert.count()).toBe(0);
-  await stayAt(820);
+  await context.setGeolocation(northOfDepot(820));
   await alert.click();
   await expect(page.getByRole('heading', { name: 'Mast 1' })).toBeVisible();
-  await stayAt(0);
+  await tap('Back');
+  await stayAway(900);
   await page.clock.setSystemTime(Date.now() + 100 * MINUTE_MS);
   await page.reload();
-  await stayAt(1000);
+  await tap('Tasks tab');
+  await stayAway(10);
   expect(await alert.count()).toBe(0);
-  await stayAt(0);
+  await stayAway(900);
   await page.clock.setSystemTime(Date.now() + 125 * MINUTE_MS);
-  await stayAt(1000);
+  await context.setGeolocation(northOfDepot(1000));
   await expect(alert).toBeVisible();
 });
 

@@ -2,9 +2,27 @@ const { mkdtempSync, rmSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 const base = require('@playwright/test');
-const { runServer } = require('./server');
 
 const loadClient = () => import('../backend/test/support/client.js');
+
+/** The shipped server on a folder of its own. `restart()` keeps its data and port, and `run` takes a command's words. */
+const startServer = async (settings) => {
+  const { commandWith } = await import('../backend/test/support/server-process.js');
+  const dataDir = mkdtempSync(join(tmpdir(), 'field-service-'));
+  const commandOn = (PORT) => commandWith({ ...settings, DATA_DIR: dataDir, PORT });
+  const { serve, run } = commandOn('0');
+  let running = await serve();
+  const { url } = running;
+  const restart = async () => {
+    await running.stop();
+    running = await commandOn(new URL(url).port).serve();
+  };
+  const stop = async () => {
+    await running.stop();
+    rmSync(dataDir, { recursive: true });
+  };
+  return { url, dataDir, run, restart, stop };
+};
 
 /** A page, with its controls found by their accessibility labels. */
 const userOf = (page) => {
@@ -15,31 +33,35 @@ const userOf = (page) => {
   const fill = async (values) => {
     for (const [label, text] of Object.entries(values)) await control(label).fill(text);
   };
+  const enter = async (email, button) => {
+    await fill({ 'E-mail': email, Password: (await loadClient()).PASSWORD });
+    await tap(button);
+  };
+  const register = async (name, email) => {
+    await tap('Create an account');
+    await fill({ Name: name });
+    await enter(email, 'Register');
+  };
   const signIn = async ({ user }) => {
-    await fill({ 'E-mail': user.email, Password: (await loadClient()).PASSWORD });
-    await tap('Sign in');
+    await enter(user.email, 'Sign in');
     await control('Settings tab').waitFor();
   };
   const text = (words) => page.getByText(words).filter({ visible: true }).last();
-  return { page, context: page.context(), control, tap, fill, signIn, text };
+  return { page, context: page.context(), control, tap, fill, register, signIn, text };
 };
 
 exports.expect = base.expect;
 
 exports.test = base.test.extend({
-  /** The shipped server, shared by every test. `restart()` stops it and starts it on the same data and port. */
+  /** The server's environment variables. A spec file that overrides them gets a server of its own. */
+  settings: [{}, { scope: 'worker' }],
+
+  /** One server for all the tests of a worker. */
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const dataDir = mkdtempSync(join(tmpdir(), 'field-service-'));
-      let running = await runServer(dataDir);
-      const restart = async () => {
-        await running.stop();
-        running = await runServer(dataDir, new URL(running.url).port);
-      };
-      await provide({ url: running.url, dataDir, restart });
-      await running.stop();
-      rmSync(dataDir, { recursive: true });
+    async ({ settings }, provide) => {
+      const server = await startServer(settings);
+      await provide(server);
+      await server.stop();
     },
     { scope: 'worker', timeout: 300_000 },
   ],

@@ -1,8 +1,4 @@
-const { once } = require('node:events');
-const { readFileSync } = require('node:fs');
-const { createServer } = require('node:http');
 const { expect, test } = require('./fixtures');
-const { runServer } = require('./server');
 
 const add = async (admin, path, body) => (await admin.post(path, body)).body;
 const townNames = (page) => page.locator('.leaflet-towns-pane .leaflet-marker-icon > div').filter({ visible: true });
@@ -134,28 +130,6 @@ test('the sharing switch is in sight on the map, on the list and with no sites',
   await isUncovered();
   await tap('Show list');
   await expect(control('Share my position')).toBeInViewport({ ratio: 1 });
-});
-
-test("MAP_TILE_URL draws the operator's own tiles", async ({ page }, { outputDir }) => {
-  const { newAdmin, PASSWORD } = await import('../backend/test/support/client.js');
-  const tiles = createServer((req, res) => res.end(readFileSync('assets/icon.png'))).listen(0, '127.0.0.1');
-  await once(tiles, 'listening');
-  const MAP_TILE_URL = `http://127.0.0.1:${tiles.address().port}/{z}/{x}/{y}.png`;
-  const server = await runServer(outputDir, '0', { MAP_TILE_URL, MAP_TILE_CREDIT: '<b>Our survey</b>' });
-  try {
-    const admin = await newAdmin(server.url);
-    await twoRegions(admin);
-    await page.goto(server.url);
-    await page.getByLabel('E-mail').fill(admin.user.email);
-    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-    await page.getByLabel('Sign in', { exact: true }).click();
-    await expect(page.locator('img.leaflet-tile-loaded').first()).toBeVisible();
-    await expect(page.getByText('<b>Our survey</b>')).toBeVisible();
-    await expect(townNames(page)).toHaveCount(0);
-  } finally {
-    await server.stop();
-    tiles.close().closeAllConnections();
-  }
 });
 
 test('a pin that is first needed with no connection still has its image', async ({ admin, open }) => {

@@ -1,6 +1,4 @@
-const { execFile } = require('node:child_process');
 const { join } = require('node:path');
-const { promisify } = require('node:util');
 const { expect, test } = require('./fixtures');
 
 const newTask = async (admin) => {
@@ -55,8 +53,7 @@ test('a sign-in outlasts its tab only when asked to, and then until signing out'
 
 test('after a restore the app syncs afresh and keeps its outbox', async ({ admin, open, server }) => {
   const file = join(server.dataDir, 'offline.backup');
-  const env = { ...process.env, DATA_DIR: server.dataDir, MONGODB_URI: undefined };
-  const run = (command) => promisify(execFile)(process.execPath, ['backend/cli.js', command, file], { env });
+  const run = async (command) => expect(await server.run(command, file)).toMatchObject({ status: 0 });
   const task = await newTask(admin);
   const user = await open(admin);
   await run('backup');

@@ -1,9 +1,9 @@
-import { HOUR_MS, MINUTE_MS, toInstant } from '@field-service/rules';
+import { HOUR_MS, MINUTE_MS, reminderOf, toInstant } from '@field-service/rules';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fireAlarms, tapNotification, tray } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { PushService } from '../src/services/alerts/push';
-import { planReminders } from '../src/utils/alerts';
+import { deliverNotices } from '../src/services/alerts/push';
+import { planReminders } from '../src/utils/reminders';
 import { closeApp, newAdmin, openApp, openAppAs, tap } from './support/app';
 import { become, DEPOT, later, titles } from './support/phone';
 
@@ -17,22 +17,11 @@ const openWithTask = async () => {
   const site = await admin.api('post', '/locations', { name: 'Depot', ...DEPOT });
   const at = Date.now() + HOUR_MS;
   const fields = { title: 'Inspect', locationId: site.id, assigneeId: admin.user.id, ...dueFor(at) };
-  const { id } = await admin.api('post', '/tasks', fields);
+  const task = await admin.api('post', '/tasks', fields);
   tray.status = 'granted';
   await openAppAs(admin);
   await pendingBecomes([[SHOWN[0], at]]);
-  return { admin, at, change: (method, body, path = '') => admin.api(method, `/tasks/${id}${path}`, body) };
-};
-
-/** Moves the reminder to a few seconds from now. `pushed` resolves once the server has sent it. */
-const remindSoon = async (change) => {
-  const pushed = new Promise((resolve) => {
-    const stop = PushService.onReceive(() => resolve(stop()));
-  });
-  const at = Date.now() + 6000;
-  await change('patch', dueFor(at));
-  await pendingBecomes([[SHOWN[0], at]]);
-  return { pushed };
+  return { admin, at, task, change: (method, body, path = '') => admin.api(method, `/tasks/${task.id}${path}`, body) };
 };
 
 test('rescheduling, renaming, reassigning, completing or removing a task moves or cancels its reminder', async () => {
@@ -54,18 +43,19 @@ test('rescheduling, renaming, reassigning, completing or removing a task moves o
 });
 
 test('a reminder shows once when the device is first', async () => {
-  const { pushed } = await remindSoon((await openWithTask()).change);
-  later(1);
+  const { task } = await openWithTask();
+  later(61);
   await fireAlarms();
-  await pushed;
+  deliverNotices([{ type: 'reminder', id: reminderOf(task).id }]);
   await become('active');
   expect(titles()).toEqual(SHOWN);
 });
 
 test('a reminder shows once when the server is first, even to a phone whose clock is slow', async () => {
-  const { pushed } = await remindSoon((await openWithTask()).change);
+  const { change } = await openWithTask();
+  const soon = dueFor(Date.now() + 2000);
   later(-5);
-  await pushed;
+  await change('patch', soon);
   await waitFor(() => expect(titles()).toEqual(SHOWN));
   await become('active');
   later(10);

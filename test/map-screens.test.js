@@ -217,9 +217,10 @@ describe('on a wide window, with the list beside the map', () => {
     await openAppAs(made.admin);
     await shows('Site 19, completed');
     await shows('Site 3');
-    await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
-    pinImageOf.mockClear();
-    Marker.mockClear();
+    do {
+      [pinImageOf, Marker].forEach((counter) => counter.mockClear());
+      await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+    } while (drawn().length);
     return made;
   };
 

@@ -40,7 +40,10 @@ const stageOf = ({ restored, user, member }) => restored && (member ? 'member' :
 const openAlert = (navigation, { taskId, locationId }) => {
   if (taskId) navigation.navigate('TaskDetail', { id: taskId });
   else if (locationId) navigation.navigate('LocationDetail', { id: locationId });
-  else navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true });
+  else {
+    const filters = { assigneeId: useSession.getState().member.userId };
+    navigation.navigate('Tabs', { screen: 'Tasks', params: { filters } }, { pop: true });
+  }
 };
 
 const RootNavigator = () => {

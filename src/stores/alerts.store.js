@@ -5,3 +5,5 @@ import { create } from 'zustand';
  * `hasTasks` says whether there is anything to be alerted about.
  */
 export const useAlerts = create(() => ({ wanted: null, allowed: null, hasTasks: false, bannerClosed: false }));
+
+export const alertsAreOn = () => useAlerts.getState().wanted && useAlerts.getState().allowed;

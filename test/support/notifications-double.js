@@ -13,6 +13,8 @@ const untouched = () => ({
   pending: new Map(),
   /** The content of each notification that has appeared and has not been dismissed. */
   shown: [],
+  /** The latest under each identifier, which has replaced any before it. */
+  byId: new Map(),
   lastResponse: null,
 });
 
@@ -20,10 +22,11 @@ const tray = untouched();
 
 const permission = async () => ({ status: tray.status, granted: tray.status === 'granted' });
 
-const present = async ({ content, trigger }) => {
+const present = async ({ identifier, content, trigger }) => {
   const wanted = AppState.currentState === 'background' || (await tray.handler?.handleNotification())?.shouldShowBanner;
-  if (wanted && tray.status === 'granted' && (!isAndroid || tray.channels.has(trigger.channelId)))
-    tray.shown.push(content);
+  if (!wanted || tray.status !== 'granted' || (isAndroid && !tray.channels.has(trigger.channelId))) return;
+  tray.shown.push(content);
+  tray.byId.set(identifier, content);
 };
 
 module.exports = {

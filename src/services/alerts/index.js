@@ -1,6 +1,6 @@
 import { isOpen } from '@field-service/rules';
 import { shallow } from 'zustand/shallow';
-import { useAlerts } from '../../stores/alerts.store';
+import { alertsAreOn, useAlerts } from '../../stores/alerts.store';
 import { usePosition } from '../../stores/position.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
@@ -8,12 +8,13 @@ import { sitesOf } from '../../utils/proximity';
 import { onForeground } from '../foreground';
 import { livePoint } from '../position';
 import { fenceTask, stopTasks } from '../tracker';
-import { noticeAssignments } from './assignments';
+import { inApp } from './in-app';
 import { inTurn, keep, recall } from './memory';
 import { notifier } from './notifier';
 import { checkPoint, watchSites } from './proximity';
 import { PushService } from './push';
 import { distrustReminders, hasPushedReminders, receiveReminder, setReminders } from './reminders';
+import { beginWorkNotices, noticeWork } from './work-notices';
 
 const SETTLE_MS = 1000;
 
@@ -26,6 +27,7 @@ export const clearAlerts = async () => {
   await watchSites(null, []);
   await setReminders([]);
   await notifier.dismissAll();
+  inApp.dismissAll();
 };
 
 const reconcile = async () => {
@@ -35,9 +37,8 @@ const reconcile = async () => {
   const tasks = records.where('tasks', 'assigneeId', member.userId).filter(isOpen);
   const sources = [...tasks, ...tasks.map(({ locationId }) => records.get('locations', locationId))];
   if (shallow(sources, madeFrom) && !hasPushedReminders()) return;
-  const on = useAlerts.getState().wanted && useAlerts.getState().allowed;
+  const on = alertsAreOn();
   useAlerts.setState({ hasTasks: tasks.length > 0 });
-  await noticeAssignments(member, tasks, on);
   await setReminders(on ? tasks : [], workspace.timeZone);
   const point = livePoint();
   await watchSites(member.id, on ? sitesOf(tasks, records) : [], point);
@@ -63,7 +64,10 @@ export const setAlertsWanted = async (wanted) => {
 };
 
 const followSession = ({ restored, member, workspace }, before) => {
-  if (member && member.id !== before.member?.id) PushService.register(member.id).catch(() => {});
+  if (member && member.id !== before.member?.id) {
+    PushService.register(member.id).catch(() => {});
+    inTurn(beginWorkNotices);
+  }
   if (restored && !member && (before.member || !before.restored)) inTurn(clearAlerts);
   if (member?.id !== before.member?.id || workspace?.timeZone !== before.workspace?.timeZone) refresh();
 };
@@ -75,12 +79,16 @@ export const startAlerts = () => {
     timer ??= setTimeout(() => {
       timer = null;
       inTurn(reconcile);
+      inTurn(async () => (await noticeWork()) && soon());
     }, SETTLE_MS);
   };
-  const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.locations].join();
+  const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.history, versions.locations].join();
   const stops = [
     useSession.subscribe(followSession),
-    useRecords.subscribe((now, before) => stamp(now) !== stamp(before) && soon()),
+    useRecords.subscribe((now, before) => {
+      if (now.ready && !before.ready) inTurn(beginWorkNotices);
+      if (stamp(now) !== stamp(before)) soon();
+    }),
     usePosition.subscribe(({ point, access }, before) => {
       if (access !== before.access) refresh();
       if (point !== before.point) inTurn(() => checkPoint(point));

@@ -1,27 +1,7 @@
-import Toast from 'react-native-toast-message';
-import { inBackground } from '../foreground';
+import { inApp } from './in-app';
 
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
-const TOGETHER_MS = 200;
 const timers = new Map();
-const handlers = new Set();
-const unshown = [];
-
-// There is room for one toast, so notices that come together share it.
-const showToast = () => {
-  const [first, ...others] = unshown.splice(0);
-  if (!first) return;
-  Toast.show({
-    type: 'info',
-    text1: [first.title, first.body, others.length && `${others.length} more`].filter(Boolean).join(' · '),
-    visibilityTime: 10_000,
-    autoHide: !inBackground(),
-    onPress: () => {
-      Toast.hide();
-      handlers.forEach((handler) => handler(first.data));
-    },
-  });
-};
 
 const cancel = (id) => {
   clearTimeout(timers.get(id));
@@ -30,7 +10,7 @@ const cancel = (id) => {
 
 const show = (notice) => {
   cancel(notice.id);
-  if (unshown.push(notice) === 1) setTimeout(showToast, TOGETHER_MS);
+  inApp.post(notice);
 };
 
 /** Toasts, for as long as the page is open. */
@@ -45,9 +25,6 @@ export const notifier = {
   },
   pendingIds: () => [...timers.keys()],
   cancel,
-  dismissAll: () => unshown.splice(0),
-  onTap: (handler) => {
-    handlers.add(handler);
-    return () => handlers.delete(handler);
-  },
+  dismissAll: () => {},
+  onTap: () => () => {},
 };

@@ -1,3 +1,4 @@
+import { inApp } from './in-app';
 import { notifier } from './notifier';
 
 const receivers = new Set();
@@ -22,5 +23,8 @@ export const PushService = {
   /** Shows `{id?, title, body?, data?}` at the time `at`, or without one at once. */
   notify: (notice, at) => notifier.post({ ...notice, data: { ...notice.data, memberId: recipient } }, at),
   /** Calls the handler with the `data` of each of the member's notifications that is tapped. */
-  onOpen: (handler) => notifier.onTap((data) => data.memberId === recipient && handler(data)),
+  onOpen: (handler) => {
+    const stops = [notifier.onTap((data) => data.memberId === recipient && handler(data)), inApp.onTap(handler)];
+    return () => stops.forEach((stop) => stop());
+  },
 };

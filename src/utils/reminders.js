@@ -35,8 +35,3 @@ export const reminderNotice = (reminders, zone) => {
     data: { taskId: task.id },
   };
 };
-
-export const assignmentNotice = (tasks) =>
-  tasks.length > 1
-    ? { title: `${tasks.length} new tasks assigned to you` }
-    : { title: `New task: ${tasks[0].title}`, data: { taskId: tasks[0].id } };

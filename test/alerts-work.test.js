@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { tapNotification, tray } from 'expo-notifications';
+import { closeApp, hides, newMember, openApp, openAppAs, settled, shows, tap } from './support/app';
+import { titles } from './support/phone';
+import { newCrew, push } from './support/task-crew';
+
+const openSynced = async (person) => {
+  await openAppAs(person);
+  await shows(/^Mill Lane, /);
+  await settled();
+};
+
+const trayBecomes = (...expected) =>
+  waitFor(() => expect([...tray.byId.values()].map(({ title }) => title)).toEqual(expected));
+
+test('a batch that spans several pulls gives one notification, and what the first sync brought gives none', async () => {
+  const { admin, viewer, theirs, assign } = await newCrew();
+  await assign('Known');
+  tray.status = 'granted';
+  await openSynced(viewer);
+  for (let part = 0; part < 3; part += 1) {
+    const job = () => ['task.create', { id: randomUUID(), title: 'Inspect', ...theirs }];
+    await push(admin, Array.from({ length: 400 }, job));
+  }
+  await trayBecomes('1,200 new tasks assigned to you');
+});
+
+test('work assigned while the app was closed alerts once, and the notification opens my tasks', async () => {
+  const { admin, assign } = await newCrew();
+  const editor = await newMember(admin, 'editor');
+  await assign('Mow');
+  tray.status = 'granted';
+  await openSynced(editor);
+  await tap('Tasks tab');
+  await shows('Mow');
+  await closeApp();
+  for (const title of ['Clean', 'Paint']) await assign(title, { assigneeId: editor.user.id });
+  openApp();
+  await trayBecomes('2 new tasks assigned to you');
+  act(() => tapNotification(tray.shown[0]));
+  await shows('Start Paint');
+  await hides('Mow');
+  expect(titles()).toHaveLength(1);
+});
+
+test('with notifications off, a rescheduled task is announced in the app, and a tap opens it', async () => {
+  const { admin, viewer, assign } = await newCrew();
+  const { id } = await assign('Inspect');
+  tray.status = 'denied';
+  await openSynced(viewer);
+  await admin.api('patch', `/tasks/${id}`, { dueAt: '2040-01-10T09:00:00.000Z' });
+  await tap('Rescheduled: Inspect · Mill Lane · Due Tue 10 Jan 2040, 09:00');
+  await screen.findByRole('heading', { name: 'Inspect' });
+  expect(titles()).toEqual([]);
+});
