@@ -1,7 +1,7 @@
 import { counted, distanceM, formatCount, TASK_STATUSES } from '@field-service/rules';
 import { eastOf, fitBounds, latitudeOf, mercatorY, nearestTo } from './map-bounds';
 import { NO_REGION } from './site-search';
-import { groupOf, sitesIn } from './site-tree';
+import { groupOf, joined, sitesIn } from './site-tree';
 
 export const MAX_MARKERS = 150;
 const SPACING_PX = 50;
@@ -40,7 +40,6 @@ export const sitesWithin = (group, { west, east, south, north }) =>
   sitesIn({ parts: partsInView(group, { west, east, bottom: mercatorY(south), top: mercatorY(north) }) });
 
 const addTo = (lists, key, value) => (lists.has(key) ? lists.get(key).push(value) : lists.set(key, [value]));
-const joined = (parts) => (parts.length > 1 ? groupOf(parts) : parts[0]);
 const largestFirst = (a, b) => b.group.count - a.group.count;
 
 const markerOf = ({ key, group, x, y, region }) => {

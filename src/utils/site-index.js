@@ -5,7 +5,7 @@ import { NONE } from './filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
 
 /** A location with its open `tasks`, as the map and the list show it. To `groupOf` it is a group of one. */
-const siteOf = (location, tasks, now) => {
+const siteOf = ({ number, location, tasks }, now) => {
   let urgent = tasks[0];
   for (let index = 1; index < tasks.length; index += 1) {
     // Most tasks are plainly due later, which is quicker to see than their full order.
@@ -18,10 +18,10 @@ const siteOf = (location, tasks, now) => {
   const y = mercatorY(lat);
   // prettier-ignore
   return {
-    id, name, type, lat, lng, location, tasks, status, dueAt,
+    number, id, name, type, lat, lng, location, tasks, status, dueAt,
     regionId: location.regionId ?? NONE,
     // Filled in by the first search or filter that needs them.
-    searchText: null, assigneeIds: null,
+    searchText: null, assignees: null,
     parts: null, count: 1, x, y, west: x, east: x, bottom: y, top: y,
     pending: status === 'pending' ? 1 : 0,
     active: status === 'active' ? 1 : 0,
@@ -33,6 +33,7 @@ const siteOf = (location, tasks, now) => {
  * Every live site with its status, kept in step with `records`. `read(now)` redoes only the sites that changed or fell
  * overdue, and returns a snapshot, which is the same object for as long as nothing changed.
  * `byName()` lists slots, each holding its current `site`, and that list changes only when a location does.
+ * Each slot has a `number`, its place in `byNumber`, in `taskCounts` and in the `passed` marks of `passing(test)`.
  */
 export const createSiteIndex = (records) => {
   const slots = new Map();
@@ -40,16 +41,33 @@ export const createSiteIndex = (records) => {
   let stale = [];
   let checkedAt = '';
   let order = null;
+  const [byNumber, taskCounts] = [[], []];
+  let sweep = null;
+
+  // In the order in which the sites were made, which is their order in memory and several times quicker than any other.
+  const passing = (test) => {
+    if (sweep?.test === test) return sweep;
+    const passed = new Uint8Array(byNumber.length);
+    let count = 0;
+    for (let number = 0, { length } = byNumber; number < length; number += 1) {
+      const site = byNumber[number];
+      if (site && (!test || test(site))) count += passed[number] = 1;
+    }
+    return (sweep = { test, passed, count });
+  };
+
   let snapshot = {
     tree: EMPTY_TREE,
     types: [],
     siteAt: (id) => slots.get(id)?.site,
-    all: () => Array.from(slots.values(), ({ site }) => site).filter(Boolean),
+    byNumber,
+    taskCounts,
+    passing,
     byName: () => (order ??= inNameOrder([...slots.values()])),
   };
 
   const addSlot = (id) => {
-    const slot = { location: null, tasks: [], site: null, nameKey: null, isStale: true };
+    const slot = { number: slots.size, location: null, tasks: [], site: null, nameKey: null, isStale: true };
     slots.set(id, slot);
     stale.push(slot);
     return slot;
@@ -81,8 +99,9 @@ export const createSiteIndex = (records) => {
     const [gone, added, edited] = [[], [], []];
     stale.forEach((slot) => {
       const { location, site: before } = slot;
-      const site = location && !location.deleted ? siteOf(location, slot.tasks, checkedAt) : null;
-      slot.site = site;
+      const site = location && !location.deleted ? siteOf(slot, checkedAt) : null;
+      slot.site = byNumber[slot.number] = site;
+      taskCounts[slot.number] = slot.tasks.length;
       slot.isStale = false;
       if (before) gone.push(before);
       if (site) added.push(site);
@@ -92,6 +111,7 @@ export const createSiteIndex = (records) => {
       if (site) countType(site, 1);
     });
     stale = [];
+    sweep = null;
     if (order && edited.length) order = inNameOrder(edited, order);
     const types = edited.length ? [...typeCounts.keys()].filter((one) => one && typeCounts.get(one)) : snapshot.types;
     snapshot = { ...snapshot, tree: changeTree(snapshot.tree, gone, added), types };

@@ -35,33 +35,37 @@ export const inDistanceOrder = (slots, from) =>
     .sort((a, b) => a.km - b.km)
     .map(({ slot }) => slot);
 
-/** The sites of these slots that pass `test`, in order. */
-export const sitesPassing = (slots, test) => {
-  const sites = [];
-  for (let index = 0; index < slots.length; index += 1) if (test(slots[index].site)) sites.push(slots[index].site);
-  return sites;
+/** The slots' numbers as one section of a list, with no heading. */
+export const oneSection = (slots) => [{ numbers: slots.map(({ number }) => number) }];
+
+/** The slots' numbers in a section for each region, in the order of `regions` and then those with no region. */
+export const regionSections = (slots, regions) => {
+  const sections = new Map([...regions, NO_REGION].map((region) => [region.id, { region, numbers: [] }]));
+  slots.forEach(({ number, site }) => (sections.get(site.regionId) ?? sections.get(NO_REGION.id)).numbers.push(number));
+  return [...sections.values()];
 };
 
-/**
- * The sites under a heading for each region that has some, in the order of `regions` and then those with no region.
- * `headings` holds the headings' places in `rows`.
- */
-export const underRegions = (sites, regions) => {
-  const groups = new Map([...regions, NO_REGION].map((region) => [region.id, { region, members: [], openTasks: 0 }]));
-  for (let index = 0; index < sites.length; index += 1) {
-    const site = sites[index];
-    const group = groups.get(site.regionId) ?? groups.get(NO_REGION.id);
-    group.members.push(site);
-    group.openTasks += site.tasks.length;
-  }
-  const sections = [];
+/** The sections' sites that pass `test`, under a heading for each region that has some. `headings` holds their places. */
+export const rowsOf = (sections, { byNumber, taskCounts, passing }, test) => {
+  const { passed } = passing(test);
+  const rows = Array(byNumber.length + sections.length);
   const headings = [];
-  let length = 0;
-  for (const { region, members, openTasks } of groups.values()) {
-    if (!members.length) continue;
-    sections.push([{ ...region, isHeading: true, count: members.length, openTasks }], members);
-    headings.push(length);
-    length += members.length + 1;
+  let end = 0;
+  for (const { region, numbers } of sections) {
+    const start = region ? end++ : end;
+    let openTasks = 0;
+    for (let index = 0, { length } = numbers; index < length; index += 1) {
+      const number = numbers[index];
+      if (!passed[number]) continue;
+      rows[end++] = byNumber[number];
+      openTasks += taskCounts[number];
+    }
+    if (!region) continue;
+    const count = end - start - 1;
+    rows[start] = { ...region, isHeading: true, count, openTasks };
+    if (count) headings.push(start);
+    else end = start;
   }
-  return { rows: [].concat(...sections), headings };
+  rows.length = end;
+  return { rows, headings };
 };

@@ -16,17 +16,23 @@ export const searchTextOf = (site) => {
   return (site.searchText ??= fold(`${name} ${code ?? ''} ${address ?? ''} ${type ?? ''}`));
 };
 
-const assigneeOf = (task) => task.assigneeId ?? NONE;
+// Each assignee's id as one character, so that a site's assignees make a short text.
+const letters = new Map();
+const letterOf = (id) => letters.get(id) ?? letters.set(id, String.fromCharCode(letters.size)).get(id);
 
-/** A function that tells whether a site passes every filter and contains every word of the search. */
+export const assigneesOf = (site) =>
+  (site.assignees ??= site.tasks.map((task) => letterOf(task.assigneeId ?? NONE)).join(''));
+
+/** A function that tells whether a site passes every filter and contains every word of the search, or null if all do. */
 export const testOf = ({ search, regionId, type, status, assigneeId, overdue }) => {
+  const assignee = assigneeId !== null && letterOf(assigneeId);
   const tests = [
     regionId !== null && ((site) => site.regionId === regionId),
     type !== null && ((site) => site.type === type),
     status !== null && ((site) => site.status === status),
     overdue && ((site) => site.overdue > 0),
     ...wordsOf(search).map((word) => (site) => (site.searchText ?? searchTextOf(site)).includes(word)),
-    assigneeId !== null && ((site) => (site.assigneeIds ??= site.tasks.map(assigneeOf)).includes(assigneeId)),
+    assignee && ((site) => (site.assignees ?? assigneesOf(site)).includes(assignee)),
   ].filter(Boolean);
-  return tests.length ? tests.reduce((first, next) => (site) => first(site) && next(site)) : () => true;
+  return tests.length ? tests.reduce((first, next) => (site) => first(site) && next(site)) : null;
 };

@@ -1,10 +1,10 @@
-// A quadtree of sites on the Mercator square, where `x` is longitude and `y` is in the same unit. Nodes are never
-// mutated: a change makes new nodes along one path, so whatever was worked out for the other nodes still holds.
+// A quadtree of sites on the Mercator square, where `x` is longitude and `y` is in the same unit. Nodes keep
+// their sites: a change makes new nodes along one path, so whatever was worked out for the other nodes still holds.
 
-const LEAF_SITES = 64;
+const LEAF_SITES = 128;
 const SMALLEST_SIDE = 1e-6;
 
-const leafAt = (left, bottom, side) => ({ left, bottom, side, sites: [], quarters: null });
+const leafAt = (left, bottom, side) => ({ left, bottom, side, sites: [], columns: null, quarters: null });
 
 export const EMPTY_TREE = leafAt(-180, -180, 360);
 
@@ -30,9 +30,9 @@ export const changeTree = (node, gone, added) => {
   }
   const leaving = new Set(gone);
   const sites = node.sites.length ? node.sites.filter((site) => !leaving.has(site)).concat(added) : added;
-  if (sites.length <= LEAF_SITES || side < SMALLEST_SIDE) return { ...node, sites };
+  if (sites.length <= LEAF_SITES || side < SMALLEST_SIDE) return { ...node, sites, columns: null };
   const quarters = [0, 1, 2, 3].map((index) => leafAt(left + half * (index % 2), bottom + half * (index >> 1), half));
-  return changeTree({ ...node, sites: null, quarters }, [], sites);
+  return changeTree({ ...node, sites: null, columns: null, quarters }, [], sites);
 };
 
 /**
@@ -64,20 +64,10 @@ export const groupOf = (parts) => {
   return { parts, count, pending, active, overdue, x: x / count, y: y / count, west, east, bottom, top };
 };
 
-/** Returns a function from a tree to the group of its sites that pass `test`, or null. It skips nodes it has seen. */
-export const createMatcher = (test) => {
-  const known = new WeakMap();
-  const match = (node) => {
-    let group = known.get(node);
-    if (group === undefined) {
-      const parts = node.quarters ? node.quarters.map(match).filter(Boolean) : node.sites.filter(test);
-      group = parts.length > 1 ? groupOf(parts) : (parts[0] ?? null);
-      known.set(node, group);
-    }
-    return group;
-  };
-  return match;
-};
+/** The one group or site that these parts make, or null for none. */
+export const joined = (parts) => (parts.length > 1 ? groupOf(parts) : (parts[0] ?? null));
+
+export const leavesOf = (node) => (node.quarters ? node.quarters.flatMap(leavesOf) : [node]);
 
 export const sitesIn = (group, sites = []) => {
   if (group?.parts) group.parts.forEach((part) => sitesIn(part, sites));

@@ -29,7 +29,6 @@ const SiteSearch = () => (
 
 /** Search and filters over the map, the list, or on a wide window both side by side. */
 const SiteBrowser = () => {
-  const { sites, filters, test, matches } = useSites();
   const regions = useRegions();
   const choice = useSiteChoice();
   const listShown = useSiteFilters((state) => state.listShown);
@@ -38,7 +37,8 @@ const SiteBrowser = () => {
   const canSwitch = canShowMap() && !both && !choice.chosenIds;
   const withMap = both || (canSwitch && !listShown);
   const withList = both || !withMap;
-  useCamera(matches, filters);
+  const { sites, filters, test, matches } = useSites(withMap);
+  useCamera(withMap, matches, filters);
 
   return (
     <>

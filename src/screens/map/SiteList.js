@@ -9,7 +9,7 @@ import Text from '../../components/Text';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { colours, space, surfaces } from '../../theme';
-import { inDistanceOrder, sitesPassing, underRegions } from '../../utils/site-order';
+import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../utils/site-order';
 import { NO_FILTERS } from '../../utils/site-search';
 import { OVERLAY_HEIGHT } from './MapOverlay';
 import SiteRow from './SiteRow';
@@ -38,12 +38,11 @@ const SiteList = ({ sites, test, regions, choice: { chosenIds, toggle } }) => {
   const nearestFirst = useSiteFilters((state) => state.nearestFirst);
   const from = usePosition(useShallow(({ point }) => (nearestFirst && point ? roughly(point) : null)));
   const byName = sites.byName();
-  const order = useMemo(() => (from ? inDistanceOrder(byName, from) : byName), [byName, from]);
-  const { rows, headings } = useMemo(() => {
-    const passing = sitesPassing(order, test);
-    return from ? { rows: passing } : underRegions(passing, regions);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new snapshot puts new sites in the same slots
-  }, [sites, order, test, regions, from]);
+  const sections = useMemo(
+    () => (from ? oneSection(inDistanceOrder(byName, from)) : regionSections(byName, regions)),
+    [byName, from, regions],
+  );
+  const { rows, headings } = useMemo(() => rowsOf(sections, sites, test), [sections, sites, test]);
 
   const list = useRef(null);
   useEffect(() => {

@@ -23,7 +23,7 @@ export const addToRoute = async (site) => {
 export const revealSite = (id) => {
   const site = siteIndexOf(useRecords.getState().records).read(nowInstant()).siteAt(id);
   if (!site) return;
-  if (!testOf(useSiteFilters.getState().filters)(site)) changeFilters(NO_FILTERS);
+  if (testOf(useSiteFilters.getState().filters)?.(site) === false) changeFilters(NO_FILTERS);
   useSiteFilters.setState({ byRegion: false });
   moveMap(fitGroup(site));
 };

@@ -7,18 +7,18 @@ const isBulk = (added, before) => added > Math.min(20, before / 10);
 
 /**
  * Fits the map to the matches when the filters change and when sites arrive in bulk, unless the same action sent it
- * somewhere. One more site among many does not pull the map from under a finger.
+ * somewhere. A hidden map catches up when it is shown. One more site among many does not pull the map from under a finger.
  */
-export const useCamera = (matches, filters) => {
+export const useCamera = (withMap, matches, filters) => {
   const total = useRecords(({ records }) => records.liveLocations);
   const seen = useRef({ filters, total });
   useEffect(() => {
     const before = seen.current;
     const { view, target, filters: latest } = useSiteFilters.getState();
-    if (filters !== latest) return;
+    if (!withMap || filters !== latest) return;
     const grew = isBulk(total - before.total, before.total);
     const wasRefiltered = filters !== before.filters && filters !== target?.filters;
     seen.current = { filters, total };
     if (matches && (grew || wasRefiltered || !view)) moveMap(fitGroup(matches));
-  }, [matches, filters, total]);
+  }, [withMap, matches, filters, total]);
 };

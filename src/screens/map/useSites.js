@@ -3,34 +3,40 @@ import { useNow } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { siteIndexOf } from '../../utils/site-index';
-import { searchTextOf, testOf } from '../../utils/site-search';
-import { createMatcher } from '../../utils/site-tree';
+import { columnsOf, createMatcher, plainGroupOf } from '../../utils/site-matcher';
+import { assigneesOf, searchTextOf, testOf } from '../../utils/site-search';
+import { leavesOf } from '../../utils/site-tree';
 
 const FIRST_PAUSE_MS = 500;
-const SITES_PER_SLICE = 1000;
+const SLICE_MS = 8;
 
-/** Folds the sites' text in short slices once the map is up, so that the first keystroke is as quick as the rest. */
-const prepareSearch = (allSites) => {
+function* choresOf({ byNumber, tree }) {
+  for (const site of byNumber) yield site && [searchTextOf(site), assigneesOf(site)];
+  for (const leaf of leavesOf(tree)) yield columnsOf(leaf);
+}
+
+/** Works out what filters read, in short slices once the map is up, so that the first keystroke is as quick as the rest. */
+const prepareFilters = (records) => {
   let timer;
-  const fold = (sites) => {
-    sites.splice(-SITES_PER_SLICE).forEach(searchTextOf);
-    if (sites.length) timer = setTimeout(fold, 0, sites);
+  const work = (chores) => {
+    for (const end = Date.now() + SLICE_MS; Date.now() < end;) if (chores.next().done) return;
+    timer = setTimeout(work, 0, chores);
   };
-  timer = setTimeout(() => fold(allSites()), FIRST_PAUSE_MS);
+  timer = setTimeout(() => work(choresOf(siteIndexOf(records).read(''))), FIRST_PAUSE_MS);
   return () => clearTimeout(timer);
 };
 
 /**
  * The site index as `sites`, the filters' `test`, and the group of sites that pass it as `matches` (null for none).
- * These trail `filters` in the store, so a keystroke shows before its results do.
+ * Only `withMap` does that group say where its sites are. These trail `filters` in the store, so a keystroke shows before its results do.
  */
-export const useSites = () => {
+export const useSites = (withMap) => {
   const now = useNow();
   const sites = useRecords(({ records }) => siteIndexOf(records).read(now));
   const filters = useDeferredValue(useSiteFilters((state) => state.filters));
   const test = useMemo(() => testOf(filters), [filters]);
   const match = useMemo(() => createMatcher(test), [test]);
-  const { all } = sites;
-  useEffect(() => prepareSearch(all), [all]);
-  return { sites, filters, test, matches: match(sites.tree) };
+  const records = useRecords((state) => state.records);
+  useEffect(() => prepareFilters(records), [records]);
+  return { sites, filters, test, matches: withMap ? match(sites) : plainGroupOf(sites, test) };
 };
