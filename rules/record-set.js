@@ -60,13 +60,18 @@ export class RecordSet {
     const previous = table.get(id);
     if (record) table.set(id, record);
     else table.delete(id);
+    if (kind === 'locations') this.liveLocations += isLive(record) - isLive(previous);
+    // A cache is loaded before anything follows the records, and these loops would double that work.
+    if (this.indexes[kind].size || this.watchers.length) this.tellFollowers(kind, id, record, previous);
+    return previous;
+  }
+
+  tellFollowers(kind, id, record, previous) {
     this.indexes[kind].forEach((index, field) => {
       if (previous) index.get(keyOf(previous, field))?.delete(id);
       if (record) addToIndex(index, keyOf(record, field), record);
     });
-    if (kind === 'locations') this.liveLocations += isLive(record) - isLive(previous);
     for (const watcher of this.watchers) watcher(kind, record, previous);
-    return previous;
   }
 
   apply(changes) {
