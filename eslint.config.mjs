@@ -46,7 +46,7 @@ export default [
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   ...layered('src', APP_LAYERS, 'backend'),
-  ...layered('backend/src', SERVER_LAYERS, 'theme'),
+  ...layered('backend/src', SERVER_LAYERS, 'src'),
   forbid('src/components/**', ['navigation', 'screens', 'hooks', 'services', 'stores', 'backend']),
   forbid('rules/**', ['src', 'backend']),
 ];

@@ -54,8 +54,6 @@ export const scopeOf = (member, action) => {
   return cell === YES ? {} : { [cell]: member.userId };
 };
 
-export const rolesThatCan = (action) => ROLES.filter((role) => canForAll({ role }, action));
-
 /** A member as the viewer may see them. Of a removed member, only the name stays. */
 export const memberAsSeenBy = (viewer, member) => {
   const { id, workspaceId, userId, name, role, removedAt } = member;
