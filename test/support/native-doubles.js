@@ -28,9 +28,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+const ignore = (level, pattern) => {
+  const log = console[level];
+  console[level] = (...parts) => pattern.test(parts[0]) || log(...parts);
+};
 // Sync updates the screens whenever the real server answers, which no `act` can wrap.
-const logError = console.error;
-console.error = (...parts) => /not wrapped in act/.test(parts[0]) || logError(...parts);
+ignore('error', /not wrapped in act/);
+// The bottom sheet looks for a native view, and there is none.
+ignore('warn', /scrollable node handle/);
 
 jest.mock('expo-location', () => require('./location-double').location);
 jest.mock('expo-task-manager', () => require('./location-double').taskManager);
