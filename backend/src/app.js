@@ -6,13 +6,14 @@ import { answerFailure } from './middleware/errors.middleware.js';
 import api from './routes/api.routes.js';
 import { basemapRoutes } from './routes/basemap.routes.js';
 
-export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, mapTiles }) => {
+export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, mapTiles, crashReportOrigin }) => {
   const app = express().set('etag', false).set('trust proxy', proxyHops);
   Object.assign(app.locals, { signingKey, passwordCost });
   const directives = {
     // HTTPS is the reverse proxy's job, and a trial on a local network has none.
     upgradeInsecureRequests: null,
     imgSrc: ["'self'", 'data:', ...(mapTiles ? [mapTiles.source] : [])],
+    connectSrc: ["'self'", ...(crashReportOrigin ? [crashReportOrigin] : [])],
   };
   app.use(helmet({ contentSecurityPolicy: { directives } }), compression({ level: 2 }));
   app.use('/api', (req, res, next) => {

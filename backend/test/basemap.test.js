@@ -6,7 +6,8 @@ import { startStandIn } from './support/stand-in.js';
 const TILES = 'https://{s}.tiles.example.com:8443/dark/{z}/{x}/{y}{r}.png?style=1';
 const tilesOf = (url) => readSettings({ MAP_TILE_URL: url, MAP_TILE_CREDIT: 'Our survey' }).mapTiles;
 
-const { url, stop } = await startStandIn({ mapTiles: tilesOf(TILES) });
+const { crashReportOrigin } = readSettings({ EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example.com/7' });
+const { url, stop } = await startStandIn({ mapTiles: tilesOf(TILES), crashReportOrigin });
 after(stop);
 
 const get = (path) => fetch(`${url}/basemap/${path}`);
@@ -42,6 +43,12 @@ test("MAP_TILE_URL reaches the map, and the page may load images from that serve
     response.headers.get('content-security-policy'),
     /img-src 'self' data: https:\/\/\*\.tiles\.example\.com:8443;/,
   );
+});
+
+test('the page may send crash reports to the DSN that is set, and call no other server', async () => {
+  const policy = (await get('settings')).headers.get('content-security-policy');
+  assert.equal(/connect-src ([^;]*)/.exec(policy)[1], "'self' https://sentry.example.com");
+  assert.throws(() => readSettings({ EXPO_PUBLIC_SENTRY_DSN: 'yes' }), /must be a web address/);
 });
 
 test('MAP_TILE_URL is optional, and one that is no tile address is refused', () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { agedOut, DAY_MS, horizonAt, KINDS, LIMITS, nowInstant, RecordSet, toInstant } from '@field-service/rules';
+import { withPush } from '../src/services/push.service.js';
 import { newAdmin, newMember } from './support/client.js';
 import { startStandIn } from './support/stand-in.js';
 
@@ -171,4 +172,25 @@ test('requests woken together each get only what their member may see', async ()
     [first, first, 0],
     [second, second, 0],
   ]);
+});
+
+test('an old task that is reopened and completed again in one batch comes back with its notes', async () => {
+  const admin = await newAdmin(server.url);
+  const [{ id: locationId }] = await act(admin, 400, site('Mill Lane'));
+  const id = await finishedTask(admin, 100, { locationId, title: 'Old' });
+  const device = await newDevice(admin).pull();
+  await act(admin, 0, ...['active', 'completed'].map((status) => ['task.status', { id, status }]));
+  assert.deepEqual((await device.pull()).held('notes', 'text'), ['Old']);
+});
+
+test('a first sync brings the member’s own waiting notices, once', async () => {
+  const admin = await newAdmin(server.url);
+  const viewer = await newMember(admin, 'viewer');
+  await withPush(admin.workspace.id, (send) => send(viewer.member.id, { id: 'reminder' }));
+  const device = newDevice(viewer);
+  const pages = [await device.pullPage(), await device.pullPage(), await newDevice(admin).pullPage()];
+  assert.deepEqual(
+    pages.map(({ notices }) => notices),
+    [[{ id: 'reminder' }], [], []],
+  );
 });

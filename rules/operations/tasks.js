@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { invalidField, Refusal } from '../errors.js';
 import { authorise, can } from '../permissions.js';
 import { bodyOf } from '../schemas/fields.js';
@@ -46,8 +47,14 @@ const createTask = (task, decision) => {
   });
 };
 
-const updateTask = ({ id, ...patch }, decision) => {
+// A whole record may be sent back with its changes, so a `status` is ignored unless it is all that was asked for.
+const editSchema = taskSchema.extend({ status: z.unknown() }).partial();
+
+const updateTask = ({ id, status, ...patch }, decision) => {
   const task = decision.find('tasks', id);
+  if (status !== undefined && !Object.keys(patch).length) {
+    throw invalidField('status', 'An edit cannot change the status. Use POST /tasks/:id/status, or task.status.');
+  }
   const subject = { taskId: id };
   const fields = mergeEdit(task, patch, subject, decision);
   const changed = (field) => field in fields && fields[field] !== task[field];
@@ -126,7 +133,7 @@ const addNote = ({ id, taskId, text }, decision) => {
 
 export const taskOperations = {
   'task.create': { kind: 'tasks', needs: 'task.edit', schema: taskSchema, run: createTask },
-  'task.update': { kind: 'tasks', needs: 'task.edit', schema: taskSchema.partial(), run: updateTask },
+  'task.update': { kind: 'tasks', needs: 'task.edit', schema: editSchema, run: updateTask },
   'task.delete': { kind: 'tasks', needs: 'task.edit', schema: bodyOf({}), run: removeTask },
   'task.status': { kind: 'tasks', needs: 'task.work', schema: statusSchema, run: changeStatus },
   'note.create': { kind: 'notes', needs: 'task.work', schema: noteSchema, run: addNote },

@@ -3,10 +3,15 @@ import { LIMITS } from '../limits.js';
 import { formatCount } from '../text.js';
 import { toInstant } from '../time.js';
 
+// Text that was cut through an emoji has no UTF-8 form, so the database would hold something else than was checked.
+const wellFormed = (value) =>
+  value.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (found) => (found.length > 1 ? found : '\ufffd'));
+
 const text = (label, max) =>
   z
     .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
     .trim()
+    .overwrite(wellFormed)
     .max(max, `${label} can have at most ${formatCount(max)} characters.`);
 
 export const requiredText = (label, max) => text(label, max).min(1, `${label} is required.`);

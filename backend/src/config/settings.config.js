@@ -10,6 +10,11 @@ const wholeNumber = (name, text, most) => {
   return Number(text);
 };
 
+const originOf = (name, address) => {
+  if (!URL.canParse(address)) throw new Error(`${name} must be a web address.`);
+  return new URL(address).origin;
+};
+
 /** A variable that is set but empty counts as unset. */
 export const readSettings = (env = process.env) => ({
   port: wholeNumber('PORT', env.PORT || '4000', 65535),
@@ -20,5 +25,7 @@ export const readSettings = (env = process.env) => ({
   proxyHops: wholeNumber('TRUST_PROXY', env.TRUST_PROXY || '0', 10),
   webDir: fileURLToPath(new URL('../../../dist', import.meta.url)),
   mapTiles: readMapTiles(env),
+  // Where the browser app sends crash reports, if it was built to.
+  crashReportOrigin: env.EXPO_PUBLIC_SENTRY_DSN && originOf('EXPO_PUBLIC_SENTRY_DSN', env.EXPO_PUBLIC_SENTRY_DSN),
   passwordCost: 12,
 });

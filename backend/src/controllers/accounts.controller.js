@@ -36,7 +36,7 @@ const accountView = async (user) => {
 };
 
 const admit = async (user, { signingKey }) => ({
-  token: await openSession(user.id, signingKey),
+  token: await openSession(user, signingKey),
   ...(await accountView(user)),
 });
 

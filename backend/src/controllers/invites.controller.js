@@ -3,6 +3,7 @@ import { Invite } from '../models/accounts.model.js';
 import { audit } from '../services/audit.service.js';
 import { randomCode } from '../services/codes.service.js';
 import { commit } from '../services/commit.service.js';
+import { pageOf, readListQuery } from '../services/paging.service.js';
 import { actorWho } from '../services/team.service.js';
 
 export const createInvite = async (req, res) => {
@@ -21,9 +22,15 @@ export const createInvite = async (req, res) => {
   res.status(201).json(invite);
 };
 
+const placeOf = ({ expiresAt, code }) => `${expiresAt}_${code}`;
+
+/** The invites that can still be used, newest first. */
 export const listInvites = async (req, res) => {
-  const unused = { workspaceId: req.member.workspaceId, usedBy: null, expiresAt: { $gt: nowInstant() } };
-  res.json({ items: await Invite.find(unused, { _id: 0 }).sort({ expiresAt: -1 }).lean(), next: null });
+  const { limit, after } = readListQuery(req.query);
+  const usable = { workspaceId: req.member.workspaceId, usedBy: null, expiresAt: { $gt: nowInstant() } };
+  const all = await Invite.find(usable, { _id: 0 }).sort({ expiresAt: -1, code: -1 }).lean();
+  const rest = all.filter((invite) => !after || placeOf(invite) < after);
+  res.json(pageOf(rest, limit, placeOf));
 };
 
 export const revokeInvite = async (req, res) => {

@@ -13,6 +13,7 @@ import {
 import { Session } from '../models/accounts.model.js';
 import { Position } from '../models/positions.model.js';
 import { RECORDS } from '../models/records.model.js';
+import { pageOf, readListQuery } from '../services/paging.service.js';
 
 const SHARING = { sharingLocation: true, removedAt: null };
 
@@ -41,13 +42,15 @@ export const reportPosition = async (req, res) => {
 };
 
 export const listPositions = async (req, res) => {
+  const { limit, after } = readListQuery(req.query);
   const { workspaceId } = req.member;
   const sharers = await RECORDS.members.collection.distinct('id', { workspaceId, ...SHARING });
   const filter = {
     workspaceId,
-    memberId: { $in: sharers },
+    memberId: { $in: sharers, $gt: after },
     at: { $gte: toInstant(Date.now() - LIMITS.positionAgeMin * MINUTE_MS) },
   };
-  const items = await Position.collection.find(filter, { projection: { _id: 0, workspaceId: 0 } }).toArray();
-  res.json({ items, next: null, now: nowInstant() });
+  const options = { projection: { _id: 0, workspaceId: 0 }, sort: { memberId: 1 }, limit: limit + 1 };
+  const found = await Position.collection.find(filter, options).toArray();
+  res.json({ ...pageOf(found, limit, ({ memberId }) => memberId), now: nowInstant() });
 };

@@ -1,16 +1,13 @@
-import { can, LIMITS, numberBetween, reportFilterSchema, validate } from '@field-service/rules';
+import { can, LIMITS, reportFilterSchema, validate } from '@field-service/rules';
 import { z } from 'zod';
+import { audit } from '../services/audit.service.js';
 import { buildExport, prepareExport } from '../services/exports/exports.service.js';
+import { limitField } from '../services/paging.service.js';
 import { figuresOf } from '../services/report-figures.service.js';
 import { rowsOf } from '../services/report-rows.service.js';
 import { selectForReport } from '../services/report-selection.service.js';
 
-const historyQuery = z.object({
-  limit: z.coerce
-    .number()
-    .pipe(numberBetween('Limit', 1, LIMITS.exportRows).int())
-    .default(20),
-});
+const historyQuery = z.object({ limit: limitField(LIMITS.exportRows, 20) });
 
 const selectionOf = (req) => selectForReport(req.member, validate(reportFilterSchema, req.query));
 
@@ -31,6 +28,7 @@ export const showVisitHistory = async (req, res) => {
 export const exportAs = (format) => async (req, res) => {
   const selection = await selectionOf(req);
   const { bytes, rowCount, truncated } = await buildExport(selection, format);
+  await audit(req.member, 'report.export');
   res
     .attachment(`report-${selection.filter.from}-to-${selection.filter.to}.${format}`)
     .set({ 'X-Row-Count': rowCount, 'X-Truncated': truncated })

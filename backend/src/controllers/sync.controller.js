@@ -44,11 +44,11 @@ const withServerTimes = (items, sentAt) => {
 };
 
 export const push = async (req, res) => {
-  if (req.body?.items?.length > LIMITS.batchItems) throw new Refusal('batch_too_large');
+  if (Array.isArray(req.body?.items) && req.body.items.length > LIMITS.batchItems) throw new Refusal('batch_too_large');
   const { sentAt, workspaceId, items } = validate(batchSchema, req.body);
   if (workspaceId && workspaceId !== req.member.workspaceId) throw new Refusal('other_workspace');
   const outcomes = await runOperations(req.member, withServerTimes(items, sentAt));
-  res.json({ results: outcomes.map(({ result }, index) => ({ id: items[index].id, ...result })) });
+  res.json({ results: outcomes.map(({ result }, index) => ({ id: req.body.items[index].id, ...result })) });
 };
 
 export const pull = async (req, res) => {

@@ -25,7 +25,10 @@ export const Session = defineModel('sessions', { id: String, userId: String, exp
   [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
 ]);
 
-/** `counter` numbers every change in the workspace, `seq` is its own last change, and a restore replaces `epoch`. */
+/**
+ * `counter` numbers every change in the workspace. `seq` is its own last change, and `latest` that of each collection.
+ * Every transaction raises `turn`, and a restore replaces `epoch`.
+ */
 export const Workspace = defineModel(
   'workspaces',
   {
@@ -37,6 +40,7 @@ export const Workspace = defineModel(
     epoch: String,
     counter: Number,
     seq: Number,
+    latest: Object,
     liveLocations: Number,
     turn: Number,
   },

@@ -4,14 +4,11 @@ import { createInvite, listInvites, revokeInvite } from '../controllers/invites.
 import { changeRole, issueResetCode, removeMember } from '../controllers/members.controller.js';
 import { createWorkspace, joinWorkspace, updateWorkspace } from '../controllers/workspaces.controller.js';
 import { memberWho, signedIn } from '../middleware/access.middleware.js';
-import { auditTransfer } from '../middleware/audit.middleware.js';
 import { json } from '../middleware/json.middleware.js';
 
 const teamManager = memberWho('team.manage');
 
 export default Router()
-  .use('/imports', auditTransfer('sites.import'))
-  .use('/exports', auditTransfer('report.export'))
   .post('/workspaces', signedIn, json, createWorkspace)
   .post('/workspaces/join', signedIn, json, joinWorkspace)
   .patch('/workspaces/current', memberWho('workspace.manage'), json, updateWorkspace)

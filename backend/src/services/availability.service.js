@@ -16,7 +16,7 @@ export const outages = new EventEmitter();
 /** The code of the refusal that every request gets for now, if any. */
 export const interruption = () => (state.isRestoring && 'restoring') || (state.isDown && 'unavailable') || null;
 
-/** Whether the driver has no primary at this instant, which explains any failure of a query. */
+/** Whether the driver has no primary at this instant, or the server is stopping, which explains any failure of a query. */
 export const lacksPrimary = () => !state.hasPrimary;
 
 /** Runs `check` again and again until `signal` aborts. Logs its first failure that no outage explains. */
@@ -43,6 +43,7 @@ const followRestores = async () => {
 export const watchAvailability = () => {
   const client = mongoose.connection.getClient();
   let grace;
+  state.hasPrimary = true;
   const onTopology = ({ newDescription: { servers } }) => {
     const hasPrimary = [...servers.values()].some(({ isWritable }) => isWritable);
     if (hasPrimary === state.hasPrimary) return;
@@ -62,6 +63,7 @@ export const watchAvailability = () => {
   repeat(endAbandonedTransactions, TRANSACTION_CHECK_MS, stopping.signal);
   return () => {
     stopping.abort();
+    state.hasPrimary = false;
     client.off('topologyDescriptionChanged', onTopology);
     clearTimeout(grace);
   };

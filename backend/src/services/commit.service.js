@@ -3,9 +3,10 @@ import { Workspace } from '../models/accounts.model.js';
 import { announce } from './signals.service.js';
 import { writeChanges } from './stamping.service.js';
 import { Transaction } from './transaction.service.js';
+import { createTurns } from './turns.service.js';
 
 const DURABLE = { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority', journal: true } };
-const queues = new Map();
+const inTurn = createTurns();
 
 const transact = async (workspaceId, work) => {
   let written;
@@ -25,9 +26,4 @@ const transact = async (workspaceId, work) => {
 };
 
 /** Runs `work(tx)` in one durable transaction, after the workspace's earlier ones. It may run more than once. */
-export const commit = (workspaceId, work) => {
-  const outcome = (queues.get(workspaceId) ?? Promise.resolve()).then(() => transact(workspaceId, work));
-  const tail = outcome.catch(() => {}).then(() => queues.get(workspaceId) === tail && queues.delete(workspaceId));
-  queues.set(workspaceId, tail);
-  return outcome;
-};
+export const commit = (workspaceId, work) => inTurn(workspaceId, () => transact(workspaceId, work));

@@ -2,6 +2,7 @@ import { can, LIMITS, MINUTE_MS, Refusal } from '@field-service/rules';
 import { Piscina } from 'piscina';
 import { ImportProgress } from '../models/imports.model.js';
 import { RECORDS } from '../models/records.model.js';
+import { audit } from './audit.service.js';
 import { runOperations } from './operations.service.js';
 
 const PAGE_RECORDS = 2_000;
@@ -94,6 +95,8 @@ export const previewImport = async (member, file) => {
 export const importLocations = async (member, file, progressId) => {
   const reading = await inWorker('read', file);
   const firstPlan = await planFor(member, reading);
+  // Ahead of the saving, so that an import that is cut short is in the log too.
+  await audit(member, 'sites.import');
   const outcomes = new Map();
   let plan = firstPlan;
   while (!(await carryOut(member, plan, outcomes, progressId))) plan = await planFor(member, reading);

@@ -3,6 +3,7 @@ import mongoose from 'mongoose';
 import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateCounter } from '../models/accounts.model.js';
 import { digestOf } from './codes.service.js';
+import { createTurns } from './turns.service.js';
 
 const RATES = {
   accountGuesses: { points: 10, duration: 15 * 60 },
@@ -50,7 +51,7 @@ const judge = async (counters, attempt) => {
   }
 };
 
-const turns = new Map();
+const inTurn = createTurns();
 
 /**
  * Runs `attempt`, which checks a password or a code, unless too many were wrong for this `subject` or address.
@@ -59,8 +60,5 @@ const turns = new Map();
 export const limitGuesses = (address, subject, attempt) => {
   const key = digestOf(`${address} ${subject}`);
   const counters = Object.entries({ accountGuesses: key, addressGuesses: address });
-  const outcome = (turns.get(key) ?? Promise.resolve()).then(() => judge(counters, attempt));
-  const tail = outcome.catch(() => {}).then(() => turns.get(key) === tail && turns.delete(key));
-  turns.set(key, tail);
-  return outcome;
+  return inTurn(key, () => judge(counters, attempt));
 };

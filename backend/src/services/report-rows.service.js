@@ -1,10 +1,11 @@
 import { RECORDS } from '../models/records.model.js';
+import { sightOf } from './sight.service.js';
 
 const only = (...fields) => ({ _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) });
 
-/** Some fields of these records, by id. Deleted records are included, since their history is still reported. */
-export const lookUp = async (kind, workspace, ids, ...fields) => {
-  const query = { workspaceId: workspace.id, id: { $in: [...new Set(ids)].filter(Boolean) } };
+/** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
+export const lookUp = async (kind, member, ids, ...fields) => {
+  const query = { ...sightOf(member, kind), id: { $in: [...new Set(ids)].filter(Boolean) } };
   const records = await RECORDS[kind].collection.find(query, { projection: only('id', ...fields) }).toArray();
   return new Map(records.map((record) => [record.id, record]));
 };
@@ -41,17 +42,17 @@ const newestTasks = async (queries, limit) => {
  * So many of a selection's newest `visits` and `tasks`, each as `{at, location, region, user, outcome, task, note}`.
  * A visit also has its `id`.
  */
-export const rowsOf = async ({ workspace, ...queries }, limits) => {
+export const rowsOf = async ({ member, workspace, ...queries }, limits) => {
   const [visits, tasks, nameOf] = await Promise.all([
     limits.visits ? newestVisits(queries.visits, limits.visits) : [],
     limits.tasks ? newestTasks(queries.tasks, limits.tasks) : [],
     userNames(workspace),
   ]);
   const [sites, visitedFor] = await Promise.all([
-    lookUp('locations', workspace, pluck([...visits, ...tasks], 'locationId'), 'name', 'regionId'),
-    lookUp('tasks', workspace, pluck(visits, 'taskId'), 'title'),
+    lookUp('locations', member, pluck([...visits, ...tasks], 'locationId'), 'name', 'regionId'),
+    lookUp('tasks', member, pluck(visits, 'taskId'), 'title'),
   ]);
-  const regions = await lookUp('regions', workspace, pluck(sites.values(), 'regionId'), 'name');
+  const regions = await lookUp('regions', member, pluck(sites.values(), 'regionId'), 'name');
   const named = ({ id, at, locationId, userId, outcome, taskId, task = visitedFor.get(taskId)?.title ?? '', note }) => {
     const site = sites.get(locationId);
     const region = regions.get(site?.regionId)?.name ?? '';

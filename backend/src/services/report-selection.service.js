@@ -24,6 +24,7 @@ export const selectForReport = async (member, filter) => {
   });
   const tasksWhere = (condition) => narrowed('tasks', 'assigneeId', { deleted: false, ...condition });
   return {
+    member,
     workspace,
     filter,
     visits: narrowed('visits', 'userId', { at: range }),

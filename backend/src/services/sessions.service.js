@@ -34,9 +34,15 @@ const findSession = sharedLookup(
   ({ id }) => id,
 );
 
-export const openSession = async (userId, signingKey) => {
+/** Opens a session for a user who has given the password of `passwordHash`, and returns its token. */
+export const openSession = async ({ id: userId, passwordHash }, signingKey) => {
   const id = randomUUID();
   await Session.create({ id, userId, expiresAt: Date.now() + IDLE_MS });
+  // A password change that came meanwhile has ended the other sessions, and may have missed this one.
+  if (!(await User.exists({ id: userId, passwordHash }))) {
+    await Session.deleteOne({ id });
+    throw new Refusal('sign_in_failed');
+  }
   return jwt.sign({}, signingKey, { subject: userId, jwtid: id });
 };
 

@@ -8,6 +8,7 @@ export const sightOf = (actor, kind) => {
   const inWorkspace = { workspaceId: actor.workspaceId };
   if (kind === 'tasks') return { ...inWorkspace, ...scopeOf(actor, 'task.see') };
   if (kind === 'visits') return { ...inWorkspace, ...scopeOf(actor, 'visit.see') };
+  if (kind === 'notices') return { ...inWorkspace, memberId: actor.id };
   const followsTask = kind === 'notes' || kind === 'history';
   if (followsTask && !canForAll(actor, 'task.see'))
     return { ...inWorkspace, readerId: { $in: [actor.userId, EVERYONE] } };

@@ -9,8 +9,11 @@ import { isGone, withoutInternals } from './views.service.js';
 const CHILD_KINDS = ['notes', 'history'];
 const FEEDS = [...KINDS, 'departures', 'notices'];
 
+// Devices may have dropped a completed task, so one that is reopened enters their sight too.
 const sightChanged = (task, before) =>
-  task.assigneeId !== before.assigneeId || task.deleted || (before.completedAt && !task.completedAt);
+  task.assigneeId !== before.assigneeId ||
+  task.deleted ||
+  (before.completedAt && task.completedAt !== before.completedAt);
 
 /** A record with what the server adds to it. `json` is what the feed sends, made once instead of on every read. */
 const storedForm = (tx, kind, id) => {

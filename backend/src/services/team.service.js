@@ -1,9 +1,9 @@
 import { authorise, can, FOUNDER_ROLE, invalidField, isOpen, Refusal } from '@field-service/rules';
-import mongoose from 'mongoose';
 import { Invite, ResetCode, User } from '../models/accounts.model.js';
+import { Position } from '../models/positions.model.js';
 
 export const erasePosition = ({ workspaceId, id: memberId }, session) =>
-  mongoose.connection.collection('positions').deleteOne({ workspaceId, memberId }, { session });
+  Position.collection.deleteOne({ workspaceId, memberId }, { session });
 
 // The functions that take `tx` and are not async belong inside `tx.settle`.
 

@@ -14,13 +14,13 @@ const workers = new Piscina({
   resourceLimits: { maxYoungGenerationSizeMb: 128 },
 });
 
-const headingOf = async ({ workspace, filter: { from, to, regionId, userId } }) => ({
+const headingOf = async ({ member, workspace, filter: { from, to, regionId, userId } }) => ({
   workspace: workspace.name,
   zone: workspace.timeZone,
   from,
   to,
   region: regionId
-    ? ((await lookUp('regions', workspace, [regionId], 'name')).get(regionId)?.name ?? 'Unknown region')
+    ? ((await lookUp('regions', member, [regionId], 'name')).get(regionId)?.name ?? 'Unknown region')
     : 'All regions',
   user: userId ? (await userNames(workspace))(userId) : 'Everyone',
 });

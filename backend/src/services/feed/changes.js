@@ -8,7 +8,7 @@ const reading = new Map();
 
 const sourcesOf = (actor) => [
   ...KINDS.map((kind) => [RECORDS[kind].collection, sightOf(actor, kind)]),
-  [Notice.collection, { workspaceId: actor.workspaceId, memberId: actor.id }],
+  [Notice.collection, sightOf(actor, 'notices')],
   ...(canForAll(actor, 'task.see')
     ? []
     : [[Departure.collection, { workspaceId: actor.workspaceId, readerId: actor.userId }]]),

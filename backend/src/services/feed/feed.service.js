@@ -27,7 +27,7 @@ export const readFeed = async (actor, cursor, wasHeld) => {
   const place = known ?? { position: workspace.counter, first: { step: 0, after: 0 } };
 
   const reading = place.first
-    ? readFirstSync(actor, reader + place.position, place.first)
+    ? readFirstSync(actor, reader, place.position, place.first)
     : readChanges(actor, workspace, place.position, wasHeld);
   const { page, next: first, position = place.position } = await reading;
   const fields = {
