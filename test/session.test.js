@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as Keychain from 'react-native-keychain';
 import { http } from '../src/services/http';
-import { signOut } from '../src/services/session';
+import { admit, signOut } from '../src/services/session';
+import { storage } from '../src/services/storage';
+import { useRecords } from '../src/stores/records.store';
 import { useSession } from '../src/stores/session.store';
-import { closeApp, newAdmin, openApp, openAppAs, setFault, signIn, tap } from './support/app';
+import { closeApp, newAccount, newAdmin, openApp, openAppAs, setFault, signIn, tap } from './support/app';
 
 test('a signed-in user opens the app with no connection', async () => {
   await openAppAs(await newAdmin());
@@ -39,4 +42,24 @@ test('a sign-out that did not reach the server is sent again', async () => {
   await signIn(admin);
   await screen.findByLabelText('Settings tab');
   await waitFor(() => expect(http.get('/me', asBefore)).rejects.toThrow('Your session has ended'), { interval: 200 });
+});
+
+test('a workspace whose creation was answered into a dead signal opens on the next try', async () => {
+  openApp();
+  await signIn(await newAccount('Founder'));
+  await waitFor(() => expect(useSession.getState().user).toBeTruthy());
+  await setFault({ match: 'POST /api/workspaces', dropReply: true, times: 1 });
+  const create = () => admit('/workspaces', { name: 'North Grid' });
+  await expect(create()).rejects.toThrow('Cannot reach the server');
+  await create();
+  expect(await screen.findByLabelText('Settings tab')).toBeTruthy();
+});
+
+test('signing out erases the records even if the keychain fails', async () => {
+  await openAppAs(await newAdmin());
+  const cached = async () => (await storage.keys()).filter((key) => key.startsWith('cache|'));
+  await waitFor(async () => expect(await cached()).not.toEqual([]));
+  jest.spyOn(Keychain, 'resetGenericPassword').mockRejectedValueOnce(new Error('The keychain is locked.'));
+  await signOut();
+  expect([await cached(), useRecords.getState().records.all('members')]).toEqual([[], []]);
 });

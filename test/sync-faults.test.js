@@ -209,3 +209,47 @@ test('a device drops a task that has aged out, with its notes', async () => {
   expect(['tasks', 'notes', 'history'].flatMap(device.all)).toEqual([]);
   expect(device.all('locations')).toHaveLength(1);
 });
+
+test('a refusal on a full device evicts the cache to be parked, and the queue goes on', async () => {
+  const device = await online(admin);
+  device.offline = true;
+  await device.submit('task.update', { id: task.id, title: 'Mend' });
+  await device.submit('visit.create', { locationId: site.id, outcome: 'done' });
+  await admin.api('delete', `/tasks/${task.id}`);
+  Object.assign(device, {
+    capacity: [...device.disk.values()].join('').length,
+    blocks: (method) => method === 'get',
+    offline: false,
+  });
+  await device.until(({ waiting }) => waiting.every(({ sent }) => sent));
+  expect(device.state().parked).toMatchObject([{ op: 'task.update' }]);
+});
+
+test('a retried visit keeps its time behind newer work', async () => {
+  const device = await online(admin);
+  const { id: locationId } = await device.submit('location.create', { name: 'New Yard', ...PLACE });
+  await device.caughtUp();
+  device.offline = true;
+  const visitedAt = toInstant(Date.now() - DAY_MS);
+  const parts = [{ payload: { id: randomUUID(), locationId, outcome: 'done' } }];
+  await device.submit('location.update', { id: locationId, notes: 'Dog' });
+  await device.replica.retry({ id: 'parked', op: 'visit.create', parts, createdAt: visitedAt, seenAt: visitedAt });
+  await device.caughtUp();
+  expect(Date.parse((await listOf(admin, '/visits'))[0].at) - Date.parse(visitedAt)).toBeLessThan(60_000);
+});
+
+test('a device with a slow clock lets an editor complete a task that it knows was handed on', async () => {
+  const editor = await newMember(admin, 'editor');
+  for (const { user } of [editor, admin]) await admin.api('patch', `/tasks/${task.id}`, { assigneeId: user.id });
+  await admin.api('post', `/tasks/${task.id}/status`, { status: 'active' });
+  const device = await online(editor);
+  const { now } = Date;
+  const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => now() - DAY_MS);
+  try {
+    await device.submit('task.status', { id: task.id, status: 'completed' });
+    await device.until(({ waiting }) => !waiting.length);
+  } finally {
+    slowClock.mockRestore();
+  }
+  expect((await admin.api('get', `/tasks/${task.id}`)).status).toBe('completed');
+});

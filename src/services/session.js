@@ -84,7 +84,8 @@ export const leave = () =>
   inTurn(async () => {
     const { serverUrl, token } = useSession.getState();
     useSession.setState(SIGNED_OUT);
-    await clearCredentials(serverUrl, token);
+    // The records go even if the keychain refuses: its token is not used without the stored account.
+    await clearCredentials(serverUrl, token).catch(() => {});
     await closeWorkspace(true);
     usePosition.setState({ point: null });
     await forgetMapChoices();
@@ -113,7 +114,12 @@ export const signOut = async () => {
 };
 
 /** Signs in, registers, or creates or joins a workspace. */
-export const admit = (url, data, choices) => adoptAnswer({ method: 'post', url, data }, choices);
+export const admit = (url, data, choices) =>
+  adoptAnswer({ method: 'post', url, data }, choices).catch((error) => {
+    // An earlier try succeeded and its answer was lost, or another device got there first.
+    if (error.code === 'already_member') return refreshAccount();
+    throw error;
+  });
 
 export const chooseServer = async (serverUrl) => {
   // One server's tokens are never shown to another.

@@ -15,9 +15,11 @@ export const createLocalCopy = (store, newId, member) => {
   const { records } = store.getState();
   const touched = new Set();
 
-  const outcomeOf = ({ op, payload, createdAt }) => {
+  const outcomeOf = ({ op, payload, createdAt, seenAt }) => {
     const actor = records.get('members', member.id) ?? member;
-    return decide({ op, payload, at: createdAt }, { actor, records, now: nowInstant(), newId });
+    // As on the server, a slow clock cannot date work before the last sync.
+    const at = seenAt > createdAt ? seenAt : createdAt;
+    return decide({ op, payload, at }, { actor, records, now: nowInstant(), newId });
   };
 
   const layOver = (entry) =>

@@ -24,8 +24,11 @@ const readable = (texts) =>
     }
   });
 
-/** Unsent and refused work, one key per entry so that no write can damage another. `mirror` holds a second copy. */
-export const createOutbox = (storage, mirror, prefix) => ({
+/**
+ * Unsent and refused work, one key per entry so that no write can damage another. `mirror` holds a second copy, and
+ * `makeRoom` is called when an entry does not fit.
+ */
+export const createOutbox = ({ storage, mirror, makeRoom }, prefix) => ({
   async load() {
     const stored = readable(await storage.read(await keysUnder(storage, prefix)));
     const mirrored = readable((await mirror?.readAll().catch(() => [])) ?? []).filter(({ owner }) => owner === prefix);
@@ -35,7 +38,8 @@ export const createOutbox = (storage, mirror, prefix) => ({
 
   async save(entry) {
     const text = JSON.stringify({ ...entry, format: FORMAT, owner: prefix });
-    await storage.write([[prefix + entry.id, text]]);
+    const write = () => storage.write([[prefix + entry.id, text]]);
+    await write().catch(() => makeRoom().then(write));
     await mirror?.write(entry.id, text).catch(() => {});
   },
 

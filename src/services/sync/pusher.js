@@ -8,6 +8,8 @@ const TIMEOUT_MS = 60_000;
 const takeBatch = (items) => {
   let [count, size] = [0, 0];
   while (count < Math.min(items.length, LIMITS.batchItems) && size < BATCH_CHARACTERS) {
+    // The server dates no item before the one ahead of it, so older work that is being retried starts a new batch.
+    if (items[count].seenAt < items[count - 1]?.seenAt) break;
     size += JSON.stringify(items[count++]).length;
   }
   return items.splice(0, count);

@@ -20,7 +20,7 @@ export const openReplica = async ({ server, storage, mirror, newId, ...given }) 
   const { member, store } = given;
   const scope = `${server}|${member.workspaceId}|${member.userId}|`;
   const cache = createCache(storage, `cache|${scope}`);
-  const outbox = createOutbox(storage, mirror, `outbox|${scope}`);
+  const outbox = createOutbox({ storage, mirror, makeRoom: cache.evict }, `outbox|${scope}`);
   const copy = createLocalCopy(store, newId, member);
   const closer = new AbortController();
   const known = new Set();
@@ -60,7 +60,7 @@ export const openReplica = async ({ server, storage, mirror, newId, ...given }) 
     entry.subject = subjectOf(entry.op, outcomes[0].record, copy.records);
     known.add(entry.id);
     try {
-      await outbox.save(entry).catch(() => cache.evict().then(() => outbox.save(entry)));
+      await outbox.save(entry);
     } catch {
       throw new Error(STORAGE_FULL);
     }
