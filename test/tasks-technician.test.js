@@ -90,7 +90,7 @@ test('a first sync that fails says so, and the tasks follow when it works', asyn
   await assign('Inspect');
   await setFault({ match: 'GET /api/sync', dropReply: true });
   await openTasksAs(viewer);
-  await screen.findByText('Tasks have not loaded');
+  await screen.findByText('Your workspace has not loaded');
   await setFault({});
   expect(await screen.findByLabelText('Start Inspect')).toBeTruthy();
 });

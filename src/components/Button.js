@@ -33,7 +33,7 @@ const Button = ({ title, icon, iconOnly, look = 'main', busy, disabled, style, .
 
 const styles = StyleSheet.create({
   button: { ...surfaces.row, justifyContent: 'center', borderRadius: radii.card, borderWidth: 1 },
-  wide: { minHeight: sizes.control, paddingHorizontal: space.gutter },
+  wide: { minHeight: sizes.control, paddingHorizontal: space.gutter, paddingVertical: space.tight },
   title: { flexShrink: 1 },
 });
 

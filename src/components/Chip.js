@@ -4,13 +4,13 @@ import Icon from './Icon';
 import Text from './Text';
 import Touch from './Touch';
 
-const Chip = ({ title, icon, selected = false, ...props }) => {
+const Chip = ({ title, icon, selected = false, role = 'checkbox', ...props }) => {
   const ink = selected ? colours.onCream : colours.cream;
   return (
     <Touch
       label={title}
-      role="checkbox"
-      aria-checked={selected}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, selected && styles.selected]}
       {...props}
     >

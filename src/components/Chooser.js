@@ -27,7 +27,7 @@ const Chooser = ({ title, options, value, onChoose, onClose }) => {
     </Touch>
   );
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog fill title={title} onClose={onClose}>
       {options.length > 7 && <SearchBox label="Search" value={search} onChange={setSearch} />}
       <FlatList
         data={options.filter((_, index) => texts[index].includes(wanted))}

@@ -39,6 +39,7 @@ const DateTimeInput = ({ label, value, suggestion, zone, onChange }) => {
 
 const style = {
   ...type.body,
+  outlineColor: colours.active,
   boxSizing: 'border-box',
   flexGrow: 1,
   minHeight: sizes.control,

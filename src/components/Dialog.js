@@ -1,30 +1,51 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { colours, space, surfaces } from '../theme';
+import { useState } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { colours, surfaces } from '../theme';
 import Button from './Button';
-import Row from './Row';
+import Header from './Header';
 import Text from './Text';
 
-/** A centred dialog, shown for as long as it is rendered. */
-const Dialog = ({ title, onClose, children }) => (
-  <Modal transparent onRequestClose={onClose} aria-label={title}>
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View style={styles.dialog}>
-        <Row>
-          <Text kind="section" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          <Button title="Close" icon="close" iconOnly look="link" onPress={onClose} />
-        </Row>
-        {children}
-      </View>
-    </KeyboardAvoidingView>
-  </Modal>
-);
+/**
+ * A centred dialog, shown for as long as it is rendered. Its body scrolls, unless it is a list that will `fill` it.
+ * While `unsaved` it asks before closing.
+ */
+const Dialog = ({ title, fill, unsaved, onClose, children }) => {
+  const [asking, setAsking] = useState(false);
+  const close = () => (unsaved ? setAsking(!asking) : onClose());
+  // A phone shows one dialog at a time, so the question takes the form's place.
+  const body = asking ? (
+    <>
+      <Text kind="secondary" role="alert">
+        What you entered has not been saved.
+      </Text>
+      <Button title="Discard" look="danger" onPress={onClose} />
+      <Button title="Keep editing" look="secondary" onPress={close} />
+    </>
+  ) : (
+    children
+  );
+  return (
+    <Modal transparent onRequestClose={close} aria-label={title}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={styles.dialog}>
+          <Header title={title} onClose={close} />
+          {fill ? (
+            <View style={[surfaces.list, styles.shrinks]}>{body}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.list}>
+              {body}
+            </ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colours.scrim },
-  dialog: { ...surfaces.card, width: '92%', maxWidth: 480, maxHeight: '85%', padding: space.dialog, gap: space.gap },
-  title: { flex: 1 },
+  dialog: { ...surfaces.card, borderColor: colours.controlEdge, width: '92%', maxWidth: 480, maxHeight: '85%' },
+  shrinks: { flexShrink: 1 },
 });
 
 export default Dialog;

@@ -22,7 +22,14 @@ const EmptyState = ({ icon, title, titleKind = 'section', hint, children }) => (
 );
 
 const styles = StyleSheet.create({
-  state: { padding: space.dialog, gap: space.gap, width: '100%', maxWidth: 420, alignSelf: 'center' },
+  state: {
+    padding: space.gutter,
+    paddingTop: 2 * space.gutter,
+    gap: space.gap,
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+  },
   medallion: {
     width: 96,
     height: 96,

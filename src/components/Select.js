@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colours, radii, sizes, space, surfaces } from '../theme';
+import { StyleSheet } from 'react-native';
+import { sizes, space, surfaces } from '../theme';
 import Chip from './Chip';
 import Chooser from './Chooser';
 import Icon from './Icon';
+import Labelled from './Labelled';
 import Text from './Text';
 import Touch from './Touch';
 
@@ -33,36 +34,27 @@ const Select = ({ label, options, value, onChange, error, chip, Picker = Chooser
     );
   }
   return (
-    <View style={styles.field}>
-      <Text kind="secondary">{label}</Text>
+    <Labelled label={label} error={error}>
       <Touch label={label} accessibilityHint={chosen} style={styles.box} onPress={() => setOpen(true)}>
         <Text numberOfLines={2} style={styles.value}>
           {chosen ?? 'Choose…'}
         </Text>
         <Icon name="chevron-down" />
       </Touch>
-      {error ? (
-        <Text kind="secondary" role="alert" colour={colours.danger}>
-          {error}
-        </Text>
-      ) : null}
       {chooser}
-    </View>
+    </Labelled>
   );
 };
 
 const styles = StyleSheet.create({
-  field: { gap: space.tight },
   box: {
     ...surfaces.row,
+    ...surfaces.input,
     minHeight: sizes.control,
     paddingHorizontal: 12,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colours.inputEdge,
-    backgroundColor: colours.edge,
+    paddingVertical: space.tight,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });
 
 export default Select;

@@ -2,17 +2,16 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, space, surfaces } from '../theme';
-import Button from './Button';
-import Row from './Row';
-import Text from './Text';
+import BottomBar from './BottomBar';
+import Header from './Header';
 
-const SNAP_POINTS = ['92%'];
+const SNAP_POINTS = ['100%'];
 
-const Handle = () => <View style={styles.handle} />;
+const Handle = () => <View style={styles.handle} hitSlop={space.dialog} />;
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 
-/** A screen that is a bottom sheet. It can be pulled down to close unless it is `held`. */
-const Sheet = ({ title, held, onClose, children }) => {
+/** A screen that is a bottom sheet, laid out as a Page is. It can be pulled down to close unless it is `held`. */
+const Sheet = ({ title, held, footer, onClose, children }) => {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={styles.page}>
@@ -30,17 +29,13 @@ const Sheet = ({ title, held, onClose, children }) => {
         backgroundComponent={Background}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: bottom + space.gutter }]}>
-            <Row>
-              <Text kind="title" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <Button title="Close" icon="close" iconOnly look="secondary" onPress={onClose} />
-            </Row>
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        <View style={[styles.body, { paddingBottom: bottom }]}>
+          <Header title={title} onClose={onClose} />
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={surfaces.content}>{children}</View>
+          </BottomSheetScrollView>
+          {footer ? <BottomBar>{footer}</BottomBar> : null}
+        </View>
       </BottomSheet>
     </View>
   );
@@ -54,11 +49,10 @@ const styles = StyleSheet.create({
     width: 40,
     height: 4,
     borderRadius: 2,
-    margin: space.gutter,
+    marginTop: space.tight,
     backgroundColor: colours.inputEdge,
   },
-  content: { ...surfaces.column, paddingHorizontal: space.gutter, gap: space.gutter },
-  title: { flex: 1 },
+  body: { flex: 1 },
 });
 
 export default Sheet;

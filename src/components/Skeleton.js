@@ -10,7 +10,7 @@ const Skeleton = ({ rows = 4 }) => (
 );
 
 const styles = StyleSheet.create({
-  rows: { gap: space.gap, padding: space.gutter },
+  rows: { gap: space.gap },
   row: { ...surfaces.card, height: 72 },
 });
 

@@ -15,6 +15,7 @@ export const useServerForm = (schema, defaultValues, action) => {
     control: form.control,
     submit,
     busy: form.formState.isSubmitting,
+    unsaved: form.formState.isDirty && !form.formState.isSubmitting,
     problem: form.formState.errors.root?.message,
   };
 };

@@ -39,10 +39,18 @@ export const type = {
 
 export const space = { tight: 5, gap: 10, gutter: 15, dialog: 20 };
 export const radii = { card: 15, tile: 10, field: 8, badge: 4 };
-export const sizes = { target: 44, control: 50, column: 720, wide: 900 };
+export const sizes = { target: 44, control: 50, form: 440, header: 65, column: 720, wide: 900 };
+
+const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
 
 export const surfaces = {
   card: { backgroundColor: colours.card, borderRadius: radii.card, borderWidth: 1, borderColor: colours.edge },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
-  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  column,
+  content: { ...column, padding: space.gutter, gap: space.gutter },
+  list: { ...column, padding: space.gutter, gap: space.gap },
+  input: { borderRadius: radii.field, borderWidth: 1, borderColor: colours.inputEdge, backgroundColor: colours.edge },
+  /** The focus ring goes round an input's whole box, so the input inside it is `unringed`. */
+  ringed: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1, outlineColor: colours.active },
+  unringed: { outlineStyle: 'solid', outlineWidth: 0 },
 };

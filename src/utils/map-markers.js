@@ -108,18 +108,44 @@ const middleOf = (group, west) =>
     ? eastOf(west, group.x)
     : group.parts.reduce((sum, part) => sum + middleOf(part, west) * part.count, 0) / group.count;
 
-/** One cluster for each region, at the middle of its sites in view. Past the limit, the smallest share a cluster. */
+// The places that a region's cluster tries, nearest first, in spacings from its own: twelve on each of five rings.
+const SIDESTEPS = [0.4, 0.7, 1.05, 1.5, 2.1].flatMap((radius) =>
+  Array.from({ length: 12 }, (_, hour) => [
+    radius * Math.sin((hour * Math.PI) / 6),
+    radius * Math.cos((hour * Math.PI) / 6),
+  ]),
+);
+
+/** Moves each cell that would touch a fuller one to the nearest free place in view, if one is close by. */
+const steppedAside = (cells, { west, east, bottom, top }, spacing) => {
+  const placed = [];
+  const isFree = ({ x, y }) => placed.every((other) => Math.hypot(other.x - x, other.y - y) > spacing);
+  const isInView = ({ x, y }) => x >= west && x <= east && y >= bottom && y <= top;
+  return cells.map((cell) => {
+    if (placed.length === MAX_MARKERS) return cell;
+    const place = isFree(cell)
+      ? cell
+      : SIDESTEPS.map(([across, up]) => ({ ...cell, x: cell.x + across * spacing, y: cell.y + up * spacing })).find(
+          (one) => isInView(one) && isFree(one),
+        );
+    if (place) placed.push(place);
+    return place ?? cell;
+  });
+};
+
+/** One cluster for each region, at or beside the middle of its sites in view. Those with no room share a cluster. */
 export const clusterRegions = (group, regions, viewport) => {
   const known = new Map(regions.map((region) => [region.id, region]));
-  const clusters = Array.from(splitByRegion(partsInView(group, viewport)), ([key, members]) => ({
+  const spacing = SPACING_PX / viewport.scale;
+  const cells = Array.from(splitByRegion(partsInView(group, viewport)), ([key, members]) => ({
     key,
     group: members,
-    region: known.get(key) ?? NO_REGION,
+    x: middleOf(members, viewport.west),
+    y: members.y,
   })).sort(largestFirst);
-  if (clusters.length > MAX_MARKERS) {
-    clusters.push({ key: 'others', group: groupOf(clusters.splice(MAX_MARKERS - 1).map((one) => one.group)) });
-  }
-  return clusters.map((one) => markerOf({ ...one, x: middleOf(one.group, viewport.west), y: one.group.y }));
+  return spacedOut(steppedAside(cells, viewport, spacing), spacing).map(({ parts, ...at }) =>
+    markerOf({ ...at, group: joined(parts), region: parts.length > 1 ? undefined : (known.get(at.key) ?? NO_REGION) }),
+  );
 };
 
 /** A few points that span the group. A wide group gives its parts' corners, which show the short way round the globe. */

@@ -26,12 +26,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
-    columnGap: space.tight,
+
     paddingVertical: space.tight,
     backgroundColor: colours.card,
   },
   entry: { flexDirection: 'row', alignItems: 'center' },
-  pin: { width: 20, height: 20 },
+  pin: { width: 18, height: 18 },
 });
 
 export default MapLegend;

@@ -1,12 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import Notice from '../../components/Notice';
+import Failure from '../../components/Failure';
+import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
 import { http } from '../../services/http';
+import { space } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import AdminPage from './AdminPage';
 
@@ -30,10 +34,13 @@ const Entry = ({ entry: { actorId, action, details, at } }) => {
   const actor = useNameOf(actorId) ?? 'Someone';
   const subject = useNameOf(details.userId) ?? 'someone';
   return (
-    <Card>
-      <Text>{`${actor} ${DEEDS[action]?.({ ...details, subject }) ?? action}`}</Text>
-      <Text kind="caption">{formatWhen(at, zone)}</Text>
-    </Card>
+    <Row style={styles.entry}>
+      <Avatar name={actor} />
+      <View style={styles.words}>
+        <Text>{`${actor} ${DEEDS[action]?.({ ...details, subject }) ?? action}`}</Text>
+        <Text kind="caption">{formatWhen(at, zone)}</Text>
+      </View>
+    </Row>
   );
 };
 
@@ -51,16 +58,24 @@ const AuditScreen = () => {
       {entries?.length === 0 && (
         <EmptyState icon="document-text-outline" title="Nothing yet" hint="Changes to the team will be listed here." />
       )}
-      {entries?.map((entry) => (
-        <Entry key={entry.id} entry={entry} />
-      ))}
-      <Notice>{log.error?.message}</Notice>
-      {log.isError && <Button title="Try again" look="secondary" onPress={() => log.refetch()} />}
+      {entries?.length > 0 && (
+        <Card>
+          {entries.map((entry) => (
+            <Entry key={entry.id} entry={entry} />
+          ))}
+        </Card>
+      )}
+      <Failure error={log.error} onRetry={log.refetch} />
       {log.hasNextPage && (
         <Button title="Show older" look="secondary" busy={log.isFetching} onPress={() => log.fetchNextPage()} />
       )}
     </AdminPage>
   );
 };
+
+const styles = StyleSheet.create({
+  entry: { alignItems: 'flex-start', paddingVertical: space.tight },
+  words: { flex: 1, minWidth: 0 },
+});
 
 export default AuditScreen;

@@ -2,17 +2,20 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Failure from '../../components/Failure';
 import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useAll, useZone } from '../../hooks/useLocal';
 import { http } from '../../services/http';
+import { useSession } from '../../stores/session.store';
 import { formatWhen, ROLE_LABELS } from '../../utils/format';
 import CodeRow from './CodeRow';
 import RolePicker from './RolePicker';
 
 const InvitesCard = () => {
   const zone = useZone();
+  const server = useSession(({ serverUrl }) => serverUrl);
   const [role, setRole] = useState('viewer');
   // Someone joining uses up a code, so the list is read again when the headcount changes.
   const headcount = useAll('members').filter(({ removedAt }) => !removedAt).length;
@@ -24,14 +27,14 @@ const InvitesCard = () => {
 
   return (
     <Card title="Invite someone">
-      <RolePicker value={role} onChange={setRole} />
+      <RolePicker label="Their role" value={role} onChange={setRole} />
       <Button
         title="Create invite code"
         busy={change.isPending}
         onPress={() => change.mutate(() => http.post('/invites', { role }))}
       />
-      <Notice>{(change.error ?? invites.error)?.message}</Notice>
-      {invites.isError && <Button title="Try again" look="secondary" onPress={() => invites.refetch()} />}
+      <Notice>{!invites.error && change.error?.message}</Notice>
+      <Failure error={invites.error} onRetry={invites.refetch} />
       {invites.isPending && <Skeleton rows={1} />}
       {invites.data?.length === 0 && <Text kind="secondary">No unused codes. Each works once, for 7 days.</Text>}
       {invites.data?.map(({ code, role: granted, expiresAt }) => (
@@ -40,7 +43,7 @@ const InvitesCard = () => {
           code={code}
           testID="invite-code"
           detail={`${ROLE_LABELS[granted]} · until ${formatWhen(expiresAt, zone)}`}
-          message={`Create an account in Field Service, then join our workspace with the code ${code}.`}
+          message={`Create an account in Field Service at ${server}, then join our workspace with the code ${code}.`}
         >
           <Button
             title={`Revoke ${code}`}

@@ -1,10 +1,12 @@
-import { can, counted } from '@field-service/rules';
+import { can } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import Fact from '../../components/Fact';
 import Notice from '../../components/Notice';
+import Person from '../../components/Person';
 import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
 import { http } from '../../services/http';
@@ -14,7 +16,7 @@ import AdminPage from './AdminPage';
 import CodeRow from './CodeRow';
 import RemovalCard from './RemovalCard';
 import RolePicker from './RolePicker';
-import { useTeam } from './useTeam';
+import { standingOf, useTeam } from './useTeam';
 
 const RoleCard = ({ member }) => {
   const [role, setRole] = useState(member.role);
@@ -24,9 +26,15 @@ const RoleCard = ({ member }) => {
   });
   return (
     <Card title="Role">
-      <RolePicker value={role} onChange={setRole} />
+      <RolePicker label="What they may do" value={role} onChange={setRole} />
       <Notice>{save.error?.message}</Notice>
-      <Button title="Change role" disabled={role === member.role} busy={save.isPending} onPress={() => save.mutate()} />
+      <Button
+        title="Change role"
+        look={role === member.role ? 'secondary' : 'main'}
+        disabled={role === member.role}
+        busy={save.isPending}
+        onPress={() => save.mutate()}
+      />
     </Card>
   );
 };
@@ -63,11 +71,17 @@ const MemberScreen = ({ navigation, route }) => {
     );
   }
   return (
-    <AdminPage title={member.name}>
+    <AdminPage title="Member">
       <Card>
-        <Text selectable>{member.email}</Text>
-        {member.phone ? <Text selectable>{member.phone}</Text> : null}
-        <Text kind="secondary">{counted(member.openTasks, 'open task')}</Text>
+        <Person name={member.name} detail={standingOf(member)} />
+        <Fact icon="mail-outline" kind="body" selectable>
+          {member.email}
+        </Fact>
+        {member.phone ? (
+          <Fact icon="call-outline" kind="body" selectable>
+            {member.phone}
+          </Fact>
+        ) : null}
       </Card>
       <RoleCard key={member.role} member={member} />
       {!can(member, 'team.manage') && <ResetCard member={member} />}

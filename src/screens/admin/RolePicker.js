@@ -1,5 +1,4 @@
-import Chip from '../../components/Chip';
-import Row from '../../components/Row';
+import ChipField from '../../components/ChipField';
 import Text from '../../components/Text';
 import { ROLE_LABELS } from '../../utils/format';
 
@@ -9,15 +8,12 @@ const SUMMARIES = {
   admin: 'Also manages the team and regions, and deletes sites.',
 };
 
-const RolePicker = ({ value, onChange }) => (
-  <>
-    <Row wrap>
-      {Object.keys(SUMMARIES).map((role) => (
-        <Chip key={role} title={ROLE_LABELS[role]} selected={role === value} onPress={() => onChange(role)} />
-      ))}
-    </Row>
-    <Text kind="secondary">{SUMMARIES[value]}</Text>
-  </>
+const CHOICES = Object.keys(SUMMARIES).map((value) => ({ value, title: ROLE_LABELS[value] }));
+
+const RolePicker = (props) => (
+  <ChipField choices={CHOICES} {...props}>
+    <Text kind="secondary">{SUMMARIES[props.value]}</Text>
+  </ChipField>
 );
 
 export default RolePicker;

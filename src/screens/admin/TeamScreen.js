@@ -1,30 +1,12 @@
 import { counted } from '@field-service/rules';
-import { StyleSheet, View } from 'react-native';
+import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import Skeleton from '../../components/Skeleton';
-import Text from '../../components/Text';
-import Touch from '../../components/Touch';
+import MenuRow from '../../components/MenuRow';
 import { useReady } from '../../hooks/useLocal';
-import { surfaces } from '../../theme';
-import { ROLE_LABELS } from '../../utils/format';
+import FirstSync from '../shared/FirstSync';
 import AdminPage from './AdminPage';
 import InvitesCard from './InvitesCard';
-import { useTeam } from './useTeam';
-
-const MemberRow = ({ member: { name, role, openTasks }, onPress }) => {
-  const standing = `${ROLE_LABELS[role]} · ${counted(openTasks, 'open task')}`;
-  return (
-    <Touch label={name} accessibilityHint={standing} style={surfaces.row} onPress={onPress}>
-      <Icon name="person-circle" size={36} />
-      <View style={styles.words}>
-        <Text kind="strong">{name}</Text>
-        <Text kind="secondary">{standing}</Text>
-      </View>
-      <Icon name="chevron-forward" />
-    </Touch>
-  );
-};
+import { standingOf, useTeam } from './useTeam';
 
 const TeamScreen = ({ navigation }) => {
   const team = useTeam();
@@ -35,20 +17,21 @@ const TeamScreen = ({ navigation }) => {
       {ready ? (
         <Card title={counted(team.length, 'member')}>
           {team.map((member) => (
-            <MemberRow
+            <MenuRow
               key={member.id}
-              member={member}
+              title={member.name}
+              detail={standingOf(member)}
               onPress={() => navigation.navigate('Member', { id: member.id })}
-            />
+            >
+              <Avatar name={member.name} />
+            </MenuRow>
           ))}
         </Card>
       ) : (
-        <Skeleton />
+        <FirstSync />
       )}
     </AdminPage>
   );
 };
-
-const styles = StyleSheet.create({ words: { flex: 1 } });
 
 export default TeamScreen;

@@ -1,14 +1,44 @@
 import { workspaceSchema } from '@field-service/rules';
+import { useController } from 'react-hook-form';
 import Field from '../../components/Field';
+import FormPage from '../../components/FormPage';
+import Select from '../../components/Select';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { http } from '../../services/http';
 import { tell } from '../../services/toast';
 import { useSession } from '../../stores/session.store';
-import FormPage from '../settings/FormPage';
+
+// Hermes cannot list the zones, so on a phone the name is typed.
+const ZoneField = ({ control }) => {
+  const { field, fieldState } = useController({ control, name: 'timeZone' });
+  if (!Intl.supportedValuesOf) {
+    return (
+      <Field
+        control={control}
+        name="timeZone"
+        label="Time zone"
+        placeholder="Europe/London"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    );
+  }
+  const zones = new Set([field.value, 'UTC', ...Intl.supportedValuesOf('timeZone')]);
+  const options = [...zones].map((value) => ({ value, title: value.replace(/_/g, ' ') }));
+  return (
+    <Select
+      label="Time zone"
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+};
 
 const WorkspaceScreen = ({ navigation }) => {
-  const { name, timeZone } = useSession(({ workspace }) => workspace) ?? {};
+  const { name, timeZone = 'UTC' } = useSession(({ workspace }) => workspace) ?? {};
   const form = useServerForm(workspaceSchema, { name, timeZone }, async (changes) => {
     await http.patch('/workspaces/current', changes);
     tell('Workspace saved');
@@ -17,8 +47,8 @@ const WorkspaceScreen = ({ navigation }) => {
   return (
     <FormPage title="Workspace" action="Save workspace" form={form}>
       <Field control={form.control} name="name" label="Workspace name" />
-      <Field control={form.control} name="timeZone" label="Time zone" autoCapitalize="none" autoCorrect={false} />
-      <Text kind="secondary">Everyone sees due times and reports in this zone, such as Europe/London.</Text>
+      <ZoneField control={form.control} />
+      <Text kind="secondary">Everyone sees due times and reports in this zone.</Text>
     </FormPage>
   );
 };

@@ -1,6 +1,8 @@
-import { isOpen } from '@field-service/rules';
+import { counted, isOpen } from '@field-service/rules';
 import { useLocal } from '../../hooks/useLocal';
-import { byName } from '../../utils/format';
+import { byName, ROLE_LABELS } from '../../utils/format';
+
+export const standingOf = ({ role, openTasks }) => `${ROLE_LABELS[role]} · ${counted(openTasks, 'open task')}`;
 
 /** The present members by name, each with their number of `openTasks`. */
 export const useTeam = () =>

@@ -1,6 +1,6 @@
 import { registerSchema } from '@field-service/rules';
 import Field from '../../components/Field';
-import FormPage from '../settings/FormPage';
+import FormPage from '../../components/FormPage';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import KeepField from './KeepField';
 import ServerField from './ServerField';

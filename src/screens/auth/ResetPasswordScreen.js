@@ -1,11 +1,11 @@
 import { passwordResetSchema } from '@field-service/rules';
 import Field from '../../components/Field';
+import FormPage from '../../components/FormPage';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { http } from '../../services/http';
 import { admit, chooseServer } from '../../services/session';
 import { useSession } from '../../stores/session.store';
-import FormPage from '../settings/FormPage';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import ServerField, { serverSchema } from './ServerField';
 
@@ -32,7 +32,7 @@ const ResetPasswordScreen = () => {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Field control={control} {...NEW_PASSWORD_INPUT} label="New password" />
+      <Field control={control} {...NEW_PASSWORD_INPUT} label="New password" onSubmitEditing={form.submit} />
     </FormPage>
   );
 };

@@ -12,7 +12,7 @@ import { useAccountForm } from './useAccountForm';
 const SignInScreen = ({ navigation }) => {
   const { control, submit, busy, problem } = useAccountForm('/auth/sign-in', signInSchema, { email: '', password: '' });
   return (
-    <Page>
+    <Page narrow>
       <EmptyState
         icon="location"
         title="Welcome"

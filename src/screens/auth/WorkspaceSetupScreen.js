@@ -17,12 +17,12 @@ const Choice = ({ title, hint, action, form, ...field }) => (
   </Card>
 );
 
-const WorkspaceSetupScreen = () => {
+const WorkspaceSetupScreen = ({ navigation }) => {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const create = useServerForm(workspaceSchema, { name: '' }, ({ name }) => admit('/workspaces', { name, timeZone }));
   const join = useServerForm(joinSchema, { code: '' }, (body) => admit('/workspaces/join', body));
   return (
-    <Page title="Your workspace">
+    <Page narrow title="Your workspace">
       <Choice
         title="Start a new one"
         hint="You become its admin, and can invite your crew."
@@ -42,6 +42,7 @@ const WorkspaceSetupScreen = () => {
         autoCorrect={false}
       />
       <Button title="Sign out" look="link" onPress={signOut} />
+      <Button title="Delete my account" look="link" onPress={() => navigation.navigate('DeleteAccount')} />
     </Page>
   );
 };

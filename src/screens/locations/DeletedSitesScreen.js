@@ -9,11 +9,11 @@ import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useCan, useLocal, useReady } from '../../hooks/useLocal';
-import { space, surfaces } from '../../theme';
+import { surfaces } from '../../theme';
 import { byName } from '../../utils/format';
 import { detailOf } from '../../utils/site-search';
+import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import RestoreButton from './RestoreButton';
-import Unavailable, { NOT_ALLOWED } from './Unavailable';
 
 const DeletedSitesScreen = ({ navigation }) => {
   const sites = useLocal(['deletedSites'], ['locations'], (records) =>
@@ -48,7 +48,7 @@ const DeletedSitesScreen = ({ navigation }) => {
         data={sites.filter((site) => fold(`${site.name} ${detailOf(site)}`).includes(wanted))}
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={surfaces.list}
         ListHeaderComponent={
           sites.length ? <SearchBox label="Search deleted sites" value={search} onChange={setSearch} /> : null
         }
@@ -69,7 +69,6 @@ const DeletedSitesScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  list: { ...surfaces.column, padding: space.gutter, gap: space.gap },
   words: { flex: 1, justifyContent: 'center' },
 });
 

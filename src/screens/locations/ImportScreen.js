@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useCan } from '../../hooks/useLocal';
+import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import FileExample from './import/FileExample';
 import ImportPreview from './import/ImportPreview';
 import ImportProgress from './import/ImportProgress';
@@ -11,7 +12,7 @@ import ImportSummary from './import/ImportSummary';
 import RejectedRows from './import/RejectedRows';
 import { useImport } from './import/useImport';
 
-const Start = ({ flow: { picking } }) => (
+const Start = ({ error }) => (
   <>
     <EmptyState
       icon="document-text"
@@ -19,12 +20,11 @@ const Start = ({ flow: { picking } }) => (
       hint="Choose a CSV or XLSX file. You can check it before anything is saved."
     />
     <FileExample />
-    <Notice>{picking.error?.message}</Notice>
-    <Button title="Choose file" icon="folder-open-outline" onPress={() => picking.mutate()} />
+    <Notice>{error?.message}</Notice>
   </>
 );
 
-const Result = ({ report, onDone }) => (
+const Result = ({ report }) => (
   <>
     <EmptyState
       icon="checkmark"
@@ -32,7 +32,7 @@ const Result = ({ report, onDone }) => (
       hint={`${counted(report.created + report.updated, 'site')} saved`}
     />
     <ImportSummary report={report} done />
-    <Button title="Done" onPress={onDone} />
+
     <RejectedRows rows={report.rejected} />
   </>
 );
@@ -40,18 +40,27 @@ const Result = ({ report, onDone }) => (
 const ImportScreen = ({ navigation }) => {
   const allowed = useCan('location.import');
   const flow = useImport();
-  const { file, saving } = flow;
-  const goBack = () => navigation.goBack();
-  const step = () => {
-    if (!allowed) return <EmptyState icon="lock-closed" title="Ask an editor to import sites" />;
-    if (saving.data) return <Result report={saving.data} onDone={goBack} />;
-    if (saving.isPending) return <ImportProgress importId={saving.variables} fileName={file.name} />;
-    return file ? null : <Start flow={flow} />;
-  };
-  const body = step();
+  const { file, picking, saving } = flow;
+  const page = { title: 'Import sites', onBack: navigation.goBack };
+  if (!allowed) return <Unavailable {...page} reason={NOT_ALLOWED} />;
+  if (saving.data) {
+    return (
+      <Page {...page} footer={<Button title="Done" onPress={() => navigation.goBack()} />}>
+        <Result report={saving.data} />
+      </Page>
+    );
+  }
+  if (saving.isPending) {
+    return (
+      <Page {...page}>
+        <ImportProgress importId={saving.variables} fileName={file.name} />
+      </Page>
+    );
+  }
+  if (file) return <ImportPreview {...page} flow={flow} />;
   return (
-    <Page title="Import sites" onBack={goBack} fill={!body}>
-      {body ?? <ImportPreview flow={flow} />}
+    <Page {...page} footer={<Button title="Choose file" icon="folder-open-outline" onPress={() => picking.mutate()} />}>
+      <Start error={picking.error} />
     </Page>
   );
 };

@@ -10,12 +10,12 @@ import { useCan, useLocal, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell, warn } from '../../services/toast';
 import { colours } from '../../theme';
+import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import TaskCard from '../tasks/TaskCard';
 import RestoreButton from './RestoreButton';
 import SiteActions from './SiteActions';
 import SiteSummary from './SiteSummary';
 import SiteVisits from './SiteVisits';
-import Unavailable, { NO_SITE } from './Unavailable';
 
 const VISITS_SHOWN = 10;
 const TASKS_PER_PAGE = 20;

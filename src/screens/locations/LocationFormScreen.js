@@ -1,16 +1,16 @@
 import { useController } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Confirm from '../../components/Confirm';
 import Dialog from '../../components/Dialog';
+import DiscardGuard from '../../components/DiscardGuard';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
 import { useCan, useRecord } from '../../hooks/useLocal';
+import Unavailable, { NO_SITE, NOT_ALLOWED } from '../shared/Unavailable';
 import AddressField from './AddressField';
 import PositionFields from './PositionFields';
-import Unavailable, { NO_SITE, NOT_ALLOWED } from './Unavailable';
 import { useRegions } from './useRegions';
 import { useSiteForm } from './useSiteForm';
 
@@ -24,9 +24,9 @@ const RegionField = ({ control }) => {
 };
 
 const SiteForm = ({ title, site, onBack }) => {
-  const { control, point, town, place, submit, busy, townQuestion, leaveQuestion } = useSiteForm(site);
+  const { control, point, town, place, submit, busy, townQuestion, guard } = useSiteForm(site);
   return (
-    <Page title={title} onBack={onBack}>
+    <Page title={title} onBack={onBack} footer={<Button title="Save site" busy={busy} onPress={submit} />}>
       <Card title="Site">
         <Field control={control} name="name" label="Name" />
         <Field control={control} name="type" label="Type" placeholder="For example, substation" />
@@ -45,7 +45,7 @@ const SiteForm = ({ title, site, onBack }) => {
         <PositionFields control={control} siteId={site?.id} point={point} town={town} onPlace={place} />
       </Card>
       <Field control={control} name="notes" label="Notes" placeholder="Access, hazards, contacts" multiline />
-      <Button title="Save site" busy={busy} onPress={submit} />
+
       {townQuestion && (
         <Dialog title="Save at the town centre?" onClose={townQuestion.onClose}>
           <Text kind="secondary">{`The pin marks the centre of ${town}, not a street address. Directions will lead there.`}</Text>
@@ -53,14 +53,7 @@ const SiteForm = ({ title, site, onBack }) => {
           <Button title="Save at town centre" look="secondary" onPress={townQuestion.onConfirm} />
         </Dialog>
       )}
-      {leaveQuestion && (
-        <Confirm
-          title="Discard your changes?"
-          message="They have not been saved."
-          action="Discard"
-          {...leaveQuestion}
-        />
-      )}
+      <DiscardGuard {...guard} />
     </Page>
   );
 };

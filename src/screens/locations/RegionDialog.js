@@ -15,14 +15,14 @@ import { colours, sizes } from '../../theme';
 /** Renames and recolours a region, or creates it when it has no id yet. */
 const RegionDialog = ({ region, onClose }) => {
   const defaultValues = { name: region.name, colour: region.colour };
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(regionSchema), defaultValues });
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(regionSchema), defaultValues });
   const { field } = useController({ control, name: 'colour' });
   const { run, isPending } = useOperation();
   const submit = handleSubmit(async (values) => {
     if (await (region.id ? run('region.update', ...editOf(region, values)) : run('region.create', values))) onClose();
   });
   return (
-    <Dialog title={region.id ? 'Edit region' : 'New region'} onClose={onClose}>
+    <Dialog title={region.id ? 'Edit region' : 'New region'} unsaved={formState.isDirty} onClose={onClose}>
       <Field control={control} name="name" label="Region name" autoFocus onSubmitEditing={submit} />
       <Text kind="secondary">Colour</Text>
       <Row wrap role="radiogroup" aria-label="Colour">

@@ -1,7 +1,6 @@
 import { counted, nextRegionColour } from '@field-service/rules';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
@@ -9,11 +8,12 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useCan, useIsPending, useLocal, useReady } from '../../hooks/useLocal';
+import { useCan, useLocal, useReady } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { colours, space, surfaces } from '../../theme';
+import { space, surfaces } from '../../theme';
+import PendingBadge from '../shared/PendingBadge';
+import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import RegionDialog from './RegionDialog';
-import Unavailable, { NOT_ALLOWED } from './Unavailable';
 import { useRegions } from './useRegions';
 
 const RegionCard = ({ region, onEdit, onDelete }) => {
@@ -22,14 +22,14 @@ const RegionCard = ({ region, onEdit, onDelete }) => {
     ['locations'],
     (records) => records.where('locations', 'regionId', region.id).filter((site) => !site.deleted).length,
   );
-  const isPending = useIsPending(region.id);
+
   return (
     <Card stripe={region.colour}>
       <Row>
         <View style={styles.words}>
           <Text kind="strong">{region.name}</Text>
           <Text kind="secondary">{counted(count, 'site')}</Text>
-          {isPending && <Badge title="Pending sync" colour={colours.warning} />}
+          <PendingBadge id={region.id} />
         </View>
         <Button
           title={`Edit ${region.name}`}
@@ -71,7 +71,7 @@ const RegionsScreen = ({ navigation }) => {
       <FlatList
         data={regions}
         renderItem={({ item }) => <RegionCard region={item} onEdit={setEditing} onDelete={setDeleting} />}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={surfaces.list}
         ListEmptyComponent={
           <EmptyState
             icon="layers-outline"
@@ -97,7 +97,6 @@ const RegionsScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  list: { ...surfaces.column, padding: space.gutter, gap: space.gap },
   words: { flex: 1, alignItems: 'flex-start', gap: space.tight },
 });
 

@@ -19,7 +19,7 @@ const SiteActions = ({ site }) => {
     <Row wrap>
       <Button
         title="Log visit"
-        icon="checkmark-circle-outline"
+        icon="clipboard-outline"
         style={styles.action}
         onPress={() => navigation.navigate('VisitLog', here)}
       />

@@ -4,40 +4,33 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import Fact from '../../components/Fact';
 import { canShowMap } from '../../components/map/map-support';
 import PinMap from '../../components/map/PinMap';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useIsPending, useRecord, useZone } from '../../hooks/useLocal';
+import { useRecord, useZone } from '../../hooks/useLocal';
 import { usePosition } from '../../stores/position.store';
 import { colours, space, surfaces } from '../../theme';
 import { formatDistance, formatWhen } from '../../utils/format';
 import { showOnMap, useLocate } from '../map/site-actions';
+import PendingBadge from '../shared/PendingBadge';
 
 // The header holds about one letter of the name for this much of the window's width, and cuts off the rest.
-const POINTS_PER_LETTER = 14;
+const POINTS_PER_LETTER = 11;
 
-const Fact = ({ icon, children, ...props }) =>
-  children ? (
-    <Row>
-      <Icon name={icon} size={18} colour={colours.meta} />
-      <Text selectable style={styles.fact} {...props}>
-        {children}
-      </Text>
-    </Row>
-  ) : null;
+const Detail = (props) => (props.children ? <Fact kind="body" selectable {...props} /> : null);
 
 const Distance = ({ site }) => {
   const me = usePosition(({ point }) => point);
   const { locating, locate } = useLocate();
-  if (me) return <Fact icon="walk-outline">{`${formatDistance(distanceM(me, site))} from you`}</Fact>;
+  if (me) return <Detail icon="walk-outline">{`${formatDistance(distanceM(me, site))} from you`}</Detail>;
   return (
     <Touch label="Distance from me" disabled={locating} style={styles.ask} onPress={locate}>
-      <Fact icon="walk-outline" selectable={false} style={styles.link}>
+      <Detail icon="walk-outline" selectable={false} style={styles.link}>
         {locating ? 'Finding your position…' : 'Distance from me'}
-      </Fact>
+      </Detail>
     </Touch>
   );
 };
@@ -46,7 +39,7 @@ const Distance = ({ site }) => {
 const SiteSummary = ({ site, lastVisit, children }) => {
   const navigation = useNavigation();
   const region = useRecord('regions', site.regionId);
-  const isPending = useIsPending(site.id);
+
   const zone = useZone();
   const { width } = useWindowDimensions();
   return (
@@ -76,13 +69,13 @@ const SiteSummary = ({ site, lastVisit, children }) => {
         <Row wrap>
           <Badge title={region?.name ?? 'No region'} colour={region?.colour ?? colours.pending} />
           {site.type ? <Badge title={site.type} colour={colours.cream} /> : null}
-          {isPending && <Badge title="Pending sync" colour={colours.warning} />}
+          <PendingBadge id={site.id} />
         </Row>
-        <Fact icon="pricetag-outline">{site.code}</Fact>
-        <Fact icon="home-outline">{site.address}</Fact>
-        <Fact icon="location-outline">{writePoint(site)}</Fact>
-        <Fact icon="radio-button-on-outline">{`Alerts within ${site.radiusM} m`}</Fact>
-        <Fact icon="time-outline">{lastVisit && `Last visited ${formatWhen(lastVisit.at, zone)}`}</Fact>
+        <Detail icon="pricetag-outline">{site.code}</Detail>
+        <Detail icon="home-outline">{site.address}</Detail>
+        <Detail icon="location-outline">{writePoint(site)}</Detail>
+        <Detail icon="radio-button-on-outline">{`Alerts within ${site.radiusM} m`}</Detail>
+        <Detail icon="time-outline">{lastVisit && `Last visited ${formatWhen(lastVisit.at, zone)}`}</Detail>
         <Distance site={site} />
       </Card>
     </>
@@ -92,7 +85,7 @@ const SiteSummary = ({ site, lastVisit, children }) => {
 const styles = StyleSheet.create({
   map: { ...surfaces.card, height: 180 },
   expand: { position: 'absolute', top: space.gap, right: space.gap },
-  fact: { flex: 1 },
+
   ask: { justifyContent: 'center', marginVertical: -space.gap },
   link: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,6 @@
 import { codeKeyOf, DEFAULT_RADIUS_M, locationSchema, parsePoint, Refusal, writePoint } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -33,7 +33,7 @@ const holderOf = (code, id) =>
     .records.where('locations', 'codeKey', codeKeyOf({ code }))
     .find((other) => other.id !== id);
 
-/** The site form's values, its saving, and the two questions it may ask: about a town centre, and about leaving. */
+/** The site form's values, its saving, its question about a town centre, and its `guard` against leaving unsaved. */
 export const useSiteForm = (site) => {
   const navigation = useNavigation();
   // Edits are measured against the site as it was opened, so a teammate's change to another field stands.
@@ -42,12 +42,8 @@ export const useSiteForm = (site) => {
   const { run, isPending } = useOperation();
   const [townMatch, setTownMatch] = useState(null);
   const [unconfirmed, setUnconfirmed] = useState(null);
-  const [leaving, setLeaving] = useState(null);
-  const saved = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
-    saved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
+  const saved = useRef(false);
 
   const coordinates = form.watch('coordinates');
   const point = useMemo(() => parsePoint(coordinates), [coordinates]);
@@ -88,6 +84,6 @@ export const useSiteForm = (site) => {
     submit,
     busy: isPending,
     townQuestion: unconfirmed && { onConfirm: () => save(unconfirmed), onClose: () => setUnconfirmed(null) },
-    leaveQuestion: leaving && { onConfirm: () => navigation.dispatch(leaving), onClose: () => setLeaving(null) },
+    guard: { unsaved: form.formState.isDirty, isSaved: () => saved.current },
   };
 };

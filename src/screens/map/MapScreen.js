@@ -3,12 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import Skeleton from '../../components/Skeleton';
 import { useCan, useMe, useReady } from '../../hooks/useLocal';
 import { rememberMapChoices } from '../../services/map-memory';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
+import { surfaces } from '../../theme';
+import FirstSync from '../shared/FirstSync';
 import MapOverlay, { OVERLAY_HEIGHT } from './MapOverlay';
 import SiteBrowser from './SiteBrowser';
 
@@ -41,7 +42,7 @@ const MapScreen = ({ navigation }) => {
       </>
     );
     return (
-      <Page tab fill title={title} actions={actions}>
+      <Page tab fill width="100%" title={title} actions={actions}>
         <SiteBrowser />
       </Page>
     );
@@ -52,14 +53,14 @@ const MapScreen = ({ navigation }) => {
     : 'Ask an editor to add sites';
   return (
     <Page tab fill title={title}>
-      <ScrollView contentContainerStyle={ready && styles.empty}>
+      <ScrollView contentContainerStyle={[surfaces.content, styles.clear]}>
         {ready ? (
           <EmptyState icon="map-outline" title="No sites yet" hint={hint}>
             {canEdit && <Button title="Add your first site" {...addSite} />}
             {canImport && <Button {...importSites} />}
           </EmptyState>
         ) : (
-          <Skeleton />
+          <FirstSync />
         )}
       </ScrollView>
       <MapOverlay />
@@ -67,8 +68,6 @@ const MapScreen = ({ navigation }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: OVERLAY_HEIGHT / 2 },
-});
+const styles = StyleSheet.create({ clear: { paddingBottom: OVERLAY_HEIGHT } });
 
 export default MapScreen;

@@ -1,8 +1,9 @@
 import { canForAll } from '@field-service/rules';
 import { memo, useEffect } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import Chip from '../../components/Chip';
+import ChipStrip from '../../components/ChipStrip';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
 import { useAll, useMe } from '../../hooks/useLocal';
@@ -63,7 +64,7 @@ const SiteFilters = ({ types, regions, forMap, forList }) => {
           label="Clear all filters"
           icon="close"
           role="button"
-          aria-checked={undefined}
+
           onPress={() => changeFilters(NO_FILTERS)}
         />
       )}
@@ -90,19 +91,11 @@ const SiteFilters = ({ types, regions, forMap, forList }) => {
       {chips}
     </Row>
   ) : (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.strip}
-    >
-      {chips}
-    </ScrollView>
+    <ChipStrip>{chips}</ChipStrip>
   );
 };
 
 const styles = StyleSheet.create({
-  strip: { gap: space.tight, paddingHorizontal: space.gutter },
   wrapped: { flex: 1, gap: space.tight, paddingRight: space.gutter },
 });
 

@@ -7,9 +7,9 @@ import { colours, space } from '../../theme';
 
 // A title, a share of the width, and the figure.
 const COLUMNS = [
-  ['Visits', 16, (user) => formatCount(user.visitCount)],
-  ['Completed', 21, (user) => formatCount(user.tasksCompleted)],
-  ['Average', 27, (user) => formatMinutes(user.averageCompletionMin)],
+  ['Visits', 15, (user) => formatCount(user.visitCount)],
+  ['Completed', 24, (user) => formatCount(user.tasksCompleted)],
+  ['Average', 25, (user) => formatMinutes(user.averageCompletionMin)],
   ['Overdue', 16, (user) => formatCount(user.overdue)],
 ];
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import DayInput from '../../components/DayInput';
+import Labelled from '../../components/Labelled';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
@@ -22,10 +23,9 @@ const ReportFilters = ({ filter, quickRanges, onChange }) => {
   const seesOthers = useCan('report.perUser');
 
   const day = (label, field) => (
-    <View style={styles.day}>
-      <Text kind="secondary">{label}</Text>
+    <Labelled label={label} style={styles.day}>
       <DayInput label={label} value={filter[field]} onChange={(value) => onChange({ [field]: value })} />
-    </View>
+    </Labelled>
   );
   const choice = (label, field, options) => (
     <Select
@@ -39,7 +39,7 @@ const ReportFilters = ({ filter, quickRanges, onChange }) => {
 
   return (
     <>
-      <Row wrap>
+      <Row wrap style={styles.chips}>
         {Object.entries(quickRanges).map(([title, range]) => (
           <Chip
             key={title}
@@ -48,20 +48,19 @@ const ReportFilters = ({ filter, quickRanges, onChange }) => {
             onPress={() => onChange(range)}
           />
         ))}
+        {choice('Region', 'regionId', optionsOf('All regions', regions, 'id'))}
+        {seesOthers && choice('User', 'userId', optionsOf('Everyone', members, 'userId'))}
       </Row>
       <Row>
         {day('From', 'from')}
         {day('To', 'to')}
       </Row>
-      <Row wrap>
-        {choice('Region', 'regionId', optionsOf('All regions', regions, 'id'))}
-        {seesOthers && choice('User', 'userId', optionsOf('Everyone', members, 'userId'))}
-      </Row>
+
       {!seesOthers && <Text kind="secondary">These are your own visits and tasks.</Text>}
     </>
   );
 };
 
-const styles = StyleSheet.create({ day: { flex: 1, gap: space.tight } });
+const styles = StyleSheet.create({ chips: { gap: space.tight }, day: { flex: 1 } });
 
 export default ReportFilters;

@@ -1,23 +1,19 @@
 import { formatCount } from '@field-service/rules';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Notice from '../../components/Notice';
-import Row from '../../components/Row';
+import Failure from '../../components/Failure';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
+import VisitRow from '../../components/VisitRow';
 import { useZone } from '../../hooks/useLocal';
 import { fetchVisitHistory } from '../../services/reports';
-import { colours, space } from '../../theme';
-import { formatWhen, OUTCOME_LABELS } from '../../utils/format';
+import { formatWhen } from '../../utils/format';
 import useReportQuery from './useReportQuery';
 
 const STEP = 25;
 const MOST_SHOWN = 500;
-const OUTCOME_COLOURS = { done: colours.completed, issue: colours.danger, no_access: colours.warning };
 
 const VisitHistory = ({ filter, total }) => {
   const zone = useZone();
@@ -32,19 +28,15 @@ const VisitHistory = ({ filter, total }) => {
     <Card title="Visit history">
       {!data && !error && <Skeleton rows={2} />}
       {data?.map((visit, index) => (
-        <View key={visit.id} style={[styles.visit, index > 0 && styles.later]}>
-          <Row>
-            <Text kind="strong" style={styles.site}>
-              {visit.location}
-            </Text>
-            <Badge title={OUTCOME_LABELS[visit.outcome]} colour={OUTCOME_COLOURS[visit.outcome]} />
-          </Row>
-          <Text kind="caption">{[formatWhen(visit.at, zone), visit.user, visit.task].filter(Boolean).join(' · ')}</Text>
-          {visit.note ? <Text kind="secondary">{visit.note}</Text> : null}
-        </View>
+        <VisitRow
+          key={visit.id}
+          visit={visit}
+          title={visit.location}
+          detail={[formatWhen(visit.at, zone), visit.user, visit.task].filter(Boolean).join(' · ')}
+          isFirst={!index}
+        />
       ))}
-      <Notice>{error?.message}</Notice>
-      {error && <Button title="Try again" look="secondary" onPress={() => refetch()} />}
+      <Failure error={error} onRetry={refetch} />
       {hasMore && (
         <Text kind="caption" centred>
           {`The newest ${data.length} of ${formatCount(total)}.${limit < MOST_SHOWN ? '' : ' Narrow the filter to see others.'}`}
@@ -56,11 +48,5 @@ const VisitHistory = ({ filter, total }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  visit: { gap: space.tight },
-  later: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
-  site: { flex: 1, minWidth: 0 },
-});
 
 export default VisitHistory;

@@ -1,19 +1,20 @@
 import { counted, LIMITS } from '@field-service/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useLocal, useReady } from '../../hooks/useLocal';
 import { warn } from '../../services/toast';
 import { addStops } from '../../stores/basket.store';
 import { colours } from '../../theme';
 import { byName } from '../../utils/format';
+import FirstSync from '../shared/FirstSync';
 import RouteSummary from './RouteSummary';
 import SavedRoute from './SavedRoute';
+import SegmentButtons from './SegmentButtons';
 import SiteChooser from './SiteChooser';
 import StopRow from './StopRow';
 import { useRoutePlan } from './useRoutePlan';
@@ -29,6 +30,7 @@ const RouteScreen = ({ navigation }) => {
   const plan = useRoutePlan();
   const saved = useLocal(['saved-routes'], ['routes'], savedRoutesOf);
   const [dialog, setDialog] = useState(null);
+  const scroller = useRef(null);
   const { stops, skipped } = plan;
   const close = () => setDialog(null);
   const add = (site) => {
@@ -43,7 +45,7 @@ const RouteScreen = ({ navigation }) => {
   if (!ready) {
     return (
       <Page title="Route" tab>
-        <Skeleton />
+        <FirstSync />
       </Page>
     );
   }
@@ -54,7 +56,13 @@ const RouteScreen = ({ navigation }) => {
     </>
   );
   return (
-    <Page title="Route" tab actions={actions}>
+    <Page
+      title="Route"
+      tab
+      actions={actions}
+      footer={stops.length > 0 && <SegmentButtons stops={stops} start={plan.start} />}
+      scrollRef={scroller}
+    >
       <Notice colour={colours.warning}>{skipped > 0 && `This route skips ${counted(skipped, 'deleted site')}.`}</Notice>
       {stops.length ? (
         <RouteSummary plan={plan} />
@@ -85,7 +93,7 @@ const RouteScreen = ({ navigation }) => {
         </Text>
       )}
       {saved.map((route) => (
-        <SavedRoute key={route.id} route={route} />
+        <SavedRoute key={route.id} route={route} onOpened={() => scroller.current?.scrollTo({ y: 0 })} />
       ))}
       {dialog === 'add' && (
         <SiteChooser title="Add a stop" except={stops.map(({ id }) => id)} onChoose={add} onClose={close} />

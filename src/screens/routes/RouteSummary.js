@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -10,7 +11,6 @@ import { useBasket } from '../../stores/basket.store';
 import { colours } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import SaveRouteDialog from './SaveRouteDialog';
-import SegmentButtons from './SegmentButtons';
 import SiteChooser from './SiteChooser';
 
 const HERE = 'Current position';
@@ -30,10 +30,9 @@ const RouteSummary = ({ plan }) => {
       <Text kind="secondary" centred>
         {tooFew ? 'Add another stop to optimise or save this route.' : extent}
       </Text>
-      <Button
+      <MenuRow
         title={`From: ${start?.name ?? HERE}`}
         icon="locate"
-        look="secondary"
         accessibilityHint="Changes the start point"
         onPress={() => setChoosing(true)}
       />
@@ -42,7 +41,14 @@ const RouteSummary = ({ plan }) => {
           'Your position could not be found, so the route starts at its first stop. You can choose another start.'}
       </Notice>
       <Row wrap>
-        <Button title="Optimise" busy={plan.locating} disabled={tooFew} style={styles.half} onPress={plan.optimise} />
+        <Button
+          title="Optimise"
+          look="secondary"
+          busy={plan.locating}
+          disabled={tooFew}
+          style={styles.half}
+          onPress={plan.optimise}
+        />
         <Button
           title="Save route"
           look="secondary"
@@ -51,7 +57,7 @@ const RouteSummary = ({ plan }) => {
           onPress={async () => setSavingFrom(await plan.findStart())}
         />
       </Row>
-      <SegmentButtons stops={stops} start={start} />
+
       {choosing && (
         <SiteChooser title="Start point" noneTitle={HERE} onChoose={startAt} onClose={() => setChoosing(false)} />
       )}
@@ -60,6 +66,6 @@ const RouteSummary = ({ plan }) => {
   );
 };
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 110 } });
 
 export default RouteSummary;

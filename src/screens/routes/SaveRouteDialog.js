@@ -11,7 +11,7 @@ const resolver = zodResolver(routeSchema.pick({ name: true }));
 
 const SaveRouteDialog = ({ origin, stops, onClose }) => {
   const { run, isPending } = useOperation();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: '' } });
+  const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { name: '' } });
   const save = handleSubmit(async ({ name }) => {
     const route = { name, startLat: origin.lat, startLng: origin.lng, stopIds: stops.map(({ id }) => id) };
     if (!(await run('route.create', route))) return;
@@ -19,7 +19,7 @@ const SaveRouteDialog = ({ origin, stops, onClose }) => {
     onClose();
   });
   return (
-    <Dialog title="Name this route" onClose={onClose}>
+    <Dialog title="Name this route" unsaved={formState.isDirty} onClose={onClose}>
       <Field control={control} name="name" label="Route name" autoFocus onSubmitEditing={save} />
       <Button title="Save" busy={isPending} onPress={save} />
     </Dialog>

@@ -1,31 +1,30 @@
 import { counted } from '@field-service/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useCan, useIsPending } from '../../hooks/useLocal';
+import { useCan } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
 import { useBasket } from '../../stores/basket.store';
-import { colours, space, surfaces } from '../../theme';
+import { space, surfaces } from '../../theme';
 import { formatDistance } from '../../utils/format';
+import PendingBadge from '../shared/PendingBadge';
 
-const SavedRoute = ({ route }) => {
+const SavedRoute = ({ route, onOpened }) => {
   const [asking, setAsking] = useState(null);
   const { run } = useOperation();
   const mayDelete = useCan('route.delete', route);
-  const isPending = useIsPending(route.id);
+
   const losesStops = useBasket(({ stopIds }) => stopIds.some((id) => !route.stopIds.includes(id)));
   const close = () => setAsking(null);
   const open = () => {
     close();
     const start = { name: `Start of ${route.name}`, lat: route.startLat, lng: route.startLng };
     useBasket.setState({ stopIds: route.stopIds, start, progress: null });
-    tell(`${route.name} opened.`);
+    onOpened();
   };
   const remove = () => {
     close();
@@ -39,7 +38,7 @@ const SavedRoute = ({ route }) => {
           {`${counted(route.stopIds.length, 'stop')} · approx. ${formatDistance(route.totalKm * 1000)}`}
         </Text>
       </Touch>
-      {isPending && <Badge title="Pending sync" colour={colours.warning} />}
+      <PendingBadge id={route.id} />
       {mayDelete && (
         <Button
           title={`Delete ${route.name}`}

@@ -15,8 +15,13 @@ const SegmentButtons = ({ stops, start }) => {
   };
   return (
     <>
-      <Button title="Start in Google Maps" icon="navigate" look="secondary" onPress={() => open(0)} />
       {hasNext && <Button title="Next segment" icon="play-skip-forward" onPress={() => open(opened)} />}
+      <Button
+        title="Start in Google Maps"
+        icon="navigate"
+        look={hasNext ? 'secondary' : 'main'}
+        onPress={() => open(0)}
+      />
       {segments.length > 1 && (
         <Text kind="caption" centred>
           {opened

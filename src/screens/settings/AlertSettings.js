@@ -1,7 +1,6 @@
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import Row from '../../components/Row';
+import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { askForNotifications, setAlertsWanted } from '../../services/alerts';
 import { notifier } from '../../services/alerts/notifier';
@@ -15,16 +14,7 @@ const AlertSettings = () => {
   const toggle = () => setAlertsWanted(!wanted).catch(() => warn('The setting could not be changed. Try again.'));
   return (
     <Card title="Alerts">
-      <Row>
-        <Chip
-          role="switch"
-          label="Notifications"
-          title={wanted ? 'Notifications on' : 'Notifications off'}
-          icon={wanted ? 'notifications' : 'notifications-off-outline'}
-          selected={Boolean(wanted)}
-          onPress={toggle}
-        />
-      </Row>
+      <SwitchRow label="Notifications" icon="notifications-outline" selected={Boolean(wanted)} onPress={toggle} />
       <Text kind="secondary">
         For task reminders, new tasks and nearby sites with your open tasks.
         {!HAS_BACKGROUND && ' In a browser they show only while this page is open.'}

@@ -1,10 +1,10 @@
 import { accountDeletionSchema } from '@field-service/rules';
 import Field from '../../components/Field';
+import FormPage from '../../components/FormPage';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { http } from '../../services/http';
 import { leave } from '../../services/session';
-import FormPage from './FormPage';
 
 const DeleteAccountScreen = () => {
   const form = useServerForm(accountDeletionSchema, { password: '' }, async (data) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Row from '../../components/Row';
+import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { askForLocation } from '../../services/position';
 import { HAS_BACKGROUND } from '../../services/tracker';
@@ -30,9 +30,7 @@ const LocationSettings = () => {
   const access = usePosition((position) => position.access);
   return (
     <Card title="Location">
-      <Row>
-        <SharingToggle />
-      </Row>
+      <SharingToggle Control={SwitchRow} />
       <Text kind="secondary">
         {`While this is on, admins and editors see where you are${access === 'always' ? ', even with the app closed' : ''}.`}
       </Text>

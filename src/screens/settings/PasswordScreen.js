@@ -1,10 +1,10 @@
 import { passwordChangeSchema } from '@field-service/rules';
 import Field from '../../components/Field';
+import FormPage from '../../components/FormPage';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { http } from '../../services/http';
 import { tell } from '../../services/toast';
-import FormPage from './FormPage';
 
 const PasswordScreen = ({ navigation }) => {
   const form = useServerForm(passwordChangeSchema, { current: '', password: '' }, async (body) => {
@@ -16,7 +16,15 @@ const PasswordScreen = ({ navigation }) => {
     <FormPage title="Your password" action="Save password" form={form}>
       <Text kind="secondary">Changing it signs you out on every other device.</Text>
       <Field control={form.control} name="current" label="Current password" secret autoComplete="current-password" />
-      <Field control={form.control} name="password" label="New password" secret autoComplete="new-password" />
+      <Field
+        control={form.control}
+        name="password"
+        label="New password"
+        secret
+        autoComplete="new-password"
+        placeholder="At least 8 characters"
+        onSubmitEditing={form.submit}
+      />
     </FormPage>
   );
 };

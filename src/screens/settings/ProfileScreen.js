@@ -1,10 +1,10 @@
 import { profileSchema } from '@field-service/rules';
 import Field from '../../components/Field';
+import FormPage from '../../components/FormPage';
 import { useMe } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
 import { http } from '../../services/http';
 import { tell } from '../../services/toast';
-import FormPage from './FormPage';
 
 const ProfileScreen = ({ navigation }) => {
   const me = useMe();
@@ -16,7 +16,14 @@ const ProfileScreen = ({ navigation }) => {
   return (
     <FormPage title="Your profile" action="Save profile" form={form}>
       <Field control={form.control} name="name" label="Name" autoComplete="name" />
-      <Field control={form.control} name="phone" label="Phone (optional)" inputMode="tel" autoComplete="tel" />
+      <Field
+        control={form.control}
+        name="phone"
+        label="Phone (optional)"
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={form.submit}
+      />
     </FormPage>
   );
 };

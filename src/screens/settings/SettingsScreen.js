@@ -1,12 +1,13 @@
 import { can } from '@field-service/rules';
 import Card from '../../components/Card';
+import MenuRow from '../../components/MenuRow';
 import Page from '../../components/Page';
+import Person from '../../components/Person';
 import Text from '../../components/Text';
 import { useSession } from '../../stores/session.store';
 import { formatWhen, ROLE_LABELS } from '../../utils/format';
 import AlertSettings from './AlertSettings';
 import LocationSettings from './LocationSettings';
-import MenuRow from './MenuRow';
 import SignOutButton from './SignOutButton';
 
 const WORKSPACE_PAGES = [
@@ -31,20 +32,20 @@ const SettingsScreen = ({ navigation }) => {
   );
   return (
     <Page title="Settings" tab>
+      <Card title={workspace.name}>
+        <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>
+        {WORKSPACE_PAGES.filter(({ needs }) => can(member, needs)).map(link)}
+      </Card>
+      <LocationSettings />
+      <AlertSettings />
       <Card title="Your account">
-        <Text kind="section">{member.name}</Text>
-        <Text kind="secondary">{user.email}</Text>
+        <Person name={member.name} detail={user.email} />
         {user.resetIssued && (
           <Text kind="secondary">{`${user.resetIssued.by} issued a password reset code for your account on ${formatWhen(user.resetIssued.at, workspace.timeZone)}.`}</Text>
         )}
         {ACCOUNT_PAGES.map(link)}
       </Card>
-      <LocationSettings />
-      <AlertSettings />
-      <Card title={workspace.name}>
-        <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>
-        {WORKSPACE_PAGES.filter(({ needs }) => can(member, needs)).map(link)}
-      </Card>
+
       <SignOutButton />
     </Page>
   );

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
 import { signOut } from '../../services/session';
+import { countUnsent } from '../../utils/outbox-entries';
 import { useRecords } from '../../stores/records.store';
 
 const SignOutButton = () => {
-  const unsent = useRecords(({ waiting }) => waiting.length);
+  const unsent = useRecords(({ waiting }) => countUnsent(waiting));
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -2,6 +2,7 @@ import { counted } from '@field-service/rules';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import Fact from '../../components/Fact';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { currentReplica } from '../../services/session';
@@ -19,7 +20,7 @@ const NeedsAttentionScreen = ({ navigation }) => {
       {groupRefused(parked).map((entries) => (
         <RefusedWork key={entries[0].id} entries={entries} />
       ))}
-      {!parked.length && (
+      {!parked.length && !unsent.length && (
         <EmptyState
           icon="cloud-done-outline"
           title="Nothing was refused"
@@ -28,10 +29,11 @@ const NeedsAttentionScreen = ({ navigation }) => {
       )}
       {unsent.length > 0 && (
         <Card title={`${counted(countUnsent(unsent), 'change')} to send`}>
+          <Text kind="secondary">Kept on this device, and sent as soon as there is a signal.</Text>
           {unsent.slice(0, WAITING_SHOWN).map((entry) => (
-            <Text key={entry.id} kind="secondary">
+            <Fact key={entry.id} icon="cloud-upload-outline" kind="body">
               {describeEntry(entry)}
-            </Text>
+            </Fact>
           ))}
           {unsent.length > WAITING_SHOWN && <Text kind="caption">{`and ${unsent.length - WAITING_SHOWN} more`}</Text>}
           <Button title="Send now" look="secondary" onPress={() => currentReplica().wake()} />

@@ -10,6 +10,7 @@ import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
 import { currentReplica } from '../../services/session';
 import { tell, warn } from '../../services/toast';
+import { colours } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import { describeEntry, typedTextOf } from '../../utils/outbox-entries';
 
@@ -27,7 +28,10 @@ const RefusedWork = ({ entries }) => {
   const typed = entries.map(typedTextOf).filter(Boolean).join('\n\n');
   const copy = () => setStringAsync(typed).then(() => tell('Copied'));
   return (
-    <Card title={describeEntry(first)}>
+    <Card stripe={colours.danger}>
+      <Text kind="strong" role="heading">
+        {describeEntry(first)}
+      </Text>
       <Text kind="caption">{formatWhen(first.createdAt, zone)}</Text>
       <Notice>{first.error.message}</Notice>
       {dependents.map((entry) => (

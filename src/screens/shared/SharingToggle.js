@@ -8,7 +8,8 @@ import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
 import BackgroundLocationDialog from './BackgroundLocationDialog';
 
-const SharingToggle = () => {
+/** A chip on the map, and in Settings another `Control`. */
+const SharingToggle = ({ Control = Chip }) => {
   const sharing = useSession(({ member }) => Boolean(member?.sharingLocation));
   const [explaining, setExplaining] = useState(false);
   const { mutate, isPending } = useMutation({
@@ -21,7 +22,7 @@ const SharingToggle = () => {
   });
   return (
     <>
-      <Chip
+      <Control
         role="switch"
         label="Share my position"
         title={sharing ? 'Sharing position' : 'Share my position'}

@@ -1,15 +1,16 @@
 import { counted } from '@field-service/rules';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
+import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useZone } from '../../hooks/useLocal';
+import { useNow, useZone } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours, space, surfaces } from '../../theme';
-import { formatWhen } from '../../utils/format';
+import { formatNear } from '../../utils/due';
 import { countUnsent } from '../../utils/outbox-entries';
 
-const wordsOf = ({ reachable, stalled, progress, waiting, parked, lastSyncAt }, zone) => {
+const wordsOf = ({ reachable, stalled, progress, waiting, parked, lastSyncAt }, now, zone) => {
   const unsent = reachable && !stalled ? 0 : countUnsent(waiting);
   const words = [
     !reachable && 'Offline',
@@ -17,7 +18,7 @@ const wordsOf = ({ reachable, stalled, progress, waiting, parked, lastSyncAt }, 
       `${reachable ? 'Downloading your workspace' : 'Download paused'}: ${Math.floor(progress * 100)}%`,
     unsent && `${counted(unsent, 'change')} waiting`,
     parked.length && `${counted(countUnsent(parked), 'change needs', 'changes need')} attention`,
-    (!reachable || unsent) && lastSyncAt && `Last sync ${formatWhen(lastSyncAt, zone)}`,
+    (!reachable || unsent) && lastSyncAt && `Last sync ${formatNear(lastSyncAt, now, zone).replace('Today ', '')}`,
   ];
   return words.filter(Boolean).join(' · ');
 };
@@ -30,21 +31,36 @@ const iconOf = ({ reachable, parked }) => {
 /** One quiet line, shown only while offline, during a first sync, or when work is held up or was refused. */
 const SyncBar = ({ onPress }) => {
   const zone = useZone();
-  const words = useRecords((state) => wordsOf(state, zone));
+  const now = useNow();
+  const words = useRecords((state) => wordsOf(state, now, zone));
+  const progress = useRecords((state) => state.progress);
   const icon = useRecords(iconOf);
   if (!words) return null;
   return (
-    <Touch label={words} onPress={onPress} style={styles.bar}>
-      <Icon name={icon} size={16} colour={colours.warning} />
-      <Text kind="caption" colour={colours.warning} style={styles.words}>
-        {words}
-      </Text>
-    </Touch>
+    <View style={styles.frame}>
+      {progress !== null && (
+        <ProgressBar
+          label="Download progress"
+          percent={Math.floor(progress * 100)}
+          colour={colours.warning}
+          style={styles.progress}
+        />
+      )}
+      <Touch label={words} onPress={onPress} style={styles.bar}>
+        <Icon name={icon} size={16} colour={colours.warning} />
+        <Text kind="caption" colour={colours.warning} style={styles.words}>
+          {words}
+        </Text>
+        <Icon name="chevron-forward" size={16} colour={colours.warning} />
+      </Touch>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { ...surfaces.row, paddingHorizontal: space.gutter, backgroundColor: colours.card },
+  frame: { backgroundColor: colours.card, borderTopWidth: 1, borderTopColor: colours.edge },
+  progress: { height: 3, borderRadius: 0 },
+  bar: { ...surfaces.row, paddingHorizontal: space.gutter },
   words: { flex: 1 },
 });
 

@@ -1,14 +1,15 @@
 import { counted, nowInstant } from '@field-service/rules';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
 import Dialog from '../../components/Dialog';
+import Row from '../../components/Row';
 import { useZone } from '../../hooks/useLocal';
 import { space } from '../../theme';
 import { endOfWork } from '../../utils/due';
 import AssigneeChooser from './AssigneeChooser';
-import BottomBar from './BottomBar';
 import DueField from './DueField';
 import { useBulkEdit } from './useBulkEdit';
 
@@ -21,9 +22,8 @@ const Reschedule = ({ title, onChoose, onClose }) => {
   };
   return (
     <Dialog title={title} onClose={onClose}>
-      <ScrollView>
-        <DueField value={dueAt} onChange={setDueAt} />
-      </ScrollView>
+      <DueField value={dueAt} onChange={setDueAt} />
+
       <Button title={dueAt ? 'Save due date' : 'Remove due date'} onPress={save} />
     </Dialog>
   );
@@ -43,9 +43,11 @@ const BulkBar = ({ tasks, onDone }) => {
 
   return (
     <BottomBar>
-      <Button {...button('Reassign')} style={styles.grow} />
-      <Button {...button('Reschedule')} look="secondary" style={styles.grow} />
-      <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" style={styles.tall} />
+      <Row>
+        <Button {...button('Reassign')} style={styles.grow} />
+        <Button {...button('Reschedule')} look="secondary" style={styles.grow} />
+        <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" style={styles.tall} />
+      </Row>
       {asking === 'Reassign' && (
         <AssigneeChooser title={`Give ${these} to`} onChoose={(userId) => reassign(tasks, userId)} onClose={close} />
       )}

@@ -1,9 +1,9 @@
+import ChipField from '../../components/ChipField';
 import DateTimeInput from '../../components/DateTimeInput';
 import Notice from '../../components/Notice';
 import { useNow, useZone } from '../../hooks/useLocal';
 import { colours } from '../../theme';
 import { quickDueChoices } from '../../utils/due';
-import ChipField from './ChipField';
 
 const DueField = (props) => {
   const { value, onChange } = props;

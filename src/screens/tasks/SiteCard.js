@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Fact from '../../components/Fact';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { navigateTo } from '../../services/directions';
 import { colours, space, surfaces } from '../../theme';
-import Fact from './Fact';
 
 /** Where a task is, and the ways to get there and to record being there. */
 const SiteCard = ({ site, taskId, navigation }) => (

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import Fact from '../../components/Fact';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -14,7 +15,6 @@ import { colours, sizes, space } from '../../theme';
 import { formatNear } from '../../utils/due';
 import { formatDistance, STATUS_LABELS } from '../../utils/format';
 import { isNewFor } from '../../utils/task-list';
-import Fact from './Fact';
 import StatusButtons from './StatusButtons';
 
 /**

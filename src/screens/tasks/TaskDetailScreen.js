@@ -5,26 +5,29 @@ import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
+import Fact from '../../components/Fact';
+import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useCan, useIsPending, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { useCan, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { colours, space } from '../../theme';
 import { REMINDER_LABELS } from '../../utils/due';
 import { formatWhen, STATUS_LABELS } from '../../utils/format';
-import ActionPage from './ActionPage';
-import Fact from './Fact';
+import PendingBadge from '../shared/PendingBadge';
+import Unavailable, { NO_TASK } from '../shared/Unavailable';
+import AssigneeChooser from './AssigneeChooser';
 import ReopenOlder from './ReopenOlder';
 import SiteCard from './SiteCard';
 import StatusButtons from './StatusButtons';
-import TaskGone from './TaskGone';
 import Timeline from './Timeline';
+import { useBulkEdit } from './useBulkEdit';
 
 const Summary = ({ task, site }) => {
   const assignee = useNameOf(task.assigneeId);
   const zone = useZone();
   const isLate = isOverdue(task, useNow());
-  const isUnsent = useIsPending(task.id);
+
   return (
     <Card stripe={colours[task.status]}>
       <Text kind="title" role="heading">
@@ -33,7 +36,7 @@ const Summary = ({ task, site }) => {
       <Row wrap style={styles.badges}>
         <Badge title={STATUS_LABELS[task.status]} colour={colours[task.status]} />
         {isLate && <Badge title="Overdue" colour={colours.danger} />}
-        {isUnsent && <Badge title="Pending sync" colour={colours.warning} />}
+        <PendingBadge id={task.id} />
       </Row>
       <Fact icon="person-outline">{assignee ?? 'Unassigned'}</Fact>
       <Fact icon="time-outline">{task.dueAt ? `Due ${formatWhen(task.dueAt, zone)}` : 'No due date'}</Fact>
@@ -58,11 +61,13 @@ const TaskDetailScreen = ({ navigation, route }) => {
   const me = useMe();
   const mayEdit = useCan('task.edit') && held;
   const { run } = useOperation();
+  const { reassign } = useBulkEdit();
+  const [reassigning, setReassigning] = useState(false);
   const [removing, setRemoving] = useState(false);
   useEffect(() => {
     if (held && older) navigation.setParams({ older: undefined });
   }, [navigation, held, older]);
-  if (!task || task.deleted) return <TaskGone />;
+  if (!task || task.deleted) return <Unavailable title="Task" reason={NO_TASK} onBack={navigation.goBack} />;
 
   const remove = async () => {
     setRemoving(false);
@@ -72,6 +77,9 @@ const TaskDetailScreen = ({ navigation, route }) => {
   const actions = mayEdit && (
     <>
       {isOpen(task) && <Button title="Remove task" icon="trash-outline" {...quiet} onPress={() => setRemoving(true)} />}
+      {isOpen(task) && (
+        <Button title="Reassign task" icon="swap-horizontal" {...quiet} onPress={() => setReassigning(true)} />
+      )}
       <Button
         title="Edit task"
         icon="create-outline"
@@ -81,13 +89,25 @@ const TaskDetailScreen = ({ navigation, route }) => {
     </>
   );
   const Moves = held ? StatusButtons : ReopenOlder;
-  const footer = movesFor(me, task).length > 0 && <Moves task={task} style={styles.grow} />;
+  const footer = movesFor(me, task).length > 0 && (
+    <Row>
+      <Moves task={task} style={styles.grow} />
+    </Row>
+  );
 
   return (
-    <ActionPage title="Task" onBack={navigation.goBack} actions={actions} footer={footer}>
+    <Page title="Task" onBack={navigation.goBack} actions={actions} footer={footer}>
       <Summary task={task} site={site} />
       {site && !site.deleted && <SiteCard site={site} taskId={held?.id} navigation={navigation} />}
       <Timeline task={task} isOlder={!held} />
+      {reassigning && (
+        <AssigneeChooser
+          title="Give this task to"
+          except={task.assigneeId}
+          onChoose={(userId) => reassign([task], userId)}
+          onClose={() => setReassigning(false)}
+        />
+      )}
       {removing && (
         <Confirm
           title="Remove this task?"
@@ -97,7 +117,7 @@ const TaskDetailScreen = ({ navigation, route }) => {
           onClose={() => setRemoving(false)}
         />
       )}
-    </ActionPage>
+    </Page>
   );
 };
 

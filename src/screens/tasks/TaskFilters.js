@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import Button from '../../components/Button';
+import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
+import ChipStrip from '../../components/ChipStrip';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Select from '../../components/Select';
@@ -28,15 +28,9 @@ const TaskFilters = ({ filters, onChange }) => {
         {seesAll && <Chip title="All" selected={!assignee.value} onPress={() => assignee.onChange(null)} />}
         {seesAll && <Chip title="Mine" selected={assignee.value === myId} onPress={() => assignee.onChange(myId)} />}
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.toEdges}
-        contentContainerStyle={[styles.tight, styles.inset]}
-      >
+      <ChipStrip bleed>
         {isFiltering && (
-          <Button title="Clear filters" icon="close" iconOnly look="secondary" onPress={() => onChange(NO_FILTERS)} />
+          <Chip title="Clear" label="Clear filters" icon="close" role="button" onPress={() => onChange(NO_FILTERS)} />
         )}
         {seesAll && (
           <Select
@@ -59,7 +53,7 @@ const TaskFilters = ({ filters, onChange }) => {
           options={optionsOf('Any region', [...regions, [NONE, 'No region']])}
           {...bind('regionId')}
         />
-      </ScrollView>
+      </ChipStrip>
     </>
   );
 };
@@ -67,8 +61,6 @@ const TaskFilters = ({ filters, onChange }) => {
 const styles = StyleSheet.create({
   tight: { gap: space.tight },
   search: { flex: 1 },
-  toEdges: { marginHorizontal: -space.gutter },
-  inset: { paddingHorizontal: space.gutter },
 });
 
 export default TaskFilters;

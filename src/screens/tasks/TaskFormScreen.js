@@ -1,21 +1,20 @@
 import { counted, LIMITS } from '@field-service/rules';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
+import DiscardGuard from '../../components/DiscardGuard';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
+import Page from '../../components/Page';
 import Select from '../../components/Select';
 import { useNameOf, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
-import ActionPage from './ActionPage';
+import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
 import BulkPreview from './BulkPreview';
-import DiscardGuard from './DiscardGuard';
 import DueField from './DueField';
 import ReminderField from './ReminderField';
 import SiteField from './SiteField';
-import TaskGone from './TaskGone';
 import TitleSuggestions from './TitleSuggestions';
 import { useTaskForm } from './useTaskForm';
 
@@ -57,13 +56,13 @@ const TaskForm = ({ onBack, ...subject }) => {
       title={bulk ? `Create ${counted(count, 'task')}` : 'Save task'}
       busy={isPending}
       disabled={count === 0 || count > LIMITS.bulkTasks}
-      style={styles.fill}
+
       onPress={saveOrShowErrors}
     />
   );
 
   return (
-    <ActionPage
+    <Page
       title={task ? 'Edit task' : bulk ? 'New tasks' : 'New task'}
       onBack={onBack}
       footer={footer}
@@ -81,24 +80,17 @@ const TaskForm = ({ onBack, ...subject }) => {
       <DueField {...due} />
       {due.value ? <ReminderField {...reminder} /> : null}
       <Field control={control} name="description" label="Description" multiline />
-      <DiscardGuard
-        unsaved={formState.isDirty}
-        isSaved={isSaved}
-        title="Discard your changes?"
-        message="What you entered has not been saved."
-      />
-    </ActionPage>
+      <DiscardGuard unsaved={formState.isDirty} isSaved={isSaved} />
+    </Page>
   );
 };
 
 const TaskFormScreen = ({ navigation, route }) => {
-  const { id, locationId, locationIds } = route.params ?? {};
+  const { id, ...preset } = route.params ?? {};
   // Edits are compared with the task as it was opened, so that they never undo what others changed meanwhile.
   const [task] = useState(useRecord('tasks', id));
-  if (id && !task) return <TaskGone />;
-  return <TaskForm task={task} locationId={locationId} locationIds={locationIds} onBack={navigation.goBack} />;
+  if (id && !task) return <Unavailable title="Task" reason={NO_TASK} onBack={navigation.goBack} />;
+  return <TaskForm task={task} {...preset} onBack={navigation.goBack} />;
 };
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default TaskFormScreen;

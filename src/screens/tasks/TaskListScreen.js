@@ -12,8 +12,8 @@ import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
 import { space } from '../../theme';
 import { countOpen, NO_FILTERS, openTasksIn } from '../../utils/task-list';
+import FirstSync from '../shared/FirstSync';
 import BulkBar from './BulkBar';
-import FirstSync from './FirstSync';
 import TaskFilters from './TaskFilters';
 import TaskRows from './TaskRows';
 import TaskTiles from './TaskTiles';
@@ -132,7 +132,7 @@ const TaskListScreen = ({ navigation, route }) => {
     <Page
       title={chosen ? `${formatCount(chosen.length)} selected` : mayEdit ? 'Tasks' : 'My tasks'}
       actions={chosen ? <SelectionActions list={list} /> : editorActions}
-      fill
+      fill={ready}
       tab
     >
       {ready ? (

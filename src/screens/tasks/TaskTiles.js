@@ -1,8 +1,9 @@
+import { formatCount } from '@field-service/rules';
 import { StyleSheet } from 'react-native';
 import Row from '../../components/Row';
+import StatTile from '../../components/StatTile';
 import { colours, space } from '../../theme';
 import { countOpen } from '../../utils/task-list';
-import Figure from './Figure';
 
 /** Counts that follow the filters. Tapping one narrows the list to it, and tapping it again undoes that. */
 const TaskTiles = ({ groups, filters, onChange }) => {
@@ -15,14 +16,29 @@ const TaskTiles = ({ groups, filters, onChange }) => {
   };
   return (
     <Row style={styles.tiles}>
-      <Figure
-        title="To do"
-        count={countOpen(groups)}
+      <StatTile
+        label="To do"
+        figure={formatCount(countOpen(groups))}
         onPress={() => onChange({ ...filters, status: null, due: null })}
       />
-      <Figure title="Overdue" count={groups.overdue.length} colour={colours.danger} {...tile('due', 'overdue')} />
-      <Figure title="Today" count={groups.today.length} colour={colours.warning} {...tile('due', 'today')} />
-      <Figure title="Done" count={groups.done.length} colour={colours.completed} {...tile('status', 'completed')} />
+      <StatTile
+        label="Overdue"
+        figure={formatCount(groups.overdue.length)}
+        colour={colours.danger}
+        {...tile('due', 'overdue')}
+      />
+      <StatTile
+        label="Today"
+        figure={formatCount(groups.today.length)}
+        colour={colours.warning}
+        {...tile('due', 'today')}
+      />
+      <StatTile
+        label="Done"
+        figure={formatCount(groups.done.length)}
+        colour={colours.completed}
+        {...tile('status', 'completed')}
+      />
     </Row>
   );
 };

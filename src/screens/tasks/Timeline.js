@@ -3,47 +3,44 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DiscardGuard from '../../components/DiscardGuard';
+import Failure from '../../components/Failure';
 import Field from '../../components/Field';
 import Icon from '../../components/Icon';
-import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
-import { useCan, useIsPending, useLocal, useZone } from '../../hooks/useLocal';
+import { useCan, useLocal, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { http } from '../../services/http';
 import { colours, radii, space } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import { timelineOf } from '../../utils/timeline';
-import DiscardGuard from './DiscardGuard';
+import PendingBadge from '../shared/PendingBadge';
 
-const Entry = ({ entry, zone }) => {
-  const isPending = useIsPending(entry.id) && Boolean(entry.text);
-  return (
-    <Row style={styles.entry}>
-      <View style={styles.disc}>
-        <Icon name={entry.icon} size={16} />
-      </View>
-      <View style={styles.words}>
-        <Text kind="secondary" colour={!entry.text && colours.cream}>
-          {entry.sentence}
+const Entry = ({ entry, zone }) => (
+  <Row style={styles.entry}>
+    <View style={styles.disc}>
+      <Icon name={entry.icon} size={16} />
+    </View>
+    <View style={styles.words}>
+      <Text kind="secondary" colour={!entry.text && colours.cream}>
+        {entry.sentence}
+      </Text>
+      {entry.text ? (
+        <Text selectable style={styles.note}>
+          {entry.text}
         </Text>
-        {entry.text ? (
-          <Text selectable style={styles.note}>
-            {entry.text}
-          </Text>
-        ) : null}
-        <Row wrap>
-          <Text kind="caption">{formatWhen(entry.at, zone)}</Text>
-          {isPending && <Badge title="Pending sync" colour={colours.warning} />}
-        </Row>
-      </View>
-    </Row>
-  );
-};
+      ) : null}
+      <Row wrap>
+        <Text kind="caption">{formatWhen(entry.at, zone)}</Text>
+        {entry.text ? <PendingBadge id={entry.id} /> : null}
+      </Row>
+    </View>
+  </Row>
+);
 
 const NoteForm = ({ taskId }) => {
   const { run, isPending } = useOperation();
@@ -92,12 +89,7 @@ const OlderEntries = ({ task }) => {
   });
   if (data) return <Entries task={task} source="server" read={(_, kind) => data[kind]} />;
   if (isFetching) return <Skeleton rows={2} />;
-  return (
-    <>
-      <Notice>{error?.message}</Notice>
-      <Button title="Try again" look="secondary" onPress={() => refetch()} />
-    </>
-  );
+  return <Failure error={error} onRetry={refetch} />;
 };
 
 /** A task that `isOlder` than the device keeps has its timeline on the server, and takes no more notes. */

@@ -1,9 +1,8 @@
 import { fold } from '@field-service/rules';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
-import { space } from '../../theme';
+import ChipStrip from '../../components/ChipStrip';
 import { useTitles } from './useTasks';
 
 const MAX_SUGGESTIONS = 5;
@@ -20,13 +19,7 @@ const TitleSuggestions = ({ control, onChoose }) => {
   const matches = useTitles().filter(({ text }) => text.includes(typed));
   if (!matches.length || title === chosen) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip bleed>
       {matches.slice(0, MAX_SUGGESTIONS).map(({ latest: task }) => (
         <Chip
           key={task.id}
@@ -34,14 +27,12 @@ const TitleSuggestions = ({ control, onChoose }) => {
           label={`Use ${task.title}`}
           icon="time-outline"
           role="button"
-          aria-checked={undefined}
+
           onPress={() => choose(task)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 };
-
-const styles = StyleSheet.create({ strip: { flexGrow: 0 }, chips: { gap: space.tight } });
 
 export default TitleSuggestions;

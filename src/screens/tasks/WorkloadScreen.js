@@ -1,26 +1,25 @@
-import { counted, fold, isOpen } from '@field-service/rules';
+import { counted, fold, formatCount, isOpen } from '@field-service/rules';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
+import StatTile from '../../components/StatTile';
 import Text from '../../components/Text';
 import { useCan, useLocal, useReady } from '../../hooks/useLocal';
 import { colours, sizes, space, surfaces } from '../../theme';
 import { NONE } from '../../utils/filters';
+import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
-import Figure from './Figure';
-import FirstSync from './FirstSync';
 import { useBulkEdit } from './useBulkEdit';
 import { useWorkload } from './useTasks';
 
 const FIGURES = [
-  { key: 'pending', title: 'Pending', filter: { status: 'pending' } },
-  { key: 'active', title: 'Active', filter: { status: 'active' }, colour: colours.active },
-  { key: 'overdue', title: 'Overdue', filter: { due: 'overdue' }, colour: colours.danger },
-  { key: 'today', title: 'Today', filter: { due: 'today' }, colour: colours.warning },
+  { key: 'pending', label: 'Pending', filter: { status: 'pending' } },
+  { key: 'active', label: 'Active', filter: { status: 'active' }, colour: colours.active },
+  { key: 'overdue', label: 'Overdue', filter: { due: 'overdue' }, colour: colours.danger },
+  { key: 'today', label: 'Today', filter: { due: 'today' }, colour: colours.warning },
 ];
 const FITS_ON_A_SCREEN = 7;
 
@@ -46,10 +45,10 @@ const Person = ({ person, onShow, onHandOver }) => {
       </Row>
       <Row style={styles.half}>
         {FIGURES.map(({ key, filter, ...look }) => (
-          <Figure
+          <StatTile
             key={key}
             of={name}
-            count={person[key]}
+            figure={formatCount(person[key])}
             onPress={() => onShow({ assigneeId: userId ?? NONE, ...filter })}
             {...look}
           />
@@ -85,7 +84,7 @@ const People = ({ onShow }) => {
         keyExtractor={({ userId }) => userId ?? NONE}
         renderItem={({ item }) => <Person person={item} onShow={onShow} onHandOver={setGiver} />}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.people}
+        contentContainerStyle={surfaces.list}
         ListHeaderComponent={
           people.length > FITS_ON_A_SCREEN ? (
             <SearchBox label="Search people" value={search} onChange={setSearch} />
@@ -103,18 +102,16 @@ const WorkloadScreen = ({ navigation }) => {
   const maySee = useCan('task.edit');
   const ready = useReady();
   const show = (filters) => navigation.popTo('Tabs', { screen: 'Tasks', params: { filters } });
+  const page = { title: 'Workload', onBack: navigation.goBack };
+  if (!maySee || !ready) return <Unavailable {...page} reason={NOT_ALLOWED} />;
   return (
-    <Page title="Workload" onBack={navigation.goBack} fill>
-      {!maySee && (
-        <EmptyState icon="lock-closed-outline" title="For editors and admins" hint="Go back to see your tasks." />
-      )}
-      {maySee && (ready ? <People onShow={show} /> : <FirstSync />)}
+    <Page {...page} fill>
+      <People onShow={show} />
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  people: { ...surfaces.column, padding: space.gutter, gap: space.gap },
   // The two halves share a line where there is room, as at a desk.
   person: { ...surfaces.card, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, padding: space.gap },
   half: { flexGrow: 1, flexBasis: 260, minHeight: sizes.target, gap: space.tight },

@@ -45,14 +45,14 @@ const useBulk = (chosenIds, title) => {
 };
 
 /** Edits `task`, or creates one task, or one at each of `locationIds`. */
-export const useTaskForm = ({ task, locationId, locationIds }) => {
+export const useTaskForm = ({ task, locationId, locationIds, description }) => {
   const navigation = useNavigation();
   const { run, runMany, isPending } = useOperation();
   const [chosenIds, chooseSites] = useState(locationIds);
   const saved = useRef(false);
   const form = useForm({
     resolver: zodResolver(chosenIds ? bulkSchema : taskSchema),
-    defaultValues: valuesOf(task ?? { locationId }),
+    defaultValues: valuesOf(task ?? { locationId, description }),
   });
   const bulk = useBulk(chosenIds, useWatch({ control: form.control, name: 'title' }));
 

@@ -1,12 +1,13 @@
 import { byUrgency, isOpen, VISIT_OUTCOMES } from '@field-service/rules';
 import { useController } from 'react-hook-form';
-import Chip from '../../components/Chip';
+import ChipField from '../../components/ChipField';
 import Field from '../../components/Field';
-import Row from '../../components/Row';
 import Select from '../../components/Select';
 import SheetInput from '../../components/SheetInput';
 import { useLocal } from '../../hooks/useLocal';
 import { OUTCOME_LABELS } from '../../utils/format';
+
+const OUTCOMES = VISIT_OUTCOMES.map((value) => ({ value, title: OUTCOME_LABELS[value] }));
 
 const VisitFields = ({ control, locationId }) => {
   const { field: outcome } = useController({ control, name: 'outcome' });
@@ -19,17 +20,7 @@ const VisitFields = ({ control, locationId }) => {
     .map(({ id, title }) => ({ value: id, title }));
   return (
     <>
-      <Row wrap role="radiogroup" aria-label="Outcome">
-        {VISIT_OUTCOMES.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            title={OUTCOME_LABELS[value]}
-            selected={outcome.value === value}
-            onPress={() => outcome.onChange(value)}
-          />
-        ))}
-      </Row>
+      <ChipField label="Outcome" choices={OUTCOMES} value={outcome.value} onChange={outcome.onChange} />
       {(options.length > 0 || task.value !== null) && (
         <Select
           label="Task"

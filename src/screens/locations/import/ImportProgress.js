@@ -1,10 +1,9 @@
 import { counted, formatCount } from '@field-service/rules';
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
+import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { http } from '../../../services/http';
-import { colours, radii } from '../../../theme';
 
 const POLL_MS = 400;
 
@@ -18,17 +17,7 @@ const ImportProgress = ({ importId, fileName }) => {
   const percent = data?.total ? Math.floor((100 * data.saved) / data.total) : 0;
   return (
     <EmptyState icon="cloud-upload" title="Importing" hint={fileName}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Import progress"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label="Import progress" percent={percent} />
       <Text kind="strong" centred>
         {data ? `${formatCount(data.saved)} of ${counted(data.total, 'site')} saved` : 'Sending the file…'}
       </Text>
@@ -38,10 +27,5 @@ const ImportProgress = ({ importId, fileName }) => {
     </EmptyState>
   );
 };
-
-const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: radii.badge, backgroundColor: colours.controlEdge, overflow: 'hidden' },
-  bar: { height: '100%', backgroundColor: colours.cream },
-});
 
 export default ImportProgress;

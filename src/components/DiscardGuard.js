@@ -1,9 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import Confirm from '../../components/Confirm';
+import Confirm from './Confirm';
 
 /** While `unsaved`, asks before the screen is left. `isSaved()` lets a save leave without waiting for a redraw. */
-const DiscardGuard = ({ unsaved, isSaved, ...words }) => {
+const DiscardGuard = ({
+  unsaved,
+  isSaved,
+  title = 'Discard your changes?',
+  message = 'What you entered has not been saved.',
+}) => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(unsaved, ({ data }) => (isSaved?.() ? navigation.dispatch(data.action) : setLeaving(data.action)));
@@ -11,7 +16,12 @@ const DiscardGuard = ({ unsaved, isSaved, ...words }) => {
     setLeaving(null);
     navigation.dispatch(leaving);
   };
-  return leaving && <Confirm {...words} action="Discard" onConfirm={discard} onClose={() => setLeaving(null)} />;
+  return (
+    leaving &&
+    unsaved && (
+      <Confirm title={title} message={message} action="Discard" onConfirm={discard} onClose={() => setLeaving(null)} />
+    )
+  );
 };
 
 export default DiscardGuard;

@@ -1,0 +1,94 @@
+const { default: AxeBuilder } = require('@axe-core/playwright');
+const { expect, test } = require('./fixtures');
+
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+const TARGET = 44;
+
+/** What is wrong with the page as it stands: serious findings of axe, and targets too small for a thumb. */
+const faultsOf = async (page) => {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  const controls = page.locator('button, input, textarea, [role=checkbox], [role=radio], [role=switch]');
+  const small = await controls
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements, least) =>
+        elements
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
+          .map(({ ariaLabel }) => `too small: ${ariaLabel}`),
+      TARGET,
+    );
+  return [...serious, ...small];
+};
+
+/** Each stop is the labels to tap, then text that shows once the screen has loaded. */
+const tour = async ({ page, tap, text }, stops) => {
+  for (const stop of stops) {
+    await tap(...stop.slice(0, -1));
+    await text(stop.at(-1)).waitFor();
+    expect.soft(await faultsOf(page), stop.join(' > ')).toEqual([]);
+  }
+};
+
+test('the screens before a workspace have no serious faults of access', async ({ open }) => {
+  const user = await open(null, SMALL_PHONE);
+  await tour(user, [
+    ['Sign in', 'E-mail is required.'],
+    ['Forgot your password?', 'Reset code'],
+    ['Back', 'Create an account', 'Phone (optional)'],
+  ]);
+  await user.fill({ Name: 'New starter', 'E-mail': 'starter@example.com', Password: 'correct horse battery' });
+  await tour(user, [['Register', 'Join your crew']]);
+});
+
+test('the main screens, dialogs and the sheet have no serious faults of access', async ({ admin, open }) => {
+  const { body: region } = await admin.post('/regions', { name: 'North' });
+  const { body: site } = await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2, regionId: region.id });
+  const dueAt = new Date(Date.now() - 60_000).toISOString();
+  await admin.post('/tasks', { title: 'Inspect', locationId: site.id, assigneeId: admin.user.id, dueAt });
+  await admin.post('/visits', { locationId: site.id, outcome: 'issue', note: 'Gate is stiff' });
+  await admin.invite('viewer');
+  const user = await open(admin, SMALL_PHONE);
+  await tour(user, [
+    ['Map tab', '1 site'],
+    ['Import sites', 'One site a row'],
+    ['Back', 'Show list', 'Mill Lane'],
+    ['Mill Lane', 'Recent visits'],
+    ['Edit site', 'Proximity radius'],
+    ['Back', 'Log visit', 'Outcome'],
+    ['Close', 'Add task', 'New task'],
+    ['Assignee', 'Crew viewer'],
+    ['Close', 'Back', 'Back', 'Tasks tab', 'Overdue · 1'],
+    ['Workload', 'Hand over'],
+    ['Back', 'Inspect', 'Timeline'],
+    ['Back', 'Route tab', 'Add stop', 'Mill Lane', 'Optimise'],
+    ['Reports tab', 'Gate is stiff'],
+    ['Settings tab', 'Your account'],
+    ['Regions', 'Add region', 'Colour'],
+    ['Close', 'Back', 'Audit log', 'joined as viewer'],
+    ['Back', 'Name and time zone', 'Save workspace'],
+    ['Back', 'Team', 'Create invite code', 'Viewer · until'],
+    ['Crew viewer', 'Leaving the team'],
+  ]);
+  await user.context.setOffline(true);
+  await tour(user, [
+    ['Back', 'Back', 'Tasks tab', 'Start Inspect', '1 change waiting'],
+    [/^Offline/, '1 change to send'],
+  ]);
+});
+
+test('a toast leaves the visit sheet’s Close button clear', async ({ admin, open }) => {
+  await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
+  const { tap, control } = await open(admin);
+  await tap('Mill Lane, completed', 'Add to route');
+  const toast = await control(/is on the route/).elementHandle();
+  await tap('Log visit');
+  await control('Save visit').hover();
+  const [close, { y }] = [await control('Close').boundingBox(), await toast.boundingBox()];
+  expect(close.y + close.height).toBeLessThanOrEqual(y);
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { colours, space } from '../theme';
+import { OUTCOME_LABELS } from '../utils/format';
+import Badge from './Badge';
+import Row from './Row';
+import Text from './Text';
+
+const OUTCOME_COLOURS = { done: colours.completed, issue: colours.danger, no_access: colours.warning };
+
+/** A visit in a card's list, under a hairline unless it `isFirst`. Children follow its `detail`. */
+const VisitRow = ({ visit: { outcome, note }, title, detail, isFirst, children }) => (
+  <View style={[styles.visit, !isFirst && styles.later]}>
+    <Row>
+      <Text kind="strong" style={styles.title}>
+        {title}
+      </Text>
+      <Badge title={OUTCOME_LABELS[outcome]} colour={OUTCOME_COLOURS[outcome]} />
+    </Row>
+    {note ? <Text selectable>{note}</Text> : null}
+    <Row wrap>
+      <Text kind="caption">{detail}</Text>
+      {children}
+    </Row>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  visit: { gap: space.tight },
+  later: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
+  title: { flex: 1, minWidth: 0 },
+});
+
+export default VisitRow;
