@@ -82,13 +82,15 @@ test('the main screens, dialogs and the sheet have no serious faults of access',
   ]);
 });
 
-test('a toast leaves the visit sheet’s Close button clear', async ({ admin, open }) => {
+test('the visit sheet’s Close button stays in view, and clear of a toast', async ({ admin, open }) => {
   await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
   const { tap, control } = await open(admin);
   await tap('Mill Lane, completed', 'Add to route');
   const toast = await control(/is on the route/).elementHandle();
   await tap('Log visit');
+  await control('Note').fill('Gate is stiff');
   await control('Save visit').hover();
   const [close, { y }] = [await control('Close').boundingBox(), await toast.boundingBox()];
+  expect(close.y).toBeGreaterThan(0);
   expect(close.y + close.height).toBeLessThanOrEqual(y);
 });

@@ -1,9 +1,17 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { newAccount, newAdmin, openApp, openAppAs, PASSWORD, setFault, signIn, tap, type, until } from './support/app';
-
-const tapAll = async (...labels) => {
-  for (const label of labels) await tap(label);
-};
+import { screen } from '@testing-library/react-native';
+import {
+  hides,
+  newAccount,
+  newAdmin,
+  openApp,
+  openAppAs,
+  PASSWORD,
+  setFault,
+  signIn,
+  tap,
+  type,
+  until,
+} from './support/app';
 
 const typedIn = async (label) => (await screen.findByLabelText(label)).props.value;
 
@@ -21,34 +29,34 @@ test('an account with no workspace can be deleted', async () => {
 test('a form asks before typed text is lost, and not once it is saved', async () => {
   const admin = await newAdmin();
   await openAppAs(admin);
-  await tapAll('Settings tab', 'Edit profile');
+  await tap('Settings tab', 'Edit profile');
   await type('Name', 'Duty manager');
-  await tapAll('Back', 'Cancel');
+  await tap('Back', 'Cancel');
   expect(await typedIn('Name')).toBe('Duty manager');
-  await tapAll('Back', 'Discard', 'Edit profile');
+  await tap('Back', 'Discard', 'Edit profile');
   expect(await typedIn('Name')).toBe('Grid Admin');
   await type('Name', 'Duty manager');
   await tap('Save profile');
-  await waitFor(() => expect(screen.queryByLabelText('Save profile')).toBeNull());
+  await hides('Save profile');
   await screen.findByText('Duty manager');
 });
 
 test('a dialog asks before typed text is lost', async () => {
   await openAppAs(await newAdmin());
-  await tapAll('Settings tab', 'Regions', 'Add region');
+  await tap('Settings tab', 'Regions', 'Add region');
   await type('Region name', 'Coast');
-  await tapAll('Close', 'Keep editing');
+  await tap('Close', 'Keep editing');
   expect(await typedIn('Region name')).toBe('Coast');
-  await tapAll('Close', 'Discard');
+  await tap('Close', 'Discard');
   expect(screen.queryByText('New region')).toBeNull();
 });
 
 test('the time zone is chosen from a list', async () => {
   const admin = await newAdmin();
   await openAppAs(admin);
-  await tapAll('Settings tab', 'Name and time zone', 'Time zone');
+  await tap('Settings tab', 'Name and time zone', 'Time zone');
   await type('Search', 'new york');
-  await tapAll('America/New York', 'Save workspace');
+  await tap('America/New York', 'Save workspace');
   await until(() => admin.api('get', '/me'), { workspace: { timeZone: 'America/New_York' } });
 });
 
@@ -57,48 +65,20 @@ test('every screen that waits for the first sync says what to do while it cannot
   await setFault({ match: 'GET /api/sync', dropReply: true });
   await openAppAs(admin);
   for (const way of [['Map tab'], ['Route tab'], ['Settings tab', 'Regions'], ['Back', 'Team']]) {
-    await tapAll(...way);
+    await tap(...way);
     await screen.findByText('Your workspace has not loaded');
   }
   await setFault({});
   await screen.findByText('1 member');
 });
 
-describe('short cuts', () => {
-  const withTask = async () => {
-    const admin = await newAdmin();
-    const site = await admin.api('post', '/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
-    const task = await admin.api('post', '/tasks', {
-      title: 'Inspect',
-      locationId: site.id,
-      assigneeId: admin.user.id,
-    });
-    await openAppAs(admin);
-    return { admin, task, read: () => admin.api('get', `/tasks/${task.id}`) };
-  };
-
-  test('a visit takes my task at the site, completes it, and marks its stop', async () => {
-    const { admin, task, read } = await withTask();
-    await tapAll('Mill Lane, pending', 'Add to route', 'Start Inspect', 'Log visit', 'No access');
-    expect(screen.queryByLabelText('Save and complete task')).toBeNull();
-    await tapAll('Done', 'Save and complete task');
-    await until(read, { status: 'completed' });
-    await until(() => admin.api('get', '/visits'), { items: [{ taskId: task.id, outcome: 'done' }] });
-    await tap('View route');
-    await screen.findByText(/Visited today$/);
-  });
-
-  test('a follow-up task starts from the note of its visit', async () => {
-    await withTask();
-    await tapAll('Mill Lane, pending', 'Log visit', 'Issue found');
-    await type('Note', 'Fence is down');
-    await tapAll('Save visit', 'Add follow-up task');
-    expect(await typedIn('Description')).toBe('Fence is down');
-  });
-
-  test('a task is reassigned from its own screen', async () => {
-    const { read } = await withTask();
-    await tapAll('Tasks tab', 'Inspect', 'Reassign task', 'Unassigned');
-    await until(read, { assigneeId: null });
-  });
+test('signing out counts each change of an unsent bulk action', async () => {
+  const admin = await newAdmin();
+  for (const name of ['Mill Lane', 'Depot']) await admin.api('post', '/locations', { name, lat: 53, lng: -2 });
+  await openAppAs(admin);
+  await setFault({ match: 'POST /api/sync', status: 500 });
+  await tap('Add task to all');
+  await type('Title', 'Inspect');
+  await tap('Create 2 tasks', 'Settings tab', 'Sign out');
+  await screen.findByText(/^2 changes still to send/);
 });

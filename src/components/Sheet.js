@@ -22,6 +22,10 @@ const Sheet = ({ title, held, footer, onClose, children }) => {
         snapPoints={SNAP_POINTS}
         topInset={top}
         enableDynamicSizing={false}
+        // The stack slides it in. Any part of it below the window lets a browser scroll its header away.
+        animateOnMount={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={!held}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"

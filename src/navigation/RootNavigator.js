@@ -35,6 +35,8 @@ const STAGES = {
   member: [...Object.entries({ Tabs, NeedsAttention: NeedsAttentionScreen }), ...SCREENS],
 };
 
+const OPTIONS = { VisitLog: { animation: 'slide_from_bottom' } };
+
 const stageOf = ({ restored, user, member }) => restored && (member ? 'member' : user ? 'noWorkspace' : 'signedOut');
 
 const openAlert = (navigation, { taskId, locationId }) => {
@@ -63,7 +65,7 @@ const RootNavigator = () => {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {STAGES[stage].map(([name, component]) => (
-          <Stack.Screen key={name} navigationKey={stage} name={name} component={component} />
+          <Stack.Screen key={name} navigationKey={stage} name={name} component={component} options={OPTIONS[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -48,14 +48,16 @@ const ReportFilters = ({ filter, quickRanges, onChange }) => {
             onPress={() => onChange(range)}
           />
         ))}
-        {choice('Region', 'regionId', optionsOf('All regions', regions, 'id'))}
-        {seesOthers && choice('User', 'userId', optionsOf('Everyone', members, 'userId'))}
       </Row>
       <Row>
         {day('From', 'from')}
         {day('To', 'to')}
       </Row>
 
+      <Row wrap style={styles.chips}>
+        {choice('Region', 'regionId', optionsOf('All regions', regions, 'id'))}
+        {seesOthers && choice('User', 'userId', optionsOf('Everyone', members, 'userId'))}
+      </Row>
       {!seesOthers && <Text kind="secondary">These are your own visits and tasks.</Text>}
     </>
   );

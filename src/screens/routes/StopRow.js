@@ -53,7 +53,7 @@ const StopRow = ({ stop, number, from, isLast, onOpen, onMove, onRemove }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { ...surfaces.card, paddingLeft: space.gutter, paddingRight: space.tight, paddingTop: space.tight },
+  card: { ...surfaces.card, paddingLeft: space.gutter, paddingRight: space.tight, paddingVertical: space.tight },
   number: {
     minWidth: 28,
     minHeight: 28,
