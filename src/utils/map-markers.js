@@ -1,7 +1,7 @@
 import { counted, distanceM, formatCount, TASK_STATUSES } from '@field-service/rules';
 import { eastOf, fitBounds, latitudeOf, mercatorY, nearestTo } from './map-bounds';
 import { NO_REGION } from './site-search';
-import { groupOf, joined, sitesIn } from './site-tree';
+import { joined, sitesIn } from './site-tree';
 
 export const MAX_MARKERS = 150;
 const SPACING_PX = 50;
