@@ -25,9 +25,8 @@ export const OPERATIONS = new Map(
  * Decides one operation without changing anything. The phone calls it to show the result at once, and the
  * server as the authority.
  *
- * `item` is `{op, payload, at, base?, seenAt?}`: `at` is when it was done, `base` holds the values that an edit saw,
- * and `seenAt` is when its device last heard from the server. `context` is `{actor, records, now, newId}`, where
- * `actor` is a member and `records` a RecordSet.
+ * `item` is `{op, payload, at, base?}`: `at` is when it was done, and `base` holds the values that its author saw.
+ * `context` is `{actor, records, now, newId}`, where `actor` is a member and `records` a RecordSet.
  *
  * Returns `{changes: [{kind, record}], conflicts, record}` or `{changes, refusal}`: a refusal may leave history.
  */

@@ -4,8 +4,8 @@ const NOUNS = { regions: 'region', locations: 'site', tasks: 'task', routes: 'ro
 
 /** What one operation reads, and the changes that it collects. */
 export class Decision {
-  constructor({ at, base, seenAt }, { actor, records, now, newId }) {
-    Object.assign(this, { at, base: base ?? {}, seenAt, actor, records, now, newId });
+  constructor({ at, base }, { actor, records, now, newId }) {
+    Object.assign(this, { at, base: base ?? {}, actor, records, now, newId });
     this.changes = [];
     this.conflicts = [];
     /** Changes that stand even when the operation is refused. */

@@ -152,9 +152,19 @@ test('a task reopened after its assignee was removed is unassigned', () => {
 
 test('an editor who gave their own task away may still complete it', () => {
   const world = createWorld();
-  const offline = { seenAt: minute(0) };
+  const offline = { at: minute(3) };
   world.edit('admin', { assigneeId: 'editor' });
   world.edit('editor', { assigneeId: 'viewer' }, offline);
   world.move('editor', 'pending', 'active', offline);
   assert.equal(world.move('editor', 'active', 'completed', offline).record.completedBy, 'editor');
+});
+
+test('a note written after a hand-over is kept only if the device still showed the task as its author’s', () => {
+  const world = createWorld();
+  world.edit('editor', { assigneeId: 'editor' });
+  const note = (who, id, base) =>
+    world.act(who, 'note.create', { id, taskId: 'task', text: 'Fence is down' }, { base });
+  assert.equal(note('viewer', 'heard').refusal.code, 'not_found');
+  assert.equal(note('other', 'never-theirs', { assigneeId: 'other' }).refusal.code, 'not_found');
+  assert.equal(note('viewer', 'unheard', { assigneeId: 'viewer' }).record.text, 'Fence is down');
 });

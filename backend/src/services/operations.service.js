@@ -65,7 +65,7 @@ const runGroup = async (tx, requests) => {
 };
 
 /**
- * The one write path. Runs `items` (`{op, payload, id?, at?, base?, seenAt?}`) in order as the member, and returns
+ * The one write path. Runs `items` (`{op, payload, id?, at?, base?}`) in order as the member, and returns
  * `{result, record?, refusal?}` for each. Requests that wait together share one transaction.
  */
 export const runOperations = async ({ workspaceId, userId }, items) => {

@@ -15,6 +15,14 @@ const subjectOf = (op, record, records) => {
   return name ?? title;
 };
 
+// Work on a task says whose the task was on this device, so that the server can tell work that was overtaken.
+const withSeenAssignee = ({ op, parts, shared }, records) =>
+  parts.map((part) => {
+    const { id, taskId } = { ...shared, ...part.payload };
+    const task = records.get('tasks', op === 'task.status' ? id : taskId);
+    return task ? { ...part, base: { assigneeId: task.assigneeId, ...part.base } } : part;
+  });
+
 /** One member's workspace on this device: the cache, the outbox, and the runner that keeps them in step. */
 export const openReplica = async ({ server, storage, mirror, newId, ...given }) => {
   const { member, store } = given;
@@ -54,6 +62,7 @@ export const openReplica = async ({ server, storage, mirror, newId, ...given }) 
     if (action.parts.length > LIMITS.bulkTasks) throw new Refusal('bulk_too_large');
     if (!action.parts.length) return [];
     const entry = { createdAt: nowInstant(), seenAt: seenAt(), ...action, id: newId(), order: (order += 1) };
+    entry.parts = withSeenAssignee(action, copy.records);
     const outcomes = copy.tryOut(entry);
     const refused = outcomes.find(({ refusal }) => refusal);
     if (refused) throw refused.refusal;
