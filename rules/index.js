@@ -1,6 +1,7 @@
 export * from './coordinates.js';
 export * from './distance.js';
 export * from './errors.js';
+export * from './labels.js';
 export * from './limits.js';
 export * from './operations/decide.js';
 export * from './permissions.js';
@@ -14,3 +15,4 @@ export * from './schemas/records.js';
 export * from './tasks.js';
 export * from './text.js';
 export * from './time.js';
+export * from './turns.js';

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, tasks } from 'expo-location';
 import { signOut } from '../src/services/session';
-import { hides, newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
+import { usePosition } from '../src/stores/position.store';
+import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap } from './support/app';
 import { allow, become, controlTicks, DEPOT, goTo, killApp, later, northOfDepot } from './support/phone';
 
 const crew = async () => {
@@ -96,6 +97,25 @@ test('a position that could not be sent is not sent later', async () => {
   await setFault({});
   await become('active');
   expect(await seen()).toMatchObject([DEPOT]);
+});
+
+test('turning sharing off with no connection holds across a restart, and the server hears of it later', async () => {
+  const { viewer, seen, sees } = await openSharing('always');
+  await setFault({ match: 'PATCH /api/me', status: 500 });
+  await tap('Settings tab', 'Share my position');
+  await screen.findByText('Your position is no longer shared.');
+  await waitFor(() => expect(tasks.size).toBe(0));
+  await closeApp();
+  usePosition.setState(usePosition.getInitialState());
+  openApp();
+  await shows('Settings tab');
+  await goTo(northOfDepot(500));
+  expect([await seen(), tasks.size]).toMatchObject([[DEPOT], 0]);
+  await setFault({});
+  await sees();
+  expect((await viewer.api('get', '/me')).member.sharingLocation).toBe(false);
+  await tap('Settings tab', 'Share my position');
+  await sees(northOfDepot(500));
 });
 
 test('an admin sees a teammate with the age of the fix, for ten minutes, whatever their own clock says', async () => {

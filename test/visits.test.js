@@ -16,6 +16,7 @@ const savesUnverified = async ({ logged }) => {
   await screen.findByText(/will be saved as unverified/);
   await tap('Save visit');
   await screen.findByText('Visit saved as unverified.');
+  await screen.findByText('Unverified');
   await logged({ verified: false, lat: null, distanceM: null });
 };
 
@@ -53,9 +54,21 @@ test('a visit from over 500 m away warns, and is saved offline with its task and
   await type('Note', 'Gate locked');
   await tap('Save visit');
   await screen.findByText('Visit saved.');
+  await screen.findByText('Logged 600 m away');
   expect((await admin.api('get', '/visits')).items).toEqual([]);
   await setFault({});
   await logged({ distanceM: 600, outcome: 'no_access', note: 'Gate locked', taskId: task.id });
+});
+
+test('a visit is saved without its task if that was taken away while the sheet was open', async () => {
+  const { admin, site, logged } = await openVisit('viewer');
+  const { userId } = (await admin.api('get', '/members')).items.find(({ role }) => role === 'viewer');
+  const task = await admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id, assigneeId: userId });
+  await tap('Task', 'Inspect');
+  await admin.api('patch', `/tasks/${task.id}`, { assigneeId: null });
+  await screen.findByText('No task');
+  await tap('Save visit');
+  await logged({ taskId: null, outcome: 'done' });
 });
 
 test('an issue offers an editor a follow-up task at that site', async () => {

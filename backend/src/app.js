@@ -25,6 +25,8 @@ export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, mapTile
   });
   app.use('/basemap', basemapRoutes(mapTiles));
   app.use(express.static(webDir));
+  // The browser app's screens have addresses of their own. A missing file, whose name has a dot, is still a 404.
+  app.get(/^[^.]*$/, (req, res) => res.sendFile('index.html', { root: webDir }));
   app.use(answerFailure);
   return app;
 };

@@ -8,6 +8,7 @@ import { routeOperations } from './routes.js';
 import { taskOperations } from './tasks.js';
 import { visitOperations } from './visits.js';
 
+export { codeClash } from './locations.js';
 export { nextRegionColour, REGION_COLOURS } from './regions.js';
 
 /** Each operation's `kind` of record, the permission it `needs`, its payload `schema` and its `run`. */

@@ -6,11 +6,15 @@ import { DEFAULT_RADIUS_M, locationSchema } from '../schemas/records.js';
 import { isOpen } from '../tasks.js';
 import { mergeEdit } from './merge.js';
 
-const requireFreeCode = (id, code, { records }) => {
+/** The refusal that giving this code to the site with this id would meet, or null. */
+export const codeClash = (records, id, code) => {
   const holder = code && records.where('locations', 'codeKey', codeKeyOf({ code })).find((other) => other.id !== id);
-  if (!holder) return;
-  const refusal = new Refusal('code_taken', { code, name: holder.name });
-  throw Object.assign(refusal, { fields: { code: refusal.message } });
+  return holder ? new Refusal('code_taken', { code, name: holder.name }) : null;
+};
+
+const requireFreeCode = (id, code, { records }) => {
+  const refusal = codeClash(records, id, code);
+  if (refusal) throw Object.assign(refusal, { fields: { code: refusal.message } });
 };
 
 const requireRoom = ({ records }) => {

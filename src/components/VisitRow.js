@@ -1,6 +1,8 @@
+import { OUTCOME_LABELS } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../theme';
-import { OUTCOME_LABELS } from '../utils/format';
+import { formatDistance } from '../utils/format';
+import { FAR_M } from '../utils/proximity';
 import Badge from './Badge';
 import Row from './Row';
 import Text from './Text';
@@ -8,7 +10,7 @@ import Text from './Text';
 const OUTCOME_COLOURS = { done: colours.completed, issue: colours.danger, no_access: colours.warning };
 
 /** A visit in a card's list, under a hairline unless it `isFirst`. Children follow its `detail`. */
-const VisitRow = ({ visit: { outcome, note }, title, detail, isFirst, children }) => (
+const VisitRow = ({ visit: { outcome, note, verified, distanceM }, title, detail, isFirst, children }) => (
   <View style={[styles.visit, !isFirst && styles.later]}>
     <Row>
       <Text kind="strong" style={styles.title}>
@@ -19,6 +21,8 @@ const VisitRow = ({ visit: { outcome, note }, title, detail, isFirst, children }
     {note ? <Text selectable>{note}</Text> : null}
     <Row wrap>
       <Text kind="caption">{detail}</Text>
+      {!verified && <Badge title="Unverified" colour={colours.warning} />}
+      {distanceM > FAR_M && <Badge title={`Logged ${formatDistance(distanceM)} away`} colour={colours.warning} />}
       {children}
     </Row>
   </View>

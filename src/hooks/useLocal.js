@@ -3,6 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useRecords } from '../stores/records.store';
 import { useSession } from '../stores/session.store';
+import { byName } from '../utils/format';
+import { siteIndexOf } from '../utils/site-index';
 
 /**
  * Reads from the local copy at once, with unsent work laid over it. `select(records)` runs again when a record of
@@ -19,6 +21,15 @@ export const useLocal = (key, kinds, select) => {
 export const useRecord = (kind, id) => useRecords(({ records }) => records.get(kind, id));
 
 export const useAll = (kind) => useLocal(['all', kind], [kind], (records) => records.all(kind));
+
+/** The regions, members or routes that have not been deleted or removed, by name. */
+export const useChoices = (kind) =>
+  useLocal(['choices', kind], [kind], (records) =>
+    records
+      .all(kind)
+      .filter((record) => !record.deleted && !record.removedAt)
+      .sort(byName),
+  );
 
 export const useNameOf = (userId) => useRecords(({ records }) => records.where('members', 'userId', userId)[0]?.name);
 
@@ -51,3 +62,9 @@ const followClock = (listener) => {
 
 /** The current instant, the same on every screen, and renewed twice a minute so that tasks turn overdue there. */
 export const useNow = () => useSyncExternalStore(followClock, () => (clock.now ??= nowInstant()));
+
+/** A snapshot of the site index: every live site with its status. */
+export const useSiteIndex = () => {
+  const now = useNow();
+  return useRecords(({ records }) => siteIndexOf(records).read(now));
+};

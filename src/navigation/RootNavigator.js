@@ -1,17 +1,11 @@
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import RegisterScreen from '../screens/auth/RegisterScreen';
-import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
-import SignInScreen from '../screens/auth/SignInScreen';
-import WorkspaceSetupScreen from '../screens/auth/WorkspaceSetupScreen';
-import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
-import NeedsAttentionScreen from '../screens/shared/NeedsAttentionScreen';
 import { PushService } from '../services/alerts/push';
 import { useSession } from '../stores/session.store';
 import { colours, fonts } from '../theme';
-import { SCREENS } from './features';
-import Tabs from './Tabs';
+import { linksFrom } from './links';
+import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,12 +21,6 @@ const THEME = {
     border: colours.edge,
   },
   fonts: { regular, medium: regular, bold: regular, heavy: regular },
-};
-
-const STAGES = {
-  signedOut: Object.entries({ SignIn: SignInScreen, Register: RegisterScreen, ResetPassword: ResetPasswordScreen }),
-  noWorkspace: Object.entries({ WorkspaceSetup: WorkspaceSetupScreen, DeleteAccount: DeleteAccountScreen }),
-  member: [...Object.entries({ Tabs, NeedsAttention: NeedsAttentionScreen }), ...SCREENS],
 };
 
 const OPTIONS = { VisitLog: { animation: 'slide_from_bottom' } };
@@ -61,10 +49,11 @@ const RootNavigator = () => {
       ref={navigation}
       onReady={() => setReady(true)}
       theme={THEME}
+      linking={linksFrom(Object.keys(SCREENS[stage])[0])}
       documentTitle={{ formatter: () => 'Field Service' }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {STAGES[stage].map(([name, component]) => (
+        {Object.entries(SCREENS[stage]).map(([name, component]) => (
           <Stack.Screen key={name} navigationKey={stage} name={name} component={component} options={OPTIONS[name]} />
         ))}
       </Stack.Navigator>

@@ -1,12 +1,24 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import MapScreen from '../screens/map/MapScreen';
+import ReportsScreen from '../screens/reports/ReportsScreen';
+import RouteScreen from '../screens/routes/RouteScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import LocationBanner from '../screens/shared/LocationBanner';
 import SyncBar from '../screens/shared/SyncBar';
+import TasksTab from '../screens/tasks/TasksTab';
 import { colours } from '../theme';
-import { TABS } from './features';
 
 const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Map', component: MapScreen, icon: 'map' },
+  { name: 'Tasks', component: TasksTab, icon: 'checkbox' },
+  { name: 'Route', component: RouteScreen, icon: 'navigate' },
+  { name: 'Reports', component: ReportsScreen, icon: 'bar-chart' },
+  { name: 'Settings', component: SettingsScreen, icon: 'settings' },
+];
 
 const tabBar = (props) => (
   <>
@@ -32,7 +44,7 @@ const Tabs = () => {
       tabBar={tabBar}
       screenOptions={{ headerShown: false, tabBarInactiveTintColor: colours.meta, tabBarStyle }}
     >
-      {TABS.map(([name, { component, icon }]) => (
+      {TABS.map(({ name, component, icon }) => (
         <Tab.Screen key={name} name={name} component={component} options={optionsOf(name, icon)} />
       ))}
     </Tab.Navigator>

@@ -6,7 +6,8 @@ import { inTurn } from './alerts/memory';
 import { loadCredentials } from './credentials';
 import { inBackground, onForeground } from './foreground';
 import { http } from './http';
-import { findMe, findMeQuietly, pointOf, RECENT_FIX_MS } from './position';
+import { findMeQuietly, pointOf, RECENT_FIX_MS } from './position';
+import { isSharing, readUnsentStops, sendUnsentStop } from './sharing';
 import { storage } from './storage';
 import { sharingTask } from './tracker';
 
@@ -15,7 +16,6 @@ const CHECK_MS = 5000;
 
 let last = null;
 
-const isSharing = (account) => Boolean(account?.member?.sharingLocation);
 const isOld = () => !last || Date.now() - last.at >= MINUTE_MS;
 const isDue = (point) => Boolean(point) && (isOld() || distanceM(last.point, point) >= MOVED_M);
 
@@ -38,7 +38,7 @@ const currentAccount = async () => {
 const reportFromBackground = async (fix) => {
   const point = pointOf(fix);
   if (!isDue(point) || Date.now() - fix.timestamp > RECENT_FIX_MS) return;
-  const account = await currentAccount();
+  const [account] = await Promise.all([currentAccount(), readUnsentStops()]);
   const refusal = isSharing(account) ? await report(point, account).catch((error) => error) : { code: 'sharing_off' };
   if (refusal.code === 'sharing_off') await inTurn(() => sharingTask.set(false));
   if (['unauthenticated', 'no_workspace'].includes(refusal.code)) await inTurn(clearAlerts);
@@ -49,9 +49,9 @@ export const defineSharingTask = () => sharingTask.onFix(reportFromBackground);
 
 const followInBackground = () =>
   inTurn(() => {
-    const [session, { access }] = [useSession.getState(), usePosition.getState()];
+    const [session, { access, unsentStops }] = [useSession.getState(), usePosition.getState()];
     const on = isSharing(session) && access === 'always';
-    if (session.restored && access && !(on && inBackground())) return sharingTask.set(on);
+    if (session.restored && access && unsentStops && !(on && inBackground())) return sharingTask.set(on);
   });
 
 /** Reports the position every minute or 100 m while the signed-in member has sharing on. Returns its stop. */
@@ -63,34 +63,28 @@ export const startLivePosition = () => {
   };
   // Someone who stands still gets no fixes from the watch. The one found here arrives through the store.
   const look = () => {
+    sendUnsentStop();
     if (!isSharing(useSession.getState()) || !isOld() || inBackground()) return;
     looking ??= findMeQuietly().finally(() => (looking = null));
   };
   const resume = () => {
+    if (!isSharing(useSession.getState())) last = null;
     look();
     followInBackground();
   };
   const timer = setInterval(look, CHECK_MS);
+  inTurn(readUnsentStops);
   const stops = [
     useSession.subscribe((now, before) => {
-      if (!isSharing(now)) last = null;
       if (isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
     }),
     usePosition.subscribe((now, before) => {
       if (now.point !== before.point) offer(now.point);
       if (now.access !== before.access) followInBackground();
+      if (now.unsentStops !== before.unsentStops) resume();
     }),
     onForeground(resume),
     () => clearInterval(timer),
   ];
   return () => stops.forEach((stop) => stop());
-};
-
-/** Turns sharing on or off. Rejects, with a sentence for the user, if that cannot be done. */
-export const setSharing = async (sharingLocation) => {
-  if (sharingLocation && !(await findMe())) {
-    throw new Error('Your position could not be found. Allow location access, then try again.');
-  }
-  const { member } = (await http.patch('/me', { sharingLocation })).data;
-  if (member && member.id === useSession.getState().member?.id) useSession.setState({ member });
 };

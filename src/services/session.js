@@ -1,3 +1,4 @@
+import { createTurns } from '@field-service/rules';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
@@ -16,14 +17,9 @@ import { openReplica } from './sync/replica';
 import { warn } from './toast';
 
 let replica = null;
-let turn = Promise.resolve();
 
 // Signing in and out, joining and being removed never overlap.
-const inTurn = (work) => {
-  const outcome = turn.then(work);
-  turn = outcome.catch(() => {});
-  return outcome;
-};
+const inTurn = createTurns();
 
 export const currentReplica = () => replica;
 

@@ -1,9 +1,5 @@
 import { inZone } from '@field-service/rules';
 
-export const STATUS_LABELS = { pending: 'Pending', active: 'Active', completed: 'Completed' };
-export const ROLE_LABELS = { admin: 'Admin', editor: 'Editor', viewer: 'Viewer' };
-export const OUTCOME_LABELS = { done: 'Done', issue: 'Issue found', no_access: 'No access' };
-
 export const formatWhen = (instant, zone) => inZone(instant, zone).toFormat('ccc d LLL yyyy, HH:mm');
 
 export const formatDistance = (metres) =>

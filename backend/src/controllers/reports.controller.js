@@ -21,7 +21,7 @@ export const showReport = async (req, res) => {
 /** The newest visits of a report, with names in place of ids. */
 export const showVisitHistory = async (req, res) => {
   const { limit } = validate(historyQuery, req.query);
-  const { visits } = await rowsOf(await selectionOf(req), { visits: limit });
+  const { visits } = await rowsOf(await selectionOf(req), { visits: limit }, ['id', 'verified', 'distanceM']);
   res.json({ items: visits });
 };
 

@@ -1,9 +1,9 @@
+import { createTurns } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { Workspace } from '../models/accounts.model.js';
 import { announce } from './signals.service.js';
 import { writeChanges } from './stamping.service.js';
 import { Transaction } from './transaction.service.js';
-import { createTurns } from './turns.service.js';
 
 const DURABLE = { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority', journal: true } };
 const inTurn = createTurns();
@@ -26,4 +26,4 @@ const transact = async (workspaceId, work) => {
 };
 
 /** Runs `work(tx)` in one durable transaction, after the workspace's earlier ones. It may run more than once. */
-export const commit = (workspaceId, work) => inTurn(workspaceId, () => transact(workspaceId, work));
+export const commit = (workspaceId, work) => inTurn(() => transact(workspaceId, work), workspaceId);

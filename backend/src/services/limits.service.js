@@ -1,9 +1,8 @@
-import { MINUTE_MS, Refusal } from '@field-service/rules';
+import { createTurns, MINUTE_MS, Refusal } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateCounter } from '../models/accounts.model.js';
 import { digestOf } from './codes.service.js';
-import { createTurns } from './turns.service.js';
 
 const RATES = {
   accountGuesses: { points: 10, duration: 15 * 60 },
@@ -60,5 +59,5 @@ const inTurn = createTurns();
 export const limitGuesses = (address, subject, attempt) => {
   const key = digestOf(`${address} ${subject}`);
   const counters = Object.entries({ accountGuesses: key, addressGuesses: address });
-  return inTurn(key, () => judge(counters, attempt));
+  return inTurn(() => judge(counters, attempt), key);
 };

@@ -24,8 +24,7 @@ const pluck = (records, field) => Array.from(records, (record) => record[field])
 const newest = (kind, query, dateField, limit, projection) =>
   RECORDS[kind].collection.find(query, { projection, sort: { [dateField]: -1 }, limit }).toArray();
 
-const newestVisits = (query, limit) =>
-  newest('visits', query, 'at', limit, only('id', 'at', 'locationId', 'userId', 'outcome', 'taskId', 'note'));
+const VISIT_FIELDS = ['at', 'locationId', 'userId', 'outcome', 'taskId', 'note'];
 
 const TASK_AS_VISIT = { userId: '$assigneeId', outcome: '$status', task: '$title', note: '$description' };
 
@@ -40,11 +39,11 @@ const newestTasks = async (queries, limit) => {
 
 /**
  * So many of a selection's newest `visits` and `tasks`, each as `{at, location, region, user, outcome, task, note}`.
- * A visit also has its `id`.
+ * A visit also has the stored fields named in `visitExtras`.
  */
-export const rowsOf = async ({ member, workspace, ...queries }, limits) => {
+export const rowsOf = async ({ member, workspace, ...queries }, limits, visitExtras = []) => {
   const [visits, tasks, nameOf] = await Promise.all([
-    limits.visits ? newestVisits(queries.visits, limits.visits) : [],
+    limits.visits ? newest('visits', queries.visits, 'at', limits.visits, only(...VISIT_FIELDS, ...visitExtras)) : [],
     limits.tasks ? newestTasks(queries.tasks, limits.tasks) : [],
     userNames(workspace),
   ]);
@@ -53,10 +52,10 @@ export const rowsOf = async ({ member, workspace, ...queries }, limits) => {
     lookUp('tasks', member, pluck(visits, 'taskId'), 'title'),
   ]);
   const regions = await lookUp('regions', member, pluck(sites.values(), 'regionId'), 'name');
-  const named = ({ id, at, locationId, userId, outcome, taskId, task = visitedFor.get(taskId)?.title ?? '', note }) => {
+  const named = ({ locationId, userId, taskId, task = visitedFor.get(taskId)?.title ?? '', ...row }) => {
     const site = sites.get(locationId);
     const region = regions.get(site?.regionId)?.name ?? '';
-    return { id, at, location: site?.name ?? '', region, user: nameOf(userId), outcome, task, note };
+    return Object.assign(row, { location: site?.name ?? '', region, user: nameOf(userId), task });
   };
   return { visits: visits.map(named), tasks: tasks.map(named) };
 };

@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '@field-service/rules';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import Button from '../../components/Button';
@@ -6,10 +7,10 @@ import Failure from '../../components/Failure';
 import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
-import { useAll, useZone } from '../../hooks/useLocal';
+import { useChoices, useZone } from '../../hooks/useLocal';
 import { http } from '../../services/http';
 import { useSession } from '../../stores/session.store';
-import { formatWhen, ROLE_LABELS } from '../../utils/format';
+import { formatWhen } from '../../utils/format';
 import CodeRow from './CodeRow';
 import RolePicker from './RolePicker';
 
@@ -18,7 +19,7 @@ const InvitesCard = () => {
   const server = useSession(({ serverUrl }) => serverUrl);
   const [role, setRole] = useState('viewer');
   // Someone joining uses up a code, so the list is read again when the headcount changes.
-  const headcount = useAll('members').filter(({ removedAt }) => !removedAt).length;
+  const headcount = useChoices('members').length;
   const invites = useQuery({
     queryKey: ['invites', headcount],
     queryFn: async () => (await http.get('/invites')).data.items,

@@ -1,6 +1,6 @@
+import { ROLE_LABELS } from '@field-service/rules';
 import ChipField from '../../components/ChipField';
 import Text from '../../components/Text';
-import { ROLE_LABELS } from '../../utils/format';
 
 const SUMMARIES = {
   viewer: 'Sees every site, works on their own tasks and logs visits.',

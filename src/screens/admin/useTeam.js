@@ -1,6 +1,6 @@
-import { counted, isOpen } from '@field-service/rules';
+import { counted, isOpen, ROLE_LABELS } from '@field-service/rules';
 import { useLocal } from '../../hooks/useLocal';
-import { byName, ROLE_LABELS } from '../../utils/format';
+import { byName } from '../../utils/format';
 
 export const standingOf = ({ role, openTasks }) => `${ROLE_LABELS[role]} · ${counted(openTasks, 'open task')}`;
 

@@ -17,7 +17,6 @@ import SiteActions from './SiteActions';
 import SiteSummary from './SiteSummary';
 import SiteVisits from './SiteVisits';
 
-const VISITS_SHOWN = 10;
 const TASKS_PER_PAGE = 20;
 
 const newestFirst = (a, b) => (a.at < b.at) - (a.at > b.at);
@@ -29,7 +28,7 @@ const LocationDetailScreen = ({ navigation, route }) => {
     records.where('tasks', 'locationId', id).filter(isOpen).sort(byUrgency),
   );
   const visits = useLocal(['lastVisitsToSite', id], ['visits'], (records) =>
-    records.where('visits', 'locationId', id).sort(newestFirst).slice(0, VISITS_SHOWN),
+    records.where('visits', 'locationId', id).sort(newestFirst),
   );
   const mayEdit = useCan('location.edit');
   const mayDelete = useCan('location.delete');

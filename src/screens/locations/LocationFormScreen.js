@@ -7,18 +7,17 @@ import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
-import { useCan, useRecord } from '../../hooks/useLocal';
+import { useCan, useChoices, useRecord } from '../../hooks/useLocal';
 import Unavailable, { NO_SITE, NOT_ALLOWED } from '../shared/Unavailable';
 import AddressField from './AddressField';
 import PositionFields from './PositionFields';
-import { useRegions } from './useRegions';
 import { useSiteForm } from './useSiteForm';
 
 const RegionField = ({ control }) => {
   const { field } = useController({ control, name: 'regionId' });
   const options = [
     { value: null, title: 'No region' },
-    ...useRegions().map(({ id, name }) => ({ value: id, title: name })),
+    ...useChoices('regions').map(({ id, name }) => ({ value: id, title: name })),
   ];
   return <Select label="Region" options={options} value={field.value} onChange={field.onChange} />;
 };

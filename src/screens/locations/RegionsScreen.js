@@ -8,13 +8,12 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useCan, useLocal, useReady } from '../../hooks/useLocal';
+import { useCan, useChoices, useLocal, useReady } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { space, surfaces } from '../../theme';
 import PendingBadge from '../shared/PendingBadge';
 import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import RegionDialog from './RegionDialog';
-import { useRegions } from './useRegions';
 
 const RegionCard = ({ region, onEdit, onDelete }) => {
   const count = useLocal(
@@ -51,7 +50,7 @@ const RegionCard = ({ region, onEdit, onDelete }) => {
 };
 
 const RegionsScreen = ({ navigation }) => {
-  const regions = useRegions();
+  const regions = useChoices('regions');
   const mayManage = useCan('region.manage');
   const ready = useReady();
   const { run } = useOperation();

@@ -1,4 +1,4 @@
-import { codeKeyOf, DEFAULT_RADIUS_M, locationSchema, parsePoint, Refusal, writePoint } from '@field-service/rules';
+import { codeClash, DEFAULT_RADIUS_M, locationSchema, parsePoint, writePoint } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
@@ -25,13 +25,6 @@ const valuesOf = (site) => ({
   radiusM: site?.radiusM ?? DEFAULT_RADIUS_M,
   notes: site?.notes ?? '',
 });
-
-const holderOf = (code, id) =>
-  code &&
-  useRecords
-    .getState()
-    .records.where('locations', 'codeKey', codeKeyOf({ code }))
-    .find((other) => other.id !== id);
 
 /** The site form's values, its saving, its question about a town centre, and its `guard` against leaving unsaved. */
 export const useSiteForm = (site) => {
@@ -70,9 +63,8 @@ export const useSiteForm = (site) => {
   };
 
   const submit = form.handleSubmit((values) => {
-    const holder = holderOf(values.code, opened?.id);
-    if (holder)
-      return form.setError('code', { message: new Refusal('code_taken', holder).message }, { shouldFocus: true });
+    const clash = codeClash(useRecords.getState().records, opened?.id, values.code);
+    if (clash) return form.setError('code', { message: clash.message }, { shouldFocus: true });
     return town ? setUnconfirmed(values) : save(values);
   });
 

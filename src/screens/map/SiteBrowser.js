@@ -4,16 +4,16 @@ import { canShowMap, NO_MAP } from '../../components/map/map-support';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
+import { useChoices } from '../../hooks/useLocal';
+import { useSelection } from '../../hooks/useSelection';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { colours, sizes, space } from '../../theme';
-import { useRegions } from '../locations/useRegions';
 import MapOverlay from './MapOverlay';
 import MapPane from './MapPane';
 import SiteCountBar from './SiteCountBar';
 import SiteFilters from './SiteFilters';
 import SiteList from './SiteList';
 import { useCamera } from './useCamera';
-import { useSiteChoice } from './useSiteChoice';
 import { useSites } from './useSites';
 
 const SIDE_WIDTH = 400;
@@ -29,8 +29,8 @@ const SiteSearch = () => (
 
 /** Search and filters over the map, the list, or on a wide window both side by side. */
 const SiteBrowser = () => {
-  const regions = useRegions();
-  const choice = useSiteChoice();
+  const regions = useChoices('regions');
+  const choice = useSelection();
   const listShown = useSiteFilters((state) => state.listShown);
   const both = useWindowDimensions().width >= sizes.wide && canShowMap();
   // Sites are ticked in the list, so on a narrow screen it takes the map's place meanwhile.

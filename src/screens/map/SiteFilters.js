@@ -1,4 +1,4 @@
-import { canForAll } from '@field-service/rules';
+import { canForAll, STATUS_LABELS } from '@field-service/rules';
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,11 +6,11 @@ import Chip from '../../components/Chip';
 import ChipStrip from '../../components/ChipStrip';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
-import { useAll, useMe } from '../../hooks/useLocal';
+import { useChoices, useMe } from '../../hooks/useLocal';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
-import { byName, STATUS_LABELS } from '../../utils/format';
+import { byName } from '../../utils/format';
 import { NONE } from '../../utils/filters';
 import { isFiltering, NO_FILTERS, NO_REGION } from '../../utils/site-search';
 import { useLocate } from './site-actions';
@@ -50,10 +50,7 @@ const SiteFilters = ({ types, regions, forMap, forList }) => {
   const [overdue, byRegion, isNarrowed] = useSiteFilters(
     useShallow((state) => [state.filters.overdue, state.byRegion, isFiltering({ ...state.filters, search: '' })]),
   );
-  const members = useAll('members')
-    .filter((member) => !member.removedAt)
-    .sort(byName)
-    .map(({ userId, name }) => ({ id: userId, name }));
+  const members = useChoices('members').map(({ userId, name }) => ({ id: userId, name }));
   const assignees = canForAll(useMe(), 'task.see') ? [{ id: NONE, name: 'Unassigned' }, ...members] : [];
 
   const chips = (

@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
-import { useNow } from '../../hooks/useLocal';
+import { useSiteIndex } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { siteIndexOf } from '../../utils/site-index';
@@ -31,8 +31,7 @@ const prepareFilters = (records) => {
  * Only `withMap` does that group say where its sites are. These trail `filters` in the store, so a keystroke shows before its results do.
  */
 export const useSites = (withMap) => {
-  const now = useNow();
-  const sites = useRecords(({ records }) => siteIndexOf(records).read(now));
+  const sites = useSiteIndex();
   const filters = useDeferredValue(useSiteFilters((state) => state.filters));
   const test = useMemo(() => testOf(filters), [filters]);
   const match = useMemo(() => createMatcher(test), [test]);

@@ -5,7 +5,7 @@ import Labelled from '../../components/Labelled';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
-import { useAll, useCan } from '../../hooks/useLocal';
+import { useAll, useCan, useChoices } from '../../hooks/useLocal';
 import { space } from '../../theme';
 import { byName } from '../../utils/format';
 
@@ -18,7 +18,7 @@ const optionsOf = (anyTitle, records, idField) => [
 ];
 
 const ReportFilters = ({ filter, quickRanges, onChange }) => {
-  const regions = useAll('regions').filter((region) => !region.deleted);
+  const regions = useChoices('regions');
   const members = useAll('members');
   const seesOthers = useCan('report.perUser');
 

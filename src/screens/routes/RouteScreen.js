@@ -6,29 +6,22 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
-import { useLocal, useReady } from '../../hooks/useLocal';
+import { useChoices, useReady } from '../../hooks/useLocal';
 import { warn } from '../../services/toast';
 import { addStops } from '../../stores/basket.store';
 import { colours } from '../../theme';
-import { byName } from '../../utils/format';
 import FirstSync from '../shared/FirstSync';
+import SiteChooser from '../shared/SiteChooser';
 import RouteSummary from './RouteSummary';
 import SavedRoute from './SavedRoute';
 import SegmentButtons from './SegmentButtons';
-import SiteChooser from './SiteChooser';
 import StopRow from './StopRow';
 import { useRoutePlan } from './useRoutePlan';
-
-const savedRoutesOf = (records) =>
-  records
-    .all('routes')
-    .filter((route) => !route.deleted)
-    .sort(byName);
 
 const RouteScreen = ({ navigation }) => {
   const ready = useReady();
   const plan = useRoutePlan();
-  const saved = useLocal(['saved-routes'], ['routes'], savedRoutesOf);
+  const saved = useChoices('routes');
   const [dialog, setDialog] = useState(null);
   const scroller = useRef(null);
   const { stops, skipped } = plan;

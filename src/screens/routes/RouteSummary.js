@@ -10,8 +10,8 @@ import Text from '../../components/Text';
 import { useBasket } from '../../stores/basket.store';
 import { colours } from '../../theme';
 import { formatDistance } from '../../utils/format';
+import SiteChooser from '../shared/SiteChooser';
 import SaveRouteDialog from './SaveRouteDialog';
-import SiteChooser from './SiteChooser';
 
 const HERE = 'Current position';
 

@@ -1,11 +1,11 @@
-import { can } from '@field-service/rules';
+import { can, ROLE_LABELS } from '@field-service/rules';
 import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
 import Page from '../../components/Page';
 import Person from '../../components/Person';
 import Text from '../../components/Text';
 import { useSession } from '../../stores/session.store';
-import { formatWhen, ROLE_LABELS } from '../../utils/format';
+import { formatWhen } from '../../utils/format';
 import AlertSettings from './AlertSettings';
 import LocationSettings from './LocationSettings';
 import SignOutButton from './SignOutButton';

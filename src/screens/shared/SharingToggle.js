@@ -1,16 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import Chip from '../../components/Chip';
-import { setSharing } from '../../services/live-position';
+import { useMe } from '../../hooks/useLocal';
+import { isSharing, setSharing } from '../../services/sharing';
 import { tell, warn } from '../../services/toast';
 import { HAS_BACKGROUND } from '../../services/tracker';
 import { usePosition } from '../../stores/position.store';
-import { useSession } from '../../stores/session.store';
 import BackgroundLocationDialog from './BackgroundLocationDialog';
 
 /** A chip on the map, and in Settings another `Control`. */
 const SharingToggle = ({ Control = Chip }) => {
-  const sharing = useSession(({ member }) => Boolean(member?.sharingLocation));
+  const member = useMe();
+  const sharing = usePosition((device) => isSharing({ member }, device));
   const [explaining, setExplaining] = useState(false);
   const { mutate, isPending } = useMutation({
     mutationFn: setSharing,

@@ -1,33 +1,23 @@
 import { counted } from '@field-service/rules';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import Button from '../../components/Button';
 import Chooser from '../../components/Chooser';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
-import { useRecord } from '../../hooks/useLocal';
+import { useChoices, useRecord, useSiteIndex } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
-import { useChoices } from './useTasks';
+import SiteChooser from '../shared/SiteChooser';
 
-const SitePicker = (props) => {
-  const sites = useChoices('locations');
-  const options = useMemo(
-    () =>
-      sites.map(({ id, name, code, address }) => ({
-        value: id,
-        title: name,
-        detail: [code, address].filter(Boolean).join(' · '),
-      })),
-    [sites],
-  );
-  return <Chooser {...props} options={options} />;
-};
+const SitePicker = ({ onChoose, ...props }) => <SiteChooser {...props} onChoose={({ id }) => onChoose(id)} />;
 
 const RegionPicker = ({ onChoose, onClose }) => {
-  const sites = useChoices('locations');
+  const sites = useSiteIndex()
+    .byName()
+    .map(({ site }) => site);
   const regions = useChoices('regions');
   const idsIn = new Map([...regions.map(({ id }) => [id, []]), [null, sites.map(({ id }) => id)]]);
-  sites.forEach(({ id, regionId }) => regionId && idsIn.get(regionId)?.push(id));
+  sites.forEach(({ id, regionId }) => idsIn.get(regionId)?.push(id));
   const options = [...regions, { id: null, name: 'All sites' }]
     .filter(({ id }) => idsIn.get(id).length)
     .map(({ id, name }) => ({ value: id, title: name, detail: counted(idsIn.get(id).length, 'site') }));

@@ -1,4 +1,4 @@
-import { distanceM, isOpen, isOverdue } from '@field-service/rules';
+import { distanceM, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { useIsPending, useMe, useNameOf, useNow, useRecord, useZone } from '../.
 import { usePosition } from '../../stores/position.store';
 import { colours, sizes, space } from '../../theme';
 import { formatNear } from '../../utils/due';
-import { formatDistance, STATUS_LABELS } from '../../utils/format';
+import { formatDistance } from '../../utils/format';
 import { isNewFor } from '../../utils/task-list';
 import StatusButtons from './StatusButtons';
 

@@ -1,4 +1,4 @@
-import { isOpen, isOverdue, movesFor } from '@field-service/rules';
+import { isOpen, isOverdue, movesFor, STATUS_LABELS } from '@field-service/rules';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Badge from '../../components/Badge';
@@ -13,7 +13,7 @@ import { useCan, useMe, useNameOf, useNow, useRecord, useZone } from '../../hook
 import { useOperation } from '../../hooks/useOperation';
 import { colours, space } from '../../theme';
 import { REMINDER_LABELS } from '../../utils/due';
-import { formatWhen, STATUS_LABELS } from '../../utils/format';
+import { formatWhen } from '../../utils/format';
 import PendingBadge from '../shared/PendingBadge';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';

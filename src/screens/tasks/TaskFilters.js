@@ -1,15 +1,14 @@
+import { STATUS_LABELS } from '@field-service/rules';
 import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import ChipStrip from '../../components/ChipStrip';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Select from '../../components/Select';
-import { useCan, useMe } from '../../hooks/useLocal';
+import { useCan, useChoices, useMe } from '../../hooks/useLocal';
 import { space } from '../../theme';
 import { NONE } from '../../utils/filters';
-import { STATUS_LABELS } from '../../utils/format';
 import { DUE_LABELS, NO_FILTERS } from '../../utils/task-list';
-import { useChoices } from './useTasks';
 
 const optionsOf = (any, entries) => [[null, any], ...entries].map(([value, title]) => ({ value, title }));
 

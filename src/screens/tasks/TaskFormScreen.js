@@ -7,9 +7,9 @@ import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Select from '../../components/Select';
-import { useNameOf, useRecord } from '../../hooks/useLocal';
+import { useCan, useNameOf, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
-import Unavailable, { NO_TASK } from '../shared/Unavailable';
+import Unavailable, { NO_TASK, NOT_ALLOWED } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
 import BulkPreview from './BulkPreview';
 import DueField from './DueField';
@@ -87,8 +87,12 @@ const TaskForm = ({ onBack, ...subject }) => {
 
 const TaskFormScreen = ({ navigation, route }) => {
   const { id, ...preset } = route.params ?? {};
+  const mayEdit = useCan('task.edit');
+  const held = useRecord('tasks', id);
   // Edits are compared with the task as it was opened, so that they never undo what others changed meanwhile.
-  const [task] = useState(useRecord('tasks', id));
+  const [task, setTask] = useState(held);
+  if (held && !task) setTask(held);
+  if (!mayEdit) return <Unavailable title="Task" reason={NOT_ALLOWED} onBack={navigation.goBack} />;
   if (id && !task) return <Unavailable title="Task" reason={NO_TASK} onBack={navigation.goBack} />;
   return <TaskForm task={task} {...preset} onBack={navigation.goBack} />;
 };

@@ -59,7 +59,7 @@ const ShowOlder = ({ error, hasMore, isFetching, showMore }) => (
   </>
 );
 
-const SelectionActions = ({ list: { groups, chosen, choose } }) => {
+const SelectionActions = ({ list: { groups, chosen, choose, stop } }) => {
   const hasAll = chosen.length > 0 && chosen.length === countOpen(groups);
   return (
     <>
@@ -68,7 +68,7 @@ const SelectionActions = ({ list: { groups, chosen, choose } }) => {
         look="link"
         onPress={() => choose(hasAll ? [] : openTasksIn(groups))}
       />
-      <Button title="Stop selecting" icon="close" iconOnly look="secondary" onPress={() => choose(null)} />
+      <Button title="Stop selecting" icon="close" iconOnly look="secondary" onPress={stop} />
     </>
   );
 };
@@ -76,7 +76,7 @@ const SelectionActions = ({ list: { groups, chosen, choose } }) => {
 /** Another screen opens a particular list by passing `filters`. */
 const TaskListScreen = ({ navigation, route }) => {
   const list = useTaskList();
-  const { groups, older, filters, setFilters, chosen, choose } = list;
+  const { groups, older, filters, setFilters, chosen, start, stop } = list;
   const hasTasks = list.hasTasks || older.isOffered;
   const myId = useMe()?.userId;
   const mayEdit = useCan('task.edit');
@@ -90,20 +90,14 @@ const TaskListScreen = ({ navigation, route }) => {
     if (asked) setFilters({ ...NO_FILTERS, ...asked });
   }, [asked, setFilters]);
   useEffect(() => {
-    if (!mayEdit) choose(null);
-  }, [mayEdit, choose]);
+    if (!mayEdit) stop();
+  }, [mayEdit, stop]);
 
   const quiet = { iconOnly: true, look: 'secondary' };
   const editorActions = mayEdit && (
     <>
       <Button title="Workload" icon="people-outline" {...quiet} onPress={() => navigation.navigate('Workload')} />
-      <Button
-        title="Select tasks"
-        icon="checkmark-done"
-        {...quiet}
-        disabled={!countOpen(groups)}
-        onPress={() => choose([])}
-      />
+      <Button title="Select tasks" icon="checkmark-done" {...quiet} disabled={!countOpen(groups)} onPress={start} />
       <Button title="Add task" icon="add" iconOnly onPress={addTask} />
     </>
   );
@@ -147,7 +141,7 @@ const TaskListScreen = ({ navigation, route }) => {
       ) : (
         <FirstSync />
       )}
-      {chosen && <BulkBar tasks={chosen} onDone={() => choose(null)} />}
+      {chosen && <BulkBar tasks={chosen} onDone={stop} />}
     </Page>
   );
 };

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
+import { useSelection } from '../../hooks/useSelection';
 import { useRecords } from '../../stores/records.store';
 import { taskIndexOf } from '../../utils/task-index';
 import { groupTasks, NO_FILTERS, openTasksIn } from '../../utils/task-list';
@@ -22,7 +23,7 @@ const prepareInSlices = () => {
 /** The list's filters, groups and selection. `chosen` is null unless tasks are being selected. */
 export const useTaskList = () => {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [chosenIds, setChosenIds] = useState(null);
+  const { chosenIds, ...selection } = useSelection();
   const ends = useDueEnds();
   const { held, hasTasks } = useLocal(['tasks', 'list', filters, ends], ['tasks', 'locations'], (records) => {
     const index = taskIndexOf(records);
@@ -32,19 +33,11 @@ export const useTaskList = () => {
   const older = useOlderTasks(filters, ends);
   const groups = useMemo(() => ({ ...held, done: held.done.concat(older.tasks) }), [held, older.tasks]);
 
-  const toggle = useCallback((id) => {
-    setChosenIds((before) => {
-      const ids = new Set(before);
-      if (!ids.delete(id)) ids.add(id);
-      return ids;
-    });
-  }, []);
-  const choose = useCallback((tasks) => setChosenIds(tasks && new Set(tasks.map(({ id }) => id))), []);
   // An action never reaches a task that the filters hide, or that has been completed meanwhile.
   const chosen = useMemo(
     () => chosenIds && openTasksIn(groups).filter(({ id }) => chosenIds.has(id)),
     [chosenIds, groups],
   );
 
-  return { groups, hasTasks, older, filters, setFilters, chosenIds, chosen, toggle, choose };
+  return { groups, hasTasks, older, filters, setFilters, chosenIds, chosen, ...selection };
 };

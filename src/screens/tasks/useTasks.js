@@ -1,18 +1,8 @@
 import { useMemo } from 'react';
-import { useLocal, useNow, useZone } from '../../hooks/useLocal';
+import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
 import { dueEnds } from '../../utils/due';
 import { NONE } from '../../utils/filters';
-import { byName } from '../../utils/format';
 import { NO_WORK, titlesOf, workloadOf } from '../../utils/task-list';
-
-/** The sites, regions or members that can be chosen, by name. */
-export const useChoices = (kind) =>
-  useLocal(['tasks', 'choices', kind], [kind], (records) =>
-    records
-      .all(kind)
-      .filter((record) => !record.deleted && !record.removedAt)
-      .sort(byName),
-  );
 
 export const useTitles = () => useLocal(['tasks', 'titles'], ['tasks'], (records) => titlesOf(records.all('tasks')));
 

@@ -2,8 +2,7 @@ import { distanceM } from '@field-service/rules';
 import Notice from '../../components/Notice';
 import { colours } from '../../theme';
 import { formatDistance } from '../../utils/format';
-
-const FAR_M = 500;
+import { FAR_M } from '../../utils/proximity';
 
 const describe = (fix, site) => {
   if (fix === undefined) return [colours.pending, 'Finding your position…'];

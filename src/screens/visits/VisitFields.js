@@ -1,11 +1,10 @@
-import { byUrgency, isOpen, VISIT_OUTCOMES } from '@field-service/rules';
+import { byUrgency, isOpen, OUTCOME_LABELS, VISIT_OUTCOMES } from '@field-service/rules';
 import { useController } from 'react-hook-form';
 import ChipField from '../../components/ChipField';
 import Field from '../../components/Field';
 import Select from '../../components/Select';
 import SheetInput from '../../components/SheetInput';
 import { useLocal } from '../../hooks/useLocal';
-import { OUTCOME_LABELS } from '../../utils/format';
 
 const OUTCOMES = VISIT_OUTCOMES.map((value) => ({ value, title: OUTCOME_LABELS[value] }));
 
@@ -25,7 +24,7 @@ const VisitFields = ({ control, locationId }) => {
         <Select
           label="Task"
           options={[{ value: null, title: 'No task' }, ...options]}
-          value={task.value}
+          value={options.some(({ value }) => value === task.value) ? task.value : null}
           onChange={task.onChange}
         />
       )}

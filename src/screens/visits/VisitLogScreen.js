@@ -35,7 +35,7 @@ const likelyTaskAt = (locationId, userId) => {
 const VisitLogScreen = ({ navigation, route }) => {
   const { locationId } = route.params;
   const me = useMe();
-  const [taskId] = useState(() => route.params.taskId ?? likelyTaskAt(locationId, me?.userId));
+  const [suggestedId] = useState(() => route.params.taskId ?? likelyTaskAt(locationId, me?.userId));
   const site = useRecord('locations', locationId);
   const mayAddTask = useCan('task.edit');
   const when = formatWhen(useNow(), useZone());
@@ -45,7 +45,7 @@ const VisitLogScreen = ({ navigation, route }) => {
 
   const { control, handleSubmit, formState } = useForm({
     resolver,
-    defaultValues: { locationId, taskId, outcome: 'done', note: '' },
+    defaultValues: { locationId, taskId: suggestedId, outcome: 'done', note: '' },
   });
   const { isDirty, isSubmitting } = formState;
   const unsaved = (isDirty || isSubmitting) && !saved;
@@ -64,7 +64,9 @@ const VisitLogScreen = ({ navigation, route }) => {
     const point = await currentFix();
     // The visit may have been discarded while the position was being found.
     if (!navigation.isFocused()) return;
-    const visit = await run('visit.create', { ...values, lat: point?.lat ?? null, lng: point?.lng ?? null });
+    // Its task may have been given to someone else meanwhile, and the visit still took place.
+    const taskId = useRecords.getState().records.get('tasks', values.taskId)?.id ?? null;
+    const visit = await run('visit.create', { ...values, taskId, lat: point?.lat ?? null, lng: point?.lng ?? null });
     if (!visit) return;
     const completed = completes && (await run('task.status', { id: task.id, status: 'completed', from: task.status }));
     // A refused completion has its own toast, which this one would replace.

@@ -1,9 +1,10 @@
+import { createTurns } from '@field-service/rules';
 import { storage } from '../storage';
 
-let turn = Promise.resolve();
+const takeTurn = createTurns();
 
 /** Runs alert work one piece at a time. A piece that fails is made good by the next refresh. */
-export const inTurn = (work) => (turn = turn.then(work).catch((error) => console.warn('Alert failed:', error)));
+export const inTurn = (work) => takeTurn(work).catch((error) => console.warn('Alert failed:', error));
 
 export const recall = async (name) => JSON.parse((await storage.read([`alerts:${name}`]))[0] ?? 'null');
 

@@ -1,17 +1,11 @@
 // Not the package's index, whose schemas would delay each worker's start.
+import { OUTCOME_LABELS, STATUS_LABELS } from '@field-service/rules/labels.js';
 import { DAY_MS, inZone, MINUTE_MS, toInstant } from '@field-service/rules/time.js';
 import { memoised } from '../memoised.js';
 
 export const HEADERS = ['Date', 'Location', 'Region', 'User', 'Outcome', 'Task', 'Note'];
 
-const OUTCOMES = {
-  done: 'Done',
-  issue: 'Issue found',
-  no_access: 'No access',
-  pending: 'Pending',
-  active: 'Active',
-  completed: 'Completed',
-};
+const OUTCOMES = { ...OUTCOME_LABELS, ...STATUS_LABELS };
 
 const PLAIN = /^[ -~]*$/;
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}|\p{Noncharacter_Code_Point}/gu;

@@ -1,3 +1,0 @@
-import ImportScreen from '../../screens/locations/ImportScreen';
-
-export default { tabs: {}, screens: { Import: ImportScreen } };

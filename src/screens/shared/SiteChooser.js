@@ -1,0 +1,29 @@
+import SearchDialog from '../../components/SearchDialog';
+import { useSiteIndex } from '../../hooks/useLocal';
+import { detailOf, NO_FILTERS, testOf } from '../../utils/site-search';
+
+const NO_SLOT = { site: null };
+
+/**
+ * Chooses a location whose id is not in `except`, with the map's search. The option titled `noneTitle`, if given, comes
+ * first and chooses null.
+ */
+const SiteChooser = ({ title, value, noneTitle, except = [], onChoose, onClose }) => {
+  const sites = useSiteIndex();
+  const find = (search) => {
+    const { passed } = sites.passing(testOf({ ...NO_FILTERS, search }));
+    const left = new Set(except);
+    const slots = sites.byName().filter(({ number, site }) => passed[number] && !left.has(site.id));
+    return noneTitle && !search ? [NO_SLOT].concat(slots) : slots;
+  };
+  const optionOf = ({ site }) =>
+    site ? { value: site.id, title: site.name, detail: detailOf(site.location) } : { value: null, title: noneTitle };
+  return (
+    <SearchDialog
+      {...{ title, value, find, optionOf, onClose }}
+      onChoose={({ site }) => onChoose(site?.location ?? null)}
+    />
+  );
+};
+
+export default SiteChooser;
