@@ -11,14 +11,9 @@ const RATES = {
 };
 const WRONG_GUESSES = ['sign_in_failed', 'wrong_password', 'code_invalid'];
 
-// The library cannot read the version of MongoDB's driver 7, and would fall back to options that it ignores.
-class Limiter extends RateLimiterMongo {
-  _driverVersion = { major: 7, feature: 0, patch: 0 };
-}
-
 // The counters live in the database, so every server process shares them.
 const limiter = (keyPrefix) =>
-  new Limiter({
+  new RateLimiterMongo({
     ...RATES[keyPrefix],
     keyPrefix,
     storeClient: mongoose.connection,

@@ -1,8 +1,6 @@
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 import { memoised } from '../memoised.js';
-
-// `doc.text` shapes and positions every line afresh, which takes seconds for a full export. A pen looks each letter up
-// once and writes the PDF's text operators itself. For that it uses pdfkit's font object, which is not public API.
 
 // The built-in PDF fonts cannot print Turkish, Polish, Greek or Cyrillic.
 const FONTS = { regular: 'DejaVuSansCondensed', bold: 'DejaVuSansCondensed-Bold' };
@@ -10,55 +8,56 @@ const FONTS = { regular: 'DejaVuSansCondensed', bold: 'DejaVuSansCondensed-Bold'
 /** What is printed in place of characters that the font lacks, such as Chinese and most emoji. */
 export const MISSING = '[?]';
 
-// A letter with its accents, or a whole run of a script whose letters join or go from right to left.
-const PIECES = /[\p{scx=Arabic}\p{scx=Hebrew}]+|.\p{M}*/gu;
+const LETTERS = /.\p{M}*/gu;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
-const NOTHING = { glyphs: '', width: 0 };
+const NOTHING = { text: '', width: 0 };
 
 const joined = (runs) => ({
-  glyphs: runs.map(({ glyphs }) => glyphs).join(''),
+  text: runs.map(({ text }) => text).join(''),
   width: runs.reduce((sum, { width }) => sum + width, 0),
 });
 
-/** Writes in one weight. A line is `{glyphs, width}`, with the width in thousandths of the font's size. */
+/**
+ * Writes in one weight. A line is `{text, width}`, with the width in units of the font's size. The pen breaks lines
+ * itself, measuring each letter once, since a row's height must be known before it is drawn.
+ */
 export const penOf = (doc, weight) => {
-  const font = doc.font(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${FONTS[weight]}.ttf`))._font;
+  const file = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${FONTS[weight]}.ttf`);
+  const font = openSync(file);
+  doc.registerFont(weight, file);
   const pen = { missedAny: false };
 
-  const encode = (text) => {
-    const [glyphs, positions] = font.encode(text);
-    return joined(positions.map(({ advanceWidth }, index) => ({ glyphs: glyphs[index], width: advanceWidth })));
-  };
-  const [space, missing] = [' ', MISSING].map(encode);
-  const shapePiece = memoised((piece) => {
-    if ([...piece].every((letter) => font.font.hasGlyphForCodePoint(letter.codePointAt(0)))) return encode(piece);
+  const measure = (text) => ({ text, width: font.layout(text).advanceWidth / font.unitsPerEm });
+  const [space, missing] = [' ', MISSING].map(measure);
+  const measureLetter = memoised((letter) => {
+    if ([...letter].every((part) => font.hasGlyphForCodePoint(part.codePointAt(0)))) return measure(letter);
     pen.missedAny = true;
     return missing;
   });
-  const piecesOf = (word) =>
-    (word.normalize().replace(INVISIBLE, '').match(PIECES) ?? [])
-      .map(shapePiece)
-      .filter((piece, index, pieces) => piece !== missing || pieces[index - 1] !== missing);
-  const shapeWord = memoised((word) => joined(piecesOf(word)));
+  const lettersOf = (word) =>
+    (word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? [])
+      .map(measureLetter)
+      .filter((letter, index, letters) => letter !== missing || letters[index - 1] !== missing);
+  const measureWord = memoised((word) => joined(lettersOf(word)));
 
   /** Breaks text into lines that fit the width: between words, or inside a word that is itself too wide. */
   pen.wrap = (text, size, width = Infinity) => {
-    const room = (width / size) * 1000;
+    const room = width / size;
     const lines = [];
     const place = (run, gap) => {
       const line = lines.at(-1);
-      if (!line.glyphs) return Object.assign(line, run);
+      if (!line.text) return Object.assign(line, run);
       if (line.width + gap.width + run.width > room) return lines.push({ ...run });
-      line.glyphs += gap.glyphs + run.glyphs;
+      line.text += gap.text + run.text;
       line.width += gap.width + run.width;
     };
     for (const paragraph of text.split('\n')) {
       lines.push({ ...NOTHING });
       for (const word of paragraph.match(/\S+/g) ?? []) {
-        const whole = shapeWord(word);
+        const whole = measureWord(word);
         if (whole.width <= room) place(whole, space);
-        else piecesOf(word).forEach((piece, index) => place(piece, index ? NOTHING : space));
+        else lettersOf(word).forEach((letter, index) => place(letter, index ? NOTHING : space));
       }
     }
     return lines;
@@ -66,10 +65,8 @@ export const penOf = (doc, weight) => {
 
   /** Draws lines downward from `top`, each `leading` below the last. */
   pen.draw = (lines, size, left, top, leading = 0) => {
-    if (!lines.some(({ glyphs }) => glyphs)) return;
-    doc.page.fonts[font.id] = font.ref();
-    const shown = lines.map(({ glyphs }) => `<${glyphs}> Tj`).join(' T* ');
-    doc.addContent(`BT /${font.id} ${size} Tf ${leading} TL 1 0 0 -1 ${left} ${top + size} Tm ${shown} ET`);
+    doc.font(weight, size);
+    lines.forEach(({ text }, index) => text && doc.text(text, left, top + index * leading, { lineBreak: false }));
   };
 
   return pen;

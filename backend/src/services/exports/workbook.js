@@ -1,7 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-// The streaming writer alone loads in half the time that the whole library takes.
-import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
+import ExcelJS from 'exceljs';
 import { HEADERS } from './tables.js';
 
 const WIDTHS = [18, 32, 20, 24, 14, 36, 60];
@@ -36,7 +35,7 @@ const addTable = (book, { title, rows }) => {
 export default async ({ tables, notice }) => {
   const stream = new PassThrough();
   const bytes = buffer(stream);
-  const book = new WorkbookWriter({ stream, useStyles: true, useSharedStrings: true, zip: QUICK_ZIP });
+  const book = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true, zip: QUICK_ZIP });
   tables.forEach((table) => addTable(book, table));
   if (notice) {
     // On a sheet of its own, at which the file opens, so that the tables hold nothing but rows.
