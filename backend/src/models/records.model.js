@@ -18,6 +18,8 @@ const LOOKUPS = {
 
 const keys = (...fields) => Object.fromEntries(['workspaceId', ...fields].map((field) => [field, 1]));
 
+export const reportIndexOf = (kind) => keys(...REPORTED[kind]);
+
 // The reminder scheduler looks across workspaces. Only open tasks that have a reminder are in its index.
 const partialFilterExpression = { reminderOffsetMin: { $gt: 0 }, completedAt: null };
 const ACROSS_WORKSPACES = { tasks: [[{ reminderOffsetMin: 1, dueAt: 1 }, { partialFilterExpression }]] };

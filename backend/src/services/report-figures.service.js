@@ -77,11 +77,11 @@ export const figuresOf = async (selection) => {
   return { ...withAverage([...tallies.values()].reduce(add, NOTHING)), visitsPerDay, perUser };
 };
 
-/** Only the number of a report's visits and tasks, which is quicker to get than its figures. */
-export const totalsOf = async ({ visits, tasks }) => {
+/** Only the number of a report's visits and tasks, which is quicker to get than its figures. Each query stops counting at `limit`. */
+export const totalsOf = async ({ visits, tasks }, limit) => {
   const [visitCount, ...taskCounts] = await Promise.all([
-    RECORDS.visits.collection.countDocuments(visits),
-    ...Object.values(tasks).map((query) => RECORDS.tasks.collection.countDocuments(query)),
+    RECORDS.visits.collection.countDocuments(visits, { limit }),
+    ...Object.values(tasks).map((query) => RECORDS.tasks.collection.countDocuments(query, { limit })),
   ]);
   return { visitCount, taskCount: taskCounts.reduce((sum, count) => sum + count) };
 };

@@ -1,4 +1,4 @@
-import { RECORDS } from '../models/records.model.js';
+import { RECORDS, reportIndexOf } from '../models/records.model.js';
 import { sightOf } from './sight.service.js';
 
 const only = (...fields) => ({ _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) });
@@ -21,20 +21,34 @@ export const userNames = async (workspace) => {
 
 const pluck = (records, field) => Array.from(records, (record) => record[field]);
 
-const newest = (kind, query, dateField, limit, projection) =>
-  RECORDS[kind].collection.find(query, { projection, sort: { [dateField]: -1 }, limit }).toArray();
+const newest = ($match, dateField, $limit, $project) => [
+  { $match },
+  { $sort: { [dateField]: -1 } },
+  { $limit },
+  { $project },
+];
 
-const VISIT_FIELDS = ['at', 'locationId', 'userId', 'outcome', 'taskId', 'note'];
+// Without the hint, MongoDB spends longer trying every index than reading the rows.
+const read = (kind, stages, limit) =>
+  RECORDS[kind].collection.aggregate(stages, { hint: reportIndexOf(kind), batchSize: limit + 1 }).toArray();
+
+const newestVisits = (query, limit, extras) => {
+  const fields = only('at', 'locationId', 'userId', 'outcome', 'taskId', 'note', ...extras);
+  return read('visits', newest(query, 'at', limit, fields), limit);
+};
 
 const TASK_AS_VISIT = { userId: '$assigneeId', outcome: '$status', task: '$title', note: '$description' };
 
 // Each query is cut to its own newest by the index, which is quicker than sorting all of them together.
-const newestTasks = async (queries, limit) => {
-  const lists = Object.entries(queries).map(([dateField, query]) =>
-    newest('tasks', query, dateField, limit, { ...only('locationId'), at: `$${dateField}`, ...TASK_AS_VISIT }),
-  );
-  const tasks = (await Promise.all(lists)).flat();
-  return tasks.sort((a, b) => (a.at < b.at) - (a.at > b.at)).slice(0, limit);
+const newestTasks = (queries, limit) => {
+  const [first, ...others] = Object.keys(queries).map((dateField, place, dateFields) => {
+    // The index is in this date's order only where the dates ahead of it have one value.
+    const undated = Object.fromEntries(dateFields.slice(0, place).map((field) => [field, null]));
+    const fields = { ...only('locationId'), at: `$${dateField}`, ...TASK_AS_VISIT };
+    return newest({ ...queries[dateField], ...undated }, dateField, limit, fields);
+  });
+  const unions = others.map((pipeline) => ({ $unionWith: { coll: RECORDS.tasks.collection.name, pipeline } }));
+  return read('tasks', [...first, ...unions, { $sort: { at: -1 } }, { $limit: limit }], limit);
 };
 
 /**
@@ -43,7 +57,7 @@ const newestTasks = async (queries, limit) => {
  */
 export const rowsOf = async ({ member, workspace, ...queries }, limits, visitExtras = []) => {
   const [visits, tasks, nameOf] = await Promise.all([
-    limits.visits ? newest('visits', queries.visits, 'at', limits.visits, only(...VISIT_FIELDS, ...visitExtras)) : [],
+    limits.visits ? newestVisits(queries.visits, limits.visits, visitExtras) : [],
     limits.tasks ? newestTasks(queries.tasks, limits.tasks) : [],
     userNames(workspace),
   ]);

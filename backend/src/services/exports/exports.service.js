@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { MINUTE_MS, shareRows, truncationNotice } from '@field-service/rules';
+import { LIMITS, MINUTE_MS, shareRows, truncationNotice } from '@field-service/rules';
 import { Piscina } from 'piscina';
 import { figuresOf, totalsOf } from '../report-figures.service.js';
 import { lookUp, rowsOf, userNames } from '../report-rows.service.js';
@@ -26,13 +26,12 @@ const headingOf = async ({ member, workspace, filter: { from, to, regionId, user
 });
 
 const contentsOf = async (selection, format) => {
-  const totals = await totalsOf(selection);
   const [rows, heading, figures] = await Promise.all([
-    rowsOf(selection, shareRows(totals)),
+    totalsOf(selection, LIMITS.exportRows).then((counts) => rowsOf(selection, shareRows(counts))),
     headingOf(selection),
-    format === 'pdf' && figuresOf(selection),
+    format === 'pdf' ? figuresOf(selection) : totalsOf(selection),
   ]);
-  return { ...rows, heading, figures, notice: truncationNotice(totals) };
+  return { ...rows, heading, figures, notice: truncationNotice(figures) };
 };
 
 /** Has a worker start and load a format's library, which takes about as long as writing a file. */

@@ -35,7 +35,12 @@ const addTable = (book, { title, rows }) => {
 export default async ({ tables, notice }) => {
   const stream = new PassThrough();
   const bytes = buffer(stream);
-  const book = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true, zip: QUICK_ZIP });
+  const book = new ExcelJS.stream.xlsx.WorkbookWriter({
+    stream,
+    useStyles: true,
+    useSharedStrings: true,
+    zip: QUICK_ZIP,
+  });
   tables.forEach((table) => addTable(book, table));
   if (notice) {
     // On a sheet of its own, at which the file opens, so that the tables hold nothing but rows.
