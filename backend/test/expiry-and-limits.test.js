@@ -50,6 +50,10 @@ test('a change made through one process wakes a request held by another', async 
   assert.equal((await (await held).json()).changes.regions[0].name, 'North');
 });
 
+test('an idle connection outlasts a proxy that keeps it for two minutes', async () => {
+  assert.equal((await fetch(`${url}/api/health`)).headers.get('keep-alive'), 'timeout=130');
+});
+
 test('answers carry security headers and no CORS grant', async () => {
   const { headers } = await fetch(`${url}/api/health`, { headers: { Origin: 'http://localhost:1' } });
   assert.match(headers.get('content-security-policy'), /default-src 'self'/);
