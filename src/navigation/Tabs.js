@@ -42,7 +42,13 @@ const Tabs = () => {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenOptions={{ headerShown: false, tabBarInactiveTintColor: colours.meta, tabBarStyle }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colours.meta,
+        // Beside its icon, as on a wide window, a label would lie under the badge.
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle,
+      }}
     >
       {TABS.map(({ name, component, icon }) => (
         <Tab.Screen key={name} name={name} component={component} options={optionsOf(name, icon)} />

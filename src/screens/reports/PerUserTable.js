@@ -13,14 +13,17 @@ const COLUMNS = [
   ['Overdue', 16, (user) => formatCount(user.overdue)],
 ];
 
+// The last column ends at the card's edge, which keeps it clear of a long average on a small phone.
+const cellOf = (flex, index) => ({ flex, textAlign: index === COLUMNS.length - 1 ? 'right' : 'left' });
+
 const describe = (user) => [user.name, ...COLUMNS.map(([title, , read]) => `${title}: ${read(user)}`)].join(', ');
 
 /** Each name has a line of its own above its figures, so that long names fit a small phone. */
 const PerUserTable = ({ users }) => (
   <Card title="Per user">
     <Row aria-hidden style={styles.cells}>
-      {COLUMNS.map(([title, flex]) => (
-        <Text key={title} kind="caption" style={{ flex }}>
+      {COLUMNS.map(([title, flex], index) => (
+        <Text key={title} kind="caption" style={cellOf(flex, index)}>
           {title}
         </Text>
       ))}
@@ -29,8 +32,8 @@ const PerUserTable = ({ users }) => (
       <View key={user.userId ?? 'unassigned'} accessible role="group" aria-label={describe(user)} style={styles.user}>
         <Text kind="label">{user.name}</Text>
         <Row style={styles.cells}>
-          {COLUMNS.map(([title, flex, read]) => (
-            <Text key={title} kind="secondary" style={{ flex }}>
+          {COLUMNS.map(([title, flex, read], index) => (
+            <Text key={title} kind="secondary" style={cellOf(flex, index)}>
               {read(user)}
             </Text>
           ))}

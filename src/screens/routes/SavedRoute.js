@@ -6,7 +6,7 @@ import Confirm from '../../components/Confirm';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useCan } from '../../hooks/useLocal';
+import { useCan, useNameOf } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { useBasket } from '../../stores/basket.store';
 import { space, surfaces } from '../../theme';
@@ -17,7 +17,7 @@ const SavedRoute = ({ route, onOpened }) => {
   const [asking, setAsking] = useState(null);
   const { run } = useOperation();
   const mayDelete = useCan('route.delete', route);
-
+  const author = useNameOf(route.createdBy);
   const losesStops = useBasket(({ stopIds }) => stopIds.some((id) => !route.stopIds.includes(id)));
   const close = () => setAsking(null);
   const open = () => {
@@ -37,6 +37,7 @@ const SavedRoute = ({ route, onOpened }) => {
         <Text kind="secondary">
           {`${counted(route.stopIds.length, 'stop')} · approx. ${formatDistance(route.totalKm * 1000)}`}
         </Text>
+        {author && <Text kind="caption">{`Saved by ${author}`}</Text>}
       </Touch>
       <PendingBadge id={route.id} />
       {mayDelete && (
