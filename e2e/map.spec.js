@@ -146,3 +146,18 @@ test('a pin that is first needed with no connection still has its image', async 
   await expect(control('Yard, completed')).toBeVisible();
   expect(failed.filter((url) => url.includes('/pins/'))).toEqual([]);
 });
+
+test('a new site’s map starts among the other sites, also when the form is opened by its address', async ({
+  admin,
+  open,
+  server,
+}) => {
+  await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
+  const { page, control } = await open(admin);
+  await page.goto(`${server.url}/site-form`);
+  await control('Save site').waitFor();
+  await page.locator('.leaflet-container').filter({ visible: true }).last().click();
+  await expect(control('Coordinates')).not.toBeEmpty();
+  const point = (await control('Coordinates').inputValue()).split(', ').map(Number);
+  expect(point).toEqual([expect.closeTo(53), expect.closeTo(-2)]);
+});

@@ -12,6 +12,7 @@ import Text from '../../components/Text';
 import { useAll } from '../../hooks/useLocal';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { colours, sizes } from '../../theme';
+import { fitBounds } from '../../utils/map-bounds';
 import { useLocate } from '../map/site-actions';
 
 const SAME_SPOT_M = 25;
@@ -29,13 +30,15 @@ const closestOnSpot = (sites, point, ownId) =>
 const PositionFields = ({ control, siteId, point, town, onPlace }) => {
   const { field: radius } = useController({ control, name: 'radiusM' });
   const sites = useAll('locations');
-  const [lastView] = useState(useSiteFilters.getState().view);
+  const [emptyView] = useState(
+    () => useSiteFilters.getState().view ?? fitBounds(sites.filter((site) => !site.deleted)),
+  );
   const neighbour = useMemo(() => point && closestOnSpot(sites, point, siteId), [point, sites, siteId]);
   const { locating, locate } = useLocate(onPlace);
 
   return (
     <>
-      <PinMap point={point} radiusM={radius.value} onChange={onPlace} emptyView={lastView} style={styles.map} />
+      <PinMap point={point} radiusM={radius.value} onChange={onPlace} emptyView={emptyView} style={styles.map} />
       <Text kind="caption">{canShowMap() ? 'Tap the map or drag the pin.' : NO_MAP}</Text>
       <Notice colour={colours.warning}>{town && `The pin is at the centre of ${town}. Move it to the site.`}</Notice>
       <Notice colour={colours.warning}>
