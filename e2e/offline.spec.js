@@ -68,3 +68,12 @@ test('after a restore the app syncs afresh and keeps its outbox', async ({ admin
   await expect.poll(() => notesOf(admin, task)).toEqual(['Not sent yet']);
   await expect(user.text('Not sent yet')).toBeVisible();
 });
+
+test('importing says that it needs a connection before a file is chosen', async ({ admin, open }) => {
+  const { context, tap, text } = await open(admin);
+  await tap('Import sites');
+  await context.setOffline(true);
+  await expect(text('Importing needs a connection.')).toBeVisible();
+  await context.setOffline(false);
+  await expect(text('Importing needs a connection.')).toBeHidden();
+});

@@ -4,6 +4,8 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useCan } from '../../hooks/useLocal';
+import { useRecords } from '../../stores/records.store';
+import { colours } from '../../theme';
 import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import FileExample from './import/FileExample';
 import ImportPreview from './import/ImportPreview';
@@ -39,6 +41,7 @@ const Result = ({ report }) => (
 
 const ImportScreen = ({ navigation }) => {
   const allowed = useCan('location.import');
+  const reachable = useRecords((state) => state.reachable);
   const flow = useImport();
   const { file, picking, saving } = flow;
   const page = { title: 'Import sites', onBack: navigation.goBack };
@@ -60,6 +63,7 @@ const ImportScreen = ({ navigation }) => {
   if (file) return <ImportPreview {...page} flow={flow} />;
   return (
     <Page {...page} footer={<Button title="Choose file" icon="folder-open-outline" onPress={() => picking.mutate()} />}>
+      <Notice colour={colours.warning}>{!reachable && 'Importing needs a connection.'}</Notice>
       <Start error={picking.error} />
     </Page>
   );
