@@ -147,17 +147,27 @@ test('a pin that is first needed with no connection still has its image', async 
   expect(failed.filter((url) => url.includes('/pins/'))).toEqual([]);
 });
 
-test('a new site’s map starts among the other sites, also when the form is opened by its address', async ({
-  admin,
-  open,
-  server,
-}) => {
-  await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
-  const { page, control } = await open(admin);
-  await page.goto(`${server.url}/site-form`);
-  await control('Save site').waitFor();
-  await page.locator('.leaflet-container').filter({ visible: true }).last().click();
-  await expect(control('Coordinates')).not.toBeEmpty();
-  const point = (await control('Coordinates').inputValue()).split(', ').map(Number);
-  expect(point).toEqual([expect.closeTo(53), expect.closeTo(-2)]);
-});
+for (const when of ['before', 'after']) {
+  test(`a new site’s map starts among the other sites, when its address is opened ${when} they load`, async ({
+    admin,
+    open,
+    server,
+  }) => {
+    await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
+    const { page, control, fill, signIn } = await open();
+    let load;
+    const loading = new Promise((resolve) => (load = resolve));
+    if (when === 'before') await page.route(/\/api\/sync/, (route) => loading.then(() => route.continue()));
+    await signIn(admin);
+    if (when === 'after') await control('Mill Lane, completed').waitFor();
+    await page.goto(`${server.url}/site-form`);
+    await fill({ Name: 'Yard' });
+    load();
+    await expect(control('Site position').getByText(/^\d+ m$/)).toBeVisible();
+    await control('Site position').click();
+    await expect(control('Coordinates')).not.toBeEmpty();
+    const point = (await control('Coordinates').inputValue()).split(', ').map(Number);
+    expect(point).toEqual([expect.closeTo(53), expect.closeTo(-2)]);
+    await expect(control('Name')).toHaveValue('Yard');
+  });
+}

@@ -7,7 +7,7 @@ import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
-import { useCan, useChoices, useRecord } from '../../hooks/useLocal';
+import { useCan, useChoices, useReady, useRecord } from '../../hooks/useLocal';
 import Unavailable, { NO_SITE, NOT_ALLOWED } from '../shared/Unavailable';
 import AddressField from './AddressField';
 import PositionFields from './PositionFields';
@@ -24,6 +24,8 @@ const RegionField = ({ control }) => {
 
 const SiteForm = ({ title, site, onBack }) => {
   const { control, point, town, place, submit, busy, townQuestion, guard } = useSiteForm(site);
+  // The map opens among the other sites, so it starts afresh once they have loaded. What was typed stays in the form.
+  const ready = useReady();
   return (
     <Page title={title} onBack={onBack} footer={<Button title="Save site" busy={busy} onPress={submit} />}>
       <Card title="Site">
@@ -41,7 +43,7 @@ const SiteForm = ({ title, site, onBack }) => {
       </Card>
       <Card title="Position">
         <AddressField control={control} isPlaced={Boolean(point)} onFound={place} />
-        <PositionFields control={control} siteId={site?.id} point={point} town={town} onPlace={place} />
+        <PositionFields key={ready} control={control} siteId={site?.id} point={point} town={town} onPlace={place} />
       </Card>
       <Field control={control} name="notes" label="Notes" placeholder="Access, hazards, contacts" multiline />
 
