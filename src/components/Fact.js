@@ -17,6 +17,6 @@ const Fact = ({ icon, aside, style, ...props }) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ fact: { gap: space.tight }, words: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({ fact: { gap: space.tight }, words: { flex: 1 } });
 
 export default Fact;

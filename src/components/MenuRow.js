@@ -16,6 +16,6 @@ const MenuRow = ({ title, detail, icon, children, ...props }) => (
   </Touch>
 );
 
-const styles = StyleSheet.create({ words: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({ words: { flex: 1 } });
 
 export default MenuRow;

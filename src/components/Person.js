@@ -16,6 +16,6 @@ const Person = ({ name, detail }) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ words: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({ words: { flex: 1 } });
 
 export default Person;

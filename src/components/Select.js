@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: space.tight,
   },
-  value: { flex: 1, minWidth: 0 },
+  value: { flex: 1 },
 });
 
 export default Select;

@@ -31,7 +31,7 @@ const VisitRow = ({ visit: { outcome, note, verified, distanceM }, title, detail
 const styles = StyleSheet.create({
   visit: { gap: space.tight },
   later: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
 });
 
 export default VisitRow;

@@ -9,7 +9,7 @@ const MARGIN = 0.03;
 // In points: the map's buttons, and half a marker.
 const CLEARANCE = { sides: 72, top: 36, bottom: 78 };
 
-export const WORLD = { west: -170, east: 170, south: -55, north: 72 };
+const WORLD = { west: -170, east: 170, south: -55, north: 72 };
 
 /** The same meridian, as the first longitude at or east of `west`. */
 export const eastOf = (west, lng) => lng - 360 * Math.floor((lng - west) / 360);

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { boundsAround, WORLD } from '../../utils/map-bounds';
+import { boundsAround } from '../../utils/map-bounds';
 
 // The map zooms in steps, so that between them the circle is seen to grow.
 const REACHES_M = [600, 1300, 2400];
@@ -20,5 +20,5 @@ export const usePinView = ({ point, radiusM, emptyView, onChange }, show) => {
     if (lat !== undefined && !isOwnMove) show?.(boundsAround({ lat, lng }, reach));
   }, [lat, lng, reach, show]);
   const place = (to) => onChange((placed.current = to));
-  return { bounds: point ? boundsAround(point, reach) : (emptyView ?? WORLD), place };
+  return { bounds: point ? boundsAround(point, reach) : emptyView, place };
 };

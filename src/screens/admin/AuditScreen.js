@@ -75,7 +75,7 @@ const AuditScreen = () => {
 
 const styles = StyleSheet.create({
   entry: { alignItems: 'flex-start', paddingVertical: space.tight },
-  words: { flex: 1, minWidth: 0 },
+  words: { flex: 1 },
 });
 
 export default AuditScreen;

@@ -5,16 +5,14 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { colours, space } from '../../theme';
 
-// A title, a share of the width, and the figure.
+// A title, its cells' style, and the figure.
 const COLUMNS = [
-  ['Visits', 15, (user) => formatCount(user.visitCount)],
-  ['Completed', 24, (user) => formatCount(user.tasksCompleted)],
-  ['Average', 25, (user) => formatMinutes(user.averageCompletionMin)],
-  ['Overdue', 16, (user) => formatCount(user.overdue)],
+  ['Visits', { flex: 15 }, (user) => formatCount(user.visitCount)],
+  ['Completed', { flex: 24 }, (user) => formatCount(user.tasksCompleted)],
+  ['Average', { flex: 25 }, (user) => formatMinutes(user.averageCompletionMin)],
+  // At the card's edge, this stays clear of a long average on a small phone.
+  ['Overdue', { flex: 16, textAlign: 'right' }, (user) => formatCount(user.overdue)],
 ];
-
-// The last column ends at the card's edge, which keeps it clear of a long average on a small phone.
-const cellOf = (flex, index) => ({ flex, textAlign: index === COLUMNS.length - 1 ? 'right' : 'left' });
 
 const describe = (user) => [user.name, ...COLUMNS.map(([title, , read]) => `${title}: ${read(user)}`)].join(', ');
 
@@ -22,8 +20,8 @@ const describe = (user) => [user.name, ...COLUMNS.map(([title, , read]) => `${ti
 const PerUserTable = ({ users }) => (
   <Card title="Per user">
     <Row aria-hidden style={styles.cells}>
-      {COLUMNS.map(([title, flex], index) => (
-        <Text key={title} kind="caption" style={cellOf(flex, index)}>
+      {COLUMNS.map(([title, style]) => (
+        <Text key={title} kind="caption" style={style}>
           {title}
         </Text>
       ))}
@@ -32,8 +30,8 @@ const PerUserTable = ({ users }) => (
       <View key={user.userId ?? 'unassigned'} accessible role="group" aria-label={describe(user)} style={styles.user}>
         <Text kind="label">{user.name}</Text>
         <Row style={styles.cells}>
-          {COLUMNS.map(([title, flex, read], index) => (
-            <Text key={title} kind="secondary" style={cellOf(flex, index)}>
+          {COLUMNS.map(([title, style, read]) => (
+            <Text key={title} kind="secondary" style={style}>
               {read(user)}
             </Text>
           ))}
