@@ -9,18 +9,16 @@ import ErrorBoundary from './src/components/ErrorBoundary';
 import Toasts from './src/components/Toasts';
 import RootNavigator from './src/navigation/RootNavigator';
 import { startAlerts } from './src/services/alerts';
-import { keepBasket } from './src/services/basket';
-import { reportCrash } from './src/services/crash-reports';
-import { startLivePosition } from './src/services/live-position';
-import { followPosition } from './src/services/position';
-import { queryClient } from './src/services/query-client';
-import { resumeSession } from './src/services/session';
+import { reportCrash } from './src/services/platform/crash-reports';
+import { startLivePosition } from './src/services/position/live-position';
+import { followPosition } from './src/services/position/position';
+import { queryClient } from './src/services/api/query-client';
+import { resumeSession } from './src/services/session/session';
 import { colours } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
 
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  useEffect(keepBasket, []);
   useEffect(startAlerts, []);
   useEffect(startLivePosition, []);
   useEffect(followPosition, []);

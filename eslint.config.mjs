@@ -5,7 +5,7 @@ import globals from 'globals';
 
 // Imports run down these lists.
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'services', 'stores', 'utils', 'theme'];
-const SERVER_LAYERS = ['routes', 'controllers', 'middleware', 'services', 'config', 'models'];
+const SERVER_LAYERS = ['routes', 'controllers', 'middleware', 'services', 'database', 'config', 'models'];
 
 const forbid = (files, folders) => ({
   files: [files],

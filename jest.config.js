@@ -10,6 +10,10 @@ const TRANSFORMED = [
   '@shopify',
   'standard-navigation',
   'geodesy',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  'react-error-boundary',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED.join('|')})`];
 

@@ -1,9 +1,9 @@
 import { LIMITS } from './limits.js';
 import { counted, formatCount } from './text.js';
 
-/** Every expected failure: its stable code, HTTP status and a sentence fit to show. */
+/** Expected failures, each with its stable code, HTTP status and a sentence fit to show. */
 const CATALOGUE = {
-  invalid: [400, ({ message }) => message],
+  invalid: [400],
   unknown_op: [400, 'This server does not know that kind of change. Update the server or the app.'],
   code_invalid: [400, 'Code invalid or expired'],
   wrong_password: [400, 'That is not your current password.'],
@@ -48,18 +48,31 @@ const CATALOGUE = {
   unavailable: [503, 'The server cannot reach its database. Try again in a moment.'],
 };
 
+/** Adds the refusals of one kind of record or one feature, in the catalogue's form. */
+export const declareRefusals = (refusals) => {
+  for (const code in refusals) {
+    if (CATALOGUE[code]) throw new Error(`The refusal ${code} is declared twice.`);
+    CATALOGUE[code] = refusals[code];
+  }
+};
+
+/** What to show for a refusal. One that this release cannot word keeps the `message` that it came with. */
+export const sentenceOf = ({ code, values, message }) => {
+  const wording = CATALOGUE[code]?.[1];
+  if (typeof wording === 'function') return values ? wording(values) : message;
+  return wording ?? message;
+};
+
 export class Refusal extends Error {
-  /** `details` fill in the sentence; `details.fields` maps field names to their own messages. */
-  constructor(code, details = {}) {
-    const [status, message] = CATALOGUE[code];
-    super(typeof message === 'function' ? message(details) : message);
-    this.code = code;
-    this.status = status;
-    this.fields = details.fields;
+  /** `values` fill in the sentence, and are sent to the caller. `fields` maps field names to their own messages. */
+  constructor(code, { fields, message, ...values } = {}) {
+    super(sentenceOf({ code, values, message }));
+    Object.assign(this, { code, status: CATALOGUE[code][0], fields, values });
   }
 
   toJSON() {
-    return { code: this.code, message: this.message, ...(this.fields && { fields: this.fields }) };
+    const { code, message, fields, values } = this;
+    return { code, message, ...(fields && { fields }), ...(Object.keys(values).length && { values }) };
   }
 }
 

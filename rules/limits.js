@@ -22,4 +22,11 @@ export const LIMITS = {
   minStops: 2,
   maxStops: 25,
   positionAgeMin: 10,
+  siteFields: 50,
+  checks: 200,
+  programmes: 100,
+  photoBytes: 5 * MB,
+  photosPerRecord: 50,
+  plannedPeople: 100,
+  plannedTasks: 5_000,
 };

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { startPrivateDatabase } from '../backend/src/config/private-database.config.js';
+import { startPrivateDatabase } from '../backend/src/database/private-database.js';
 import { throwawayFolder } from '../backend/test/support/throwaway.js';
 
 const testsIn = (folder) =>
@@ -9,11 +9,14 @@ const testsIn = (folder) =>
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => `${folder}/${name}`);
 
+// Screens run under one phone's preset, or with `--both-phones` under each.
+const PHONES = process.argv.includes('--both-phones') ? ['ios', 'android'] : ['ios'];
+
 const STEPS = [
   ['node_modules/eslint/bin/eslint.js', '.'],
   ['node_modules/prettier/bin/prettier.cjs', '--check', '.'],
   ['--test', `--test-concurrency=${availableParallelism() + 1}`, ...testsIn('rules/test'), ...testsIn('backend/test')],
-  ['node_modules/jest/bin/jest.js'],
+  ['node_modules/jest/bin/jest.js', '--selectProjects', 'logic', ...PHONES],
 ];
 
 // One database server for the whole run. Each test file takes its own database on it.

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, replayFences, tasks } from 'expo-location';
 import { tapNotification, tray } from 'expo-notifications';
-import { signOut } from '../src/services/session';
-import { closeApp, newAdmin, newMember, openApp, openAppAs, settled, tap } from './support/app';
+import { signOut } from '../src/services/session/session';
+import { closeApp, newAdmin, newMember, openApp, openAppAs, alertsDone, tap } from './support/app';
 import { allow, become, goTo, killApp, later, northOfDepot, titles } from './support/phone';
 
 const NEAR = 'Near Mast 0: 1 open task';
@@ -21,7 +21,7 @@ const openWithSites = async (access, count = 1) => {
   allow(access, northOfDepot(-3000));
   await openAppAs(viewer);
   if (access === 'always') await waitFor(() => expect(fences()).toHaveLength(Math.min(count, 20)));
-  await settled();
+  await alertsDone();
   return { admin, viewer, jobs, siteIds: jobs.map(({ locationId }) => locationId) };
 };
 

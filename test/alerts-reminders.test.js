@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fireAlarms, tapNotification, tray } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { deliverNotices } from '../src/services/alerts/push';
-import { planReminders } from '../src/utils/reminders';
+import { planReminders } from '../src/utils/tasks/reminders';
 import { closeApp, newAdmin, openApp, openAppAs, tap } from './support/app';
 import { become, DEPOT, later, titles } from './support/phone';
 

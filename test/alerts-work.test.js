@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { tapNotification, tray } from 'expo-notifications';
-import { closeApp, hides, newMember, openApp, openAppAs, settled, shows, tap } from './support/app';
+import { closeApp, hides, newMember, openApp, openAppAs, alertsDone, shows, tap } from './support/app';
 import { titles } from './support/phone';
 import { newCrew, push } from './support/task-crew';
 
 const openSynced = async (person) => {
   await openAppAs(person);
   await shows(/^Mill Lane, /);
-  await settled();
+  await alertsDone();
 };
 
 const trayBecomes = (...expected) =>

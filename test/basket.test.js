@@ -1,20 +1,13 @@
-import { keepBasket } from '../src/services/basket';
+import { closePersonalState, openPersonalState } from '../src/services/session/personal-state';
 import { addStops, useBasket } from '../src/stores/basket.store';
-import { useSession } from '../src/stores/session.store';
-
-const settle = () => new Promise((resolve) => setTimeout(resolve, 20));
 
 const enterAs = async (userId) => {
-  await settle();
-  useBasket.setState(useBasket.getInitialState(), true);
-  useSession.setState({ member: null });
-  useSession.setState({ member: { workspaceId: 'grid', userId } });
-  await settle();
+  await closePersonalState(true);
+  await openPersonalState('https://field.example.com', { workspaceId: 'grid', userId });
   return useBasket.getState();
 };
 
 test('each user gets their own basket back, with its progress, even once emptied', async () => {
-  keepBasket();
   await enterAs('first');
   addStops(['a', 'b']);
   useBasket.setState({ progress: { routeKey: 'a,b', opened: 1 } });

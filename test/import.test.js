@@ -1,7 +1,7 @@
 import { LIMITS } from '@field-service/rules';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { http } from '../src/services/http';
+import { http } from '../src/services/api/http';
 import { newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
 
 const mockFiles = new Map();

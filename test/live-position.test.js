@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, tasks } from 'expo-location';
-import { signOut } from '../src/services/session';
+import { signOut } from '../src/services/session/session';
 import { usePosition } from '../src/stores/position.store';
 import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap } from './support/app';
 import { allow, become, controlTicks, DEPOT, goTo, killApp, later, northOfDepot } from './support/phone';

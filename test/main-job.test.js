@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { pickFile } from '../src/services/pick-file';
+import { pickFile } from '../src/services/platform/pick-file';
 import { newAccount, newAdmin, newMember, openApp, openAppAs, PASSWORD } from './support/app';
 import { serverUrl, signIn, tap, type, until } from './support/app';
 
-jest.mock('../src/services/pick-file', () => ({ pickFile: jest.fn() }));
+jest.mock('../src/services/platform/pick-file', () => ({ pickFile: jest.fn() }));
 
 const crewWithSite = async () => {
   const admin = await newAdmin();

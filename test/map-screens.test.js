@@ -9,7 +9,7 @@ import { canShowMap } from '../src/components/map/map-support';
 import { useBasket } from '../src/stores/basket.store';
 import { pinImageOf } from '../src/theme/map';
 import { PIN_IMAGES } from '../src/theme/pin-images';
-import { boundsAround, coordinateOf, regionOf } from '../src/utils/map-bounds';
+import { boundsAround, coordinateOf, regionOf } from '../src/utils/map/map-bounds';
 import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap, type } from './support/app';
 import { grid } from './support/sites';
 

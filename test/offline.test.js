@@ -4,8 +4,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
-import { http } from '../src/services/http';
-import { currentReplica } from '../src/services/session';
+import { http } from '../src/services/api/http';
+import { currentReplica } from '../src/services/session/session';
 import { useRecords } from '../src/stores/records.store';
 import { useSession } from '../src/stores/session.store';
 import { closeApp, newAccount, newAdmin, newMember, openApp, openAppAs } from './support/app';
@@ -50,7 +50,7 @@ const queue = (op, payload) => act(() => currentReplica().submit(op, [{ payload:
 const queueThreeVisits = async () => {
   await failUploads();
   for (const note of ['A', 'B', 'C']) await queue('visit.create', { locationId: site.id, outcome: 'done', note });
-  await screen.findByText(/^3 changes waiting/);
+  await screen.findByText(/^Server trouble · 3 changes waiting/);
 };
 const endSession = async () => {
   await http.post('/auth/sign-out');

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
-import { http } from '../src/services/http';
-import { admit, signOut } from '../src/services/session';
-import { storage } from '../src/services/storage';
+import { http } from '../src/services/api/http';
+import { createWorkspace } from '../src/services/api/workspace';
+import { admit, signOut } from '../src/services/session/session';
+import { storage } from '../src/services/platform/storage';
 import { useRecords } from '../src/stores/records.store';
 import { useSession } from '../src/stores/session.store';
 import { closeApp, newAccount, newAdmin, openApp, openAppAs, setFault, signIn, tap } from './support/app';
@@ -10,7 +11,7 @@ import { closeApp, newAccount, newAdmin, openApp, openAppAs, setFault, signIn, t
 test('a signed-in user opens the app with no connection', async () => {
   await openAppAs(await newAdmin());
   await closeApp();
-  await setFault({ match: 'GET', status: 502 });
+  await setFault({ match: 'GET', dropRequest: true });
   openApp();
   expect(await screen.findByText(/^Offline/)).toBeTruthy();
 });
@@ -49,7 +50,7 @@ test('a workspace whose creation was answered into a dead signal opens on the ne
   await signIn(await newAccount('Founder'));
   await waitFor(() => expect(useSession.getState().user).toBeTruthy());
   await setFault({ match: 'POST /api/workspaces', dropReply: true, times: 1 });
-  const create = () => admit('/workspaces', { name: 'North Grid' });
+  const create = () => admit(() => createWorkspace({ name: 'North Grid' }));
   await expect(create()).rejects.toThrow('Cannot reach the server');
   await create();
   expect(await screen.findByLabelText('Settings tab')).toBeTruthy();

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { reportCrash, startCrashReports } from '../src/services/crash-reports';
+import { reportCrash, startCrashReports } from '../src/services/platform/crash-reports';
 import * as format from '../src/utils/format';
 import { newAdmin, newMember, openAppAs, PASSWORD, tap, type } from './support/app';
 import { DEPOT } from './support/phone';

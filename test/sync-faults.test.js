@@ -140,7 +140,7 @@ test('full storage evicts the cache for the outbox, and past that the user is to
   const device = await online(admin);
   device.offline = true;
   await sleep(100);
-  device.capacity = [...device.disk.values()].join('').length;
+  device.capacity = Math.min([...device.disk.values()].join('').length, LIMITS.note);
   await device.submit('note.create', { taskId: task.id, text: 'Fits once the cache has gone' });
   const tooLong = device.submit('note.create', { taskId: task.id, text: 'x'.repeat(LIMITS.note) });
   await expect(tooLong).rejects.toThrow('storage is full');

@@ -4,7 +4,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
-import { boundsAround, regionOf } from '../src/utils/map-bounds';
+import { boundsAround, regionOf } from '../src/utils/map/map-bounds';
 import { eventually, hides, newAdmin, newMember, openAppAs, tap, type } from './support/app';
 import { controlTicks } from './support/phone';
 import { push, tasksOf } from './support/task-crew';

@@ -2,22 +2,22 @@ import { randomBytes } from 'node:crypto';
 import { resolve } from 'node:path';
 import { counted, nowInstant } from '@field-service/rules';
 import mongoose from 'mongoose';
-import { openDatabase } from './config/database.config.js';
-import { hasPrivateDatabase, reachPrivateDatabase } from './config/private-database.config.js';
+import { connectDatabase, openDatabase } from './database/connection.js';
+import { hasPrivateDatabase, reachPrivateDatabase } from './database/private-database.js';
 import { readSettings } from './config/settings.config.js';
 import { User } from './models/accounts.model.js';
-import { restoreBackup, writeBackup } from './services/backup.service.js';
-import { replacePassword } from './services/credentials.service.js';
-import { finishSwap } from './services/swap.service.js';
+import { restoreBackup, writeBackup } from './database/backup.js';
+import { replacePassword } from './services/accounts/credentials.js';
+import { finishRestore } from './database/staged-restore.js';
 
 // The server's commands. Each works whether or not the server is running, and returns a line to print.
 const settings = readSettings();
 
-const withDatabase = async (work) => {
+const withDatabase = async (work, open = openDatabase) => {
   const database = settings.mongoUri ? null : await reachPrivateDatabase(settings.dataDir);
   try {
-    await openDatabase(settings.mongoUri ?? database.uri);
-    await finishSwap();
+    await open(settings.mongoUri ?? database.uri);
+    await finishRestore();
     return await work();
   } finally {
     await mongoose.disconnect();
@@ -25,9 +25,9 @@ const withDatabase = async (work) => {
   }
 };
 
-// A mistyped DATA_DIR must not yield an empty backup.
+// A mistyped DATA_DIR must not yield an empty backup. Nothing is upgraded, since an older server may be running on it.
 const withExistingDatabase = (work) => {
-  if (settings.mongoUri || hasPrivateDatabase(settings.dataDir)) return withDatabase(work);
+  if (settings.mongoUri || hasPrivateDatabase(settings.dataDir)) return withDatabase(work, connectDatabase);
   throw new Error(`There is no database in ${settings.dataDir}: set DATA_DIR or MONGODB_URI as for the server.`);
 };
 

@@ -2,14 +2,13 @@ import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import mongoose from 'mongoose';
 import { createApp } from './app.js';
-import { openDatabase } from './config/database.config.js';
-import { startPrivateDatabase } from './config/private-database.config.js';
+import { openDatabase } from './database/connection.js';
+import { startPrivateDatabase } from './database/private-database.js';
 import { createServerFor } from './http-server.js';
 import { openGazetteer } from './services/geocoding/gazetteer.js';
-import { watchAvailability } from './services/availability.service.js';
-import { startReminders } from './services/reminders.service.js';
-import { listenToOtherProcesses } from './services/signals.service.js';
-import { finishSwap } from './services/swap.service.js';
+import { watchAvailability } from './database/availability.js';
+import { startReminders } from './services/jobs/reminders.js';
+import { listenToOtherProcesses } from './services/feed/announcements.js';
 
 const explainListening = ({ code }, { host, port }) => {
   if (code === 'EADDRINUSE') return `Port ${port} is in use: set PORT to a free one.`;
@@ -28,7 +27,6 @@ export const startServer = async (settings, wrap = (app) => app) => {
     if (database) started.push(database.stop);
     started.push(() => mongoose.disconnect());
     const shared = await openDatabase(settings.mongoUri ?? database.uri, settings.dbName);
-    await finishSwap();
     started.push(watchAvailability(), listenToOtherProcesses());
     started.push(startReminders());
     const app = createApp({ ...settings, ...shared });

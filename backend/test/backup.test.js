@@ -5,12 +5,12 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import mongoose from 'mongoose';
-import { eventually } from '../src/config/mongod.config.js';
+import { eventually } from '../src/database/mongod.js';
 import { User } from '../src/models/accounts.model.js';
 import { defineModel } from '../src/models/define.model.js';
-import { writeBackupFile } from '../src/services/backup-file.service.js';
-import { restoreBackup, writeBackup } from '../src/services/backup.service.js';
-import { pendingSwap, swapIn } from '../src/services/swap.service.js';
+import { writeBackupFile } from '../src/database/backup-file.js';
+import { restoreBackup, writeBackup } from '../src/database/backup.js';
+import { pendingRestore, replaceCollections } from '../src/database/staged-restore.js';
 import { clientOf, newAdmin, PASSWORD } from './support/client.js';
 import { commandWith } from './support/server-process.js';
 import { startStandIn } from './support/stand-in.js';
@@ -67,7 +67,7 @@ test('the commands save a private file, never overwrite one, and restore into a 
 
 test('a restore brings back the records and the indexes of every model, a new one included', async (t) => {
   const Gadget = defineModel('gadgets', { at: Date }, [[{ at: 1 }]]);
-  await Gadget.init();
+  await Gadget.createIndexes();
   t.after(() => mongoose.deleteModel('gadgets'));
   await Gadget.create({ at: new Date(0) });
   const snapshot = async () => {
@@ -150,7 +150,7 @@ test('a cut, damaged, foreign or missing file changes nothing', async () => {
   const [good, names] = [readFileSync(path), await collectionNames()];
   const flipped = (at) => good.map((byte, index) => (index === at ? byte ^ 1 : byte));
   const newer = newPath();
-  await writeBackupFile(newer, [['widgets', [mongoose.mongo.BSON.serialize({ _id: 1 })]]]);
+  await writeBackupFile(newer, { format: 1 }, [['widgets', [mongoose.mongo.BSON.serialize({ _id: 1 })]]]);
   const bad = [
     ...[0, 30, good.length >> 1, good.length - 1].map((length) => good.subarray(0, length)),
     flipped(good.length >> 1),
@@ -175,7 +175,7 @@ test('a backup that fails leaves no file', async () => {
     yield ['users', []];
     throw new Error('The connection closed.');
   })();
-  await assert.rejects(writeBackupFile(path, failing), {
+  await assert.rejects(writeBackupFile(path, { format: 1 }, failing), {
     message: `No backup was written to ${path}: The connection closed.`,
   });
   assert.equal(existsSync(path), false);
@@ -184,17 +184,17 @@ test('a backup that fails leaves no file', async () => {
 test('the server finishes a restore whose command is killed once it has committed', async () => {
   const { admin, path } = await backedUpAdmin();
   const restoring = run('restore', path);
-  assert.ok(await eventually(pendingSwap));
+  assert.ok(await eventually(pendingRestore));
   restoring.kill('SIGKILL');
   assert.equal((await restoring).status, 'SIGKILL');
-  await eventually(async () => !(await pendingSwap()) && isUp());
+  await eventually(async () => !(await pendingRestore()) && isUp());
   assert.deepEqual(await sitesOf(admin), ['Before']);
 });
 
 test('of two restores at once the later stands, and the other leaves nothing behind', async () => {
   const { admin, path } = await backedUpAdmin();
   const names = await collectionNames();
-  const earlier = swapIn([User], async (staged) => {
+  const earlier = replaceCollections([User], async (staged) => {
     await staged('users').insertOne({ id: 'stray' });
     await restore(path);
   });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@field-service/rules';
+import { DAY_MS, MINUTE_MS } from '@field-service/rules';
 import { Invite, Session } from '../src/models/accounts.model.js';
-import { newAccount, newAdmin, PASSWORD } from './support/client.js';
+import { newAccount, newAdmin, newMember, PASSWORD } from './support/client.js';
 import { startTwoServers } from './support/two-servers.js';
 
 const [url, secondUrl] = await startTwoServers({ proxyHops: 1 });
@@ -59,4 +59,17 @@ test('answers carry security headers and no CORS grant', async () => {
   assert.match(headers.get('content-security-policy'), /default-src 'self'/);
   assert.equal(headers.get('x-content-type-options'), 'nosniff');
   assert.equal(headers.get('access-control-allow-origin'), null);
+});
+
+test('a reset code lasts an hour', async (t) => {
+  const admin = await newAdmin(url);
+  const { member, user } = await newMember(admin, 'viewer');
+  const { code } = (await admin.post(`/members/${member.id}/reset-code`)).body;
+  const resetAfter = async (minutes) => {
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() + minutes * MINUTE_MS });
+    const { status } = await admin.post('/auth/reset-password', { email: user.email, code, password: PASSWORD });
+    t.mock.timers.reset();
+    return status;
+  };
+  assert.deepEqual([await resetAfter(61), await resetAfter(55)], [400, 204]);
 });

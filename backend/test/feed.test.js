@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { agedOut, DAY_MS, horizonAt, KINDS, LIMITS, nowInstant, RecordSet, toInstant } from '@field-service/rules';
-import { withPush } from '../src/services/push.service.js';
+import { agedOut, DAY_MS, KINDS, LIMITS, nowInstant, RecordSet, toInstant } from '@field-service/rules';
+import { withPush } from '../src/services/feed/push.js';
 import { newAdmin, newMember } from './support/client.js';
 import { startStandIn } from './support/stand-in.js';
 
@@ -88,7 +88,7 @@ test('a first sync brings 90 days of work and each site’s latest visit, which 
     assert.deepEqual(device.held('notes', 'text'), ['Open', 'Recent']);
     assert.deepEqual(device.held('visits', 'note'), ['10', index ? '200' : '150']);
     const { records, held } = await veterans[index].pull();
-    agedOut(records, horizonAt(nowInstant())).forEach(([kind, id]) => records.set(kind, id));
+    agedOut(records, nowInstant()).forEach(([kind, id]) => records.set(kind, id));
     KINDS.forEach((kind) => assert.deepEqual(held(kind, 'id'), device.held(kind, 'id')));
   }
 

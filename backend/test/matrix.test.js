@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
-import { OPERATIONS } from '@field-service/rules';
+import { can, DECLARATIONS, KINDS, maySee, OPERATIONS, perKind, RecordSet } from '@field-service/rules';
+import { isGone } from '../src/database/stored-form.js';
 import { RateCounter } from '../src/models/accounts.model.js';
+import { RECORDS } from '../src/models/records.model.js';
 import api from '../src/routes/api.routes.js';
 import { clientOf, newAccount, newAdmin, newMember } from './support/client.js';
 import { startStandIn } from './support/stand-in.js';
@@ -45,67 +48,36 @@ const deletedSite = async () => {
 const CSV = new TextEncoder().encode('name,lat,lng\nMill Lane,52,-1\n');
 const [NAME, ROLE] = [{ name: 'Renamed' }, { role: 'editor' }];
 
-// Answers for: admin, editor, assigned viewer, other viewer, removed member, another workspace's admin,
-// an account with no workspace, no token. Calls that would end a caller's account get an empty body, so 400.
-// prettier-ignore
-const MATRIX = {
-  'GET /health':                  ['200 200 200 200 200 200 200 200'],
-  'POST /auth/register':          ['400 400 400 400 400 400 400 400'],
-  'POST /auth/sign-in':           ['400 400 400 400 400 400 400 400'],
-  'POST /auth/reset-password':    ['400 400 400 400 400 400 400 400'],
-  'GET /me':                      ['200 200 200 200 200 200 200 401'],
-  'PATCH /me':                    ['200 200 200 200 200 200 200 401', { body: NAME }],
-  'DELETE /me':                   ['400 400 400 400 400 400 400 401'],
-  'POST /me/password':            ['400 400 400 400 400 400 400 401'],
-  'POST /workspaces':             ['400 400 400 400 400 400 400 401'],
-  'POST /workspaces/join':        ['409 409 409 409 400 409 400 401', { body: { code: '000000' } }],
-  'PATCH /workspaces/current':    ['200 403 403 403 403 200 403 401', { body: NAME }],
-  'POST /invites':                ['201 403 403 403 403 201 403 401', { body: ROLE }],
-  'GET /invites':                 ['200 403 403 403 403 200 403 401'],
-  'DELETE /invites/:code':        ['204 403 403 403 403 404 403 401', { id: invite }],
-  'GET /members':                 ['200 200 200 200 403 200 403 401'],
-  'PATCH /members/:id':           ['200 403 403 403 403 404 403 401', { id: member, body: ROLE }],
-  'DELETE /members/:id':          ['204 403 403 403 403 404 403 401', { id: member }],
-  'POST /members/:id/reset-code': ['201 403 403 403 403 404 403 401', { id: member }],
-  'GET /audit':                   ['200 403 403 403 403 200 403 401'],
-  'GET /regions':                 ['200 200 200 200 403 200 403 401'],
-  'POST /regions':                ['201 403 403 403 403 201 403 401', { op: 'region.create', body: () => ({ name: randomUUID() }) }],
-  'PATCH /regions/:id':           ['200 403 403 403 403 404 403 401', { op: 'region.update', id: region, body: () => ({ name: randomUUID() }) }],
-  'DELETE /regions/:id':          ['204 403 403 403 403 404 403 401', { op: 'region.delete', id: region }],
-  'GET /locations':               ['200 200 200 200 403 200 403 401'],
-  'GET /locations/:id':           ['200 200 200 200 403 404 403 401', { id: site }],
-  'POST /locations':              ['201 201 403 403 403 201 403 401', { op: 'location.create', body: { ...NAME, ...POINT } }],
-  'PATCH /locations/:id':         ['200 200 403 403 403 404 403 401', { op: 'location.update', id: site, body: NAME }],
-  'DELETE /locations/:id':        ['204 403 403 403 403 404 403 401', { op: 'location.delete', id: site }],
-  'POST /locations/:id/restore':  ['200 403 403 403 403 404 403 401', { op: 'location.restore', id: deletedSite }],
-  'GET /tasks':                   ['200 200 200 200 403 200 403 401'],
-  'GET /tasks/:id':               ['200 200 200 404 403 404 403 401', { id: task }],
-  'GET /tasks/:id/notes':         ['200 200 200 404 403 404 403 401', { id: task }],
-  'GET /tasks/:id/history':       ['200 200 200 404 403 404 403 401', { id: task }],
-  'POST /tasks':                  ['201 201 403 403 403 400 403 401', { op: 'task.create', body: taskBody }],
-  'PATCH /tasks/:id':             ['200 200 403 403 403 404 403 401', { op: 'task.update', id: task, body: { title: 'Mend' } }],
-  'DELETE /tasks/:id':            ['204 204 403 403 403 404 403 401', { op: 'task.delete', id: task }],
-  'POST /tasks/:id/status':       ['200 200 200 404 403 404 403 401', { op: 'task.status', id: task, body: { status: 'active' } }],
-  'POST /tasks/:id/notes':        ['201 201 201 404 403 404 403 401', { op: 'note.create', id: task, as: 'taskId', body: { text: 'Hi' } }],
-  'GET /visits':                  ['200 200 200 200 403 200 403 401'],
-  'POST /visits':                 ['201 201 201 201 403 404 403 401', { op: 'visit.create', body: visitBody }],
-  'GET /routes':                  ['200 200 200 200 403 200 403 401'],
-  'POST /routes':                 ['201 201 201 201 403 404 403 401', { op: 'route.create', body: routeBody }],
-  'DELETE /routes/:id':           ['204 204 204 403 403 404 403 401', { op: 'route.delete', id: route }],
-  'GET /sync':                    ['200 200 200 200 403 200 403 401'],
-  'POST /sync':                   ['200 200 200 200 403 200 403 401', { body: { sentAt: new Date(), items: [] } }],
-  'POST /imports/locations':      ['200 200 403 403 403 200 403 401', { body: CSV }],
-  'GET /imports/:id':             ['404 404 403 403 403 404 403 401'],
-  'PUT /positions/me':            ['409 409 409 409 403 409 403 401', { body: { ...POINT, accuracyM: 5 } }],
-  'GET /positions':               ['200 200 403 403 403 200 403 401'],
-  'GET /geocode':                 ['200 200 200 200 403 200 403 401', { query: '?q=52,-1' }],
-  'GET /reports':                 ['200 200 200 200 403 200 403 401', { query: '?from=2026-01-01&to=2026-01-07' }],
-  'GET /reports/visits':          ['200 200 200 200 403 200 403 401', { query: '?from=2026-01-01&to=2026-01-07' }],
-  'GET /exports/xlsx':            ['200 200 403 403 403 200 403 401', { query: '?from=2026-01-01&to=2026-01-07' }],
-  'GET /exports/pdf':             ['200 200 403 403 403 200 403 401', { query: '?from=2026-01-01&to=2026-01-07' }],
-  // Last, because it ends the callers' sessions.
-  'POST /auth/sign-out':          ['204 204 204 204 204 204 204 401'],
+const SAMPLES = {
+  admin,
+  editor,
+  assigned,
+  other,
+  make,
+  site,
+  deletedSite,
+  region,
+  task,
+  taskBody,
+  route,
+  routeBody,
+  visitBody,
+  member,
+  invite,
+  CSV,
+  NAME,
+  POINT,
+  ROLE,
 };
+
+// Each file of matrix/ gives rows of `'METHOD /path': [answers, {id?, params?, body?, query?}]`. `id` fills the path's
+// first parameter, and `params` any of them by name. The answers are for: admin, editor, assigned viewer, other viewer,
+// removed member, another workspace's admin, an account with no workspace, no token.
+// Calls that would end a caller's account get an empty body, so 400.
+const MATRIX = {};
+for (const file of readdirSync(new URL('matrix/', import.meta.url))) {
+  Object.assign(MATRIX, (await import(`./matrix/${file}`)).default(SAMPLES));
+}
 
 const routesOf = ({ stack }) =>
   stack.flatMap(({ route: found, handle }) => {
@@ -115,34 +87,97 @@ const routesOf = ({ stack }) =>
 const ROUTES = routesOf(api);
 const valueOf = (source) => (typeof source === 'function' ? source() : source);
 
-test('every route and every operation has a row', () => {
-  const operations = Object.values(MATRIX).flatMap(([, call]) => call?.op ?? []);
+const OP_AT = new Map([...OPERATIONS].map(([op, { route: line }]) => [line, op]));
+const SIGN_OUT = 'POST /auth/sign-out';
+
+test('every route, and so every declared operation and read, has a row', () => {
+  assert.deepEqual(Object.keys(MATRIX).sort(), [...new Set(ROUTES)].sort());
   assert.deepEqual(
-    ROUTES.filter((line) => !MATRIX[line]),
+    [...OP_AT.keys()].filter((line) => line && !MATRIX[line]),
     [],
   );
-  assert.deepEqual(operations.sort(), [...OPERATIONS.keys()].sort());
 });
 
-const throughOutbox = async (caller, { op, id, as = 'id', body }) => {
-  const payload = { id: randomUUID(), ...(await valueOf(body)), ...(id && { [as]: await id() }) };
+const paramsOf = async (pattern, { id, params }) => ({
+  ...(id && { [/:(\w+)/.exec(pattern)[1]]: await id() }),
+  ...(await valueOf(params)),
+});
+
+const throughOutbox = async (caller, op, fields) => {
   const sentAt = new Date();
-  const answer = await caller.post('/sync', { sentAt, items: [{ id: randomUUID(), op, payload, createdAt: sentAt }] });
+  const item = { id: randomUUID(), op, payload: { id: randomUUID(), ...fields }, createdAt: sentAt };
+  const answer = await caller.post('/sync', { sentAt, items: [item] });
   return (answer.body.results?.[0] ?? answer.body).error?.code;
 };
 
-for (const [line, [expected, call = {}]] of Object.entries(MATRIX).filter(([line]) => ROUTES.includes(line))) {
+const checkRow = (line) =>
   test(line, async () => {
     await RateCounter.deleteMany();
+    const [expected, call = {}] = MATRIX[line];
     const [method, pattern] = line.split(' ');
+    const op = OP_AT.get(line);
     const statuses = [];
     for (const caller of CALLERS) {
-      const path = pattern.replace(/:\w+/, await call.id?.()) + (call.query ?? '');
+      const params = await paramsOf(pattern, call);
+      const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]) + (call.query ?? '');
       const { status, body } = await caller[method.toLowerCase()](path, await valueOf(call.body));
       statuses.push(status);
       assert.doesNotMatch(JSON.stringify(body), /passwordHash|pushToken|digest/);
-      if (call.op) assert.equal(await throughOutbox(caller, call), body.error?.code, 'the outbox answers as REST does');
+      if (!op) continue;
+      const fields = { ...(await valueOf(call.body)), ...(await paramsOf(pattern, call)) };
+      assert.equal(await throughOutbox(caller, op, fields), body.error?.code, 'the outbox answers as REST does');
+      if (caller.member && !can(caller.member, OPERATIONS.get(op).needs)) assert.equal(status, 403);
     }
     assert.equal(statuses.join(' '), expected);
   });
-}
+
+Object.keys(MATRIX)
+  .filter((line) => line !== SIGN_OUT)
+  .forEach(checkRow);
+
+const byId = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+// The rows above have left records of every kind.
+test('each member receives the records and fields that the declarations allow, and no others', async () => {
+  const stored = new RecordSet();
+  for (const kind of KINDS) {
+    const found = await RECORDS[kind].collection.find({ workspaceId: admin.workspace.id }).toArray();
+    found.forEach((record) => stored.set(kind, record.id, record));
+  }
+  for (const { member: reader, get } of [admin, editor, assigned, other]) {
+    const received = perKind(() => []);
+    for (let page = { cursor: '', more: true }; page.more;) {
+      page = (await get(`/sync?cursor=${page.cursor}`)).body;
+      for (const kind of KINDS) received[kind].push(...page.changes[kind]);
+    }
+    for (const kind of KINDS) {
+      const declaration = DECLARATIONS[kind];
+      const visible = stored
+        .all(kind)
+        .filter((record) => !isGone(kind, record) && maySee(reader, kind, record, stored));
+      const views = JSON.parse(JSON.stringify(visible.map((record) => declaration.viewOf(record, reader))));
+      assert.deepEqual(byId(received[kind]), byId(views), `${kind} in the feed of the ${reader.role}`);
+      if (!declaration.reads.list) continue;
+      const live = views.filter(({ deleted, removedAt }) => !deleted && !removedAt);
+      assert.deepEqual(
+        byId((await get(declaration.path)).body.items),
+        byId(live),
+        `${declaration.path} for the ${reader.role}`,
+      );
+    }
+  }
+});
+
+test('a viewer gets no colleague’s contact details, tasks, notes or visits', async () => {
+  const { changes } = (await other.get('/sync')).body;
+  for (const team of [changes.members, (await other.get('/members')).body.items]) {
+    const reachable = team.filter((one) => 'email' in one || 'phone' in one).map(({ userId }) => userId);
+    assert.deepEqual(reachable, [other.user.id]);
+  }
+  assert.deepEqual([changes.tasks, changes.notes, changes.history.filter(({ taskId }) => taskId)], [[], [], []]);
+  assert.deepEqual([...new Set(changes.visits.map(({ userId }) => userId))], [other.user.id]);
+  assert.doesNotMatch(JSON.stringify(changes), /"(_id|seq|json|audience|fieldEdits|codeKey)":/);
+});
+
+// Last, because it ends the callers' sessions.
+checkRow(SIGN_OUT);

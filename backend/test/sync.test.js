@@ -117,3 +117,19 @@ test('a task completed offline eight hours before it syncs keeps that time', asy
   const { completedAt } = (await admin.get(`/tasks/${task.id}`)).body;
   assert.ok(Math.abs(Date.parse(completedAt) - Date.parse(tappedAt)) < 60_000);
 });
+
+test('work made in another workspace is refused whole', async () => {
+  const { admin, site } = await crew();
+  const items = [item('location.update', { id: site.id, name: 'Elsewhere' })];
+  const { status, body } = await admin.post('/sync', { sentAt: ago(0), workspaceId: randomUUID(), items });
+  assert.deepEqual([status, body.error.code], [403, 'other_workspace']);
+  assert.equal((await admin.get(`/locations/${site.id}`)).body.name, 'Mill Lane');
+});
+
+test('work is dated no earlier than the sync that its device had seen', async () => {
+  const { admin, site } = await crew();
+  const seenAt = ago(30);
+  const visit = { id: randomUUID(), locationId: site.id, outcome: 'done' };
+  await push(admin, [item('visit.create', visit, { createdAt: ago(600), seenAt })]);
+  assert.equal((await admin.get('/visits')).body.items[0].at, seenAt);
+});

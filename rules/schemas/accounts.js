@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { ROLES } from '../permissions.js';
+import { ROLES } from '../access/permissions.js';
 import { isTimeZone } from '../time.js';
 import { bodyOf, idField, nameField, nullableText, oneOf, requiredText } from './fields.js';
 

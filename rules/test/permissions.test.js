@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { can, memberAsSeenBy, OPERATIONS } from '../index.js';
+import { can, DECLARATIONS, OPERATIONS } from '../index.js';
 import { createWorld } from './support/world.js';
 
 // prettier-ignore
@@ -21,6 +21,15 @@ const ANSWERS = {
   'route.delete':     ['all', 'all', 'own'],
   'report.perUser':   ['all', 'all', 'no'],
   'report.export':    ['all', 'all', 'no'],
+  'workday.see':      ['all', 'all', 'own'],
+  'workday.manage':   ['all', 'all', 'no'],
+  'siteField.edit':   ['all', 'all', 'no'],
+  'siteField.delete': ['all', 'no',  'no'],
+  'template.manage':  ['all', 'all', 'no'],
+  'defect.report':    ['all', 'all', 'all'],
+  'defect.manage':    ['all', 'all', 'no'],
+  'programme.see':    ['all', 'all', 'no'],
+  'programme.manage': ['all', 'all', 'no'],
   'region.manage':    ['all', 'no',  'no'],
   'team.manage':      ['all', 'no',  'no'],
   'workspace.manage': ['all', 'no',  'no'],
@@ -56,7 +65,7 @@ test('each role is refused exactly these operations', () => {
 
 test("contact details are hidden from viewers, and a removed member's from everyone", () => {
   const member = { userId: 'them', name: 'Them', email: 'them@example.com' };
-  const emailFor = (role, extra) => memberAsSeenBy({ userId: 'me', role }, { ...member, ...extra }).email;
+  const emailFor = (role, extra) => DECLARATIONS.members.viewOf({ ...member, ...extra }, { userId: 'me', role }).email;
   assert.equal(emailFor('editor'), 'them@example.com');
   assert.equal(emailFor('viewer'), undefined);
   assert.equal(emailFor('admin', { removedAt: '2026' }), undefined);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { colours, radii, sizes, space, type } from '../theme';
-import { fromWallTime, toWallTime } from '../utils/due';
+import { fromWallTime, toWallTime } from '../utils/tasks/due';
 
 // While it is being typed in, a field keeps its own text: a half-typed date or time has no instant.
 const Input = ({ value, onChange, ...props }) => {

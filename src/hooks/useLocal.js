@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { useRecords } from '../stores/records.store';
 import { useSession } from '../stores/session.store';
 import { byName } from '../utils/format';
-import { siteIndexOf } from '../utils/site-index';
+import { siteIndexOf } from '../utils/sites/site-index';
 
 /**
  * Reads from the local copy at once, with unsent work laid over it. `select(records)` runs again when a record of

@@ -1,7 +1,6 @@
-import { horizonAt, nowInstant } from '@field-service/rules';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { http } from '../services/http';
+import { fetchOlderPage } from '../services/api/older-records';
 
 /**
  * Pages the completed `tasks` or the `visits` that are too old for this device to hold, newest first. `params` are the
@@ -11,10 +10,7 @@ import { http } from '../services/http';
 export const useOlder = (kind, params, enabled = false) => {
   const { data, error, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['older', kind, params],
-    queryFn: async ({ pageParam: after }) => {
-      const query = { limit: 50, ...params, before: horizonAt(nowInstant()), after };
-      return (await http.get(`/${kind}`, { params: query })).data;
-    },
+    queryFn: ({ pageParam }) => fetchOlderPage(kind, params, pageParam),
     initialPageParam: '',
     getNextPageParam: ({ next }) => next,
     enabled,

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { currentReplica } from '../services/session';
-import { warn } from '../services/toast';
+import { currentReplica } from '../services/session/session';
+import { warn } from '../services/platform/toast';
 
 /**
  * Writes through the outbox. `run(op, payload, base?)` resolves to the record and `runMany(op, [{payload, base?}],

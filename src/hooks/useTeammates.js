@@ -2,12 +2,12 @@ import { LIMITS, MINUTE_MS } from '@field-service/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { http } from '../services/http';
+import { fetchPositions } from '../services/api/positions';
 import { useAll, useCan, useMe, useNow } from './useLocal';
 
 // Ages are counted on the server's clock, because the phone's may be wrong.
-const fetchPositions = async () => {
-  const { items, now } = (await http.get('/positions')).data;
+const readPositions = async () => {
+  const { items, now } = await fetchPositions();
   const clockError = Date.now() - Date.parse(now);
   return items.map((position) => ({ ...position, at: Date.parse(position.at) + clockError }));
 };
@@ -21,7 +21,7 @@ export const useTeammates = () => {
   const now = useNow();
   const { data } = useQuery({
     queryKey: ['positions'],
-    queryFn: fetchPositions,
+    queryFn: readPositions,
     enabled: allowed && focused,
     refetchInterval: MINUTE_MS / 2,
   });

@@ -5,7 +5,7 @@ import { PushService } from '../services/alerts/push';
 import { useSession } from '../stores/session.store';
 import { colours, fonts } from '../theme';
 import { linksFrom } from './links';
-import { SCREENS } from './screens';
+import { HOMES, SCREENS, screensAt } from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,8 +22,6 @@ const THEME = {
   },
   fonts: { regular, medium: regular, bold: regular, heavy: regular },
 };
-
-const OPTIONS = { VisitLog: { animation: 'slide_from_bottom' } };
 
 const stageOf = ({ restored, user, member }) => restored && (member ? 'member' : user ? 'noWorkspace' : 'signedOut');
 
@@ -49,12 +47,18 @@ const RootNavigator = () => {
       ref={navigation}
       onReady={() => setReady(true)}
       theme={THEME}
-      linking={linksFrom(Object.keys(SCREENS[stage])[0])}
+      linking={linksFrom(HOMES[stage])}
       documentTitle={{ formatter: () => 'Field Service' }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(SCREENS[stage]).map(([name, component]) => (
-          <Stack.Screen key={name} navigationKey={stage} name={name} component={component} options={OPTIONS[name]} />
+        {screensAt(stage).map((name) => (
+          <Stack.Screen
+            key={name}
+            navigationKey={stage}
+            name={name}
+            component={SCREENS[name].component}
+            options={SCREENS[name].options}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,29 +1,7 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { SCREENS } from './screens';
 
-const PATHS = {
-  SignIn: 'sign-in',
-  Register: 'register',
-  ResetPassword: 'reset-password',
-  WorkspaceSetup: 'set-up',
-  Tabs: { screens: { Map: '', Tasks: 'tasks', Route: 'route', Reports: 'reports', Settings: 'settings' } },
-  LocationDetail: 'sites/:id',
-  VisitLog: 'sites/:locationId/visit',
-  LocationForm: 'site-form/:id?',
-  Import: 'import',
-  Regions: 'regions',
-  DeletedSites: 'deleted-sites',
-  TaskDetail: 'tasks/:id',
-  TaskForm: 'task-form/:id?',
-  Workload: 'workload',
-  NeedsAttention: 'needs-attention',
-  Team: 'team',
-  Member: 'team/:id',
-  Audit: 'audit',
-  Workspace: 'workspace',
-  Profile: 'account',
-  Password: 'account/password',
-  DeleteAccount: 'account/delete',
-};
+const PATHS = Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path]));
 
 // Screens also pass each other filters, typed text and lists of ids, which neither go into an address nor come from one.
 const withoutQuery = (path) => path.split('?')[0];

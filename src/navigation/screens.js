@@ -1,48 +1,34 @@
-import Audit from '../screens/admin/AuditScreen';
-import Member from '../screens/admin/MemberScreen';
-import Team from '../screens/admin/TeamScreen';
-import Workspace from '../screens/admin/WorkspaceScreen';
-import Register from '../screens/auth/RegisterScreen';
-import ResetPassword from '../screens/auth/ResetPasswordScreen';
-import SignIn from '../screens/auth/SignInScreen';
-import WorkspaceSetup from '../screens/auth/WorkspaceSetupScreen';
-import DeletedSites from '../screens/locations/DeletedSitesScreen';
-import Import from '../screens/locations/ImportScreen';
-import LocationDetail from '../screens/locations/LocationDetailScreen';
-import LocationForm from '../screens/locations/LocationFormScreen';
-import Regions from '../screens/locations/RegionsScreen';
-import DeleteAccount from '../screens/settings/DeleteAccountScreen';
-import Password from '../screens/settings/PasswordScreen';
-import Profile from '../screens/settings/ProfileScreen';
-import NeedsAttention from '../screens/shared/NeedsAttentionScreen';
-import TaskDetail from '../screens/tasks/TaskDetailScreen';
-import TaskForm from '../screens/tasks/TaskFormScreen';
-import Workload from '../screens/tasks/WorkloadScreen';
-import VisitLog from '../screens/visits/VisitLogScreen';
+import admin from '../screens/admin/screens';
+import auth from '../screens/auth/screens';
+import locations from '../screens/locations/screens';
+import settings from '../screens/settings/screens';
+import shared from '../screens/shared/screens';
+import tasks from '../screens/tasks/screens';
+import visits from '../screens/visits/screens';
 import Tabs from './Tabs';
 
-/** The stack's screens at each stage of a session. The first of each is where that stage begins. */
+const TAB_PATHS = { screens: { Map: '', Tasks: 'tasks', Route: 'route', Reports: 'reports', Settings: 'settings' } };
+
+/**
+ * Every screen of the stack, as `{component, path, stages?, needs?, options?}`. It exists at these `stages` of a
+ * session, by default only for a member, and `needs` is the permission that it takes.
+ */
 export const SCREENS = {
-  signedOut: { SignIn, Register, ResetPassword },
-  noWorkspace: { WorkspaceSetup, DeleteAccount },
-  member: {
-    Tabs,
-    LocationDetail,
-    LocationForm,
-    Import,
-    Regions,
-    DeletedSites,
-    TaskDetail,
-    TaskForm,
-    Workload,
-    VisitLog,
-    NeedsAttention,
-    Team,
-    Member,
-    Audit,
-    Workspace,
-    Profile,
-    Password,
-    DeleteAccount,
-  },
+  Tabs: { component: Tabs, path: TAB_PATHS },
+  ...admin,
+  ...auth,
+  ...locations,
+  ...settings,
+  ...shared,
+  ...tasks,
+  ...visits,
+};
+
+/** Where each stage of a session begins. */
+export const HOMES = { signedOut: 'SignIn', noWorkspace: 'WorkspaceSetup', member: 'Tabs' };
+
+/** The names of a stage's screens, its home first. */
+export const screensAt = (stage) => {
+  const names = Object.keys(SCREENS).filter((name) => (SCREENS[name].stages ?? ['member']).includes(stage));
+  return [...new Set([HOMES[stage], ...names])];
 };

@@ -14,6 +14,8 @@ export const emptyCopy = () => ({
   waiting: [],
   parked: [],
   pendingIds: new Set(),
+  /** Why sync has stopped, as a key of SYNC_PROBLEMS, or null. */
+  problem: null,
   reachable: true,
   /** Whether the last try to send waiting work failed. */
   stalled: false,

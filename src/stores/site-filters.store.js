@@ -1,21 +1,29 @@
-import { create } from 'zustand';
-import { clearOfControls } from '../utils/map-bounds';
-import { NO_FILTERS } from '../utils/site-search';
+import { clearOfControls } from '../utils/map/map-bounds';
+import { NO_FILTERS } from '../utils/sites/site-search';
+import { createPersonalStore } from './personal';
+
+const SAVING = {
+  name: 'map-choices',
+  partialize: ({ target, mapSize, ...choices }) => ({ ...choices, filters: { ...choices.filters, search: '' } }),
+  merge: (saved, initial) => ({ ...initial, ...saved, filters: { ...NO_FILTERS, ...saved?.filters } }),
+};
 
 /**
- * What the map and the list share. `memberId` says whose choices these are, once they have been restored.
- * `view` is what the map shows, and `target` is where it was last sent, with the filters that it was sent under.
+ * What the map and the list share. `view` is what the map shows, and `target` is where it was last sent, with the
+ * filters that it was sent under.
  */
-export const useSiteFilters = create(() => ({
-  memberId: null,
-  filters: NO_FILTERS,
-  byRegion: false,
-  nearestFirst: false,
-  listShown: false,
-  view: null,
-  target: null,
-  mapSize: null,
-}));
+export const useSiteFilters = createPersonalStore(
+  {
+    filters: NO_FILTERS,
+    byRegion: false,
+    nearestFirst: false,
+    listShown: false,
+    view: null,
+    target: null,
+    mapSize: null,
+  },
+  SAVING,
+);
 
 export const changeFilters = (patch) =>
   useSiteFilters.setState(({ filters }) => ({ filters: { ...filters, ...patch } }));

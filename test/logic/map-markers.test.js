@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { arcsOf } from '../../src/components/map/cluster-look';
 import { NONE } from '../../src/utils/filters';
-import { boundsAround, boundsOfRegion, clearOfControls, eastOf, mercatorY } from '../../src/utils/map-bounds';
-import { clusterRegions, clusterSites, fitGroup, isOneSpot, markerAt } from '../../src/utils/map-markers';
-import { MAX_MARKERS, viewportOf } from '../../src/utils/map-markers';
-import { sitesIn } from '../../src/utils/site-tree';
+import { boundsAround, boundsOfRegion, clearOfControls, eastOf, mercatorY } from '../../src/utils/map/map-bounds';
+import { clusterRegions, clusterSites, fitGroup, isOneSpot, markerAt } from '../../src/utils/map/map-markers';
+import { MAX_MARKERS, viewportOf } from '../../src/utils/map/map-markers';
+import { sitesIn } from '../../src/utils/sites/site-tree';
 import { grid, indexOf, matchesOf } from '../support/sites';
 
 const PHONE = { width: 390, height: 520 };

@@ -1,7 +1,7 @@
 import { pathKm } from '@field-service/rules';
 import fc from 'fast-check';
-import { directionsUrl, segmentsOf } from '../../src/utils/maps-links';
-import { optimiseStops } from '../../src/utils/route-order';
+import { directionsUrl, segmentsOf } from '../../src/utils/routes/maps-links';
+import { optimiseStops } from '../../src/utils/routes/route-order';
 
 const SEEDED = { seed: 25, numRuns: 300 };
 const degrees = (limit) => fc.integer({ min: -limit * 1000, max: limit * 1000 }).map((value) => value / 1000);

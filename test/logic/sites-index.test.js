@@ -1,15 +1,15 @@
 import { byUrgency, isOpen, isOverdue } from '@field-service/rules';
 import fc from 'fast-check';
 import { NONE } from '../../src/utils/filters';
-import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../src/utils/site-order';
-import { NO_FILTERS, testOf } from '../../src/utils/site-search';
-import { createMatcher, plainGroupOf } from '../../src/utils/site-matcher';
-import { groupOf, sitesIn } from '../../src/utils/site-tree';
+import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../src/utils/sites/site-order';
+import { NO_FILTERS, predicateOf } from '../../src/utils/sites/site-search';
+import { createMatcher, plainGroupOf } from '../../src/utils/sites/site-matcher';
+import { groupOf, sitesIn } from '../../src/utils/sites/site-tree';
 import { grid, indexOf, matchesOf, NOW } from '../support/sites';
 
 const instant = (day) => `2027-01-${day}T00:00:00.000Z`;
 const listed = (index, filters) =>
-  rowsOf(oneSection(index.read(NOW).byName()), index.read(NOW), testOf({ ...NO_FILTERS, ...filters })).rows;
+  rowsOf(oneSection(index.read(NOW).byName()), index.read(NOW), predicateOf({ ...NO_FILTERS, ...filters })).rows;
 const namesOf = (sites) => sites.map(({ name }) => name);
 
 test('after any changes the index agrees with the records', () => {

@@ -1,8 +1,8 @@
 import { RecordSet } from '@field-service/rules';
 import fc from 'fast-check';
-import { dueEnds, formatNear, fromWallTime, quickDueChoices, toWallTime } from '../../src/utils/due';
+import { dueEnds, formatNear, fromWallTime, quickDueChoices, toWallTime } from '../../src/utils/tasks/due';
 import { NONE } from '../../src/utils/filters';
-import { TaskIndex, taskIndexOf } from '../../src/utils/task-index';
+import { TaskIndex, taskIndexOf } from '../../src/utils/tasks/task-index';
 import {
   groupTasks,
   isNewFor,
@@ -11,8 +11,8 @@ import {
   sitesWithOpenTask,
   titlesOf,
   workloadOf,
-} from '../../src/utils/task-list';
-import { timelineOf } from '../../src/utils/timeline';
+} from '../../src/utils/tasks/task-list';
+import { timelineOf } from '../../src/utils/tasks/timeline';
 
 const ZONE = 'Europe/Berlin';
 const NOW = '2026-03-25T10:00:00.000Z';

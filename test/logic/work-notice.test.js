@@ -3,7 +3,7 @@ import { inApp } from '../../src/services/alerts/in-app';
 import { beginWorkNotices, noticeWork } from '../../src/services/alerts/work-notices';
 import { useRecords } from '../../src/stores/records.store';
 import { useSession } from '../../src/stores/session.store';
-import { planWorkNotice } from '../../src/utils/work-notice';
+import { planWorkNotice } from '../../src/utils/tasks/work-notice';
 
 jest.mock('../../src/services/alerts/in-app', () => ({ inApp: { post: jest.fn() } }));
 jest.mock('../../src/services/alerts/push', () => ({}));

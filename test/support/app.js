@@ -6,10 +6,10 @@ import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import App from '../../App';
 import { PASSWORD } from '../../backend/test/support/client';
-import { inTurn } from '../../src/services/alerts/memory';
+import { queueAlertWork } from '../../src/services/alerts/memory';
 import { defineProximityTasks } from '../../src/services/alerts/proximity';
-import { defineSharingTask } from '../../src/services/live-position';
-import { stopTasks } from '../../src/services/tracker';
+import { defineSharingTask } from '../../src/services/position/live-position';
+import { stopTasks } from '../../src/services/platform/tracker';
 import { useAlerts } from '../../src/stores/alerts.store';
 import { usePosition } from '../../src/stores/position.store';
 import { useSession } from '../../src/stores/session.store';
@@ -18,7 +18,7 @@ import { serverUrl } from './server';
 export { PASSWORD };
 export * from './server';
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: process.env.CI ? 60_000 : 25_000 });
 
 export const shows = (label) => screen.findByLabelText(label);
 
@@ -41,10 +41,10 @@ export const until = (read, expected) => eventually(async () => expect(await rea
 export const onServer = (person, path, items) => until(() => person.api('get', path), { items });
 
 /** Waits until the alert work that has been set off is done. */
-export const settled = () =>
+export const alertsDone = () =>
   act(async () => {
     await new Promise((resolve) => setTimeout(resolve));
-    await inTurn(() => {});
+    await queueAlertWork(() => {});
   });
 
 let app = null;
@@ -62,7 +62,7 @@ export const closeApp = async () => {
   app.unmount();
   app = null;
   await act(() => reset);
-  await settled();
+  await alertsDone();
 };
 
 export const signIn = async ({ user }) => {

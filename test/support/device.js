@@ -25,13 +25,17 @@ const storageOf = (device) => ({
   claim: async () => () => {},
 });
 
+const noSignal = () => Object.assign(new Error('There is no signal.'), { isFailedCall: true, code: 'unreachable' });
+
+const refusal = ({ response }) => Promise.reject({ ...response?.data.error, isFailedCall: true });
+
 const httpOf = (device) => {
   const overLink = async (method, path, body) => {
-    if (device.offline || device.blocks?.(method, path)) throw new Error('There is no signal.');
+    if (device.offline || device.blocks?.(method, path)) throw noSignal();
     const loss = device.losses.shift();
-    const data = loss !== 'request' && (await device.person.api(method, path, body));
-    if (loss) throw new Error(`The ${loss} was lost.`);
-    return { data };
+    const data = loss !== 'request' && (await device.person.api(method, path, body).catch(refusal));
+    if (loss) throw noSignal();
+    return { data: device.rewrite?.(data) ?? data };
   };
   return {
     post: (path, body) => overLink('post', path, device.tamper?.(body) ?? body),
@@ -42,10 +46,19 @@ const httpOf = (device) => {
 
 /**
  * The real sync code on a `disk` of its own, over a link that a test controls: `offline`, `blocks(method, path)`, a
- * list of `losses` ('request' or 'reply'), and `tamper(body)` to alter what is sent.
+ * list of `losses` ('request' or 'reply'), `tamper(body)` to alter what is sent and `rewrite(body)` what comes back.
  */
 export const newDevice = async (person, settings) => {
-  const device = { person, disk: new Map(), capacity: Infinity, writes: [], losses: [], warnings: [], ...settings };
+  const device = {
+    person,
+    disk: new Map(),
+    capacity: Infinity,
+    writes: [],
+    losses: [],
+    warnings: [],
+    faults: [],
+    ...settings,
+  };
   device.state = () => device.store.getState();
   device.all = (kind) => device.state().records.all(kind);
   device.submit = async (op, payload, base) =>
@@ -54,13 +67,15 @@ export const newDevice = async (person, settings) => {
     await device.replica?.close(false);
     device.store = create(emptyCopy);
     device.replica = await openReplica({
-      server: serverUrl(),
+      server: device.server ?? serverUrl(),
       member: person.member,
       store: device.store,
       storage: storageOf(device),
       http: httpOf(device),
       newId: randomUUID,
+      slowAfterMs: device.slowAfterMs,
       onPage: () => {},
+      onFault: (error) => device.faults.push(error),
       onWarning: (message) => device.warnings.push(message),
     });
   };

@@ -47,8 +47,8 @@ const current = () => gps.fix && { ...gps.fix, timestamp: Date.now() };
 const run = async (name, data) =>
   executors.has(name) ? executors.get(name)({ data, error: null }) : tasks.delete(name);
 
-const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
-const isWithin = (fix, region) => Boolean(fix) && distanceM(placeOf(fix.coords), placeOf(region)) <= region.radius;
+const pointOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+const isWithin = (fix, region) => Boolean(fix) && distanceM(pointOf(fix.coords), pointOf(region)) <= region.radius;
 const cross = (name, region) => run(name, { region, eventType: isWithin(gps.fix, region) ? ENTER : EXIT });
 
 /** Every registration, and every launch on iOS, replays Enter or Exit for each fence. */

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
-import { closeApp, settled } from './app';
+import { closeApp, alertsDone } from './app';
 
 export const DEPOT = { lat: 53, lng: -2 };
 
@@ -10,12 +10,12 @@ export const northOfDepot = (metres) => ({ lat: DEPOT.lat + metres / 111_195, ln
 
 export const goTo = async (point) => {
   await act(() => Location.travel(point));
-  await settled();
+  await alertsDone();
 };
 
 export const become = async (state) => {
   act(() => AppState.become(state));
-  await settled();
+  await alertsDone();
 };
 
 /** Moves the phone's clock on. The server's stays. */

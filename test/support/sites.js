@@ -1,7 +1,7 @@
 import { RecordSet } from '@field-service/rules';
-import { createSiteIndex } from '../../src/utils/site-index';
-import { NO_FILTERS, testOf } from '../../src/utils/site-search';
-import { createMatcher } from '../../src/utils/site-matcher';
+import { createSiteIndex } from '../../src/utils/sites/site-index';
+import { NO_FILTERS, predicateOf } from '../../src/utils/sites/site-search';
+import { createMatcher } from '../../src/utils/sites/site-matcher';
 
 export const NOW = '2027-01-06T09:00:00.000Z';
 
@@ -13,7 +13,7 @@ export const indexOf = (locations, tasks = []) => {
   return { records, ...createSiteIndex(records) };
 };
 
-export const matchesOf = (index, filters) => createMatcher(testOf({ ...NO_FILTERS, ...filters }))(index.read(NOW));
+export const matchesOf = (index, filters) => createMatcher(predicateOf({ ...NO_FILTERS, ...filters }))(index.read(NOW));
 
 /** Sites in rows of `perRow`, `step` degrees apart. */
 export const grid = (count, perRow, step) =>

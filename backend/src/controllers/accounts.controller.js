@@ -8,12 +8,12 @@ import {
   validate,
 } from '@field-service/rules';
 import { Session, User, Workspace } from '../models/accounts.model.js';
-import { audit } from '../services/audit.service.js';
-import { commit } from '../services/commit.service.js';
-import { confirmPassword } from '../services/credentials.service.js';
-import { countRegistration, limitGuesses } from '../services/limits.service.js';
-import { hashPassword, passwordMatches } from '../services/passwords.service.js';
-import { membershipOf, openSession } from '../services/sessions.service.js';
+import { audit } from '../services/team/audit.js';
+import { commit } from '../services/writes/commit.js';
+import { confirmPassword } from '../services/accounts/credentials.js';
+import { countRegistration, limitGuesses } from '../services/accounts/rate-limits.js';
+import { hashPassword, passwordMatches } from '../services/accounts/passwords.js';
+import { membershipOf, openSession } from '../services/accounts/sessions.js';
 import {
   colleaguesOf,
   erasePosition,
@@ -21,8 +21,8 @@ import {
   requireAnotherAdmin,
   retire,
   updateMember,
-} from '../services/team.service.js';
-import { recordView, userView, workspaceView } from '../services/views.service.js';
+} from '../services/team/members.js';
+import { recordView, userView, workspaceView } from '../services/reads/views.js';
 
 const DUPLICATE_KEY = 11000;
 
@@ -75,7 +75,7 @@ export const updateAccount = async (req, res) => {
   const saveProfile = (session) => User.updateOne({ id: req.user.id }, { $set: profile }, { session });
   if (req.member) {
     await commit(req.member.workspaceId, async (tx) => {
-      await tx.settle(() => updateMember(tx, tx.actor(req.user.id), changes));
+      await tx.runRules(() => updateMember(tx, tx.actor(req.user.id), changes));
       await saveProfile(tx.session);
     });
     if (sharingLocation === false) await erasePosition(req.member);
@@ -88,7 +88,7 @@ export const updateAccount = async (req, res) => {
 
 const leaveWorkspace = ({ workspaceId, userId }) =>
   commit(workspaceId, async (tx) => {
-    const left = await tx.settle(() => {
+    const left = await tx.runRules(() => {
       const member = tx.actor(userId);
       if (colleaguesOf(tx, member).length) requireAnotherAdmin(tx, member);
       return retire(tx, member, member);

@@ -1,5 +1,5 @@
 import { AuditEntry } from '../models/accounts.model.js';
-import { pageOf, readListQuery } from '../services/paging.service.js';
+import { pageOf, readListQuery } from '../services/reads/paging.js';
 
 /** The workspace's audit log, newest first. */
 export const listAudit = async (req, res) => {

@@ -1,5 +1,5 @@
 import { bodyOf, Refusal, requiredText, validate } from '@field-service/rules';
-import { findAddress } from '../services/geocoding/geocoding.service.js';
+import { findAddress } from '../services/geocoding/geocoding.js';
 
 // Room for a whole map link, which is longer than any address.
 const query = bodyOf({ q: requiredText('Address', 2_000) });

@@ -1,6 +1,6 @@
 import { idField, oneOf, validate } from '@field-service/rules';
 import { z } from 'zod';
-import { importLocations, previewImport, progressOf } from '../services/imports.service.js';
+import { importLocations, previewImport, progressOf } from '../services/imports/imports.js';
 
 const PARAMETERS = 'encoding sheet name lat lng coordinates code type region address notes radiusM'.split(' ');
 

@@ -1,10 +1,10 @@
 import { DAY_MS, joinSchema, nowInstant, Refusal, roleSchema, toInstant, validate } from '@field-service/rules';
 import { Invite } from '../models/accounts.model.js';
-import { audit } from '../services/audit.service.js';
-import { randomCode } from '../services/codes.service.js';
-import { commit } from '../services/commit.service.js';
-import { pageOf, readListQuery } from '../services/paging.service.js';
-import { actorWho } from '../services/team.service.js';
+import { audit } from '../services/team/audit.js';
+import { randomCode } from '../services/accounts/codes.js';
+import { commit } from '../services/writes/commit.js';
+import { pageOf, readListQuery } from '../services/reads/paging.js';
+import { actorWho } from '../services/team/members.js';
 
 export const createInvite = async (req, res) => {
   const { role } = validate(roleSchema, req.body);
@@ -15,22 +15,22 @@ export const createInvite = async (req, res) => {
   const expiresAt = toInstant(Date.now() + 7 * DAY_MS);
   const invite = { code, workspaceId, role, expiresAt, createdBy: userId, usedBy: null };
   await commit(workspaceId, async (tx) => {
-    await tx.settle(() => actorWho(tx, req.member, 'team.manage'));
+    await tx.runRules(() => actorWho(tx, req.member, 'team.manage'));
     await Invite.create([invite], { session: tx.session });
     await audit(req.member, 'invite.create', { role }, tx.session);
   });
   res.status(201).json(invite);
 };
 
-const placeOf = ({ expiresAt, code }) => `${expiresAt}_${code}`;
+const sortKeyOf = ({ expiresAt, code }) => `${expiresAt}_${code}`;
 
 /** The invites that can still be used, newest first. */
 export const listInvites = async (req, res) => {
   const { limit, after } = readListQuery(req.query);
   const usable = { workspaceId: req.member.workspaceId, usedBy: null, expiresAt: { $gt: nowInstant() } };
   const all = await Invite.find(usable, { _id: 0 }).sort({ expiresAt: -1, code: -1 }).lean();
-  const rest = all.filter((invite) => !after || placeOf(invite) < after);
-  res.json(pageOf(rest, limit, placeOf));
+  const rest = all.filter((invite) => !after || sortKeyOf(invite) < after);
+  res.json(pageOf(rest, limit, sortKeyOf));
 };
 
 export const revokeInvite = async (req, res) => {

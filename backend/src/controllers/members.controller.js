@@ -1,8 +1,8 @@
 import { can, HOUR_MS, Refusal, removalSchema, roleSchema, toInstant, validate } from '@field-service/rules';
 import { ResetCode, User } from '../models/accounts.model.js';
-import { audit } from '../services/audit.service.js';
-import { digestOf, randomCode } from '../services/codes.service.js';
-import { commit } from '../services/commit.service.js';
+import { audit } from '../services/team/audit.js';
+import { digestOf, randomCode } from '../services/accounts/codes.js';
+import { commit } from '../services/writes/commit.js';
 import {
   actorWho,
   presentMember,
@@ -11,8 +11,8 @@ import {
   retire,
   updateMember,
   voidInvitesOf,
-} from '../services/team.service.js';
-import { recordView } from '../services/views.service.js';
+} from '../services/team/members.js';
+import { recordView } from '../services/reads/views.js';
 
 const partiesTo = (tx, req) => ({
   actor: actorWho(tx, req.member, 'team.manage'),
@@ -23,7 +23,7 @@ export const changeRole = async (req, res) => {
   const { role } = validate(roleSchema, req.body);
   const changed = await commit(req.member.workspaceId, async (tx) => {
     const { session } = tx;
-    const [before, after] = await tx.settle(() => {
+    const [before, after] = await tx.runRules(() => {
       const { member } = partiesTo(tx, req);
       if (member.role === role) return [member, member];
       requireAnotherAdmin(tx, member);
@@ -41,7 +41,7 @@ export const changeRole = async (req, res) => {
 export const removeMember = async (req, res) => {
   const { handOverTo } = validate(removalSchema, req.query);
   await commit(req.member.workspaceId, async (tx) => {
-    const removed = await tx.settle(() => {
+    const removed = await tx.runRules(() => {
       const { actor, member } = partiesTo(tx, req);
       requireAnotherAdmin(tx, member);
       return retire(tx, actor, member, handOverTo || null);
@@ -57,7 +57,7 @@ export const issueResetCode = async (req, res) => {
   const expiresAt = toInstant(Date.now() + HOUR_MS);
   await commit(req.member.workspaceId, async (tx) => {
     const { session } = tx;
-    const { actor, member } = await tx.settle(() => partiesTo(tx, req));
+    const { actor, member } = await tx.runRules(() => partiesTo(tx, req));
     if (can(member, 'team.manage')) throw new Refusal('admin_reset');
     const { userId } = member;
     await ResetCode.updateOne({ userId }, { digest: digestOf(code), tries: 0, expiresAt }, { session, upsert: true });

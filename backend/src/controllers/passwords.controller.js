@@ -1,9 +1,9 @@
 import { passwordChangeSchema, passwordResetSchema, Refusal, validate } from '@field-service/rules';
 import { ResetCode, User } from '../models/accounts.model.js';
-import { audit } from '../services/audit.service.js';
-import { digestOf } from '../services/codes.service.js';
-import { confirmPassword, replacePassword } from '../services/credentials.service.js';
-import { limitGuesses } from '../services/limits.service.js';
+import { audit } from '../services/team/audit.js';
+import { digestOf } from '../services/accounts/codes.js';
+import { confirmPassword, replacePassword } from '../services/accounts/credentials.js';
+import { limitGuesses } from '../services/accounts/rate-limits.js';
 
 const RESET_TRIES = 5;
 

@@ -13,7 +13,7 @@ import {
 import { Session } from '../models/accounts.model.js';
 import { Position } from '../models/positions.model.js';
 import { RECORDS } from '../models/records.model.js';
-import { pageOf, readListQuery } from '../services/paging.service.js';
+import { pageOf, readListQuery } from '../services/reads/paging.js';
 
 const SHARING = { sharingLocation: true, removedAt: null };
 

@@ -1,11 +1,11 @@
 import { can, LIMITS, reportFilterSchema, validate } from '@field-service/rules';
 import { z } from 'zod';
-import { audit } from '../services/audit.service.js';
-import { buildExport, prepareExport } from '../services/exports/exports.service.js';
-import { limitField } from '../services/paging.service.js';
-import { figuresOf } from '../services/report-figures.service.js';
-import { rowsOf } from '../services/report-rows.service.js';
-import { selectForReport } from '../services/report-selection.service.js';
+import { audit } from '../services/team/audit.js';
+import { buildExport, prepareExport } from '../services/reports/exports.js';
+import { limitField } from '../services/reads/paging.js';
+import { figuresOf } from '../services/reports/figures.js';
+import { rowsOf } from '../services/reports/rows.js';
+import { selectForReport } from '../services/reports/selection.js';
 
 const historyQuery = z.object({ limit: limitField(LIMITS.exportRows, 20) });
 

@@ -1,9 +1,18 @@
-import { bodyOf, instantField, LIMITS, Refusal, requiredText, toInstant, validate } from '@field-service/rules';
+import {
+  bodyOf,
+  instantField,
+  LIMITS,
+  Refusal,
+  requiredText,
+  toInstant,
+  validate,
+  visibilityKeyOf,
+} from '@field-service/rules';
 import { z } from 'zod';
 import { identify } from '../middleware/access.middleware.js';
-import { readFeed } from '../services/feed/feed.service.js';
-import { runOperations } from '../services/operations.service.js';
-import { watchFromNow } from '../services/signals.service.js';
+import { readFeed } from '../services/feed/feed.js';
+import { runOperations } from '../services/writes/operations.js';
+import { watchFromNow } from '../services/feed/announcements.js';
 
 const MAX_WAIT_S = 25;
 
@@ -59,7 +68,8 @@ export const pull = async (req, res) => {
     clearTimeout(timer);
     hold.abort();
   });
-  const { workspaceId, role } = req.member;
+  const { workspaceId } = req.member;
+  const visibility = visibilityKeyOf(req.member);
   let changed = watchFromNow(workspaceId);
   let feed = await readFeed(req.member, cursor);
   if (wait && !feed.hasNews) {
@@ -71,7 +81,8 @@ export const pull = async (req, res) => {
     // The session or the role may have changed while the request was held.
     await identify(req);
     if (!req.member) throw new Refusal('no_workspace');
-    if (req.member.role !== role || req.member.workspaceId !== workspaceId) feed = await readFeed(req.member, cursor);
+    const seesTheSame = visibilityKeyOf(req.member) === visibility && req.member.workspaceId === workspaceId;
+    if (!seesTheSame) feed = await readFeed(req.member, cursor);
   }
   res.type('json').end(feed.text());
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  DECLARATIONS,
   FOUNDER_ROLE,
   joinSchema,
   nowInstant,
@@ -9,11 +10,11 @@ import {
   workspaceSchema,
 } from '@field-service/rules';
 import { Invite, User, Workspace } from '../models/accounts.model.js';
-import { audit } from '../services/audit.service.js';
-import { commit } from '../services/commit.service.js';
-import { limitGuesses } from '../services/limits.service.js';
-import { actorWho } from '../services/team.service.js';
-import { recordView, workspaceView } from '../services/views.service.js';
+import { audit } from '../services/team/audit.js';
+import { commit } from '../services/writes/commit.js';
+import { limitGuesses } from '../services/accounts/rate-limits.js';
+import { actorWho } from '../services/team/members.js';
+import { recordView, workspaceView } from '../services/reads/views.js';
 
 const enrol = async (tx, userId, role) => {
   const workspaceId = tx.workspace.id;
@@ -21,9 +22,9 @@ const enrol = async (tx, userId, role) => {
   const user = await User.findOneAndUpdate({ id: userId, workspaceId: null }, { workspaceId }, options);
   if (!user) throw new Refusal('already_member');
   const { name, email, phone } = user;
-  const member = await tx.settle(() => {
+  const member = await tx.runRules(() => {
     const id = tx.where('members', 'userId', userId)[0]?.id ?? randomUUID();
-    const standing = { role, sharingLocation: false, joinedAt: tx.now, removedAt: null };
+    const standing = { ...DECLARATIONS.members.defaults, role, joinedAt: tx.now };
     const record = { id, workspaceId, userId, name, email, phone, ...standing };
     tx.apply([{ kind: 'members', record }]);
     return record;
@@ -61,7 +62,7 @@ export const joinWorkspace = async (req, res) => {
 export const updateWorkspace = async (req, res) => {
   const changes = validate(workspaceChangeSchema, req.body);
   const workspace = await commit(req.member.workspaceId, async (tx) => {
-    await tx.settle(() => actorWho(tx, req.member, 'workspace.manage'));
+    await tx.runRules(() => actorWho(tx, req.member, 'workspace.manage'));
     tx.workspaceChanges = changes;
     await audit(req.member, 'workspace.update', changes, tx.session);
     return { ...tx.workspace, ...changes };

@@ -1,5 +1,5 @@
 import { authorise, Refusal } from '@field-service/rules';
-import { resolveToken } from '../services/sessions.service.js';
+import { resolveToken } from '../services/accounts/sessions.js';
 
 /** Sets `req.session`, `req.user` and `req.member` from the bearer token. */
 export const identify = async (req) => {

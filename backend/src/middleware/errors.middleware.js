@@ -1,5 +1,5 @@
 import { Refusal } from '@field-service/rules';
-import { interruption, lacksPrimary, outages } from '../services/availability.service.js';
+import { interruption, lacksPrimary, outages } from '../database/availability.js';
 
 const CONNECTION_FAILURE = /^(Mongo(ose)?(Network|ServerSelection)|(Mongo)?PoolCleared)/;
 

@@ -1,6 +1,12 @@
 import { defineModel, UNIQUE } from './define.model.js';
 
-export const Installation = defineModel('installation', { _id: String, format: Number, signingKey: String });
+export const Installation = defineModel('installation', {
+  _id: String,
+  format: Number,
+  upgrades: [String],
+  lease: Object,
+  signingKey: String,
+});
 
 export const User = defineModel(
   'users',

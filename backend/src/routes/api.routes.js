@@ -1,14 +1,16 @@
+import { readdirSync } from 'node:fs';
 import { Router } from 'express';
 import { whileAvailable } from '../middleware/errors.middleware.js';
-import accounts from './accounts.routes.js';
-import imports from './imports.routes.js';
-import positions from './positions.routes.js';
-import geocode from './geocode.routes.js';
-import records from './records.routes.js';
-import reports from './reports.routes.js';
-import workspaces from './workspaces.routes.js';
 
-export default Router()
+const api = Router()
   .use(whileAvailable)
-  .get('/health', (req, res) => res.json({ status: 'ok' }))
-  .use(records, workspaces, imports, positions, reports, accounts, geocode);
+  .get('/health', (req, res) => res.json({ status: 'ok' }));
+
+// The default export of each other file here is part of the API. Records come first, since most calls are for them.
+const files = new Set(['records.routes.js', ...readdirSync(new URL('.', import.meta.url))]);
+files.delete('api.routes.js');
+for (const { default: router } of await Promise.all([...files].map((file) => import(`./${file}`)))) {
+  if (router) api.use(router);
+}
+
+export default api;

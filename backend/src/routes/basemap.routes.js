@@ -1,6 +1,6 @@
 import { Refusal } from '@field-service/rules';
 import { Router } from 'express';
-import { COUNTRIES_FILE, townsIn } from '../services/basemap/basemap.service.js';
+import { COUNTRIES_FILE, townsIn } from '../services/basemap/basemap.js';
 
 const DEEPEST_ZOOM = 10;
 const KEEP = { 'Cache-Control': 'public, max-age=2592000' };

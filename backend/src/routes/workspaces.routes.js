@@ -1,6 +1,5 @@
 import { Router } from 'express';
 import { listAudit } from '../controllers/audit.controller.js';
-import { createInvite, listInvites, revokeInvite } from '../controllers/invites.controller.js';
 import { changeRole, issueResetCode, removeMember } from '../controllers/members.controller.js';
 import { createWorkspace, joinWorkspace, updateWorkspace } from '../controllers/workspaces.controller.js';
 import { memberWho, signedIn } from '../middleware/access.middleware.js';
@@ -12,9 +11,6 @@ export default Router()
   .post('/workspaces', signedIn, json, createWorkspace)
   .post('/workspaces/join', signedIn, json, joinWorkspace)
   .patch('/workspaces/current', memberWho('workspace.manage'), json, updateWorkspace)
-  .post('/invites', teamManager, json, createInvite)
-  .get('/invites', teamManager, listInvites)
-  .delete('/invites/:code', teamManager, revokeInvite)
   .patch('/members/:id', teamManager, json, changeRole)
   .delete('/members/:id', teamManager, removeMember)
   .post('/members/:id/reset-code', teamManager, issueResetCode)

@@ -6,7 +6,7 @@ import { readSettings } from '../../src/config/settings.config.js';
 import { startServer } from '../../src/start-server.js';
 import { throwawayFolder } from './throwaway.js';
 
-// PUT /faults takes `{match, delayMs?, status?, dropReply?, times?}`, and `{}` to clear it.
+// PUT /faults takes `{match, delayMs?, status?, dropRequest?, dropReply?, times?}`, and `{}` to clear it.
 // `match` is the start of a request line, such as "POST /api/sync".
 const withFaults = (app) => {
   let fault = {};
@@ -16,8 +16,9 @@ const withFaults = (app) => {
       return res.end();
     }
     if (!fault.match || !`${req.method} ${req.url}`.startsWith(fault.match) || fault.times-- <= 0) return app(req, res);
-    const { delayMs = 0, status, dropReply } = fault;
+    const { delayMs = 0, status, dropRequest, dropReply } = fault;
     await sleep(delayMs);
+    if (dropRequest) return res.destroy();
     if (dropReply) res.end = () => res.destroy();
     if (!status) return app(req, res);
     res.writeHead(status, { 'Content-Type': 'application/json' });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { startPrivateDatabase } from '../../src/config/private-database.config.js';
+import { startPrivateDatabase } from '../../src/database/private-database.js';
 import { throwawayFolder } from './throwaway.js';
 
 /**

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { CENTRED, mapColours, pinFrame } from '../../theme/map';
 import { PIN_IMAGES } from '../../theme/pin-images';
-import { coordinateOf, pointOf, regionOf } from '../../utils/map-bounds';
+import { coordinateOf, pointOf, regionOf } from '../../utils/map/map-bounds';
 import { canShowMap } from './map-support';
 import { usePinView } from './usePinView';
 

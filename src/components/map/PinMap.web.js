@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { mapColours, pinFrame } from '../../theme/map';
 import { PIN_IMAGES } from '../../theme/pin-images';
-import { pointOf } from '../../utils/map-bounds';
+import { pointOf } from '../../utils/map/map-bounds';
 import { imageIcon } from './leaflet/icons';
 import { boxAt } from './leaflet/labels';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';

@@ -2,7 +2,7 @@ import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { CENTRED, pinImageOf } from '../../theme/map';
-import { boundsOfRegion, coordinateOf, pointOf, regionOf } from '../../utils/map-bounds';
+import { boundsOfRegion, coordinateOf, pointOf, regionOf } from '../../utils/map/map-bounds';
 import { lookOf } from './cluster-look';
 import ClusterMarker from './ClusterMarker';
 import TeammateMarker from './TeammateMarker';

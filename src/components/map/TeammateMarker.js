@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colours, radii, space } from '../../theme';
-import { coordinateOf } from '../../utils/map-bounds';
+import { coordinateOf } from '../../utils/map/map-bounds';
 import Text from '../Text';
 import DrawnMarker from './DrawnMarker';
 

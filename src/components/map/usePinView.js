@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { boundsAround } from '../../utils/map-bounds';
+import { boundsAround } from '../../utils/map/map-bounds';
 
 // The map zooms in steps, so that between them the circle is seen to grow.
 const REACHES_M = [600, 1300, 2400];

@@ -9,7 +9,7 @@ import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
-import { http } from '../../services/http';
+import { fetchAuditPage } from '../../services/api/team';
 import { space } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import AdminPage from './AdminPage';
@@ -47,7 +47,7 @@ const Entry = ({ entry: { actorId, action, details, at } }) => {
 const AuditScreen = () => {
   const log = useInfiniteQuery({
     queryKey: ['audit'],
-    queryFn: async ({ pageParam }) => (await http.get('/audit', { params: { limit: 50, after: pageParam } })).data,
+    queryFn: ({ pageParam }) => fetchAuditPage(pageParam),
     initialPageParam: '',
     getNextPageParam: ({ next }) => next,
   });

@@ -3,7 +3,7 @@ import { Share, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { tell } from '../../services/toast';
+import { tell } from '../../services/platform/toast';
 
 // Many browsers have no share sheet, so the message is copied instead.
 const share = (message) =>

@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useChoices, useZone } from '../../hooks/useLocal';
-import { http } from '../../services/http';
+import { createInvite, fetchInvites, revokeInvite } from '../../services/api/invites';
 import { useSession } from '../../stores/session.store';
 import { formatWhen } from '../../utils/format';
 import CodeRow from './CodeRow';
@@ -22,7 +22,7 @@ const InvitesCard = () => {
   const headcount = useChoices('members').length;
   const invites = useQuery({
     queryKey: ['invites', headcount],
-    queryFn: async () => (await http.get('/invites')).data.items,
+    queryFn: fetchInvites,
   });
   const change = useMutation({ mutationFn: (call) => call(), onSettled: () => invites.refetch() });
 
@@ -32,7 +32,7 @@ const InvitesCard = () => {
       <Button
         title="Create invite code"
         busy={change.isPending}
-        onPress={() => change.mutate(() => http.post('/invites', { role }))}
+        onPress={() => change.mutate(() => createInvite({ role }))}
       />
       <Notice>{!invites.error && change.error?.message}</Notice>
       <Failure error={invites.error} onRetry={invites.refetch} />
@@ -52,7 +52,7 @@ const InvitesCard = () => {
             iconOnly
             look="danger"
             disabled={change.isPending}
-            onPress={() => change.mutate(() => http.delete(`/invites/${code}`))}
+            onPress={() => change.mutate(() => revokeInvite(code))}
           />
         </CodeRow>
       ))}

@@ -9,8 +9,8 @@ import Notice from '../../components/Notice';
 import Person from '../../components/Person';
 import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
-import { http } from '../../services/http';
-import { tell } from '../../services/toast';
+import { issueResetCode, updateMember } from '../../services/api/team';
+import { tell } from '../../services/platform/toast';
 import { formatWhen } from '../../utils/format';
 import AdminPage from './AdminPage';
 import CodeRow from './CodeRow';
@@ -21,7 +21,7 @@ import { standingOf, useTeam } from './useTeam';
 const RoleCard = ({ member }) => {
   const [role, setRole] = useState(member.role);
   const save = useMutation({
-    mutationFn: () => http.patch(`/members/${member.id}`, { role }),
+    mutationFn: () => updateMember(member.id, { role }),
     onSuccess: () => tell('Role changed'),
   });
   return (
@@ -41,7 +41,7 @@ const RoleCard = ({ member }) => {
 
 const ResetCard = ({ member }) => {
   const zone = useZone();
-  const issue = useMutation({ mutationFn: async () => (await http.post(`/members/${member.id}/reset-code`)).data });
+  const issue = useMutation({ mutationFn: () => issueResetCode(member.id) });
   const code = issue.data?.code.match(/.{4}/g).join('-');
   return (
     <Card title="Forgotten password">

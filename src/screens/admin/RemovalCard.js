@@ -7,14 +7,14 @@ import Confirm from '../../components/Confirm';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
-import { http } from '../../services/http';
-import { tell } from '../../services/toast';
+import { removeMember } from '../../services/api/team';
+import { tell } from '../../services/platform/toast';
 
 const RemovalCard = ({ member, others, onRemoved }) => {
   const [handOverTo, setHandOverTo] = useState('');
   const [asking, setAsking] = useState(false);
   const removal = useMutation({
-    mutationFn: () => http.delete(`/members/${member.id}`, { params: { handOverTo } }),
+    mutationFn: () => removeMember(member.id, handOverTo),
     onSuccess: () => {
       tell(`${member.name} was removed`);
       onRemoved();

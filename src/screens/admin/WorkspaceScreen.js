@@ -5,8 +5,8 @@ import FormPage from '../../components/FormPage';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
-import { http } from '../../services/http';
-import { tell } from '../../services/toast';
+import { updateWorkspace } from '../../services/api/workspace';
+import { tell } from '../../services/platform/toast';
 import { useSession } from '../../stores/session.store';
 
 // Hermes cannot list the zones, so on a phone the name is typed.
@@ -40,7 +40,7 @@ const ZoneField = ({ control }) => {
 const WorkspaceScreen = ({ navigation }) => {
   const { name, timeZone = 'UTC' } = useSession(({ workspace }) => workspace) ?? {};
   const form = useServerForm(workspaceSchema, { name, timeZone }, async (changes) => {
-    await http.patch('/workspaces/current', changes);
+    await updateWorkspace(changes);
     tell('Workspace saved');
     navigation.goBack();
   });

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { ASKS_TO_KEEP } from '../../services/credentials';
+import { ASKS_TO_KEEP } from '../../services/platform/credentials';
 import { surfaces } from '../../theme';
 
 const LABEL = 'Keep me signed in';

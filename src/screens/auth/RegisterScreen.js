@@ -4,12 +4,13 @@ import FormPage from '../../components/FormPage';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import KeepField from './KeepField';
 import ServerField from './ServerField';
+import { register } from '../../services/api/account';
 import { useAccountForm } from './useAccountForm';
 
 const BLANK = { name: '', email: '', phone: '', password: '' };
 
 const RegisterScreen = () => {
-  const form = useAccountForm('/auth/register', registerSchema, BLANK);
+  const form = useAccountForm(register, registerSchema, BLANK);
   const { control } = form;
   return (
     <FormPage title="Create an account" action="Register" look="secondary" form={form}>

@@ -3,8 +3,8 @@ import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
-import { http } from '../../services/http';
-import { admit, chooseServer } from '../../services/session';
+import { resetPassword, signIn } from '../../services/api/account';
+import { admit, chooseServer } from '../../services/session/session';
 import { useSession } from '../../stores/session.store';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import ServerField, { serverSchema } from './ServerField';
@@ -15,8 +15,8 @@ const ResetPasswordScreen = () => {
   const blank = { server: useSession.getState().serverUrl, email: '', code: '', password: '' };
   const form = useServerForm(schema, blank, async ({ server, email, code, password }) => {
     await chooseServer(server);
-    await http.post('/auth/reset-password', { email, code, password });
-    await admit('/auth/sign-in', { email, password });
+    await resetPassword({ email, code, password });
+    await admit(() => signIn({ email, password }));
   });
   const { control } = form;
   return (

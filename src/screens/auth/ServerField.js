@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import Field from '../../components/Field';
-import { CHOOSES_SERVER } from '../../services/credentials';
+import { CHOOSES_SERVER } from '../../services/platform/credentials';
 
 /** A server's address as typed. HTTPS is assumed when no scheme is given. */
 export const serverSchema = z

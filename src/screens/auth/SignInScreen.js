@@ -7,10 +7,11 @@ import Page from '../../components/Page';
 import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
 import KeepField from './KeepField';
 import ServerField from './ServerField';
+import { signIn } from '../../services/api/account';
 import { useAccountForm } from './useAccountForm';
 
 const SignInScreen = ({ navigation }) => {
-  const { control, submit, busy, problem } = useAccountForm('/auth/sign-in', signInSchema, { email: '', password: '' });
+  const { control, submit, busy, problem } = useAccountForm(signIn, signInSchema, { email: '', password: '' });
   return (
     <Page narrow>
       <EmptyState

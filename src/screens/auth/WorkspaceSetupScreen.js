@@ -6,7 +6,8 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
-import { admit, signOut } from '../../services/session';
+import { createWorkspace, joinWorkspace } from '../../services/api/workspace';
+import { admit, signOut } from '../../services/session/session';
 
 const Choice = ({ title, hint, action, form, ...field }) => (
   <Card title={title}>
@@ -19,8 +20,10 @@ const Choice = ({ title, hint, action, form, ...field }) => (
 
 const WorkspaceSetupScreen = ({ navigation }) => {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const create = useServerForm(workspaceSchema, { name: '' }, ({ name }) => admit('/workspaces', { name, timeZone }));
-  const join = useServerForm(joinSchema, { code: '' }, (body) => admit('/workspaces/join', body));
+  const create = useServerForm(workspaceSchema, { name: '' }, ({ name }) =>
+    admit(() => createWorkspace({ name, timeZone })),
+  );
+  const join = useServerForm(joinSchema, { code: '' }, (body) => admit(() => joinWorkspace(body)));
   return (
     <Page narrow title="Your workspace">
       <Choice

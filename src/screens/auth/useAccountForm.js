@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { useServerForm } from '../../hooks/useServerForm';
-import { admit, chooseServer } from '../../services/session';
+import { admit, chooseServer } from '../../services/session/session';
 import { useSession } from '../../stores/session.store';
 import { serverSchema } from './ServerField';
 
 /** A form that signs in or registers at the server that it names. */
-export const useAccountForm = (path, schema, blank) =>
+export const useAccountForm = (call, schema, blank) =>
   useServerForm(
     schema.extend({ server: serverSchema, kept: z.boolean() }),
     { ...blank, server: useSession.getState().serverUrl, kept: false },
     async ({ server, kept, ...body }) => {
       await chooseServer(server);
-      await admit(path, body, { kept });
+      await admit(() => call(body), { kept });
     },
   );

@@ -6,7 +6,7 @@ import Chooser from '../../components/Chooser';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { http } from '../../services/http';
+import { lookUpAddress } from '../../services/api/geocoding';
 
 const PRECISION_LABELS = { exact: 'Exact position', address: 'Address of one of your sites', town: 'Town centre' };
 
@@ -18,7 +18,7 @@ const AddressField = ({ control, isPlaced, onFound }) => {
   const address = useWatch({ control, name: 'address' }).trim();
   const [choosing, setChoosing] = useState(false);
   const lookUp = useMutation({
-    mutationFn: async ({ q }) => (await http.get('/geocode', { params: { q } })).data.results,
+    mutationFn: ({ q }) => lookUpAddress(q),
     onSuccess: ([best], { q, asked }) => q === address && (asked || !isPlaced) && onFound(best),
   });
   const isCurrent = lookUp.variables?.q === address;

@@ -11,7 +11,7 @@ import Touch from '../../components/Touch';
 import { useCan, useLocal, useReady } from '../../hooks/useLocal';
 import { surfaces } from '../../theme';
 import { byName } from '../../utils/format';
-import { detailOf } from '../../utils/site-search';
+import { detailOf } from '../../utils/sites/site-search';
 import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 import RestoreButton from './RestoreButton';
 

@@ -8,7 +8,7 @@ import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useCan, useLocal, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { tell, warn } from '../../services/toast';
+import { tell, warn } from '../../services/platform/toast';
 import { colours } from '../../theme';
 import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import TaskCard from '../tasks/TaskCard';

@@ -12,7 +12,7 @@ import Text from '../../components/Text';
 import { useAll } from '../../hooks/useLocal';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { colours, sizes } from '../../theme';
-import { fitBounds } from '../../utils/map-bounds';
+import { fitBounds } from '../../utils/map/map-bounds';
 import { useLocate } from '../map/site-actions';
 
 const SAME_SPOT_M = 25;

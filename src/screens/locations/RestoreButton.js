@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
+import { tell } from '../../services/platform/toast';
 
 const RestoreButton = ({ site }) => {
   const { run, isPending } = useOperation();

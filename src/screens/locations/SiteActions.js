@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import { useCan } from '../../hooks/useLocal';
-import { navigateTo } from '../../services/directions';
+import { navigateTo } from '../../services/platform/directions';
 import { useBasket } from '../../stores/basket.store';
 import { space } from '../../theme';
 import { addToRoute, openTab } from '../map/site-actions';

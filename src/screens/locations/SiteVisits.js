@@ -1,4 +1,4 @@
-import { KEPT_DAYS } from '@field-service/rules';
+import { DECLARATIONS } from '@field-service/rules';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import VisitRow from '../../components/VisitRow';
@@ -34,7 +34,9 @@ const SiteVisits = ({ visits: held }) => {
         <Visit key={visit.id} isFirst={!index} visit={visit} />
       ))}
       {!visits.length && <Text kind="secondary">No visits to show yet.</Text>}
-      {older.error && <Text kind="caption">{`Visits from more than ${KEPT_DAYS} days ago need a connection.`}</Text>}
+      {older.error && (
+        <Text kind="caption">{`Visits from more than ${DECLARATIONS.visits.keptDays} days ago need a connection.`}</Text>
+      )}
     </Card>
   );
 };

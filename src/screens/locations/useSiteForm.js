@@ -5,7 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { editOf, useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
+import { tell } from '../../services/platform/toast';
 import { useRecords } from '../../stores/records.store';
 import { revealSite } from '../map/site-actions';
 

@@ -3,8 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import { useCan, useMe, useReady } from '../../hooks/useLocal';
-import { rememberMapChoices } from '../../services/map-memory';
+import { useCan, useReady } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
@@ -15,10 +14,7 @@ import SiteBrowser from './SiteBrowser';
 
 const MapScreen = ({ navigation }) => {
   const title = useSession(({ workspace }) => workspace?.name ?? 'Map');
-  const memberId = useMe()?.id;
-  useEffect(() => (memberId ? rememberMapChoices(memberId) : undefined), [memberId]);
-  const restored = useSiteFilters((state) => state.memberId === memberId);
-  const ready = useReady() && restored;
+  const ready = useReady();
   const hasSites = useRecords(({ records }) => records.liveLocations > 0);
   useEffect(() => {
     // With no sites there is no view worth keeping, and the first to arrive should be fitted.

@@ -7,11 +7,11 @@ import Chooser from '../../components/Chooser';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useCan } from '../../hooks/useLocal';
-import { warn } from '../../services/toast';
+import { warn } from '../../services/platform/toast';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { sizes, space } from '../../theme';
-import { sitesWithin } from '../../utils/map-markers';
-import { sitesIn } from '../../utils/site-tree';
+import { sitesWithin } from '../../utils/map/map-markers';
+import { sitesIn } from '../../utils/sites/site-tree';
 
 const idsOf = (sites) => sites.map(({ id }) => id);
 

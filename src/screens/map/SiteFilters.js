@@ -12,7 +12,7 @@ import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
 import { byName } from '../../utils/format';
 import { NONE } from '../../utils/filters';
-import { isFiltering, NO_FILTERS, NO_REGION } from '../../utils/site-search';
+import { isFiltering, NO_FILTERS, NO_REGION } from '../../utils/sites/site-search';
 import { useLocate } from './site-actions';
 
 const STATUSES = Object.entries({ ...STATUS_LABELS, completed: 'No open tasks' }).map(([id, name]) => ({ id, name }));

@@ -9,8 +9,8 @@ import Text from '../../components/Text';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { colours, space, surfaces } from '../../theme';
-import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../utils/site-order';
-import { NO_FILTERS } from '../../utils/site-search';
+import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../utils/sites/site-order';
+import { NO_FILTERS } from '../../utils/sites/site-search';
 import { OVERLAY_HEIGHT } from './MapOverlay';
 import SiteRow from './SiteRow';
 

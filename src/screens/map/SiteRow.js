@@ -7,12 +7,12 @@ import { canShowMap } from '../../components/map/map-support';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useIsPending } from '../../hooks/useLocal';
-import { navigateTo } from '../../services/directions';
+import { navigateTo } from '../../services/platform/directions';
 import { usePosition } from '../../stores/position.store';
 import { colours, space, surfaces } from '../../theme';
 import { pinImageOf } from '../../theme/map';
 import { formatDistance } from '../../utils/format';
-import { detailOf } from '../../utils/site-search';
+import { detailOf } from '../../utils/sites/site-search';
 import { addToRoute, showOnMap } from './site-actions';
 
 /** How far away the site is. It centres the map there, or where there is no map, starts directions. */

@@ -1,14 +1,14 @@
 import { counted, LIMITS, nowInstant } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
-import { findMe } from '../../services/position';
-import { tell, warn } from '../../services/toast';
+import { findMe } from '../../services/position/position';
+import { tell, warn } from '../../services/platform/toast';
 import { addStops, useBasket } from '../../stores/basket.store';
 import { useRecords } from '../../stores/records.store';
 import { changeFilters, moveMap, useSiteFilters } from '../../stores/site-filters.store';
-import { fitGroup } from '../../utils/map-markers';
-import { siteIndexOf } from '../../utils/site-index';
-import { NO_FILTERS, testOf } from '../../utils/site-search';
+import { fitGroup } from '../../utils/map/map-markers';
+import { siteIndexOf } from '../../utils/sites/site-index';
+import { NO_FILTERS, predicateOf } from '../../utils/sites/site-search';
 
 export const openTab = (navigation, screen) => navigation.navigate('Tabs', { screen }, { pop: true });
 
@@ -23,7 +23,7 @@ export const addToRoute = async (site) => {
 export const revealSite = (id) => {
   const site = siteIndexOf(useRecords.getState().records).read(nowInstant()).siteAt(id);
   if (!site) return;
-  if (testOf(useSiteFilters.getState().filters)?.(site) === false) changeFilters(NO_FILTERS);
+  if (predicateOf(useSiteFilters.getState().filters)?.(site) === false) changeFilters(NO_FILTERS);
   useSiteFilters.setState({ byRegion: false });
   moveMap(fitGroup(site));
 };

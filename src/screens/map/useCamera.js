@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useRecords } from '../../stores/records.store';
 import { moveMap, useSiteFilters } from '../../stores/site-filters.store';
-import { fitGroup } from '../../utils/map-markers';
+import { fitGroup } from '../../utils/map/map-markers';
 
 const isBulk = (added, before) => added > Math.min(20, before / 10);
 

@@ -2,10 +2,10 @@ import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useSiteIndex } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
-import { siteIndexOf } from '../../utils/site-index';
-import { columnsOf, createMatcher, plainGroupOf } from '../../utils/site-matcher';
-import { assigneesOf, searchTextOf, testOf } from '../../utils/site-search';
-import { leavesOf } from '../../utils/site-tree';
+import { siteIndexOf } from '../../utils/sites/site-index';
+import { columnsOf, createMatcher, plainGroupOf } from '../../utils/sites/site-matcher';
+import { assigneesOf, searchTextOf, predicateOf } from '../../utils/sites/site-search';
+import { leavesOf } from '../../utils/sites/site-tree';
 
 const FIRST_PAUSE_MS = 500;
 const SLICE_MS = 8;
@@ -33,7 +33,7 @@ const prepareFilters = (records) => {
 export const useSites = (withMap) => {
   const sites = useSiteIndex();
   const filters = useDeferredValue(useSiteFilters((state) => state.filters));
-  const test = useMemo(() => testOf(filters), [filters]);
+  const test = useMemo(() => predicateOf(filters), [filters]);
   const match = useMemo(() => createMatcher(test), [test]);
   const records = useRecords((state) => state.records);
   useEffect(() => prepareFilters(records), [records]);

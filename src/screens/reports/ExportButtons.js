@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
-import { shareReport } from '../../services/reports';
+import { shareReport } from '../../services/api/reports';
 import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
 

@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import StatTile from '../../components/StatTile';
 import { useCan } from '../../hooks/useLocal';
-import { fetchReport } from '../../services/reports';
+import { fetchReport } from '../../services/api/reports';
 import { colours } from '../../theme';
 import ExportButtons from './ExportButtons';
 import PerUserTable from './PerUserTable';

@@ -8,7 +8,7 @@ import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import VisitRow from '../../components/VisitRow';
 import { useZone } from '../../hooks/useLocal';
-import { fetchVisitHistory } from '../../services/reports';
+import { fetchVisitHistory } from '../../services/api/reports';
 import { formatWhen } from '../../utils/format';
 import useReportQuery from './useReportQuery';
 

@@ -7,7 +7,7 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useChoices, useReady } from '../../hooks/useLocal';
-import { warn } from '../../services/toast';
+import { warn } from '../../services/platform/toast';
 import { addStops } from '../../stores/basket.store';
 import { colours } from '../../theme';
 import FirstSync from '../shared/FirstSync';

@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Field from '../../components/Field';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
+import { tell } from '../../services/platform/toast';
 
 const resolver = zodResolver(routeSchema.pick({ name: true }));
 

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Text from '../../components/Text';
-import { openSegment } from '../../services/directions';
+import { openSegment } from '../../services/platform/directions';
 import { useBasket } from '../../stores/basket.store';
-import { segmentsOf } from '../../utils/maps-links';
+import { segmentsOf } from '../../utils/routes/maps-links';
 
 /** Opens the route in Google Maps a segment at a time. Changing the route starts the count again. */
 const SegmentButtons = ({ stops, start }) => {

@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useLocal, useMe, useNow, useZone } from '../../hooks/useLocal';
-import { navigateTo } from '../../services/directions';
+import { navigateTo } from '../../services/platform/directions';
 import { colours, space, surfaces } from '../../theme';
 import { formatDistance } from '../../utils/format';
 

@@ -1,11 +1,11 @@
 import { pathKm } from '@field-service/rules';
 import { useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
-import { findMe } from '../../services/position';
-import { tell } from '../../services/toast';
+import { findMe } from '../../services/position/position';
+import { tell } from '../../services/platform/toast';
 import { useBasket } from '../../stores/basket.store';
 import { usePosition } from '../../stores/position.store';
-import { optimiseStops } from '../../utils/route-order';
+import { optimiseStops } from '../../utils/routes/route-order';
 
 const setStops = (stops) => useBasket.setState({ stopIds: stops.map(({ id }) => id) });
 

@@ -4,8 +4,8 @@ import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { askForNotifications, setAlertsWanted } from '../../services/alerts';
 import { notifier } from '../../services/alerts/notifier';
-import { warn } from '../../services/toast';
-import { HAS_BACKGROUND } from '../../services/tracker';
+import { warn } from '../../services/platform/toast';
+import { HAS_BACKGROUND } from '../../services/platform/tracker';
 import { useAlerts } from '../../stores/alerts.store';
 import PermissionBanner from './PermissionBanner';
 

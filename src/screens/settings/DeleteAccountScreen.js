@@ -3,12 +3,12 @@ import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
-import { http } from '../../services/http';
-import { leave } from '../../services/session';
+import { deleteAccount } from '../../services/api/account';
+import { leave } from '../../services/session/session';
 
 const DeleteAccountScreen = () => {
   const form = useServerForm(accountDeletionSchema, { password: '' }, async (data) => {
-    await http.delete('/me', { data });
+    await deleteAccount(data);
     await leave();
   });
   return (

@@ -3,12 +3,12 @@ import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
-import { http } from '../../services/http';
-import { tell } from '../../services/toast';
+import { changePassword } from '../../services/api/account';
+import { tell } from '../../services/platform/toast';
 
 const PasswordScreen = ({ navigation }) => {
   const form = useServerForm(passwordChangeSchema, { current: '', password: '' }, async (body) => {
-    await http.post('/me/password', body);
+    await changePassword(body);
     tell('Password changed');
     navigation.goBack();
   });

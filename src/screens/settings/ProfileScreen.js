@@ -3,13 +3,13 @@ import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import { useMe } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
-import { http } from '../../services/http';
-import { tell } from '../../services/toast';
+import { updateAccount } from '../../services/api/account';
+import { tell } from '../../services/platform/toast';
 
 const ProfileScreen = ({ navigation }) => {
   const me = useMe();
   const form = useServerForm(profileSchema, { name: me?.name, phone: me?.phone ?? '' }, async (profile) => {
-    await http.patch('/me', profile);
+    await updateAccount(profile);
     tell('Profile saved');
     navigation.goBack();
   });

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
-import { HAS_BACKGROUND } from '../../services/tracker';
+import { HAS_BACKGROUND } from '../../services/platform/tracker';
 
 /** The way on once the system has been asked for a permission and still withholds it. */
 const Refused = () =>

@@ -2,7 +2,7 @@ import { counted } from '@field-service/rules';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
-import { signOut } from '../../services/session';
+import { signOut } from '../../services/session/session';
 import { countUnsent } from '../../utils/outbox-entries';
 import { useRecords } from '../../stores/records.store';
 

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Text from '../../components/Text';
-import { askForBackground } from '../../services/position';
-import { warn } from '../../services/toast';
+import { askForBackground } from '../../services/position/position';
+import { warn } from '../../services/platform/toast';
 
 /** Says what "always" permission is used for, before the system asks for it. `onClose` hears whether it asked. */
 const BackgroundLocationDialog = ({ onClose }) => {

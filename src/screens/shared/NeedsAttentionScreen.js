@@ -5,7 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import Fact from '../../components/Fact';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
-import { currentReplica } from '../../services/session';
+import { currentReplica } from '../../services/session/session';
 import { useRecords } from '../../stores/records.store';
 import { countUnsent, describeEntry, groupRefused } from '../../utils/outbox-entries';
 import RefusedWork from './RefusedWork';

@@ -1,3 +1,4 @@
+import { sentenceOf } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
@@ -8,8 +9,8 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
-import { currentReplica } from '../../services/session';
-import { tell, warn } from '../../services/toast';
+import { currentReplica } from '../../services/session/session';
+import { tell, warn } from '../../services/platform/toast';
 import { colours } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import { describeEntry, typedTextOf } from '../../utils/outbox-entries';
@@ -33,7 +34,7 @@ const RefusedWork = ({ entries }) => {
         {describeEntry(first)}
       </Text>
       <Text kind="caption">{formatWhen(first.createdAt, zone)}</Text>
-      <Notice>{first.error.message}</Notice>
+      <Notice>{sentenceOf(first.error)}</Notice>
       {dependents.map((entry) => (
         <Text key={entry.id} kind="secondary">{`Held with it: ${describeEntry(entry)}`}</Text>
       ))}

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import Chip from '../../components/Chip';
 import { useMe } from '../../hooks/useLocal';
-import { isSharing, setSharing } from '../../services/sharing';
-import { tell, warn } from '../../services/toast';
-import { HAS_BACKGROUND } from '../../services/tracker';
+import { isSharing, setSharing } from '../../services/position/sharing';
+import { tell, warn } from '../../services/platform/toast';
+import { HAS_BACKGROUND } from '../../services/platform/tracker';
 import { usePosition } from '../../stores/position.store';
 import BackgroundLocationDialog from './BackgroundLocationDialog';
 

@@ -1,6 +1,6 @@
 import SearchDialog from '../../components/SearchDialog';
 import { useSiteIndex } from '../../hooks/useLocal';
-import { detailOf, NO_FILTERS, testOf } from '../../utils/site-search';
+import { detailOf, NO_FILTERS, predicateOf } from '../../utils/sites/site-search';
 
 const NO_SLOT = { site: null };
 
@@ -11,7 +11,7 @@ const NO_SLOT = { site: null };
 const SiteChooser = ({ title, value, noneTitle, except = [], onChoose, onClose }) => {
   const sites = useSiteIndex();
   const find = (search) => {
-    const { passed } = sites.passing(testOf({ ...NO_FILTERS, search }));
+    const { passed } = sites.passing(predicateOf({ ...NO_FILTERS, search }));
     const left = new Set(except);
     const slots = sites.byName().filter(({ number, site }) => passed[number] && !left.has(site.id));
     return noneTitle && !search ? [NO_SLOT].concat(slots) : slots;

@@ -7,28 +7,29 @@ import Touch from '../../components/Touch';
 import { useNow, useZone } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours, space, surfaces } from '../../theme';
-import { formatNear } from '../../utils/due';
+import { formatNear } from '../../utils/tasks/due';
 import { countUnsent } from '../../utils/outbox-entries';
+import { SYNC_PROBLEMS } from '../../utils/sync-problems';
 
-const wordsOf = ({ reachable, stalled, progress, waiting, parked, lastSyncAt }, now, zone) => {
-  const unsent = reachable && !stalled ? 0 : countUnsent(waiting);
+const wordsOf = ({ problem, progress, waiting, parked, lastSyncAt }, now, zone) => {
+  const unsent = problem ? countUnsent(waiting) : 0;
   const words = [
-    !reachable && 'Offline',
+    SYNC_PROBLEMS[problem]?.label,
     progress !== null &&
-      `${reachable ? 'Downloading your workspace' : 'Download paused'}: ${Math.floor(progress * 100)}%`,
+      `${!problem || problem === 'slow' ? 'Downloading your workspace' : 'Download paused'}: ${Math.floor(progress * 100)}%`,
     unsent && `${counted(unsent, 'change')} waiting`,
     parked.length && `${counted(countUnsent(parked), 'change needs', 'changes need')} attention`,
-    (!reachable || unsent) && lastSyncAt && `Last sync ${formatNear(lastSyncAt, now, zone).replace('Today ', '')}`,
+    problem && lastSyncAt && `Last sync ${formatNear(lastSyncAt, now, zone).replace('Today ', '')}`,
   ];
   return words.filter(Boolean).join(' · ');
 };
 
-const iconOf = ({ reachable, parked }) => {
-  if (!reachable) return 'cloud-offline-outline';
+const iconOf = ({ problem, parked }) => {
+  if (problem) return SYNC_PROBLEMS[problem].icon;
   return parked.length ? 'alert-circle-outline' : 'sync-outline';
 };
 
-/** One quiet line, shown only while offline, during a first sync, or when work is held up or was refused. */
+/** One quiet line, shown only while sync has a problem, during a first sync, or when work was refused. */
 const SyncBar = ({ onPress }) => {
   const zone = useZone();
   const now = useNow();

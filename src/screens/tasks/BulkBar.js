@@ -8,7 +8,7 @@ import Dialog from '../../components/Dialog';
 import Row from '../../components/Row';
 import { useZone } from '../../hooks/useLocal';
 import { space } from '../../theme';
-import { endOfWork } from '../../utils/due';
+import { endOfWork } from '../../utils/tasks/due';
 import AssigneeChooser from './AssigneeChooser';
 import DueField from './DueField';
 import { useBulkEdit } from './useBulkEdit';

@@ -3,7 +3,7 @@ import DateTimeInput from '../../components/DateTimeInput';
 import Notice from '../../components/Notice';
 import { useNow, useZone } from '../../hooks/useLocal';
 import { colours } from '../../theme';
-import { quickDueChoices } from '../../utils/due';
+import { quickDueChoices } from '../../utils/tasks/due';
 
 const DueField = (props) => {
   const { value, onChange } = props;

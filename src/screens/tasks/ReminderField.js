@@ -1,6 +1,6 @@
 import { REMINDER_OFFSETS_MIN } from '@field-service/rules';
 import ChipField from '../../components/ChipField';
-import { REMINDER_LABELS } from '../../utils/due';
+import { REMINDER_LABELS } from '../../utils/tasks/due';
 
 const CHOICES = [
   { value: null, title: 'None', label: 'No reminder' },

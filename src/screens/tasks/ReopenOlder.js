@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import Button from '../../components/Button';
-import { http } from '../../services/http';
-import { warn } from '../../services/toast';
+import { reopenOlderTask } from '../../services/api/older-records';
+import { warn } from '../../services/platform/toast';
 
 /** The device does not hold this task, so the server is asked directly. The next sync then brings it. */
 const ReopenOlder = ({ task, style }) => {
   const { mutate, isPending, isSuccess } = useMutation({
-    mutationFn: () => http.post(`/tasks/${task.id}/status`, { from: task.status, status: 'active' }),
+    mutationFn: () => reopenOlderTask(task.id),
     onError: ({ message }) => warn(message),
   });
   const busy = isPending || isSuccess;

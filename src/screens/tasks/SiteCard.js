@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { navigateTo } from '../../services/directions';
+import { navigateTo } from '../../services/platform/directions';
 import { colours, space, surfaces } from '../../theme';
 
 /** Where a task is, and the ways to get there and to record being there. */

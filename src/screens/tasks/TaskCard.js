@@ -12,9 +12,9 @@ import Touch from '../../components/Touch';
 import { useIsPending, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { usePosition } from '../../stores/position.store';
 import { colours, sizes, space } from '../../theme';
-import { formatNear } from '../../utils/due';
+import { formatNear } from '../../utils/tasks/due';
 import { formatDistance } from '../../utils/format';
-import { isNewFor } from '../../utils/task-list';
+import { isNewFor } from '../../utils/tasks/task-list';
 import StatusButtons from './StatusButtons';
 
 /**

@@ -12,7 +12,7 @@ import Text from '../../components/Text';
 import { useCan, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { colours, space } from '../../theme';
-import { REMINDER_LABELS } from '../../utils/due';
+import { REMINDER_LABELS } from '../../utils/tasks/due';
 import { formatWhen } from '../../utils/format';
 import PendingBadge from '../shared/PendingBadge';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';

@@ -8,7 +8,7 @@ import Select from '../../components/Select';
 import { useCan, useChoices, useMe } from '../../hooks/useLocal';
 import { space } from '../../theme';
 import { NONE } from '../../utils/filters';
-import { DUE_LABELS, NO_FILTERS } from '../../utils/task-list';
+import { DUE_LABELS, NO_FILTERS } from '../../utils/tasks/task-list';
 
 const optionsOf = (any, entries) => [[null, any], ...entries].map(([value, title]) => ({ value, title }));
 

@@ -1,4 +1,4 @@
-import { formatCount, horizonAt, nowInstant } from '@field-service/rules';
+import { formatCount, horizonOf, nowInstant } from '@field-service/rules';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
@@ -7,11 +7,11 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useCan, useMe, useReady } from '../../hooks/useLocal';
-import { findMe } from '../../services/position';
+import { findMe } from '../../services/position/position';
 import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
 import { space } from '../../theme';
-import { countOpen, NO_FILTERS, openTasksIn } from '../../utils/task-list';
+import { countOpen, NO_FILTERS, openTasksIn } from '../../utils/tasks/task-list';
 import FirstSync from '../shared/FirstSync';
 import BulkBar from './BulkBar';
 import TaskFilters from './TaskFilters';
@@ -81,7 +81,7 @@ const TaskListScreen = ({ navigation, route }) => {
   const myId = useMe()?.userId;
   const mayEdit = useCan('task.edit');
   const ready = useReady();
-  const mayHaveOlder = useSession(({ workspace }) => workspace?.createdAt < horizonAt(nowInstant()));
+  const mayHaveOlder = useSession(({ workspace }) => workspace?.createdAt < horizonOf('tasks', nowInstant()));
   const isMine = !mayEdit || filters.assigneeId === myId;
   const addTask = () => navigation.navigate('TaskForm');
 

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
 import { colours, space, surfaces } from '../../theme';
-import { ROWS_PER_PAGE, rowsOf } from '../../utils/task-list';
+import { ROWS_PER_PAGE, rowsOf } from '../../utils/tasks/task-list';
 import TaskCard from './TaskCard';
 
 const Heading = ({ id, heading, count }) => (

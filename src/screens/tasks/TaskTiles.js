@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import { colours, space } from '../../theme';
-import { countOpen } from '../../utils/task-list';
+import { countOpen } from '../../utils/tasks/task-list';
 
 /** Counts that follow the filters. Tapping one narrows the list to it, and tapping it again undoes that. */
 const TaskTiles = ({ groups, filters, onChange }) => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useMe, useNow } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
-import { countOverdue } from '../../utils/task-list';
+import { countOverdue } from '../../utils/tasks/task-list';
 import TaskListScreen from './TaskListScreen';
 
 // The badge follows a moment behind, so that it takes nothing from start-up or from a first sync.

@@ -14,10 +14,10 @@ import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useCan, useLocal, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { http } from '../../services/http';
+import { fetchUnderTask } from '../../services/api/older-records';
 import { colours, radii, space } from '../../theme';
 import { formatWhen } from '../../utils/format';
-import { timelineOf } from '../../utils/timeline';
+import { timelineOf } from '../../utils/tasks/timeline';
 import PendingBadge from '../shared/PendingBadge';
 
 const Entry = ({ entry, zone }) => (
@@ -79,7 +79,7 @@ const Entries = ({ task, source, read }) => {
 };
 
 const OlderEntries = ({ task }) => {
-  const get = async (kind) => (await http.get(`/tasks/${task.id}/${kind}`)).data.items;
+  const get = (kind) => fetchUnderTask(task.id, kind);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['older-timeline', task.id],
     queryFn: async () => {

@@ -1,7 +1,7 @@
 import { counted, LIMITS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
-import { warn } from '../../services/toast';
+import { warn } from '../../services/platform/toast';
 import { addStops } from '../../stores/basket.store';
 
 /** Puts the sites of overdue and today's tasks in the route basket, the most urgent first, as far as they fit. */

@@ -1,6 +1,6 @@
 import { counted } from '@field-service/rules';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
+import { tell } from '../../services/platform/toast';
 import { changesSomething, taskEdit } from './task-edit';
 
 /** Changes many tasks as one action and says how many, then calls `onDone`. A refusal changes none. */

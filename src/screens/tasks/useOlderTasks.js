@@ -1,8 +1,8 @@
 import { useLocal } from '../../hooks/useLocal';
 import { useOlder } from '../../hooks/useOlder';
 import { NONE } from '../../utils/filters';
-import { TaskIndex } from '../../utils/task-index';
-import { groupTasks } from '../../utils/task-list';
+import { TaskIndex } from '../../utils/tasks/task-index';
+import { groupTasks } from '../../utils/tasks/task-list';
 
 const idOf = (filter) => (filter && filter !== NONE ? filter : undefined);
 

@@ -5,8 +5,8 @@ import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useLocal } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
-import { sitesWithOpenTask } from '../../utils/task-list';
+import { tell } from '../../services/platform/toast';
+import { sitesWithOpenTask } from '../../utils/tasks/task-list';
 import { changesSomething, taskEdit } from './task-edit';
 import { useTitles } from './useTasks';
 

@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
 import { useRecords } from '../../stores/records.store';
-import { taskIndexOf } from '../../utils/task-index';
-import { groupTasks, NO_FILTERS, openTasksIn } from '../../utils/task-list';
+import { taskIndexOf } from '../../utils/tasks/task-index';
+import { groupTasks, NO_FILTERS, openTasksIn } from '../../utils/tasks/task-list';
 import { useOlderTasks } from './useOlderTasks';
 import { useDueEnds } from './useTasks';
 

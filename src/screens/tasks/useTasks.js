@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
-import { dueEnds } from '../../utils/due';
+import { dueEnds } from '../../utils/tasks/due';
 import { NONE } from '../../utils/filters';
-import { NO_WORK, titlesOf, workloadOf } from '../../utils/task-list';
+import { NO_WORK, titlesOf, workloadOf } from '../../utils/tasks/task-list';
 
 export const useTitles = () => useLocal(['tasks', 'titles'], ['tasks'], (records) => titlesOf(records.all('tasks')));
 

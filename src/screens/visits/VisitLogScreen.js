@@ -11,7 +11,7 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { useCan, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/toast';
+import { tell } from '../../services/platform/toast';
 import { useRecords } from '../../stores/records.store';
 import { space } from '../../theme';
 import { formatWhen } from '../../utils/format';

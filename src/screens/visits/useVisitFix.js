@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { findMe, RECENT_FIX_MS } from '../../services/position';
+import { findMe, RECENT_FIX_MS } from '../../services/position/position';
 import { usePosition } from '../../stores/position.store';
-import { COARSE_M } from '../../utils/proximity';
+import { COARSE_M } from '../../utils/sites/proximity';
 
 const usable = (point) => (point && point.accuracyM <= COARSE_M ? point : null);
 

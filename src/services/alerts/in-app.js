@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import { inBackground } from '../foreground';
+import { inBackground } from '../platform/foreground';
 
 const TOGETHER_MS = 200;
 const handlers = new Set();

@@ -4,12 +4,12 @@ import { alertsAreOn, useAlerts } from '../../stores/alerts.store';
 import { usePosition } from '../../stores/position.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
-import { sitesOf } from '../../utils/proximity';
-import { onForeground } from '../foreground';
-import { livePoint } from '../position';
-import { fenceTask, stopTasks } from '../tracker';
+import { sitesOf } from '../../utils/sites/proximity';
+import { onForeground } from '../platform/foreground';
+import { livePoint } from '../position/position';
+import { fenceTask, stopTasks } from '../platform/tracker';
 import { inApp } from './in-app';
-import { inTurn, keep, recall } from './memory';
+import { queueAlertWork, keep, recall } from './memory';
 import { notifier } from './notifier';
 import { checkPoint, watchSites } from './proximity';
 import { PushService } from './push';
@@ -47,7 +47,7 @@ const reconcile = async () => {
 };
 
 const refresh = () =>
-  inTurn(async () => {
+  queueAlertWork(async () => {
     madeFrom = null;
     useAlerts.setState({ wanted: (await recall('wanted')) ?? true, allowed: await notifier.isAllowed() });
     await reconcile();
@@ -66,9 +66,9 @@ export const setAlertsWanted = async (wanted) => {
 const followSession = ({ restored, member, workspace }, before) => {
   if (member && member.id !== before.member?.id) {
     PushService.register(member.id).catch(() => {});
-    inTurn(beginWorkNotices);
+    queueAlertWork(beginWorkNotices);
   }
-  if (restored && !member && (before.member || !before.restored)) inTurn(clearAlerts);
+  if (restored && !member && (before.member || !before.restored)) queueAlertWork(clearAlerts);
   if (member?.id !== before.member?.id || workspace?.timeZone !== before.workspace?.timeZone) refresh();
 };
 
@@ -78,20 +78,20 @@ export const startAlerts = () => {
   const soon = () => {
     timer ??= setTimeout(() => {
       timer = null;
-      inTurn(reconcile);
-      inTurn(async () => (await noticeWork()) && soon());
+      queueAlertWork(reconcile);
+      queueAlertWork(async () => (await noticeWork()) && soon());
     }, SETTLE_MS);
   };
   const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.history, versions.locations].join();
   const stops = [
     useSession.subscribe(followSession),
     useRecords.subscribe((now, before) => {
-      if (now.ready && !before.ready) inTurn(beginWorkNotices);
+      if (now.ready && !before.ready) queueAlertWork(beginWorkNotices);
       if (stamp(now) !== stamp(before)) soon();
     }),
     usePosition.subscribe(({ point, access }, before) => {
       if (access !== before.access) refresh();
-      if (point !== before.point) inTurn(() => checkPoint(point));
+      if (point !== before.point) queueAlertWork(() => checkPoint(point));
     }),
     PushService.onReceive((payload) => {
       receiveReminder(payload);

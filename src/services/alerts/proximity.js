@@ -1,8 +1,8 @@
 import { distanceM } from '@field-service/rules';
-import { MAX_FENCES, nearestSites, proximityNotice, sightingAt, trackStays } from '../../utils/proximity';
-import { lastKnownPoint, pointOf } from '../position';
-import { backgroundAllowed, fenceTask, movementTask } from '../tracker';
-import { inTurn, keep, recall } from './memory';
+import { MAX_FENCES, nearestSites, proximityNotice, sightingAt, trackStays } from '../../utils/sites/proximity';
+import { lastKnownPoint, pointOf } from '../position/position';
+import { backgroundAllowed, fenceTask, movementTask } from '../platform/tracker';
+import { queueAlertWork, keep, recall } from './memory';
 import { PushService } from './push';
 
 const SIGNIFICANT_M = 250;
@@ -66,6 +66,6 @@ const checkCrossing = async (siteId, entered) => {
 
 /** Must run as the entry file loads: the system drops a task that is undefined when its event arrives. */
 export const defineProximityTasks = () => {
-  fenceTask.onCrossing((siteId, entered) => inTurn(() => checkCrossing(siteId, entered)));
-  movementTask.onFix((fix) => inTurn(() => checkPoint(pointOf(fix))));
+  fenceTask.onCrossing((siteId, entered) => queueAlertWork(() => checkCrossing(siteId, entered)));
+  movementTask.onFix((fix) => queueAlertWork(() => checkPoint(pointOf(fix))));
 };

@@ -1,4 +1,4 @@
-import { planReminders, reminderNotice } from '../../utils/reminders';
+import { planReminders, reminderNotice } from '../../utils/tasks/reminders';
 import { keep, recall } from './memory';
 import { notifier } from './notifier';
 import { PushService } from './push';

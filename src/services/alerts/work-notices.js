@@ -1,7 +1,7 @@
 import { alertsAreOn } from '../../stores/alerts.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
-import { planWorkNotice } from '../../utils/work-notice';
+import { planWorkNotice } from '../../utils/tasks/work-notice';
 import { inApp } from './in-app';
 import { keep, recall } from './memory';
 import { PushService } from './push';

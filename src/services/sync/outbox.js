@@ -1,6 +1,12 @@
 import { keysUnder } from './cache';
+import { NewerData, upgraded } from './upgrades';
 
-const FORMAT = 1;
+const FORMAT = 2;
+
+// Format 2 may hold operations and fields that an older app would show wrongly. Format 1 holds nothing that it lacks.
+const UPGRADES = { 1: (entry) => entry };
+
+const FROM_NEWER_APP = 'Some unsent work was saved by a newer version of the app. Update the app to send it.';
 
 /** An entry is one action: an `op` for each of its `parts`, whose payloads add to `shared`. */
 export const itemsOf = ({ id, op, shared, parts, createdAt, seenAt }) =>
@@ -14,12 +20,13 @@ export const itemsOf = ({ id, op, shared, parts, createdAt, seenAt }) =>
   }));
 
 // An entry that cannot be read is left where it is, and the others go on.
-const readable = (texts) =>
+const readable = (texts, owner, onNewer) =>
   texts.flatMap((text) => {
     try {
       const entry = JSON.parse(text);
-      return entry.format === FORMAT ? [entry] : [];
-    } catch {
+      return entry.owner === owner ? [upgraded(entry, UPGRADES, FORMAT)] : [];
+    } catch (error) {
+      if (error instanceof NewerData) onNewer();
       return [];
     }
   });
@@ -28,11 +35,14 @@ const readable = (texts) =>
  * Unsent and refused work, one key per entry so that no write can damage another. `mirror` holds a second copy, and
  * `makeRoom` is called when an entry does not fit.
  */
-export const createOutbox = ({ storage, mirror, makeRoom }, prefix) => ({
+export const createOutbox = ({ storage, mirror, makeRoom, onWarning }, prefix) => ({
   async load() {
-    const stored = readable(await storage.read(await keysUnder(storage, prefix)));
-    const mirrored = readable((await mirror?.readAll().catch(() => [])) ?? []).filter(({ owner }) => owner === prefix);
-    const byId = new Map([...mirrored, ...stored].map((entry) => [entry.id, entry]));
+    const stored = await storage.read(await keysUnder(storage, prefix));
+    const mirrored = (await mirror?.readAll().catch(() => [])) ?? [];
+    let hasNewer = false;
+    const entries = readable([...mirrored, ...stored], prefix, () => (hasNewer = true));
+    if (hasNewer) onWarning(FROM_NEWER_APP);
+    const byId = new Map(entries.map((entry) => [entry.id, entry]));
     return [...byId.values()].sort((a, b) => a.order - b.order);
   },
 

@@ -1,4 +1,5 @@
-import { agedOut, hasAged, horizonAt, KINDS, MINUTE_MS } from '@field-service/rules';
+import { ageCheckFor, agedOut, FORMAT, KINDS, MINUTE_MS } from '@field-service/rules';
+import { OutdatedServer } from './problems';
 
 const HOLD_S = 25;
 const TIMEOUT_MS = 60_000;
@@ -68,15 +69,15 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
         .map((entry) => (isRepeated(entry) ? { ...entry, sent: false } : entry));
     }
 
-    const horizon = horizonAt(page.now);
     const day = page.now.slice(0, 10);
-    state = advance(page);
-    const prunes = !page.more && (state.prunedOn !== day || page.changes.tasks.some((task) => hasAged(task, horizon)));
+    state = { ...advance(page), serverIsCurrent: true };
+    const bringsAged = (kind) => page.changes[kind].some(ageCheckFor(copy.records, kind, page.now));
+    const prunes = !page.more && (state.prunedOn !== day || KINDS.some(bringsAged));
     if (prunes) state.prunedOn = day;
     if (prunes || page.reset || done.size || countOf(page.changes) || countOf(page.removed)) {
       copy.rebase(waiting, () => {
         absorb(page);
-        if (prunes) agedOut(copy.records, horizon).forEach(([kind, id]) => keep(kind, id));
+        if (prunes) agedOut(copy.records, page.now).forEach(([kind, id]) => keep(kind, id));
       });
     }
     copy.publish({ waiting, ...standingOf(state) });
@@ -85,10 +86,12 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
     await outbox.remove([...done]);
   };
 
-  /** Pulls one page. With `mayHold`, a copy that is up to date waits for news until `interruption` aborts. */
-  const pull = async (interruption, mayHold) => {
+  /** How long the next pull may wait for news: not at all unless the copy is up to date. */
+  const holdSeconds = () => (caughtUp && !store.getState().waiting.length ? HOLD_S : 0);
+
+  /** Pulls one page, waiting for news for up to `wait` seconds or until `interruption` aborts. */
+  const pull = async (wait, interruption) => {
     const { waiting } = store.getState();
-    const wait = mayHold && caughtUp && !waiting.length ? HOLD_S : 0;
     const request = {
       params: { cursor: state.cursor, wait },
       signal: wait ? interruption : closing,
@@ -96,9 +99,13 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
     };
     const { data: page } = await http.get('/sync', request);
     if (closing.aborted) return;
+    if ((page.format ?? 1) < FORMAT || KINDS.some((kind) => !page.changes[kind])) {
+      state.serverIsCurrent = false;
+      throw new OutdatedServer();
+    }
     if (page.workspace.id !== member.workspaceId) {
       onPage(page);
-      throw new Error('This account has moved to another workspace.');
+      throw Object.assign(new Error('This account has moved to another workspace.'), { isFailedCall: true });
     }
     caughtUp = !page.more;
     await take(
@@ -107,5 +114,5 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
     );
   };
 
-  return { pull, seenAt: () => state.seenAt };
+  return { pull, holdSeconds, seenAt: () => state.seenAt, serverIsCurrent: () => Boolean(state.serverIsCurrent) };
 };

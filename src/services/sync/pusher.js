@@ -30,7 +30,7 @@ export const createPusher = ({ member, store, http, outbox, copy, closing, onWar
     if (names.length) onWarning(`Someone else also changed ${names[0]}${others}. The later change was kept.`);
   };
 
-  const settle = async (entry) => {
+  const recordAnswers = async (entry) => {
     const items = itemsOf(entry);
     const errors = items.map(({ id }) => results.get(id).error);
     const error = errors.find(Boolean);
@@ -51,7 +51,7 @@ export const createPusher = ({ member, store, http, outbox, copy, closing, onWar
     const items = entries.flatMap(itemsOf).filter(({ id }) => !results.has(id));
     const isAnswered = (entry) => entry && results.has(`${entry.id}:${entry.parts.length - 1}`);
     for (;;) {
-      while (isAnswered(entries[0])) await settle(entries.shift());
+      while (isAnswered(entries[0])) await recordAnswers(entries.shift());
       if (!items.length) return;
       const batch = takeBatch(items);
       const body = { sentAt: nowInstant(), workspaceId: member.workspaceId, items: batch };

@@ -1,18 +1,22 @@
-import { LIMITS, nowInstant, OPERATIONS, Refusal } from '@field-service/rules';
+import { DECLARATIONS, LIMITS, nowInstant, OPERATIONS, Refusal } from '@field-service/rules';
 import { createCache } from './cache';
 import { createLocalCopy } from './local-copy';
 import { createOutbox } from './outbox';
 import { createPuller, standingOf } from './puller';
 import { createPusher } from './pusher';
 import { startRunner } from './runner';
+import { NewerData } from './upgrades';
 
+const CACHE_IS_NEWER =
+  'A newer version of the app has been used on this device. Update this one to work with no signal.';
 const STORAGE_FULL = "This device's storage is full, so the change was not saved. Free some space and try again.";
 
 // What to call an action if it is refused, by when its record may be gone.
 const subjectOf = (op, record, records) => {
-  const named = { notes: records.get('tasks', record.taskId), visits: records.get('locations', record.locationId) };
-  const { name, title } = named[OPERATIONS.get(op).kind] ?? record;
-  return name ?? title;
+  const referred = DECLARATIONS[OPERATIONS.get(op).kind].references.map(({ kind, field }) =>
+    records.get(kind, record[field]),
+  );
+  return [record, ...referred].map((one) => one?.name ?? one?.title).find(Boolean);
 };
 
 // Work on a task says whose the task was on this device, so that the server can tell work that was overtaken.
@@ -25,10 +29,10 @@ const withSeenAssignee = ({ op, parts, shared }, records) =>
 
 /** One member's workspace on this device: the cache, the outbox, and the runner that keeps them in step. */
 export const openReplica = async ({ server, storage, mirror, newId, ...given }) => {
-  const { member, store } = given;
+  const { member, store, onWarning } = given;
   const scope = `${server}|${member.workspaceId}|${member.userId}|`;
   const cache = createCache(storage, `cache|${scope}`);
-  const outbox = createOutbox({ storage, mirror, makeRoom: cache.evict }, `outbox|${scope}`);
+  const outbox = createOutbox({ storage, mirror, makeRoom: cache.evict, onWarning }, `outbox|${scope}`);
   const copy = createLocalCopy(store, newId, member);
   const closer = new AbortController();
   const known = new Set();
@@ -47,21 +51,27 @@ export const openReplica = async ({ server, storage, mirror, newId, ...given }) 
     copy.publish({ waiting: [...waiting, ...unsent], parked: [...parked, ...found.filter(isNewlyParked)] });
   };
 
-  const state = (await cache.load(copy.fill)) ?? { cursor: '' };
+  let cacheIsNewer = false;
+  const refuseNewer = (error) => {
+    if (!(error instanceof NewerData)) throw error;
+    cacheIsNewer = true;
+    onWarning(CACHE_IS_NEWER);
+  };
+  const state = (await cache.load(copy.fill).catch(refuseNewer)) ?? { cursor: '' };
   await takeUpOutbox();
   copy.publish(standingOf(state));
   // Of several browser tabs, one writes the cache.
-  const release = await storage.claim(`cache|${scope}`);
+  const release = cacheIsNewer ? null : await storage.claim(`cache|${scope}`);
   if (release && !state.cursor) await cache.evict();
 
   const parts = { ...given, outbox, copy, cache: release && cache, closing: closer.signal };
-  const { pull, seenAt } = createPuller(parts, state);
-  const runner = startRunner({ push: createPusher(parts), pull, onRound: store.setState });
+  const puller = createPuller(parts, state);
+  const runner = startRunner({ ...given, push: createPusher(parts), puller, onStatus: store.setState });
 
   const enqueue = async (action) => {
     if (action.parts.length > LIMITS.bulkTasks) throw new Refusal('bulk_too_large');
     if (!action.parts.length) return [];
-    const entry = { createdAt: nowInstant(), seenAt: seenAt(), ...action, id: newId(), order: (order += 1) };
+    const entry = { createdAt: nowInstant(), seenAt: puller.seenAt(), ...action, id: newId(), order: (order += 1) };
     entry.parts = withSeenAssignee(action, copy.records);
     const outcomes = copy.tryOut(entry);
     const refused = outcomes.find(({ refusal }) => refusal);

@@ -1,46 +1,54 @@
-import { canForAll, KINDS, LIMITS } from '@field-service/rules';
+import { KINDS, LIMITS, seesAll } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
 import { Departure, RECORDS } from '../../models/records.model.js';
-import { sightOf, testOf } from '../sight.service.js';
+import { addressedTo, asPredicate, noticesFor, visibleTo } from '../reads/visibility.js';
 import { AS_JSON, Page } from './page.js';
 
-const reading = new Map();
+const batchSize = LIMITS.pageSize;
+const sharedReads = new Map();
 
-const sourcesOf = (actor) => [
-  ...KINDS.map((kind) => [RECORDS[kind].collection, sightOf(actor, kind)]),
-  [Notice.collection, sightOf(actor, 'notices')],
-  ...(canForAll(actor, 'task.see')
-    ? []
-    : [[Departure.collection, { workspaceId: actor.workspaceId, readerId: actor.userId }]]),
-];
-
-const readOwn = async (collection, sight, seq) => {
-  const rows = await collection.find({ ...sight, seq }, { projection: AS_JSON, batchSize: LIMITS.pageSize }).toArray();
+const readOwn = async (collection, query, seq) => {
+  const rows = await collection.find({ ...query, seq }, { projection: AS_JSON, batchSize }).toArray();
   return rows.map(({ found }) => found);
 };
 
 // A change wakes every held request at the same place in the feed, so they share one read and each keeps its own part.
-const readShared = async (collection, sight, seq, { id: workspaceId, epoch }) => {
+const readShared = async (collection, query, seq, { id: workspaceId, epoch }) => {
   const key = [workspaceId, epoch, collection.name, seq.$gt, seq.$lte].join();
-  if (!reading.has(key)) {
-    const rows = collection.find({ workspaceId, seq }, { batchSize: LIMITS.pageSize }).toArray();
-    reading.set(
-      key,
-      rows.finally(() => reading.delete(key)),
-    );
+  if (!sharedReads.has(key)) {
+    const reading = collection.find({ workspaceId, seq }, { batchSize }).toArray();
+    sharedReads.set(key, reading);
+    const forget = () => sharedReads.delete(key);
+    reading.then(forget, forget);
   }
-  return (await reading.get(key)).filter(testOf(sight));
+  return (await sharedReads.get(key)).filter(asPredicate(query));
+};
+
+// A record that left one of the member's groups may be back by now, or be seen through another group.
+const addDepartures = async (page, departures) => {
+  for (const kind of KINDS.filter((one) => !seesAll(page.actor, one))) {
+    const ids = new Set(departures.flatMap((departure) => departure.ids[kind] ?? []));
+    if (!ids.size) continue;
+    const stillVisible = { ...visibleTo(page.actor, kind), id: { $in: [...ids] } };
+    (await RECORDS[kind].collection.distinct('id', stillVisible)).forEach((id) => ids.delete(id));
+    ids.forEach((id) => page.addRemoval(kind, id));
+  }
 };
 
 /** A `page` of the changes numbered after `from`, and the `position` that it reaches. */
 export const readChanges = async (actor, workspace, from, wasHeld) => {
   const page = new Page(actor);
   const to = Math.min(workspace.counter, from + LIMITS.pageSize);
-  const hasChanged = ([{ name }]) => to > from && !(workspace.latest?.[name] <= from);
-  const collect = async ([collection, sight]) => {
-    const records = await (wasHeld ? readShared : readOwn)(collection, sight, { $gt: from, $lte: to }, workspace);
-    records.forEach((record) => page.add(collection.name, record));
-  };
-  await Promise.all(sourcesOf(actor).filter(hasChanged).map(collect));
+  const hasChanged = ({ collection }) => (workspace.latest?.[collection.name] ?? 0) > from;
+  const read = ({ collection }, query) =>
+    (wasHeld ? readShared : readOwn)(collection, query, { $gt: from, $lte: to }, workspace);
+
+  const readings = KINDS.filter((kind) => hasChanged(RECORDS[kind])).map(async (kind) => {
+    for (const record of await read(RECORDS[kind], visibleTo(actor, kind))) page.add(kind, record);
+  });
+  if (hasChanged(Notice)) readings.push(read(Notice, noticesFor(actor)).then((found) => page.addNotices(found)));
+  if (hasChanged(Departure))
+    readings.push(read(Departure, addressedTo(actor)).then((found) => addDepartures(page, found)));
+  await Promise.all(readings);
   return { page, position: to };
 };

@@ -1,7 +1,6 @@
-import { KINDS } from '@field-service/rules';
-import { isGone, recordView } from '../views.service.js';
-
-const perKind = () => Object.fromEntries(KINDS.map((kind) => [kind, []]));
+import { KINDS, perKind } from '@field-service/rules';
+import { isGone } from '../../database/stored-form.js';
+import { recordView } from '../reads/views.js';
 
 /** Reads a record as its stored JSON alone, or whole where it has none. */
 export const AS_JSON = { _id: 0, found: { $ifNull: ['$json', '$$ROOT'] } };
@@ -9,23 +8,31 @@ export const AS_JSON = { _id: 0, found: { $ifNull: ['$json', '$$ROOT'] } };
 /** The records of one answer to a member, kept as JSON text. */
 export class Page {
   constructor(actor) {
-    Object.assign(this, { actor, changes: perKind(), removed: perKind(), notices: [], size: 0 });
+    Object.assign(this, { actor, changes: perKind(() => []), removed: perKind(() => []), notices: [], size: 0 });
   }
 
-  /** Adds a record, or its stored JSON. */
+  /** Adds a stored record, or its JSON. */
   add(kind, record) {
+    const isText = typeof record === 'string';
+    if (!isText && isGone(kind, record)) return this.addRemoval(kind, record.id);
+    this.changes[kind].push(isText ? record : (record.json ?? JSON.stringify(recordView(this.actor, kind, record))));
     this.size += 1;
-    if (typeof record === 'string') this.changes[kind].push(record);
-    else if (kind === 'notices') this.notices.push(record.payload);
-    else if (kind === 'departures')
-      KINDS.forEach((gone) => record.ids[gone]?.forEach((id) => this.removed[gone].push(id)));
-    else if (isGone(kind, record)) this.removed[kind].push(record.id);
-    else this.changes[kind].push(record.json ?? JSON.stringify(recordView(this.actor, kind, record)));
+  }
+
+  addRemoval(kind, id) {
+    this.removed[kind].push(id);
+    this.size += 1;
+  }
+
+  addNotices(notices) {
+    notices.forEach(({ payload }) => this.notices.push(payload));
+    this.size += notices.length;
   }
 
   /** The answer's body, with `fields` beside the records. */
   toText(fields) {
     const changes = KINDS.map((kind) => `"${kind}":[${this.changes[kind].join()}]`);
-    return `{"changes":{${changes.join()}},${JSON.stringify({ removed: this.removed, ...fields }).slice(1)}`;
+    const rest = JSON.stringify({ removed: this.removed, ...fields });
+    return `{"changes":{${changes.join()}},${rest.slice('{'.length)}`;
   }
 }

@@ -56,14 +56,14 @@ const valuesIn = (index, key) => {
 };
 
 const gazetteerOf = (index) => {
-  const placeOf = (id) => {
+  const readPlace = (id) => {
     const [name, lat, lng, county, population] = valuesIn(index, `p ${id}`);
     const areas = [1, 2, 3].map((depth) => county.split('.', depth).join('.'));
     return { id, name, lat: Number(lat), lng: Number(lng), areas, population: Number(population) };
   };
   return {
     /** The places with this key. `areas` holds the codes of each one's country, province and county. */
-    placesNamed: (key) => valuesIn(index, `t ${key}`).map(placeOf),
+    placesNamed: (key) => valuesIn(index, `t ${key}`).map(readPlace),
     /** The codes of the areas with this key, such as "US" or "US.IL". */
     areasNamed: (key) => valuesIn(index, `a ${key}`),
     nameOfArea: (code) => valuesIn(index, `n ${code}`)[0],

@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { feature } from 'topojson-client';
 import outlines from 'world-atlas/countries-50m.json';
 import { mapColours } from '../../../theme/map';
-import { nearestTo } from '../../../utils/map-bounds';
+import { nearestTo } from '../../../utils/map/map-bounds';
 import { readBasemap } from './basemap';
 
 const LAND = { color: mapColours.border, weight: 1, fillColor: mapColours.land, fillOpacity: 1, interactive: false };

@@ -3,7 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, useState } from 'react';
 import { colours, fonts, radii, sizes } from '../../../theme';
 import { mapColours } from '../../../theme/map';
-import { nearestTo, wrapLng } from '../../../utils/map-bounds';
+import { nearestTo, wrapLng } from '../../../utils/map/map-bounds';
 import { readBasemap } from './basemap';
 import { caption } from './icons';
 import { addLand } from './land-layer';

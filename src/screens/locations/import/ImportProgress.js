@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import EmptyState from '../../../components/EmptyState';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
-import { http } from '../../../services/http';
+import { fetchImportProgress } from '../../../services/api/imports';
 
 const POLL_MS = 400;
 
@@ -11,7 +11,7 @@ const POLL_MS = 400;
 const ImportProgress = ({ importId, fileName }) => {
   const { data } = useQuery({
     queryKey: ['import', importId],
-    queryFn: async () => (await http.get(`/imports/${importId}`)).data,
+    queryFn: () => fetchImportProgress(importId),
     refetchInterval: POLL_MS,
   });
   const percent = data?.total ? Math.floor((100 * data.saved) / data.total) : 0;

@@ -2,15 +2,10 @@ import { LIMITS, Refusal } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { http } from '../../../services/http';
-import { pickFile } from '../../../services/pick-file';
+import { uploadSites } from '../../../services/api/imports';
+import { pickFile } from '../../../services/platform/pick-file';
 
-const TIMEOUT_MS = 300_000;
-
-const send = async ({ file, choices }, params) => {
-  const options = { params: { ...choices, ...params }, headers: { 'Content-Type': 'application/octet-stream' } };
-  return (await http.post('/imports/locations', file.bytes, { ...options, timeout: TIMEOUT_MS })).data;
-};
+const send = ({ file, choices }, params) => uploadSites(file.bytes, { ...choices, ...params });
 
 const unopened = () => {
   throw new Error('That file could not be opened. Save it on this device and choose it again.');

@@ -1,0 +1,103 @@
+import { createReadStream } from 'node:fs';
+import { open, rm } from 'node:fs/promises';
+import { pipeline as connect } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { FORMAT } from '@field-service/rules';
+import mongoose from 'mongoose';
+
+// A backup is a gzipped run of BSON documents: a header, then batches of records, each under its collection's name.
+// The header has the `format` of the database, and the `upgrades` that it had had.
+// Gzip's checksum, at the very end, is what shows that the file is whole.
+const { BSON } = mongoose.mongo;
+const PRODUCT = 'field-service-tracking';
+const CHUNK_BYTES = 2 ** 20;
+const [SMALLEST_DOCUMENT, LARGEST_DOCUMENT] = [5, 2 ** 24];
+
+const REASONS = {
+  EEXIST: 'it already exists',
+  ENOENT: 'there is no such file or folder',
+  ENOTDIR: 'there is no such file or folder',
+  EISDIR: 'it is a folder',
+  EACCES: 'permission is denied',
+  ENOSPC: 'the disk is full',
+};
+const reasonFor = (error) => REASONS[error.code] ?? error.message.replace(/\.$/, '');
+
+/** Writes a new file that only its owner can read. `batches` yields `[collection, records]`, with records as BSON. */
+export const writeBackupFile = async (path, { format, upgrades = [] }, batches) => {
+  async function* bytes() {
+    yield BSON.serialize({ backup: PRODUCT, format, upgrades });
+    for await (const [collection, records] of batches)
+      yield Buffer.concat([BSON.serialize({ collection }), ...records]);
+  }
+  let file;
+  try {
+    file = await open(path, 'wx', 0o600);
+    await pipeline(bytes, createGzip({ level: 3, chunkSize: CHUNK_BYTES }), (packed) => file.writeFile(packed));
+    await file.sync();
+    await file.close();
+  } catch (error) {
+    if (file) await file.close().then(() => rm(path));
+    throw new Error(`No backup was written to ${path}: ${reasonFor(error)}.`);
+  }
+};
+
+async function* documentsIn(path) {
+  let held = Buffer.alloc(0);
+  // A read error destroys the stream, which ends this loop with that error.
+  for await (const chunk of connect(createReadStream(path), createGunzip({ chunkSize: CHUNK_BYTES }), () => {})) {
+    held = Buffer.concat([held, chunk]);
+    const documents = [];
+    while (held.length >= SMALLEST_DOCUMENT) {
+      const size = held.readInt32LE();
+      if (size < SMALLEST_DOCUMENT || size > LARGEST_DOCUMENT) throw new RangeError('Not a document');
+      if (size > held.length) break;
+      documents.push(held.subarray(0, size));
+      held = held.subarray(size);
+    }
+    yield documents;
+  }
+  if (held.length) throw new RangeError('Half a document');
+}
+
+class NewerBackup extends Error {}
+
+const readHeader = (bytes) => {
+  const { backup, format, upgrades = [] } = BSON.deserialize(bytes);
+  if (backup !== PRODUCT) throw new RangeError('Another header');
+  if (format > FORMAT) throw new NewerBackup('it was made by a newer release, so update the server first');
+  return { upgrades };
+};
+
+/** Calls `onHeader`, and yields the batches that were written. The file is sound only if this ends without an error. */
+export async function* readBackupFile(path, knownCollections, onHeader) {
+  let hasHeader;
+  let batch = [undefined, []];
+  try {
+    for await (const documents of documentsIn(path)) {
+      for (const bytes of documents) {
+        if (!hasHeader) {
+          onHeader(readHeader(bytes));
+          hasHeader = true;
+          continue;
+        }
+        const document = BSON.deserialize(bytes);
+        if ('_id' in document && batch[0]) batch[1].push(document);
+        else if (!knownCollections.includes(document.collection)) throw new RangeError('An unknown collection');
+        else {
+          if (batch[1].length) yield batch;
+          batch = [document.collection, []];
+        }
+      }
+    }
+    if (!hasHeader) throw new RangeError('No header');
+  } catch (error) {
+    const reason =
+      error.syscall || error instanceof NewerBackup
+        ? reasonFor(error)
+        : 'it is cut short, damaged or not a backup that this release can read';
+    throw new Error(`Nothing was restored from ${path}: ${reason}.`);
+  }
+  if (batch[1].length) yield batch;
+}

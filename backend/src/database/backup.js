@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import mongoose from 'mongoose';
+import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
+import { Position } from '../models/positions.model.js';
+import { readBackupFile, writeBackupFile } from './backup-file.js';
+import { readInstallation } from './installation.js';
+import { pendingRestore, replaceCollections } from './staged-restore.js';
+import { runUpgrades } from './upgrades.js';
+
+const BATCH = 2000;
+
+// Every model is backed up but these. Leaving the signing key and the sessions as they are keeps devices signed in,
+// revives no ended session and puts no key in the file. Positions and reset codes are short-lived, and are emptied.
+const LEFT_ALONE = [Installation, Session, RateCounter];
+const EMPTIED = [Position, ResetCode];
+
+const modelsBut = (...left) => Object.values(mongoose.models).filter((model) => !left.includes(model));
+const savedNames = () => modelsBut(...LEFT_ALONE, ...EMPTIED).map(({ collection }) => collection.name);
+const noCounts = () => Object.fromEntries(savedNames().map((name) => [name, 0]));
+
+/** Writes one moment's records to a new file. Returns how many each collection held. */
+export const writeBackup = (path) =>
+  mongoose.connection.getClient().withSession({ snapshot: true }, async (session) => {
+    const counts = noCounts();
+    // The connection's own read concern would overrule the session's.
+    const moment = { session, readConcern: { level: 'snapshot' } };
+    async function* batches() {
+      if (await pendingRestore(moment)) throw new Error('a restore is under way');
+      for (const name of savedNames()) {
+        const cursor = mongoose.connection.db.collection(name).find({}, { ...moment, raw: true, batchSize: BATCH });
+        while (await cursor.hasNext()) {
+          const records = cursor.readBufferedDocuments();
+          counts[name] += records.length;
+          yield [name, records];
+        }
+      }
+    }
+    const installation = await readInstallation(moment);
+    if (!installation) throw new Error('No backup was written: no server has used this database.');
+    await writeBackupFile(path, installation, batches());
+    return counts;
+  });
+
+/** Replaces every record with the backup's, all or nothing. Returns how many each collection now holds. */
+export const restoreBackup = async (path) => {
+  const counts = noCounts();
+  let header;
+  const fill = async (staged) => {
+    for await (const [name, records] of readBackupFile(path, savedNames(), (found) => (header = found))) {
+      await staged(name).insertMany(records);
+      counts[name] += records.length;
+    }
+    // A new epoch makes every device sync afresh.
+    await staged(Workspace.collection.name).updateMany({}, { $set: { epoch: randomUUID() } });
+  };
+  const upgrade = (collection) => runUpgrades({ collection, done: header.upgrades, report: console.log });
+  await replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade);
+  return counts;
+};

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import mongoose from 'mongoose';
+import { Installation, Workspace } from '../models/accounts.model.js';
+import { buildIndexes } from './indexes.js';
+
+// Replaces collections all or nothing, at sizes that no transaction could hold. The new ones are filled under other
+// names, one write commits the restore, and they are renamed over the old. Any process can finish a committed restore.
+
+/** How often a server looks for a committed restore. */
+export const RESTORE_CHECK_MS = 500;
+
+const PREFIX = 'staged.';
+const FENCE = 'fence';
+const [NAMESPACE_NOT_FOUND, DUPLICATE_KEY] = [26, 11000];
+const RESTORE = { _id: 'swap' };
+
+const staged = (id, name) => mongoose.connection.db.collection(`${PREFIX}${id}.${name}`);
+
+const stagedCollections = async () =>
+  (await mongoose.connection.db.collections()).filter(({ collectionName }) => collectionName.startsWith(PREFIX));
+
+const ignoreMissing = (error) => {
+  if (error.code !== NAMESPACE_NOT_FOUND) throw error;
+};
+
+// Servers stop taking requests before a restore, and start again after it.
+const letServersNotice = () => sleep(2 * RESTORE_CHECK_MS);
+
+const overtaken = () => new Error('Nothing was restored: another restore is under way.');
+
+/** The restore that is committed and not yet finished, if any. */
+export const pendingRestore = (options) =>
+  Installation.collection.findOne({ ...RESTORE, names: { $exists: true } }, options);
+
+/** Each rename uses up its source, so it happens once however many processes run this together. */
+export const finishRestore = async () => {
+  const restore = await pendingRestore();
+  if (!restore) return;
+  await letServersNotice();
+  // Writes and pulls begin with their workspace. An empty collection takes the workspaces' place first, which waits
+  // for writes in progress and stops later ones, and the new workspaces come last.
+  const last = Workspace.collection.name;
+  const others = restore.names.filter((name) => name !== last).map((name) => [name, name]);
+  for (const [from, to] of [[FENCE, last], ...others, [last, last]]) {
+    await staged(restore.id, from).rename(to, { dropTarget: true }).catch(ignoreMissing);
+  }
+  await Installation.collection.deleteOne({ ...RESTORE, id: restore.id });
+};
+
+/**
+ * Replaces the models' collections with those that `fill(staged)` fills and, once they have their indexes,
+ * `upgrade(staged)` brings up to date. If either fails, nothing changes.
+ */
+export const replaceCollections = async (models, fill, upgrade) => {
+  const id = randomUUID();
+  const names = models.map(({ collection }) => collection.name);
+  const uncommitted = { ...RESTORE, names: { $exists: false } };
+  // The latest restore takes the place of one that was killed or is still being filled.
+  const abandoned = await stagedCollections();
+  await Installation.collection.updateOne(uncommitted, { $set: { id } }, { upsert: true }).catch((error) => {
+    throw error.code === DUPLICATE_KEY ? overtaken() : error;
+  });
+  for (const collection of abandoned) await collection.drop().catch(ignoreMissing);
+
+  const stagedCollection = (name) => staged(id, name);
+  const dropOwn = async () => {
+    for (const name of [FENCE, ...names]) await staged(id, name).drop().catch(ignoreMissing);
+  };
+  try {
+    await fill(stagedCollection);
+    for (const model of models) await buildIndexes(model, stagedCollection(model.collection.name));
+    await upgrade?.(stagedCollection);
+    await mongoose.connection.db.createCollection(staged(id, FENCE).collectionName);
+  } catch (error) {
+    await dropOwn();
+    throw error;
+  }
+  const { matchedCount } = await Installation.collection.updateOne({ ...uncommitted, id }, { $set: { names } });
+  if (!matchedCount) {
+    await dropOwn();
+    throw overtaken();
+  }
+  await finishRestore();
+  await letServersNotice();
+};

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { decide, DECLARATIONS, LIMITS, nowInstant, RecordSet, Refusal } from '@field-service/rules';
+import { LRUCache } from 'lru-cache';
+import { RECORDS } from '../../models/records.model.js';
+
+// The kinds that are read whole seldom change. A key names the kind's last change, so it cannot go stale.
+const wholeKinds = new LRUCache({ maxSize: 20_000, sizeCalculation: (records) => records.length + 1 });
+
+/** The part of a workspace that one transaction has read, and the changes that it has laid over that. */
+export class Transaction extends RecordSet {
+  constructor(workspace, session) {
+    super();
+    Object.assign(this, { workspace, session, now: nowInstant(), liveLocations: workspace.liveLocations });
+    this.asked = new Set();
+    this.wanted = new Map();
+    this.newIds = new Set();
+    /** Set this to change the workspace's own fields, such as `name` or `timeZone`. */
+    this.workspaceChanges = null;
+    /** New pushes, which take their places in the feed with the records. */
+    this.notices = [];
+    this.writes = [];
+  }
+
+  /** Adds a write, in the driver's form for `MongoClient.bulkWrite`, to the one command that ends the transaction. */
+  write({ collection }, name, details) {
+    this.writes.push({ namespace: `${collection.conn.name}.${collection.name}`, name, ...details });
+  }
+
+  hasEverStored(kind) {
+    return this.workspace.latest?.[kind] !== undefined;
+  }
+
+  /** Notes that the next `loadWanted` must bring the records whose field has this value. */
+  want(kind, field, value) {
+    const { isFew } = DECLARATIONS[kind];
+    if (!isFew && (value === null || value === undefined)) return;
+    const lookup = isFew ? kind : `${kind} ${field}`;
+    const question = isFew ? kind : `${lookup} ${value}`;
+    if (this.asked.has(question)) return;
+    this.asked.add(question);
+    if (!this.wanted.has(lookup)) this.wanted.set(lookup, { kind, field, values: [] });
+    this.wanted.get(lookup).values.push(value);
+  }
+
+  get(kind, id) {
+    const record = super.get(kind, id);
+    if (!record && !this.newIds.has(id)) this.want(kind, 'id', id);
+    return record;
+  }
+
+  where(kind, field, value) {
+    this.want(kind, field, value);
+    return super.where(kind, field, value);
+  }
+
+  all(kind) {
+    if (!DECLARATIONS[kind].isFew) throw new Error(`There may be too many ${kind} to read them all.`);
+    this.want(kind);
+    return super.all(kind);
+  }
+
+  find(kind, query) {
+    const options = { session: this.session, projection: { _id: 0, json: 0 }, batchSize: LIMITS.pageSize };
+    return RECORDS[kind].collection.find({ workspaceId: this.workspace.id, ...query }, options).toArray();
+  }
+
+  async findWhole(kind) {
+    const { id, epoch, latest } = this.workspace;
+    const key = `${id} ${epoch} ${kind} ${latest?.[kind]}`;
+    const records = wholeKinds.get(key) ?? (await this.find(kind));
+    wholeKinds.set(key, records);
+    return records;
+  }
+
+  async loadWanted() {
+    const { liveLocations } = this;
+    for (const { kind, field, values } of this.wanted.values()) {
+      const finding = DECLARATIONS[kind].isFew ? this.findWhole(kind) : this.find(kind, { [field]: { $in: values } });
+      for (const record of await finding) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
+    }
+    this.wanted.clear();
+    this.liveLocations = liveLocations;
+  }
+
+  /**
+   * Runs `work`, which reads and applies changes synchronously. While it asks for records that are not loaded,
+   * its changes are taken off, the records are loaded together, and it runs again. Call this once per transaction.
+   */
+  async runRules(work) {
+    for (;;) {
+      let outcome;
+      try {
+        outcome = work();
+      } catch (error) {
+        // It may have failed only for want of a record.
+        if (!this.wanted.size) throw error;
+      }
+      if (!this.wanted.size) return outcome;
+      this.rollBack();
+      await this.loadWanted();
+    }
+  }
+
+  /** The member as they are now, so that a role change bites at once. Use inside `runRules`. */
+  actor(userId) {
+    const [member] = this.where('members', 'userId', userId);
+    if (!member || member.removedAt) throw new Refusal('no_workspace');
+    return member;
+  }
+
+  // Such an id is not looked for. It differs on each run of the rules, which would otherwise never end.
+  newId() {
+    const id = randomUUID();
+    this.newIds.add(id);
+    return id;
+  }
+
+  /** Decides one operation and applies it. Use inside `runRules`. */
+  perform(actor, item) {
+    const { now } = this;
+    const outcome = decide({ at: now, ...item }, { actor, records: this, now, newId: () => this.newId() });
+    this.apply(outcome.changes);
+    return outcome;
+  }
+}

@@ -1,0 +1,90 @@
+import { DECLARATIONS, KINDS, perKind } from './kinds.js';
+
+/** The value by which a record is looked up: that of a field, or of one of its kind's `keys`. */
+export const keyOf = (kind, record, field) => {
+  const computed = DECLARATIONS[kind].keys[field];
+  return computed ? computed(record) : record[field];
+};
+const isLive = (record) => (record && !record.deleted ? 1 : 0);
+const mapPerKind = () => perKind(() => new Map());
+
+const addToIndex = (index, key, record) => {
+  if (key === null || key === undefined) return;
+  const group = index.get(key);
+  if (group) group.set(record.id, record);
+  else index.set(key, new Map().set(record.id, record));
+};
+
+/**
+ * Records in memory, as operations read them. `set` stores what is known to be true; `apply` lays an
+ * operation's changes over that, and `rollBack` takes all such changes off again. Records are never mutated.
+ */
+export class RecordSet {
+  constructor() {
+    this.tables = mapPerKind();
+    this.indexes = mapPerKind();
+    /** Per kind: for each id that `apply` changed, the record underneath (undefined for a new one). */
+    this.originals = mapPerKind();
+    this.liveLocations = 0;
+    this.watchers = [];
+  }
+
+  /** Calls `watcher(kind, record, previous)` after each change from now on. Either record may be undefined. */
+  watch(watcher) {
+    this.watchers.push(watcher);
+  }
+
+  get(kind, id) {
+    return this.tables[kind].get(id);
+  }
+
+  all(kind) {
+    return Array.from(this.tables[kind].values());
+  }
+
+  /** The records whose field has this value. A field's index is built on first use and kept current. */
+  where(kind, field, value) {
+    let index = this.indexes[kind].get(field);
+    if (!index) {
+      index = new Map();
+      this.tables[kind].forEach((record) => addToIndex(index, keyOf(kind, record, field), record));
+      this.indexes[kind].set(field, index);
+    }
+    const group = index.get(value);
+    return group ? Array.from(group.values()) : [];
+  }
+
+  /** Stores a record, or with `undefined` removes it. Returns the one it replaced. */
+  set(kind, id, record) {
+    const table = this.tables[kind];
+    const previous = table.get(id);
+    if (record) table.set(id, record);
+    else table.delete(id);
+    if (kind === 'locations') this.liveLocations += isLive(record) - isLive(previous);
+    // A cache is loaded before anything follows the records, and these loops would double that work.
+    if (this.indexes[kind].size || this.watchers.length) this.tellFollowers(kind, id, record, previous);
+    return previous;
+  }
+
+  tellFollowers(kind, id, record, previous) {
+    this.indexes[kind].forEach((index, field) => {
+      if (previous) index.get(keyOf(kind, previous, field))?.delete(id);
+      if (record) addToIndex(index, keyOf(kind, record, field), record);
+    });
+    for (const watcher of this.watchers) watcher(kind, record, previous);
+  }
+
+  apply(changes) {
+    for (const { kind, record } of changes) {
+      const previous = this.set(kind, record.id, record);
+      if (!this.originals[kind].has(record.id)) this.originals[kind].set(record.id, previous);
+    }
+  }
+
+  rollBack() {
+    for (const kind of KINDS) {
+      this.originals[kind].forEach((record, id) => this.set(kind, id, record));
+      this.originals[kind].clear();
+    }
+  }
+}

@@ -1,0 +1,9 @@
+// Every kind of record, a line each. engine/kind.js says what a declaration holds.
+export * from './history/index.js';
+export * from './locations/index.js';
+export * from './members/index.js';
+export * from './notes/index.js';
+export * from './regions/index.js';
+export * from './routes/index.js';
+export * from './tasks/index.js';
+export * from './visits/index.js';

@@ -1,0 +1,18 @@
+import { ALL_MEMBERS } from '../../access/audiences.js';
+import { Kind, NEVER } from '../../engine/kind.js';
+import { REGION_FIELDS } from './fields.js';
+import { regionOperations } from './operations.js';
+
+export * from './fields.js';
+export { nextRegionColour, REGION_COLOURS } from './operations.js';
+
+export const regions = new Kind({
+  name: 'regions',
+  noun: 'region',
+  fields: REGION_FIELDS,
+  visibility: ALL_MEMBERS,
+  ageing: NEVER,
+  isFew: true,
+  operations: regionOperations,
+  reads: { list: true },
+});

@@ -1,0 +1,19 @@
+import { thoseWho } from '../../access/audiences.js';
+import { Kind } from '../../engine/kind.js';
+import { TASK_FIELDS } from './fields.js';
+import { taskOperations } from './operations.js';
+
+export * from './fields.js';
+export * from './reminders.js';
+export * from './status.js';
+
+export const tasks = new Kind({
+  name: 'tasks',
+  noun: 'task',
+  fields: TASK_FIELDS,
+  visibility: thoseWho('task.see'),
+  ageing: { from: 'completedAt' },
+  lookups: ['locationId', 'assigneeId'],
+  operations: taskOperations,
+  reads: { list: true, one: true },
+});

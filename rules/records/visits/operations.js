@@ -1,0 +1,32 @@
+import { distanceM } from '../../geo/distance.js';
+import { invalidField } from '../../errors.js';
+import { requireEvidenceFor } from '../tasks/overtaken.js';
+import { visitSchema } from './fields.js';
+
+// A visit is field evidence, so it is kept even if its site or task has since been deleted.
+const logVisit = (visit, decision) => {
+  const { locationId, taskId, lat = null, lng = null } = visit;
+  if ((lat === null) !== (lng === null)) throw invalidField('lat', 'Give both latitude and longitude, or neither.');
+  const location = decision.findEver('locations', locationId);
+  if (taskId) {
+    const task = decision.findEver('tasks', taskId);
+    requireEvidenceFor(task, decision);
+    const wasHere = (entry) => entry.action === 'moved' && entry.from === locationId;
+    if (task.locationId !== locationId && !decision.records.where('history', 'taskId', taskId).some(wasHere)) {
+      throw invalidField('taskId', 'That task belongs to another site.');
+    }
+  }
+  const verified = lat !== null;
+  return decision.create('visits', {
+    ...visit,
+    userId: decision.actor.userId,
+    at: decision.at,
+    receivedAt: decision.now,
+    distanceM: verified ? distanceM({ lat, lng }, location) : null,
+    verified,
+  });
+};
+
+export const visitOperations = {
+  'visit.create': { needs: 'visit.log', schema: visitSchema, run: logVisit },
+};

@@ -1,0 +1,11 @@
+import AuditScreen from './AuditScreen';
+import MemberScreen from './MemberScreen';
+import TeamScreen from './TeamScreen';
+import WorkspaceScreen from './WorkspaceScreen';
+
+export default {
+  Audit: { component: AuditScreen, path: 'audit', needs: 'team.manage' },
+  Member: { component: MemberScreen, path: 'team/:id', needs: 'team.manage' },
+  Team: { component: TeamScreen, path: 'team', needs: 'team.manage' },
+  Workspace: { component: WorkspaceScreen, path: 'workspace', needs: 'workspace.manage' },
+};

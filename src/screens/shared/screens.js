@@ -1,0 +1,5 @@
+import NeedsAttentionScreen from './NeedsAttentionScreen';
+
+export default {
+  NeedsAttention: { component: NeedsAttentionScreen, path: 'needs-attention' },
+};

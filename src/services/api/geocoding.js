@@ -1,0 +1,3 @@
+import { bodyOf, http } from './http';
+
+export const lookUpAddress = async (q) => (await bodyOf(http.get('/geocode', { params: { q } }))).results;

@@ -1,0 +1,7 @@
+import { bodyOf, http } from './http';
+
+export const fetchInvites = async () => (await bodyOf(http.get('/invites'))).items;
+
+export const createInvite = (invite) => bodyOf(http.post('/invites', invite));
+
+export const revokeInvite = (code) => http.delete(`/invites/${code}`);

@@ -1,0 +1,87 @@
+import { distanceM, MINUTE_MS } from '@field-service/rules';
+import { usePosition } from '../../stores/position.store';
+import { useSession } from '../../stores/session.store';
+import { clearAlerts } from '../alerts';
+import { queueAlertWork } from '../alerts/memory';
+import { loadCredentials } from '../platform/credentials';
+import { inBackground, onForeground } from '../platform/foreground';
+import { sendPosition } from '../api/positions';
+import { findMeQuietly, pointOf, RECENT_FIX_MS } from './position';
+import { isSharing, readUnsentStops, sendUnsentStop } from './sharing';
+import { storage } from '../platform/storage';
+import { sharingTask } from '../platform/tracker';
+
+const MOVED_M = 100;
+const CHECK_MS = 5000;
+
+let last = null;
+
+const isOld = () => !last || Date.now() - last.at >= MINUTE_MS;
+const isDue = (point) => Boolean(point) && (isOld() || distanceM(last.point, point) >= MOVED_M);
+
+// A report that fails is dropped, never queued: an old position would mislead.
+const report = (point, account) => {
+  last = { point, at: Date.now() };
+  return sendPosition(point, account);
+};
+
+// The system can wake the app for a fix with no screen, and so no session, loaded.
+const currentAccount = async () => {
+  if (useSession.getState().restored) return useSession.getState();
+  const [serverUrl] = await storage.read(['server']);
+  return { serverUrl, ...(await loadCredentials(serverUrl)) };
+};
+
+const reportFromBackground = async (fix) => {
+  const point = pointOf(fix);
+  if (!isDue(point) || Date.now() - fix.timestamp > RECENT_FIX_MS) return;
+  const [account] = await Promise.all([currentAccount(), readUnsentStops()]);
+  const refusal = isSharing(account) ? await report(point, account).catch((error) => error) : { code: 'sharing_off' };
+  if (refusal.code === 'sharing_off') await queueAlertWork(() => sharingTask.set(false));
+  if (['unauthenticated', 'no_workspace'].includes(refusal.code)) await queueAlertWork(clearAlerts);
+};
+
+/** Must run as the entry file loads: the system drops a task that is undefined when its event arrives. */
+export const defineSharingTask = () => sharingTask.onFix(reportFromBackground);
+
+const followInBackground = () =>
+  queueAlertWork(() => {
+    const [session, { access, unsentStops }] = [useSession.getState(), usePosition.getState()];
+    const on = isSharing(session) && access === 'always';
+    if (session.restored && access && unsentStops && !(on && inBackground())) return sharingTask.set(on);
+  });
+
+/** Reports the position every minute or 100 m while the signed-in member has sharing on. Returns its stop. */
+export const startLivePosition = () => {
+  let looking = null;
+  const offer = (point) => {
+    const session = useSession.getState();
+    if (isSharing(session) && isDue(point)) report(point, session).catch(() => {});
+  };
+  // Someone who stands still gets no fixes from the watch. The one found here arrives through the store.
+  const look = () => {
+    sendUnsentStop();
+    if (!isSharing(useSession.getState()) || !isOld() || inBackground()) return;
+    looking ??= findMeQuietly().finally(() => (looking = null));
+  };
+  const resume = () => {
+    if (!isSharing(useSession.getState())) last = null;
+    look();
+    followInBackground();
+  };
+  const timer = setInterval(look, CHECK_MS);
+  queueAlertWork(readUnsentStops);
+  const stops = [
+    useSession.subscribe((now, before) => {
+      if (isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
+    }),
+    usePosition.subscribe((now, before) => {
+      if (now.point !== before.point) offer(now.point);
+      if (now.access !== before.access) followInBackground();
+      if (now.unsentStops !== before.unsentStops) resume();
+    }),
+    onForeground(resume),
+    () => clearInterval(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,137 @@
+import { byUrgency, isOpen } from '@field-service/rules';
+import { mercatorY } from '../map/map-bounds';
+import { inNameOrder } from './site-order';
+import { NONE } from '../filters';
+import { changeTree, EMPTY_TREE } from './site-tree';
+
+/** A location with its open `tasks`, as the map and the list show it. To `groupOf` it is a group of one. */
+const siteOf = ({ number, location, tasks }, now) => {
+  let urgent = tasks[0];
+  for (let index = 1; index < tasks.length; index += 1) {
+    // Most tasks are plainly due later, which is quicker to see than their full order.
+    if (!(tasks[index].dueAt > urgent.dueAt) && byUrgency(tasks[index], urgent) < 0) urgent = tasks[index];
+  }
+  const status = urgent?.status ?? 'completed';
+  const dueAt = urgent?.dueAt ?? null;
+  const { id, name, type, lat, lng } = location;
+  const x = lng === 180 ? -180 : lng;
+  const y = mercatorY(lat);
+  // prettier-ignore
+  return {
+    number, id, name, type, lat, lng, location, tasks, status, dueAt,
+    regionId: location.regionId ?? NONE,
+    // Filled in by the first search or filter that needs them.
+    searchText: null, assignees: null,
+    parts: null, count: 1, x, y, west: x, east: x, bottom: y, top: y,
+    pending: status === 'pending' ? 1 : 0,
+    active: status === 'active' ? 1 : 0,
+    overdue: dueAt !== null && dueAt < now ? 1 : 0,
+  };
+};
+
+/**
+ * Every live site with its status, kept in step with `records`. `read(now)` redoes only the sites that changed or fell
+ * overdue, and returns a snapshot, which is the same object for as long as nothing changed.
+ * `byName()` lists slots, each holding its current `site`, and that list changes only when a location does.
+ * Each slot has a `number`, its place in `byNumber`, in `taskCounts` and in the `passed` marks of `passing(test)`.
+ */
+export const createSiteIndex = (records) => {
+  const slots = new Map();
+  const typeCounts = new Map();
+  let stale = [];
+  let checkedAt = '';
+  let order = null;
+  const [byNumber, taskCounts] = [[], []];
+  let sweep = null;
+
+  // In the order in which the sites were made, which is their order in memory and several times quicker than any other.
+  const passing = (test) => {
+    if (sweep?.test === test) return sweep;
+    const passed = new Uint8Array(byNumber.length);
+    let count = 0;
+    for (let number = 0, { length } = byNumber; number < length; number += 1) {
+      const site = byNumber[number];
+      if (site && (!test || test(site))) count += passed[number] = 1;
+    }
+    return (sweep = { test, passed, count });
+  };
+
+  let snapshot = {
+    tree: EMPTY_TREE,
+    types: [],
+    siteAt: (id) => slots.get(id)?.site,
+    byNumber,
+    taskCounts,
+    passing,
+    byName: () => (order ??= inNameOrder([...slots.values()])),
+  };
+
+  const addSlot = (id) => {
+    const slot = { number: slots.size, location: null, tasks: [], site: null, nameKey: null, isStale: true };
+    slots.set(id, slot);
+    stale.push(slot);
+    return slot;
+  };
+  /** A location's slot, ready to be changed. Its tasks are copied, so that the site made from them stays as it is. */
+  const open = (id) => {
+    const slot = slots.get(id) ?? addSlot(id);
+    if (!slot.isStale) stale.push(Object.assign(slot, { isStale: true, tasks: slot.tasks.slice() }));
+    return slot;
+  };
+
+  records.all('locations').forEach((location) => (addSlot(location.id).location = location));
+  records.all('tasks').forEach((task) => {
+    if (isOpen(task)) (slots.get(task.locationId) ?? addSlot(task.locationId)).tasks.push(task);
+  });
+  records.watch((kind, record, previous) => {
+    if (kind === 'locations' && (record || previous)) open((record ?? previous).id).location = record;
+    if (kind !== 'tasks') return;
+    if (previous && isOpen(previous)) {
+      const { tasks } = open(previous.locationId);
+      tasks.splice(tasks.indexOf(previous), 1);
+    }
+    if (record && isOpen(record)) open(record.locationId).tasks.push(record);
+  });
+
+  const countType = ({ type }, step) => typeCounts.set(type, (typeCounts.get(type) ?? 0) + step);
+
+  const refresh = () => {
+    const [gone, added, edited] = [[], [], []];
+    stale.forEach((slot) => {
+      const { location, site: before } = slot;
+      const site = location && !location.deleted ? siteOf(slot, checkedAt) : null;
+      slot.site = byNumber[slot.number] = site;
+      taskCounts[slot.number] = slot.tasks.length;
+      slot.isStale = false;
+      if (before) gone.push(before);
+      if (site) added.push(site);
+      if (before?.location === site?.location) return;
+      edited.push(slot);
+      if (before) countType(before, -1);
+      if (site) countType(site, 1);
+    });
+    stale = [];
+    sweep = null;
+    if (order && edited.length) order = inNameOrder(edited, order);
+    const types = edited.length ? [...typeCounts.keys()].filter((one) => one && typeCounts.get(one)) : snapshot.types;
+    snapshot = { ...snapshot, tree: changeTree(snapshot.tree, gone, added), types };
+  };
+
+  const read = (now) => {
+    if (now > checkedAt) {
+      if (checkedAt) slots.forEach(({ site }) => site?.dueAt && !site.overdue && site.dueAt < now && open(site.id));
+      checkedAt = now;
+    }
+    if (stale.length) refresh();
+    return snapshot;
+  };
+  return { read };
+};
+
+const indexes = new WeakMap();
+
+/** The one index of a record set, built on first use. */
+export const siteIndexOf = (records) => {
+  if (!indexes.has(records)) indexes.set(records, createSiteIndex(records));
+  return indexes.get(records);
+};

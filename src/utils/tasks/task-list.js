@@ -1,0 +1,106 @@
+import { DAY_MS, fold, isOpen, isOverdue } from '@field-service/rules';
+import { NONE, wordsOf } from '../filters';
+import { COMPLETED, UNDATED } from './task-index';
+
+export const NO_FILTERS = { assigneeId: null, status: null, regionId: null, due: null, search: '' };
+
+export const DUE_LABELS = { overdue: 'Overdue', today: 'Today', week: 'This week', later: 'Later', none: 'No date' };
+const GROUP_LABELS = { ...DUE_LABELS, done: 'Done' };
+
+/** The list lays out every row that it is given, so it gets more only as it is scrolled. */
+export const ROWS_PER_PAGE = 200;
+
+// The hot loop of every filter and keystroke. Without a JIT, each call or iterator in it costs milliseconds.
+const tasksBetween = ({ tasks, titles, sites }, from, to, { assigneeId, status, regionId, search }) => {
+  const words = wordsOf(search);
+  if (!assigneeId && !status && !regionId && !words.length) return tasks.slice(from, to);
+  const assignee = assigneeId === NONE ? null : assigneeId;
+  const found = [];
+  for (let at = from; at < to; at += 1) {
+    if (assigneeId && tasks[at].assigneeId !== assignee) continue;
+    if (status && tasks[at].status !== status) continue;
+    if (regionId && sites[at].regionId !== regionId) continue;
+    let left = words.length;
+    while (left && (sites[at].text.includes(words[left - 1]) || titles[at].includes(words[left - 1]))) left -= 1;
+    if (!left) found.push(tasks[at]);
+  }
+  return found;
+};
+
+/**
+ * The tasks that pass every filter, under each of the list's groups: by due date, but the latest completion first.
+ * Each word of the search must be in the title, or the site's name or code. `ends` is from `dueEnds`.
+ */
+export const groupTasks = (index, filters, ends) => {
+  const { due } = filters;
+  const rankAfter = { ...ends, later: UNDATED, none: COMPLETED };
+  if (filters.regionId || filters.search) index.prepare();
+  const groups = {};
+  let from = 0;
+  for (const group of Object.keys(GROUP_LABELS)) {
+    const to = group === 'done' ? index.tasks.length : index.countBefore(rankAfter[group]);
+    const isWanted = !due || group === due || (due === 'week' && group === 'today');
+    groups[group] = isWanted ? tasksBetween(index, from, to, filters) : [];
+    from = to;
+  }
+  groups.done.reverse();
+  return groups;
+};
+
+const openGroupsOf = (groups) => Object.keys(DUE_LABELS).map((group) => groups[group]);
+
+export const openTasksIn = (groups) => [].concat(...openGroupsOf(groups));
+
+export const countOpen = (groups) => openGroupsOf(groups).reduce((total, { length }) => total + length, 0);
+
+/** The list's first `limit` rows: each group that has tasks, after its heading. */
+export const rowsOf = (groups, limit) =>
+  Object.entries(groups)
+    .filter(([, tasks]) => tasks.length)
+    .flatMap(([id, tasks]) => [{ id, heading: GROUP_LABELS[id], count: tasks.length }, ...tasks.slice(0, limit)])
+    .slice(0, limit);
+
+export const countOverdue = (records, userId, now) =>
+  records.where('tasks', 'assigneeId', userId).filter((task) => isOverdue(task, now)).length;
+
+/** Whether someone else gave this person the task in the last day, and it has not been started since. */
+export const isNewFor = (userId, task, now) =>
+  task.assigneeId === userId &&
+  task.assignedBy !== userId &&
+  task.status === 'pending' &&
+  !(task.startedAt > task.assignedAt) &&
+  Date.parse(now) - Date.parse(task.assignedAt) < DAY_MS;
+
+export const NO_WORK = { pending: 0, active: 0, overdue: 0, today: 0 };
+
+/** Counts of open tasks for each assignee, and for `NONE`. */
+export const workloadOf = (tasks, ends) => {
+  const loads = new Map();
+  tasks.forEach((task) => {
+    if (!isOpen(task)) return;
+    const key = task.assigneeId ?? NONE;
+    const load = loads.get(key) ?? loads.set(key, { ...NO_WORK }).get(key);
+    load[task.status] += 1;
+    if (task.dueAt !== null && task.dueAt < ends.today) load[task.dueAt < ends.overdue ? 'overdue' : 'today'] += 1;
+  });
+  return loads;
+};
+
+/** Each title in use, latest first, as `{text, latest, openAt}`: folded, its latest task, and where it is open. */
+export const titlesOf = (tasks) => {
+  const titles = new Map();
+  tasks.forEach((task) => {
+    if (task.deleted) return;
+    if (!titles.has(task.title)) titles.set(task.title, { text: fold(task.title), latest: task, openAt: [] });
+    const used = titles.get(task.title);
+    if (task.createdAt > used.latest.createdAt) used.latest = task;
+    if (isOpen(task)) used.openAt.push(task.locationId);
+  });
+  return [...titles.values()].sort((a, b) => (a.latest.createdAt < b.latest.createdAt ? 1 : -1));
+};
+
+/** The sites that already have an open task with this title, whatever its letter case and accents. */
+export const sitesWithOpenTask = (titles, title) => {
+  const wanted = fold(title.trim());
+  return new Set(titles.filter(({ text }) => text === wanted).flatMap(({ openAt }) => openAt));
+};
