@@ -42,6 +42,7 @@ const CATALOGUE = {
   bulk_too_large: [413, `Choose at most ${formatCount(LIMITS.bulkTasks)} at a time.`],
   workspace_full: [413, `A workspace holds at most ${formatCount(LIMITS.locations)} sites.`],
   rate_limited: [429, ({ minutes }) => `Too many tries. Try again in ${counted(minutes, 'minute')}.`],
+  busy: [429, ({ seconds }) => `The server is busy with earlier requests. Try again in ${counted(seconds, 'second')}.`],
 
   server_error: [500, 'The server could not do that. Try again.'],
   restoring: [503, 'The server is restoring a backup. Try again in a moment.'],

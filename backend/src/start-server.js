@@ -7,7 +7,7 @@ import { startPrivateDatabase } from './database/private-database.js';
 import { createServerFor } from './http-server.js';
 import { openGazetteer } from './services/geocoding/gazetteer.js';
 import { watchAvailability } from './database/availability.js';
-import { startReminders } from './services/jobs/reminders.js';
+import { startJobs } from './services/jobs/jobs.js';
 import { listenToOtherProcesses } from './services/feed/announcements.js';
 
 const explainListening = ({ code }, { host, port }) => {
@@ -28,7 +28,7 @@ export const startServer = async (settings, wrap = (app) => app) => {
     started.push(() => mongoose.disconnect());
     const shared = await openDatabase(settings.mongoUri ?? database.uri, settings.dbName);
     started.push(watchAvailability(), listenToOtherProcesses());
-    started.push(startReminders());
+    started.push(startJobs());
     const app = createApp({ ...settings, ...shared });
     const server = createServerFor(app, wrap(app)).listen(settings.port, settings.host);
     await once(server, 'listening').catch((error) => {

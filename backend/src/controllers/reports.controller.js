@@ -25,9 +25,9 @@ export const showVisitHistory = async (req, res) => {
   res.json({ items: visits });
 };
 
-export const exportAs = (format) => async (req, res) => {
+export const exportAs = (format) => async (req, res, signal) => {
   const selection = await selectionOf(req);
-  const { bytes, rowCount, truncated } = await buildExport(selection, format);
+  const { bytes, rowCount, truncated } = await buildExport(selection, format, signal);
   await audit(req.member, 'report.export');
   res
     .attachment(`report-${selection.filter.from}-to-${selection.filter.to}.${format}`)

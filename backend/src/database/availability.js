@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
+import { repeat } from '../repeat.js';
 import { endAbandonedTransactions } from './abandoned-transactions.js';
 import { finishRestore, pendingRestore, RESTORE_CHECK_MS } from './staged-restore.js';
 
@@ -19,25 +19,17 @@ export const interruption = () => (state.isRestoring && 'restoring') || (state.i
 /** Whether the driver has no primary at this instant, or the server is stopping, which explains any failure of a query. */
 export const lacksPrimary = () => !state.hasPrimary;
 
-/** Runs `check` again and again until `signal` aborts. Logs its first failure that no outage explains. */
-const repeat = async (check, pauseMs, signal) => {
-  let hasLogged = false;
-  while (!signal.aborted) {
-    await check().catch((error) => {
-      if (hasLogged || signal.aborted || lacksPrimary()) return;
-      hasLogged = true;
-      console.error(error.stack);
-    });
-    await sleep(pauseMs, null, { signal }).catch(() => {});
-  }
-};
-
 const followRestores = async () => {
   state.isRestoring = Boolean(await pendingRestore());
   if (!state.isRestoring) return;
   await finishRestore();
   state.isRestoring = false;
 };
+
+const CHECKS = [
+  { name: 'Looking for a restore', everyMs: RESTORE_CHECK_MS, run: followRestores },
+  { name: 'Ending abandoned transactions', everyMs: TRANSACTION_CHECK_MS, run: endAbandonedTransactions },
+];
 
 /** Follows the database's outages and restores. Returns a function that stops. */
 export const watchAvailability = () => {
@@ -58,11 +50,9 @@ export const watchAvailability = () => {
     }, GRACE_MS);
   };
   client.on('topologyDescriptionChanged', onTopology);
-  const stopping = new AbortController();
-  repeat(followRestores, RESTORE_CHECK_MS, stopping.signal);
-  repeat(endAbandonedTransactions, TRANSACTION_CHECK_MS, stopping.signal);
+  const stops = CHECKS.map((check) => repeat({ ...check, isExpected: lacksPrimary }));
   return () => {
-    stopping.abort();
+    stops.forEach((stop) => stop());
     state.hasPrimary = false;
     client.off('topologyDescriptionChanged', onTopology);
     clearTimeout(grace);

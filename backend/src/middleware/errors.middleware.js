@@ -14,12 +14,18 @@ const asRefusal = (error) => {
   return new Refusal('server_error');
 };
 
-const refuse = (res, refusal) => res.status(refusal.status).json({ error: refusal, ...refusal.extra });
+const refuse = (res, refusal) => {
+  const { status, values, extra } = refusal;
+  if (status === 429) res.set('Retry-After', values.seconds ?? 60 * values.minutes);
+  res.status(status).json({ error: refusal, ...extra });
+};
 
 /** Turns a failure into `{error}`, with anything in the refusal's `extra` beside it. */
 export const answerFailure = (error, req, res, next) => {
   // The handler of a request that an outage has answered fails when it, too, tries to answer.
   if (res.locals.isAbandoned) return;
+  // Work that stopped because its caller left has nobody to answer.
+  if (res.closed && error.name === 'AbortError') return;
   if (res.headersSent) return next(error);
   refuse(res, asRefusal(error));
 };

@@ -37,9 +37,9 @@ const contentsOf = async (selection, format) => {
 /** Has a worker start and load a format's library, which takes about as long as writing a file. */
 export const prepareExport = (format) => workers.run(format, { name: 'loadWriter' });
 
-/** A report as an `xlsx` or `pdf` file. */
-export const buildExport = async (selection, format) => {
+/** A report as an `xlsx` or `pdf` file. An aborted `signal` ends the worker that is writing it. */
+export const buildExport = async (selection, format, signal) => {
   const [contents] = await Promise.all([contentsOf(selection, format), prepareExport(format)]);
-  const bytes = await workers.run({ format, ...contents });
+  const bytes = await workers.run({ format, ...contents }, { signal });
   return { bytes, rowCount: contents.visits.length + contents.tasks.length, truncated: Boolean(contents.notice) };
 };
