@@ -7,6 +7,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import Toasts from './src/components/Toasts';
+import TouchGuard from './src/components/TouchGuard';
+import { useToastQueue } from './src/hooks/useToastQueue';
 import RootNavigator from './src/navigation/RootNavigator';
 import { startAlerts } from './src/services/alerts';
 import { reportCrash } from './src/services/platform/crash-reports';
@@ -16,6 +18,8 @@ import { queryClient } from './src/services/api/query-client';
 import { resumeSession } from './src/services/session/session';
 import { colours } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
+
+const WithToasts = ({ children }) => <Toasts queue={useToastQueue()}>{children}</Toasts>;
 
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
@@ -28,8 +32,11 @@ const App = () => {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          <ErrorBoundary onError={reportCrash}>{(fontsLoaded || fontError) && <RootNavigator />}</ErrorBoundary>
-          <Toasts />
+          <TouchGuard>
+            <WithToasts>
+              <ErrorBoundary onError={reportCrash}>{(fontsLoaded || fontError) && <RootNavigator />}</ErrorBoundary>
+            </WithToasts>
+          </TouchGuard>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

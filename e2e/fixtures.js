@@ -24,6 +24,17 @@ const startServer = async (settings) => {
   return { url, dataDir, run, restart, stop };
 };
 
+// A test clicks faster than a hand can, and the app would take two clicks on one spot for a double tap. So each press
+// is dated a second after the last.
+const paceClicks = () => {
+  let presses = 0;
+  const postdate = (event) => {
+    if (event.type === 'mousedown' && event.detail < 2) presses += 1;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + presses * 1000 });
+  };
+  for (const name of ['mousedown', 'click', 'dblclick']) globalThis.addEventListener(name, postdate, true);
+};
+
 /** A page, with its controls found by their accessibility labels. */
 const userOf = (page) => {
   const control = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
@@ -73,12 +84,16 @@ exports.test = base.test.extend({
     await provide({ ...admin, invite: (role, name) => newMember(admin, role, name) });
   },
 
-  /** `open(person?, {context, ...options})` opens the app in a new browser, or as a tab of `context`, and signs in. */
+  /**
+   * `open(person?, {context, ...options})` opens the app in a new browser, or as a tab of `context`, and signs in. With
+   * `isHurried`, clicks keep their real times, so that two quick ones are a double tap.
+   */
   open: async ({ browser, server }, provide) => {
     const contexts = [];
-    await provide(async (person, { context, ...options } = {}) => {
+    await provide(async (person, { context, isHurried, ...options } = {}) => {
       contexts.push(context ?? (await browser.newContext(options)));
       const user = userOf(await contexts.at(-1).newPage());
+      if (!isHurried) await user.page.addInitScript(paceClicks);
       await user.page.goto(server.url);
       if (person) await user.signIn(person);
       return user;

@@ -6,6 +6,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** What a date input holds while its text is half typed or is no date. No schema accepts it. */
+export const INVALID_DATE = 'invalid';
+
 export const toInstant = (time) => new Date(time).toISOString();
 
 export const nowInstant = () => toInstant(Date.now());

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { formatCount } from '../text.js';
-import { toInstant } from '../time.js';
+import { INVALID_DATE, toInstant } from '../time.js';
 
 // Text that was cut through an emoji has no UTF-8 form, so the database would hold something else than was checked.
 const wellFormed = (value) =>
@@ -42,7 +42,13 @@ export const idField = (label) => {
 
 export const instantField = (label) =>
   z.iso
-    .datetime({ offset: true, error: `${label} must be an ISO 8601 date and time with a zone.` })
+    .datetime({
+      offset: true,
+      error: ({ input }) =>
+        input === INVALID_DATE
+          ? 'Correct this before saving.'
+          : `${label} must be an ISO 8601 date and time with a zone.`,
+    })
     .transform(toInstant)
     .refine((instant) => /^\d{4}-/.test(instant), `${label} is out of range.`);
 

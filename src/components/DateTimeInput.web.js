@@ -1,54 +1,34 @@
+import { INVALID_DATE } from '@field-service/rules';
 import { useState } from 'react';
-import { colours, radii, sizes, space, type } from '../theme';
+import { space } from '../theme';
 import { fromWallTime, toWallTime } from '../utils/tasks/due';
+import DateBox from './DateBox.web';
 
-// While it is being typed in, a field keeps its own text: a half-typed date or time has no instant.
-const Input = ({ value, onChange, ...props }) => {
-  const [typed, setTyped] = useState(null);
-  const change = ({ target }) => {
-    setTyped(target.value);
-    onChange(target.value);
-  };
-  return <input {...props} value={typed ?? value} onChange={change} onBlur={() => setTyped(null)} style={style} />;
-};
+const isWhole = (part) => Boolean(part) && part !== INVALID_DATE;
 
-// A combined field reports nothing until both parts are filled in, so a date alone would be lost unseen.
+/**
+ * Reports an instant, null when the date is emptied, or INVALID_DATE. It is two inputs, because a combined one reports
+ * nothing until both parts are filled in, and a date alone would be lost unseen.
+ */
 const DateTimeInput = ({ label, value, suggestion, zone, onChange }) => {
+  const partsOf = (instant) => toWallTime(instant, zone).split('T');
+  const [typed, setTyped] = useState([INVALID_DATE, '']);
+  const [day, time] = value === INVALID_DATE ? typed : value ? partsOf(value) : ['', ''];
+
+  const change = (...parts) => {
+    setTyped(parts);
+    if (!parts[0]) return onChange(null);
+    onChange(parts.every(isWhole) ? fromWallTime(parts.join('T'), zone) : INVALID_DATE);
+  };
   // Retyping the date empties it for a moment, which must not forget the time.
-  const [last, setLast] = useState(value);
-  if (value && value !== last) setLast(value);
-  const [day, time] = toWallTime(value ?? last ?? suggestion, zone).split('T');
+  const changeDay = (newDay) => change(newDay, time || typed[1] || partsOf(suggestion)[1]);
+  const changeTime = (newTime) => change(day || INVALID_DATE, newTime || INVALID_DATE);
   return (
-    <div style={{ display: 'flex', flexWrap: 'wrap', gap: space.tight }}>
-      <Input
-        type="date"
-        aria-label={`${label} date`}
-        max="9999-12-31"
-        value={value ? day : ''}
-        onChange={(typed) => onChange(typed ? fromWallTime(`${typed}T${time}`, zone) : null)}
-      />
-      <Input
-        type="time"
-        aria-label={`${label} time`}
-        value={value ? time : ''}
-        onChange={(typed) => typed && onChange(fromWallTime(`${day}T${typed}`, zone))}
-      />
+    <div style={{ display: 'grid', gridTemplateColumns: '3fr 2fr', gap: space.tight }}>
+      <DateBox kind="date" label={`${label} date`} value={day} onChange={changeDay} />
+      <DateBox kind="time" label={`${label} time`} value={time} onChange={changeTime} />
     </div>
   );
 };
 
-const style = {
-  ...type.body,
-  outlineColor: colours.active,
-  boxSizing: 'border-box',
-  flexGrow: 1,
-  minHeight: sizes.control,
-  padding: '0 8px',
-  border: `1px solid ${colours.inputEdge}`,
-  borderRadius: radii.field,
-  backgroundColor: colours.edge,
-  colorScheme: 'dark',
-};
-
 export default DateTimeInput;
-export { style as inputStyle };

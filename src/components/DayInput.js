@@ -1,23 +1,29 @@
+import { dayOf, nowInstant } from '@field-service/rules';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 import { colours } from '../theme';
 import Button from './Button';
 
-/** Picks a calendar day, written YYYY-MM-DD. A day has no zone, so the picker is held in UTC. */
-const DayInput = ({ label, value, onChange }) => {
+/**
+ * Picks a calendar day, written YYYY-MM-DD. With no `value` it opens at `suggestion`. A day has no zone, so the picker
+ * is held in UTC.
+ */
+const DayInput = ({ label, value, suggestion = dayOf(nowInstant(), 'local'), onChange }) => {
   const picker = {
     mode: 'date',
     timeZoneName: 'UTC',
-    value: new Date(`${value}T12:00:00Z`),
+    value: new Date(`${value || suggestion}T12:00:00Z`),
     onValueChange: (_, date) => onChange(date.toISOString().slice(0, 10)),
   };
-  if (Platform.OS === 'android') {
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid || !value) {
+    const title = value || 'Choose a date';
     return (
       <Button
-        title={value}
-        label={`${label}: ${value}`}
+        title={title}
+        label={`${label}: ${title}`}
         look="secondary"
-        onPress={() => DateTimePickerAndroid.open(picker)}
+        onPress={() => (isAndroid ? DateTimePickerAndroid.open(picker) : onChange(suggestion))}
       />
     );
   }

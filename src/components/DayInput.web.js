@@ -1,15 +1,8 @@
-import { inputStyle } from './DateTimeInput.web';
+import DateBox from './DateBox.web';
 
-// The value is empty while a part of the date is missing.
+/** Reports a day, '' when emptied, or INVALID_DATE. */
 const DayInput = ({ label, value, onChange }) => (
-  <input
-    type="date"
-    aria-label={label}
-    max="9999-12-31"
-    value={value}
-    onChange={({ target }) => onChange(target.value)}
-    style={{ ...inputStyle, width: '100%' }}
-  />
+  <DateBox kind="date" label={label} value={value ?? ''} onChange={onChange} />
 );
 
 export default DayInput;

@@ -2,10 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import Confirm from './Confirm';
 
-/** While `unsaved`, asks before the screen is left. `isSaved()` lets a save leave without waiting for a redraw. */
+/**
+ * While `unsaved`, asks before the screen is left, and calls `onDiscard` if the user agrees. `isSaved()` lets a save
+ * leave without waiting for a redraw.
+ */
 const DiscardGuard = ({
   unsaved,
   isSaved,
+  onDiscard,
   title = 'Discard your changes?',
   message = 'What you entered has not been saved.',
 }) => {
@@ -14,6 +18,7 @@ const DiscardGuard = ({
   usePreventRemove(unsaved, ({ data }) => (isSaved?.() ? navigation.dispatch(data.action) : setLeaving(data.action)));
   const discard = () => {
     setLeaving(null);
+    onDiscard?.();
     navigation.dispatch(leaving);
   };
   return (

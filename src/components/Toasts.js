@@ -1,35 +1,68 @@
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colours, sizes, space } from '../theme';
-import Card from './Card';
-import Text from './Text';
-import Touch from './Touch';
+import { sizes, space } from '../theme';
+import ToastCard from './ToastCard';
 
-const toastOf =
-  (stripe) =>
-  ({ text1, isVisible, onPress, hide }) =>
-    isVisible && (
-      <View role="alert" style={styles.toast}>
-        <Touch
-          label={text1}
-          onPress={() => {
-            hide();
-            onPress();
-          }}
-        >
-          <Card stripe={stripe} style={styles.card}>
-            <Text>{text1}</Text>
-          </Card>
-        </Touch>
-      </View>
-    );
+const MOST_NEWS = 2;
+const MOST_ANSWERS = 2;
 
-const LOOKS = { info: toastOf(colours.cream), error: toastOf(colours.danger) };
+const Queue = createContext(null);
 
-// Toasts sit below the header, so that they never cover its buttons. A tap puts one away.
-const Toasts = () => <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + sizes.header + space.gap} />;
+// News has places of its own, so that the answer to a tap never waits behind it.
+const Stack = ({ wanted, style }) => {
+  const { toasts, isPaused, dismiss } = useContext(Queue);
+  const mine = toasts.filter(wanted);
+  const answers = mine.filter(({ onPress }) => !onPress).slice(0, MOST_ANSWERS);
+  const news = mine.filter(({ onPress }) => onPress).slice(0, MOST_NEWS);
+  const shown = mine.filter((toast) => answers.includes(toast) || news.includes(toast));
+  return shown.length ? (
+    <View style={[styles.stack, style]}>
+      {shown.map((toast) => (
+        <ToastCard key={toast.id} toast={toast} isPaused={isPaused} onDismiss={dismiss} />
+      ))}
+    </View>
+  ) : null;
+};
 
-const styles = StyleSheet.create({ toast: { width: '92%', maxWidth: 480 }, card: { borderColor: colours.cream } });
+const OverScreen = () => {
+  const { dialogs } = useContext(Queue);
+  return <Stack wanted={({ isWarning }) => !(dialogs && isWarning)} style={styles.overScreen} />;
+};
+
+const LOOKS = { stack: () => <OverScreen /> };
+
+/** Shows the `queue` of `useToastQueue` over its children, below the header so that it never covers its buttons. */
+const Toasts = ({ queue, children }) => {
+  const [dialogs, setDialogs] = useState(0);
+  const hasAny = queue.toasts.length > 0;
+  useEffect(() => {
+    if (hasAny) Toast.show({ type: 'stack', autoHide: false, swipeable: false });
+    else Toast.hide();
+  }, [hasAny]);
+  return (
+    <Queue value={useMemo(() => ({ ...queue, dialogs, setDialogs }), [queue, dialogs])}>
+      {children}
+      <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + sizes.header + space.gap} />
+    </Queue>
+  );
+};
+
+/** The warnings, inside a dialog that would otherwise cover them. */
+export const DialogWarnings = () => {
+  const { setDialogs } = useContext(Queue);
+  useEffect(() => {
+    setDialogs((count) => count + 1);
+    return () => setDialogs((count) => count - 1);
+  }, [setDialogs]);
+  return <Stack wanted={({ isWarning }) => isWarning} style={styles.inDialog} />;
+};
+
+const styles = StyleSheet.create({
+  stack: { gap: space.tight },
+  overScreen: { width: '92%', maxWidth: 480 },
+  inDialog: { padding: space.gutter, paddingBottom: 0 },
+});
 
 export default Toasts;

@@ -2,8 +2,11 @@ import { AppState } from 'react-native';
 
 export const inBackground = () => AppState.currentState === 'background';
 
-/** Calls the handler each time the user comes back to the app. Returns a function that stops that. */
-export const onForeground = (handler) => {
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && handler());
+/** Calls the handler each time the user leaves the app or comes back. Returns a function that stops that. */
+export const onAppStateChange = (handler) => {
+  const subscription = AppState.addEventListener('change', handler);
   return () => subscription.remove();
 };
+
+/** The same, for coming back only. */
+export const onForeground = (handler) => onAppStateChange((state) => state === 'active' && handler());

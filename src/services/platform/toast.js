@@ -1,5 +1,23 @@
-import Toast from 'react-native-toast-message';
+import { useToasts } from '../../stores/toasts.store';
 
-export const tell = (text) => Toast.show({ type: 'info', text1: text });
+let lastId = 0;
 
-export const warn = (text) => Toast.show({ type: 'error', text1: text, visibilityTime: 7000 });
+const isConfirmation = ({ isWarning, onPress }) => !isWarning && !onPress;
+
+// News and warnings wait their turn. A confirmation gives way to the next one, and an Undo only to a later Undo.
+const replaces = (toast, earlier) =>
+  toast.text === earlier.text ||
+  (isConfirmation(toast) && isConfirmation(earlier) && (toast.action || !earlier.action));
+
+const enqueue = (toast) =>
+  useToasts.setState(({ toasts }) => ({
+    toasts: [...toasts.filter((earlier) => !replaces(toast, earlier)), { ...toast, id: (lastId += 1) }],
+  }));
+
+/** Confirms what the user did, perhaps with an `action` of `{label, onPress}`. With `onPress` it is news to open. */
+export const tell = (text, { action, onPress } = {}) => void enqueue({ text, action, onPress });
+
+export const warn = (text, { action, onPress } = {}) => void enqueue({ text, action, onPress, isWarning: true });
+
+export const dismissToast = (id) =>
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));

@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from 'react';
+import { get } from 'react-hook-form';
+import { discardDraft, findDraft, keepDraft, useDrafts } from '../stores/drafts.store';
+
+const isSame = (a, b) => JSON.stringify(a ?? '') === JSON.stringify(b ?? '');
+
+const readableText = (values, labels) => {
+  const typed = Object.keys(labels).filter((name) => String(get(values, name) ?? '').trim());
+  if (Object.keys(labels).length === 1) return typed.map((name) => get(values, name)).join();
+  return typed.map((name) => `${labels[name]}: ${get(values, name)}`).join('\n');
+};
+
+/**
+ * Keeps the changed fields of a react-hook-form `form` on the device, and puts them back when the form with this `key`
+ * is next opened. `title` names the draft under Drafts, and `labels` the fields to show there, as `{name: 'Label'}`.
+ * Call `discard` once the form is saved; `form.reset()` discards too. Without a `key` nothing is kept.
+ */
+export const useDraft = (form, { key, title, labels = {} } = {}) => {
+  const [isRestored, setRestored] = useState(false);
+  const words = useRef(null);
+  useEffect(() => {
+    words.current = { title, labels };
+  });
+
+  const { setValue, subscribe, reset } = form;
+  useEffect(() => {
+    if (!key) return;
+    const kept = Object.entries(findDraft(key)?.values ?? {});
+    kept.forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
+    setRestored(kept.length > 0);
+    // The form also reports when nothing was typed, as at the end of a save, which must not bring the draft back.
+    let seen = Object.fromEntries(kept);
+    const keepChanges = ({ values: all, defaultValues = {} }) => {
+      const changed = Object.entries(all).filter(([name, value]) => !isSame(value, defaultValues[name]));
+      const values = JSON.parse(JSON.stringify(Object.fromEntries(changed)));
+      if (isSame(values, seen)) return;
+      seen = values;
+      if (changed.length) {
+        keepDraft(key, { title: words.current.title, values, text: readableText(values, words.current.labels) });
+      } else {
+        discardDraft(key);
+        setRestored(false);
+      }
+    };
+    return subscribe({ formState: { values: true }, callback: keepChanges });
+  }, [key, setValue, subscribe]);
+
+  return { isRestored, discard: () => discardDraft(key), startAgain: () => reset() };
+};
+
+/** As `useState('')`, for one text box whose text is kept on the device. Setting it to '' discards the draft. */
+export const useDraftText = ({ key, title }) => {
+  const text = useDrafts((drafts) => drafts[key]?.text ?? '');
+  return [text, (typed) => (typed ? keepDraft(key, { title, text: typed }) : discardDraft(key))];
+};
