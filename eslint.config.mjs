@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 // Imports run down these lists.
-const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'services', 'stores', 'utils', 'theme'];
+const APP_LAYERS = ['entrance', 'navigation', 'screens', 'components', 'hooks', 'services', 'stores', 'utils', 'theme'];
 const SERVER_LAYERS = ['routes', 'controllers', 'middleware', 'services', 'database', 'config', 'models'];
 
 const forbid = (files, folders) => ({

@@ -1,17 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
+import { dayField } from './schemas/days.js';
 import { idField } from './schemas/fields.js';
 import { formatCount } from './text.js';
 import { DAY_MS } from './time.js';
 
 const MAX_REPORT_DAYS = 3_660;
-
-const dayField = (label) => {
-  const error = `${label} must be a real date, written YYYY-MM-DD.`;
-  return z.iso
-    .date({ error, abort: true })
-    .refine((day) => day >= '1970' && day < '3000', { error: `${label} is out of range.`, abort: true });
-};
 
 // As in the lists' filters, an empty value is no filter.
 const narrowing = (label) => z.preprocess((id) => id || undefined, idField(label).optional()).optional();

@@ -1,4 +1,5 @@
 // Every kind of record, a line each. engine/kind.js says what a declaration holds.
+export * from './absences/index.js';
 export * from './history/index.js';
 export * from './locations/index.js';
 export * from './members/index.js';

@@ -1,9 +1,13 @@
 import { ALL_MEMBERS } from '../../access/audiences.js';
 import { can } from '../../access/permissions.js';
 import { Kind, NEVER } from '../../engine/kind.js';
+import { DEFAULT_WORKDAY, setWorkday, workdaySchema } from './workday.js';
+
+export { DEFAULT_WORKDAY, workdaySchema };
 
 // Of a removed member, only the name stays.
-const CONTACT = { seenBy: (reader, member) => !member.removedAt && can(reader, 'contact.see', member) };
+const forThoseWho = (action) => ({ seenBy: (reader, member) => !member.removedAt && can(reader, action, member) });
+const CONTACT = forThoseWho('contact.see');
 
 export const members = new Kind({
   name: 'members',
@@ -17,10 +21,19 @@ export const members = new Kind({
     phone: CONTACT,
     sharingLocation: { ...CONTACT, default: false },
     joinedAt: CONTACT,
+    workday: { ...forThoseWho('workday.see'), default: DEFAULT_WORKDAY },
   },
   visibility: ALL_MEMBERS,
   ageing: NEVER,
   isFew: true,
   lookups: ['userId'],
+  operations: {
+    'member.workday': {
+      needs: 'workday.manage',
+      schema: workdaySchema,
+      run: setWorkday,
+      route: 'PUT /members/:id/workday',
+    },
+  },
   reads: { list: true },
 });

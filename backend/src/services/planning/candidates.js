@@ -1,0 +1,43 @@
+import { LIMITS } from '@field-service/rules';
+import { RECORDS } from '../../models/records.model.js';
+import { visibleTo } from '../reads/visibility.js';
+
+const FIELDS = ['id', 'locationId', 'assigneeId', 'dueAt', 'urgent', 'durationMin', 'plannedOn', 'plannedOrder'];
+const batchSize = LIMITS.plannedTasks + 1;
+
+const findOpen = (member, condition, options) => {
+  const query = { $and: [visibleTo(member, 'tasks'), { completedAt: null, deleted: false }, condition] };
+  return RECORDS.tasks.collection
+    .find(query, { batchSize, ...options })
+    .project(Object.fromEntries(FIELDS.map((field) => [field, 1])))
+    .toArray();
+};
+
+/** The most pressing tasks that these people could be given: urgent, then by due date, undated last. */
+const findMostPressing = async (member, userIds, today) => {
+  const isFree = {
+    $or: [{ assigneeId: null }, { assigneeId: { $in: userIds }, plannedOn: { $not: { $gte: today } } }],
+  };
+  const found = [];
+  for (const group of [{ urgent: true }, { urgent: false, dueAt: { $gte: '' } }, { urgent: false, dueAt: null }]) {
+    const limit = LIMITS.plannedTasks - found.length;
+    if (limit) found.push(...(await findOpen(member, { ...isFree, ...group }, { sort: { dueAt: 1 }, limit })));
+  }
+  return found;
+};
+
+/** The open tasks to choose from, with what these people have planned that day. Each has its site's position and region. */
+export const findCandidates = async (member, { day, userIds, taskIds }, today) => {
+  const lists = await Promise.all([
+    taskIds ? findOpen(member, { id: { $in: taskIds } }) : findMostPressing(member, userIds, today),
+    findOpen(member, { assigneeId: { $in: userIds }, plannedOn: day }),
+  ]);
+  const tasks = [...new Map(lists.flat().map((task) => [task.id, task])).values()];
+  const ofTasks = { ...visibleTo(member, 'locations'), id: { $in: tasks.map(({ locationId }) => locationId) } };
+  const projection = { _id: 0, id: 1, lat: 1, lng: 1, regionId: 1 };
+  const sites = await RECORDS.locations.collection.find(ofTasks, { projection, batchSize }).toArray();
+  const siteById = new Map(sites.map((site) => [site.id, site]));
+  return tasks
+    .filter((task) => siteById.has(task.locationId))
+    .map((task) => ({ ...siteById.get(task.locationId), ...task }));
+};

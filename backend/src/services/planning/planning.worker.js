@@ -1,0 +1,1 @@
+export { planDay as default } from '@field-service/rules/planning/plan-day.js';

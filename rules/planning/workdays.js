@@ -1,0 +1,26 @@
+import { DEFAULT_WORKDAY } from '../records/members/workday.js';
+import { inZone } from '../time.js';
+
+/** Seconds from the start of the day to the instant, which on the day the clocks change is not the time on the clock. */
+export const secondsInto = (day, instant, zone) =>
+  Math.floor((Date.parse(instant) - inZone(day, zone).toMillis()) / 1000);
+
+export const baseOf = ({ workday }) =>
+  typeof workday?.baseLat === 'number' ? { lat: workday.baseLat, lng: workday.baseLng } : null;
+
+/** Why the member does not work that day, `absent` or `day_off`, or null if they do. */
+export const whyAway = (member, absences, day) => {
+  if (
+    absences.some(({ userId, from, to, deleted }) => userId === member.userId && !deleted && from <= day && day <= to)
+  )
+    return 'absent';
+  const weekday = new Date(day).getUTCDay() || 7;
+  return (member.workday ?? DEFAULT_WORKDAY).weekdays.includes(weekday) ? null : 'day_off';
+};
+
+/** The member's `base`, and their usual hours on that day as `fromS` and `toS`. */
+export const shiftOf = (member, day, zone) => {
+  const { from, to } = member.workday ?? DEFAULT_WORKDAY;
+  const [fromS, toS] = [from, to].map((clock) => secondsInto(day, inZone(`${day}T${clock}`, zone).toISO(), zone));
+  return { base: baseOf(member), fromS, toS };
+};
