@@ -3,6 +3,10 @@ import { Kind } from '../../engine/kind.js';
 import { VISIT_FIELDS } from './fields.js';
 import { visitOperations } from './operations.js';
 
+export * from '../answers/index.js';
+export * from '../defects/index.js';
+export * from '../photos/index.js';
+export * from '../templates/index.js';
 export * from './fields.js';
 
 export const visits = new Kind({

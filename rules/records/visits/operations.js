@@ -1,10 +1,12 @@
 import { distanceM } from '../../geo/distance.js';
 import { invalidField } from '../../errors.js';
+import { severityField } from '../defects/fields.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
 import { visitSchema } from './fields.js';
+import { reportIssue, returnToPending } from './outcomes.js';
 
 // A visit is field evidence, so it is kept even if its site or task has since been deleted.
-const logVisit = (visit, decision) => {
+const logVisit = ({ severity, ...visit }, decision) => {
   const { locationId, taskId, lat = null, lng = null } = visit;
   if ((lat === null) !== (lng === null)) throw invalidField('lat', 'Give both latitude and longitude, or neither.');
   const location = decision.findEver('locations', locationId);
@@ -15,9 +17,10 @@ const logVisit = (visit, decision) => {
     if (task.locationId !== locationId && !decision.records.where('history', 'taskId', taskId).some(wasHere)) {
       throw invalidField('taskId', 'That task belongs to another site.');
     }
+    if (visit.outcome === 'no_access' && task.locationId === locationId) returnToPending(task, decision);
   }
   const verified = lat !== null;
-  return decision.create('visits', {
+  const logged = decision.create('visits', {
     ...visit,
     userId: decision.actor.userId,
     at: decision.at,
@@ -25,8 +28,13 @@ const logVisit = (visit, decision) => {
     distanceM: verified ? distanceM({ lat, lng }, location) : null,
     verified,
   });
+  if (logged.outcome === 'issue') reportIssue(logged, severity, decision);
+  return logged;
 };
 
+// `severity` is for the defect that an "Issue found" opens.
+const schema = visitSchema.extend({ severity: severityField.optional() });
+
 export const visitOperations = {
-  'visit.create': { needs: 'visit.log', schema: visitSchema, run: logVisit },
+  'visit.create': { needs: 'visit.log', schema, run: logVisit },
 };
