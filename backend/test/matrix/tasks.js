@@ -1,5 +1,11 @@
+const removed = async (admin, task) => {
+  const id = await task();
+  await admin.delete(`/tasks/${id}`);
+  return id;
+};
+
 // prettier-ignore
-export default ({ task, taskBody }) => ({
+export default ({ admin, task, taskBody }) => ({
   'GET /tasks':                   ['200 200 200 200 403 200 403 401'],
   'GET /tasks/:id':               ['200 200 200 404 403 404 403 401', { id: task }],
   'GET /tasks/:id/notes':         ['200 200 200 404 403 404 403 401', { id: task }],
@@ -7,6 +13,8 @@ export default ({ task, taskBody }) => ({
   'POST /tasks':                  ['201 201 403 403 403 400 403 401', { op: 'task.create', body: taskBody }],
   'PATCH /tasks/:id':             ['200 200 403 403 403 404 403 401', { op: 'task.update', id: task, body: { title: 'Mend' } }],
   'DELETE /tasks/:id':            ['204 204 403 403 403 404 403 401', { op: 'task.delete', id: task }],
+  'POST /tasks/:id/restore':      ['200 200 403 403 403 404 403 401', { id: () => removed(admin, task) }],
+  'POST /tasks/:id/open':         ['200 200 200 404 403 404 403 401', { id: task }],
   'POST /tasks/:id/status':       ['200 200 200 404 403 404 403 401', { op: 'task.status', id: task, body: { status: 'active' } }],
   'POST /tasks/:taskId/notes':    ['201 201 201 404 403 404 403 401', { op: 'note.create', id: task, body: { text: 'Hi' } }],
   'GET /sync':                    ['200 200 200 200 403 200 403 401'],

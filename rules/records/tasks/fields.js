@@ -1,11 +1,28 @@
+import { z } from 'zod';
 import { EDIT_FIELDS, inputSchemaOf } from '../../engine/kind.js';
 import { LIMITS } from '../../limits.js';
-import { bodyOf, idField, instantField, oneOf, plainText, requiredText } from '../../schemas/fields.js';
+import {
+  bodyOf,
+  idField,
+  instantField,
+  latitudeField,
+  longitudeField,
+  numberBetween,
+  oneOf,
+  plainText,
+  requiredText,
+} from '../../schemas/fields.js';
 import { TASK_STATUSES } from './status.js';
 
 export const REMINDER_OFFSETS_MIN = [15, 60, 1440];
+export const DEFAULT_DURATION_MIN = 30;
 
 const statusField = oneOf('Status', TASK_STATUSES);
+const yesOrNo = (label) => z.boolean({ error: `${label} must be true or false.` });
+const plannedOnField = z.iso.date({ error: 'Planned day must be a date, as YYYY-MM-DD.' });
+const plannedOrderField = numberBetween('Planned order', 0, LIMITS.plannedTasks);
+
+export const taskDurationField = numberBetween('Duration', 1, 1440, ' minutes').int('Duration must be whole minutes.');
 
 export const TASK_FIELDS = {
   title: { input: requiredText('Title', LIMITS.title) },
@@ -15,11 +32,21 @@ export const TASK_FIELDS = {
   assignedAt: {},
   assignedBy: {},
   status: { default: 'pending', filter: statusField },
+  urgent: { input: yesOrNo('Urgent'), default: false },
+  // When the assignee first opened it as an urgent task.
+  openedAt: { default: null },
   dueAt: { input: instantField('Due date').nullable(), default: null },
   reminderOffsetMin: { input: oneOf('Reminder', REMINDER_OFFSETS_MIN).nullable(), default: null },
+  durationMin: { input: taskDurationField, default: DEFAULT_DURATION_MIN },
+  plannedOn: { input: plannedOnField.nullable(), default: null },
+  plannedOrder: { input: plannedOrderField.nullable(), default: null },
+  templateId: { input: idField('Template').nullable(), default: null },
+  defectId: { default: null },
+  programmeId: { default: null },
   startedAt: { default: null },
   completedAt: { default: null },
   completedBy: { default: null },
+  completedDistanceM: { default: null },
   createdBy: {},
   createdAt: {},
   ...EDIT_FIELDS,
@@ -27,4 +54,16 @@ export const TASK_FIELDS = {
 
 export const taskSchema = inputSchemaOf(TASK_FIELDS);
 
-export const statusSchema = bodyOf({ status: statusField, from: oneOf('From', TASK_STATUSES).optional() });
+/** A template may stand in for the title, and a site's code for its id. */
+export const newTaskSchema = taskSchema.partial({ title: true, locationId: true }).extend({
+  locationCode: requiredText('Site code', LIMITS.name).optional(),
+  defectId: idField('Defect').nullish(),
+  unlessOpen: yesOrNo('unlessOpen').optional(),
+});
+
+export const statusSchema = bodyOf({
+  status: statusField,
+  from: oneOf('From', TASK_STATUSES).optional(),
+  lat: latitudeField.nullish(),
+  lng: longitudeField.nullish(),
+});

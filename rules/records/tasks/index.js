@@ -2,7 +2,9 @@ import { thoseWho } from '../../access/audiences.js';
 import { Kind } from '../../engine/kind.js';
 import { TASK_FIELDS } from './fields.js';
 import { taskOperations } from './operations.js';
+import { isOpen } from './status.js';
 
+export * from './create.js';
 export * from './fields.js';
 export * from './reminders.js';
 export * from './status.js';
@@ -13,7 +15,8 @@ export const tasks = new Kind({
   fields: TASK_FIELDS,
   visibility: thoseWho('task.see'),
   ageing: { from: 'completedAt' },
-  lookups: ['locationId', 'assigneeId'],
+  keys: { openAtSite: (task) => (isOpen(task) ? task.locationId : null) },
+  lookups: ['locationId', 'assigneeId', 'openAtSite'],
   operations: taskOperations,
   reads: { list: true, one: true },
 });

@@ -1,42 +1,15 @@
 import { z } from 'zod';
 import { invalidField, Refusal } from '../../errors.js';
 import { authorise, can } from '../../access/permissions.js';
+import { distanceM } from '../../geo/distance.js';
 import { bodyOf } from '../../schemas/fields.js';
-import { statusSchema, taskSchema } from './fields.js';
+import { assignment, isAssignable, requireAssignable } from './assignment.js';
+import { createTask } from './create.js';
+import { newTaskSchema, statusSchema, taskSchema } from './fields.js';
+import { alreadyCompleted } from './refusals.js';
 import { isOpen, STATUS_MOVES } from './status.js';
 import { mergeEdit } from '../../engine/merge.js';
-import { wasOvertaken } from './overtaken.js';
-
-const isAssignable = (userId, decision) => {
-  if (!userId) return true;
-  const member = decision.memberOf(userId);
-  return Boolean(member) && !member.removedAt;
-};
-
-const requireAssignable = (userId, decision) => {
-  if (!isAssignable(userId, decision))
-    throw invalidField('assigneeId', 'That person is not a member of this workspace.');
-};
-
-const alreadyCompleted = (task, decision) =>
-  new Refusal('task_completed', { name: decision.memberOf(task.completedBy)?.name ?? 'Someone' });
-
-const assignment = (assigneeId, { actor, now }) => ({
-  assigneeId,
-  assignedAt: assigneeId && now,
-  assignedBy: assigneeId && actor.userId,
-});
-
-const createTask = (task, decision) => {
-  requireAssignable(task.assigneeId, decision);
-  decision.find('locations', task.locationId);
-  return decision.create('tasks', {
-    ...task,
-    ...assignment(task.assigneeId ?? null, decision),
-    createdBy: decision.actor.userId,
-    createdAt: decision.at,
-  });
-};
+import { requireEvidenceFor, wasOvertaken } from './overtaken.js';
 
 // A whole record may be sent back with its changes, so a `status` is ignored unless it is all that was asked for.
 const editSchema = taskSchema.extend({ status: z.unknown() }).partial();
@@ -64,7 +37,15 @@ const updateTask = ({ id, status, ...patch }, decision) => {
     log('assigned', 'assigneeId');
   }
   if (changed('dueAt')) log('rescheduled', 'dueAt');
-  const edited = ['title', 'description', 'reminderOffsetMin'].filter(changed);
+  if (changed('plannedOn')) log('planned', 'plannedOn');
+  // A place in one person's day means nothing in another's, or on another day.
+  if (changed('plannedOn') || changed('assigneeId')) fields.plannedOrder ??= null;
+  if (changed('urgent')) {
+    fields.openedAt = null;
+    log('prioritised', 'urgent');
+  }
+  if (changed('templateId') && fields.templateId) decision.find('templates', fields.templateId);
+  const edited = ['title', 'description', 'reminderOffsetMin', 'durationMin', 'templateId'].filter(changed);
   if (edited.length) decision.log(subject, 'edited', { fields: edited });
   return decision.update('tasks', task, fields);
 };
@@ -88,8 +69,9 @@ const reopening = (task, decision) => {
   return assignment(null, decision);
 };
 
-const changeStatus = ({ id, status, from }, decision) => {
+const changeStatus = ({ id, status, from, lat = null, lng = null }, decision) => {
   const { actor, at } = decision;
+  if ((lat === null) !== (lng === null)) throw invalidField('lat', 'Give both latitude and longitude, or neither.');
   const task = decision.find('tasks', id);
   const mayWork = can(actor, 'task.work', task);
   if ((!mayWork || status === 'completed') && wasOvertaken(task, decision)) {
@@ -107,18 +89,41 @@ const changeStatus = ({ id, status, from }, decision) => {
     startedAt: task.startedAt ?? at,
     completedAt: completed ? at : null,
     completedBy: completed ? actor.userId : null,
+    completedDistanceM:
+      completed && lat !== null ? distanceM({ lat, lng }, decision.findEver('locations', task.locationId)) : null,
   });
 };
 
 const removeTask = ({ id }, decision) => {
   const task = decision.find('tasks', id);
   if (!isOpen(task)) throw alreadyCompleted(task, decision);
+  decision.log({ taskId: id }, 'removed');
   return decision.update('tasks', task, { deleted: true });
 };
 
+const restoreTask = ({ id }, decision) => {
+  const task = decision.findEver('tasks', id);
+  if (!task.deleted) throw new Refusal('task_not_removed');
+  decision.log({ taskId: id }, 'restored');
+  return decision.update('tasks', task, { ...reopening(task, decision), deleted: false });
+};
+
+// The device sends this unasked, so one that comes too late is passed over and not refused.
+const markOpened = ({ id }, decision) => {
+  const task = decision.findEver('tasks', id);
+  requireEvidenceFor(task, decision);
+  if (!task.urgent || task.openedAt || !isOpen(task) || task.assigneeId !== decision.actor.userId) return task;
+  decision.log({ taskId: id }, 'opened');
+  return decision.update('tasks', task, { openedAt: decision.at });
+};
+
+const audit = ({ title }) => ({ name: title });
+
 export const taskOperations = {
-  'task.create': { needs: 'task.edit', schema: taskSchema, run: createTask },
+  'task.create': { needs: 'task.edit', schema: newTaskSchema, run: createTask },
   'task.update': { needs: 'task.edit', schema: editSchema, run: updateTask },
-  'task.delete': { needs: 'task.edit', schema: bodyOf({}), run: removeTask },
+  'task.delete': { needs: 'task.edit', schema: bodyOf({}), run: removeTask, audit },
+  'task.restore': { needs: 'task.edit', schema: bodyOf({}), run: restoreTask, audit },
+  'task.open': { needs: 'task.work', schema: bodyOf({}), run: markOpened },
   'task.status': { needs: 'task.work', schema: statusSchema, run: changeStatus },
 };

@@ -1,4 +1,4 @@
-import { noteSchema } from '@field-service/rules';
+import { authorNameOf, noteSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -70,7 +70,7 @@ const Entries = ({ task, source, read }) => {
     ['history', 'notes', 'members', 'locations'],
     (records) =>
       timelineOf(task, read(records, 'history'), read(records, 'notes'), {
-        person: (userId) => records.where('members', 'userId', userId)[0]?.name ?? 'A former member',
+        person: (userId) => authorNameOf(records, userId),
         site: (id) => records.get('locations', id)?.name ?? 'another site',
         zone,
       }),

@@ -1,7 +1,17 @@
-import { creationEntry } from '@field-service/rules';
+import { creationEntry, inZone } from '@field-service/rules';
 import { formatWhen } from '../format';
 
-const FIELD_NAMES = { locationId: 'site', assigneeId: 'assignee', dueAt: 'due date', reminderOffsetMin: 'reminder' };
+const FIELD_NAMES = {
+  locationId: 'site',
+  assigneeId: 'assignee',
+  dueAt: 'due date',
+  reminderOffsetMin: 'reminder',
+  durationMin: 'duration',
+  plannedOn: 'planned day',
+  plannedOrder: 'place in the day',
+  templateId: 'template',
+  urgent: 'urgency',
+};
 const fieldName = (field) => FIELD_NAMES[field] ?? field;
 
 const valueOf = (field, value, { person, site, zone }) => {
@@ -22,6 +32,14 @@ const ACTIONS = {
   ],
   moved: ['location', ({ to }, { site }) => `moved it to ${site(to)}`],
   edited: ['create', ({ fields }) => `changed the ${fields.map(fieldName).join(' and ')}`],
+  planned: [
+    'today',
+    ({ to }, { zone }) => (to ? `planned it for ${inZone(to, zone).toFormat('ccc d LLL')}` : 'took it off the plan'),
+  ],
+  prioritised: ['flash', ({ to }) => (to ? 'marked it urgent' : 'marked it no longer urgent')],
+  opened: ['eye', () => 'saw it'],
+  removed: ['trash', () => 'removed it'],
+  restored: ['arrow-undo', () => 'restored it'],
   started: ['play', () => 'started it'],
   paused: ['pause', () => 'paused it'],
   completed: ['checkmark', () => 'completed it'],

@@ -1,0 +1,20 @@
+import { invalidField } from '../../errors.js';
+
+export const isAssignable = (userId, decision) => {
+  if (!userId) return true;
+  const member = decision.memberOf(userId);
+  return Boolean(member) && !member.removedAt;
+};
+
+export const requireAssignable = (userId, decision) => {
+  if (isAssignable(userId, decision)) return;
+  throw invalidField('assigneeId', 'That person is not a member of this workspace.');
+};
+
+/** The fields that give a task to someone, or with null to nobody. */
+export const assignment = (assigneeId, { actor, now }) => ({
+  assigneeId,
+  assignedAt: assigneeId && now,
+  assignedBy: assigneeId && actor.userId,
+  openedAt: null,
+});
