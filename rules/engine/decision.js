@@ -14,8 +14,8 @@ const fill = (kind, record, values) => {
 
 /** What one operation reads, and the changes that it collects. */
 export class Decision {
-  constructor({ op, at, base }, { actor, records, now, newId }) {
-    Object.assign(this, { op, at, base: base ?? {}, actor, records: new RuleRecords(records), now, newId });
+  constructor({ op, at, seenAt, base }, { actor, records, now, newId }) {
+    Object.assign(this, { op, at, seenAt, base: base ?? {}, actor, records: new RuleRecords(records), now, newId });
     this.changes = [];
     this.conflicts = [];
     /** Changes that stand even when the operation is refused. */

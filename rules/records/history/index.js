@@ -11,6 +11,8 @@ export const history = new Kind({
     taskId: { refersTo: 'tasks', isParent: true },
     locationId: { refersTo: 'locations', isParent: true },
     regionId: { refersTo: 'regions', isParent: true },
+    defectId: { refersTo: 'defects', isParent: true },
+    templateId: { refersTo: 'templates', isParent: true },
     action: {},
     actorId: {},
     at: {},

@@ -40,8 +40,10 @@ export const TASK_FIELDS = {
   durationMin: { input: taskDurationField, default: DEFAULT_DURATION_MIN },
   plannedOn: { input: plannedOnField.nullable(), default: null },
   plannedOrder: { input: plannedOrderField.nullable(), default: null },
-  templateId: { input: idField('Template').nullable(), default: null },
-  defectId: { default: null },
+  templateId: { input: idField('Template').nullable(), default: null, refersTo: 'templates' },
+  // The edition of the template's checks that the task keeps, from its first answer.
+  checklistId: { default: null },
+  defectId: { default: null, refersTo: 'defects' },
   programmeId: { default: null },
   startedAt: { default: null },
   completedAt: { default: null },
