@@ -8,7 +8,7 @@ const NO_DEADLINE_S = 2 ** 29;
 const NO_BASE = 0;
 
 /** The search's budget: about 0.6 s on one core up to 150 tasks, and 3 s beyond. A handful of tasks needs less. */
-const effortFor = (count) => (count > 150 ? 400e6 : Math.min(75e6, 20_000 * count ** 2));
+const effortFor = (count) => (count > 150 ? 130e6 : Math.min(30e6, 20_000 * count ** 2));
 
 /** Numbers the places: first "no base", which is no distance from anywhere, then each base and each site. */
 const placesOf = (people, tasks) => {
