@@ -1,7 +1,7 @@
 import { registerSchema } from '@field-service/rules';
 import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
+import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import KeepField from './KeepField';
 import ServerField from './ServerField';
 import { register } from '../../services/api/account';
@@ -15,7 +15,7 @@ const RegisterScreen = () => {
   return (
     <FormPage title="Create an account" action="Register" look="secondary" form={form}>
       <ServerField control={control} />
-      <Field control={control} name="name" label="Name" icon="person-outline" autoComplete="name" />
+      <Field control={control} {...NAME_INPUT} />
       <Field control={control} {...EMAIL_INPUT} />
       <Field
         control={control}

@@ -4,7 +4,8 @@ import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
+import ExpoGoNotice from '../install/ExpoGoNotice';
+import { EMAIL_INPUT, OWN_PASSWORD_INPUT } from './inputs';
 import KeepField from './KeepField';
 import ServerField from './ServerField';
 import { signIn } from '../../services/api/account';
@@ -20,9 +21,10 @@ const SignInScreen = ({ navigation }) => {
         titleKind="greeting"
         hint="Your sites and their tasks, with or without a signal."
       />
+      <ExpoGoNotice />
       <ServerField control={control} />
       <Field control={control} {...EMAIL_INPUT} />
-      <Field control={control} {...PASSWORD_INPUT} autoComplete="current-password" onSubmitEditing={submit} />
+      <Field control={control} {...OWN_PASSWORD_INPUT} onSubmitEditing={submit} />
       <KeepField control={control} />
       <Notice>{problem}</Notice>
       <Button title="Sign in" look="secondary" busy={busy} onPress={submit} />

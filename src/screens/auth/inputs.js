@@ -1,3 +1,5 @@
+export const NAME_INPUT = { name: 'name', label: 'Name', icon: 'person-outline', autoComplete: 'name' };
+
 export const EMAIL_INPUT = {
   name: 'email',
   label: 'E-mail',
@@ -7,7 +9,9 @@ export const EMAIL_INPUT = {
   autoComplete: 'email',
 };
 
-export const PASSWORD_INPUT = { name: 'password', label: 'Password', icon: 'lock-closed-outline', secret: true };
+const PASSWORD_INPUT = { name: 'password', label: 'Password', icon: 'lock-closed-outline', secret: true };
+
+export const OWN_PASSWORD_INPUT = { ...PASSWORD_INPUT, autoComplete: 'current-password' };
 
 export const NEW_PASSWORD_INPUT = {
   ...PASSWORD_INPUT,

@@ -10,7 +10,8 @@ const PRIVATE = {
 
 let loading = null;
 
-const loadSentry = () => import('@sentry/react-native');
+// The variable is read as the app is built, so a build without it leaves Sentry out.
+const loadSentry = () => (process.env.EXPO_PUBLIC_SENTRY_DSN ? import('@sentry/react-native') : Promise.reject());
 
 /** Loads Sentry, which then captures unhandled errors. Without a DSN, and in tests, it does nothing. */
 export const startCrashReports = (dsn, environment, load = loadSentry) => {

@@ -1,10 +1,11 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { fenceRadiusOf } from '../../utils/sites/proximity';
+import { IN_EXPO_GO } from './expo-go';
 
 // What the phone does with its location: a watch while the app is open, and three tasks that outlive it.
 
-export const HAS_BACKGROUND = true;
+export const HAS_BACKGROUND = !IN_EXPO_GO;
 
 const WATCH = { accuracy: Location.Accuracy.High, distanceInterval: 25, mayShowUserSettingsDialog: false };
 
@@ -35,6 +36,7 @@ export const watchPosition = async (onFix) => {
 
 /** Whether the app may use a precise location all the time. */
 export const backgroundAllowed = async () => {
+  if (!HAS_BACKGROUND) return false;
   const { android, ios } = await Location.getForegroundPermissionsAsync();
   const precise = android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
   return precise && (await Location.getBackgroundPermissionsAsync()).granted;
@@ -45,7 +47,7 @@ const running = new Map();
 // Starting a task again replays its events, so settings that have not changed are skipped.
 const run = async (name, start, settings) => {
   const key = JSON.stringify(settings);
-  if (running.get(name) === key) return;
+  if (!HAS_BACKGROUND || running.get(name) === key) return;
   if (settings) await start(name, settings);
   // Stopping it through expo-location would throw on Android once permission is revoked.
   else if (await TaskManager.isTaskRegisteredAsync(name)) await TaskManager.unregisterTaskAsync(name);
@@ -81,6 +83,6 @@ export const fenceTask = {
 };
 
 export const stopTasks = async () => {
-  await TaskManager.unregisterAllTasksAsync();
+  if (HAS_BACKGROUND) await TaskManager.unregisterAllTasksAsync();
   running.clear();
 };

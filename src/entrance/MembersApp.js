@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import RootNavigator from '../navigation/RootNavigator';
+import { showKeptLink } from '../services/platform/links';
+
+/** Everything that only a member sees. */
+const MembersApp = () => {
+  // Once, and before the navigator's first render, which reads the address.
+  useState(showKeptLink);
+  return (
+    <GestureHandlerRootView>
+      <RootNavigator />
+    </GestureHandlerRootView>
+  );
+};
+
+export default MembersApp;
