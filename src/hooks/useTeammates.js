@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchPositions } from '../services/api/positions';
+import { formatDistance } from '../utils/format';
 import { useAll, useCan, useMe, useNow } from './useLocal';
 
 // Ages are counted on the server's clock, because the phone's may be wrong.
@@ -12,9 +13,15 @@ const readPositions = async () => {
   return items.map((position) => ({ ...position, at: Date.parse(position.at) + clockError }));
 };
 
-/** Teammates seen in the last ten minutes, as `{id, lat, lng, label}`. Empty for those who may not see them. */
-export const useTeammates = () => {
-  const allowed = useCan('position.see');
+const OLD_MIN = 5;
+const VAGUE_M = 200;
+
+/**
+ * Teammates seen in the last ten minutes, as `{id, member, name, lat, lng, minutes, seen, label, isDoubtful}`. A fix is
+ * doubtful when it is old or vague, and `seen` says which. Empty for those who may not see them.
+ */
+export const useTeammates = (isWanted = true) => {
+  const allowed = useCan('position.see') && isWanted;
   const focused = useIsFocused();
   const myId = useMe()?.id;
   const members = useAll('members');
@@ -27,11 +34,16 @@ export const useTeammates = () => {
   });
   return useMemo(
     () =>
-      ((allowed && data) || []).flatMap(({ memberId, lat, lng, at }) => {
-        const name = members.find(({ id }) => id === memberId)?.name;
-        const minutes = Math.floor((Date.parse(now) - at) / MINUTE_MS);
-        if (!name || memberId === myId || minutes >= LIMITS.positionAgeMin) return [];
-        return [{ id: memberId, lat, lng, label: `${name}, ${minutes < 1 ? 'just now' : `${minutes} min ago`}` }];
+      ((allowed && data) || []).flatMap(({ memberId, lat, lng, accuracyM, at }) => {
+        const member = members.find(({ id }) => id === memberId);
+        const minutes = Math.max(0, Math.floor((Date.parse(now) - at) / MINUTE_MS));
+        if (!member || memberId === myId || minutes >= LIMITS.positionAgeMin) return [];
+        const { id, name } = member;
+        const isVague = accuracyM > VAGUE_M;
+        const age = minutes ? `${minutes} min ago` : 'just now';
+        const seen = isVague ? `${age}, to within ${formatDistance(accuracyM)}` : age;
+        const isDoubtful = isVague || minutes >= OLD_MIN;
+        return [{ id, member, name, lat, lng, minutes, seen, label: `${name}, ${seen}`, isDoubtful }];
       }),
     [allowed, data, members, myId, now],
   );

@@ -1,5 +1,4 @@
 import { colours, radii, tint } from './index';
-import { PIN_IMAGES } from './pin-images';
 
 export const mapColours = {
   water: '#161b20',
@@ -8,15 +7,24 @@ export const mapColours = {
   grid: 'rgba(255, 243, 229, 0.05)',
   town: '#aaa49b',
   city: '#d9d0c4',
+  park: '#2d382e',
+  works: '#393532',
+  building: '#45413c',
+  path: '#6b665f',
+  rail: '#7d776e',
+  street: '#5c574f',
+  mainRoad: '#777064',
+  motorway: '#94825f',
+  streetName: '#f0e6d8',
+  houseNumber: '#c4bcb0',
+  halo: '#242220',
   radius: colours.cream,
   radiusFill: tint(colours.cream),
 };
 
-/** `pin` is the part of a pin's image that is drawn on. */
-export const mapSizes = { pin: 32, cluster: 46, ring: 5, badge: 14, caption: { width: 130, height: 18 } };
+/** `marker` is the side of every marker's picture, and `pin` the part of it that a pin covers. */
+export const mapSizes = { marker: 48, pin: 32, caption: { width: 130, height: 18 } };
 
 export const CENTRED = { x: 0.5, y: 0.5 };
 
 export const pinFrame = { borderRadius: radii.tile, overflow: 'hidden' };
-
-export const pinImageOf = ({ status, overdue }) => PIN_IMAGES[overdue ? `${status}Overdue` : status];

@@ -123,6 +123,41 @@ test('filters combine, and the map and the list agree', () => {
   }
 });
 
+test('status, overdue, urgent and assignee must all be met by one open task', () => {
+  const index = indexOf(
+    [{}, {}, {}],
+    [
+      { locationId: 0, assigneeId: 'other', status: 'active', dueAt: instant('01'), urgent: true },
+      { locationId: 0, assigneeId: 'ann', dueAt: instant('08') },
+      { locationId: 1, assigneeId: 'other', dueAt: instant('01') },
+      { locationId: 1, assigneeId: 'ann', status: 'active' },
+    ],
+  );
+  const found = (filters) => listed(index, filters).map(({ id }) => id);
+  expect(found({ assigneeId: 'ann', status: 'active' })).toEqual([1]);
+  expect(found({ status: 'active' })).toEqual([0, 1]);
+  expect(found({ status: 'pending', overdue: true })).toEqual([1]);
+  expect(found({ urgent: true })).toEqual([0]);
+  expect(found({ assigneeId: 'ann', urgent: true })).toEqual([]);
+  expect(found({ assigneeId: 'ann', status: 'completed' })).toEqual([]);
+  expect(found({ assigneeId: 'ann', overdue: true })).toEqual([]);
+  index.read(instant('09'));
+  expect(found({ assigneeId: 'ann', overdue: true })).toEqual([0]);
+});
+
+test('a site is marked for as long as it has an open defect', () => {
+  const index = indexOf([{}, {}]);
+  const set = (id, status) => index.records.set('defects', id, status && { id, locationId: 1, status });
+  const state = () => [matchesOf(index).defective, listed(index, { defective: true }).map(({ id }) => id)];
+  set('a', 'open');
+  set('b', 'open');
+  expect(state()).toEqual([1, [1]]);
+  set('a', 'closed');
+  expect(state()).toEqual([1, [1]]);
+  set('b', undefined);
+  expect(state()).toEqual([0, []]);
+});
+
 test('the list is by name under regions with their open tasks, or by distance', () => {
   const index = indexOf(
     [

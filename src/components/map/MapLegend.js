@@ -1,37 +1,49 @@
-import { Image, StyleSheet, View } from 'react-native';
-import { colours, space } from '../../theme';
-import { PIN_IMAGES } from '../../theme/pin-images';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, radii, space } from '../../theme';
+import { BADGES } from '../../utils/map/colourings';
 import Text from '../Text';
+import { badgeSvg, pinSvg } from './marker-faces';
+import MarkerImage from './MarkerImage';
 
-const ENTRIES = [
-  ['Pending', PIN_IMAGES.pending],
-  ['Active', PIN_IMAGES.active],
-  ['No open tasks', PIN_IMAGES.completed],
-  ['Overdue', PIN_IMAGES.pendingOverdue],
-];
+// Overdue is always explained, and other badges once a site has one.
+const badgesFor = (group) => BADGES.filter(({ id }) => id === 'overdue' || group[id]);
+const wordsOf = ({ group }) =>
+  badgesFor(group)
+    .map(({ id }) => id)
+    .join();
 
-const MapLegend = () => (
-  <View role="group" aria-label="Legend" style={styles.legend}>
-    {ENTRIES.map(([title, image]) => (
-      <View key={title} style={styles.entry}>
-        <Image source={image} alt="" aria-hidden style={styles.pin} />
-        <Text kind="caption">{title}</Text>
-      </View>
-    ))}
-  </View>
-);
+/** What the pins of a `group` of sites mean under a `colouring`. */
+const MapLegend = ({ colouring, group }) => {
+  const entries = [
+    ...colouring.states.map((state) => ({ title: state.title, svg: pinSvg({ state }) })),
+    ...badgesFor(group).map((badge) => ({ title: badge.title, svg: badgeSvg(badge) })),
+  ];
+  return (
+    <View role="group" aria-label="Legend" style={styles.legend}>
+      {entries.map(({ title, svg }) => (
+        <View key={svg} style={styles.entry}>
+          <MarkerImage svg={svg} size={20} />
+          <Text kind="caption">{title}</Text>
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-
+    columnGap: space.gap,
+    maxWidth: '100%',
     paddingVertical: space.tight,
+    paddingHorizontal: space.gap,
+    borderRadius: radii.tile,
     backgroundColor: colours.card,
+    pointerEvents: 'none',
   },
   entry: { flexDirection: 'row', alignItems: 'center' },
-  pin: { width: 18, height: 18 },
 });
 
-export default MapLegend;
+export default memo(MapLegend, (a, b) => a.colouring === b.colouring && wordsOf(a) === wordsOf(b));

@@ -1,15 +1,17 @@
 import { useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker } from 'react-native-maps';
-import { CENTRED, mapColours, pinFrame } from '../../theme/map';
-import { PIN_IMAGES } from '../../theme/pin-images';
+import { View } from 'react-native';
+import { Circle } from 'react-native-maps';
+import { mapColours, pinFrame } from '../../theme/map';
 import { coordinateOf, pointOf, regionOf } from '../../utils/map/map-bounds';
+import DrawnMarker from './DrawnMarker';
 import { canShowMap } from './map-support';
+import { CHOSEN_FACE } from './marker-faces';
+import NativeMap from './NativeMap';
 import { usePinView } from './usePinView';
 
 /** One position with its radius, or without a `point` the `emptyView`. With `onChange`, a tap or a drag moves it. */
 const PinMap = (props) => {
-  const { point, radiusM, onChange, style } = props;
+  const { point, radiusM, layer, onChange, style } = props;
   const map = useRef(null);
   const show = useCallback((bounds) => map.current?.animateToRegion(regionOf(bounds), 200), []);
   const { bounds, place } = usePinView(props, show);
@@ -17,15 +19,7 @@ const PinMap = (props) => {
   const move = onChange && (({ nativeEvent }) => place(pointOf(nativeEvent.coordinate)));
   return (
     <View style={[pinFrame, style]} pointerEvents={onChange ? 'auto' : 'none'}>
-      <MapView
-        ref={map}
-        accessibilityLabel="Site position"
-        style={StyleSheet.absoluteFill}
-        initialRegion={regionOf(bounds)}
-        userInterfaceStyle="dark"
-        toolbarEnabled={false}
-        onPress={move}
-      >
+      <NativeMap ref={map} accessibilityLabel="Site position" bounds={bounds} layer={layer} onPress={move}>
         {point && (
           <Circle
             testID="radius"
@@ -36,16 +30,15 @@ const PinMap = (props) => {
           />
         )}
         {point && (
-          <Marker
-            accessibilityLabel="Site pin"
+          <DrawnMarker
+            label="Site pin"
             coordinate={coordinateOf(point)}
-            image={PIN_IMAGES.chosen}
-            anchor={CENTRED}
+            face={CHOSEN_FACE}
             draggable={Boolean(onChange)}
             onDragEnd={move}
           />
         )}
-      </MapView>
+      </NativeMap>
     </View>
   );
 };

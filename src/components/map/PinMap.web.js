@@ -2,11 +2,11 @@ import L from 'leaflet';
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { mapColours, pinFrame } from '../../theme/map';
-import { PIN_IMAGES } from '../../theme/pin-images';
 import { pointOf } from '../../utils/map/map-bounds';
-import { imageIcon } from './leaflet/icons';
+import { markerIcon } from './leaflet/icons';
 import { boxAt } from './leaflet/labels';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
+import { CHOSEN_FACE } from './marker-faces';
 import { useLatest } from './useLatest';
 import { usePinView } from './usePinView';
 
@@ -30,7 +30,7 @@ const PinMap = (props) => {
     if (!map || lat === undefined) return undefined;
     const at = inView(map, { lat, lng });
     const circle = L.circle(at, { radius: radiusM, color: mapColours.radius, weight: 1, interactive: false });
-    const pin = L.marker(at, { icon: imageIcon(PIN_IMAGES.chosen), draggable: editable, keyboard: false });
+    const pin = L.marker(at, { icon: markerIcon(CHOSEN_FACE).icon, draggable: editable, keyboard: false });
     pin.on('drag', ({ latlng }) => circle.setLatLng(latlng)).on('dragend', () => latest.current.move(pin.getLatLng()));
     const layers = L.layerGroup([circle, pin]).addTo(map);
     keepTownsClear(() => [boxAt(map, at)]);

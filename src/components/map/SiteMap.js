@@ -1,38 +1,37 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
-import { CENTRED, pinImageOf } from '../../theme/map';
+import { Polyline } from 'react-native-maps';
+import { colours } from '../../theme';
 import { boundsOfRegion, coordinateOf, pointOf, regionOf } from '../../utils/map/map-bounds';
-import { lookOf } from './cluster-look';
-import ClusterMarker from './ClusterMarker';
-import TeammateMarker from './TeammateMarker';
+import DrawnMarker from './DrawnMarker';
+import { faceOf, lookOf } from './marker-faces';
+import NativeMap from './NativeMap';
 import { useLatest } from './useLatest';
 
 const looksTheSame = ({ marker: a }, { marker: b }) => lookOf(a) === lookOf(b) && a.lat === b.lat && a.lng === b.lng;
 
-const SiteMarker = memo(({ marker, onPress }) => {
-  const props = {
-    accessibilityLabel: marker.label,
-    coordinate: coordinateOf(marker),
-    onPress: () => onPress(marker.key),
-  };
-  return marker.site ? (
-    <Marker image={pinImageOf(marker.site)} anchor={CENTRED} tracksViewChanges={false} {...props} />
-  ) : (
-    <ClusterMarker marker={marker} {...props} />
-  );
-}, looksTheSame);
+const MapMarker = memo(
+  ({ marker, onPress }) => (
+    <DrawnMarker
+      face={faceOf(marker)}
+      label={marker.label}
+      caption={marker.region && marker.name}
+      coordinate={coordinateOf(marker)}
+      onPress={() => onPress(marker.key)}
+    />
+  ),
+  looksTheSame,
+);
 
 /**
- * Pins and clusters. It opens on `view`, moves whenever `target` changes, and reports where it came to rest.
- * Markers have no long-press of their own, so `onLongPress` is given the point that was held.
+ * Markers and lines over a `layer`. It opens on `view`, moves whenever `target` changes, and reports where it came to
+ * rest. Markers have no long-press of their own, so `onLongPress` is given the point that was held.
  */
-const SiteMap = ({ markers, view, target, me, teammates, onViewChange, onPress, onLongPress, onTeammatePress }) => {
+const SiteMap = ({ markers, lines, layer, view, target, me, onViewChange, onPress, onLongPress }) => {
   const map = useRef(null);
-  const [first] = useState({ view, target });
+  const [firstTarget] = useState(target);
   useEffect(() => {
-    if (target && target !== first.target) map.current?.animateToRegion(regionOf(target), 300);
-  }, [first, target]);
+    if (target && target !== firstTarget) map.current?.animateToRegion(regionOf(target), 300);
+  }, [firstTarget, target]);
 
   const latest = useLatest({ markers, onPress });
   const press = useCallback(
@@ -44,29 +43,32 @@ const SiteMap = ({ markers, view, target, me, teammates, onViewChange, onPress, 
   );
 
   return (
-    <MapView
+    <NativeMap
       ref={map}
       testID="site-map"
-      style={StyleSheet.absoluteFill}
-      initialRegion={regionOf(first.view)}
-      userInterfaceStyle="dark"
+      bounds={view}
+      layer={layer}
       showsUserLocation={Boolean(me)}
       showsMyLocationButton={false}
       showsScale
       rotateEnabled={false}
       pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
       onRegionChangeComplete={(region) => onViewChange(boundsOfRegion(region))}
       onLongPress={({ nativeEvent }) => onLongPress(pointOf(nativeEvent.coordinate))}
     >
+      {lines.map(({ key, colour = colours.cream, points }) => (
+        <Polyline
+          key={key}
+          testID="route-line"
+          coordinates={points.map(coordinateOf)}
+          strokeColor={colour}
+          strokeWidth={3}
+        />
+      ))}
       {markers.map((marker) => (
-        <SiteMarker key={marker.key} marker={marker} onPress={press} />
+        <MapMarker key={marker.key} marker={marker} onPress={press} />
       ))}
-      {teammates.map((teammate) => (
-        <TeammateMarker key={teammate.id} teammate={teammate} onPress={onTeammatePress} />
-      ))}
-    </MapView>
+    </NativeMap>
   );
 };
 

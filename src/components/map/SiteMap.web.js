@@ -1,6 +1,7 @@
 import L from 'leaflet';
-import { useEffect, useRef, useState } from 'react';
-import { positionIcon, teammateIcon } from './leaflet/icons';
+import { useEffect, useRef } from 'react';
+import { colours } from '../../theme';
+import { positionIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
 import { useLatest } from './useLatest';
@@ -10,13 +11,13 @@ const boundsOf = (map) => {
   return { west: bounds.getWest(), east: bounds.getEast(), south: bounds.getSouth(), north: bounds.getNorth() };
 };
 
-/** Pins and clusters. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
+/** Markers and lines. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
 const SiteMap = (props) => {
-  const { markers, view, target, me, teammates } = props;
-  const { element, map, keepTownsClear } = useLeaflet({ scrollWheelZoom: true });
+  const { markers, lines, view, target, me } = props;
+  const { element, map, isShown, keepTownsClear } = useLeaflet({ scrollWheelZoom: true });
   const latest = useLatest(props);
   const layer = useRef(null);
-  const [first] = useState({ view, target });
+  const reached = useRef(null);
 
   useEffect(() => {
     if (!map) return;
@@ -27,9 +28,12 @@ const SiteMap = (props) => {
     });
   }, [map, latest]);
 
+  // A map behind another screen has no size to fit to, so a move waits until it is shown again.
   useEffect(() => {
-    if (map) showBounds(map, target === first.target ? first.view : target);
-  }, [map, first, target]);
+    if (!map || !isShown || (reached.current && reached.current.target === target)) return;
+    showBounds(map, (reached.current && target) || latest.current.view);
+    reached.current = { target };
+  }, [map, isShown, target, latest]);
 
   useEffect(() => {
     if (!map) return;
@@ -39,28 +43,18 @@ const SiteMap = (props) => {
 
   useEffect(() => {
     if (!map || !me) return undefined;
-    const options = { icon: positionIcon(), interactive: false, keyboard: false, zIndexOffset: 1000 };
+    const options = { icon: positionIcon(), interactive: false, keyboard: false, zIndexOffset: 5000 };
     const dot = L.marker(inView(map, me), options).addTo(map);
     return () => void dot.remove();
   }, [map, me, view]);
 
   useEffect(() => {
     if (!map) return undefined;
-    const tags = teammates.map((teammate) => {
-      const press = () => latest.current.onTeammatePress(teammate);
-      const options = {
-        icon: teammateIcon(teammate),
-        title: teammate.label,
-        zIndexOffset: 1000,
-        autoPanOnFocus: false,
-      };
-      return L.marker(inView(map, teammate), options)
-        .on('click', press)
-        .on('keydown', ({ originalEvent }) => originalEvent.key === 'Enter' && press())
-        .addTo(map);
-    });
-    return () => tags.forEach((tag) => tag.remove());
-  }, [map, teammates, view, latest]);
+    const drawn = lines.map(({ points, colour = colours.cream }) =>
+      L.polyline(points, { color: colour, weight: 3, opacity: 0.9, interactive: false }).addTo(map),
+    );
+    return () => drawn.forEach((line) => line.remove());
+  }, [map, lines]);
 
   return <div ref={element} role="group" aria-label="Map of sites" style={FILL} />;
 };

@@ -1,16 +1,16 @@
 import { counted, distanceM } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import { canShowMap } from '../../components/map/map-support';
+import SitePin from '../../components/map/SitePin';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useIsPending } from '../../hooks/useLocal';
 import { navigateTo } from '../../services/platform/directions';
 import { usePosition } from '../../stores/position.store';
 import { colours, space, surfaces } from '../../theme';
-import { pinImageOf } from '../../theme/map';
 import { formatDistance } from '../../utils/format';
 import { detailOf } from '../../utils/sites/site-search';
 import { addToRoute, showOnMap } from './site-actions';
@@ -49,7 +49,7 @@ const SiteRow = ({ site, selected, onToggle }) => {
         style={styles.main}
         {...behaviour}
       >
-        <Image source={pinImageOf(site)} alt="" aria-hidden style={styles.pin} />
+        <SitePin site={site} size={42} />
         <View style={styles.words}>
           <Text kind="strong" numberOfLines={2}>
             {site.name}
@@ -80,7 +80,6 @@ const SiteRow = ({ site, selected, onToggle }) => {
 const styles = StyleSheet.create({
   card: { ...surfaces.card, flexDirection: 'row', marginHorizontal: space.gutter, marginBottom: space.gap },
   main: { ...surfaces.row, flex: 1, padding: space.gap },
-  pin: { width: 40, height: 40 },
   words: { flex: 1, gap: 2 },
   distance: { alignItems: 'center', justifyContent: 'center', minWidth: 60, paddingRight: space.tight, gap: 2 },
 });

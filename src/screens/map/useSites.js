@@ -4,14 +4,14 @@ import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { columnsOf, createMatcher, plainGroupOf } from '../../utils/sites/site-matcher';
-import { assigneesOf, searchTextOf, predicateOf } from '../../utils/sites/site-search';
+import { searchTextOf, predicateOf } from '../../utils/sites/site-search';
 import { leavesOf } from '../../utils/sites/site-tree';
 
 const FIRST_PAUSE_MS = 500;
 const SLICE_MS = 8;
 
 function* choresOf({ byNumber, tree }) {
-  for (const site of byNumber) yield site && [searchTextOf(site), assigneesOf(site)];
+  for (const site of byNumber) yield site && searchTextOf(site);
   for (const leaf of leavesOf(tree)) yield columnsOf(leaf);
 }
 

@@ -7,7 +7,7 @@ const SMALLEST_MARGIN = 0.00005;
 const AROUND_ONE_SPOT_M = 500;
 const MARGIN = 0.03;
 // In points: the map's buttons, and half a marker.
-const CLEARANCE = { sides: 72, top: 36, bottom: 78 };
+const CLEARANCE = { sides: 72, top: 64, bottom: 78 };
 
 const WORLD = { west: -170, east: 170, south: -55, north: 72 };
 
@@ -53,17 +53,18 @@ export const boundsAround = ({ lat, lng }, metres) => {
 };
 
 /** Wider bounds, so that on a map of this size nothing within the given ones lies under a button. */
-export const clearOfControls = ({ west, east, south, north }, { width, height }) => {
+export const clearOfControls = ({ west, east, south, north }, { width, height, coveredTop = 0 }) => {
+  const above = CLEARANCE.top + coveredTop;
   const [bottom, top] = [mercatorY(south), mercatorY(north)];
   const roomAcross = Math.max(width - 2 * CLEARANCE.sides, width / 2);
-  const roomUp = Math.max(height - CLEARANCE.top - CLEARANCE.bottom, height / 2);
+  const roomUp = Math.max(height - above - CLEARANCE.bottom, height / 2);
   const degreesPerPoint = Math.max((east - west) / roomAcross, (top - bottom) / roomUp);
   const across = Math.min(CLEARANCE.sides * degreesPerPoint, (360 - (east - west)) / 2);
   return {
     west: west - across,
     east: east + across,
     south: latitudeOf(bottom - CLEARANCE.bottom * degreesPerPoint),
-    north: latitudeOf(top + CLEARANCE.top * degreesPerPoint),
+    north: latitudeOf(top + above * degreesPerPoint),
   };
 };
 

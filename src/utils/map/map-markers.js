@@ -1,6 +1,6 @@
-import { counted, distanceM, formatCount, TASK_STATUSES } from '@field-service/rules';
-import { eastOf, fitBounds, latitudeOf, mercatorY, nearestTo } from './map-bounds';
-import { NO_REGION } from '../sites/site-search';
+import { counted, distanceM, formatCount } from '@field-service/rules';
+import { badgesOf, BY_TASK_STATUS, stateAt } from './colourings';
+import { clearOfControls, eastOf, fitBounds, latitudeOf, mercatorY, nearestTo } from './map-bounds';
 import { joined, sitesIn } from '../sites/site-tree';
 
 export const MAX_MARKERS = 150;
@@ -8,6 +8,7 @@ const SPACING_PX = 50;
 const REACH_PX = 30;
 const SAME_SPOT_M = 30;
 const NARROW_DEGREES = 10;
+const LEAST_ZOOM_STEP = 1.3;
 
 /** What a map of this size shows when fitted to the bounds. `scale` is in points per degree of longitude. */
 export const viewportOf = ({ west, east, south, north }, { width, height }) => {
@@ -19,7 +20,7 @@ export const viewportOf = ({ west, east, south, north }, { width, height }) => {
 };
 
 /** The largest parts of the group that lie wholly in view and are at most `largest` degrees across. */
-const partsInView = (group, viewport, largest = Infinity) => {
+export const partsInView = (group, viewport, largest = Infinity) => {
   const { bottom, top } = viewport;
   const found = [];
   const collect = (part, west, east) => {
@@ -39,23 +40,35 @@ const partsInView = (group, viewport, largest = Infinity) => {
 export const sitesWithin = (group, { west, east, south, north }) =>
   sitesIn({ parts: partsInView(group, { west, east, bottom: mercatorY(south), top: mercatorY(north) }) });
 
-const addTo = (lists, key, value) => (lists.has(key) ? lists.get(key).push(value) : lists.set(key, [value]));
-const largestFirst = (a, b) => b.group.count - a.group.count;
+export const addTo = (lists, key, value) => (lists.has(key) ? lists.get(key).push(value) : lists.set(key, [value]));
+export const largestFirst = (a, b) => b.group.count - a.group.count;
 
-const markerOf = ({ key, group, x, y, region }) => {
-  if (!group.parts && !region) {
-    const label = `${group.name}, ${group.status}${group.overdue ? ', overdue' : ''}`;
-    return { key: group.id, label, name: group.name, lat: group.lat, lng: x, group, site: group };
+/** A site's pin, or a cluster, which may have a `name`. The `label` is what a screen reader says. */
+export const markerOf = ({ key, group, x, y, name }, colouring = BY_TASK_STATUS) => {
+  const badges = badgesOf(group);
+  if (!group.parts && !name) {
+    const state = stateAt(group, colouring);
+    const label = [group.name, state.word, ...badges.map(({ word }) => word)].join(', ');
+    return { key: group.id, label, name: group.name, lat: group.lat, lng: x, group, site: group, state, badges };
   }
-  const { count, pending, active, overdue } = group;
-  const mix = { pending, active, completed: count - pending - active, overdue };
-  const parts = [...TASK_STATUSES, 'overdue'].filter((one) => mix[one]).map((one) => `${formatCount(mix[one])} ${one}`);
-  const label = `${region?.name ?? 'Cluster'}, ${counted(count, 'site')}: ${parts.join(', ')}`;
-  return { key, label, name: region?.name, lat: latitudeOf(y), lng: x, group, count, mix, region };
+  const counts = colouring.mixOf(group);
+  const mix = colouring.states.map((state) => ({ state, count: counts[state.id] })).filter(({ count }) => count);
+  const parts = [
+    ...mix.map(({ state, count }) => `${formatCount(count)} ${state.word}`),
+    ...badges.map(({ id, word }) => `${formatCount(group[id])} ${word}`),
+  ];
+  const label = `${name ?? 'Cluster'}, ${counted(group.count, 'site')}: ${parts.join(', ')}`;
+  return { key, label, name, lat: latitudeOf(y), lng: x, group, count: group.count, mix, badges };
+};
+
+/** The marker, with this many of its sites selected. */
+export const withSelected = (marker, selected) => {
+  if (!selected) return marker;
+  return { ...marker, selected, label: `${marker.label}, ${marker.site ? '' : `${formatCount(selected)} `}selected` };
 };
 
 /** Each cell that would touch a fuller one joins it, until few enough are left. */
-const spacedOut = (cells, spacing) => {
+export const spacedOut = (cells, spacing) => {
   const kept = [];
   for (const cell of cells) {
     const { x, y } = cell;
@@ -69,7 +82,7 @@ const spacedOut = (cells, spacing) => {
 };
 
 /** Pins and clusters for the group's sites in view. Cells are fixed to the globe, so panning keeps them. */
-export const clusterSites = (group, viewport) => {
+export const clusterSites = (group, viewport, colouring) => {
   const { west, east, bottom, top, scale } = viewport;
   const spacing = Math.max(SPACING_PX / scale, Math.sqrt(((east - west) * (top - bottom)) / MAX_MARKERS));
   // Cells are squares of the site tree, so most are summed up already.
@@ -84,67 +97,7 @@ export const clusterSites = (group, viewport) => {
     return { key: `${across} ${cell}`, group: members, x: eastOf(west, members.x), y: members.y };
   });
   return spacedOut(cells.sort(largestFirst), spacing).map(({ parts, ...at }) =>
-    markerOf({ ...at, group: joined(parts) }),
-  );
-};
-
-const regionGroups = new WeakMap();
-
-/** A map from each region's id to the group of its sites among `parts`. Each part is split up only once. */
-const splitByRegion = (parts) => {
-  const lists = new Map();
-  parts.forEach((part) => {
-    if (!part.parts) return addTo(lists, part.regionId, part);
-    if (!regionGroups.has(part)) regionGroups.set(part, splitByRegion(part.parts));
-    return regionGroups.get(part).forEach((group, id) => addTo(lists, id, group));
-  });
-  lists.forEach((members, id) => lists.set(id, joined(members)));
-  return lists;
-};
-
-/** The group's mean longitude as the map counts from `west`, also when its sites lie either side of 180°. */
-const middleOf = (group, west) =>
-  Math.abs(eastOf(west, group.east) - eastOf(west, group.west) - (group.east - group.west)) < 1
-    ? eastOf(west, group.x)
-    : group.parts.reduce((sum, part) => sum + middleOf(part, west) * part.count, 0) / group.count;
-
-// The places that a region's cluster tries, nearest first, in spacings from its own: twelve on each of five rings.
-const SIDESTEPS = [0.4, 0.7, 1.05, 1.5, 2.1].flatMap((radius) =>
-  Array.from({ length: 12 }, (_, hour) => [
-    radius * Math.sin((hour * Math.PI) / 6),
-    radius * Math.cos((hour * Math.PI) / 6),
-  ]),
-);
-
-/** Moves each cell that would touch a fuller one to the nearest free place in view, if one is close by. */
-const steppedAside = (cells, { west, east, bottom, top }, spacing) => {
-  const placed = [];
-  const isFree = ({ x, y }) => placed.every((other) => Math.hypot(other.x - x, other.y - y) > spacing);
-  const isInView = ({ x, y }) => x >= west && x <= east && y >= bottom && y <= top;
-  return cells.map((cell) => {
-    if (placed.length === MAX_MARKERS) return cell;
-    const place = isFree(cell)
-      ? cell
-      : SIDESTEPS.map(([across, up]) => ({ ...cell, x: cell.x + across * spacing, y: cell.y + up * spacing })).find(
-          (one) => isInView(one) && isFree(one),
-        );
-    if (place) placed.push(place);
-    return place ?? cell;
-  });
-};
-
-/** One cluster for each region, at or beside the middle of its sites in view. Those with no room share a cluster. */
-export const clusterRegions = (group, regions, viewport) => {
-  const known = new Map(regions.map((region) => [region.id, region]));
-  const spacing = SPACING_PX / viewport.scale;
-  const cells = Array.from(splitByRegion(partsInView(group, viewport)), ([key, members]) => ({
-    key,
-    group: members,
-    x: middleOf(members, viewport.west),
-    y: members.y,
-  })).sort(largestFirst);
-  return spacedOut(steppedAside(cells, viewport, spacing), spacing).map(({ parts, ...at }) =>
-    markerOf({ ...at, group: joined(parts), region: parts.length > 1 ? undefined : (known.get(at.key) ?? NO_REGION) }),
+    markerOf({ ...at, group: joined(parts) }, colouring),
   );
 };
 
@@ -158,11 +111,23 @@ const cornersOf = (group) => {
   ];
 };
 
-export const fitGroup = (group) => fitBounds(group ? cornersOf(group) : []);
+export const fitGroup = (group, otherPoints = []) => fitBounds([...(group ? cornersOf(group) : []), ...otherPoints]);
+
+const areTogether = (points) => points.every((point) => distanceM(points[0], point) <= SAME_SPOT_M);
 
 /** Whether zooming in could not part the group's sites. */
-export const isOneSpot = (group) =>
-  cornersOf(group).every((corner, _, [first]) => distanceM(first, corner) <= SAME_SPOT_M);
+export const isOneSpot = (group) => areTogether(cornersOf(group));
+
+/** The bounds that a tap on a marker of several sites or stops zooms to. Null if zooming could not part them. */
+export const closerOn = (marker, { scale }, size) => {
+  const points = marker.stops ?? cornersOf(marker.group);
+  if (areTogether(points)) return null;
+  const fitted = fitBounds(points);
+  if (!marker.region || viewportOf(clearOfControls(fitted, size), size).scale > scale * LEAST_ZOOM_STEP) return fitted;
+  // Regions that share a marker may fill the map already.
+  const [across, up, y] = [size.width / scale / 6, size.height / scale / 6, mercatorY(marker.lat)];
+  return { west: marker.lng - across, east: marker.lng + across, south: latitudeOf(y - up), north: latitudeOf(y + up) };
+};
 
 /** The marker under a finger at this point, if any. */
 export const markerAt = (markers, { lat, lng }, { scale }) => {

@@ -1,31 +1,43 @@
-import { byUrgency, isOpen } from '@field-service/rules';
+import { byUrgency, isOpen, isOpenDefect } from '@field-service/rules';
 import { mercatorY } from '../map/map-bounds';
 import { inNameOrder } from './site-order';
 import { NONE } from '../filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
 
-/** A location with its open `tasks`, as the map and the list show it. To `groupOf` it is a group of one. */
-const siteOf = ({ number, location, tasks }, now) => {
-  let urgent = tasks[0];
-  for (let index = 1; index < tasks.length; index += 1) {
+/**
+ * A location with its open `tasks`, as the map and the list show it at `checkedAt`. That holds until `changesAt`, when
+ * one more task falls overdue. To `groupOf` it is a group of one.
+ */
+const siteOf = ({ number, location, tasks, openDefects }, checkedAt) => {
+  let first = tasks[0];
+  let changesAt = null;
+  let overdue = 0;
+  let urgent = 0;
+  for (let index = 0; index < tasks.length; index += 1) {
+    const task = tasks[index];
+    const { dueAt } = task;
+    if (task.urgent) urgent = 1;
+    if (dueAt && dueAt < checkedAt) overdue = 1;
+    else if (dueAt && (!changesAt || dueAt < changesAt)) changesAt = dueAt;
     // Most tasks are plainly due later, which is quicker to see than their full order.
-    if (!(tasks[index].dueAt > urgent.dueAt) && byUrgency(tasks[index], urgent) < 0) urgent = tasks[index];
+    const isPlainlyLater = !task.urgent && dueAt && first.dueAt && dueAt > first.dueAt;
+    if (index && !isPlainlyLater && byUrgency(task, first) < 0) first = task;
   }
-  const status = urgent?.status ?? 'completed';
-  const dueAt = urgent?.dueAt ?? null;
+  const status = first?.status ?? 'completed';
   const { id, name, type, lat, lng } = location;
   const x = lng === 180 ? -180 : lng;
   const y = mercatorY(lat);
   // prettier-ignore
   return {
-    number, id, name, type, lat, lng, location, tasks, status, dueAt,
+    number, id, name, type, lat, lng, location, tasks, status, openDefects, checkedAt, changesAt,
     regionId: location.regionId ?? NONE,
-    // Filled in by the first search or filter that needs them.
-    searchText: null, assignees: null,
+    // Filled in by the first search that needs it.
+    searchText: null,
     parts: null, count: 1, x, y, west: x, east: x, bottom: y, top: y,
     pending: status === 'pending' ? 1 : 0,
     active: status === 'active' ? 1 : 0,
-    overdue: dueAt !== null && dueAt < now ? 1 : 0,
+    overdue, urgent,
+    defective: openDefects ? 1 : 0,
   };
 };
 
@@ -67,7 +79,8 @@ export const createSiteIndex = (records) => {
   };
 
   const addSlot = (id) => {
-    const slot = { number: slots.size, location: null, tasks: [], site: null, nameKey: null, isStale: true };
+    const number = slots.size;
+    const slot = { number, location: null, tasks: [], openDefects: 0, site: null, nameKey: null, isStale: true };
     slots.set(id, slot);
     stale.push(slot);
     return slot;
@@ -83,8 +96,14 @@ export const createSiteIndex = (records) => {
   records.all('tasks').forEach((task) => {
     if (isOpen(task)) (slots.get(task.locationId) ?? addSlot(task.locationId)).tasks.push(task);
   });
+  const countDefect = (defect, step) => defect && isOpenDefect(defect) && (open(defect.locationId).openDefects += step);
+  records.all('defects').forEach((defect) => countDefect(defect, 1));
   records.watch((kind, record, previous) => {
     if (kind === 'locations' && (record || previous)) open((record ?? previous).id).location = record;
+    if (kind === 'defects') {
+      countDefect(previous, -1);
+      countDefect(record, 1);
+    }
     if (kind !== 'tasks') return;
     if (previous && isOpen(previous)) {
       const { tasks } = open(previous.locationId);
@@ -119,7 +138,7 @@ export const createSiteIndex = (records) => {
 
   const read = (now) => {
     if (now > checkedAt) {
-      if (checkedAt) slots.forEach(({ site }) => site?.dueAt && !site.overdue && site.dueAt < now && open(site.id));
+      if (checkedAt) slots.forEach(({ site }) => site?.changesAt && site.changesAt < now && open(site.id));
       checkedAt = now;
     }
     if (stale.length) refresh();

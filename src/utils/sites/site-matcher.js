@@ -10,6 +10,8 @@ export const columnsOf = (leaf) => {
     pending: column('pending'),
     active: column('active'),
     overdue: column('overdue'),
+    urgent: column('urgent'),
+    defective: column('defective'),
   });
 };
 
@@ -22,7 +24,9 @@ const groupOfMarked = (leaf, passed) => {
   const { numbers, xs, ys } = columns;
   const parts = [];
   // prettier-ignore
-  let pending = 0, active = 0, overdue = 0, sumX = 0, sumY = 0, west = 180, east = -180, bottom = 180, top = -180;
+  let pending = 0, active = 0, overdue = 0, urgent = 0, defective = 0;
+  // prettier-ignore
+  let sumX = 0, sumY = 0, west = 180, east = -180, bottom = 180, top = -180;
   for (let index = 0; index < numbers.length; index += 1) {
     if (!passed[numbers[index]]) continue;
     const x = xs[index];
@@ -31,6 +35,8 @@ const groupOfMarked = (leaf, passed) => {
     pending += columns.pending[index];
     active += columns.active[index];
     overdue += columns.overdue[index];
+    urgent += columns.urgent[index];
+    defective += columns.defective[index];
     sumX += x;
     sumY += y;
     if (x < west) west = x;
@@ -40,7 +46,8 @@ const groupOfMarked = (leaf, passed) => {
   }
   const count = parts.length;
   if (count < 2) return parts[0] ?? null;
-  return { parts, count, pending, active, overdue, x: sumX / count, y: sumY / count, west, east, bottom, top };
+  const [x, y] = [sumX / count, sumY / count];
+  return { parts, count, pending, active, overdue, urgent, defective, x, y, west, east, bottom, top };
 };
 
 /**

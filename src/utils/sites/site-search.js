@@ -1,7 +1,16 @@
 import { fold } from '@field-service/rules';
 import { NONE, wordsOf } from '../filters';
 
-export const NO_FILTERS = { search: '', regionId: null, type: null, status: null, assigneeId: null, overdue: false };
+export const NO_FILTERS = {
+  search: '',
+  regionId: null,
+  type: null,
+  status: null,
+  assigneeId: null,
+  overdue: false,
+  urgent: false,
+  defective: false,
+};
 
 export const NO_REGION = { id: NONE, name: 'No region' };
 
@@ -16,20 +25,33 @@ export const searchTextOf = (site) => {
   return (site.searchText ??= fold(`${name} ${code ?? ''} ${address ?? ''} ${type ?? ''}`));
 };
 
-/** The ids of the people who have an open task at the site, with NONE for an unassigned one. */
-export const assigneesOf = (site) => (site.assignees ??= site.tasks.map((task) => task.assigneeId ?? NONE));
+/** A test for whether one open task of a site meets all these filters. A plain loop, since phones have no JIT. */
+const hasTaskLike =
+  ({ status, assigneeId, overdue, urgent }) =>
+  ({ tasks, checkedAt }) => {
+    for (let index = 0; index < tasks.length; index += 1) {
+      const task = tasks[index];
+      if (status !== null && task.status !== status) continue;
+      if (assigneeId !== null && (task.assigneeId ?? NONE) !== assigneeId) continue;
+      if (overdue && !(task.dueAt && task.dueAt < checkedAt)) continue;
+      if (!urgent || task.urgent) return true;
+    }
+    return false;
+  };
 
 const both = (first, second) => (site) => first(site) && second(site);
 
 /** A function that tells whether a site passes every filter and contains every word of the search, or null if all do. */
-export const predicateOf = ({ search, regionId, type, status, assigneeId, overdue }) => {
+export const predicateOf = (filters) => {
+  const { search, regionId, type, status, assigneeId, overdue, urgent, defective } = filters;
   const checks = [];
   if (regionId !== null) checks.push((site) => site.regionId === regionId);
   if (type !== null) checks.push((site) => site.type === type);
-  if (status !== null) checks.push((site) => site.status === status);
-  if (overdue) checks.push((site) => site.overdue > 0);
+  if (defective) checks.push((site) => site.defective > 0);
   // The remembered value is read here, to save a call for each site, which counts on a phone.
   for (const word of wordsOf(search)) checks.push((site) => (site.searchText ?? searchTextOf(site)).includes(word));
-  if (assigneeId !== null) checks.push((site) => (site.assignees ?? assigneesOf(site)).includes(assigneeId));
+  const wantsTask = assigneeId !== null || overdue || urgent || (status !== null && status !== 'completed');
+  if (wantsTask) checks.push(hasTaskLike(filters));
+  else if (status !== null) checks.push((site) => site.status === status);
   return checks.length ? checks.reduce(both) : null;
 };

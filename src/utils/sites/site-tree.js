@@ -45,6 +45,8 @@ export const groupOf = (parts) => {
   let pending = 0;
   let active = 0;
   let overdue = 0;
+  let urgent = 0;
+  let defective = 0;
   let x = 0;
   let y = 0;
   for (let index = 0, { length } = parts; index < length; index += 1) {
@@ -54,6 +56,8 @@ export const groupOf = (parts) => {
     pending += part.pending;
     active += part.active;
     overdue += part.overdue;
+    urgent += part.urgent;
+    defective += part.defective;
     x += part.x * weight;
     y += part.y * weight;
     if (part.west < west) west = part.west;
@@ -61,7 +65,21 @@ export const groupOf = (parts) => {
     if (part.bottom < bottom) bottom = part.bottom;
     if (part.top > top) top = part.top;
   }
-  return { parts, count, pending, active, overdue, x: x / count, y: y / count, west, east, bottom, top };
+  return {
+    parts,
+    count,
+    pending,
+    active,
+    overdue,
+    urgent,
+    defective,
+    x: x / count,
+    y: y / count,
+    west,
+    east,
+    bottom,
+    top,
+  };
 };
 
 /** The one group or site that these parts make, or null for none. */

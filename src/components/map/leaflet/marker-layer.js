@@ -1,12 +1,12 @@
 import L from 'leaflet';
 import { mapSizes } from '../../../theme/map';
-import { lookOf } from '../cluster-look';
+import { faceOf, lookOf } from '../marker-faces';
 import { markerIcon } from './icons';
 import { boxAt, isFree, shiftedBy, shiftsAround, sizeOf } from './labels';
 
 const HOLD_MS = 500;
 
-const sideOf = ({ site }) => (site ? mapSizes.pin : mapSizes.cluster);
+const sideOf = ({ mix }) => (mix ? mapSizes.marker - 4 : mapSizes.pin);
 
 const listen = (map, element, { press, hold }) => {
   let timer;
@@ -35,8 +35,10 @@ export const markerLayer = (map, { onPress, onLongPress }) => {
   let shown = new Map();
 
   const add = (marker) => {
-    const { icon, name } = markerIcon(marker);
-    const layer = L.marker([marker.lat, marker.lng], { icon, title: marker.label, autoPanOnFocus: false }).addTo(map);
+    const face = faceOf(marker);
+    const { icon, name } = markerIcon(face, marker.name);
+    const options = { icon, title: marker.label, zIndexOffset: 1000 * face.rank, autoPanOnFocus: false };
+    const layer = L.marker([marker.lat, marker.lng], options).addTo(map);
     const entry = { layer, name, marker };
     layer.getElement().setAttribute('aria-label', marker.label);
     const actions = { press: () => onPress(entry.marker), hold: () => onLongPress(entry.marker) };
@@ -62,7 +64,10 @@ export const markerLayer = (map, { onPress, onLongPress }) => {
     const taken = entries.map(({ marker }) => boxAt(map, marker, { width: sideOf(marker) }));
     for (const { marker, name } of entries.filter((entry) => entry.name)) {
       const size = sizeOf(marker.name);
-      const shift = shiftsAround(sideOf(marker), size).find((one) => isFree(map, taken, boxAt(map, marker, size, one)));
+      const shifts = shiftsAround(sideOf(marker), size);
+      const free = shifts.find((one) => isFree(map, taken, boxAt(map, marker, size, one)));
+      // A region's count means nothing without its name.
+      const shift = free ?? (marker.region && shifts[0]);
       name.hidden = !shift;
       if (!shift) continue;
       Object.assign(name.style, shiftedBy(shift));

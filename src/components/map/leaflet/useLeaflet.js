@@ -105,11 +105,14 @@ export const inView = (map, { lat, lng }) => ({ lat, lng: nearestTo(map.getCente
 export const useLeaflet = ({ still = false, scrollWheelZoom = false } = {}) => {
   const element = useRef(null);
   const [parts, setParts] = useState(null);
+  const [isShown, setShown] = useState(false);
   useEffect(() => {
     const node = element.current;
     let created;
     const observer = new ResizeObserver(() => {
-      if (!node.clientWidth || !node.clientHeight) return;
+      const hasSize = node.clientWidth > 0 && node.clientHeight > 0;
+      setShown(hasSize);
+      if (!hasSize) return;
       if (created) created.map.invalidateSize();
       else setParts((created = createMap(node, { still, scrollWheelZoom })));
     });
@@ -119,7 +122,7 @@ export const useLeaflet = ({ still = false, scrollWheelZoom = false } = {}) => {
       created?.map.remove();
     };
   }, [still, scrollWheelZoom]);
-  return { element, ...parts };
+  return { element, isShown, ...parts };
 };
 
 /** The style of the map's element. Its own stacking context keeps Leaflet's panes under the app's controls. */

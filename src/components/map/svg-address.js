@@ -1,0 +1,1 @@
+export const addressOfSvg = (svg) => `data:image/svg+xml,${encodeURIComponent(svg)}`;

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import MapLegend from '../../components/map/MapLegend';
+import SiteMap from '../../components/map/SiteMap';
+import { useTeammates } from '../../hooks/useTeammates';
+import { tell } from '../../services/platform/toast';
+import { usePosition } from '../../stores/position.store';
+import { byName } from '../../utils/format';
+import { BY_TASK_STATUS } from '../../utils/map/colourings';
+import { boundsAround } from '../../utils/map/map-bounds';
+import { closerOn, fitGroup, isOneSpot, markerAt, viewportOf } from '../../utils/map/map-markers';
+import { sitesIn } from '../../utils/sites/site-tree';
+import MapTools, { MapTool } from './MapTools';
+import { addToRoute, useLocate } from './site-actions';
+import SpotChooser from './SpotChooser';
+import { useAreaSelection } from './useAreaSelection';
+import { useMarkers } from './useMarkers';
+
+const AROUND_PERSON_M = 2000;
+const ROOM_FOR_LEGEND = 460;
+const NO_ROUTES = [];
+
+/**
+ * A `group` of sites on a map that follows a `camera`, with its tools. SitesMap describes the other props. `fit()` gives
+ * the bounds of everything shown, and `coveredTop` is how much of the map lies under the screen's own controls.
+ */
+const MapSurface = (props) => {
+  const { camera, group, regions, selectedIds, routes = NO_ROUTES, colouring = BY_TASK_STATUS, coveredTop = 0 } = props;
+  const { fit = () => fitGroup(group), withTeammates = false, onSelect, onPressSite, onPressRegion, children } = props;
+  const navigation = useNavigation();
+  const frame = useRef(null);
+  const windowSize = useWindowDimensions();
+  const size = camera.useStore((state) => state.mapSize) ?? windowSize;
+  const view = camera.useStore((state) => state.view) ?? fit();
+  const target = camera.useStore((state) => state.target?.view);
+  const viewport = useMemo(() => viewportOf(view, size), [view, size]);
+
+  const me = usePosition(({ point }) => point);
+  const teammates = useTeammates(withTeammates);
+  const { markers, lines } = useMarkers({ group, regions, colouring, selectedIds, routes, teammates }, viewport);
+  const area = useAreaSelection({ frame, group, viewport, size, onSelect });
+  const goTo = (person) => camera.move(boundsAround(person, AROUND_PERSON_M));
+  const { locating, locate } = useLocate(goTo);
+  const [spot, setSpot] = useState(null);
+  const [isLegendOpen, setLegendOpen] = useState(false);
+  const isRoomy = size.width >= ROOM_FOR_LEGEND;
+
+  const open = onPressSite ?? (({ id }) => navigation.navigate('LocationDetail', { id }));
+  const pick = (marker, onChoose) =>
+    marker.count > 1 ? setSpot({ sites: sitesIn(marker.group).sort(byName), onChoose }) : onChoose(marker.group);
+  const press = (marker) => {
+    if (marker.teammates) return goTo(marker.teammates[0]);
+    if (marker.region && !marker.isShared) return onPressRegion(marker.region);
+    const closer = closerOn(marker, viewport, size);
+    if (closer) return camera.move(closer);
+    return marker.stops ? marker.stops[0] && open(marker.stops[0]) : pick(marker, open);
+  };
+  const hold = (point) => {
+    const ofSites = markers.filter((one) => one.group);
+    const marker = markerAt(ofSites, point, viewport);
+    if (marker && isOneSpot(marker.group)) pick(marker, addToRoute);
+    else if (marker) tell('Zoom in, then hold a pin to add it to the route.');
+  };
+
+  const notes = (
+    <>
+      {area.hint}
+      {group && (isRoomy || isLegendOpen) && <MapLegend colouring={colouring} group={group} />}
+    </>
+  );
+  return (
+    <View
+      ref={frame}
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => camera.resize({ ...nativeEvent.layout, coveredTop })}
+    >
+      <SiteMap
+        markers={markers}
+        lines={lines}
+        view={view}
+        target={target}
+        me={me}
+        onViewChange={camera.keepView}
+        onPress={press}
+        onLongPress={hold}
+      />
+      {area.picker}
+      <MapTools top={coveredTop} notes={notes}>
+        <MapTool
+          title="Fit to sites"
+          icon="scan"
+          disabled={!group && !routes.length}
+          onPress={() => camera.move(fit())}
+        />
+        <MapTool title="Show my position" icon="locate" busy={locating} onPress={locate} />
+        {area.tools}
+        {group && !isRoomy && (
+          <MapTool title="Show legend" icon="help" isOn={isLegendOpen} onPress={() => setLegendOpen(!isLegendOpen)} />
+        )}
+      </MapTools>
+      {children}
+      {spot && <SpotChooser {...spot} onClose={() => setSpot(null)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
+
+export default MapSurface;

@@ -1,0 +1,63 @@
+import { eastOf, latitudeOf, mercatorY, nearestTo } from './map-bounds';
+import { spacedOut } from './map-markers';
+
+const STOP_SPACING_PX = 22;
+const TEAMMATE_SPACING_PX = 44;
+// A teammate's marker points at them from above, so that it leaves the site where they stand in sight.
+const TEAMMATE_LIFT_PX = 32;
+
+/** The items in view as `{key, x, y, parts}`, with those that would overlap as parts of the first. */
+const mergedInView = (items, { west, east, bottom, top, scale }, spacingPx) =>
+  spacedOut(
+    items
+      .map((item) => ({ key: item.key, group: item, x: eastOf(west, item.lng), y: mercatorY(item.lat) }))
+      .filter(({ x, y }) => x <= east && y >= bottom && y <= top),
+    spacingPx / scale,
+  );
+
+export const pointsOfRoute = ({ start, stops, end }) => [start, ...stops, end].filter(Boolean);
+
+/** Each route's line, on the copy of the world that is in view. */
+export const routeLines = (routes, middleLng) =>
+  routes.map((route) => ({
+    key: route.id,
+    colour: route.colour,
+    points: pointsOfRoute(route).map(({ lat, lng }) => ({ lat, lng: nearestTo(middleLng, lng) })),
+  }));
+
+/** The numbered stops and the starts of routes. A start has no number. */
+export const stopMarkers = (routes, viewport) => {
+  const numbered = routes.flatMap(({ id, colour, stops }) =>
+    stops.map((stop, index) => ({ ...stop, key: `stop ${id} ${index}`, colour, number: index + 1 })),
+  );
+  const starts = routes.flatMap(({ id, colour, start }) =>
+    start ? [{ lat: start.lat, lng: start.lng, key: `start ${id}`, colour }] : [],
+  );
+  return mergedInView([...numbered, ...starts], viewport, STOP_SPACING_PX).map(({ key, x, parts }) => {
+    const [{ lat, colour, number, name }] = parts;
+    const stops = parts.filter((part) => part.number);
+    const more = stops.length > 1 ? `, and ${stops.length - 1} more` : '';
+    const label = number ? `Stop ${number}, ${name}${more}` : 'Start of the route';
+    const text = number ? `${number}${more && '+'}` : '';
+    return { key, label, lat, lng: x, text, colour, stops, name: routes.length === 1 ? name : undefined };
+  });
+};
+
+export const initialsOf = (name) => {
+  const [first, ...rest] = name.trim().split(/\s+/);
+  return [first, ...rest.slice(-1)].map((word) => [...word][0].toUpperCase()).join('');
+};
+
+/** Teammates by their initials. Those that would overlap share a marker, which is dim if all their fixes are doubtful. */
+export const teammateMarkers = (teammates, viewport) => {
+  const keyed = teammates.map((teammate) => ({ ...teammate, key: `teammate ${teammate.id}` }));
+  return mergedInView(keyed, viewport, TEAMMATE_SPACING_PX).map(({ key, x, y, parts }) => ({
+    key,
+    label: parts.length > 1 ? `${parts.length} teammates: ${parts.map(({ name }) => name).join(', ')}` : parts[0].label,
+    text: `${initialsOf(parts[0].name)}${parts.length > 1 ? `+${parts.length - 1}` : ''}`,
+    lat: latitudeOf(y + TEAMMATE_LIFT_PX / viewport.scale),
+    lng: x,
+    isDim: parts.every(({ isDoubtful }) => isDoubtful),
+    teammates: parts,
+  }));
+};
