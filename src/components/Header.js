@@ -9,7 +9,7 @@ const LONG_TITLE = 22;
  * The title of a page, sheet or dialog, with `onBack` before it and `actions` and `onClose` after it.
  * Its `width` lines it up with the body below.
  */
-const Header = ({ title, onBack, actions, onClose, width = sizes.column }) => (
+const Header = ({ title, onBack, actions, onClose, closeLabel = 'Close', width = sizes.column }) => (
   <View style={styles.rule}>
     <View style={[styles.header, { maxWidth: width }]}>
       {onBack && <Button title="Back" icon="chevron-back" iconOnly look="secondary" onPress={onBack} />}
@@ -22,7 +22,7 @@ const Header = ({ title, onBack, actions, onClose, width = sizes.column }) => (
         {title}
       </Text>
       {actions}
-      {onClose && <Button title="Close" icon="close" iconOnly look="secondary" onPress={onClose} />}
+      {onClose && <Button title={closeLabel} icon="close" iconOnly look="secondary" onPress={onClose} />}
     </View>
   </View>
 );

@@ -1,8 +1,15 @@
+import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colours, sizes, surfaces } from '../theme';
 import BottomBar from './BottomBar';
 import Header from './Header';
+import { PaneContext } from './pane-context';
+
+const PageHeader = ({ onBack, ...header }) => {
+  const { isFirst, onClose } = useContext(PaneContext);
+  return <Header onBack={isFirst ? undefined : onBack} onClose={onClose} closeLabel="Close panel" {...header} />;
+};
 
 /**
  * A screen: a header with `title`, `onBack` and `actions`, a body that scrolls, and a `footer` of buttons, all clear of
@@ -11,7 +18,7 @@ import Header from './Header';
  */
 const Page = ({ fill, narrow, tab, footer, scrollRef, children, ...header }) => (
   <SafeAreaView style={styles.page} edges={tab ? ['top', 'left', 'right'] : undefined}>
-    {header.title ? <Header width={narrow ? sizes.form : undefined} {...header} /> : null}
+    {header.title ? <PageHeader width={narrow ? sizes.form : undefined} {...header} /> : null}
     <KeyboardAvoidingView style={styles.fill} behavior="padding">
       {fill ? (
         children

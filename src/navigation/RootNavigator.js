@@ -1,13 +1,13 @@
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { PushService } from '../services/alerts/push';
 import { useSession } from '../stores/session.store';
 import { colours, fonts } from '../theme';
+import Frame from './Frame';
+import Guard from './Guard';
 import { linksFrom } from './links';
 import { HOMES, SCREENS, screensAt } from './screens';
-
-const Stack = createNativeStackNavigator();
+import Stack from './Stack';
 
 const regular = { fontFamily: fonts.regular, fontWeight: 'normal' };
 const THEME = {
@@ -34,6 +34,9 @@ const openAlert = (navigation, { taskId, locationId }) => {
   }
 };
 
+const framed = (props) => <Frame screens={SCREENS} {...props} />;
+const guarded = (props) => <Guard screen={SCREENS[props.route.name]} {...props} />;
+
 const RootNavigator = () => {
   const stage = useSession(stageOf);
   const navigation = useNavigationContainerRef();
@@ -50,7 +53,7 @@ const RootNavigator = () => {
       linking={linksFrom(HOMES[stage])}
       documentTitle={{ formatter: () => 'Field Service' }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screens={SCREENS} layout={framed} screenLayout={guarded} screenOptions={{ headerShown: false }}>
         {screensAt(stage).map((name) => (
           <Stack.Screen
             key={name}

@@ -1,34 +1,40 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
-import MapScreen from '../screens/map/MapScreen';
-import ReportsScreen from '../screens/reports/ReportsScreen';
-import RouteScreen from '../screens/routes/RouteScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
+import { ShownContext } from '../hooks/useIsShown';
+import { useIsDesk } from '../hooks/useDesk';
 import LocationBanner from '../screens/shared/LocationBanner';
 import SyncBar from '../screens/shared/SyncBar';
-import TasksTab from '../screens/tasks/TasksTab';
 import { colours } from '../theme';
+import Layer from './Layer';
+import { TABS } from './tab-list';
 
 const Tab = createBottomTabNavigator();
 
-const TABS = [
-  { name: 'Map', component: MapScreen, icon: 'map' },
-  { name: 'Tasks', component: TasksTab, icon: 'checkbox' },
-  { name: 'Route', component: RouteScreen, icon: 'navigate' },
-  { name: 'Reports', component: ReportsScreen, icon: 'bar-chart' },
-  { name: 'Settings', component: SettingsScreen, icon: 'settings' },
-];
+const TabBar = (props) => {
+  const isDesk = useIsDesk();
+  return (
+    <>
+      {props.state.routeNames[props.state.index] === 'Map' && (
+        <LocationBanner onPress={() => props.navigation.navigate('Settings')} />
+      )}
+      {!isDesk && <SyncBar onPress={() => props.navigation.navigate('NeedsAttention')} />}
+      {!isDesk && <BottomTabBar {...props} />}
+    </>
+  );
+};
 
-const tabBar = (props) => (
-  <>
-    {props.state.routeNames[props.state.index] === 'Map' && (
-      <LocationBanner onPress={() => props.navigation.navigate('Settings')} />
-    )}
-    <SyncBar onPress={() => props.navigation.navigate('NeedsAttention')} />
-    <BottomTabBar {...props} />
-  </>
-);
+/** Where the tabs lie in a layer, each is one too. A phone's own stack covers them itself. */
+const TabLayer = ({ route, children }) => {
+  const areTabsShown = useContext(ShownContext);
+  const isCurrent = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  return areTabsShown === null ? children : <Layer isShown={areTabsShown && isCurrent}>{children}</Layer>;
+};
+
+const tabBar = (props) => <TabBar {...props} />;
+const layered = (props) => <TabLayer {...props} />;
 
 const optionsOf = (name, icon) => ({
   tabBarAccessibilityLabel: `${name} tab`,
@@ -42,6 +48,7 @@ const Tabs = () => {
   return (
     <Tab.Navigator
       tabBar={tabBar}
+      screenLayout={layered}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colours.meta,

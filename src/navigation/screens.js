@@ -5,13 +5,19 @@ import settings from '../screens/settings/screens';
 import shared from '../screens/shared/screens';
 import tasks from '../screens/tasks/screens';
 import visits from '../screens/visits/screens';
+import { TABS } from './tab-list';
 import Tabs from './Tabs';
 
-const TAB_PATHS = { screens: { Map: '', Tasks: 'tasks', Route: 'route', Reports: 'reports', Settings: 'settings' } };
+const TAB_PATHS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
 
 /**
- * Every screen of the stack, as `{component, path, stages?, needs?, options?}`. It exists at these `stages` of a
- * session, by default only for a member, and `needs` is the permission that it takes.
+ * Every screen of the stack, as `{component, path, stages?, needs?, panel?, menu?, options?}`.
+ *
+ * - It exists at these `stages` of a session, by default only for a member.
+ * - `needs` is the permission that it takes.
+ * - With `panel`, a desk opens it beside the page that is in view.
+ * - With `menu`, which is `{title, icon, useCount?, order?}`, it stands in a desk's side navigation, and opens from
+ *   Tasks on a phone.
  */
 export const SCREENS = {
   Tabs: { component: Tabs, path: TAB_PATHS },

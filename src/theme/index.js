@@ -1,6 +1,11 @@
+import { HAS_MOUSE } from './pointer';
+
 export const colours = {
   page: '#2e2e2e',
   card: '#1c1c1c',
+  table: '#242424',
+  hovered: '#2c2b2a',
+  chosen: '#383532',
   cream: '#fff3e5',
   secondary: 'rgba(255, 243, 229, 0.7)',
   meta: '#a8a8a8',
@@ -28,6 +33,7 @@ const face = (fontSize, fontFamily = fonts.regular, color = colours.cream) => ({
 export const type = {
   caption: face(12, fonts.regular, colours.meta),
   secondary: face(14, fonts.regular, colours.secondary),
+  cell: face(14),
   label: face(14, fonts.bold),
   body: face(16),
   strong: face(16, fonts.bold),
@@ -39,7 +45,19 @@ export const type = {
 
 export const space = { tight: 5, gap: 10, gutter: 15, dialog: 20 };
 export const radii = { card: 15, tile: 10, field: 8, badge: 4 };
-export const sizes = { target: 44, control: 50, form: 440, header: 65, column: 720, wide: 900 };
+export const sizes = {
+  target: 44,
+  control: 50,
+  /** A table's row, which is a full target where it is touched and not clicked. */
+  row: HAS_MOUSE ? 36 : 44,
+  form: 440,
+  header: 65,
+  column: 720,
+  wide: 900,
+  desk: 1024,
+  /** From here the side navigation has its names beside its icons, and a panel is wider. */
+  wideDesk: 1280,
+};
 
 const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
 
@@ -52,5 +70,7 @@ export const surfaces = {
   input: { borderRadius: radii.field, borderWidth: 1, borderColor: colours.inputEdge, backgroundColor: colours.edge },
   /** The focus ring goes round an input's whole box, so the input inside it is `unringed`. */
   ringed: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1, outlineColor: colours.active },
+  /** Keeps a browser's focus ring inside something that has no room round it. */
+  ringedInside: { outlineOffset: -2 },
   unringed: { outlineStyle: 'solid', outlineWidth: 0 },
 };

@@ -1,34 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe, useNow } from '../../hooks/useLocal';
-import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
 import { countOverdue } from '../../utils/tasks/task-list';
 import TaskListScreen from './TaskListScreen';
+import { useLateCount } from './useLateCount';
 
-// The badge follows a moment behind, so that it takes nothing from start-up or from a first sync.
-const DELAY_MS = 500;
 const MOST_ON_BADGE = 99;
 
 const OverdueBadge = ({ navigation }) => {
   const userId = useMe()?.userId;
   const now = useNow();
-  const [count, setCount] = useState(0);
-  useEffect(() => {
-    let timer = null;
-    const recount = () => {
-      timer = null;
-      const { ready, records } = useRecords.getState();
-      setCount(ready ? countOverdue(records, userId, now) : 0);
-    };
-    const soon = () => (timer ??= setTimeout(recount, DELAY_MS));
-    const unsubscribe = useRecords.subscribe(soon);
-    soon();
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [userId, now]);
+  const count = useLateCount(useCallback((records) => countOverdue(records, userId, now), [userId, now]));
   useEffect(() => {
     const tabBarBadge = count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : count || undefined;
     navigation.setOptions({ tabBarBadge, tabBarBadgeStyle: styles.badge });

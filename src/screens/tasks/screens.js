@@ -3,7 +3,12 @@ import TaskFormScreen from './TaskFormScreen';
 import WorkloadScreen from './WorkloadScreen';
 
 export default {
-  TaskDetail: { component: TaskDetailScreen, path: 'tasks/:id' },
-  TaskForm: { component: TaskFormScreen, path: 'task-form/:id?', needs: 'task.edit' },
-  Workload: { component: WorkloadScreen, path: 'workload', needs: 'task.edit' },
+  TaskDetail: { component: TaskDetailScreen, path: 'tasks/:id', panel: true },
+  TaskForm: { component: TaskFormScreen, path: 'task-form/:id?', needs: 'task.edit', panel: true },
+  Workload: {
+    component: WorkloadScreen,
+    path: 'workload',
+    needs: 'task.edit',
+    menu: { title: 'Workload', icon: 'people-outline', order: 20 },
+  },
 };

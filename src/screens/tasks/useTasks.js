@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
 import { dueEnds } from '../../utils/tasks/due';
 import { NONE } from '../../utils/filters';
+import { COMPLETED, taskIndexOf } from '../../utils/tasks/task-index';
 import { NO_WORK, titlesOf, workloadOf } from '../../utils/tasks/task-list';
+import { useLateCount } from './useLateCount';
+
+const countOpenIn = (records) => taskIndexOf(records).countBefore(COMPLETED);
+
+export const useOpenCount = () => useLateCount(countOpenIn);
 
 export const useTitles = () => useLocal(['tasks', 'titles'], ['tasks'], (records) => titlesOf(records.all('tasks')));
 

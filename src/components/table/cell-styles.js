@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { colours, sizes, space, surfaces } from '../../theme';
+
+export const cellStyles = StyleSheet.create({
+  row: { flexDirection: 'row', height: sizes.row, minHeight: sizes.row, ...surfaces.ringedInside },
+  rule: { boxShadow: `inset 0 -1px 0 ${colours.edge}` },
+  cell: { ...surfaces.row, gap: space.tight, paddingHorizontal: space.gap, overflow: 'hidden' },
+  box: { width: sizes.target },
+  /** Something to press that fills its cell. */
+  control: {
+    ...surfaces.row,
+    ...surfaces.ringedInside,
+    flex: 1,
+    gap: space.tight,
+    minHeight: sizes.row,
+    marginHorizontal: -space.gap,
+    paddingHorizontal: space.gap,
+  },
+  numeric: { justifyContent: 'flex-end' },
+});
+
+export const cellStyleOf = ({ width, grow = 0, numeric }) => [
+  cellStyles.cell,
+  numeric && cellStyles.numeric,
+  { width, flexGrow: Number(grow) },
+];
+
+export const leastWidthOf = (columns, hasBoxes) =>
+  columns.reduce((total, { width }) => total + width, hasBoxes ? sizes.target : 0);

@@ -1,0 +1,29 @@
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../../theme';
+
+/** Rows drawn beyond each edge, so that scrolling, Tab and the arrows always find the next one there. */
+const SPARE_ROWS = 6;
+
+/**
+ * Which of `count` rows to draw, and the props of the view that scrolls them. A list that recycles its rows would
+ * leave them out of order for Tab and for a screen reader.
+ */
+export const useRowWindow = (count, sort, resetKey) => {
+  const ref = useRef(null);
+  const [scrolledPast, setScrolledPast] = useState(0);
+  const inView = Math.ceil(useWindowDimensions().height / sizes.row);
+  const isEmpty = count === 0;
+  useEffect(() => {
+    ref.current?.scrollTo({ y: 0, animated: false });
+    setScrolledPast(0);
+  }, [sort?.key, sort?.descending, resetKey, isEmpty]);
+
+  const top = Math.max(0, Math.min(scrolledPast, count - inView));
+  const onScroll = ({ nativeEvent }) => setScrolledPast(Math.floor(nativeEvent.contentOffset.y / sizes.row));
+  return {
+    first: Math.max(0, top - SPARE_ROWS),
+    last: top + inView + SPARE_ROWS,
+    scrolling: { ref, onScroll, scrollEventThrottle: 16 },
+  };
+};

@@ -1,0 +1,2 @@
+/** Phones and tablets have no short cuts on the keyboard. */
+export const useKey = () => {};

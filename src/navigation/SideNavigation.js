@@ -1,0 +1,76 @@
+import { CommonActions } from '@react-navigation/native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Text from '../components/Text';
+import { useMenu } from '../hooks/useMenu';
+import { useSession } from '../stores/session.store';
+import { colours, sizes, space } from '../theme';
+import SideLink from './SideLink';
+import { TABS } from './tab-list';
+
+const WIDTH = { narrow: 88, wide: 200 };
+
+/** The menu's screens follow this many tabs: the map, and the tasks that they open from on a phone. */
+const TABS_BEFORE_MENU = 2;
+
+const Masthead = () => (
+  <View style={styles.masthead}>
+    <Text kind="strong" numberOfLines={1}>
+      {useSession(({ workspace }) => workspace?.name)}
+    </Text>
+    <Text kind="caption" numberOfLines={1}>
+      {useSession(({ user }) => user?.name)}
+    </Text>
+  </View>
+);
+
+const tabOf = ({ state, params }) => state?.routes[state.index ?? 0].name ?? params?.screen ?? TABS[0].name;
+
+/** The tabs and the menu, down the side of a desk. `state` and `navigation` are the stack's. */
+const SideNavigation = ({ state: { routes }, navigation }) => {
+  const isNarrow = useWindowDimensions().width < sizes.wideDesk;
+  const menu = useMenu();
+  const current = menu.find(({ name }) => name === routes[1]?.name)?.name ?? tabOf(routes[0]);
+
+  const tabs = TABS.map(({ name, icon, useCount }) => ({
+    name,
+    title: name,
+    label: `${name} tab`,
+    icon: name === current ? icon : `${icon}-outline`,
+    useCount,
+    onPress: () => navigation.navigate('Tabs', { screen: name }, { pop: true }),
+  }));
+  const openOverTabs = (name) =>
+    navigation.dispatch((stack) => CommonActions.reset({ index: 1, routes: [stack.routes[0], { name }] }));
+  const screens = menu.map((entry) => ({ ...entry, onPress: () => openOverTabs(entry.name) }));
+  const links = [...tabs.slice(0, TABS_BEFORE_MENU), ...screens, ...tabs.slice(TABS_BEFORE_MENU)];
+
+  return (
+    <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={styles.side}>
+      <View style={[styles.fill, { width: isNarrow ? WIDTH.narrow : WIDTH.wide }]}>
+        {!isNarrow && <Masthead />}
+        <ScrollView contentContainerStyle={[styles.links, isNarrow && styles.narrowLinks]}>
+          {links.map(({ name, ...link }) => (
+            <SideLink key={name} isCurrent={name === current} isNarrow={isNarrow} {...link} />
+          ))}
+        </ScrollView>
+      </View>
+    </SafeAreaView>
+  );
+};
+
+const styles = StyleSheet.create({
+  side: { backgroundColor: colours.card, borderRightWidth: 1, borderRightColor: colours.edge },
+  fill: { flex: 1 },
+  masthead: {
+    height: sizes.header + 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.dialog,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.edge,
+  },
+  links: { padding: space.gap, gap: 2 },
+  narrowLinks: { paddingHorizontal: space.tight },
+});
+
+export default SideNavigation;

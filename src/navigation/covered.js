@@ -1,0 +1,1 @@
+export const COVERED = { opacity: 0, pointerEvents: 'none' };

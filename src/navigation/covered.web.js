@@ -1,0 +1,1 @@
+export const COVERED = { visibility: 'hidden', opacity: 0 };

@@ -1,0 +1,1 @@
+export const HAS_MOUSE = !window.matchMedia('(pointer: coarse)').matches;
