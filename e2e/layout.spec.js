@@ -41,7 +41,7 @@ test('on a wide window, the overdue badge leaves its tab’s name clear', async 
     assigneeId: admin.user.id,
     dueAt: '2020-01-01T00:00:00Z',
   });
-  const { control } = await open(admin, { viewport: { width: 1280, height: 800 } });
+  const { control } = await open(admin, { viewport: { width: 1000, height: 800 } });
   const boxOf = (text) => control('Tasks tab').getByText(text, { exact: true }).boundingBox();
   const [badge, name] = [await boxOf('1'), await boxOf('Tasks')];
   expect(badge.y + badge.height).toBeLessThanOrEqual(name.y);
