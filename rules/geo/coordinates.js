@@ -1,4 +1,6 @@
 import Dms from 'geodesy/dms.js';
+import { plainDigits } from '../text.js';
+import { isMapLink, pointOfLink } from './map-links.js';
 
 // The library makes a number of nearly any text ("1°75'", "approx 5"), so it is given only these shapes.
 const FRACTION = String.raw`(\.\d+)?`;
@@ -7,27 +9,28 @@ const ANGLE = new RegExp(
 );
 const AXES = { N: 'lat', S: 'lat', E: 'lng', W: 'lng' };
 const WKT_POINT = /^(?:SRID=\d+;\s*)?POINT\s*Z?M?\s*\(\s*(\S+)\s+([^\s)]+)[^)]*\)$/;
-// In a Google Maps link, the marked place comes before the point asked for, and that before the centre of the view.
-const LINK_POINTS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /(?:[?&](?:q|query|ll|destination|daddr)=(?:loc:)?|\/(?:place|search)\/|^geo:)(-?[\d.]+)(?:,|%2C)(?:\+|%20)*(-?[\d.]+)/i,
-  /@(-?[\d.]+),(-?[\d.]+)/,
-];
 const LONGEST_NOTATION = 120;
+const PLAIN_DECIMAL = /^-?\d{1,3}(\.\d{1,20})?$/;
+// O is east in German and Dutch, and west in French, Spanish, Italian and Portuguese.
+const LETTER_O = /(^|[^A-Z])O(?![A-Z])/g;
 
-const tidy = (text) =>
-  String(text ?? '')
+const tidy = (text, letterO = 'O') =>
+  plainDigits(String(text ?? ''))
+    .replace(/\u066b/g, '.')
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .normalize('NFKC')
     .trim()
-    .toUpperCase();
+    .toUpperCase()
+    .replace(LETTER_O, `$1${letterO}`);
 
 const readAngle = (text) => {
   if (text.length > LONGEST_NOTATION) return null;
   const angle = text
+    // The hemisphere may stand for the degree sign, as in 48N12'30". A bare 1E5 is more likely a power of ten.
+    .replace(/^(\d{1,3})°?\s?([NSEW])\s?(\d.+)/, '$1°$3$2')
     .replace(/^([NSEW])\s*(.+)/, '$2$1')
     .replace(/^\+/, '')
     .replace(',', '.');
@@ -39,10 +42,13 @@ const onEarth = (lat, lng) => (Math.abs(lat ?? NaN) <= 90 && Math.abs(lng ?? NaN
 
 /**
  * One angle, as a decimal (point or comma) or degrees, minutes and seconds. Null if it is not one, or if its
- * hemisphere contradicts `axis` ('lat' or 'lng'). Range is not checked.
+ * hemisphere contradicts `axis` ('lat' or 'lng'). Range is not checked. The hemisphere O is read only as
+ * `letterO` says: 'E' or 'W'.
  */
-export const parseDegrees = (text, axis) => {
-  const angle = readAngle(tidy(text));
+export const parseDegrees = (text, axis, letterO) => {
+  // Most cells of a large file are plain decimals, which this reads many times faster.
+  if (PLAIN_DECIMAL.test(text)) return Number(text) + 0;
+  const angle = readAngle(tidy(text, letterO));
   return !angle || (axis && angle.axis && angle.axis !== axis) ? null : angle.value;
 };
 
@@ -64,11 +70,11 @@ const readPair = (text) => {
  * A position from a pair of angles, a WKT point or a map link, or null. In a pair, latitude comes first unless
  * hemispheres or `longitudeFirst` say otherwise.
  */
-export const parsePoint = (text, { longitudeFirst = false } = {}) => {
-  const written = tidy(text);
-  if (/^(HTTPS?:|GEO:|WWW\.|MAPS\.|GOOGLE\.)/.test(written)) {
-    const match = LINK_POINTS.map((pattern) => pattern.exec(text.trim())).find(Boolean);
-    return match ? onEarth(Number(match[1]), Number(match[2])) : null;
+export const parsePoint = (text, { longitudeFirst = false, letterO } = {}) => {
+  const written = tidy(text, letterO);
+  if (isMapLink(written)) {
+    const point = pointOfLink(text.trim());
+    return point && onEarth(point.lat, point.lng);
   }
   if (written.length > LONGEST_NOTATION) return null;
   const wkt = WKT_POINT.exec(written);
@@ -83,6 +89,11 @@ export const parsePoint = (text, { longitudeFirst = false } = {}) => {
   const isSwapped = first.axis || second.axis ? first.axis === 'lng' || second.axis === 'lat' : longitudeFirst;
   return isSwapped ? onEarth(second.value, first.value) : onEarth(first.value, second.value);
 };
+
+export const AMBIGUOUS_O = 'O can mean east (Ost) or west (Ouest, Oeste). Write E or W instead.';
+
+/** Whether the text would be a position, but for an O that may mean east or west. */
+export const hasAmbiguousO = (text) => !parsePoint(text) && Boolean(parsePoint(text, { letterO: 'E' }));
 
 /** A position to six decimals, about 10 cm, as `parsePoint` reads it. */
 export const writePoint = ({ lat, lng }) => `${Number(lat.toFixed(6))}, ${Number(lng.toFixed(6))}`;

@@ -9,6 +9,7 @@ import {
   numberBetween,
   plainText,
 } from '../../schemas/fields.js';
+import { fieldValuesInput } from '../site-fields/values.js';
 
 export const DEFAULT_RADIUS_M = 200;
 
@@ -24,7 +25,12 @@ export const LOCATION_FIELDS = {
   lng: { input: longitudeField },
   radiusM: { input: radiusField.int('Radius must be whole metres.'), default: DEFAULT_RADIUS_M },
   notes: { input: plainText('Notes', LIMITS.longText), default: '' },
+  fields: { input: fieldValuesInput, default: {} },
   createdBy: {},
+  // Sites from the first release have none.
+  createdAt: {},
+  // What its last import said, as JSON text.
+  imported: { serverOnly: true },
   ...EDIT_FIELDS,
 };
 

@@ -1,8 +1,9 @@
 import { Refusal } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { bodyOf } from '../../schemas/fields.js';
+import { acceptFieldValues } from '../site-fields/values.js';
 import { isOpen } from '../tasks/status.js';
-import { mergeEdit } from '../../engine/merge.js';
+import { logSiteEdit, mergeSiteEdit, withoutCleared } from './edits.js';
 import { codeKeyOf, locationSchema } from './fields.js';
 
 /** The refusal that giving this code to the site with this id would meet, or null. */
@@ -32,7 +33,9 @@ export const locationOperations = {
       requireRoom(decision);
       requireFreeCode(site.id, site.code, decision);
       const regionId = liveRegionId(site.regionId, decision);
-      return decision.create('locations', { ...site, regionId, createdBy: decision.actor.userId });
+      const fields = withoutCleared(acceptFieldValues(site.fields, decision));
+      const creation = { createdBy: decision.actor.userId, createdAt: decision.at };
+      return decision.create('locations', { ...site, regionId, fields, ...creation });
     },
   },
 
@@ -41,10 +44,13 @@ export const locationOperations = {
     schema: locationSchema.partial(),
     run: ({ id, ...patch }, decision) => {
       const location = decision.find('locations', id);
-      const edit = { ...patch, regionId: liveRegionId(patch.regionId, decision) };
-      const fields = mergeEdit(location, edit, { locationId: id }, decision);
-      requireFreeCode(id, fields.code, decision);
-      return decision.update('locations', location, fields);
+      const regionId = liveRegionId(patch.regionId, decision);
+      const fields = acceptFieldValues(patch.fields, decision);
+      const merged = mergeSiteEdit(location, { ...patch, regionId, fields }, decision);
+      requireFreeCode(id, merged.code, decision);
+      const edited = decision.update('locations', location, merged);
+      logSiteEdit(location, edited, decision);
+      return edited;
     },
   },
 
@@ -57,6 +63,7 @@ export const locationOperations = {
       if (location.deleted) throw new Refusal('not_found', { what: 'site' });
       const count = decision.records.where('tasks', 'locationId', id).filter(isOpen).length;
       if (count) throw new Refusal('location_has_open_tasks', { name: location.name, count });
+      decision.log({ locationId: id }, 'deleted');
       return decision.update('locations', location, { deleted: true });
     },
   },
@@ -69,6 +76,7 @@ export const locationOperations = {
       if (!location.deleted) throw new Refusal('location_not_deleted', { name: location.name });
       requireRoom(decision);
       requireFreeCode(id, location.code, decision);
+      decision.log({ locationId: id }, 'restored');
       return decision.update('locations', location, { deleted: false });
     },
   },

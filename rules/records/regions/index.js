@@ -4,7 +4,7 @@ import { REGION_FIELDS } from './fields.js';
 import { regionOperations } from './operations.js';
 
 export * from './fields.js';
-export { nextRegionColour, REGION_COLOURS } from './operations.js';
+export { nextRegionColour, REGION_COLOURS, regionClash } from './operations.js';
 
 export const regions = new Kind({
   name: 'regions',

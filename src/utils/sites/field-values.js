@@ -1,0 +1,14 @@
+import { inZone } from '@field-service/rules';
+
+/** A site field's value as people read it, or '' if there is none. */
+export const formatFieldValue = ({ kind }, value) => {
+  if (value === undefined || value === null) return '';
+  return kind === 'date' ? inZone(value, 'UTC').toFormat('d LLL yyyy') : String(value);
+};
+
+/** The site's values for these site fields, on one line, for a search to look through. */
+export const fieldTextOf = (location, siteFields) => {
+  let text = '';
+  for (const { id } of siteFields) text += ` ${location.fields?.[id] ?? ''}`;
+  return text;
+};
