@@ -4,6 +4,7 @@ export const LIMITS = {
   locations: 100_000,
   importBytes: 20 * MB,
   importRows: 50_000,
+  importCells: 4_000_000,
   importUnzippedBytes: 200 * MB,
   batchItems: 500,
   bodyBytes: 4 * MB,

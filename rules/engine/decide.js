@@ -13,12 +13,13 @@ const usualRouteOf = (op, path) => {
 const operationsOf = ({ name, path, operations }) =>
   Object.entries(operations).map(([op, operation]) => {
     const schema = operation.schema.extend({ id: idField('Id') });
-    return [op, { kind: name, route: usualRouteOf(op, path), ...operation, schema }];
+    return [op, { kind: name, route: operation.serverOnly ? null : usualRouteOf(op, path), ...operation, schema }];
   });
 
 /**
  * Each operation's `kind` of record, the permission it `needs`, its payload `schema` and its `run(payload, decision)`.
  * `route` is its REST form, whose parameters are payload fields, or null. `audit(record)` gives its audit log details.
+ * One that is `serverOnly` exists only for the server's own jobs, whose actor has `isServer`.
  */
 export const OPERATIONS = new Map(KINDS.flatMap((kind) => operationsOf(DECLARATIONS[kind])));
 
@@ -47,6 +48,7 @@ export const decide = (item, context) => {
     const operation = OPERATIONS.get(item.op);
     if (!operation) throw new Refusal('unknown_op');
     authorise(context.actor, operation.needs);
+    if (operation.serverOnly && !context.actor.isServer) throw new Refusal('unknown_op');
     const result = operation.run(validate(operation.schema, item.payload), decision);
     tellWatchers(decision);
     const record = decision.records.changed[operation.kind]?.get(result?.id) ?? result;

@@ -1,0 +1,64 @@
+import { addDays, coverageOf, dayOf, importedDoneOf, nowInstant, spreadSites } from '@field-service/rules';
+import { ProgrammeProgress } from '../../models/programmes.model.js';
+import { RECORDS } from '../../models/records.model.js';
+import { actAsProgramme, reviewSites } from './reviews.js';
+
+const batchSize = 5000;
+
+const findStandings = ({ workspaceId, id }, condition) =>
+  RECORDS.programmeSites.collection
+    .find(
+      { workspaceId, programmeId: id, deleted: false, ...condition },
+      { projection: { _id: 0, locationId: 1 }, batchSize },
+    )
+    .toArray();
+
+const findSitesAfter = ({ workspaceId, lastDoneFieldId }, seq) => {
+  const lastDone = lastDoneFieldId ? [`fields.${lastDoneFieldId}`] : [];
+  const fields = ['id', 'lat', 'lng', 'regionId', 'type', 'deleted', ...lastDone];
+  const projection = { _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) };
+  return RECORDS.locations.collection.find({ workspaceId, seq: { $gt: seq } }, { projection, batchSize }).toArray();
+};
+
+/** Those of the sites changed after `seq` that are in the programme, or should be, with the first turn of each newcomer. */
+const sitesToReview = async (programme, seq, isFirstTime, today) => {
+  const sites = await findSitesAfter(programme, seq);
+  const standings = await findStandings(programme, seq ? { locationId: { $in: sites.map(({ id }) => id) } } : {});
+  const joinedIds = new Set(standings.map(({ locationId }) => locationId));
+  const covers = coverageOf(programme);
+  // A first review that was cut short is spread over all its sites again, so that each gets the turn that it would have.
+  const isNewcomer = (site) =>
+    covers(site) && !importedDoneOf(programme, site) && (isFirstTime || !joinedIds.has(site.id));
+  const shares = spreadSites(sites.filter(isNewcomer));
+  // A site that joins later gets its whole lead time.
+  const joinedOn = isFirstTime ? undefined : addDays(today, programme.leadDays);
+  return sites
+    .filter((site) => covers(site) || joinedIds.has(site.id))
+    .map(({ id }) => ({ locationId: id, share: shares.get(id), joinedOn }));
+};
+
+const reviewChanges = async (programme, workspace, today, signal) => {
+  const key = { workspaceId: workspace.id, id: programme.id };
+  const reached = { programmeSeq: programme.seq, siteSeq: workspace.latest.locations ?? 0 };
+  const progress = await ProgrammeProgress.collection.findOne(key);
+  const isUnchanged = progress?.programmeSeq === reached.programmeSeq;
+  if (isUnchanged && (programme.deleted || progress.siteSeq >= reached.siteSeq)) return;
+  const sites = await sitesToReview(programme, isUnchanged ? progress.siteSeq : 0, !progress, today);
+  await reviewSites(programme, sites, today, signal);
+  await ProgrammeProgress.collection.updateOne(key, { $set: reached }, { upsert: true });
+};
+
+/** Does all that one programme is owed by now. Any number of processes may run it, at once or after any downtime. */
+export const keepUp = async (programme, workspace, signal) => {
+  const { timeZone } = workspace;
+  if (programme.timeZone !== timeZone) {
+    await actAsProgramme(programme, () => [{ op: 'programme.zone', payload: { id: programme.id, timeZone } }]);
+    const corrected = await RECORDS.programmes.collection.findOne({ workspaceId: workspace.id, id: programme.id });
+    return keepUp({ ...corrected, timeZone }, workspace, signal);
+  }
+  const today = dayOf(nowInstant(), timeZone);
+  await reviewChanges(programme, workspace, today, signal);
+  if (programme.deleted || programme.paused) return;
+  const isDue = { taskId: null, nextDueOn: { $lte: addDays(today, programme.leadDays) } };
+  await reviewSites(programme, await findStandings(programme, isDue), today, signal);
+};

@@ -1,0 +1,20 @@
+import { thoseWho } from '../../access/audiences.js';
+import { Kind, NEVER } from '../../engine/kind.js';
+import { PROGRAMME_FIELDS } from './fields.js';
+import { programmeOperations } from './operations.js';
+
+export * from './coverage.js';
+export * from './fields.js';
+export * from './schedule.js';
+
+/** Work that repeats at a set of sites. Where each site stands is in `programmeSites`. */
+export const programmes = new Kind({
+  name: 'programmes',
+  noun: 'programme',
+  fields: PROGRAMME_FIELDS,
+  visibility: thoseWho('programme.see'),
+  ageing: NEVER,
+  isFew: true,
+  operations: programmeOperations,
+  reads: { list: true, one: true },
+});

@@ -1,0 +1,67 @@
+import { mergeEdit } from '../../engine/merge.js';
+import { declareRefusals, invalidField, Refusal } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import { bodyOf } from '../../schemas/fields.js';
+import { requireAssignable } from '../tasks/assignment.js';
+import { isOpen } from '../tasks/status.js';
+import { newProgrammeSchema, programmeSchema } from './fields.js';
+
+declareRefusals({
+  too_many_programmes: [413, `A workspace holds at most ${LIMITS.programmes} programmes and repeating tasks.`],
+});
+
+const requireReferences = ({ templateId, assigneeId, regionIds = [], lastDoneFieldId }, decision) => {
+  if (templateId) decision.find('templates', templateId);
+  requireAssignable(assigneeId, decision);
+  regionIds.forEach((id) => decision.findEver('regions', id));
+  if (lastDoneFieldId && decision.find('siteFields', lastDoneFieldId).kind !== 'date') {
+    throw invalidField('lastDoneFieldId', 'Choose a site field that holds dates.');
+  }
+};
+
+const repeatTask = (taskId, values, decision) => {
+  const task = decision.find('tasks', taskId);
+  if (!isOpen(task)) throw invalidField('taskId', 'Only an open task can be made to repeat.');
+  const former = task.programmeId && decision.records.get('programmes', task.programmeId);
+  if (former && !former.deleted) throw invalidField('taskId', 'That task repeats already.');
+  const programme = decision.create('programmes', { ...values, locationIds: [task.locationId] });
+  const round = { programmeId: programme.id, locationId: task.locationId, nextDueOn: programme.startOn, taskId };
+  decision.create('programmeSites', { id: decision.newId(), ...round });
+  decision.update('tasks', task, { programmeId: programme.id });
+  return programme;
+};
+
+const createProgramme = ({ taskId, ...given }, decision) => {
+  const count = decision.records.all('programmes').filter(({ deleted }) => !deleted).length;
+  if (count >= LIMITS.programmes) throw new Refusal('too_many_programmes');
+  requireReferences(given, decision);
+  const title = given.title ?? (given.templateId && decision.find('templates', given.templateId).title);
+  if (!title) throw invalidField('title', 'Title is required.');
+  const values = { ...given, title, createdBy: decision.actor.userId };
+  return taskId ? repeatTask(taskId, values, decision) : decision.create('programmes', values);
+};
+
+const updateProgramme = ({ id, ...patch }, decision) => {
+  const programme = decision.find('programmes', id);
+  const changed = Object.entries(patch).filter(([field, value]) => value !== programme[field]);
+  requireReferences(Object.fromEntries(changed), decision);
+  return decision.update('programmes', programme, mergeEdit(programme, patch, { programmeId: id }, decision));
+};
+
+const deleteProgramme = ({ id }, decision) =>
+  decision.update('programmes', decision.find('programmes', id), { deleted: true });
+
+const managed = { needs: 'programme.manage', audit: ({ title }) => ({ name: title }) };
+
+export const programmeOperations = {
+  'programme.create': { ...managed, schema: newProgrammeSchema, run: createProgramme },
+  'programme.update': { ...managed, schema: programmeSchema.partial(), run: updateProgramme },
+  'programme.delete': { ...managed, schema: bodyOf({}), run: deleteProgramme },
+  'programme.zone': {
+    needs: 'programme.manage',
+    serverOnly: true,
+    schema: newProgrammeSchema.pick({ timeZone: true }),
+    run: ({ id, timeZone }, decision) =>
+      decision.update('programmes', decision.findEver('programmes', id), { timeZone }),
+  },
+};
