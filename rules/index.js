@@ -9,6 +9,7 @@ export * from './engine/record-set.js';
 export * from './errors.js';
 export * from './geo/coordinates.js';
 export * from './geo/distance.js';
+export * from './geo/tiles.js';
 export * from './labels.js';
 export * from './limits.js';
 export * from './memoised.js';

@@ -36,6 +36,7 @@ const TABLE = {
   'defect.manage':     [YES,  YES,   NO],
   'programme.see':     [YES,  YES,   NO],
   'programme.manage':  [YES,  YES,   NO],
+  'inbox.read':        [own('userId'), own('userId'), own('userId')],
   'region.manage':     [YES,  NO,    NO],
   'team.manage':       [YES,  NO,    NO],
   'workspace.manage':  [YES,  NO,    NO],

@@ -4,6 +4,7 @@ export * from './answers/index.js';
 export * from './defects/index.js';
 export * from './history/index.js';
 export * from './locations/index.js';
+export * from './map-layers/index.js';
 export * from './members/index.js';
 export * from './notes/index.js';
 export * from './photos/index.js';

@@ -30,6 +30,7 @@ const ANSWERS = {
   'defect.manage':    ['all', 'all', 'no'],
   'programme.see':    ['all', 'all', 'no'],
   'programme.manage': ['all', 'all', 'no'],
+  'inbox.read':       ['own', 'own', 'own'],
   'region.manage':    ['all', 'no',  'no'],
   'team.manage':      ['all', 'no',  'no'],
   'workspace.manage': ['all', 'no',  'no'],

@@ -21,6 +21,8 @@ export const members = new Kind({
     phone: CONTACT,
     sharingLocation: { ...CONTACT, default: false },
     joinedAt: CONTACT,
+    // When the member last held each earlier role, so that work done offline in that role is kept.
+    formerRoles: { serverOnly: true },
     workday: { ...forThoseWho('workday.see'), default: DEFAULT_WORKDAY },
   },
   visibility: ALL_MEMBERS,
