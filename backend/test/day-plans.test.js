@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { LIMITS } from '@field-service/rules';
+import { newAdmin, newMember } from './support/client.js';
+import { startStandIn } from './support/stand-in.js';
+
+const { url, stop } = await startStandIn();
+after(stop);
+
+// A Monday.
+const day = '2999-01-07';
+const admin = await newAdmin(url);
+const [early, absent] = [await newMember(admin, 'viewer'), await newMember(admin, 'viewer')];
+const userIds = [early.user.id, absent.user.id];
+
+test('a proposal follows bases, hours, absences and the workspace’s speed, and changes nothing', async () => {
+  await admin.patch('/workspaces/current', { speedKmh: 60 });
+  await admin.put(`/members/${early.member.id}/workday`, {
+    from: '07:00',
+    to: '09:00',
+    weekdays: [1],
+    baseLat: 52,
+    baseLng: -1,
+  });
+  await admin.post('/absences', { userId: absent.user.id, from: day, to: day });
+  await admin.post('/locations', { id: 'site', name: 'Mill Lane', lat: 52.1, lng: -1 });
+  await admin.post('/tasks', { id: 'fault', title: 'Fault', locationId: 'site', urgent: true, durationMin: 90 });
+  await admin.post('/tasks', { id: 'routine', title: 'Inspect', locationId: 'site' });
+  const before = (await admin.get('/tasks')).body;
+
+  // 11.12 km each way, at a kilometre a minute.
+  const stops = [{ taskId: 'fault', arriveAt: `${day}T07:11:07.000Z`, leaveAt: `${day}T08:41:07.000Z` }];
+  assert.deepEqual((await admin.post('/day-plans/proposals', { day, userIds })).body, {
+    people: [
+      { userId: early.user.id, stops, travelMin: 22 },
+      { userId: absent.user.id, stops: [], travelMin: 0 },
+    ],
+    left: [{ taskId: 'routine', reason: 'no_room' }],
+  });
+  const { people, left } = (await admin.post('/day-plans/proposals', { day, userIds, taskIds: ['routine', 'gone'] }))
+    .body;
+  assert.deepEqual([people[0].stops[0].taskId, left], ['routine', [{ taskId: 'gone', reason: 'not_open' }]]);
+  assert.deepEqual((await admin.get('/tasks')).body, before);
+});
+
+test('a viewer sees only their own working day and absences', async () => {
+  const withWorkday = (await early.get('/members')).body.items.filter((member) => member.workday);
+  assert.deepEqual(
+    withWorkday.map(({ userId }) => userId),
+    [early.user.id],
+  );
+  const counts = await Promise.all([early, absent].map(async ({ get }) => (await get('/absences')).body.items.length));
+  assert.deepEqual(counts, [0, 1]);
+});
+
+test('bad hours, a backwards absence and too large a day are refused with the cause', async () => {
+  const answers = [
+    await admin.put(`/members/${early.member.id}/workday`, { from: '17:00', to: '08:00', weekdays: [1] }),
+    await admin.post('/absences', { userId: early.user.id, from: day, to: '2999-01-01' }),
+    await admin.post('/day-plans/proposals', { day, userIds, taskIds: Array(LIMITS.plannedTasks + 1).fill('task') }),
+  ];
+  assert.deepEqual(
+    answers.map(({ status, body }) => `${status} ${body.error.message}`),
+    [
+      '400 The working day must end after it starts.',
+      '400 An absence must not end before it starts.',
+      '413 A day is planned from at most 5,000 tasks. Narrow the choice.',
+    ],
+  );
+});
