@@ -20,6 +20,8 @@ const CATALOGUE = {
   address_not_found: [404, 'Address not found. Add the town and country, or place the pin on the map.'],
 
   id_taken: [409, 'A record with that id already exists.'],
+  item_id_reused: [409, 'A different change was sent with this id before, so this one was not saved.'],
+  item_too_old: [409, 'This change is too old for the server to tell whether it was saved. Check, and send it again.'],
   email_taken: [409, 'An account with that e-mail already exists.'],
   code_taken: [409, ({ code, name }) => `The code ${code} already belongs to ${name}.`],
   already_member: [409, 'This account already belongs to a workspace.'],
@@ -45,6 +47,7 @@ const CATALOGUE = {
   busy: [429, ({ seconds }) => `The server is busy with earlier requests. Try again in ${counted(seconds, 'second')}.`],
 
   server_error: [500, 'The server could not do that. Try again.'],
+  database_full: [503, 'The server’s disk is full. Tell whoever runs the server.'],
   restoring: [503, 'The server is restoring a backup. Try again in a moment.'],
   unavailable: [503, 'The server cannot reach its database. Try again in a moment.'],
 };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../access/permissions.js';
 import { isTimeZone } from '../time.js';
-import { bodyOf, idField, nameField, nullableText, oneOf, requiredText } from './fields.js';
+import { bodyOf, idField, nameField, nullableText, numberBetween, oneOf, requiredText } from './fields.js';
 
 const typedEmail = requiredText('E-mail', 254).toLowerCase();
 const typedPassword = z.string({ error: 'Password is required.' }).min(1, 'Password is required.');
@@ -41,7 +41,14 @@ export const profileSchema = registerSchema
   .extend({ sharingLocation: z.boolean({ error: 'Location sharing must be true or false.' }) })
   .partial();
 
-export const workspaceChangeSchema = workspaceSchema.partial();
+export const emailChangeSchema = registerSchema.pick({ email: true }).extend({ password: typedPassword });
+
+export const workspaceChangeSchema = workspaceSchema
+  .extend({
+    speedKmh: numberBetween('Travel speed', 3, 130, ' km/h'),
+    distanceUnit: oneOf('Distance unit', ['km', 'mi']),
+  })
+  .partial();
 
 export const passwordChangeSchema = bodyOf({ current: typedPassword, password: newPassword });
 

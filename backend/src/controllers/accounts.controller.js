@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   accountDeletionSchema,
+  emailChangeSchema,
   profileSchema,
   Refusal,
   registerSchema,
@@ -14,6 +15,8 @@ import { confirmPassword } from '../services/accounts/credentials.js';
 import { countRegistration, limitGuesses } from '../services/accounts/rate-limits.js';
 import { hashPassword, passwordMatches } from '../services/accounts/passwords.js';
 import { membershipOf, openSession } from '../services/accounts/sessions.js';
+import { eraseWorkspace } from '../services/team/erasure.js';
+import { handOverBriefly, startHandOver } from '../services/team/hand-overs.js';
 import {
   colleaguesOf,
   erasePosition,
@@ -25,6 +28,10 @@ import {
 import { recordView, userView, workspaceView } from '../services/reads/views.js';
 
 const DUPLICATE_KEY = 11000;
+
+const refuseTakenEmail = (error) => {
+  throw error.code === DUPLICATE_KEY ? new Refusal('email_taken') : error;
+};
 
 const accountView = async (user) => {
   const member = await membershipOf(user);
@@ -45,9 +52,7 @@ export const register = async (req, res) => {
   await countRegistration(req.ip);
   const passwordHash = await hashPassword(password, req.app.locals.passwordCost);
   const user = { id: randomUUID(), phone: null, ...profile, passwordHash, workspaceId: null };
-  await User.create(user).catch((error) => {
-    throw error.code === DUPLICATE_KEY ? new Refusal('email_taken') : error;
-  });
+  await User.create(user).catch(refuseTakenEmail);
   res.status(201).json(await admit(user, req.app.locals));
 };
 
@@ -69,10 +74,20 @@ export const signOut = async (req, res) => {
 
 export const showAccount = async (req, res) => res.json(await accountView(req.user));
 
+// The e-mail is what signs a person in, so changing it takes their password.
+const emailChangeOf = async (req) => {
+  if ([undefined, req.user.email].includes(req.body?.email)) return {};
+  const { email, password } = validate(emailChangeSchema, req.body);
+  await confirmPassword(req, password);
+  await countRegistration(req.ip);
+  return { email };
+};
+
 export const updateAccount = async (req, res) => {
-  const changes = validate(profileSchema, req.body);
+  const changes = { ...validate(profileSchema, req.body), ...(await emailChangeOf(req)) };
   const { sharingLocation, ...profile } = changes;
-  const saveProfile = (session) => User.updateOne({ id: req.user.id }, { $set: profile }, { session });
+  const saveProfile = (session) =>
+    User.updateOne({ id: req.user.id }, { $set: profile }, { session }).catch(refuseTakenEmail);
   if (req.member) {
     await commit(req.member.workspaceId, async (tx) => {
       await tx.runRules(() => updateMember(tx, tx.actor(req.user.id), changes));
@@ -86,21 +101,28 @@ export const updateAccount = async (req, res) => {
   res.json(await accountView({ ...req.user, ...profile }));
 };
 
+/** Resolves to the hand-over of the member's tasks, or to null if they were the last, and the workspace is to go. */
 const leaveWorkspace = ({ workspaceId, userId }) =>
   commit(workspaceId, async (tx) => {
-    const left = await tx.runRules(() => {
+    const { left, hasColleagues } = await tx.runRules(() => {
       const member = tx.actor(userId);
-      if (colleaguesOf(tx, member).length) requireAnotherAdmin(tx, member);
-      return retire(tx, member, member);
+      const colleagues = colleaguesOf(tx, member);
+      if (colleagues.length) requireAnotherAdmin(tx, member);
+      return { left: retire(tx, member), hasColleagues: colleagues.length > 0 };
     });
     await release(left, tx.session);
     await audit(left, 'member.leave', {}, tx.session);
+    if (hasColleagues) return startHandOver(left, { actorId: userId, successorId: null }, tx.session);
+    tx.workspaceChanges = { isErased: true };
+    return null;
   });
 
 export const deleteAccount = async (req, res) => {
   await confirmPassword(req, validate(accountDeletionSchema, req.body).password);
-  if (req.member) await leaveWorkspace(req.member);
+  const handOver = req.member && (await leaveWorkspace(req.member));
   await User.deleteOne({ id: req.user.id });
   await Session.deleteMany({ userId: req.user.id });
+  if (handOver) await handOverBriefly(handOver);
+  else if (req.member) await eraseWorkspace(req.member.workspaceId);
   res.status(204).end();
 };

@@ -3,14 +3,16 @@ import { ResetCode, User } from '../models/accounts.model.js';
 import { audit } from '../services/team/audit.js';
 import { digestOf, randomCode } from '../services/accounts/codes.js';
 import { commit } from '../services/writes/commit.js';
+import { handOverBriefly, startHandOver } from '../services/team/hand-overs.js';
 import {
   actorWho,
   presentMember,
   release,
   requireAnotherAdmin,
+  requireSuccessor,
   retire,
   updateMember,
-  voidInvitesOf,
+  voidCodesOf,
 } from '../services/team/members.js';
 import { recordView } from '../services/reads/views.js';
 
@@ -30,8 +32,7 @@ export const changeRole = async (req, res) => {
       return [member, updateMember(tx, member, { role })];
     });
     if (before === after) return after;
-    if (can(after, 'team.manage')) await ResetCode.deleteOne({ userId: after.userId }, { session });
-    else await voidInvitesOf(after, session);
+    await voidCodesOf(after, session);
     await audit(req.member, 'member.role', { userId: after.userId, from: before.role, role }, session);
     return after;
   });
@@ -39,16 +40,19 @@ export const changeRole = async (req, res) => {
 };
 
 export const removeMember = async (req, res) => {
-  const { handOverTo } = validate(removalSchema, req.query);
-  await commit(req.member.workspaceId, async (tx) => {
+  const successorId = validate(removalSchema, req.query).handOverTo || null;
+  const handOver = await commit(req.member.workspaceId, async (tx) => {
     const removed = await tx.runRules(() => {
-      const { actor, member } = partiesTo(tx, req);
+      const { member } = partiesTo(tx, req);
       requireAnotherAdmin(tx, member);
-      return retire(tx, actor, member, handOverTo || null);
+      requireSuccessor(tx, member, successorId);
+      return retire(tx, member);
     });
     await release(removed, tx.session);
     await audit(req.member, 'member.remove', { userId: removed.userId }, tx.session);
+    return startHandOver(removed, { actorId: req.member.userId, successorId }, tx.session);
   });
+  await handOverBriefly(handOver);
   res.status(204).end();
 };
 
@@ -60,7 +64,8 @@ export const issueResetCode = async (req, res) => {
     const { actor, member } = await tx.runRules(() => partiesTo(tx, req));
     if (can(member, 'team.manage')) throw new Refusal('admin_reset');
     const { userId } = member;
-    await ResetCode.updateOne({ userId }, { digest: digestOf(code), tries: 0, expiresAt }, { session, upsert: true });
+    const issued = { issuedBy: actor.userId, digest: digestOf(code), tries: 0, expiresAt };
+    await ResetCode.updateOne({ userId }, issued, { session, upsert: true });
     await User.updateOne({ id: userId }, { resetIssued: { by: actor.name, at: tx.now } }, { session });
     await audit(actor, 'reset.issue', { userId }, session);
   });

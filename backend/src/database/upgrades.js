@@ -10,7 +10,9 @@ import { rewriteRecords } from './rewrite-records.js';
 const FOLDER = new URL('migrations/', import.meta.url);
 const PROGRESS_EVERY_MS = 2000;
 
-const migrationFiles = readdirSync(FOLDER).sort();
+const migrationFiles = readdirSync(FOLDER)
+  .filter((file) => /^\d.*\.js$/.test(file))
+  .sort();
 
 const migrationOf = (file) => ({
   name: file.replace(/\.js$/, ''),

@@ -1,5 +1,9 @@
 import { authorise, Refusal } from '@field-service/rules';
 import { resolveToken } from '../services/accounts/sessions.js';
+import { requestQueue } from './request-queue.middleware.js';
+
+// Caps each member's requests in flight. There is room for the held sync requests of all their devices.
+const takePlace = requestQueue({ atOnce: Infinity, atOnceEach: 32, waiting: 5000, waitingEach: 250 });
 
 /** Sets `req.session`, `req.user` and `req.member` from the bearer token. */
 export const identify = async (req) => {
@@ -17,6 +21,7 @@ export const memberWho = (action) => async (req, res, next) => {
   await identify(req);
   if (!req.member) throw new Refusal('no_workspace');
   if (action) authorise(req.member, action);
+  await takePlace(req.member.id, res);
   next();
 };
 

@@ -33,7 +33,7 @@ export const Session = defineModel('sessions', { id: String, userId: String, exp
 
 /**
  * `counter` numbers every change in the workspace. `seq` is its own last change, and `latest` that of each collection.
- * Every transaction raises `turn`, and a restore replaces `epoch`.
+ * Every transaction replaces `revision`, and a restore `epoch`. The feed is whole from `oldestPosition` on.
  */
 export const Workspace = defineModel(
   'workspaces',
@@ -41,6 +41,8 @@ export const Workspace = defineModel(
     id: String,
     name: String,
     timeZone: String,
+    speedKmh: Number,
+    distanceUnit: String,
     ownerId: String,
     createdAt: String,
     epoch: String,
@@ -48,22 +50,49 @@ export const Workspace = defineModel(
     seq: Number,
     latest: Object,
     liveLocations: Number,
-    turn: Number,
+    revision: String,
+    oldestPosition: Number,
+    isErased: Boolean,
   },
-  [[{ id: 1 }, UNIQUE]],
+  [
+    [{ id: 1 }, UNIQUE],
+    [{ isErased: 1 }, { sparse: true }],
+  ],
 );
 
 // Whoever joins knows only the code, so it is unique across workspaces.
+// It is not strict, since it also holds the terms that `inviteTermsSchema` declares.
 export const Invite = defineModel(
   'invites',
-  { code: String, workspaceId: String, role: String, expiresAt: String, createdBy: String, usedBy: String },
+  {
+    code: String,
+    workspaceId: String,
+    role: String,
+    name: String,
+    email: String,
+    expiresAt: String,
+    createdBy: String,
+    usedBy: String,
+  },
   [[{ code: 1 }, UNIQUE], [{ workspaceId: 1, expiresAt: 1 }]],
+  { strict: false },
 );
 
-export const ResetCode = defineModel('resetcodes', { userId: String, digest: String, tries: Number, expiresAt: Date }, [
-  [{ userId: 1 }, UNIQUE],
-  [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
-]);
+/** Says that the open tasks of `userId`, who has left, have yet to go to `successorId`. */
+export const HandOver = defineModel(
+  'handovers',
+  { id: String, workspaceId: String, userId: String, successorId: String, actorId: String },
+  [[{ id: 1 }, UNIQUE]],
+);
+
+export const ResetCode = defineModel(
+  'resetcodes',
+  { userId: String, issuedBy: String, digest: String, tries: Number, expiresAt: Date },
+  [
+    [{ userId: 1 }, UNIQUE],
+    [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
+  ],
+);
 
 export const AuditEntry = defineModel(
   'audit',

@@ -7,7 +7,8 @@ const api = Router()
   .get('/health', (req, res) => res.json({ status: 'ok' }));
 
 // The default export of each other file here is part of the API. Records come first, since most calls are for them.
-const files = new Set(['records.routes.js', ...readdirSync(new URL('.', import.meta.url))]);
+const found = readdirSync(new URL('.', import.meta.url)).filter((file) => /^[\w-]+\.routes\.js$/.test(file));
+const files = new Set(['records.routes.js', ...found]);
 files.delete('api.routes.js');
 for (const { default: router } of await Promise.all([...files].map((file) => import(`./${file}`)))) {
   if (router) api.use(router);

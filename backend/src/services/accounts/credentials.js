@@ -1,13 +1,15 @@
 import { Refusal } from '@field-service/rules';
 import { ResetCode, Session, User } from '../../models/accounts.model.js';
-import { limitGuesses } from './rate-limits.js';
+import { forgetGuesses, limitGuesses } from './rate-limits.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 
-/** Sets a new password, and ends every session but `keptSessionId`. */
+/** Sets a new password, forgets the wrong ones tried, and ends every session but `keptSessionId`. */
 export const replacePassword = async (userId, password, cost, keptSessionId = null) => {
-  await User.updateOne({ id: userId }, { passwordHash: await hashPassword(password, cost) });
+  const passwordHash = await hashPassword(password, cost);
+  const { email } = await User.findOneAndUpdate({ id: userId }, { passwordHash }).lean();
   await Session.deleteMany({ userId, id: { $ne: keptSessionId } });
   await ResetCode.deleteOne({ userId });
+  await forgetGuesses(`password ${email}`);
 };
 
 /** Asks a signed-in caller to prove who they are before a change that cannot be undone. */

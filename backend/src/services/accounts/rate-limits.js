@@ -25,24 +25,34 @@ const limiter = (keyPrefix) =>
 const tooMany = ({ msBeforeNext }) =>
   new Refusal('rate_limited', { minutes: Math.max(1, Math.ceil(msBeforeNext / MINUTE_MS)) });
 
-export const countRegistration = (address) =>
-  limiter('registrations')
-    .consume(address)
+const count = (rate, key) =>
+  limiter(rate)
+    .consume(key)
     .catch((error) => {
       throw error instanceof RateLimiterRes ? tooMany(error) : error;
     });
 
+// The library's own `reward` would start the next period below zero.
+const takeBack = (rate, key) =>
+  RateCounter.collection.updateOne({ key: limiter(rate).getKey(key), points: { $gt: 0 } }, { $inc: { points: -1 } });
+
+export const countRegistration = (address) => count('registrations', address);
+
+// A guess counts before it is checked, so that guesses sent together cannot all slip under a cap.
 const judge = async (counters, attempt) => {
-  for (const [rate, key] of counters) {
-    const used = await limiter(rate).get(key);
-    if (used?.consumedPoints >= RATES[rate].points) throw tooMany(used);
-  }
+  const counted = [];
+  let wasWrong = false;
   try {
+    for (const counter of counters) {
+      counted.push(counter);
+      await count(...counter);
+    }
     return await attempt();
   } catch (error) {
-    if (WRONG_GUESSES.includes(error.code))
-      await Promise.all(counters.map(([rate, key]) => limiter(rate).penalty(key)));
+    wasWrong = WRONG_GUESSES.includes(error.code);
     throw error;
+  } finally {
+    if (!wasWrong) await Promise.allSettled(counted.map((counter) => takeBack(...counter)));
   }
 };
 
@@ -50,10 +60,14 @@ const enqueue = createSerialQueues();
 
 /**
  * Runs `attempt`, which checks a password or a code, unless too many were wrong for this `subject` or address.
- * One subject's attempts take turns, so sending them all at once gains no extra guesses.
+ * One subject's attempts take turns, so that right ones sent together are not counted against each other.
  */
 export const limitGuesses = (address, subject, attempt) => {
-  const key = digestOf(`${address} ${subject}`);
+  const key = `${digestOf(subject)} ${address}`;
   const counters = Object.entries({ accountGuesses: key, addressGuesses: address });
   return enqueue(key, () => judge(counters, attempt));
 };
+
+/** Forgets the wrong guesses for this `subject`, from every address. */
+export const forgetGuesses = (subject) =>
+  RateCounter.collection.deleteMany({ key: new RegExp(`^${limiter('accountGuesses').getKey(digestOf(subject))} `) });

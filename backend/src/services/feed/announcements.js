@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { Workspace } from '../../models/accounts.model.js';
+import { OWN_REVISION } from '../writes/revisions.js';
 
 const emitter = new EventEmitter().setMaxListeners(0);
 const heard = new Map();
@@ -33,8 +34,10 @@ export const listenToOtherProcesses = () => {
   let stream;
   let retry;
   const listen = () => {
-    // Taking the turn to write is no news.
-    const news = { $match: { 'updateDescription.updatedFields.turn': { $exists: false } } };
+    // Taking the lock is no news, and this process announces its own commits.
+    const [counter, revision] = ['counter', 'revision'].map((field) => `updateDescription.updatedFields.${field}`);
+    const isOthersCommit = { [counter]: { $exists: true }, [revision]: { $not: OWN_REVISION } };
+    const news = { $match: { $or: [{ operationType: { $ne: 'update' } }, isOthersCommit] } };
     stream = Workspace.collection.watch([news], { fullDocument: 'updateLookup' });
     stream.on('change', ({ fullDocument: workspace }) => workspace && announce(workspace));
     // Whatever changed while no stream was open is found by reading again.

@@ -1,14 +1,19 @@
 import { KINDS, LIMITS, seesAll } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
-import { Departure, RECORDS } from '../../models/records.model.js';
+import { changesIndexOf, Departure, RECORDS } from '../../models/records.model.js';
 import { addressedTo, asPredicate, noticesFor, visibleTo } from '../reads/visibility.js';
+import { asLargeRead } from './large-reads.js';
 import { AS_JSON, Page } from './page.js';
 
 const batchSize = LIMITS.pageSize;
 const sharedReads = new Map();
 
+const indexFor = (query) => changesIndexOf({ byAudience: 'audience' in query });
+
 const readOwn = async (collection, query, seq) => {
-  const rows = await collection.find({ ...query, seq }, { projection: AS_JSON, batchSize }).toArray();
+  const rows = await collection
+    .find({ ...query, seq }, { projection: AS_JSON, batchSize, hint: indexFor(query) })
+    .toArray();
   return rows.map(({ found }) => found);
 };
 
@@ -16,7 +21,7 @@ const readOwn = async (collection, query, seq) => {
 const readShared = async (collection, query, seq, { id: workspaceId, epoch }) => {
   const key = [workspaceId, epoch, collection.name, seq.$gt, seq.$lte].join();
   if (!sharedReads.has(key)) {
-    const reading = collection.find({ workspaceId, seq }, { batchSize }).toArray();
+    const reading = collection.find({ workspaceId, seq }, { batchSize, hint: changesIndexOf({}) }).toArray();
     sharedReads.set(key, reading);
     const forget = () => sharedReads.delete(key);
     reading.then(forget, forget);
@@ -35,20 +40,50 @@ const addDepartures = async (page, departures) => {
   }
 };
 
-/** A `page` of the changes numbered after `from`, and the `position` that it reaches. */
-export const readChanges = async (actor, workspace, from, wasHeld) => {
-  const page = new Page(actor);
-  const to = Math.min(workspace.counter, from + LIMITS.pageSize);
-  const hasChanged = ({ collection }) => (workspace.latest?.[collection.name] ?? 0) > from;
-  const read = ({ collection }, query) =>
-    (wasHeld ? readShared : readOwn)(collection, query, { $gt: from, $lte: to }, workspace);
+/** Each collection that has changed after `from`, with the `query` for the member's part, and how to `add` that. */
+const sourcesOf = (page, { latest }, from) => {
+  const { actor } = page;
+  const recordsOf = (kind) => [
+    RECORDS[kind],
+    visibleTo(actor, kind),
+    (found) => found.forEach((one) => page.add(kind, one)),
+  ];
+  return [
+    ...KINDS.filter((kind) => latest[kind] > from).map(recordsOf),
+    [Notice, noticesFor(actor), (found) => page.addNotices(found)],
+    [Departure, addressedTo(actor), (found) => addDepartures(page, found)],
+  ]
+    .map(([{ collection }, query, add]) => ({ collection, query, add }))
+    .filter(({ collection }) => latest[collection.name] > from);
+};
 
-  const readings = KINDS.filter((kind) => hasChanged(RECORDS[kind])).map(async (kind) => {
-    for (const record of await read(RECORDS[kind], visibleTo(actor, kind))) page.add(kind, record);
-  });
-  if (hasChanged(Notice)) readings.push(read(Notice, noticesFor(actor)).then((found) => page.addNotices(found)));
-  if (hasChanged(Departure))
-    readings.push(read(Departure, addressedTo(actor)).then((found) => addDepartures(page, found)));
-  await Promise.all(readings);
-  return { page, position: to };
+/** The number of the change at which the member's page is full, if there are that many for them. */
+const findPageEnd = async (sources, from) => {
+  const readNumbers = ({ collection, query }) => {
+    // A departure counts for all the records that it names. For the rest, the index alone answers.
+    const projection = { _id: 0, seq: 1, ...(collection === Departure.collection && { size: 1 }) };
+    const options = { projection, sort: { seq: 1 }, limit: LIMITS.pageSize, batchSize, hint: indexFor(query) };
+    return collection.find({ ...query, seq: { $gt: from } }, options).toArray();
+  };
+  const changes = (await Promise.all(sources.map(readNumbers))).flat().sort((a, b) => a.seq - b.seq);
+  let total = 0;
+  for (const { seq, size = 1 } of changes) {
+    total += size;
+    if (total >= LIMITS.pageSize) return seq;
+  }
+  return Infinity;
+};
+
+/** A `page` of the changes numbered after `from`, and the `position` that it reaches. */
+export const readChanges = (actor, workspace, from, wasHeld) => {
+  const page = new Page(actor);
+  const sources = sourcesOf(page, workspace, from);
+  const readUpTo = async (position, read) => {
+    const seq = { $gt: from, $lte: position };
+    await Promise.all(sources.map(({ collection, query, add }) => read(collection, query, seq, workspace).then(add)));
+    return { page, position };
+  };
+  const { counter } = workspace;
+  if (counter - from <= LIMITS.pageSize) return readUpTo(counter, wasHeld ? readShared : readOwn);
+  return asLargeRead(actor, async () => readUpTo(Math.min(counter, await findPageEnd(sources, from)), readOwn));
 };

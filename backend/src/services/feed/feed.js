@@ -2,6 +2,7 @@ import { FORMAT, KINDS, nowInstant } from '@field-service/rules';
 import { Workspace } from '../../models/accounts.model.js';
 import { sharedLookup } from '../reads/shared-lookup.js';
 import { workspaceView } from '../reads/views.js';
+import { workspaceMissing } from '../writes/commit.js';
 import { readChanges } from './changes.js';
 import { readCursor, readerPrefixOf, writeCursor } from './cursor.js';
 import { countFirstSync, readFirstSync } from './first-sync.js';
@@ -14,20 +15,22 @@ const findWorkspace = sharedLookup(
 /** One page of what changed after `cursor`, as far as the member may see it. `text()` gives the answer's body. */
 export const readFeed = async (actor, cursor, wasHeld) => {
   const workspace = await findWorkspace(actor.workspaceId);
+  if (!workspace) throw workspaceMissing();
   const prefix = readerPrefixOf(workspace, actor);
-  const known = readCursor(prefix, cursor, workspace.counter);
+  const known = readCursor(prefix, cursor, workspace);
   // Whatever changes during a first sync follows it.
   const start = known ?? { position: workspace.counter, firstSync: { kind: KINDS[0], after: 0 } };
 
   const reading = start.firstSync
-    ? readFirstSync(actor, prefix, start)
+    ? readFirstSync(actor, workspace, start)
     : readChanges(actor, workspace, start.position, wasHeld);
-  const { page, firstSync, position = start.position } = await reading;
+  const counting = known ? undefined : countFirstSync(actor, workspace);
+  const [{ page, firstSync, position = start.position }, total] = await Promise.all([reading, counting]);
   const fields = {
     cursor: writeCursor(prefix, { position, firstSync }),
     more: Boolean(firstSync) || position < workspace.counter,
     reset: Boolean(cursor) && !known,
-    total: firstSync && !known ? await countFirstSync(actor) : undefined,
+    total: firstSync && total,
     notices: page.notices,
     format: FORMAT,
   };

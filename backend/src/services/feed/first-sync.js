@@ -1,10 +1,10 @@
-import { DECLARATIONS, horizonOf, KINDS, LIMITS, nowInstant, perKind } from '@field-service/rules';
-import { ageFieldOf } from '../../database/stored-form.js';
+import { DECLARATIONS, KINDS, LIMITS, nowInstant, perKind } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
-import { RECORDS } from '../../models/records.model.js';
-import { noticesFor, visibleTo } from '../reads/visibility.js';
-import { writeCursor } from './cursor.js';
-import { AS_JSON, Page } from './page.js';
+import { noticesFor } from '../reads/visibility.js';
+import { readerPrefixOf, writeCursor } from './cursor.js';
+import { countHeld, findHeld, findOldLatest } from './held-records.js';
+import { asLargeRead } from './large-reads.js';
+import { Page } from './page.js';
 
 const MOST_READ_AHEAD = 16;
 const READ_AHEAD_MS = 5000;
@@ -17,49 +17,29 @@ const LATEST_KEPT = perKind((owner) =>
   }),
 );
 
-const heldBy = (actor, kind, now) => ({
-  ...visibleTo(actor, kind),
-  ...(ageFieldOf(kind) && { [ageFieldOf(kind)]: { $not: { $lt: horizonOf(kind, now) } } }),
-});
-
-/** Adds each owner's latest record of the kind, if that is old. Recent ones come with the rest of their kind. */
-const addOldLatest = async (page, kind, owners, now) => {
-  const { from, keepLatestPer } = DECLARATIONS[kind].ageing;
-  const { collection } = RECORDS[kind];
-  const isOld = { $lt: horizonOf(kind, now) };
-  if (!owners.length || !(await collection.findOne({ workspaceId: page.actor.workspaceId, [from]: isOld }))) return;
-  const stages = [
-    { $match: { ...visibleTo(page.actor, kind), [keepLatestPer]: { $in: owners.map(({ id }) => id) } } },
-    { $sort: { [keepLatestPer]: -1, [from]: -1 } },
-    { $group: { _id: `$${keepLatestPer}`, latest: { $first: '$$ROOT' } } },
-    { $match: { [`latest.${from}`]: isOld } },
-  ];
-  for (const { latest } of await collection.aggregate(stages, { allowDiskUse: false }).toArray())
-    page.add(kind, latest);
-};
-
 /** About how many records a first sync will bring. */
-export const countFirstSync = async (actor) => {
-  const now = nowInstant();
-  const count = (kind) => RECORDS[kind].collection.countDocuments(heldBy(actor, kind, now));
-  return (await Promise.all(KINDS.map(count))).reduce((sum, found) => sum + found);
-};
+export const countFirstSync = (actor, { latest }) =>
+  asLargeRead(actor, async () => {
+    const counting = KINDS.filter((kind) => latest[kind]).map((kind) => countHeld(actor, kind, nowInstant()));
+    return (await Promise.all(counting)).reduce((sum, found) => sum + found, 0);
+  });
 
-const readPage = async (actor, { position, firstSync }) => {
+const readPage = async (actor, { latest }, { position, firstSync }) => {
   const page = new Page(actor);
   const now = nowInstant();
-  for (const kind of KINDS.slice(KINDS.indexOf(firstSync.kind))) {
-    const after = kind === firstSync.kind ? firstSync.after : 0;
+  const isInUse = (kind) => latest[kind];
+  for (const kind of KINDS.slice(KINDS.indexOf(firstSync.kind)).filter(isInUse)) {
+    const place = kind === firstSync.kind ? firstSync : { kind, after: 0 };
     const limit = LIMITS.pageSize - page.size;
-    if (limit <= 0) return { page, firstSync: { kind, after } };
-    const projection = { ...AS_JSON, seq: 1, ...(LATEST_KEPT[kind].length && { id: 1 }) };
-    const query = { ...heldBy(actor, kind, now), seq: { $gt: after } };
-    const rows = await RECORDS[kind].collection
-      .find(query, { projection, sort: { seq: 1 }, limit, batchSize: limit + 1, enableUtf8Validation: false })
-      .toArray();
+    if (limit <= 0) return { page, firstSync: place };
+    const keptKinds = LATEST_KEPT[kind].filter(isInUse);
+    const rows = await findHeld(actor, kind, place, { now, limit, withId: keptKinds.length > 0 });
     rows.forEach(({ found }) => page.add(kind, found));
-    for (const keptKind of LATEST_KEPT[kind]) await addOldLatest(page, keptKind, rows, now);
-    if (rows.length === limit) return { page, firstSync: { kind, after: rows.at(-1).seq } };
+    for (const keptKind of keptKinds) {
+      const ownerIds = rows.map(({ id }) => id);
+      for (const record of await findOldLatest(actor, keptKind, ownerIds, now)) page.add(keptKind, record);
+    }
+    if (rows.length === limit) return { page, firstSync: { kind, after: rows.at(-1).seq, age: rows.at(-1).age } };
   }
   // Those numbered after `position` follow with the other changes.
   page.addNotices(await Notice.collection.find({ ...noticesFor(actor), seq: { $lte: position } }).toArray());
@@ -72,15 +52,17 @@ const readAhead = new Map();
  * A `page` of what a device holds, one kind after another from the cursor's `start`, and where the `firstSync` goes on,
  * if it does. That next page is read while this one travels. The last page has the notices.
  */
-export const readFirstSync = async (actor, prefix, start) => {
+export const readFirstSync = async (actor, workspace, start) => {
+  const prefix = readerPrefixOf(workspace, actor);
+  const readFrom = (place) => asLargeRead(actor, () => readPage(actor, workspace, place));
   const cursor = writeCursor(prefix, start);
   const early = readAhead.get(cursor);
   readAhead.delete(cursor);
-  const read = (await early) ?? (await readPage(actor, start));
+  const read = (await early) ?? (await readFrom(start));
   if (read.firstSync && readAhead.size < MOST_READ_AHEAD) {
     const next = { position: start.position, firstSync: read.firstSync };
     const nextCursor = writeCursor(prefix, next);
-    const reading = readPage(actor, next).catch(() => {});
+    const reading = readFrom(next).catch(() => {});
     readAhead.set(nextCursor, reading);
     setTimeout(() => readAhead.delete(nextCursor), READ_AHEAD_MS).unref();
   }

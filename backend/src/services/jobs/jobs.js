@@ -1,12 +1,20 @@
+import { HOUR_MS, MINUTE_MS } from '@field-service/rules';
 import { interruption, lacksPrimary } from '../../database/availability.js';
 import { repeat } from '../../repeat.js';
+import { noticeEndedSessions } from '../accounts/session-ends.js';
+import { finishErasures } from '../team/erasure.js';
+import { continueHandOvers } from '../team/hand-overs.js';
+import { dropOldDepartures } from '../writes/departures.js';
 import { sendDueReminders } from './reminders.js';
 
 // Every server process runs each job, and may be killed in the middle of one, so a job must bear running twice.
 // `run(signal)` should end soon after the signal aborts: stopping the server waits for it.
-// prettier-ignore
 const JOBS = [
   { name: 'Sending reminders', everyMs: 5000, run: () => sendDueReminders() },
+  { name: 'Looking for ended sessions', everyMs: 750, run: noticeEndedSessions },
+  { name: 'Handing over tasks', everyMs: 2000, run: continueHandOvers },
+  { name: 'Erasing workspaces', everyMs: MINUTE_MS, run: finishErasures },
+  { name: 'Dropping old departures', everyMs: HOUR_MS, run: () => dropOldDepartures() },
 ];
 
 /** Starts the server's repeating work, which rests during an outage or a restore. Returns a function that stops it. */

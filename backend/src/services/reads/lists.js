@@ -1,6 +1,6 @@
 import { DECLARATIONS, instantField, invalidField, memoised, Refusal, validate } from '@field-service/rules';
 import { z } from 'zod';
-import { RECORDS } from '../../models/records.model.js';
+import { RECORDS, statusIndexOf } from '../../models/records.model.js';
 import { pageOf, pageSchema, singleValue } from './paging.js';
 import { visibleTo } from './visibility.js';
 
@@ -32,8 +32,8 @@ export const findVisible = async (member, kind, id) => {
   return record;
 };
 
-const pageById = async ({ collection }, filter, { limit, after }) => {
-  const options = { sort: { id: 1 }, limit: limit + 1, projection };
+const pageById = async ({ collection }, filter, { limit, after }, hint) => {
+  const options = { sort: { id: 1 }, limit: limit + 1, projection, hint };
   return pageOf(await collection.find({ ...filter, id: { $gt: after } }, options).toArray(), limit);
 };
 
@@ -58,7 +58,8 @@ export const readList = async (member, kind, query) => {
   }
   const filter = liveRecords(member, kind, ...conditions);
   if (query.before) return pageByTime(RECORDS[kind], filter, query, DECLARATIONS[kind].ageing.from);
-  return pageById(RECORDS[kind], filter, query);
+  const isByStatusAlone = conditions.length === 1 && query.status;
+  return pageById(RECORDS[kind], filter, query, isByStatusAlone ? statusIndexOf(kind) : undefined);
 };
 
 /** A page of the records that have this parent, oldest first. `link` is one of the kind's `parents`. */

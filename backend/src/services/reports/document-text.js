@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { openSync } from 'fontkit';
-import { memoised } from '@field-service/rules';
+import { memoised } from '@field-service/rules/memoised.js';
 
 // The built-in PDF fonts cannot print Turkish, Polish, Greek or Cyrillic.
 const FONTS = { regular: 'DejaVuSansCondensed', bold: 'DejaVuSansCondensed-Bold' };

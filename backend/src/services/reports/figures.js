@@ -1,6 +1,5 @@
-import { DAY_MS, daysIn, dayStart, MINUTE_MS, toInstant } from '@field-service/rules';
+import { DAY_MS, daysIn, dayStart, memoised, MINUTE_MS, toInstant } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
-import { memoised } from '@field-service/rules';
 import { userNames } from './rows.js';
 
 const COUNT = { $sum: 1 };

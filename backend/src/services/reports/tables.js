@@ -1,7 +1,7 @@
 // Not the package's index, whose schemas would delay each worker's start.
 import { OUTCOME_LABELS, STATUS_LABELS } from '@field-service/rules/labels.js';
 import { DAY_MS, inZone, MINUTE_MS, toInstant } from '@field-service/rules/time.js';
-import { memoised } from '@field-service/rules';
+import { memoised } from '@field-service/rules/memoised.js';
 
 export const HEADERS = ['Date', 'Location', 'Region', 'User', 'Outcome', 'Task', 'Note'];
 

@@ -1,4 +1,4 @@
-import { authorise, can, FOUNDER_ROLE, invalidField, isOpen, Refusal } from '@field-service/rules';
+import { authorise, can, invalidField, Refusal } from '@field-service/rules';
 import { Invite, ResetCode, User } from '../../models/accounts.model.js';
 import { Position } from '../../models/positions.model.js';
 
@@ -33,27 +33,25 @@ export const updateMember = (tx, member, changes) => {
   return record;
 };
 
-/** Hands the member's open tasks to the user `successorId`, or to nobody, and keeps only their name. */
-export const retire = (tx, actor, member, successorId = null) => {
+export const requireSuccessor = (tx, member, successorId) => {
   if (successorId && !colleaguesOf(tx, member).some(({ userId }) => userId === successorId)) {
     throw invalidField('handOverTo', 'Hand the tasks to someone who stays in this workspace.');
   }
-  // A viewer who deletes their account gives up their tasks, which their own role would not allow.
-  const handler = { ...actor, role: FOUNDER_ROLE };
-  for (const { id } of tx.where('tasks', 'assigneeId', member.userId).filter(isOpen)) {
-    const { refusal } = tx.perform(handler, { op: 'task.update', payload: { id, assigneeId: successorId } });
-    if (refusal) throw refusal;
-  }
-  return updateMember(tx, member, { removedAt: tx.now, email: null, phone: null, sharingLocation: false });
 };
 
-export const voidInvitesOf = ({ workspaceId, userId }, session) =>
-  Invite.deleteMany({ workspaceId, createdBy: userId, usedBy: null }, { session });
+/** Ends the member's access, and keeps only their name. */
+export const retire = (tx, member) =>
+  updateMember(tx, member, { removedAt: tx.now, email: null, phone: null, sharingLocation: false });
+
+/** Voids the invites and reset codes that the member has issued, and any reset code issued for them. */
+export const voidCodesOf = async ({ workspaceId, userId }, session) => {
+  await Invite.deleteMany({ workspaceId, createdBy: userId, usedBy: null }, { session });
+  await ResetCode.deleteMany({ $or: [{ userId }, { issuedBy: userId }] }, { session });
+};
 
 /** Frees a retired member's account and voids whatever could let them, or a code of theirs, back in. */
 export const release = async (member, session) => {
   await User.updateOne({ id: member.userId }, { workspaceId: null }, { session });
-  await ResetCode.deleteOne({ userId: member.userId }, { session });
-  await voidInvitesOf(member, session);
+  await voidCodesOf(member, session);
   await erasePosition(member, session);
 };

@@ -8,6 +8,12 @@ const mustSendChildren = (before, after) =>
   before.parentGone !== after.parentGone ||
   (before.closedAt !== null && before.closedAt !== after.closedAt);
 
+// Of a record's parent fields, only the first that has a value counts.
+const noEarlierParent = ({ kind, field }) => {
+  const fields = DECLARATIONS[kind].parents.map((link) => link.field);
+  return Object.fromEntries(fields.slice(0, fields.indexOf(field)).map((earlier) => [earlier, null]));
+};
+
 /** Passes an edit on to the record's children. Returns the `[kind, field, parent id]` of those to be written again. */
 const passOn = (tx, kind, { before, after }) => {
   const [was, is] = [inheritanceOf(kind, before), inheritanceOf(kind, after)];
@@ -19,7 +25,7 @@ const passOn = (tx, kind, { before, after }) => {
   // Devices see for themselves that a parent has begun to age, so childless children need not be read or sent.
   const ageing = links.filter((link) => DECLARATIONS[link.kind].ageing === AS_PARENT);
   for (const link of ageing.filter(({ kind: child }) => !CHILDREN[child].length)) {
-    const filter = { workspaceId: after.workspaceId, [link.field]: after.id };
+    const filter = { workspaceId: after.workspaceId, ...noEarlierParent(link), [link.field]: after.id };
     tx.write(RECORDS[link.kind], 'updateMany', { filter, update: { $set: { closedAt: is.closedAt } } });
   }
   return ageing.filter((link) => CHILDREN[link.kind].length).map(lookupOf);

@@ -3,8 +3,10 @@ import { AuditEntry } from '../../models/accounts.model.js';
 import { Receipt } from '../../models/records.model.js';
 import { auditEntry } from '../team/audit.js';
 import { commit } from './commit.js';
+import { ageCheckOf, findReceipts, isReceiptFor, newReceipt, receiptKeyOf } from './receipts.js';
 
-const GROUP_ITEMS = 4 * LIMITS.batchItems;
+// Deciding a group holds up every other request.
+const GROUP_ITEMS = LIMITS.batchItems;
 const openGroups = new Map();
 
 const resultOf = ({ refusal, conflicts }) =>
@@ -12,13 +14,20 @@ const resultOf = ({ refusal, conflicts }) =>
     ? { status: 'rejected', error: refusal.toJSON() }
     : { status: 'applied', ...(conflicts.length && { conflicts }) };
 
+const answerAgain = (receipt, key) => {
+  if (isReceiptFor(receipt, key)) return { result: receipt.result };
+  const refusal = new Refusal('item_id_reused');
+  return { refusal, result: resultOf({ refusal }) };
+};
+
 // Asks ahead for the records that the items name, so that most groups are decided in one pass.
 const wantNamedRecords = (tx, { items }) => {
   const want = (kind, id) => typeof id === 'string' && tx.want(kind, 'id', id);
   tx.want('members');
-  for (const { op, payload } of items) {
+  for (const { op, payload, hasNewId } of items) {
     const kind = OPERATIONS.get(op)?.kind;
     if (!kind || !payload) continue;
+    if (hasNewId) tx.newIds.add(payload.id);
     want(kind, payload.id);
     for (const reference of DECLARATIONS[kind].references) {
       const named = payload[reference.field];
@@ -30,25 +39,25 @@ const wantNamedRecords = (tx, { items }) => {
 
 const runGroup = async (tx, requests) => {
   requests.forEach((request) => wantNamedRecords(tx, request));
-  await tx.loadWanted();
-  const { session } = tx;
-  const workspaceId = tx.workspace.id;
-  const ids = requests.flatMap(({ userId, items }) => items.filter(({ id }) => id).map(({ id }) => `${userId}:${id}`));
-  const query = { workspaceId, id: { $in: ids } };
-  const stored = ids.length ? await Receipt.collection.find(query, { session, batchSize: GROUP_ITEMS }).toArray() : [];
+  const ids = requests.flatMap(({ keys }) => keys.filter(Boolean).map(({ id }) => id));
+  const loading = tx.loadWanted();
+  if (tx.session) await loading;
+  const [stored] = await Promise.all([findReceipts(tx, ids), loading]);
+  const refusalForAge = ageCheckOf(tx);
   let receipts;
   let audited;
 
-  const runRequest = ({ userId, items }) => {
+  const runRequest = ({ userId, items, keys }) => {
     const actor = tx.actor(userId);
-    return items.map((item) => {
-      const id = item.id && `${userId}:${item.id}`;
-      if (receipts.has(id)) return { result: receipts.get(id).result };
-      const outcome = item.refusal ? item : tx.perform(actor, item);
+    return items.map((item, index) => {
+      const key = keys[index];
+      if (receipts.has(key?.id)) return answerAgain(receipts.get(key.id), key);
+      const refusal = item.refusal ?? (key && refusalForAge(item));
+      const outcome = refusal ? { refusal } : tx.perform(actor, item);
       const result = resultOf(outcome);
       const details = outcome.record && OPERATIONS.get(item.op).audit?.(outcome.record);
       if (details) audited.push(auditEntry(actor, item.op, details));
-      if (id) receipts.set(id, { workspaceId, id, result });
+      if (key) receipts.set(key.id, newReceipt(tx, key, result));
       return { ...outcome, result };
     });
   };
@@ -71,22 +80,25 @@ const runGroup = async (tx, requests) => {
 
 /**
  * The one write path. Runs `items` (`{op, payload, id?, at?, base?}`) in order as the member, and returns
- * `{result, record?, refusal?}` for each. Requests that wait together share one transaction.
+ * `{result, record?, refusal?}` for each. Requests that wait together share one transaction. An item says
+ * `hasNewId` if the server has just made up its payload's id, which then need not be looked for.
  */
 export const runOperations = async ({ workspaceId, userId }, items) => {
+  const keys = items.map((item) => (item.id ? receiptKeyOf(userId, item) : null));
   let group = openGroups.get(workspaceId);
   if (!group || group.size + items.length > GROUP_ITEMS) {
     const opened = { requests: [], size: 0 };
     const close = () => openGroups.get(workspaceId) === opened && openGroups.delete(workspaceId);
-    opened.answers = commit(workspaceId, (tx) => {
+    const work = (tx) => {
       close();
       return runGroup(tx, opened.requests);
-    }).finally(close);
+    };
+    opened.answers = commit(workspaceId, work, { usesSession: false }).finally(close);
     openGroups.set(workspaceId, opened);
     group = opened;
   }
   group.size += items.length;
-  const place = group.requests.push({ userId, items }) - 1;
+  const place = group.requests.push({ userId, items, keys }) - 1;
   const answer = (await group.answers)[place];
   if (answer instanceof Refusal) throw answer;
   return answer;

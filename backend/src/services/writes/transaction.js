@@ -14,6 +14,8 @@ export class Transaction extends RecordSet {
     this.asked = new Set();
     this.wanted = new Map();
     this.newIds = new Set();
+    this.madeIds = [];
+    this.idsUsed = 0;
     /** Set this to change the workspace's own fields, such as `name` or `timeZone`. */
     this.workspaceChanges = null;
     /** New pushes, which take their places in the feed with the records. */
@@ -26,6 +28,11 @@ export class Transaction extends RecordSet {
     this.writes.push({ namespace: `${collection.conn.name}.${collection.name}`, name, ...details });
   }
 
+  /** Whether this run of the rules has asked for records that are not loaded, and so will be repeated. */
+  get isMissingRecords() {
+    return this.wanted.size > 0;
+  }
+
   hasEverStored(kind) {
     return this.workspace.latest?.[kind] !== undefined;
   }
@@ -33,7 +40,8 @@ export class Transaction extends RecordSet {
   /** Notes that the next `loadWanted` must bring the records whose field has this value. */
   want(kind, field, value) {
     const { isFew } = DECLARATIONS[kind];
-    if (!isFew && (value === null || value === undefined)) return;
+    if (!this.hasEverStored(kind)) return;
+    if (!isFew && (value === null || value === undefined || this.newIds.has(value))) return;
     const lookup = isFew ? kind : `${kind} ${field}`;
     const question = isFew ? kind : `${lookup} ${value}`;
     if (this.asked.has(question)) return;
@@ -44,7 +52,7 @@ export class Transaction extends RecordSet {
 
   get(kind, id) {
     const record = super.get(kind, id);
-    if (!record && !this.newIds.has(id)) this.want(kind, 'id', id);
+    if (!record) this.want(kind, 'id', id);
     return record;
   }
 
@@ -72,12 +80,16 @@ export class Transaction extends RecordSet {
     return records;
   }
 
+  async load({ kind, field, values }) {
+    const finding = DECLARATIONS[kind].isFew ? this.findWhole(kind) : this.find(kind, { [field]: { $in: values } });
+    for (const record of await finding) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
+  }
+
   async loadWanted() {
     const { liveLocations } = this;
-    for (const { kind, field, values } of this.wanted.values()) {
-      const finding = DECLARATIONS[kind].isFew ? this.findWhole(kind) : this.find(kind, { [field]: { $in: values } });
-      for (const record of await finding) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
-    }
+    // A session runs one command at a time.
+    if (this.session) for (const lookup of this.wanted.values()) await this.load(lookup);
+    else await Promise.all(Array.from(this.wanted.values(), (lookup) => this.load(lookup)));
     this.wanted.clear();
     this.liveLocations = liveLocations;
   }
@@ -89,13 +101,14 @@ export class Transaction extends RecordSet {
   async runRules(work) {
     for (;;) {
       let outcome;
+      this.idsUsed = 0;
       try {
         outcome = work();
       } catch (error) {
         // It may have failed only for want of a record.
-        if (!this.wanted.size) throw error;
+        if (!this.isMissingRecords) throw error;
       }
-      if (!this.wanted.size) return outcome;
+      if (!this.isMissingRecords) return outcome;
       this.rollBack();
       await this.loadWanted();
     }
@@ -108,9 +121,10 @@ export class Transaction extends RecordSet {
     return member;
   }
 
-  // Such an id is not looked for. It differs on each run of the rules, which would otherwise never end.
+  // Such an id is not looked for. Each run of the rules gets the same ones, or it might never stop asking for records.
   newId() {
-    const id = randomUUID();
+    const id = (this.madeIds[this.idsUsed] ??= randomUUID());
+    this.idsUsed += 1;
     this.newIds.add(id);
     return id;
   }

@@ -5,10 +5,16 @@ import { Notice } from '../../models/notices.model.js';
 import { Departure, RECORDS } from '../../models/records.model.js';
 import { departuresFor } from './departures.js';
 import { changesWithFollowers } from './followers.js';
+import { newRevision } from './revisions.js';
 
-/** Gives each changed record its number in the change feed and writes it. Returns the workspace's new counter. */
-export const writeChanges = async (tx) => {
-  const workspaceId = tx.workspace.id;
+// The driver wraps a server's error, and so hides the label by which a transaction knows to try again.
+const unwrap = (error) => {
+  throw error instanceof mongoose.mongo.MongoClientBulkWriteError && error.cause ? error.cause : error;
+};
+
+/** Gives each changed record its number in the change feed and writes it. Returns the workspace as it then is. */
+export const writeChanges = async (tx, session) => {
+  const { id: workspaceId, epoch, revision } = tx.workspace;
   let { counter } = tx.workspace;
   const latest = { ...tx.workspace.latest };
   const numbered = (model, record) => {
@@ -27,8 +33,16 @@ export const writeChanges = async (tx) => {
   tx.notices.forEach((notice) => insert(Notice, notice));
 
   const own = tx.workspaceChanges && numbered(Workspace, { ...tx.workspaceChanges });
-  const update = { $set: { ...own, counter, latest, liveLocations: tx.liveLocations } };
-  if (counter > tx.workspace.counter) tx.write(Workspace, 'updateOne', { filter: { id: workspaceId }, update });
-  if (tx.writes.length) await mongoose.connection.getClient().bulkWrite(tx.writes, { session: tx.session });
-  return counter;
+  const fields = { ...own, counter, latest, liveLocations: tx.liveLocations, revision: newRevision() };
+  tx.write(Workspace, 'updateOne', { filter: { id: workspaceId, epoch }, update: { $set: fields } });
+  const workspaceWrite = tx.writes.pop();
+  // Without a session, nothing has yet kept other writers out.
+  const mustCheck = !tx.session;
+  if (mustCheck) workspaceWrite.filter.revision = revision;
+  const { updateResults } = await mongoose.connection
+    .getClient()
+    .bulkWrite([workspaceWrite, ...tx.writes], { session, verboseResults: mustCheck })
+    .catch(unwrap);
+  if (mustCheck && !updateResults.get(0).matchedCount) throw new Error('The workspace has changed since it was read.');
+  return { ...tx.workspace, ...fields };
 };

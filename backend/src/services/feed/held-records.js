@@ -1,0 +1,66 @@
+import { DECLARATIONS, horizonOf, seesAll } from '@field-service/rules';
+import { ageFieldOf } from '../../database/stored-form.js';
+import { firstSyncIndexOf, latestIndexOf, RECORDS } from '../../models/records.model.js';
+import { visibleTo } from '../reads/visibility.js';
+import { AS_JSON } from './page.js';
+
+// The queries for what a member's device holds. Each names its index, by which it passes over all that has aged.
+
+const viewOf = (member, kind) => ({ byAudience: !seesAll(member, kind) });
+
+/** Records that do not age yet come first, and then the others from the oldest. These conditions follow `place`. */
+const stretchesAfter = (kind, { after, age }, now) => {
+  const field = ageFieldOf(kind);
+  if (!field) return [{ seq: { $gt: after } }];
+  return [
+    { [field]: age ?? null, seq: { $gt: after } },
+    { [field]: age ? { $gt: age } : { $gte: horizonOf(kind, now) } },
+  ];
+};
+
+/** Up to `limit` held records after a `place`, each as `{found, seq, age}`, and `withId` as `{id}` too. */
+export const findHeld = async (member, kind, place, { now, limit, withId }) => {
+  const field = ageFieldOf(kind);
+  const options = {
+    hint: firstSyncIndexOf(kind, viewOf(member, kind)),
+    sort: field ? { [field]: 1, seq: 1 } : { seq: 1 },
+    projection: { ...AS_JSON, seq: 1, ...(field && { age: `$${field}` }), ...(withId && { id: 1 }) },
+    batchSize: limit + 1,
+    enableUtf8Validation: false,
+  };
+  const rows = [];
+  for (const stretch of stretchesAfter(kind, place, now)) {
+    if (rows.length === limit) break;
+    const query = { ...visibleTo(member, kind), ...stretch };
+    rows.push(...(await RECORDS[kind].collection.find(query, { ...options, limit: limit - rows.length }).toArray()));
+  }
+  return rows;
+};
+
+export const countHeld = (member, kind, now) => {
+  const field = ageFieldOf(kind);
+  const query = { ...visibleTo(member, kind), ...(field && { [field]: { $not: { $lt: horizonOf(kind, now) } } }) };
+  return RECORDS[kind].collection.countDocuments(query, { hint: firstSyncIndexOf(kind, viewOf(member, kind)) });
+};
+
+/** Each of these owners' latest record of the kind, if that is old. Recent ones come with the rest of their kind. */
+export const findOldLatest = async (member, kind, ownerIds, now) => {
+  const { from, keepLatestPer: owner } = DECLARATIONS[kind].ageing;
+  const { collection } = RECORDS[kind];
+  const [visible, view] = [visibleTo(member, kind), viewOf(member, kind)];
+  const isOld = { $lt: horizonOf(kind, now) };
+  if (!(await collection.findOne({ ...visible, [from]: isOld }, { hint: firstSyncIndexOf(kind, view) }))) return [];
+
+  const hint = latestIndexOf(kind, view);
+  const stages = [
+    { $match: { ...visible, [owner]: { $in: ownerIds } } },
+    { $group: { _id: `$${owner}`, latest: { $max: `$${from}` } } },
+    { $match: { latest: isOld } },
+  ];
+  const groups = await collection.aggregate(stages, { hint, allowDiskUse: false }).toArray();
+  const times = new Map(groups.map(({ _id, latest }) => [_id, latest]));
+  const candidates = { ...visible, [owner]: { $in: [...times.keys()] }, [from]: { $in: [...times.values()] } };
+  const found = await collection.find(candidates, { hint }).toArray();
+  const latest = found.filter((record) => times.get(record[owner]) === record[from]);
+  return [...new Map(latest.map((record) => [record[owner], record])).values()];
+};
