@@ -16,7 +16,11 @@ Settings, from the environment
   MONGODB_URI   A replica set to use in place of the private database.
   MONGOD_BIN    The mongod that runs the private database.
   TRUST_PROXY   How many reverse proxies stand in front. Default: 0.
-  MAP_TILE_URL  Your own tile server, for the browser's map. MAP_TILE_CREDIT is its attribution.`;
+  MAP_TILE_URL  Your own tile server, for the browser's map. MAP_TILE_CREDIT is its attribution.
+  PHOTO_QUOTA_GB
+                The most that one workspace's photos may take. Default: 50.
+  APPLE_TEAM_ID, ANDROID_CERT_SHA256, APP_ID
+                Let your own build of the phone app open invite links.`;
 
 // Loaded on demand, so that help comes at once.
 const maintenance = (task) => async (argument) => {

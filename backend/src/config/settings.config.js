@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
+import { readAppLinks } from './invites.config.js';
 import { readMapTiles } from './map-tiles.config.js';
 
 export const userFolders = envPaths('field-service-tracking', { suffix: '' });
@@ -25,6 +26,8 @@ export const readSettings = (env = process.env) => ({
   proxyHops: wholeNumber('TRUST_PROXY', env.TRUST_PROXY || '0', 10),
   webDir: fileURLToPath(new URL('../../../dist', import.meta.url)),
   mapTiles: readMapTiles(env),
+  appLinks: readAppLinks(env),
+  photoQuotaBytes: wholeNumber('PHOTO_QUOTA_GB', env.PHOTO_QUOTA_GB || '50', 1_000_000) * 2 ** 30,
   // Where the browser app sends crash reports, if it was built to.
   crashReportOrigin: env.EXPO_PUBLIC_SENTRY_DSN && originOf('EXPO_PUBLIC_SENTRY_DSN', env.EXPO_PUBLIC_SENTRY_DSN),
   passwordCost: 12,

@@ -29,7 +29,8 @@ export const changeRole = async (req, res) => {
       const { member } = partiesTo(tx, req);
       if (member.role === role) return [member, member];
       requireAnotherAdmin(tx, member);
-      return [member, updateMember(tx, member, { role })];
+      const formerRoles = { ...member.formerRoles, [member.role]: tx.now };
+      return [member, updateMember(tx, member, { role, formerRoles })];
     });
     if (before === after) return after;
     await voidCodesOf(after, session);

@@ -1,4 +1,5 @@
 import { ALL_MEMBERS, AS_PARENT, audienceOf, DECLARATIONS, EVERYONE } from '@field-service/rules';
+import { ageFieldOf } from '../models/records.model.js';
 
 // Beside its own fields, a stored record has what the feed needs to choose and send it without reading any other:
 //   audience    the groups that see it, unless all members do
@@ -6,12 +7,6 @@ import { ALL_MEMBERS, AS_PARENT, audienceOf, DECLARATIONS, EVERYONE } from '@fie
 //   parentGone  whether devices have dropped its parent, if it has one
 //   json        what the feed sends, made once instead of on every read, unless that depends on the reader
 // and its kind's `keys`.
-
-/** The stored field from which records of the kind age, if they do. */
-export const ageFieldOf = (kind) => {
-  const { ageing } = DECLARATIONS[kind];
-  return ageing === AS_PARENT ? 'closedAt' : ageing.from;
-};
 
 /** Whether devices drop this stored record. */
 export const isGone = (kind, { deleted, parentGone }) =>

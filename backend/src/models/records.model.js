@@ -1,5 +1,4 @@
-import { ALL_MEMBERS, DECLARATIONS, perKind } from '@field-service/rules';
-import { ageFieldOf } from '../database/stored-form.js';
+import { ALL_MEMBERS, AS_PARENT, DECLARATIONS, perKind } from '@field-service/rules';
 import { defineModel, inWorkspace, UNIQUE } from './define.model.js';
 import { REPORT_INDEXES } from './report-indexes.model.js';
 
@@ -10,6 +9,12 @@ const ACROSS_WORKSPACES = { tasks: [[{ reminderOffsetMin: 1, dueAt: 1 }, { parti
 // A record has one parent, so the indexes of the less usual ones hold only the records that have them.
 const parentIndexOf = ({ field }, place) =>
   place ? [inWorkspace(field), { partialFilterExpression: { [field]: { $gt: '' } } }] : [inWorkspace(field)];
+
+/** The stored field from which records of the kind age, if they do. */
+export const ageFieldOf = (kind) => {
+  const { ageing } = DECLARATIONS[kind];
+  return ageing === AS_PARENT ? 'closedAt' : ageing.from;
+};
 
 const forReader = ({ byAudience }, ...fields) => inWorkspace(...(byAudience ? ['audience', ...fields] : fields));
 

@@ -1,6 +1,5 @@
 import { DECLARATIONS, horizonOf, seesAll } from '@field-service/rules';
-import { ageFieldOf } from '../../database/stored-form.js';
-import { firstSyncIndexOf, latestIndexOf, RECORDS } from '../../models/records.model.js';
+import { ageFieldOf, firstSyncIndexOf, latestIndexOf, RECORDS } from '../../models/records.model.js';
 import { visibleTo } from '../reads/visibility.js';
 import { AS_JSON } from './page.js';
 

@@ -9,11 +9,16 @@ const TITLE_HEIGHT = 22;
 const HEADER_HEIGHT = LINE + 2 * PADDING;
 
 /** Draws a table from the height `top` on, repeating its title and header on each page that it reaches. */
-export const drawTable = ({ doc, regular, bold }, { title, headers, widths, rows }, top = MARGIN) => {
+export const drawTable = (
+  { doc, regular, bold },
+  { title, titleSize = TITLE_SIZE, headers, widths, rows },
+  top = MARGIN,
+) => {
+  const titleHeight = (TITLE_HEIGHT * titleSize) / TITLE_SIZE;
   const lefts = widths.map((_, column) => widths.slice(0, column).reduce((sum, width) => sum + width, MARGIN));
   const right = lefts.at(-1) + widths.at(-1);
   const linesBelow = (height) => Math.floor((doc.page.height - MARGIN - height - 2 * PADDING) / LINE);
-  const linesPerPage = linesBelow(MARGIN + TITLE_HEIGHT + HEADER_HEIGHT);
+  const linesPerPage = linesBelow(MARGIN + titleHeight + HEADER_HEIGHT);
   let y = top;
 
   const cellsOf = (pen, row) => row.map((text, column) => pen.wrap(text, FONT_SIZE, widths[column] - 2 * PADDING));
@@ -25,8 +30,8 @@ export const drawTable = ({ doc, regular, bold }, { title, headers, widths, rows
     doc.moveTo(MARGIN, y).lineTo(right, y).stroke();
   };
   const drawHeader = () => {
-    bold.draw(bold.wrap(title, TITLE_SIZE), TITLE_SIZE, MARGIN, y);
-    y += TITLE_HEIGHT;
+    bold.draw(bold.wrap(title, titleSize), titleSize, MARGIN, y);
+    y += titleHeight;
     doc.rect(MARGIN, y, right - MARGIN, HEADER_HEIGHT).fill('#fff3e5');
     doc.fillColor('black').strokeColor('#bbbbbb').lineWidth(0.5);
     drawLines(bold, cellsOf(bold, headers), 0, 1);
@@ -50,4 +55,5 @@ export const drawTable = ({ doc, regular, bold }, { title, headers, widths, rows
       drawn += count;
     }
   }
+  return y;
 };

@@ -34,7 +34,7 @@ export class Transaction extends RecordSet {
   }
 
   hasEverStored(kind) {
-    return this.workspace.latest?.[kind] !== undefined;
+    return this.workspace.latest?.[kind] > 0;
   }
 
   /** Notes that the next `loadWanted` must bring the records whose field has this value. */
