@@ -1,3 +1,5 @@
+import { pngOf } from '../fixtures/images.js';
+
 const TEMPLATE = { title: 'Inspection', checks: [{ id: 'fence', label: 'Fence', kind: 'pass_fail' }] };
 
 export default ({ assigned, make, site, task, taskBody, visitBody }) => {
@@ -10,6 +12,11 @@ export default ({ assigned, make, site, task, taskBody, visitBody }) => {
   const defect = async () => make('/defects', await defectBody());
   const photoBody = async () => ({ taskId: await task() });
   const photo = async () => make('/photos', await photoBody(), assigned);
+  const uploaded = async () => {
+    const id = await photo();
+    await assigned.put(`/photos/${id}/file`, pngOf(1));
+    return id;
+  };
 
   // prettier-ignore
   return {
@@ -33,5 +40,11 @@ export default ({ assigned, make, site, task, taskBody, visitBody }) => {
     'GET /photos/:id':              ['200 200 200 404 403 404 403 401', { id: photo }],
     'POST /photos':                 ['201 201 201 404 403 404 403 401', { body: photoBody }],
     'DELETE /photos/:id':           ['204 204 204 404 403 404 403 401', { id: photo }],
+    'PUT /photos/:id/file':         ['403 403 204 404 403 404 403 401', { id: photo, body: pngOf(1) }],
+    'GET /photos/:id/file':         ['200 200 200 404 403 404 403 401', { id: uploaded }],
+    'GET /tasks/:id/earlier-readings':
+                                    ['200 200 403 403 403 404 403 401', { id: task }],
+    'GET /locations/:id/record.pdf':
+                                    ['200 200 403 403 403 404 403 401', { id: site, query: '?from=2026-01-01&to=2026-12-31' }],
   };
 };

@@ -1,14 +1,13 @@
 import { EDIT_FIELDS, inputSchemaOf } from '../../engine/kind.js';
 import { LIMITS } from '../../limits.js';
-import { numberBetween, plainText, requiredText } from '../../schemas/fields.js';
+import { plainText, requiredText } from '../../schemas/fields.js';
+import { taskDurationField } from '../tasks/fields.js';
 import { checksField } from './checks.js';
-
-const durationField = numberBetween('Duration', 1, 1440, ' minutes').int('Duration must be whole minutes.');
 
 export const TEMPLATE_FIELDS = {
   title: { input: requiredText('Title', LIMITS.title) },
   description: { input: plainText('Description', LIMITS.longText), default: '' },
-  durationMin: { input: durationField.nullable(), default: null },
+  durationMin: { input: taskDurationField.nullable(), default: null },
   checks: { input: checksField, default: [] },
   /** The checklist that holds these same checks. */
   checklistId: {},

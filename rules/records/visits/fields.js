@@ -10,7 +10,7 @@ export const VISIT_FIELDS = {
   note: { input: plainText('Note', LIMITS.longText), default: '' },
   lat: { input: latitudeField.nullable(), default: null },
   lng: { input: longitudeField.nullable(), default: null },
-  taskId: { input: idField('Task').nullable(), default: null, refersTo: 'tasks' },
+  taskId: { input: idField('Task').nullable(), default: null, refersTo: 'tasks', filter: true },
   userId: {},
   at: {},
   receivedAt: {},

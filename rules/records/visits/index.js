@@ -3,11 +3,8 @@ import { Kind } from '../../engine/kind.js';
 import { VISIT_FIELDS } from './fields.js';
 import { visitOperations } from './operations.js';
 
-export * from '../answers/index.js';
-export * from '../defects/index.js';
-export * from '../photos/index.js';
-export * from '../templates/index.js';
 export * from './fields.js';
+export * from './presence.js';
 
 export const visits = new Kind({
   name: 'visits',
@@ -15,6 +12,7 @@ export const visits = new Kind({
   fields: VISIT_FIELDS,
   visibility: thoseWho('visit.see'),
   ageing: { from: 'at', keepLatestPer: 'locationId' },
+  lookups: ['taskId'],
   indexes: [['locationId', 'at', 'userId']],
   operations: visitOperations,
   reads: { list: true },

@@ -1,0 +1,64 @@
+import { pipeline } from 'node:stream/promises';
+import mongoose from 'mongoose';
+import { PHOTO_BUCKET, PhotoChunk, PhotoFile, PhotoUsage } from '../../models/photo-files.model.js';
+
+const DUPLICATE_KEY = 11000;
+// A photo from the app fits in one chunk, so an upload that is cut short has written nothing.
+const CHUNK_BYTES = 512 * 1024;
+const ERASED_AT_ONCE = 500;
+
+export const PHOTO_SIZES = ['full', 'thumb'];
+
+const bucket = () =>
+  new mongoose.mongo.GridFSBucket(mongoose.connection.db, { bucketName: PHOTO_BUCKET, chunkSizeBytes: CHUNK_BYTES });
+
+export const fileNameOf = ({ workspaceId, fileId }, size) => `${workspaceId}/${fileId}/${size}`;
+
+const addUsage = (workspaceId, bytes) =>
+  PhotoUsage.collection.updateOne({ workspaceId }, { $inc: { bytes } }, { upsert: true });
+
+export const findFile = (photo, size) => PhotoFile.collection.findOne({ filename: fileNameOf(photo, size) });
+
+/** The stored files of these photos, of both sizes. */
+export const findFiles = (photos) => {
+  const names = photos.flatMap((photo) => PHOTO_SIZES.map((size) => fileNameOf(photo, size)));
+  return PhotoFile.collection.find({ filename: { $in: names } }).toArray();
+};
+
+export const readFile = (file) => bucket().openDownloadStream(file._id);
+
+/** Stores the bytes of `chunks`, whole or not at all. Resolves to false if another upload of the file got there first. */
+export const writeFile = async (photo, size, type, chunks) => {
+  const { workspaceId } = photo;
+  const upload = bucket().openUploadStream(fileNameOf(photo, size), { metadata: { workspaceId, type } });
+  try {
+    await pipeline(chunks, upload);
+  } catch (error) {
+    // The database may have stored the file and then failed to say so.
+    const isStored = await PhotoFile.collection.findOne({ _id: upload.id }, { readConcern: { level: 'local' } });
+    if (!isStored) await PhotoChunk.collection.deleteMany({ files_id: upload.id });
+    if (error.code === DUPLICATE_KEY) return false;
+    throw error;
+  }
+  await addUsage(workspaceId, upload.length);
+  return true;
+};
+
+export const eraseFile = async ({ _id, length, metadata }) => {
+  await PhotoChunk.collection.deleteMany({ files_id: _id });
+  const { deletedCount } = await PhotoFile.collection.deleteOne({ _id });
+  if (deletedCount) await addUsage(metadata.workspaceId, -length);
+};
+
+/** Erases every photo file of a workspace. After an interruption it can be run again. */
+export const erasePhotoFiles = async (workspaceId) => {
+  for (;;) {
+    const options = { projection: { _id: 1 }, limit: ERASED_AT_ONCE };
+    const files = await PhotoFile.collection.find({ 'metadata.workspaceId': workspaceId }, options).toArray();
+    if (!files.length) break;
+    const ids = { $in: files.map(({ _id }) => _id) };
+    await PhotoChunk.collection.deleteMany({ files_id: ids });
+    await PhotoFile.collection.deleteMany({ _id: ids });
+  }
+  await PhotoUsage.collection.deleteOne({ workspaceId });
+};
