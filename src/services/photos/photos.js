@@ -1,0 +1,88 @@
+import { visibilityKeyOf } from '@field-service/rules';
+import { usePhotoQueue } from '../../stores/photos.store';
+import { useRecords } from '../../stores/records.store';
+import { useSession } from '../../stores/session.store';
+import { photosAhead } from '../../utils/evidence/photos-ahead';
+import { fetchPhotoFile, sendPhotoFile } from '../api/evidence';
+import { eraseCachedPhotos, openPhotoFolder } from '../platform/photo-folder';
+import { warn } from '../platform/toast';
+import { createPhotoCache, MOST_CACHED } from './photo-cache';
+import { fileNameOf, startUploader } from './uploader';
+
+const SETTLE_MS = 2000;
+
+// The cache only saves fetching again, so no work fails for want of it.
+const ignore = () => {};
+
+let current = null;
+
+/** The signed-in member's `uploader`, and `lend(photo, size)`, which finds a photo's file wherever it is. */
+export const currentPhotos = () => (current ??= openPhotos(useSession.getState().member));
+
+const keepFetchingAhead = (cache, userId) => {
+  // Each is fetched ahead once, or those that the cache has no room for would be fetched for ever.
+  const fetched = new Set();
+  let timer = null;
+  const fetchAhead = async () => {
+    timer = null;
+    const ahead = photosAhead(useRecords.getState().records, userId, MOST_CACHED.thumb / 2);
+    const photos = ahead.filter(({ fileId }) => !fetched.has(fileId));
+    await cache.fetchAhead(photos);
+    photos.forEach(({ fileId }) => fetched.add(fileId));
+  };
+  const soon = () => (timer ??= setTimeout(() => fetchAhead().catch(ignore), SETTLE_MS));
+  soon();
+  const unsubscribe = useRecords.subscribe(({ versions, reachable }, before) => {
+    const hasNews = ['tasks', 'photos'].some((kind) => versions[kind] !== before.versions[kind]);
+    if (reachable && (hasNews || !before.reachable)) soon();
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+};
+
+const openPhotos = ({ workspaceId, userId }) => {
+  const owner = `${workspaceId}_${userId}`;
+  const folder = openPhotoFolder(owner);
+  const cache = createPhotoCache(openPhotoFolder(owner, { isCache: true }), fetchPhotoFile);
+  eraseCachedPhotos(owner).catch(ignore);
+  const uploader = startUploader({
+    folder,
+    store: useRecords,
+    send: sendPhotoFile,
+    onChange: usePhotoQueue.setState,
+    onSent: (id, files) =>
+      Promise.all(Object.entries(files).map(([size, bytes]) => bytes && cache.put(id, size, bytes))).catch(ignore),
+    onWarning: warn,
+  });
+  const stops = [uploader.stop, cache.close, keepFetchingAhead(cache, userId)];
+  return {
+    uploader,
+    lend: async (photo, size) => (await folder.lend(fileNameOf(photo.fileId, size))) ?? cache.lend(photo, size),
+    close: () => stops.forEach((stop) => stop()),
+  };
+};
+
+const closePhotos = () => {
+  current?.close();
+  current = null;
+  usePhotoQueue.setState(usePhotoQueue.getInitialState());
+};
+
+const sightOf = ({ member }) => member && `${member.id} ${visibilityKeyOf(member)}`;
+
+/** Sends and fetches the signed-in member's photos. Fetched ones go when they leave, and unsent ones stay for them. */
+export const startPhotos = () => {
+  currentPhotos();
+  const unsubscribe = useSession.subscribe(async (session, before) => {
+    if (sightOf(session) === sightOf(before)) return;
+    closePhotos();
+    await eraseCachedPhotos().catch(ignore);
+    if (useSession.getState().member) currentPhotos();
+  });
+  return () => {
+    unsubscribe();
+    closePhotos();
+  };
+};
