@@ -2,7 +2,7 @@ import { Refusal } from '../../errors.js';
 import { reportFailure, withdrawFailure } from '../defects/failed-checks.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
 import { answerSchema } from './fields.js';
-import { findCheck } from './seen-checks.js';
+import { beginCheck } from './seen-checks.js';
 import { answerText, failsCheck, readAnswer } from './values.js';
 
 /** A finished task's checklist still takes what was done before the completion and has arrived after it. */
@@ -32,9 +32,8 @@ const describe = (task, check, { value, remark, severity }, { actor, at }) => ({
   deleted: value === null,
 });
 
-/** Stores a task's one answer to a check of `findCheck`, or with a null value clears it. */
+/** Stores a task's one answer to a check of `beginCheck`, or with a null value clears it. */
 export const storeAnswer = (task, check, { id, ...given }, decision) => {
-  if (!task.checklistId) decision.update('tasks', task, { checklistId: check.checklist.id });
   const earlier = answerTo(task, check, decision);
   const values = describe(task, check, given, decision);
   const isCorrected = earlier?.failed && !values.failed;
@@ -57,7 +56,7 @@ const setAnswer = ({ taskId, checkId, checklistId, ...sent }, decision) => {
   const task = decision.findEver('tasks', taskId);
   requireEvidenceFor(task, decision);
   requireUnfinished(task, decision);
-  const check = findCheck(task, { checkId, checklistId }, decision);
+  const check = beginCheck(task, { checkId, checklistId }, decision);
   const given = {
     ...sent,
     value: sent.value === null && check.kind !== 'photo' ? null : readAnswer(check, sent.value),

@@ -10,8 +10,8 @@ export const namedChecklist = (task, checklistId, { records }) => {
   return checklist?.templateId === task.templateId || task.fieldEdits?.templateId ? checklist : undefined;
 };
 
-/** Finds a check as the actor saw it, with its `place` and its `checklist`. */
-export const findCheck = (task, { checkId, checklistId }, decision) => {
+/** Finds a check as the actor saw it, with its `place` and its `checklist`, which the task keeps if it had none yet. */
+export const beginCheck = (task, { checkId, checklistId }, decision) => {
   const { records } = decision;
   const follows = task.templateId && !task.checklistId;
   const candidates = [
@@ -21,7 +21,9 @@ export const findCheck = (task, { checkId, checklistId }, decision) => {
   ];
   for (const checklist of candidates.filter(Boolean)) {
     const place = checklist.checks.findIndex(({ id }) => id === checkId);
-    if (place >= 0) return { ...checklist.checks[place], place, checklist };
+    if (place < 0) continue;
+    if (!task.checklistId) decision.update('tasks', task, { checklistId: checklist.id });
+    return { ...checklist.checks[place], place, checklist };
   }
   throw new Refusal('not_found', { what: 'check' });
 };

@@ -3,7 +3,7 @@ import { declareRefusals, invalidField, Refusal } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { bodyOf } from '../../schemas/fields.js';
 import { requireUnfinished, storeAnswer } from '../answers/operations.js';
-import { findCheck } from '../answers/seen-checks.js';
+import { beginCheck } from '../answers/seen-checks.js';
 import { copyToDefect, photosOf } from './copies.js';
 import { photoSchema } from './fields.js';
 import { defectShownBy, PARENT_GUARDS } from './parents.js';
@@ -31,7 +31,7 @@ const siblingsOf = (photo, { records }) => {
 const countOnCheck = (photo, checklistId, decision) => {
   const task = decision.findEver('tasks', photo.taskId);
   requireUnfinished(task, decision);
-  const check = findCheck(task, { checkId: photo.checkId, checklistId }, decision);
+  const check = beginCheck(task, { checkId: photo.checkId, checklistId }, decision);
   if (check.kind !== 'photo') return;
   storeAnswer(task, check, { id: photo.id, value: siblingsOf(photo, decision).length || null }, decision);
 };

@@ -1,0 +1,51 @@
+import { answersOf, checklistOf, missingChecks, sentenceOf } from '@field-service/rules';
+import { useRecords } from '../../stores/records.store';
+import { COARSE_M } from '../../utils/sites/proximity';
+import { inTurn, saveTyped } from './answering';
+
+/** The point, if it is precise enough to prove where someone was. */
+export const precise = (point) => (point && point.accuracyM <= COARSE_M ? point : null);
+
+export const positionOf = (point) => ({ lat: point?.lat ?? null, lng: point?.lng ?? null });
+
+/** What stands between a task and its completion, as a `message` and the `checkId` to go to, or null. */
+export const unansweredIn = (records, task) => {
+  const missing = missingChecks(checklistOf(records, task)?.checks ?? [], answersOf(records, task.id));
+  const values = { missing: missing.map(({ label }) => label) };
+  return missing.length
+    ? { checkId: missing[0].id, message: sentenceOf({ code: 'checklist_incomplete', values }) }
+    : null;
+};
+
+/** Saves whatever is typed in the task's checklist, and then resolves as `unansweredIn`. */
+export const readyChecklist = (run, task) =>
+  inTurn(async () => {
+    const { records } = useRecords.getState();
+    const checklist = checklistOf(records, task);
+    for (const check of checklist?.checks ?? []) {
+      const isSaved = await saveTyped(run, { taskId: task.id, checklistId: checklist.id, check });
+      if (!isSaved) return { checkId: check.id, message: `Correct what you typed for ${check.label}.` };
+    }
+    return unansweredIn(records, task);
+  });
+
+export const completeTask = (run, task, point) => {
+  const checklistId = checklistOf(useRecords.getState().records, task)?.id;
+  return run(
+    'task.status',
+    { id: task.id, from: 'active', status: 'completed', ...positionOf(point) },
+    { checklistId },
+  );
+};
+
+/** Whoever answered a checklist was at its site. Logs that visit, unless they have done so themselves. */
+export const logChecklistVisit = (run, { task, answers, userId, point }) => {
+  const own = answers.filter(({ answeredBy }) => answeredBy === userId);
+  const isLogged = useRecords
+    .getState()
+    .records.where('visits', 'taskId', task.id)
+    .some((visit) => visit.userId === userId && visit.outcome !== 'no_access');
+  if (!own.length || isLogged) return null;
+  const outcome = answers.some(({ failed }) => failed) ? 'issue' : 'done';
+  return run('visit.create', { locationId: task.locationId, taskId: task.id, outcome, ...positionOf(point) });
+};

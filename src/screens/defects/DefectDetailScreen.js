@@ -1,0 +1,106 @@
+import { authorNameOf, isOpenDefect } from '@field-service/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import MenuRow from '../../components/MenuRow';
+import Page from '../../components/Page';
+import Text from '../../components/Text';
+import { useWhere } from '../../hooks/useEvidence';
+import { useCan, useIsPending, useRecord, useZone } from '../../hooks/useLocal';
+import { useRecords } from '../../stores/records.store';
+import { colours } from '../../theme';
+import { defectHistoryOf } from '../../utils/evidence/defects';
+import { formatWhen } from '../../utils/format';
+import Photos from '../photos/Photos';
+import Unavailable from '../shared/Unavailable';
+import CloseDefectDialog from './CloseDefectDialog';
+import DefectActions from './DefectActions';
+import { colourOfDefect, DefectBadges } from './DefectCard';
+
+const ENTRIES_PER_PAGE = 50;
+
+export const NO_DEFECT = {
+  icon: 'checkmark-done-outline',
+  title: 'This defect is no longer here',
+  hint: 'It was closed or withdrawn.',
+};
+
+const Entry = ({ entry }) => (
+  <View>
+    <Text kind="secondary" colour={colours.cream} selectable>
+      {`${useRecords(({ records }) => authorNameOf(records, entry.actorId))} ${entry.deed}`}
+    </Text>
+    <Text kind="caption">{formatWhen(entry.at, useZone())}</Text>
+  </View>
+);
+
+const History = ({ defect }) => {
+  const entries = defectHistoryOf(defect, useWhere('history', 'defectId', defect.id));
+  const [count, setCount] = useState(ENTRIES_PER_PAGE);
+  return (
+    <Card title="History">
+      {entries.length > count && (
+        <Button title="Show earlier" look="link" onPress={() => setCount(count + ENTRIES_PER_PAGE)} />
+      )}
+      {entries.slice(-count).map((entry) => (
+        <Entry key={entry.id} entry={entry} />
+      ))}
+    </Card>
+  );
+};
+
+const DefectDetailScreen = ({ navigation, route }) => {
+  const { id } = route.params;
+  const defect = useRecord('defects', id);
+  const site = useRecord('locations', defect?.locationId);
+  const task = useRecord('tasks', defect?.fixTaskId);
+  const isManager = useCan('defect.manage');
+  const isUnsent = useIsPending(id);
+  const [isClosing, setClosing] = useState(false);
+  if (!defect || defect.deleted) return <Unavailable title="Defect" reason={NO_DEFECT} onBack={navigation.goBack} />;
+
+  // The server may yet add a failed check to a defect that this device has not heard of, and this one would then go.
+  const isSettled = isOpenDefect(defect) && !(isUnsent && defect.checkId && !defect.actedOn);
+  const mayManage = isManager && isSettled;
+  const edit = () => navigation.navigate('DefectForm', { id, locationId: defect.locationId });
+  return (
+    <Page
+      title="Defect"
+      onBack={navigation.goBack}
+      actions={
+        mayManage && <Button title="Edit defect" icon="create-outline" iconOnly look="secondary" onPress={edit} />
+      }
+      footer={mayManage && <DefectActions defect={defect} onCloseDefect={() => setClosing(true)} />}
+    >
+      <Card stripe={colourOfDefect(defect)}>
+        <DefectBadges defect={defect} />
+        <Text kind="section" selectable>
+          {defect.text}
+        </Text>
+        <Photos target={{ defectId: id }} name="the defect" mayAdd={isSettled} />
+      </Card>
+      <Card>
+        {site && (
+          <MenuRow
+            title={site.name}
+            icon="location"
+            onPress={() => navigation.navigate('LocationDetail', { id: site.id })}
+          />
+        )}
+        {task && (
+          <MenuRow
+            title={task.title}
+            detail="The task to fix it"
+            icon="construct-outline"
+            onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
+          />
+        )}
+      </Card>
+      <History defect={defect} />
+      {isClosing && <CloseDefectDialog defect={defect} onClose={() => setClosing(false)} />}
+    </Page>
+  );
+};
+
+export default DefectDetailScreen;
