@@ -1,8 +1,6 @@
-import { OUTCOME_LABELS } from '@field-service/rules';
+import { FAR_M, formatDistance, OUTCOME_LABELS } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../theme';
-import { formatDistance } from '../utils/format';
-import { FAR_M } from '../utils/sites/proximity';
 import Badge from './Badge';
 import Row from './Row';
 import Text from './Text';

@@ -10,12 +10,18 @@ import { useCan, useLocal, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell, warn } from '../../services/platform/toast';
 import { colours } from '../../theme';
+import { Rebooking } from '../defects/NoAccessCard';
+import OpenDefects from '../defects/OpenDefects';
+import SitePhotos from '../photos/SitePhotos';
 import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import TaskCard from '../tasks/TaskCard';
+import SiteRecordDialog from '../visits/SiteRecordDialog';
 import RestoreButton from './RestoreButton';
 import SiteActions from './SiteActions';
+import SiteFieldValues from './SiteFieldValues';
 import SiteSummary from './SiteSummary';
 import SiteVisits from './SiteVisits';
+import SiteWarnings from './SiteWarnings';
 
 const TASKS_PER_PAGE = 20;
 
@@ -32,6 +38,8 @@ const LocationDetailScreen = ({ navigation, route }) => {
   );
   const mayEdit = useCan('location.edit');
   const mayDelete = useCan('location.delete');
+  const mayExport = useCan('report.export');
+  const [exporting, setExporting] = useState(false);
   const { run } = useOperation();
   const [deleting, setDeleting] = useState(false);
   const [tasksShown, setTasksShown] = useState(TASKS_PER_PAGE);
@@ -59,10 +67,13 @@ const LocationDetailScreen = ({ navigation, route }) => {
 
   return (
     <Page title={site.name} onBack={navigation.goBack} actions={edit}>
+      <SiteWarnings site={site} />
+      <OpenDefects key={id} locationId={id} />
       {site.deleted && <Notice colour={colours.warning}>{new Refusal('location_deleted', site).message}</Notice>}
       <SiteSummary site={site} lastVisit={visits[0]}>
         {site.deleted ? mayDelete && <RestoreButton site={site} /> : <SiteActions site={site} />}
       </SiteSummary>
+      <SiteFieldValues site={site} />
       {site.notes ? (
         <Card title="Notes">
           <Text selectable>{site.notes}</Text>
@@ -76,7 +87,13 @@ const LocationDetailScreen = ({ navigation, route }) => {
       {tasks.length > tasksShown && (
         <Button title="Show more tasks" look="link" onPress={() => setTasksShown(tasksShown + TASKS_PER_PAGE)} />
       )}
+      <Rebooking field="locationId" id={id} />
       <SiteVisits visits={visits} />
+      <SitePhotos site={site} />
+      {mayExport && (
+        <Button title="Site record" icon="document-text-outline" look="secondary" onPress={() => setExporting(true)} />
+      )}
+      {exporting && <SiteRecordDialog site={site} onClose={() => setExporting(false)} />}
       {mayDelete && !site.deleted && (
         <Button title="Delete site" icon="trash-outline" look="danger" onPress={askToDelete} />
       )}

@@ -33,6 +33,12 @@ const SiteActions = ({ site }) => {
         {...secondary}
         onPress={() => (isOnRoute ? openTab(navigation, 'Route') : addToRoute(site))}
       />
+      <Button
+        title="Report a defect"
+        icon="warning-outline"
+        {...secondary}
+        onPress={() => navigation.navigate('DefectForm', here)}
+      />
     </Row>
   );
 };

@@ -2,9 +2,10 @@ import { DECLARATIONS } from '@field-service/rules';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import VisitRow from '../../components/VisitRow';
-import { useNameOf, useZone } from '../../hooks/useLocal';
+import { useMe, useNameOf, useZone } from '../../hooks/useLocal';
 import { useOlder } from '../../hooks/useOlder';
 import { formatWhen } from '../../utils/format';
+import Photos from '../photos/Photos';
 import PendingBadge from '../shared/PendingBadge';
 
 const SHOWN = 10;
@@ -12,10 +13,19 @@ const SHOWN = 10;
 const Visit = ({ visit, isFirst }) => {
   const zone = useZone();
   const name = useNameOf(visit.userId);
+  const isOwn = useMe()?.userId === visit.userId;
   return (
-    <VisitRow visit={visit} title={name ?? 'Former member'} detail={formatWhen(visit.at, zone)} isFirst={isFirst}>
-      <PendingBadge id={visit.id} />
-    </VisitRow>
+    <>
+      <VisitRow visit={visit} title={name ?? 'Former member'} detail={formatWhen(visit.at, zone)} isFirst={isFirst}>
+        <PendingBadge id={visit.id} />
+      </VisitRow>
+      <Photos
+        target={{ visitId: visit.id }}
+        name={`the visit of ${formatWhen(visit.at, zone)}`}
+        mayAdd={isOwn && isFirst}
+        compact
+      />
+    </>
   );
 };
 

@@ -1,3 +1,4 @@
+import { isOpen } from '@field-service/rules';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -10,7 +11,7 @@ import { navigateTo } from '../../services/platform/directions';
 import { colours, space, surfaces } from '../../theme';
 
 /** Where a task is, and the ways to get there and to record being there. */
-const SiteCard = ({ site, taskId, navigation }) => (
+const SiteCard = ({ site, task, navigation }) => (
   <Card>
     <Touch
       label={`Open ${site.name}`}
@@ -29,28 +30,33 @@ const SiteCard = ({ site, taskId, navigation }) => (
         {site.notes}
       </Fact>
     ) : null}
-    <Row wrap>
-      <Button
-        title="Navigate"
-        icon="navigate-outline"
-        look="secondary"
-        style={styles.grow}
-        onPress={() => navigateTo(site)}
-      />
+    <Row wrap style={styles.ways}>
+      <Button title="Navigate" look="secondary" style={styles.grow} onPress={() => navigateTo(site)} />
       <Button
         title="Log visit"
-        icon="clipboard-outline"
         look="secondary"
         style={styles.grow}
-        onPress={() => navigation.navigate('VisitLog', { locationId: site.id, taskId })}
+        onPress={() => navigation.navigate('VisitLog', { locationId: site.id, taskId: task?.id })}
       />
+      {task && isOpen(task) && (
+        <Button
+          title="No access"
+          label="Report no access"
+          look="secondary"
+          style={styles.grow}
+          onPress={() =>
+            navigation.navigate('VisitLog', { locationId: site.id, taskId: task.id, outcome: 'no_access' })
+          }
+        />
+      )}
     </Row>
   </Card>
 );
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  grow: { flexGrow: 1, paddingHorizontal: space.gap, gap: space.tight },
+  ways: { gap: space.tight },
+  grow: { flexGrow: 1, paddingHorizontal: space.tight },
 });
 
 export default SiteCard;

@@ -1,8 +1,12 @@
-import { movesFor } from '@field-service/rules';
-import { useEffect, useState } from 'react';
+import { answersOf, movesFor } from '@field-service/rules';
+import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import { useMe } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
+import { warn } from '../../services/platform/toast';
+import { livePoint } from '../../services/position/position';
+import { useRecords } from '../../stores/records.store';
+import { completeTask, logChecklistVisit, precise, readyChecklist } from '../checklist/finishing';
 
 const BUTTONS = {
   started: { title: 'Start', icon: 'play', forward: true },
@@ -11,34 +15,30 @@ const BUTTONS = {
   reopened: { title: 'Reopen', icon: 'refresh' },
 };
 
-// A double tap must not complete what it has just started, nor reach the row that has slid under the thumb.
-const DOUBLE_TAP_MS = 400;
-let lastTap = {};
-
-const isSecondTap = (event) => {
-  const [before, tap] = [lastTap, { at: Date.now(), y: event?.nativeEvent?.pageY }];
-  lastTap = tap;
-  return tap.at - before.at < DOUBLE_TAP_MS && Math.abs(tap.y - before.y) < 20;
-};
-
-/** The status changes that this person may make. `inRow` keeps to Start and Complete, and names the task. */
-const StatusButtons = ({ task, inRow, style }) => {
+/**
+ * The status changes that this person may make. `inRow` keeps to Start and Complete, and names the task. `onHoldUp` is
+ * told when the checklist stops a completion. Without it, the task's screen opens.
+ */
+const StatusButtons = ({ task, inRow, style, onHoldUp }) => {
+  const navigation = useNavigation();
+  const me = useMe();
   const { run } = useOperation();
-  const [tapped, setTapped] = useState(null);
-  const isHeld = tapped?.id === task.id;
-  useEffect(() => {
-    const timer = tapped && setTimeout(() => setTapped(null), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [tapped]);
 
-  return movesFor(useMe(), isHeld ? tapped : task).map(({ action, from, to }) => {
+  const openChecklist = ({ message }) => {
+    warn(message);
+    navigation.navigate('TaskDetail', { id: task.id });
+  };
+  const complete = async () => {
+    const holdUp = await readyChecklist(run, task);
+    if (holdUp) return (onHoldUp ?? openChecklist)(holdUp);
+    const point = precise(livePoint());
+    const answers = answersOf(useRecords.getState().records, task.id);
+    if (await completeTask(run, task, point)) await logChecklistVisit(run, { task, answers, userId: me.userId, point });
+  };
+
+  return movesFor(me, task).map(({ action, from, to }) => {
     const { title, icon, forward } = BUTTONS[action];
     if (inRow && !forward) return null;
-    const press = (event) => {
-      if (isSecondTap(event)) return;
-      setTapped(task);
-      run('task.status', { id: task.id, status: to, from });
-    };
     return (
       <Button
         key={action}
@@ -46,9 +46,8 @@ const StatusButtons = ({ task, inRow, style }) => {
         label={inRow ? `${title} ${task.title}` : title}
         icon={inRow ? undefined : icon}
         look={forward && !(inRow && action === 'started') ? 'main' : 'secondary'}
-        disabled={isHeld}
         style={style}
-        onPress={press}
+        onPress={() => (to === 'completed' ? complete() : run('task.status', { id: task.id, status: to, from }))}
       />
     );
   });

@@ -1,20 +1,26 @@
-import { isOpen, isOverdue, movesFor, STATUS_LABELS } from '@field-service/rules';
-import { useEffect, useState } from 'react';
+import { isOpen, movesFor } from '@field-service/rules';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
-import Fact from '../../components/Fact';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { useCan, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { useCan, useMe, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { colours, space } from '../../theme';
-import { REMINDER_LABELS } from '../../utils/tasks/due';
-import { formatWhen } from '../../utils/format';
-import PendingBadge from '../shared/PendingBadge';
+import { tell } from '../../services/platform/toast';
+import { findMe } from '../../services/position/position';
+import { useRecords } from '../../stores/records.store';
+import { colours } from '../../theme';
+import Checklist from '../checklist/Checklist';
+import ChecklistProgress from '../checklist/ChecklistProgress';
+import { unansweredIn } from '../checklist/finishing';
+import TaskFindings from '../checklist/TaskFindings';
+import TaskSummary from '../checklist/TaskSummary';
+import { useChecklist } from '../checklist/useChecklist';
+import { Rebooking } from '../defects/NoAccessCard';
+import OpenDefects from '../defects/OpenDefects';
+import SiteWarnings from '../locations/SiteWarnings';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
 import ReopenOlder from './ReopenOlder';
@@ -23,32 +29,117 @@ import StatusButtons from './StatusButtons';
 import Timeline from './Timeline';
 import { useBulkEdit } from './useBulkEdit';
 
-const Summary = ({ task, site }) => {
-  const assignee = useNameOf(task.assigneeId);
-  const zone = useZone();
-  const isLate = isOverdue(task, useNow());
+const QUIET = { iconOnly: true, look: 'secondary' };
+
+const DeskActions = ({ task, navigation }) => {
+  const { id } = task;
+  const { run } = useOperation();
+  const { reassign } = useBulkEdit();
+  const [asking, setAsking] = useState(null);
+  const close = () => setAsking(null);
+  const remove = async () => {
+    close();
+    if (!(await run('task.delete', { id }))) return;
+    tell('Task removed.', { action: { label: 'Undo', onPress: () => run('task.restore', { id }) } });
+    navigation.goBack();
+  };
+  return (
+    <>
+      {isOpen(task) && (
+        <Button title="Remove task" icon="trash-outline" {...QUIET} onPress={() => setAsking('remove')} />
+      )}
+      {isOpen(task) && (
+        <Button title="Reassign task" icon="swap-horizontal" {...QUIET} onPress={() => setAsking('who')} />
+      )}
+      <Button
+        title="Edit task"
+        icon="create-outline"
+        {...QUIET}
+        onPress={() => navigation.navigate('TaskForm', { id })}
+      />
+      {asking === 'who' && (
+        <AssigneeChooser
+          title="Give this task to"
+          except={task.assigneeId}
+          onChoose={(userId) => reassign([task], userId)}
+          onClose={close}
+        />
+      )}
+      {asking === 'remove' && (
+        <Confirm
+          title="Remove this task?"
+          message="It leaves everyone's lists, with its notes. An editor can restore it."
+          action="Remove"
+          onConfirm={remove}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};
+
+/** Tells the desk that an urgent task has been seen, and has a position ready for when a checklist is completed. */
+const useOwnTask = (task, hasChecks) => {
+  const isOwn = task.assigneeId === useMe()?.userId && isOpen(task);
+  const { run } = useOperation();
+  const markSeen = useEffectEvent(() => run('task.open', { id: task.id }));
+  const isUnseen = isOwn && task.urgent && !task.openedAt;
+  useEffect(() => void (isUnseen && markSeen()), [isUnseen]);
+  const isUnderWay = isOwn && hasChecks && task.status === 'active';
+  useEffect(() => void (isUnderWay && findMe()), [isUnderWay]);
+};
+
+const TaskPage = ({ task, isOlder, navigation }) => {
+  const site = useRecord('locations', task.locationId);
+  const mayEdit = useCan('task.edit') && !isOlder;
+  const checklist = useChecklist(task);
+  const [holdUp, setHoldUp] = useState(null);
+  const stillToAnswer = useRecords(({ records }) => holdUp && isOpen(task) && unansweredIn(records, task)?.message);
+  useOwnTask(task, checklist.hasChecks);
+
+  const Moves = isOlder ? ReopenOlder : StatusButtons;
+  const footer = movesFor(useMe(), task).length > 0 && (
+    <>
+      <Notice colour={colours.warning}>{stillToAnswer}</Notice>
+      {isOpen(task) && checklist.hasChecks && <ChecklistProgress rows={checklist.rows} />}
+      <Row>
+        <Moves task={task} style={styles.grow} onHoldUp={setHoldUp} />
+      </Row>
+    </>
+  );
+  const above = (
+    <>
+      <SiteWarnings site={site} />
+      <OpenDefects locationId={task.locationId} fixedId={task.defectId} />
+      <TaskSummary task={task} site={site} />
+      <Rebooking field="taskId" id={task.id} />
+      {site && !site.deleted && <SiteCard site={site} task={isOlder ? undefined : task} navigation={navigation} />}
+    </>
+  );
+  const below = (
+    <>
+      <TaskFindings task={task} isOlder={isOlder} onHoldUp={setHoldUp} />
+      <Timeline task={task} isOlder={isOlder} />
+    </>
+  );
 
   return (
-    <Card stripe={colours[task.status]}>
-      <Text kind="title" role="heading">
-        {task.title}
-      </Text>
-      <Row wrap style={styles.badges}>
-        <Badge title={STATUS_LABELS[task.status]} colour={colours[task.status]} />
-        {isLate && <Badge title="Overdue" colour={colours.danger} />}
-        <PendingBadge id={task.id} />
-      </Row>
-      <Fact icon="person-outline">{assignee ?? 'Unassigned'}</Fact>
-      <Fact icon="time-outline">{task.dueAt ? `Due ${formatWhen(task.dueAt, zone)}` : 'No due date'}</Fact>
-      {isOpen(task) && task.dueAt && task.reminderOffsetMin ? (
-        <Fact icon="notifications-outline">Reminder {REMINDER_LABELS[task.reminderOffsetMin]} before</Fact>
-      ) : null}
-      {task.completedAt ? (
-        <Fact icon="checkmark-circle-outline">Finished {formatWhen(task.completedAt, zone)}</Fact>
-      ) : null}
-      {site?.deleted && <Fact icon="trash-outline">Its site, {site.name}, was deleted</Fact>}
-      {task.description ? <Text selectable>{task.description}</Text> : null}
-    </Card>
+    <Page
+      title="Task"
+      fill={checklist.hasChecks}
+      onBack={navigation.goBack}
+      actions={mayEdit && <DeskActions task={task} navigation={navigation} />}
+      footer={footer}
+    >
+      {checklist.hasChecks ? (
+        <Checklist {...{ task, checklist, holdUp, above, below }} />
+      ) : (
+        <>
+          {above}
+          {below}
+        </>
+      )}
+    </Page>
   );
 };
 
@@ -57,70 +148,13 @@ const TaskDetailScreen = ({ navigation, route }) => {
   const { id, older } = route.params;
   const held = useRecord('tasks', id);
   const task = held ?? older;
-  const site = useRecord('locations', task?.locationId);
-  const me = useMe();
-  const mayEdit = useCan('task.edit') && held;
-  const { run } = useOperation();
-  const { reassign } = useBulkEdit();
-  const [reassigning, setReassigning] = useState(false);
-  const [removing, setRemoving] = useState(false);
   useEffect(() => {
     if (held && older) navigation.setParams({ older: undefined });
   }, [navigation, held, older]);
   if (!task || task.deleted) return <Unavailable title="Task" reason={NO_TASK} onBack={navigation.goBack} />;
-
-  const remove = async () => {
-    setRemoving(false);
-    if (await run('task.delete', { id })) navigation.goBack();
-  };
-  const quiet = { iconOnly: true, look: 'secondary' };
-  const actions = mayEdit && (
-    <>
-      {isOpen(task) && <Button title="Remove task" icon="trash-outline" {...quiet} onPress={() => setRemoving(true)} />}
-      {isOpen(task) && (
-        <Button title="Reassign task" icon="swap-horizontal" {...quiet} onPress={() => setReassigning(true)} />
-      )}
-      <Button
-        title="Edit task"
-        icon="create-outline"
-        {...quiet}
-        onPress={() => navigation.navigate('TaskForm', { id })}
-      />
-    </>
-  );
-  const Moves = held ? StatusButtons : ReopenOlder;
-  const footer = movesFor(me, task).length > 0 && (
-    <Row>
-      <Moves task={task} style={styles.grow} />
-    </Row>
-  );
-
-  return (
-    <Page title="Task" onBack={navigation.goBack} actions={actions} footer={footer}>
-      <Summary task={task} site={site} />
-      {site && !site.deleted && <SiteCard site={site} taskId={held?.id} navigation={navigation} />}
-      <Timeline task={task} isOlder={!held} />
-      {reassigning && (
-        <AssigneeChooser
-          title="Give this task to"
-          except={task.assigneeId}
-          onChoose={(userId) => reassign([task], userId)}
-          onClose={() => setReassigning(false)}
-        />
-      )}
-      {removing && (
-        <Confirm
-          title="Remove this task?"
-          message="It leaves everyone's lists, with its notes. This cannot be undone."
-          action="Remove"
-          onConfirm={remove}
-          onClose={() => setRemoving(false)}
-        />
-      )}
-    </Page>
-  );
+  return <TaskPage key={id} task={task} isOlder={!held} navigation={navigation} />;
 };
 
-const styles = StyleSheet.create({ badges: { gap: space.tight }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
 
 export default TaskDetailScreen;

@@ -1,8 +1,6 @@
-import { distanceM } from '@field-service/rules';
+import { distanceM, FAR_M, formatDistance } from '@field-service/rules';
 import Notice from '../../components/Notice';
 import { colours } from '../../theme';
-import { formatDistance } from '../../utils/format';
-import { FAR_M } from '../../utils/sites/proximity';
 
 const describe = (fix, site) => {
   if (fix === undefined) return [colours.pending, 'Finding your position…'];

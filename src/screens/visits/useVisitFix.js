@@ -1,29 +1,30 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { findMe, RECENT_FIX_MS } from '../../services/position/position';
+import { useEffect, useRef, useState } from 'react';
+import { findMe, findMeQuietly } from '../../services/position/position';
 import { usePosition } from '../../stores/position.store';
-import { COARSE_M } from '../../utils/sites/proximity';
+import { precise } from '../checklist/finishing';
 
-const usable = (point) => (point && point.accuracyM <= COARSE_M ? point : null);
+// A search that has just failed would only keep the user waiting again.
+const RETRY_AFTER_MS = 30_000;
 
 /**
- * Looks for the position on opening, and takes any later fix. `fix` is undefined while looking, and null without a
- * usable one. `currentFix()` resolves to the one to save.
+ * Looks for the position on opening, and follows it. `fix` is undefined while looking, and null without a precise one.
+ * `currentFix()` resolves to where the device is now, which may be far from where the sheet was opened.
  */
 export const useVisitFix = () => {
   const [fix, setFix] = useState();
-  const latest = useRef(null);
-  const adopt = useCallback((search) => {
-    const result = search.then(usable);
-    latest.current = { at: Date.now(), result };
-    result.then((point) => latest.current.result === result && setFix(point));
-    return result;
-  }, []);
+  const firstSearch = useRef(null);
+  const failedAt = useRef(0);
   useEffect(() => {
-    adopt(findMe());
-    return usePosition.subscribe(({ point }, before) => {
-      if (point !== before.point && usable(point)) adopt(Promise.resolve(point));
-    });
-  }, [adopt]);
-  const currentFix = () => (Date.now() - latest.current.at > RECENT_FIX_MS ? adopt(findMe()) : latest.current.result);
+    const adopt = (point) => {
+      firstSearch.current = null;
+      failedAt.current = point ? 0 : Date.now();
+      setFix(precise(point));
+      return precise(point);
+    };
+    firstSearch.current = findMe().then(adopt);
+    return usePosition.subscribe(({ point }, before) => point !== before.point && adopt(point));
+  }, []);
+  const currentFix = () =>
+    firstSearch.current ?? (Date.now() - failedAt.current < RETRY_AFTER_MS ? null : findMeQuietly().then(precise));
   return { fix, currentFix };
 };
