@@ -108,3 +108,17 @@ test('a look-up needs a member and an address', async () => {
   assert.equal((await lookUp('Paris', clientOf(url))).status, 401);
   assert.equal((await lookUp(' ')).status, 400);
 });
+
+test('a site is offered only where the address says that it is', async () => {
+  const local = await newAdmin(url);
+  await local.post('/locations', { name: 'Plant', address: '177 Private Road', lat: 31.5, lng: -97.2 });
+  for (const address of ['177 Private Road', '177 Private Road, Texas', '177 Private Rd, TX 76701, USA'])
+    assert.equal((await best(address, local))?.precision, 'address', address);
+  for (const place of ['Ohio', 'OH', 'Ohio, USA', 'Canada', 'Temple, Texas', 'Qwxzzy'])
+    assert.notEqual((await best(`177 Private Road, ${place}`, local))?.precision, 'address', place);
+});
+
+test('text that is a coordinate never matches a town', async () => {
+  for (const text of ['48,2° N, 11,6° O', '98.2 N, 11.6 O', '48.2 Nord, 211.6 West', 'Y 5340000, X 691000'])
+    assert.notEqual((await best(text))?.precision, 'town', text);
+});

@@ -1,9 +1,9 @@
 import { LIMITS, MINUTE_MS } from '@field-service/rules';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchPositions } from '../services/api/positions';
 import { formatDistance } from '../utils/format';
+import { useIsShown } from './useIsShown';
 import { useAll, useCan, useMe, useNow } from './useLocal';
 
 // Ages are counted on the server's clock, because the phone's may be wrong.
@@ -22,14 +22,14 @@ const VAGUE_M = 200;
  */
 export const useTeammates = (isWanted = true) => {
   const allowed = useCan('position.see') && isWanted;
-  const focused = useIsFocused();
+  const isShown = useIsShown();
   const myId = useMe()?.id;
   const members = useAll('members');
   const now = useNow();
   const { data } = useQuery({
     queryKey: ['positions'],
     queryFn: readPositions,
-    enabled: allowed && focused,
+    enabled: allowed && isShown,
     refetchInterval: MINUTE_MS / 2,
   });
   return useMemo(

@@ -1,23 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radii, space } from '../../theme';
-import { BADGES } from '../../utils/map/colourings';
+import { badgesOf } from '../../utils/map/colourings';
 import Text from '../Text';
 import { badgeSvg, pinSvg } from './marker-faces';
 import MarkerImage from './MarkerImage';
 
-// Overdue is always explained, and other badges once a site has one.
-const badgesFor = (group) => BADGES.filter(({ id }) => id === 'overdue' || group[id]);
 const wordsOf = ({ group }) =>
-  badgesFor(group)
+  badgesOf(group)
     .map(({ id }) => id)
     .join();
 
-/** What the pins of a `group` of sites mean under a `colouring`. */
+/** What the pins of a `group` of sites mean under a `colouring`. A badge is explained once a site has it. */
 const MapLegend = ({ colouring, group }) => {
   const entries = [
     ...colouring.states.map((state) => ({ title: state.title, svg: pinSvg({ state }) })),
-    ...badgesFor(group).map((badge) => ({ title: badge.title, svg: badgeSvg(badge) })),
+    ...badgesOf(group).map((badge) => ({ title: badge.title, svg: badgeSvg(badge) })),
   ];
   return (
     <View role="group" aria-label="Legend" style={styles.legend}>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
@@ -37,9 +36,10 @@ const MountedMap = ({ bounds, layer, children, ...props }) => {
 
 /**
  * The phone's own map over a `layer`, opened on `bounds`. Android makes a new map each time that its screen is
- * uncovered and never frees the last, so there it is unmounted while covered.
+ * uncovered and never frees the last, so there it is unmounted while it `isCovered`.
  */
-const NativeMap = (props) => (useIsFocused() || Platform.OS !== 'android' ? <MountedMap {...props} /> : null);
+const NativeMap = ({ isCovered, ...props }) =>
+  isCovered && Platform.OS === 'android' ? null : <MountedMap {...props} />;
 
 const styles = StyleSheet.create({
   credit: { position: 'absolute', right: 0, bottom: 0, paddingHorizontal: space.tight, backgroundColor: colours.card },

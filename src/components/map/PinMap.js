@@ -11,7 +11,7 @@ import { usePinView } from './usePinView';
 
 /** One position with its radius, or without a `point` the `emptyView`. With `onChange`, a tap or a drag moves it. */
 const PinMap = (props) => {
-  const { point, radiusM, layer, onChange, style } = props;
+  const { point, radiusM, layer, isCovered, onChange, style, children } = props;
   const map = useRef(null);
   const show = useCallback((bounds) => map.current?.animateToRegion(regionOf(bounds), 200), []);
   const { bounds, place } = usePinView(props, show);
@@ -19,7 +19,14 @@ const PinMap = (props) => {
   const move = onChange && (({ nativeEvent }) => place(pointOf(nativeEvent.coordinate)));
   return (
     <View style={[pinFrame, style]} pointerEvents={onChange ? 'auto' : 'none'}>
-      <NativeMap ref={map} accessibilityLabel="Site position" bounds={bounds} layer={layer} onPress={move}>
+      <NativeMap
+        ref={map}
+        accessibilityLabel="Site position"
+        bounds={bounds}
+        layer={layer}
+        isCovered={isCovered}
+        onPress={move}
+      >
         {point && (
           <Circle
             testID="radius"
@@ -39,6 +46,7 @@ const PinMap = (props) => {
           />
         )}
       </NativeMap>
+      {children}
     </View>
   );
 };

@@ -12,10 +12,10 @@ import { usePinView } from './usePinView';
 
 /** One position with its radius, or without a `point` the `emptyView`. With `onChange`, a tap or a drag moves it. */
 const PinMap = (props) => {
-  const { point, radiusM, onChange, style } = props;
+  const { point, radiusM, layer, onChange, style, children } = props;
   const { lat, lng } = point ?? {};
   const editable = Boolean(onChange);
-  const { element, map, keepTownsClear } = useLeaflet({ still: !editable });
+  const { element, map, keepTownsClear } = useLeaflet(layer, { still: !editable });
   const show = useMemo(() => map && ((bounds) => showBounds(map, bounds)), [map]);
   const { bounds, place } = usePinView(props, show);
   const latest = useLatest({ bounds, move: (to) => place(pointOf({ latitude: to.lat, longitude: to.lng })) });
@@ -40,6 +40,7 @@ const PinMap = (props) => {
   return (
     <View style={[pinFrame, style]}>
       <div ref={element} role="group" aria-label="Site position" style={FILL} />
+      {children}
     </View>
   );
 };

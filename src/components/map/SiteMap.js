@@ -26,7 +26,7 @@ const MapMarker = memo(
  * Markers and lines over a `layer`. It opens on `view`, moves whenever `target` changes, and reports where it came to
  * rest. Markers have no long-press of their own, so `onLongPress` is given the point that was held.
  */
-const SiteMap = ({ markers, lines, layer, view, target, me, onViewChange, onPress, onLongPress }) => {
+const SiteMap = ({ markers, lines, layer, isCovered, view, target, me, onViewChange, onPress, onLongPress }) => {
   const map = useRef(null);
   const [firstTarget] = useState(target);
   useEffect(() => {
@@ -48,6 +48,7 @@ const SiteMap = ({ markers, lines, layer, view, target, me, onViewChange, onPres
       testID="site-map"
       bounds={view}
       layer={layer}
+      isCovered={isCovered}
       showsUserLocation={Boolean(me)}
       showsMyLocationButton={false}
       showsScale

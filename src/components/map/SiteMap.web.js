@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { colours } from '../../theme';
 import { positionIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
@@ -14,10 +14,10 @@ const boundsOf = (map) => {
 /** Markers and lines. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
 const SiteMap = (props) => {
   const { markers, lines, view, target, me } = props;
-  const { element, map, isShown, keepTownsClear } = useLeaflet({ scrollWheelZoom: true });
+  const { element, map, keepTownsClear } = useLeaflet(props.layer, { scrollWheelZoom: true });
   const latest = useLatest(props);
   const layer = useRef(null);
-  const reached = useRef(null);
+  const [firstTarget] = useState(target);
 
   useEffect(() => {
     if (!map) return;
@@ -28,12 +28,9 @@ const SiteMap = (props) => {
     });
   }, [map, latest]);
 
-  // A map behind another screen has no size to fit to, so a move waits until it is shown again.
   useEffect(() => {
-    if (!map || !isShown || (reached.current && reached.current.target === target)) return;
-    showBounds(map, (reached.current && target) || latest.current.view);
-    reached.current = { target };
-  }, [map, isShown, target, latest]);
+    if (map) showBounds(map, target && target !== firstTarget ? target : latest.current.view);
+  }, [map, firstTarget, target, latest]);
 
   useEffect(() => {
     if (!map) return;

@@ -31,6 +31,7 @@ const GLYPHS = {
   arrow: solid('M-4 -7L7.5 0L-4 7Z'),
   tick: line('M-6 0.5L-2 4.5L6 -4.5', 3),
   cross: line('M-5 -5L5 5M5 -5L-5 5', 3),
+  dot: disc(3, INK),
   dash: line('M-6 0H6', 3),
 };
 
@@ -117,4 +118,4 @@ export const faceOf = (marker) => {
 export const lookOf = ({ label, name, region, colour, isDim }) => [label, name, region?.colour, colour, isDim].join();
 
 /** The pin of the one site that a form or a site's page shows. */
-export const CHOSEN_FACE = { svg: svgOf(disc(15, CREAM), disc(4, INK)), text: '' };
+export const CHOSEN_FACE = { svg: svgOf(disc(15, CREAM), GLYPHS.dot), text: '' };

@@ -1,10 +1,13 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
+import { useIsDesk } from '../../hooks/useDesk';
+import { useOpenId } from '../../hooks/useOpenId';
 import { changeFilters, mapTabCamera, useSiteFilters } from '../../stores/site-filters.store';
 import { NO_FILTERS } from '../../utils/sites/site-search';
+import GroupByRegion from './GroupByRegion';
 import MapOverlay from './MapOverlay';
 import MapSurface from './MapSurface';
 
@@ -13,9 +16,13 @@ const openRegion = ({ id }) => {
   changeFilters({ regionId: id });
 };
 
-/** The Map tab's map, whose view is kept between sessions. */
-const MapPane = ({ matches, regions, isAlone, ...props }) => {
+/** The Map tab's map, whose view is kept between sessions. It marks the selection, or else the site in the panel. */
+const MapPane = ({ matches, regions, choice, coveredTop }) => {
   const byRegion = useSiteFilters((state) => state.byRegion);
+  const isDesk = useIsDesk();
+  const openId = useOpenId('LocationDetail');
+  const openIds = useMemo(() => (isDesk && openId ? new Set([openId]) : null), [isDesk, openId]);
+  const select = (ids, { add }) => (add ? choice.add : choice.choose)(ids.map((id) => ({ id })));
   return (
     <MapSurface
       camera={mapTabCamera}
@@ -23,9 +30,12 @@ const MapPane = ({ matches, regions, isAlone, ...props }) => {
       regions={byRegion ? regions : null}
       withTeammates
       onPressRegion={openRegion}
-      {...props}
+      selectedIds={choice.chosenIds?.size ? choice.chosenIds : openIds}
+      onSelect={select}
+      coveredTop={coveredTop}
+      notes={isDesk && <GroupByRegion />}
     >
-      {!matches && isAlone && (
+      {!matches && !isDesk && (
         <Card style={styles.nothing}>
           <Text kind="strong" centred>
             No sites match

@@ -3,17 +3,20 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useCan, useReady } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { surfaces } from '../../theme';
 import FirstSync from '../shared/FirstSync';
+import DeskSites from './DeskSites';
 import MapOverlay, { OVERLAY_HEIGHT } from './MapOverlay';
-import SiteBrowser from './SiteBrowser';
+import PhoneSites from './PhoneSites';
 
 const MapScreen = ({ navigation }) => {
   const title = useSession(({ workspace }) => workspace?.name ?? 'Map');
+  const isDesk = useIsDesk();
   const ready = useReady();
   const hasSites = useRecords(({ records }) => records.liveLocations > 0);
   useEffect(() => {
@@ -37,15 +40,11 @@ const MapScreen = ({ navigation }) => {
         {canEdit && <Button title="Add site" {...addSite} iconOnly />}
       </>
     );
-    return (
-      <Page tab fill width="100%" title={title} actions={actions}>
-        <SiteBrowser />
-      </Page>
-    );
+    return isDesk ? <DeskSites title={title} actions={actions} /> : <PhoneSites actions={actions} />;
   }
 
   const hint = canEdit
-    ? 'Add them one by one, or bring them all in from a CSV or Excel file.'
+    ? 'Add them one by one, or bring them all in from a spreadsheet or a GIS file.'
     : 'Ask an editor to add sites';
   return (
     <Page tab fill title={title}>

@@ -3,17 +3,22 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapLegend from '../../components/map/MapLegend';
 import SiteMap from '../../components/map/SiteMap';
+import { useIsShown } from '../../hooks/useIsShown';
+import { useMapLayers } from '../../hooks/useMapLayers';
 import { useTeammates } from '../../hooks/useTeammates';
 import { tell } from '../../services/platform/toast';
 import { usePosition } from '../../stores/position.store';
 import { byName } from '../../utils/format';
 import { BY_TASK_STATUS } from '../../utils/map/colourings';
-import { boundsAround } from '../../utils/map/map-bounds';
+import { boundsAround, fitBounds } from '../../utils/map/map-bounds';
 import { closerOn, fitGroup, isOneSpot, markerAt, viewportOf } from '../../utils/map/map-markers';
 import { sitesIn } from '../../utils/sites/site-tree';
+import LayerSwitch from './LayerSwitch';
 import MapTools, { MapTool } from './MapTools';
+import NoStreetsNote from './NoStreetsNote';
 import { addToRoute, useLocate } from './site-actions';
 import SpotChooser from './SpotChooser';
+import TeammateDialog from './TeammateDialog';
 import { useAreaSelection } from './useAreaSelection';
 import { useMarkers } from './useMarkers';
 
@@ -27,7 +32,15 @@ const NO_ROUTES = [];
  */
 const MapSurface = (props) => {
   const { camera, group, regions, selectedIds, routes = NO_ROUTES, colouring = BY_TASK_STATUS, coveredTop = 0 } = props;
-  const { fit = () => fitGroup(group), withTeammates = false, onSelect, onPressSite, onPressRegion, children } = props;
+  const {
+    fit = () => fitGroup(group),
+    withTeammates = false,
+    onSelect,
+    onPressSite,
+    onPressRegion,
+    notes,
+    children,
+  } = props;
   const navigation = useNavigation();
   const frame = useRef(null);
   const windowSize = useWindowDimensions();
@@ -36,12 +49,14 @@ const MapSurface = (props) => {
   const target = camera.useStore((state) => state.target?.view);
   const viewport = useMemo(() => viewportOf(view, size), [view, size]);
 
+  const { layer } = useMapLayers();
+  const isShown = useIsShown();
   const me = usePosition(({ point }) => point);
   const teammates = useTeammates(withTeammates);
   const { markers, lines } = useMarkers({ group, regions, colouring, selectedIds, routes, teammates }, viewport);
   const area = useAreaSelection({ frame, group, viewport, size, onSelect });
-  const goTo = (person) => camera.move(boundsAround(person, AROUND_PERSON_M));
-  const { locating, locate } = useLocate(goTo);
+  const { locating, locate } = useLocate((point) => camera.move(boundsAround(point, AROUND_PERSON_M)));
+  const [tapped, setTapped] = useState(null);
   const [spot, setSpot] = useState(null);
   const [isLegendOpen, setLegendOpen] = useState(false);
   const isRoomy = size.width >= ROOM_FOR_LEGEND;
@@ -50,7 +65,7 @@ const MapSurface = (props) => {
   const pick = (marker, onChoose) =>
     marker.count > 1 ? setSpot({ sites: sitesIn(marker.group).sort(byName), onChoose }) : onChoose(marker.group);
   const press = (marker) => {
-    if (marker.teammates) return goTo(marker.teammates[0]);
+    if (marker.teammates) return setTapped(marker.teammates);
     if (marker.region && !marker.isShared) return onPressRegion(marker.region);
     const closer = closerOn(marker, viewport, size);
     if (closer) return camera.move(closer);
@@ -59,14 +74,15 @@ const MapSurface = (props) => {
   const hold = (point) => {
     const ofSites = markers.filter((one) => one.group);
     const marker = markerAt(ofSites, point, viewport);
-    if (marker && isOneSpot(marker.group)) pick(marker, addToRoute);
-    else if (marker) tell('Zoom in, then hold a pin to add it to the route.');
+    if (marker && isOneSpot(marker.group)) pick(marker, props.onHoldSite ?? addToRoute);
+    else if (marker && !props.onHoldSite) tell('Zoom in, then hold a pin to add it to the route.');
   };
 
-  const notes = (
+  const allNotes = (
     <>
-      {area.hint}
       {group && (isRoomy || isLegendOpen) && <MapLegend colouring={colouring} group={group} />}
+      {area.hint || notes}
+      {!area.hint && <NoStreetsNote viewport={viewport} />}
     </>
   );
   return (
@@ -78,6 +94,8 @@ const MapSurface = (props) => {
       <SiteMap
         markers={markers}
         lines={lines}
+        layer={layer}
+        isCovered={!isShown}
         view={view}
         target={target}
         me={me}
@@ -86,7 +104,7 @@ const MapSurface = (props) => {
         onLongPress={hold}
       />
       {area.picker}
-      <MapTools top={coveredTop} notes={notes}>
+      <MapTools top={coveredTop} notes={allNotes}>
         <MapTool
           title="Fit to sites"
           icon="scan"
@@ -94,12 +112,20 @@ const MapSurface = (props) => {
           onPress={() => camera.move(fit())}
         />
         <MapTool title="Show my position" icon="locate" busy={locating} onPress={locate} />
+        <LayerSwitch />
         {area.tools}
         {group && !isRoomy && (
           <MapTool title="Show legend" icon="help" isOn={isLegendOpen} onPress={() => setLegendOpen(!isLegendOpen)} />
         )}
       </MapTools>
       {children}
+      {tapped && (
+        <TeammateDialog
+          teammates={tapped}
+          onZoom={(people) => camera.move(fitBounds(people))}
+          onClose={() => setTapped(null)}
+        />
+      )}
       {spot && <SpotChooser {...spot} onClose={() => setSpot(null)} />}
     </View>
   );

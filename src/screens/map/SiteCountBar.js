@@ -1,90 +1,111 @@
 import { counted, formatCount, LIMITS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import Chip from '../../components/Chip';
 import Chooser from '../../components/Chooser';
-import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useCan } from '../../hooks/useLocal';
-import { warn } from '../../services/platform/toast';
+import { tell, warn } from '../../services/platform/toast';
 import { useSiteFilters } from '../../stores/site-filters.store';
-import { sizes, space } from '../../theme';
+import { colours, sizes, space } from '../../theme';
 import { sitesWithin } from '../../utils/map/map-markers';
 import { sitesIn } from '../../utils/sites/site-tree';
+import SelectionActions from './SelectionActions';
 
-const idsOf = (sites) => sites.map(({ id }) => id);
+const countOfChosen = (chosen, test) => {
+  const hidden = test ? chosen.length - chosen.filter(test).length : 0;
+  return `${formatCount(chosen.length)} selected${hidden ? `, ${formatCount(hidden)} hidden` : ''}`;
+};
 
-/** How many sites match, and the ways to give many a task: all of them, those in view, or those ticked. */
-const SiteCountBar = ({ matches, withMap, choice }) => {
-  const navigation = useNavigation();
-  const canAssign = useCan('task.edit');
-  const [ways, setWays] = useState(null);
-  const chosenIds = choice.chosenIds && [...choice.chosenIds];
-
-  const assign = (locationIds) => {
-    if (locationIds.length > LIMITS.bulkTasks) {
-      return warn(`Tasks go to at most ${counted(LIMITS.bulkTasks, 'site')} at once. Narrow the filters first.`);
-    }
-    choice.stop();
-    return navigation.navigate('TaskForm', { locationIds });
-  };
-  const chooseSome = () => {
+/** Starts a selection: with the sites in view, or on a phone also by ticking them in the list. */
+const SelectButton = ({ matches, withMap, choice }) => {
+  const isDesk = useIsDesk();
+  const [offered, setOffered] = useState(null);
+  const sitesInView = () => {
     const { view } = useSiteFilters.getState();
-    const inView = withMap && view ? sitesWithin(matches, view) : [];
-    if (!inView.length) return choice.start();
-    return setWays([
-      {
-        value: 'view',
-        title: 'Sites in view',
-        detail: `${counted(inView.length, 'site')} on the map now`,
-        follow: () => assign(idsOf(inView)),
-      },
-      { value: 'list', title: 'Select from the list', detail: 'Tick them one by one', follow: choice.start },
-    ]);
+    return withMap && view ? sitesWithin(matches, view) : [];
   };
-  const link = { icon: 'clipboard-outline', look: 'link', style: styles.link };
-
+  const tickInList = () => {
+    useSiteFilters.setState({ listShown: true });
+    choice.start();
+  };
+  if (isDesk) {
+    const select = () => (sitesInView().length ? choice.choose(sitesInView()) : tell('There are no sites in view.'));
+    return (
+      withMap && (
+        <Chip title="Select those in view" icon="checkmark-done" role="button" style={styles.link} onPress={select} />
+      )
+    );
+  }
+  const ask = () => (sitesInView().length ? setOffered(sitesInView()) : tickInList());
   return (
-    <Row style={styles.bar}>
-      <Text kind="label" aria-live="polite" style={styles.count}>
-        {chosenIds ? `${formatCount(chosenIds.length)} selected` : counted(matches?.count ?? 0, 'site')}
-      </Text>
-      {chosenIds && (
-        <>
-          {canAssign && (
-            <Button
-              {...link}
-              title="Add task to these"
-              disabled={!chosenIds.length}
-              onPress={() => assign(chosenIds)}
-            />
-          )}
-          <Button title="Stop selecting" icon="close" iconOnly look="link" onPress={choice.stop} />
-        </>
-      )}
-      {!chosenIds && canAssign && matches && (
-        <>
-          <Button {...link} title="Add task to all" onPress={() => assign(idsOf(sitesIn(matches)))} />
-          <Button title="Select sites" icon="checkmark-done" iconOnly look="link" onPress={chooseSome} />
-        </>
-      )}
-      {ways && (
+    <>
+      <Button title="Select sites" icon="checkmark-done" iconOnly look="link" onPress={ask} />
+      {offered && (
         <Chooser
-          title="Add a task to"
-          options={ways}
-          onChoose={(way) => ways.find(({ value }) => value === way).follow()}
-          onClose={() => setWays(null)}
+          title="Select"
+          options={[
+            { value: 'view', title: 'Sites in view', detail: `${counted(offered.length, 'site')} on the map now` },
+            { value: 'list', title: 'Select from the list', detail: 'Tick them one by one' },
+          ]}
+          onChoose={(way) => (way === 'view' ? choice.choose(offered) : tickInList())}
+          onClose={() => setOffered(null)}
         />
       )}
-    </Row>
+    </>
+  );
+};
+
+/** The foot of the Map tab: how many sites match or are selected, what can be done with them, and `children`. */
+const SiteCountBar = ({ sites, test, matches, withMap, choice, children }) => {
+  const navigation = useNavigation();
+  const [isDesk, canAssign] = [useIsDesk(), useCan('task.edit')];
+  const { chosenIds } = choice;
+  // A table always has its boxes, so there an empty selection is none.
+  const isSelecting = isDesk ? chosenIds?.size > 0 : Boolean(chosenIds);
+  const chosen = useMemo(() => Array.from(chosenIds ?? [], sites.siteAt).filter(Boolean), [chosenIds, sites]);
+
+  const addTaskTo = (some) => {
+    if (some.length <= LIMITS.bulkTasks) navigation.navigate('TaskForm', { locationIds: some.map(({ id }) => id) });
+    else warn(`Tasks go to at most ${counted(LIMITS.bulkTasks, 'site')} at once. Narrow the filters first.`);
+  };
+  const actions = isSelecting && <SelectionActions sites={chosen} onAddTask={() => addTaskTo(chosen)} />;
+
+  return (
+    <View style={[styles.bar, isDesk && styles.roomy]}>
+      <View style={styles.line}>
+        <Text kind="label" aria-live="polite" style={isDesk && isSelecting ? styles.beforeActions : styles.fill}>
+          {isSelecting ? countOfChosen(chosen, test) : counted(matches?.count ?? 0, 'site')}
+        </Text>
+        {isDesk && actions}
+        {!isSelecting && canAssign && matches && (
+          <Chip
+            title="Add task to all"
+            icon="add"
+            role="button"
+            style={styles.link}
+            onPress={() => addTaskTo(sitesIn(matches))}
+          />
+        )}
+        {!isSelecting && matches && <SelectButton matches={matches} withMap={withMap} choice={choice} />}
+        {isSelecting && <Button title="Stop selecting" icon="close" iconOnly look="link" onPress={choice.stop} />}
+        {children}
+      </View>
+      {!isDesk && actions}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { minHeight: sizes.target, paddingLeft: space.gutter, paddingRight: space.gap, gap: 0 },
-  count: { flex: 1 },
-  link: { minHeight: sizes.target, flexShrink: 1, paddingHorizontal: space.tight, gap: space.tight },
+  bar: { paddingHorizontal: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
+  roomy: { paddingVertical: space.tight },
+  line: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target, paddingLeft: space.tight },
+  fill: { flex: 1 },
+  beforeActions: { paddingRight: space.gutter },
+  link: { paddingHorizontal: space.gap, borderColor: colours.clear, backgroundColor: colours.clear },
 });
 
 export default SiteCountBar;

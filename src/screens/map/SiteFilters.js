@@ -1,18 +1,20 @@
-import { canForAll, STATUS_LABELS } from '@field-service/rules';
+import { canForAll, ROLE_LABELS, STATUS_LABELS } from '@field-service/rules';
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import Chip from '../../components/Chip';
 import ChipStrip from '../../components/ChipStrip';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
-import { useChoices, useMe } from '../../hooks/useLocal';
+import { useIsDesk } from '../../hooks/useDesk';
+import { useChoices, useMe, useSiteIndex } from '../../hooks/useLocal';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
 import { byName } from '../../utils/format';
 import { NONE } from '../../utils/filters';
 import { isFiltering, NO_FILTERS, NO_REGION } from '../../utils/sites/site-search';
+import FieldFilter from './FieldFilter';
+import GroupByRegion from './GroupByRegion';
 import { useLocate } from './site-actions';
 
 const STATUSES = Object.entries({ ...STATUS_LABELS, completed: 'No open tasks' }).map(([id, name]) => ({ id, name }));
@@ -26,7 +28,10 @@ const Filter = ({ name, label, any, choices }) => {
     if (isGone) changeFilters({ [name]: null });
   }, [isGone, name]);
   if (!choices.length) return null;
-  const options = [{ value: null, title: any }, ...choices.map((one) => ({ value: one.id, title: one.name }))];
+  const options = [
+    { value: null, title: any },
+    ...choices.map((one) => ({ value: one.id, title: one.name, detail: one.detail })),
+  ];
   return <Select chip label={label} value={value} options={options} onChange={(id) => changeFilters({ [name]: id })} />;
 };
 
@@ -46,11 +51,23 @@ const NearestFirst = () => {
   );
 };
 
-const SiteFilters = ({ types, regions, forMap, forList }) => {
-  const [overdue, byRegion, isNarrowed] = useSiteFilters(
-    useShallow((state) => [state.filters.overdue, state.byRegion, isFiltering({ ...state.filters, search: '' })]),
-  );
-  const members = useChoices('members').map(({ userId, name }) => ({ id: userId, name }));
+/** A chip that turns a filter on and off. An `occasional` one is hidden while no site would pass it. */
+const Toggle = ({ name, title, occasional }) => {
+  const isOn = useSiteFilters(({ filters }) => filters[name]);
+  const { totals } = useSiteIndex();
+  if (occasional && !isOn && !totals[name]) return null;
+  return <Chip title={title} selected={isOn} onPress={() => changeFilters({ [name]: !isOn })} />;
+};
+
+/** The filters' chips. On a phone, one more suits what is shown: grouping `withMap`, and else the list's order. */
+const SiteFilters = ({ types, regions, withMap }) => {
+  const isDesk = useIsDesk();
+  const isNarrowed = useSiteFilters(({ filters }) => isFiltering({ ...filters, search: '' }));
+  const members = useChoices('members').map(({ userId, name, email, role }) => ({
+    id: userId,
+    name,
+    detail: email ?? ROLE_LABELS[role],
+  }));
   const assignees = canForAll(useMe(), 'task.see') ? [{ id: NONE, name: 'Unassigned' }, ...members] : [];
 
   const chips = (
@@ -61,29 +78,23 @@ const SiteFilters = ({ types, regions, forMap, forList }) => {
           label="Clear all filters"
           icon="close"
           role="button"
-
           onPress={() => changeFilters(NO_FILTERS)}
         />
       )}
       <Filter name="regionId" label="Region" any="All regions" choices={[...regions, NO_REGION]} />
-      {forMap && (
-        <Chip
-          title="Group by region"
-          icon="layers-outline"
-          selected={byRegion}
-          onPress={() => useSiteFilters.setState({ byRegion: !byRegion })}
-        />
-      )}
-      {forList && <NearestFirst />}
+      {!isDesk && (withMap ? <GroupByRegion /> : <NearestFirst />)}
       <Filter name="status" label="Status" any="Any status" choices={STATUSES} />
-      <Chip title="Overdue" selected={overdue} onPress={() => changeFilters({ overdue: !overdue })} />
+      <Toggle name="overdue" title="Overdue" />
+      <Toggle name="urgent" title="Urgent" occasional />
+      <Toggle name="defective" title="Open defects" occasional />
       <Filter name="type" label="Type" any="All types" choices={types.map((id) => ({ id, name: id })).sort(byName)} />
       <Filter name="assigneeId" label="Assignee" any="Anyone" choices={assignees} />
+      <FieldFilter />
     </>
   );
 
-  // Both panes mean a wide window, and likely a mouse, which cannot swipe a strip along.
-  return forMap && forList ? (
+  // A mouse cannot swipe a strip along.
+  return isDesk ? (
     <Row wrap style={styles.wrapped}>
       {chips}
     </Row>
@@ -93,7 +104,7 @@ const SiteFilters = ({ types, regions, forMap, forList }) => {
 };
 
 const styles = StyleSheet.create({
-  wrapped: { flex: 1, gap: space.tight, paddingRight: space.gutter },
+  wrapped: { gap: space.tight, paddingVertical: space.tight, paddingHorizontal: space.gutter },
 });
 
 export default memo(SiteFilters);

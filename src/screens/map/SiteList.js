@@ -1,25 +1,18 @@
 import { counted } from '@field-service/rules';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
 import Text from '../../components/Text';
-import { usePosition } from '../../stores/position.store';
-import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
+import { useSiteFilters } from '../../stores/site-filters.store';
 import { colours, space, surfaces } from '../../theme';
 import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../utils/sites/site-order';
-import { NO_FILTERS } from '../../utils/sites/site-search';
 import { OVERLAY_HEIGHT } from './MapOverlay';
+import NoMatches from './NoMatches';
 import SiteRow from './SiteRow';
-
-const STAY_PUT = { disabled: true };
+import { useRoughPosition } from './useRoughPosition';
 
 const keyOf = (row) => row.id;
 const typeOf = (row) => (row.isHeading ? 'heading' : 'site');
-// To about 100 m, so that a wavering fix does not shuffle the rows.
-const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) });
 
 const RegionHeading = ({ name, colour = colours.meta, count, openTasks }) => (
   <View style={styles.heading}>
@@ -33,10 +26,10 @@ const RegionHeading = ({ name, colour = colours.meta, count, openTasks }) => (
   </View>
 );
 
-/** The sites that pass `test`: by name under their regions, or nearest first whatever their region. */
+/** The sites that pass `test`: under their regions, urgent ones first and then by name, or nearest first whatever their region. */
 const SiteList = ({ sites, test, regions, choice: { chosenIds, toggle } }) => {
   const nearestFirst = useSiteFilters((state) => state.nearestFirst);
-  const from = usePosition(useShallow(({ point }) => (nearestFirst && point ? roughly(point) : null)));
+  const from = useRoughPosition(nearestFirst);
   const byName = sites.byName();
   const sections = useMemo(
     () => (from ? oneSection(inDistanceOrder(byName, from)) : regionSections(byName, regions)),
@@ -60,22 +53,18 @@ const SiteList = ({ sites, test, regions, choice: { chosenIds, toggle } }) => {
   );
 
   return rows.length ? (
-    <FlashList
+    <List
       ref={list}
       data={rows}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
       stickyHeaderIndices={headings}
-      maintainVisibleContentPosition={STAY_PUT}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rows}
     />
   ) : (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
-      <EmptyState icon="search" title="No sites match" hint="Try fewer words or filters.">
-        <Button title="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
-      </EmptyState>
+      <NoMatches />
     </ScrollView>
   );
 };

@@ -35,9 +35,14 @@ const SiteRow = ({ site, selected, onToggle }) => {
   const navigation = useNavigation();
   const pending = useIsPending(site.id);
   const details = detailOf(site.location);
-  const work = [site.tasks.length && counted(site.tasks.length, 'open task'), site.overdue && 'overdue']
+  const work = [
+    site.tasks.length && counted(site.tasks.length, 'open task'),
+    site.overdue && 'overdue',
+    site.urgent && 'urgent',
+  ]
     .filter(Boolean)
     .join(', ');
+  const defects = site.openDefects ? counted(site.openDefects, 'open defect') : null;
   const behaviour = onToggle
     ? { role: 'checkbox', 'aria-checked': selected, onPress: () => onToggle(site.id) }
     : { onPress: () => navigation.navigate('LocationDetail', { id: site.id }), onLongPress: () => addToRoute(site) };
@@ -45,7 +50,7 @@ const SiteRow = ({ site, selected, onToggle }) => {
     <View style={styles.card}>
       <Touch
         label={site.name}
-        accessibilityHint={[details, work].filter(Boolean).join('. ')}
+        accessibilityHint={[details, work, defects].filter(Boolean).join('. ')}
         style={styles.main}
         {...behaviour}
       >
@@ -60,10 +65,15 @@ const SiteRow = ({ site, selected, onToggle }) => {
             </Text>
           ) : null}
           {work ? (
-            <Text kind="secondary" colour={site.overdue ? colours.danger : colours[site.status]}>
+            <Text kind="secondary" colour={site.overdue || site.urgent ? colours.danger : colours[site.status]}>
               {work}
             </Text>
           ) : null}
+          {defects && (
+            <Text kind="secondary" colour={colours.warning}>
+              {defects}
+            </Text>
+          )}
           {pending && (
             <Text kind="caption" colour={colours.warning}>
               Pending sync

@@ -1,6 +1,7 @@
 import { counted, LIMITS, nowInstant } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
+import { Linking } from 'react-native';
 import { findMe } from '../../services/position/position';
 import { tell, warn } from '../../services/platform/toast';
 import { addStops, useBasket } from '../../stores/basket.store';
@@ -18,6 +19,22 @@ export const addToRoute = async (site) => {
   // Not every device can vibrate.
   return Haptics.selectionAsync()?.catch(() => {});
 };
+
+export const addAllToRoute = (sites) => {
+  const before = useBasket.getState().stopIds;
+  const added = sites.map(({ id }) => id).filter((id) => !before.includes(id));
+  if (!added.length) return tell('These sites are on the route already.');
+  if (!addStops(added)) {
+    return warn(`A route holds ${LIMITS.maxStops} stops, and has room for ${LIMITS.maxStops - before.length} more.`);
+  }
+  const undo = () => useBasket.setState(({ stopIds }) => ({ stopIds: stopIds.filter((id) => !added.includes(id)) }));
+  return tell(`${counted(added.length, 'site')} added to the route`, { action: { label: 'Undo', onPress: undo } });
+};
+
+export const openInGoogleMaps = ({ lat, lng, zoom }) =>
+  Linking.openURL(
+    `https://www.google.com/maps/@?api=1&map_action=map&center=${lat.toFixed(6)}%2C${lng.toFixed(6)}&zoom=${Math.round(zoom)}`,
+  ).catch(() => warn('Google Maps could not be opened.'));
 
 /** Sends the map to a site, and drops whatever would hide its pin. */
 export const revealSite = (id) => {

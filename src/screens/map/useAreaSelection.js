@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAreaKeys } from '../../components/map/area-keys';
 import AreaPicker from '../../components/map/AreaPicker';
 import Text from '../../components/Text';
+import { useIsDesk } from '../../hooks/useDesk';
 import { tell } from '../../services/platform/toast';
 import { colours, radii, space } from '../../theme';
 import { sitesInOutline } from '../../utils/map/map-area';
@@ -18,6 +19,8 @@ export const useAreaSelection = ({ frame, group, viewport, size, onSelect }) => 
   const [chosen, setChosen] = useState(null);
   const stop = useCallback(() => setChosen(null), []);
   const { isShiftHeld } = useAreaKeys(frame, chosen && stop);
+  // A finger draws a lasso as easily as a box, and a phone has no room for both.
+  const offered = useIsDesk() ? ['box', 'lasso'] : ['lasso'];
   if (!onSelect || !group) return {};
 
   const select = (outline) => {
@@ -34,11 +37,11 @@ export const useAreaSelection = ({ frame, group, viewport, size, onSelect }) => 
         {SHAPES[chosen].hint}
       </Text>
     ),
-    tools: Object.entries(SHAPES).map(([id, { title, icon }]) => (
+    tools: offered.map((id) => (
       <MapTool
         key={id}
-        title={title}
-        icon={icon}
+        title={SHAPES[id].title}
+        icon={SHAPES[id].icon}
         isOn={id === chosen}
         onPress={() => setChosen(id === chosen ? null : id)}
       />

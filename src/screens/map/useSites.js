@@ -6,6 +6,7 @@ import { siteIndexOf } from '../../utils/sites/site-index';
 import { columnsOf, createMatcher, plainGroupOf } from '../../utils/sites/site-matcher';
 import { searchTextOf, predicateOf } from '../../utils/sites/site-search';
 import { leavesOf } from '../../utils/sites/site-tree';
+import { useCamera } from './useCamera';
 
 const FIRST_PAUSE_MS = 500;
 const SLICE_MS = 8;
@@ -28,7 +29,8 @@ const prepareFilters = (records) => {
 
 /**
  * The site index as `sites`, the filters' `test`, and the group of sites that pass it as `matches` (null for none).
- * Only `withMap` does that group say where its sites are. These trail `filters` in the store, so a keystroke shows before its results do.
+ * Only `withMap` does that group say where its sites are, and does the map follow it. These trail the filters in the
+ * store, so a keystroke shows before its results do.
  */
 export const useSites = (withMap) => {
   const sites = useSiteIndex();
@@ -37,5 +39,7 @@ export const useSites = (withMap) => {
   const match = useMemo(() => createMatcher(test), [test]);
   const records = useRecords((state) => state.records);
   useEffect(() => prepareFilters(records), [records]);
-  return { sites, filters, test, matches: withMap ? match(sites) : plainGroupOf(sites, test) };
+  const matches = withMap ? match(sites) : plainGroupOf(sites, test);
+  useCamera(withMap, matches, filters);
+  return { sites, test, matches };
 };

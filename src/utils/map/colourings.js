@@ -17,6 +17,12 @@ export const BY_TASK_STATUS = {
   mixOf: ({ count, pending, active }) => ({ pending, active, completed: count - pending - active }),
 };
 
+export const AS_POSITIONS = {
+  states: [{ id: 'position', word: 'from the file', title: 'Position in the file', colour: 'cream', glyph: 'dot' }],
+  stateOf: () => 'position',
+  mixOf: ({ count }) => ({ position: count }),
+};
+
 /** What a marker shows whatever its colour. Each `id` is a count that sites and groups carry. */
 export const BADGES = [
   { id: 'overdue', word: 'overdue', title: 'Overdue' },

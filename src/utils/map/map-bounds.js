@@ -68,6 +68,16 @@ export const clearOfControls = ({ west, east, south, north }, { width, height, c
   };
 };
 
+export const isWithin = ({ west, east, south, north }, { lat, lng }) =>
+  lat >= south && lat <= north && eastOf(west, lng) <= east;
+
+/** The middle of a viewport, and its `zoom` as web maps count it. */
+export const middleOf = ({ west, east, bottom, top, scale }) => ({
+  lat: latitudeOf((bottom + top) / 2),
+  lng: wrapLng((west + east) / 2),
+  zoom: Math.log2((scale * 360) / 256),
+});
+
 export const regionOf = ({ west, east, south, north }) => ({
   latitude: (south + north) / 2,
   longitude: wrapLng((west + east) / 2),

@@ -1,5 +1,6 @@
-import { byUrgency, isOpen, isOpenDefect } from '@field-service/rules';
+import { byUrgency, isOpen, isOpenDefect, liveSiteFields } from '@field-service/rules';
 import { mercatorY } from '../map/map-bounds';
+import { createMatcher } from './site-matcher';
 import { inNameOrder } from './site-order';
 import { NONE } from '../filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
@@ -8,7 +9,7 @@ import { changeTree, EMPTY_TREE } from './site-tree';
  * A location with its open `tasks`, as the map and the list show it at `checkedAt`. That holds until `changesAt`, when
  * one more task falls overdue. To `groupOf` it is a group of one.
  */
-const siteOf = ({ number, location, tasks, openDefects }, checkedAt) => {
+const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields) => {
   let first = tasks[0];
   let changesAt = null;
   let overdue = 0;
@@ -29,7 +30,7 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt) => {
   const y = mercatorY(lat);
   // prettier-ignore
   return {
-    number, id, name, type, lat, lng, location, tasks, status, openDefects, checkedAt, changesAt,
+    number, id, name, type, lat, lng, location, siteFields, tasks, status, openDefects, checkedAt, changesAt,
     regionId: location.regionId ?? NONE,
     // Filled in by the first search that needs it.
     searchText: null,
@@ -45,7 +46,7 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt) => {
  * Every live site with its status, kept in step with `records`. `read(now)` redoes only the sites that changed or fell
  * overdue, and returns a snapshot, which is the same object for as long as nothing changed.
  * `byName()` lists slots, each holding its current `site`, and that list changes only when a location does.
- * Each slot has a `number`, its place in `byNumber`, in `taskCounts` and in the `passed` marks of `passing(test)`.
+ * Each slot has a `number`, its place in `byNumber`, `taskCounts`, `isUrgent` and in the `passed` marks of `passing(test)`.
  */
 export const createSiteIndex = (records) => {
   const slots = new Map();
@@ -53,7 +54,8 @@ export const createSiteIndex = (records) => {
   let stale = [];
   let checkedAt = '';
   let order = null;
-  const [byNumber, taskCounts] = [[], []];
+  const [byNumber, taskCounts, isUrgent] = [[], [], []];
+  let siteFields = liveSiteFields(records.all('siteFields'));
   let sweep = null;
 
   // In the order in which the sites were made, which is their order in memory and several times quicker than any other.
@@ -74,6 +76,8 @@ export const createSiteIndex = (records) => {
     siteAt: (id) => slots.get(id)?.site,
     byNumber,
     taskCounts,
+    isUrgent,
+    totals: { urgent: 0, defective: 0 },
     passing,
     byName: () => (order ??= inNameOrder([...slots.values()])),
   };
@@ -100,6 +104,11 @@ export const createSiteIndex = (records) => {
   records.all('defects').forEach((defect) => countDefect(defect, 1));
   records.watch((kind, record, previous) => {
     if (kind === 'locations' && (record || previous)) open((record ?? previous).id).location = record;
+    if (kind === 'siteFields' && record?.deleted !== previous?.deleted) {
+      // What a search looks through has changed at every site.
+      siteFields = liveSiteFields(records.all('siteFields'));
+      slots.forEach((slot, id) => open(id));
+    }
     if (kind === 'defects') {
       countDefect(previous, -1);
       countDefect(record, 1);
@@ -116,11 +125,15 @@ export const createSiteIndex = (records) => {
 
   const refresh = () => {
     const [gone, added, edited] = [[], [], []];
+    const totals = { ...snapshot.totals };
     stale.forEach((slot) => {
       const { location, site: before } = slot;
-      const site = location && !location.deleted ? siteOf(slot, checkedAt) : null;
+      const site = location && !location.deleted ? siteOf(slot, checkedAt, siteFields) : null;
       slot.site = byNumber[slot.number] = site;
       taskCounts[slot.number] = slot.tasks.length;
+      isUrgent[slot.number] = site?.urgent ?? 0;
+      totals.urgent += (site?.urgent ?? 0) - (before?.urgent ?? 0);
+      totals.defective += (site?.defective ?? 0) - (before?.defective ?? 0);
       slot.isStale = false;
       if (before) gone.push(before);
       if (site) added.push(site);
@@ -133,7 +146,7 @@ export const createSiteIndex = (records) => {
     sweep = null;
     if (order && edited.length) order = inNameOrder(edited, order);
     const types = edited.length ? [...typeCounts.keys()].filter((one) => one && typeCounts.get(one)) : snapshot.types;
-    snapshot = { ...snapshot, tree: changeTree(snapshot.tree, gone, added), types };
+    snapshot = { ...snapshot, tree: changeTree(snapshot.tree, gone, added), types, totals };
   };
 
   const read = (now) => {
@@ -145,6 +158,14 @@ export const createSiteIndex = (records) => {
     return snapshot;
   };
   return { read };
+};
+
+/** Plain `{name, lat, lng}` points as a group that a map can show. */
+export const groupOfPoints = (points) => {
+  const sites = points.map((point, number) =>
+    siteOf({ number, location: { id: String(number), ...point }, tasks: [] }),
+  );
+  return createMatcher(null)({ tree: changeTree(EMPTY_TREE, [], sites) });
 };
 
 const indexes = new WeakMap();

@@ -1,5 +1,6 @@
 // Town names are from GeoNames (https://www.geonames.org), under CC BY 4.0.
 import { readFileSync } from 'node:fs';
+import { pointOfTilePlace } from '@field-service/rules';
 import { SOURCES } from '../geocoding/gazetteer.js';
 
 const TOWNS_PER_SQUARE = 60;
@@ -16,9 +17,8 @@ const towns = Array.from(readFileSync(SOURCES.places, 'latin1').matchAll(ROW), (
 
 /** The largest towns in one square of the usual web map tiling, largest first. */
 export default ({ zoom, x, y }) => {
-  const lngAt = (column) => (column / 2 ** zoom) * 360 - 180;
-  const latAt = (row) => (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** zoom))) * 180) / Math.PI;
-  const [west, east, north, south] = [lngAt(x), lngAt(x + 1), latAt(y), latAt(y + 1)];
+  const { lat: north, lng: west } = pointOfTilePlace({ x, y }, zoom);
+  const { lat: south, lng: east } = pointOfTilePlace({ x: x + 1, y: y + 1 }, zoom);
   return towns
     .filter(({ lat, lng }) => lng >= west && lng < east && lat > south && lat <= north)
     .slice(0, TOWNS_PER_SQUARE);

@@ -28,6 +28,7 @@ const phraseAt = (parts, part, from, to) => {
     part,
     start: earlier.length + from,
     end: earlier.length + to,
+    partsBefore: [...parts.slice(0, part), before],
     endsPart: after.every(isCode),
     fillsPart: before.every(isNumber) && after.every(isCode),
     precedesNumber: isNumber(after[0]),
@@ -53,7 +54,8 @@ const closingAreas = (phrases, words) => {
 
 /**
  * An address as its comma-separated `parts` that hold words, and its `phrases`: each run of words within one part
- * that names `places` or `areas`. A phrase's `start` and `end` count words through the whole address.
+ * that names `places` or `areas`. A phrase's `start` and `end` count words through the whole address, and its
+ * `partsBefore` are the words that lead up to it.
  */
 export const readAddress = (address, { placesNamed, areasNamed }) => {
   const parts = partsOf(address);

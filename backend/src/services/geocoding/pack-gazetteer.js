@@ -2,7 +2,7 @@
 // so it runs in a process of its own. Names are from GeoNames (https://www.geonames.org), under CC BY 4.0.
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { lock } from 'proper-lockfile';
-import { SOURCES } from './gazetteer.js';
+import { SOURCES, squareKeyOf } from './gazetteer.js';
 import { keyOf } from './words.js';
 
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'pt', 'nl', 'pl', 'tr'];
@@ -44,6 +44,7 @@ const addPlaces = () => {
     index.set(`p ${id}`, [name, lat, lng, `${country}.${province}.${county}`, population]);
     const spellings = population < MIN_TRANSLATED_POPULATION ? [] : others.split(',').filter(isSpelling);
     for (const spelling of new Set([name, ascii, ...spellings])) addName('t', spelling, id);
+    add(squareKeyOf(lat, lng), id);
     countries.add(country);
   });
   return countries;

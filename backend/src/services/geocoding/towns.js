@@ -99,8 +99,11 @@ const judge = (place, phrase, { phrases, parts }, near) => {
     (sum, [name, value]) => sum + WEIGHTS[name] * value,
     Math.log10(place.population + 100),
   );
-  return { place, score, isWholeAddress: phrase.start === 0 && !unexplained.length };
+  return { place, score, partsBefore: phrase.partsBefore, isWholeAddress: phrase.start === 0 && !unexplained.length };
 };
+
+/** About how far a town's streets reach from its middle: 3 km for a village, 8 km for 100,000 people. */
+const reachOf = ({ population }) => Math.min(CITY_REACH_KM, Math.max(3, Math.sqrt(population) / 40));
 
 /** The towns that a postal address may be in, best first. `near` holds points of the workspace's sites. */
 export const findTowns = (gazetteer, text, near) => {
@@ -111,11 +114,12 @@ export const findTowns = (gazetteer, text, near) => {
     .filter(Boolean)
     .sort((a, b) => b.score - a.score);
   const towns = new Map();
-  for (const { place, isWholeAddress } of ranked) {
+  for (const { place, partsBefore, isWholeAddress } of ranked) {
     const { id, name, lat, lng, areas } = place;
     const [country, province] = areas.slice(0, 2).map(gazetteer.nameOfArea);
     const label = [...new Set([name, province, country])].filter(Boolean).join(', ');
-    if (!towns.has(id)) towns.set(id, { label, lat, lng, isWholeAddress });
+    const reachKm = reachOf(place);
+    if (!towns.has(id)) towns.set(id, { name, label, lat, lng, reachKm, partsBefore, isWholeAddress });
     if (towns.size === MAX_TOWNS) break;
   }
   return [...towns.values()];

@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { mapSizes } from '../../../theme/map';
+import { isSecondTap, rememberTap } from '../../second-tap';
 import { faceOf, lookOf } from '../marker-faces';
 import { markerIcon } from './icons';
 import { boxAt, isFree, shiftedBy, shiftsAround, sizeOf } from './labels';
@@ -24,7 +25,11 @@ const listen = (map, element, { press, hold }) => {
   ['pointerup', 'pointerleave', 'pointercancel'].forEach((name) => element.addEventListener(name, cancel));
   element.addEventListener('contextmenu', (event) => event.preventDefault());
   element.addEventListener('keydown', ({ key }) => (key === 'Enter' || key === ' ') && press());
-  return () => held || press();
+  return ({ originalEvent }) => {
+    if (held || isSecondTap(originalEvent)) return;
+    rememberTap(originalEvent);
+    press();
+  };
 };
 
 /**

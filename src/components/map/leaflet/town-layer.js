@@ -44,11 +44,11 @@ const bearingOf = (map, towns) => {
 
 /**
  * Names the towns that fit, largest first. Too close for any to be in view, it says where the nearest one is.
- * `takenBoxes()` gives the parts of the screen to keep clear. Returns a function that lays the names out again.
+ * `takenBoxes()` gives the parts of the screen to keep clear. Returns how to `layOut` the names again, and to `remove` them.
  */
 export const addTowns = (map, takenBoxes) => {
   const names = L.layerGroup().addTo(map);
-  const bearing = Object.assign(L.control({ position: 'topleft' }), { onAdd: () => caption('') }).addTo(map);
+  const bearing = Object.assign(L.control({ position: 'bottomleft' }), { onAdd: () => caption('') }).addTo(map);
   let towns = [];
   let turn = 0;
 
@@ -85,7 +85,14 @@ export const addTowns = (map, takenBoxes) => {
     layOut();
   };
 
-  map.on('moveend', load).on('unload', () => (turn += 1));
+  const remove = () => {
+    turn += 1;
+    map.off('moveend', load);
+    names.remove();
+    bearing.remove();
+  };
+
+  map.on('moveend', load);
   load();
-  return layOut;
+  return { layOut, remove };
 };

@@ -1,19 +1,15 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { colours, fonts, radii, sizes } from '../../../theme';
 import { mapColours } from '../../../theme/map';
 import { nearestTo, wrapLng } from '../../../utils/map/map-bounds';
-import { readBasemap } from './basemap';
-import { caption } from './icons';
+import { addBaseLayer, MAX_ZOOM } from './base-layer';
 import { addLand } from './land-layer';
-import { addTowns } from './town-layer';
 
 const STILL = { dragging: false, touchZoom: false, doubleClickZoom: false, boxZoom: false, keyboard: false };
-const MAX_ZOOM = 19;
 // Leaflet's own tiles are at 200, and its shapes at 400.
 const PANES = { land: 150, towns: 350 };
-const TOWNS_CREDIT = 'Towns: GeoNames, CC BY 4.0';
 
 // Faint lines, so that a map with no streets is still seen to move.
 const Grid = L.GridLayer.extend({
@@ -29,14 +25,6 @@ const restyle = (map, selector, style) =>
     .getContainer()
     .querySelectorAll(selector)
     .forEach((element) => Object.assign(element.style, style));
-
-const addCredit = (map, text) => {
-  const style = { margin: 0, fontSize: '10px', lineHeight: '14px', whiteSpace: 'normal', color: colours.meta };
-  Object.assign(L.control({ position: 'bottomleft' }), { onAdd: () => caption(text, style) }).addTo(map);
-  // Leaflet stacks a bottom corner's controls upwards, and this one belongs at the foot.
-  const corner = map.getContainer().querySelector('.leaflet-bottom.leaflet-left');
-  corner.append(corner.firstChild);
-};
 
 const addControls = (map, still) => {
   const side = `${sizes.target}px`;
@@ -70,23 +58,7 @@ const createMap = (element, { still, scrollWheelZoom }) => {
   addLand(map);
   new Grid({ tileSize: 128, minZoom: 10, maxZoom: MAX_ZOOM }).addTo(map);
   addControls(map, still);
-
-  let takenBoxes = () => [];
-  let layOut = () => takenBoxes();
-  let isRemoved = false;
-  map.on('unload', () => (isRemoved = true));
-  readBasemap('settings').then((settings) => {
-    if (isRemoved) return;
-    const { tileUrl, tileCredit } = settings ?? {};
-    if (tileUrl) L.tileLayer(tileUrl, { maxZoom: MAX_ZOOM, zIndex: 2 }).addTo(map);
-    else layOut = addTowns(map, () => takenBoxes());
-    if (tileCredit || !tileUrl) addCredit(map, tileUrl ? tileCredit : TOWNS_CREDIT);
-  });
-  const keepTownsClear = (boxes) => {
-    takenBoxes = boxes;
-    layOut();
-  };
-  return { map, keepTownsClear };
+  return map;
 };
 
 export const showBounds = (map, { west, east, south, north }) => {
@@ -99,30 +71,42 @@ export const showBounds = (map, { west, east, south, north }) => {
 export const inView = (map, { lat, lng }) => ({ lat, lng: nearestTo(map.getCenter().lng, lng) });
 
 /**
- * A Leaflet map over land and town names, or over the operator's tiles. `element` is the ref for its `div`, and `map`
- * is missing until that has a size. `keepTownsClear(boxes)` takes a function that gives what names must not cover.
+ * A Leaflet map over the bundled land and a `layer`. `element` is the ref for its `div`, and `map` is null until that
+ * has a size. `keepTownsClear(placeNames)` takes a function that lays out other names and gives the boxes they take.
  */
-export const useLeaflet = ({ still = false, scrollWheelZoom = false } = {}) => {
+export const useLeaflet = (layer, { still = false, scrollWheelZoom = false }) => {
+  const { url, streets, credit } = layer ?? {};
   const element = useRef(null);
-  const [parts, setParts] = useState(null);
-  const [isShown, setShown] = useState(false);
+  const names = useRef({ place: () => [], layOutTowns: null });
+  const [map, setMap] = useState(null);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const base = addBaseLayer(map, { url, streets, credit }, () => names.current.place());
+    names.current.layOutTowns = base.layOutTowns;
+    return base.remove;
+  }, [map, url, streets, credit]);
+
   useEffect(() => {
     const node = element.current;
     let created;
     const observer = new ResizeObserver(() => {
-      const hasSize = node.clientWidth > 0 && node.clientHeight > 0;
-      setShown(hasSize);
-      if (!hasSize) return;
-      if (created) created.map.invalidateSize();
-      else setParts((created = createMap(node, { still, scrollWheelZoom })));
+      if (!node.clientWidth || !node.clientHeight) return;
+      if (created) created.invalidateSize();
+      else setMap((created = createMap(node, { still, scrollWheelZoom })));
     });
     observer.observe(node);
     return () => {
       observer.disconnect();
-      created?.map.remove();
+      created?.remove();
     };
   }, [still, scrollWheelZoom]);
-  return { element, isShown, ...parts };
+
+  const keepTownsClear = useCallback((placeNames) => {
+    names.current.place = placeNames;
+    (names.current.layOutTowns ?? placeNames)();
+  }, []);
+  return { element, map, keepTownsClear };
 };
 
 /** The style of the map's element. Its own stacking context keeps Leaflet's panes under the app's controls. */

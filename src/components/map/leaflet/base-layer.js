@@ -1,0 +1,56 @@
+import L from 'leaflet';
+import { colours } from '../../../theme';
+import { caption } from './icons';
+import { addTowns } from './town-layer';
+
+export const MAX_ZOOM = 19;
+
+const TOWNS_CREDIT = 'Towns: GeoNames, CC BY 4.0';
+const OVER_GRID = { maxZoom: MAX_ZOOM, zIndex: 2 };
+
+const addCredit = (map, text) => {
+  const style = { margin: 0, fontSize: '10px', lineHeight: '14px', whiteSpace: 'normal', color: colours.meta };
+  const credit = Object.assign(L.control({ position: 'bottomleft' }), { onAdd: () => caption(text, style) }).addTo(map);
+  // Leaflet stacks a bottom corner's controls upwards, and this one belongs at the foot.
+  credit.getContainer().parentNode.append(credit.getContainer());
+  return credit;
+};
+
+const addStreets = (map, streets) => {
+  let [drawn, isRemoved] = [null, false];
+  // Most servers have no map file, so the code that draws one is fetched apart. Whatever failed to arrive is tried
+  // again at each move, and when the signal returns.
+  const draw = async () => {
+    const code = await import('./street-layer').catch(() => null);
+    if (isRemoved || !code) return;
+    drawn ??= code.streetLayer(streets, OVER_GRID);
+    drawn.layer.addTo(map);
+    drawn.fillGaps();
+  };
+  map.on('moveend', draw);
+  window.addEventListener('online', draw);
+  draw();
+  const remove = () => {
+    isRemoved = true;
+    map.off('moveend', draw);
+    window.removeEventListener('online', draw);
+    drawn?.layer.remove();
+  };
+  return { remove };
+};
+
+/**
+ * Lays a layer over the bundled land: picture tiles from its `url`, or else town names and its `streets`, if any.
+ * Returns how to `remove` it, and `layOutTowns`, which keeps their names clear of `takenBoxes()`.
+ */
+export const addBaseLayer = (map, { url, streets, credit }, takenBoxes) => {
+  const towns = url ? null : addTowns(map, takenBoxes);
+  const credits = [credit, towns && TOWNS_CREDIT].filter(Boolean).join(' · ');
+  const parts = [
+    towns,
+    url && L.tileLayer(url, OVER_GRID).addTo(map),
+    streets && addStreets(map, streets),
+    credits && addCredit(map, credits),
+  ].filter(Boolean);
+  return { layOutTowns: towns?.layOut, remove: () => parts.forEach((part) => part.remove()) };
+};

@@ -1,0 +1,15 @@
+import { Linking } from 'react-native';
+import Button from '../../components/Button';
+import Text from '../../components/Text';
+import { warn } from '../../services/platform/toast';
+
+/** Rings a member, or says that they have given no number. */
+const CallButton = ({ member: { phone } }) => {
+  // The 0 in "+44 (0)20" is not dialled.
+  const number = phone?.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+  if (!number) return <Text kind="secondary">They have not given a phone number.</Text>;
+  const call = () => Linking.openURL(`tel:${number}`).catch(() => warn(`This device cannot call. Dial ${phone}.`));
+  return <Button title={`Call ${phone}`} icon="call" onPress={call} />;
+};
+
+export default CallButton;

@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { canShowMap } from '../../components/map/map-support';
+import Page from '../../components/Page';
+import ColumnChooser from '../../components/table/ColumnChooser';
+import { useColumns } from '../../hooks/useColumns';
+import { useKey } from '../../hooks/useKey';
+import { useChoices } from '../../hooks/useLocal';
+import { useSelection } from '../../hooks/useSelection';
+import { useSiteFields } from '../../hooks/useSiteFields';
+import { colours } from '../../theme';
+import MapOverlay from './MapOverlay';
+import MapPane from './MapPane';
+import NoMapNotice from './NoMapNotice';
+import { siteColumns } from './site-columns';
+import SiteCountBar from './SiteCountBar';
+import SiteFilters from './SiteFilters';
+import SiteSearch from './SiteSearch';
+import SiteTable from './SiteTable';
+import { useRoughPosition } from './useRoughPosition';
+import { useSites } from './useSites';
+
+/** The Map tab at a desk: the table of sites beside the map, with one set of filters and one selection. */
+const DeskSites = ({ title, actions }) => {
+  const [regions, siteFields, from] = [useChoices('regions'), useSiteFields(), useRoughPosition(true)];
+  const columns = useMemo(() => siteColumns({ regions, siteFields, from }), [regions, siteFields, from]);
+  const { shown, chooser } = useColumns('sites', columns);
+  const choice = useSelection();
+  const withMap = canShowMap();
+  const { sites, test, matches } = useSites(withMap);
+  useKey('Escape', useIsFocused() && choice.chosenIds && choice.stop);
+
+  const tools = (
+    <>
+      <SiteSearch style={styles.search} />
+      <ColumnChooser {...chooser} />
+      {actions}
+    </>
+  );
+  return (
+    <Page tab fill width="100%" title={title} actions={tools}>
+      <SiteFilters types={sites.types} regions={regions} />
+      <NoMapNotice />
+      <View style={styles.panes}>
+        <View style={withMap ? styles.table : styles.fill}>
+          <SiteTable sites={sites} test={test} columns={shown} choice={choice} />
+        </View>
+        {withMap ? <MapPane matches={matches} regions={regions} choice={choice} /> : <MapOverlay />}
+      </View>
+      <SiteCountBar {...{ sites, test, matches, withMap, choice }} />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { flex: 1.3, maxWidth: 380 },
+  panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.edge },
+  table: { width: '49%', borderRightWidth: 1, borderRightColor: colours.edge },
+});
+
+export default DeskSites;

@@ -1,0 +1,5 @@
+import MapLayersScreen from './MapLayersScreen';
+
+export default {
+  MapLayers: { component: MapLayersScreen, path: 'map-layers', needs: 'workspace.manage' },
+};
