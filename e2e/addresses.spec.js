@@ -16,7 +16,7 @@ test('Back, Forward and reloading follow the screens, and Back asks before typed
   await text('Inspect').click();
   await expect(page).toHaveURL(`${server.url}/tasks/${task.id}`);
   await page.goBack();
-  await expect(control('Workload')).toBeVisible();
+  await expect(control('Select tasks')).toBeVisible();
   await page.goForward();
   await tap('Edit task');
   await fill({ Title: 'Inspect the fence' });

@@ -35,7 +35,7 @@ test('each workload figure opens its list', async () => {
     ['Crew viewer, Active: 1', 'Begun'],
     ['Unassigned, Pending: 1', 'Spare'],
   ]) {
-    await tap('Workload', figure);
+    await tap('More', 'Workload', figure);
     await eventually(() => expect(screen.getAllByText(/^(Late|Begun|Spare)$/)).toEqual([screen.getByText(title)]));
     await screen.findByLabelText('To do: 1');
   }
@@ -48,7 +48,7 @@ test('a hand-over, a new date and a removal all work offline', async () => {
   await openTasksAs(admin);
   await screen.findByLabelText('Paint');
   await setFault({ match: 'POST /api/sync', status: 503 });
-  await tap('Workload', 'Hand over: Crew viewer', 'Night crew');
+  await tap('More', 'Workload', 'Hand over: Crew viewer', 'Night crew');
   await screen.findByLabelText('Night crew, Pending: 3');
   await tap('Back');
   fireEvent(await screen.findByLabelText('Mow'), 'longPress');
@@ -56,8 +56,8 @@ test('a hand-over, a new date and a removal all work offline', async () => {
   await screen.findByText('Remove 1 task?');
   await tap('Remove');
   await screen.findByText('1 task removed');
-  await tap('Select tasks', 'Select all', 'Reschedule', 'In a week', 'Save due date');
-  await screen.findByText('2 tasks rescheduled');
+  await tap('Select all', 'Edit', 'In a week', 'Save changes');
+  await screen.findByText('2 tasks changed');
   expect(await titlesOf(viewer)).toEqual(['Inspect', 'Mow', 'Paint']);
   await setFault({});
   await eventually(async () =>

@@ -86,7 +86,7 @@ test('tasks ticked in the list are reassigned together', async () => {
   await tap('Select tasks');
   await tap('Inspect');
   await tap('Mow');
-  await tap('Reassign');
+  await tap('Assign');
   await tap('Crew viewer');
   await eventually(async () =>
     expect((await tasksOf(viewer)).map(({ title }) => title).sort()).toEqual(['Inspect', 'Mow']),

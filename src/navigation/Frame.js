@@ -7,12 +7,12 @@ import SyncBar from '../screens/shared/SyncBar';
 import { mayOpen } from './Guard';
 import SideNavigation from './SideNavigation';
 
-const DEFAULT_ORDER = 50;
+const MENU_DEFAULTS = { order: 50, useCount: () => 0 };
 
 const menuOf = (screens, member) =>
   Object.entries(screens)
     .filter(([, screen]) => screen.menu && mayOpen(member, screen))
-    .map(([name, { menu }]) => ({ name, order: DEFAULT_ORDER, ...menu }))
+    .map(([name, { menu }]) => ({ name, ...MENU_DEFAULTS, ...menu }))
     .sort((a, b) => a.order - b.order);
 
 /** What stands round a member's screens at a desk: the side navigation, and the sync bar below. */

@@ -1,8 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Text from '../components/Text';
+import { useKey } from '../hooks/useKey';
 import { useMenu } from '../hooks/useMenu';
+import SearchEverything from '../screens/search/SearchEverything';
 import { useSession } from '../stores/session.store';
 import { colours, sizes, space } from '../theme';
 import SideLink from './SideLink';
@@ -23,6 +26,18 @@ const Masthead = () => (
     </Text>
   </View>
 );
+
+const Search = ({ navigation, isNarrow }) => {
+  const [isOpen, setOpen] = useState(false);
+  const open = () => setOpen(true);
+  useKey('/', open);
+  return (
+    <>
+      <SideLink title="Search" label="Search everything" icon="search" hint="/" isNarrow={isNarrow} onPress={open} />
+      {isOpen && <SearchEverything navigation={navigation} onClose={() => setOpen(false)} />}
+    </>
+  );
+};
 
 const tabOf = ({ state, params }) => state?.routes[state.index ?? 0].name ?? params?.screen ?? TABS[0].name;
 
@@ -50,6 +65,8 @@ const SideNavigation = ({ state: { routes }, navigation }) => {
       <View style={[styles.fill, { width: isNarrow ? WIDTH.narrow : WIDTH.wide }]}>
         {!isNarrow && <Masthead />}
         <ScrollView contentContainerStyle={[styles.links, isNarrow && styles.narrowLinks]}>
+          <Search navigation={navigation} isNarrow={isNarrow} />
+          <View style={styles.rule} />
           {links.map(({ name, ...link }) => (
             <SideLink key={name} isCurrent={name === current} isNarrow={isNarrow} {...link} />
           ))}
@@ -69,6 +86,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colours.edge,
   },
+  rule: { height: 1, marginVertical: space.tight, backgroundColor: colours.edge },
   links: { padding: space.gap, gap: 2 },
   narrowLinks: { paddingHorizontal: space.tight },
 });

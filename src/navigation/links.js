@@ -3,8 +3,15 @@ import { SCREENS } from './screens';
 
 const PATHS = Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path]));
 
-// Screens also pass each other filters, typed text and lists of ids, which neither go into an address nor come from one.
-const withoutQuery = (path) => path.split('?')[0];
+const RECORD_ID = /^(locationId|taskId|defectId)=[0-9a-f-]{36}$/;
+
+// A form's address says what it is about, so that a reload finds its draft. Screens also pass each other filters, typed
+// text and lists of ids, which neither go into an address nor come from one.
+const withIdsOnly = (address) => {
+  const [path, query = ''] = address.split('?');
+  const ids = query.split('&').filter((pair) => RECORD_ID.test(pair));
+  return ids.length ? `${path}?${ids.join('&')}` : path;
+};
 
 /**
  * Gives each screen an address: in a browser for Back, reloading and bookmarks, and on a phone for links into the app.
@@ -13,6 +20,6 @@ const withoutQuery = (path) => path.split('?')[0];
 export const linksFrom = (home) => ({
   prefixes: ['fieldservice://'],
   config: { initialRouteName: home, screens: PATHS },
-  getPathFromState: (state, config) => withoutQuery(getPathFromState(state, config)),
-  getStateFromPath: (path, config) => getStateFromPath(withoutQuery(path), config),
+  getPathFromState: (state, config) => withIdsOnly(getPathFromState(state, config)),
+  getStateFromPath: (path, config) => getStateFromPath(withIdsOnly(path), config),
 });

@@ -1,40 +1,33 @@
-import { counted, nowInstant } from '@field-service/rules';
+import { counted, formatCount } from '@field-service/rules';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import BottomBar from '../../components/BottomBar';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
-import Dialog from '../../components/Dialog';
 import Row from '../../components/Row';
-import { useZone } from '../../hooks/useLocal';
-import { space } from '../../theme';
-import { endOfWork } from '../../utils/tasks/due';
+import Text from '../../components/Text';
+import Touch from '../../components/Touch';
+import { useIsDesk } from '../../hooks/useDesk';
+import { colours, sizes, space, surfaces } from '../../theme';
 import AssigneeChooser from './AssigneeChooser';
-import DueField from './DueField';
+import BulkEditDialog from './BulkEditDialog';
 import { useBulkEdit } from './useBulkEdit';
 
-const Reschedule = ({ title, onChoose, onClose }) => {
-  const zone = useZone();
-  const [dueAt, setDueAt] = useState(() => endOfWork(nowInstant(), zone, 1));
-  const save = () => {
-    onClose();
-    onChoose(dueAt);
-  };
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <DueField value={dueAt} onChange={setDueAt} />
+const Hidden = ({ count, onShow }) => (
+  <Touch label="Show the selected tasks" style={styles.hidden} onPress={onShow}>
+    <Text kind="secondary" colour={colours.warning} aria-live="polite">
+      {formatCount(count)} hidden by filters
+    </Text>
+    <Text kind="label">Show</Text>
+  </Touch>
+);
 
-      <Button title={dueAt ? 'Save due date' : 'Remove due date'} onPress={save} />
-    </Dialog>
-  );
-};
-
-/** Reassigns, reschedules or removes the chosen open `tasks` as one action. */
-const BulkBar = ({ tasks, onDone }) => {
-  const { reassign, reschedule, remove, isPending } = useBulkEdit(onDone);
+/** Assigns, edits or removes the tasks chosen in a `useTaskList`, as one action. They stay chosen afterwards. */
+const BulkBar = ({ list: { chosen: tasks, hiddenCount, showChosen, stop } }) => {
+  const { edit, reassign, remove, isPending } = useBulkEdit();
+  const isDesk = useIsDesk();
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
-  const these = counted(tasks.length, 'task');
+  const these = counted(tasks.length, 'task') + (hiddenCount ? ` (${formatCount(hiddenCount)} hidden)` : '');
   const button = (name) => ({ title: name, disabled: !tasks.length || isPending, onPress: () => setAsking(name) });
   const removeAll = () => {
     close();
@@ -42,34 +35,61 @@ const BulkBar = ({ tasks, onDone }) => {
   };
 
   return (
-    <BottomBar>
-      <Row>
-        <Button {...button('Reassign')} style={styles.grow} />
-        <Button {...button('Reschedule')} look="secondary" style={styles.grow} />
-        <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" style={styles.tall} />
+    <View style={styles.bar}>
+      {isDesk && (
+        <Row style={styles.count}>
+          <Button title="Stop selecting" icon="close" iconOnly look="link" onPress={stop} />
+          <Text kind="strong" aria-live="polite">
+            {formatCount(tasks.length)} selected
+          </Text>
+        </Row>
+      )}
+      {hiddenCount > 0 && <Hidden count={hiddenCount} onShow={showChosen} />}
+      <Row style={isDesk ? styles.atEnd : styles.across}>
+        <Button {...button('Assign')} style={styles.button} />
+        <Button {...button('Edit')} look="secondary" style={styles.button} />
+        <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" />
       </Row>
-      {asking === 'Reassign' && (
+      {asking === 'Assign' && (
         <AssigneeChooser title={`Give ${these} to`} onChoose={(userId) => reassign(tasks, userId)} onClose={close} />
       )}
-      {asking === 'Reschedule' && (
-        <Reschedule title={`Reschedule ${these}`} onChoose={(dueAt) => reschedule(tasks, dueAt)} onClose={close} />
+      {asking === 'Edit' && (
+        <BulkEditDialog
+          title={`Edit ${these}`}
+          tasks={tasks}
+          onSave={(values) => edit(tasks, values)}
+          onClose={close}
+        />
       )}
       {asking === 'Remove' && (
         <Confirm
           title={`Remove ${these}?`}
-          message="Removed tasks leave everyone's lists, with their notes. This cannot be undone."
+          message="Removed tasks leave everyone's lists. They can be restored, with their notes."
           action="Remove"
           onConfirm={removeAll}
           onClose={close}
         />
       )}
-    </BottomBar>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.gap },
-  tall: { alignSelf: 'stretch' },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderTopColor: colours.controlEdge,
+    backgroundColor: colours.card,
+  },
+  count: { gap: space.gap, marginLeft: -space.gutter },
+  hidden: surfaces.row,
+  atEnd: { marginLeft: 'auto' },
+  across: { width: '100%' },
+  button: { flexGrow: 1, minWidth: 100, minHeight: sizes.target },
 });
 
 export default BulkBar;

@@ -2,20 +2,28 @@ import { distanceM, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rule
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Fact from '../../components/Fact';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useIsPending, useMe, useNameOf, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { useIsPending, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { usePosition } from '../../stores/position.store';
 import { colours, sizes, space } from '../../theme';
 import { formatNear } from '../../utils/tasks/due';
 import { formatDistance } from '../../utils/format';
-import { isNewFor } from '../../utils/tasks/task-list';
+import { isNewFor, isUrgent } from '../../utils/tasks/task-list';
 import StatusButtons from './StatusButtons';
+import TaskBadge from './TaskBadge';
+import { useAssigneeName } from './useTasks';
+
+/** Tells a dispatcher whether the assignee has opened an urgent task. */
+const urgencyOf = (task, myId, now, zone) => {
+  if (!isUrgent(task)) return null;
+  if (!task.assigneeId || task.assigneeId === myId || task.status === 'active') return 'Urgent';
+  return `Urgent · ${task.openedAt ? `Seen ${formatNear(task.openedAt, now, zone).replace('Today ', '')}` : 'Not seen'}`;
+};
 
 /**
  * A task in a list. It opens the task, or is a checkbox while `selected` is true or false. A long press calls
@@ -30,7 +38,7 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
   const time = task.completedAt ?? task.dueAt;
   const when = time ? formatNear(time, now, zone) : 'No due date';
   const site = useRecord('locations', task.locationId);
-  const assignee = useNameOf(task.assigneeId) ?? 'Unassigned';
+  const assignee = useAssigneeName(task.assigneeId);
   const distance = usePosition(({ point }) => isMine && point && site && formatDistance(distanceM(point, site)));
   const isUnsent = useIsPending(task.id);
   const isLate = isOverdue(task, now);
@@ -45,25 +53,54 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
         onPress: () => navigation.navigate('TaskDetail', { id: task.id, ...(isOlder && { older: task }) }),
         onLongPress: toggle,
       };
-  const spoken = [isNew && 'New', STATUS_LABELS[task.status], place, distance, isLate && 'Overdue', when, assignee];
+  const urgency = urgencyOf(task, myId, now, zone);
+  const spoken = [
+    urgency,
+    isNew && 'New',
+    STATUS_LABELS[task.status],
+    place,
+    distance,
+    isLate && 'Overdue',
+    when,
+    assignee,
+  ];
 
   return (
-    <Card stripe={colours[task.status]} style={selected && styles.selected}>
+    <Card
+      stripe={urgency ? colours.danger : colours[task.status]}
+      style={[urgency && styles.urgent, selected && styles.selected]}
+    >
       <Touch
         label={task.title}
         accessibilityHint={spoken.filter(Boolean).join(', ')}
         style={styles.face}
         {...behaviour}
       >
+        {urgency && (
+          <Row style={styles.line}>
+            <Icon name="flash" size={16} colour={colours.danger} />
+            <Text kind="label" colour={colours.danger}>
+              {urgency}
+            </Text>
+          </Row>
+        )}
         <Row style={styles.top}>
           <Text kind="strong" numberOfLines={2} style={styles.fill}>
             {task.title}
           </Text>
-          <Badge title={isNew ? 'New' : STATUS_LABELS[task.status]} colour={colours[isNew ? 'cream' : task.status]} />
+          <TaskBadge task={task} />
         </Row>
-        <Fact icon="location-outline" colour={colours.cream} numberOfLines={1} aside={isUnsent && 'Pending sync'}>
-          {place}
-        </Fact>
+        <Row style={styles.line}>
+          <Icon name="location" size={16} />
+          <Text kind="strong" numberOfLines={2} style={styles.fill}>
+            {place}
+          </Text>
+          {isUnsent && (
+            <Text kind="caption" colour={colours.warning}>
+              Pending sync
+            </Text>
+          )}
+        </Row>
         <View style={[styles.foot, isOpen(task) && !isSelecting && styles.besideButton]}>
           <Fact icon={whenIcon} colour={isLate ? colours.danger : undefined}>
             {when}
@@ -93,12 +130,14 @@ const styles = StyleSheet.create({
   // The whole card is the target, with the button laid over its corner: a button may not hold another.
   face: { margin: -space.gutter, paddingHorizontal: space.gutter, paddingVertical: 12, gap: space.tight },
   top: { alignItems: 'flex-start', gap: space.tight },
+  line: { gap: space.tight },
   fill: { flex: 1 },
   foot: { gap: space.tight, paddingRight: 32 },
   besideButton: { minHeight: sizes.target, paddingRight: BUTTON_WIDTH },
   corner: { position: 'absolute', right: 12, bottom: 10 },
   untouchable: { pointerEvents: 'none' },
   button: { minHeight: sizes.target, width: BUTTON_WIDTH, paddingHorizontal: 0 },
+  urgent: { borderColor: colours.danger },
   selected: { borderColor: colours.cream },
 });
 

@@ -9,28 +9,31 @@ import { useCan, useChoices, useMe } from '../../hooks/useLocal';
 import { space } from '../../theme';
 import { NONE } from '../../utils/filters';
 import { DUE_LABELS, NO_FILTERS } from '../../utils/tasks/task-list';
+import { useAssignees } from './useTasks';
 
 const optionsOf = (any, entries) => [[null, any], ...entries].map(([value, title]) => ({ value, title }));
 
-const TaskFilters = ({ filters, onChange }) => {
+/** The search and the filters, on two lines unless they stand `inLine`. */
+const TaskFilters = ({ inLine, filters, onChange }) => {
   const myId = useMe()?.userId;
   const seesAll = useCan('task.edit');
   const regions = useChoices('regions').map(({ id, name }) => [id, name]);
-  const people = useChoices('members').map(({ userId, name }) => [userId, name]);
+  const people = useAssignees().map(({ userId, name }) => [userId, name]);
   const bind = (name) => ({ value: filters[name], onChange: (value) => onChange({ ...filters, [name]: value }) });
   const assignee = bind('assigneeId');
   const isFiltering = Object.keys(NO_FILTERS).some((name) => name !== 'search' && filters[name]);
   return (
     <>
-      <Row style={styles.tight}>
+      <Row style={[styles.tight, inLine && styles.inLine]}>
         <SearchBox label="Search tasks" style={styles.search} {...bind('search')} />
         {seesAll && <Chip title="All" selected={!assignee.value} onPress={() => assignee.onChange(null)} />}
         {seesAll && <Chip title="Mine" selected={assignee.value === myId} onPress={() => assignee.onChange(myId)} />}
       </Row>
-      <ChipStrip bleed>
+      <ChipStrip bleed={!inLine}>
         {isFiltering && (
           <Chip title="Clear" label="Clear filters" icon="close" role="button" onPress={() => onChange(NO_FILTERS)} />
         )}
+        {filters.chosenOnly && <Chip title="Selected" selected onPress={() => bind('chosenOnly').onChange(false)} />}
         {seesAll && (
           <Select
             chip
@@ -59,6 +62,7 @@ const TaskFilters = ({ filters, onChange }) => {
 
 const styles = StyleSheet.create({
   tight: { gap: space.tight },
+  inLine: { width: 350, marginRight: -space.gap },
   search: { flex: 1 },
 });
 

@@ -1,38 +1,79 @@
-import { counted, LIMITS } from '@field-service/rules';
+import { counted, LIMITS, nowInstant } from '@field-service/rules';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import Chip from '../../components/Chip';
 import DiscardGuard from '../../components/DiscardGuard';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
+import Row from '../../components/Row';
 import Select from '../../components/Select';
-import { useCan, useNameOf, useRecord } from '../../hooks/useLocal';
+import { useNow, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
-import Unavailable, { NO_TASK, NOT_ALLOWED } from '../shared/Unavailable';
+import { reminderProblem } from '../../utils/tasks/due';
+import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
 import BulkPreview from './BulkPreview';
 import DueField from './DueField';
+import DurationField from './DurationField';
 import ReminderField from './ReminderField';
 import SiteField from './SiteField';
 import TitleSuggestions from './TitleSuggestions';
 import { useTaskForm } from './useTaskForm';
+import { useAssigneeName } from './useTasks';
 
 const useInput = (control, name) => {
   const { field, fieldState } = useController({ control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 };
 
-const TaskForm = ({ onBack, ...subject }) => {
-  const { task } = subject;
-  const { form, bulk, chooseSites, save, isPending, isSaved } = useTaskForm(subject);
-  const { control, setValue, getValues, formState } = form;
-  const site = useInput(control, 'locationId');
+const AssigneeFields = ({ control, task }) => {
   const assignee = useInput(control, 'assigneeId');
+  const urgent = useInput(control, 'urgent');
+  const chosen = { value: assignee.value, title: useAssigneeName(assignee.value) };
+  const isTakenOver = task?.status === 'active' && assignee.value !== task.assigneeId;
+  return (
+    <>
+      <Row style={styles.assignee}>
+        <View style={styles.fill}>
+          <Select label="Assignee" options={[chosen]} Picker={AssigneeChooser} {...assignee} />
+        </View>
+        <Chip
+          title="Urgent"
+          icon={urgent.value ? 'flash' : 'flash-outline'}
+          selected={urgent.value}
+          onPress={() => urgent.onChange(!urgent.value)}
+        />
+      </Row>
+      <Notice colour={colours.warning}>{isTakenOver && 'Reassigning an active task returns it to pending.'}</Notice>
+    </>
+  );
+};
+
+const DueFields = ({ control, task }) => {
   const due = useInput(control, 'dueAt');
   const reminder = useInput(control, 'reminderOffsetMin');
-  const chosenPerson = { value: assignee.value, title: useNameOf(assignee.value) ?? 'Unassigned' };
-  const isTakenOver = task?.status === 'active' && assignee.value !== task.assigneeId;
+  // The clock redraws this twice a minute. A refused save does so at once, and the check is of that moment.
+  useNow();
+  const problem = reminderProblem({ dueAt: due.value, reminderOffsetMin: reminder.value }, task, nowInstant());
+  return (
+    <>
+      <DueField {...due} />
+      {due.value ? <ReminderField {...reminder} error={problem} /> : null}
+    </>
+  );
+};
+
+const TaskForm = ({ onBack, ...subject }) => {
+  const { task } = subject;
+  const { form, draft, bulk, chooseSites, save, isPending, isSaved } = useTaskForm(subject);
+  const { control, setValue, getValues, formState } = form;
+  const site = useInput(control, 'locationId');
+  const duration = useInput(control, 'durationMin');
+  const isCompleted = task?.status === 'completed';
   const scroller = useRef(null);
   const suggested = useRef('');
 
@@ -43,11 +84,12 @@ const TaskForm = ({ onBack, ...subject }) => {
     setValue('description', description, { shouldDirty: true });
     suggested.current = description;
   };
+  const isInvalid = (name) => form.getFieldState(name).invalid;
   const saveOrShowErrors = async () => {
     await save();
-    if (['title', 'locationId'].some((name) => form.getFieldState(name).invalid)) {
+    if (['title', 'locationId'].some(isInvalid)) {
       scroller.current?.scrollTo({ y: 0 });
-    }
+    } else if (['dueAt', 'reminderOffsetMin'].some(isInvalid)) scroller.current?.scrollToEnd();
   };
 
   const count = bulk?.sites.length;
@@ -56,7 +98,6 @@ const TaskForm = ({ onBack, ...subject }) => {
       title={bulk ? `Create ${counted(count, 'task')}` : 'Save task'}
       busy={isPending}
       disabled={count === 0 || count > LIMITS.bulkTasks}
-
       onPress={saveOrShowErrors}
     />
   );
@@ -68,33 +109,36 @@ const TaskForm = ({ onBack, ...subject }) => {
       footer={footer}
       scrollRef={scroller}
     >
+      <DraftNotice draft={draft} />
       <Field control={control} name="title" label="Title" />
       {!task && <TitleSuggestions control={control} onChoose={reuse} />}
-      {bulk ? (
-        <BulkPreview {...bulk} onCancel={() => chooseSites(undefined)} />
+      {bulk && <BulkPreview {...bulk} onCancel={() => chooseSites(undefined)} />}
+      {isCompleted ? (
+        <Notice colour={colours.warning}>Reopen this task to change its site, assignee or due date.</Notice>
       ) : (
-        <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />
+        <>
+          {!bulk && <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />}
+          <AssigneeFields control={control} task={task} />
+          <DueFields control={control} task={task} />
+        </>
       )}
-      <Select label="Assignee" options={[chosenPerson]} Picker={AssigneeChooser} {...assignee} />
-      <Notice colour={colours.warning}>{isTakenOver && 'Reassigning an active task returns it to pending.'}</Notice>
-      <DueField {...due} />
-      {due.value ? <ReminderField {...reminder} /> : null}
       <Field control={control} name="description" label="Description" multiline />
-      <DiscardGuard unsaved={formState.isDirty} isSaved={isSaved} />
+      <DurationField {...duration} />
+      <DiscardGuard unsaved={formState.isDirty} isSaved={isSaved} onDiscard={draft.discard} />
     </Page>
   );
 };
 
 const TaskFormScreen = ({ navigation, route }) => {
   const { id, ...preset } = route.params ?? {};
-  const mayEdit = useCan('task.edit');
   const held = useRecord('tasks', id);
   // Edits are compared with the task as it was opened, so that they never undo what others changed meanwhile.
   const [task, setTask] = useState(held);
   if (held && !task) setTask(held);
-  if (!mayEdit) return <Unavailable title="Task" reason={NOT_ALLOWED} onBack={navigation.goBack} />;
   if (id && !task) return <Unavailable title="Task" reason={NO_TASK} onBack={navigation.goBack} />;
   return <TaskForm task={task} {...preset} onBack={navigation.goBack} />;
 };
+
+const styles = StyleSheet.create({ assignee: { alignItems: 'flex-end' }, fill: { flex: 1 } });
 
 export default TaskFormScreen;

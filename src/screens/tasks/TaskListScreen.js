@@ -1,4 +1,4 @@
-import { formatCount, horizonOf, nowInstant } from '@field-service/rules';
+import { horizonOf, nowInstant } from '@field-service/rules';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
@@ -6,18 +6,14 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
+import { useIsDesk } from '../../hooks/useDesk';
 import { useCan, useMe, useReady } from '../../hooks/useLocal';
-import { findMe } from '../../services/position/position';
-import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
 import { space } from '../../theme';
-import { countOpen, NO_FILTERS, openTasksIn } from '../../utils/tasks/task-list';
+import { NO_FILTERS } from '../../utils/tasks/task-list';
 import FirstSync from '../shared/FirstSync';
-import BulkBar from './BulkBar';
-import TaskFilters from './TaskFilters';
-import TaskRows from './TaskRows';
-import TaskTiles from './TaskTiles';
-import TodaysRoute from './TodaysRoute';
+import TaskCards from './TaskCards';
+import TaskDesk from './TaskDesk';
 import { useTaskList } from './useTaskList';
 
 const NoTasks = ({ onAdd, onShowCompleted }) => (
@@ -34,11 +30,6 @@ const NoTasks = ({ onAdd, onShowCompleted }) => (
     {onShowCompleted && <Button title="Completed tasks" look="link" onPress={onShowCompleted} />}
   </EmptyState>
 );
-
-const AskForPosition = () =>
-  usePosition(({ access }) => access === 'unasked') && (
-    <Button title="Show distances" icon="locate-outline" look="link" onPress={() => findMe()} />
-  );
 
 const NoneCompleted = () => (
   <Text kind="secondary" centred style={styles.none}>
@@ -59,27 +50,13 @@ const ShowOlder = ({ error, hasMore, isFetching, showMore }) => (
   </>
 );
 
-const SelectionActions = ({ list: { groups, chosen, choose, stop } }) => {
-  const hasAll = chosen.length > 0 && chosen.length === countOpen(groups);
-  return (
-    <>
-      <Button
-        title={hasAll ? 'Select none' : 'Select all'}
-        look="link"
-        onPress={() => choose(hasAll ? [] : openTasksIn(groups))}
-      />
-      <Button title="Stop selecting" icon="close" iconOnly look="secondary" onPress={stop} />
-    </>
-  );
-};
-
 /** Another screen opens a particular list by passing `filters`. */
 const TaskListScreen = ({ navigation, route }) => {
-  const list = useTaskList();
-  const { groups, older, filters, setFilters, chosen, start, stop } = list;
-  const hasTasks = list.hasTasks || older.isOffered;
-  const myId = useMe()?.userId;
   const mayEdit = useCan('task.edit');
+  const list = useTaskList(mayEdit);
+  const { older, filters, setFilters, hasTasks } = list;
+  const Layout = useIsDesk() ? TaskDesk : TaskCards;
+  const myId = useMe()?.userId;
   const ready = useReady();
   const mayHaveOlder = useSession(({ workspace }) => workspace?.createdAt < horizonOf('tasks', nowInstant()));
   const isMine = !mayEdit || filters.assigneeId === myId;
@@ -89,27 +66,6 @@ const TaskListScreen = ({ navigation, route }) => {
   useEffect(() => {
     if (asked) setFilters({ ...NO_FILTERS, ...asked });
   }, [asked, setFilters]);
-  useEffect(() => {
-    if (!mayEdit) stop();
-  }, [mayEdit, stop]);
-
-  const quiet = { iconOnly: true, look: 'secondary' };
-  const editorActions = mayEdit && (
-    <>
-      <Button title="Workload" icon="people-outline" {...quiet} onPress={() => navigation.navigate('Workload')} />
-      <Button title="Select tasks" icon="checkmark-done" {...quiet} disabled={!countOpen(groups)} onPress={start} />
-      <Button title="Add task" icon="add" iconOnly onPress={addTask} />
-    </>
-  );
-
-  const header = hasTasks && (
-    <>
-      <TaskFilters filters={filters} onChange={setFilters} />
-      <TaskTiles groups={groups} filters={filters} onChange={setFilters} />
-      {!chosen && isMine && <TodaysRoute groups={groups} />}
-      {!chosen && isMine && <AskForPosition />}
-    </>
-  );
 
   const empty = hasTasks ? (
     <EmptyState icon="search-outline" title="No tasks match" hint="Try another search, or fewer filters.">
@@ -122,26 +78,16 @@ const TaskListScreen = ({ navigation, route }) => {
     />
   );
 
-  return (
-    <Page
-      title={chosen ? `${formatCount(chosen.length)} selected` : mayEdit ? 'Tasks' : 'My tasks'}
-      actions={chosen ? <SelectionActions list={list} /> : editorActions}
-      fill={ready}
-      tab
-    >
-      {ready ? (
-        <TaskRows
-          list={list}
-          isMine={isMine}
-          maySelect={mayEdit}
-          header={header}
-          empty={older.isOffered ? <NoneCompleted /> : empty}
-          footer={older.isOffered && <ShowOlder {...older} />}
-        />
-      ) : (
-        <FirstSync />
-      )}
-      {chosen && <BulkBar tasks={chosen} onDone={stop} />}
+  const title = mayEdit ? 'Tasks' : 'My tasks';
+  return ready ? (
+    <Layout
+      {...{ title, list, mayEdit, isMine }}
+      empty={older.isOffered ? <NoneCompleted /> : empty}
+      footer={older.isOffered && <ShowOlder {...older} />}
+    />
+  ) : (
+    <Page tab title={title}>
+      <FirstSync />
     </Page>
   );
 };

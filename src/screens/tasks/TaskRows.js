@@ -1,14 +1,19 @@
 import { formatCount } from '@field-service/rules';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import List from '../../components/List';
 import Text from '../../components/Text';
 import { colours, space, surfaces } from '../../theme';
 import { ROWS_PER_PAGE, rowsOf } from '../../utils/tasks/task-list';
 import TaskCard from './TaskCard';
 
 const Heading = ({ id, heading, count }) => (
-  <Text kind="strong" role="heading" colour={id === 'overdue' ? colours.danger : undefined} style={styles.heading}>
+  <Text
+    kind="strong"
+    role="heading"
+    colour={['urgent', 'overdue'].includes(id) ? colours.danger : undefined}
+    style={styles.heading}
+  >
     {`${heading} · ${formatCount(count)}`}
   </Text>
 );
@@ -51,14 +56,12 @@ const TaskRows = ({
   );
 
   return (
-    <FlashList
+    <List
       ref={scroller}
       data={rows}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       getItemType={({ heading }) => (heading ? 'heading' : 'task')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onEndReached={() => setLimit(rows.length + ROWS_PER_PAGE)}
       onEndReachedThreshold={3}
       ListHeaderComponent={<View style={[styles.row, styles.header]}>{header}</View>}

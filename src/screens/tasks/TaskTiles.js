@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import { colours, space } from '../../theme';
-import { countOpen } from '../../utils/tasks/task-list';
+import { countDue, countOpen } from '../../utils/tasks/task-list';
 
 /** Counts that follow the filters. Tapping one narrows the list to it, and tapping it again undoes that. */
-const TaskTiles = ({ groups, filters, onChange }) => {
+const TaskTiles = ({ list: { groups, ends, filters, setFilters: onChange } }) => {
   const tile = (name, value) => {
     const selected = filters[name] === value;
     const isDone = name === 'status' || filters.status === 'completed';
@@ -23,13 +23,13 @@ const TaskTiles = ({ groups, filters, onChange }) => {
       />
       <StatTile
         label="Overdue"
-        figure={formatCount(groups.overdue.length)}
+        figure={formatCount(countDue(groups, 'overdue', ends))}
         colour={colours.danger}
         {...tile('due', 'overdue')}
       />
       <StatTile
         label="Today"
-        figure={formatCount(groups.today.length)}
+        figure={formatCount(countDue(groups, 'today', ends))}
         colour={colours.warning}
         {...tile('due', 'today')}
       />

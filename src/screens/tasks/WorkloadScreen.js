@@ -1,64 +1,34 @@
-import { counted, fold, formatCount, isOpen } from '@field-service/rules';
-import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
+import { counted, foldForSearch, isOpen } from '@field-service/rules';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
-import StatTile from '../../components/StatTile';
-import Text from '../../components/Text';
-import { useCan, useLocal, useReady } from '../../hooks/useLocal';
-import { colours, sizes, space, surfaces } from '../../theme';
-import { NONE } from '../../utils/filters';
-import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
+import Select from '../../components/Select';
+import { useIsDesk } from '../../hooks/useDesk';
+import { useLocal, useReady } from '../../hooks/useLocal';
+import { sizes, space, surfaces } from '../../theme';
+import { wordsOf } from '../../utils/filters';
+import { sortRows } from '../../utils/tasks/task-order';
+import FirstSync from '../shared/FirstSync';
 import AssigneeChooser from './AssigneeChooser';
 import { useBulkEdit } from './useBulkEdit';
 import { useWorkload } from './useTasks';
+import { FIGURES } from './workload-figures';
+import WorkloadCards from './WorkloadCards';
+import WorkloadTable from './WorkloadTable';
 
-const FIGURES = [
-  { key: 'pending', label: 'Pending', filter: { status: 'pending' } },
-  { key: 'active', label: 'Active', filter: { status: 'active' }, colour: colours.active },
-  { key: 'overdue', label: 'Overdue', filter: { due: 'overdue' }, colour: colours.danger },
-  { key: 'today', label: 'Today', filter: { due: 'today' }, colour: colours.warning },
+const SORTS = [
+  { value: null, title: 'By name' },
+  { value: 'open', title: 'Most open' },
+  ...FIGURES.map(({ key, label }) => ({ value: key, title: `Most ${label.toLowerCase()}` })),
 ];
-const FITS_ON_A_SCREEN = 7;
 
-const Person = ({ person, onShow, onHandOver }) => {
-  const { userId, name, pending, active } = person;
-  const verb = userId ? 'Hand over' : 'Assign all';
-  return (
-    <View style={styles.person}>
-      <Row style={styles.half}>
-        <Text kind="strong" numberOfLines={2} style={styles.fill}>
-          {name}
-        </Text>
-        {pending + active > 0 && (
-          <Button
-            title={verb}
-            label={`${verb}: ${name}`}
-            icon="swap-horizontal"
-            look="link"
-            style={styles.link}
-            onPress={() => onHandOver(person)}
-          />
-        )}
-      </Row>
-      <Row style={styles.half}>
-        {FIGURES.map(({ key, filter, ...look }) => (
-          <StatTile
-            key={key}
-            of={name}
-            figure={formatCount(person[key])}
-            onPress={() => onShow({ assigneeId: userId ?? NONE, ...filter })}
-            {...look}
-          />
-        ))}
-      </Row>
-    </View>
-  );
-};
+const NOBODY = <EmptyState icon="search-outline" title="Nobody has that name" hint="Try another search." />;
 
-const HandOver = ({ from: { userId, name }, onChoose, onClose }) => {
+const HandOver = ({ from: { userId, name }, onClose }) => {
+  const { reassign } = useBulkEdit();
   const tasks = useLocal(['tasks', 'open-of', userId], ['tasks'], (records) =>
     records.all('tasks').filter((task) => task.assigneeId === userId && isOpen(task)),
   );
@@ -66,57 +36,63 @@ const HandOver = ({ from: { userId, name }, onChoose, onClose }) => {
     <AssigneeChooser
       title={`Give ${userId ? `${name}'s ${counted(tasks.length, 'open task')}` : counted(tasks.length, 'unassigned task')} to`}
       except={userId}
-      onChoose={(assigneeId) => onChoose(tasks, assigneeId)}
+      onChoose={(assigneeId) => reassign(tasks, assigneeId)}
       onClose={onClose}
     />
   );
 };
 
 const People = ({ onShow }) => {
-  const people = useWorkload();
-  const { reassign } = useBulkEdit();
+  const isDesk = useIsDesk();
   const [search, setSearch] = useState('');
+  const [sort, setSort] = useState(null);
   const [giver, setGiver] = useState(null);
+  const found = useWorkload().filter(({ name }) => wordsOf(search).every((word) => foldForSearch(name).includes(word)));
+  const order = sort && { keyOf: (person) => person[sort.key], isText: sort.key === 'name' };
+  const list = {
+    people: sort ? sortRows(found, order, sort.descending) : found,
+    empty: NOBODY,
+    onShow,
+    onHandOver: setGiver,
+  };
   return (
     <>
-      <FlatList
-        data={people.filter(({ name }) => fold(name).includes(fold(search.trim())))}
-        keyExtractor={({ userId }) => userId ?? NONE}
-        renderItem={({ item }) => <Person person={item} onShow={onShow} onHandOver={setGiver} />}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={surfaces.list}
-        ListHeaderComponent={
-          people.length > FITS_ON_A_SCREEN ? (
-            <SearchBox label="Search people" value={search} onChange={setSearch} />
-          ) : null
-        }
-        ListEmptyComponent={<Text kind="secondary">Nobody has that name.</Text>}
-      />
-      {giver && <HandOver from={giver} onChoose={reassign} onClose={() => setGiver(null)} />}
+      <Row style={[styles.controls, isDesk ? styles.short : surfaces.column]}>
+        <SearchBox label="Search people" value={search} onChange={setSearch} style={styles.fill} />
+        {!isDesk && (
+          <Select
+            chip
+            label="Sort"
+            options={SORTS}
+            value={sort?.key ?? null}
+            onChange={(key) => setSort(key && { key, descending: true })}
+          />
+        )}
+      </Row>
+      {isDesk ? <WorkloadTable {...list} sort={sort} onSort={setSort} /> : <WorkloadCards key={sort?.key} {...list} />}
+      {giver && <HandOver from={giver} onClose={() => setGiver(null)} />}
     </>
   );
 };
 
-/** Open work per person. Each figure opens its list. */
+/** Open work per person, sorted by any count. Each figure opens its list. */
 const WorkloadScreen = ({ navigation }) => {
-  const maySee = useCan('task.edit');
   const ready = useReady();
-  const show = (filters) => navigation.popTo('Tabs', { screen: 'Tasks', params: { filters } });
-  const page = { title: 'Workload', onBack: navigation.goBack };
-  if (!maySee || !ready) return <Unavailable {...page} reason={NOT_ALLOWED} />;
+  const show = useCallback(
+    (filters) => navigation.popTo('Tabs', { screen: 'Tasks', params: { filters } }),
+    [navigation],
+  );
   return (
-    <Page {...page} fill>
-      <People onShow={show} />
+    <Page title="Workload" onBack={navigation.goBack} width={useIsDesk() ? '100%' : undefined} fill={ready}>
+      {ready ? <People onShow={show} /> : <FirstSync />}
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  // The two halves share a line where there is room, as at a desk.
-  person: { ...surfaces.card, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, padding: space.gap },
-  half: { flexGrow: 1, flexBasis: 260, minHeight: sizes.target, gap: space.tight },
-  fill: { flex: 1, paddingLeft: space.tight },
-  link: { minHeight: sizes.target, paddingHorizontal: space.tight, gap: space.tight },
+  controls: { paddingHorizontal: space.gutter, paddingVertical: space.gap },
+  short: { maxWidth: sizes.form },
+  fill: { flex: 1 },
 });
 
 export default WorkloadScreen;

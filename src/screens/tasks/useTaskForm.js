@@ -1,32 +1,32 @@
-import { counted, taskSchema } from '@field-service/rules';
+import { DEFAULT_DURATION_MIN, nowInstant, taskSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useLocal } from '../../hooks/useLocal';
+import { useDraft } from '../../hooks/useDraft';
+import { useLocal, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/platform/toast';
+import { reminderProblem } from '../../utils/tasks/due';
 import { sitesWithOpenTask } from '../../utils/tasks/task-list';
 import { changesSomething, taskEdit } from './task-edit';
+import { useBulkEdit } from './useBulkEdit';
 import { useTitles } from './useTasks';
 
 const bulkSchema = taskSchema.omit({ locationId: true });
 
-const valuesOf = ({
-  title = '',
-  description = '',
-  locationId = null,
-  assigneeId = null,
-  dueAt = null,
-  reminderOffsetMin = null,
-}) => ({
-  title,
-  description,
-  locationId,
-  assigneeId,
-  dueAt,
-  reminderOffsetMin,
-});
+const BLANK = {
+  title: '',
+  description: '',
+  locationId: null,
+  assigneeId: null,
+  urgent: false,
+  dueAt: null,
+  reminderOffsetMin: null,
+  durationMin: DEFAULT_DURATION_MIN,
+  templateId: null,
+};
+
+const valuesOf = (source) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, source[name] ?? BLANK[name]]));
 
 /** The sites of a bulk action: those chosen that still exist, less any skipped for having the task already. */
 const useBulk = (chosenIds, title) => {
@@ -44,26 +44,36 @@ const useBulk = (chosenIds, title) => {
   }, [chosenIds, siteOf, titles, title, skip]);
 };
 
-/** Edits `task`, or creates one task, or one at each of `locationIds`. */
-export const useTaskForm = ({ task, locationId, locationIds, description }) => {
+const useTaskDraft = (form, task, { locationId, defectId }) => {
+  const site = useRecord('locations', task?.locationId ?? locationId);
+  return useDraft(form, {
+    key: `task:${task?.id ?? `new:${defectId ?? locationId ?? ''}`}`,
+    title: [task?.title ?? 'New task', site?.name].filter(Boolean).join(' at '),
+    labels: { title: 'Title', description: 'Description' },
+  });
+};
+
+/**
+ * Edits `task`, or creates one task, or one at each of `locationIds`. A new task starts from any of the form's values
+ * in `preset`, and is the fix for its `defectId`.
+ */
+export const useTaskForm = ({ task, locationIds, ...preset }) => {
   const navigation = useNavigation();
   const { run, runMany, isPending } = useOperation();
+  const round = useBulkEdit();
   const [chosenIds, chooseSites] = useState(locationIds);
   const saved = useRef(false);
   const form = useForm({
     resolver: zodResolver(chosenIds ? bulkSchema : taskSchema),
-    defaultValues: valuesOf(task ?? { locationId, description }),
+    defaultValues: valuesOf(task ?? preset),
   });
   const bulk = useBulk(chosenIds, useWatch({ control: form.control, name: 'title' }));
+  const draft = useTaskDraft(form, task, preset);
 
   const store = (values) => {
-    if (bulk)
-      return runMany(
-        'task.create',
-        bulk.sites.map(({ id }) => ({ payload: { locationId: id } })),
-        values,
-      );
-    if (!task) return run('task.create', values);
+    // The server skips too, since it may know of tasks that this device does not.
+    if (bulk) return round.createAt(bulk.sites, { ...values, unlessOpen: bulk.skip });
+    if (!task) return run('task.create', { ...values, defectId: preset.defectId ?? null });
     const edit = taskEdit(task, values);
     return !changesSomething(edit) || runMany('task.update', [edit]);
   };
@@ -71,12 +81,21 @@ export const useTaskForm = ({ task, locationId, locationIds, description }) => {
   const save = form.handleSubmit(async (values) => {
     // The screen still takes taps while it slides away.
     if (saved.current) return;
-    const result = await store({ ...values, reminderOffsetMin: values.dueAt ? values.reminderOffsetMin : null });
-    if (!result) return;
+    const message = reminderProblem(values, task, nowInstant());
+    if (message) return form.setError('reminderOffsetMin', { message });
+    if (!(await store({ ...values, reminderOffsetMin: values.dueAt ? values.reminderOffsetMin : null }))) return;
     saved.current = true;
-    if (bulk) tell(`${counted(result.length, 'task')} created`);
+    draft.discard();
     navigation.goBack();
   });
 
-  return { form, bulk, chooseSites, save, isPending, isSaved: () => saved.current };
+  return {
+    form,
+    draft,
+    bulk,
+    chooseSites,
+    save,
+    isPending: isPending || round.isPending,
+    isSaved: () => saved.current,
+  };
 };

@@ -1,3 +1,4 @@
+import { isOpen } from '@field-service/rules';
 import { useEffect, useMemo, useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
@@ -20,10 +21,30 @@ const prepareInSlices = () => {
   return () => clearTimeout(timer);
 };
 
-/** The list's filters, groups and selection. `chosen` is null unless tasks are being selected. */
-export const useTaskList = () => {
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const { chosenIds, ...selection } = useSelection();
+const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0 };
+
+/** The chosen tasks that are still open, whether or not the `groups` list them, and how many they do not. */
+const chosenAmong = (groups, chosenIds) => {
+  if (!chosenIds) return NOTHING_CHOSEN;
+  const { records } = useRecords.getState();
+  const chosen = [...chosenIds].map((id) => records.get('tasks', id)).filter((task) => task && isOpen(task));
+  const listed = openTasksIn(groups).filter(({ id }) => chosenIds.has(id));
+  return { chosen, hiddenCount: chosen.length - listed.length };
+};
+
+const narrowedTo = (groups, ids) =>
+  Object.fromEntries(Object.entries(groups).map(([name, tasks]) => [name, tasks.filter(({ id }) => ids.has(id))]));
+
+/**
+ * The list's filters, groups and selection. `chosen` is null unless tasks are being selected, and outlives any change
+ * of the filters, which then hide `hiddenCount` of them.
+ */
+export const useTaskList = (mayEdit) => {
+  const [wanted, setFilters] = useState(NO_FILTERS);
+  // Someone who sees only their own tasks has no control with which to clear an assignee.
+  const filters = useMemo(() => (mayEdit ? wanted : { ...wanted, assigneeId: null }), [wanted, mayEdit]);
+  const selection = useSelection();
+  const chosenIds = mayEdit ? selection.chosenIds : null;
   const ends = useDueEnds();
   const { held, hasTasks } = useLocal(['tasks', 'list', filters, ends], ['tasks', 'locations'], (records) => {
     const index = taskIndexOf(records);
@@ -31,13 +52,27 @@ export const useTaskList = () => {
   });
   useEffect(prepareInSlices, [held]);
   const older = useOlderTasks(filters, ends);
-  const groups = useMemo(() => ({ ...held, done: held.done.concat(older.tasks) }), [held, older.tasks]);
-
-  // An action never reaches a task that the filters hide, or that has been completed meanwhile.
-  const chosen = useMemo(
-    () => chosenIds && openTasksIn(groups).filter(({ id }) => chosenIds.has(id)),
-    [chosenIds, groups],
+  const onlyIds = filters.chosenOnly ? chosenIds : null;
+  const groups = useMemo(
+    () => (onlyIds ? narrowedTo(held, onlyIds) : { ...held, done: held.done.concat(older.tasks) }),
+    [held, older.tasks, onlyIds],
   );
 
-  return { groups, hasTasks, older, filters, setFilters, chosenIds, chosen, ...selection };
+  const stop = () => {
+    selection.stop();
+    if (filters.chosenOnly) setFilters({ ...filters, chosenOnly: false });
+  };
+  return {
+    ...selection,
+    ...useMemo(() => chosenAmong(groups, chosenIds), [groups, chosenIds]),
+    groups,
+    ends,
+    older,
+    filters,
+    setFilters,
+    chosenIds,
+    stop,
+    hasTasks: hasTasks || older.isOffered,
+    showChosen: () => setFilters({ ...NO_FILTERS, chosenOnly: true }),
+  };
 };

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
+import { useRecords } from '../../stores/records.store';
 import { dueEnds } from '../../utils/tasks/due';
 import { NONE } from '../../utils/filters';
 import { COMPLETED, taskIndexOf } from '../../utils/tasks/task-index';
@@ -18,14 +19,32 @@ export const useDueEnds = () => {
   return useMemo(() => dueEnds(now, zone), [now, zone]);
 };
 
-/** "Unassigned", then each member, as `{userId, name, pending, active, overdue, today}`. */
-export const useWorkload = () => {
+// Members who share a name are told apart by their e-mail addresses.
+const distinctName = ({ userId, name, email }, members) => {
+  const hasNamesake = members.some((other) => other.name === name && other.userId !== userId && !other.removedAt);
+  return hasNamesake && email ? `${name} (${email})` : name;
+};
+
+/** The members who can be given a task, as `{userId, name}`, with no two names alike. */
+export const useAssignees = () => {
   const members = useChoices('members');
+  return useMemo(() => members.map((one) => ({ userId: one.userId, name: distinctName(one, members) })), [members]);
+};
+
+export const useAssigneeName = (userId) =>
+  useRecords(({ records }) => {
+    const [member] = records.where('members', 'userId', userId);
+    return member ? distinctName(member, records.all('members')) : 'Unassigned';
+  });
+
+/** "Unassigned", then each member, as `{id, userId, name, open, pending, active, overdue, today}`. */
+export const useWorkload = () => {
+  const members = useAssignees();
   const ends = useDueEnds();
   const loads = useLocal(['tasks', 'workload', ends], ['tasks'], (records) => workloadOf(records.all('tasks'), ends));
-  return [{ userId: null, name: 'Unassigned' }, ...members].map(({ userId, name }) => ({
-    userId,
-    name,
-    ...(loads.get(userId ?? NONE) ?? NO_WORK),
-  }));
+  return [{ userId: null, name: 'Unassigned' }, ...members].map(({ userId, name }) => {
+    const id = userId ?? NONE;
+    const load = loads.get(id) ?? NO_WORK;
+    return { id, userId, name, open: load.pending + load.active, ...load };
+  });
 };

@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, dayStart, inZone, toInstant } from '@field-service/rules';
+import { DAY_MS, dayOf, dayStart, inZone, MINUTE_MS, toInstant } from '@field-service/rules';
 
 const END_OF_WORK = { hour: 17, minute: 0, second: 0, millisecond: 0 };
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -36,4 +36,26 @@ export const formatNear = (instant, now, zone) => {
   const days = (Date.parse(time.toISODate()) - Date.parse(today.toISODate())) / DAY_MS;
   const day = NEAR_DAYS[days] ?? time.toFormat(time.year === today.year ? 'ccc d LLL' : 'd LLL yyyy');
   return `${day} ${time.toFormat('HH:mm')}`;
+};
+
+/** "45 min", "2 h" or "1 h 30 min". */
+export const formatMinutes = (total) => {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+};
+
+const isReminderPast = (dueAt, offsetMin, now) => Date.parse(dueAt) - offsetMin * MINUTE_MS <= Date.parse(now);
+
+/** Whether a task's reminder could never come if it were moved to `dueAt`. Undefined leaves the date as it is. */
+export const losesReminder = (task, dueAt, now) =>
+  Boolean(task.reminderOffsetMin) &&
+  dueAt !== undefined &&
+  dueAt !== task.dueAt &&
+  (dueAt === null || isReminderPast(dueAt, task.reminderOffsetMin, now));
+
+/** What is wrong with the reminder in a form's values, if anything. One that `task` already had may stay. */
+export const reminderProblem = ({ dueAt, reminderOffsetMin }, task, now) => {
+  const isUnchanged = dueAt === task?.dueAt && reminderOffsetMin === task?.reminderOffsetMin;
+  if (!dueAt || !reminderOffsetMin || isUnchanged || !isReminderPast(dueAt, reminderOffsetMin, now)) return undefined;
+  return 'The time for that reminder has passed. Choose a shorter one, or none.';
 };

@@ -1,11 +1,15 @@
-import { fold } from '@field-service/rules';
+import { foldForSearch } from '@field-service/rules';
 import { NONE } from '../filters';
 
-// A rank is text that sorts tasks: open ones by their due instant, then the undated, then the completed.
-// Start and Pause leave it alone, so they do not move a row from under the thumb.
+// A rank is text that sorts tasks: urgent ones, other open ones, each by due instant with the undated last, then the
+// completed. Start and Pause leave it alone, so they do not move a row from under the thumb.
 export const UNDATED = 'A';
 export const COMPLETED = 'B';
-const rankOf = (task) => (task.status === 'completed' ? COMPLETED + task.completedAt : (task.dueAt ?? UNDATED));
+const URGENT = '#';
+/** After every urgent rank, and before every instant. */
+export const NOT_URGENT = '$';
+const rankOf = ({ status, completedAt, urgent, dueAt }) =>
+  status === 'completed' ? COMPLETED + completedAt : (urgent ? URGENT : '') + (dueAt ?? UNDATED);
 
 // Past this many changes, sorting afresh is quicker than moving each task.
 const MAX_MOVES = 500;
@@ -14,17 +18,21 @@ const isListed = (task) => Boolean(task) && !task.deleted;
 
 // The order of the ranks, reached without making one at each comparison.
 const sorted = (tasks) => {
-  const [dated, undated, completed] = [[], [], []];
+  const [urgent, dated, undated, completed] = [[], [], [], []];
   tasks.forEach((task) => {
-    if (!task.deleted) (task.status === 'completed' ? completed : task.dueAt ? dated : undated).push(task);
+    if (task.deleted) return;
+    if (task.status === 'completed') completed.push(task);
+    else if (task.urgent) urgent.push(task);
+    else (task.dueAt ? dated : undated).push(task);
   });
+  urgent.sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : +(rankOf(a) !== rankOf(b))));
   dated.sort((a, b) => (a.dueAt < b.dueAt ? -1 : +(a.dueAt !== b.dueAt)));
   completed.sort((a, b) => (a.completedAt < b.completedAt ? -1 : +(a.completedAt !== b.completedAt)));
-  return dated.concat(undated, completed);
+  return urgent.concat(dated, undated, completed);
 };
 
 const factsOf = ({ name = '', code, regionId } = {}) => ({
-  text: fold(`${name} ${code ?? ''}`),
+  text: foldForSearch(`${name} ${code ?? ''}`),
   regionId: regionId ?? NONE,
 });
 
@@ -49,7 +57,7 @@ export class TaskIndex {
   }
 
   titleOf(title) {
-    return this.titleTexts.get(title) ?? this.titleTexts.set(title, fold(title)).get(title);
+    return this.titleTexts.get(title) ?? this.titleTexts.set(title, foldForSearch(title)).get(title);
   }
 
   siteOf(id) {

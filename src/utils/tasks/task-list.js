@@ -1,11 +1,11 @@
-import { DAY_MS, fold, isOpen, isOverdue } from '@field-service/rules';
+import { DAY_MS, fold, isOpen, isOverdue, titleKeyOf } from '@field-service/rules';
 import { NONE, wordsOf } from '../filters';
-import { COMPLETED, UNDATED } from './task-index';
+import { COMPLETED, NOT_URGENT, UNDATED } from './task-index';
 
-export const NO_FILTERS = { assigneeId: null, status: null, regionId: null, due: null, search: '' };
+export const NO_FILTERS = { assigneeId: null, status: null, regionId: null, due: null, search: '', chosenOnly: false };
 
 export const DUE_LABELS = { overdue: 'Overdue', today: 'Today', week: 'This week', later: 'Later', none: 'No date' };
-const GROUP_LABELS = { ...DUE_LABELS, done: 'Done' };
+const GROUP_LABELS = { urgent: 'Urgent', ...DUE_LABELS, done: 'Done' };
 
 /** The list lays out every row that it is given, so it gets more only as it is scrolled. */
 export const ROWS_PER_PAGE = 200;
@@ -27,27 +27,37 @@ const tasksBetween = ({ tasks, titles, sites }, from, to, { assigneeId, status, 
   return found;
 };
 
+const dueGroupOf = ({ dueAt }, ends) =>
+  dueAt ? (Object.keys(ends).find((group) => dueAt < ends[group]) ?? 'later') : 'none';
+
 /**
- * The tasks that pass every filter, under each of the list's groups: by due date, but the latest completion first.
+ * The tasks that pass every filter, in the list's groups: the urgent, the rest by due date, then the latest completed.
  * Each word of the search must be in the title, or the site's name or code. `ends` is from `dueEnds`.
  */
 export const groupTasks = (index, filters, ends) => {
   const { due } = filters;
-  const rankAfter = { ...ends, later: UNDATED, none: COMPLETED };
+  const rankAfter = { urgent: NOT_URGENT, ...ends, later: UNDATED, none: COMPLETED };
+  const isWanted = (group) => !due || group === due || (due === 'week' && group === 'today');
   if (filters.regionId || filters.search) index.prepare();
   const groups = {};
   let from = 0;
   for (const group of Object.keys(GROUP_LABELS)) {
     const to = group === 'done' ? index.tasks.length : index.countBefore(rankAfter[group]);
-    const isWanted = !due || group === due || (due === 'week' && group === 'today');
-    groups[group] = isWanted ? tasksBetween(index, from, to, filters) : [];
+    groups[group] = group === 'urgent' || isWanted(group) ? tasksBetween(index, from, to, filters) : [];
     from = to;
   }
+  groups.urgent = groups.urgent.filter((task) => isWanted(dueGroupOf(task, ends)));
   groups.done.reverse();
   return groups;
 };
 
-const openGroupsOf = (groups) => Object.keys(DUE_LABELS).map((group) => groups[group]);
+/** How many listed tasks are 'overdue', or due 'today', the urgent among them. */
+export const countDue = (groups, due, ends) =>
+  groups[due].length + groups.urgent.filter((task) => dueGroupOf(task, ends) === due).length;
+
+export const isUrgent = (task) => Boolean(task.urgent) && isOpen(task);
+
+const openGroupsOf = (groups) => ['urgent', ...Object.keys(DUE_LABELS)].map((group) => groups[group]);
 
 export const openTasksIn = (groups) => [].concat(...openGroupsOf(groups));
 
@@ -86,12 +96,13 @@ export const workloadOf = (tasks, ends) => {
   return loads;
 };
 
-/** Each title in use, latest first, as `{text, latest, openAt}`: folded, its latest task, and where it is open. */
+/** Each title in use, latest first, as `{text, key, latest, openAt}`, with its latest task and where it is open. */
 export const titlesOf = (tasks) => {
   const titles = new Map();
   tasks.forEach((task) => {
     if (task.deleted) return;
-    if (!titles.has(task.title)) titles.set(task.title, { text: fold(task.title), latest: task, openAt: [] });
+    if (!titles.has(task.title))
+      titles.set(task.title, { text: fold(task.title), key: titleKeyOf(task.title), latest: task, openAt: [] });
     const used = titles.get(task.title);
     if (task.createdAt > used.latest.createdAt) used.latest = task;
     if (isOpen(task)) used.openAt.push(task.locationId);
@@ -99,8 +110,8 @@ export const titlesOf = (tasks) => {
   return [...titles.values()].sort((a, b) => (a.latest.createdAt < b.latest.createdAt ? 1 : -1));
 };
 
-/** The sites that already have an open task with this title, whatever its letter case and accents. */
+/** The sites that already have an open task with this title, as the server judges it. */
 export const sitesWithOpenTask = (titles, title) => {
-  const wanted = fold(title.trim());
-  return new Set(titles.filter(({ text }) => text === wanted).flatMap(({ openAt }) => openAt));
+  const wanted = titleKeyOf(title);
+  return new Set(titles.filter(({ key }) => key === wanted).flatMap(({ openAt }) => openAt));
 };

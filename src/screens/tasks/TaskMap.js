@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { openTasksIn } from '../../utils/tasks/task-list';
+import SitesMap from '../map/SitesMap';
+
+const sitesOf = (tasks) => new Set(tasks.map(({ locationId }) => locationId));
+
+/**
+ * The sites of a list's open tasks, or of its completed ones if it has no others. Drawing round sites calls `choose`
+ * with their listed tasks, or `add` while Shift is held.
+ */
+const TaskMap = ({ groups, filters, chosen, choose, add }) => {
+  const navigation = useNavigation();
+  const open = useMemo(() => openTasksIn(groups), [groups]);
+  const listed = open.length ? open : groups.done;
+  const siteIds = useMemo(() => sitesOf(listed), [listed]);
+  const selectedIds = useMemo(() => chosen && sitesOf(chosen), [chosen]);
+
+  const select = (ids, { add: isAdding }) => {
+    const inside = new Set(ids);
+    (isAdding ? add : choose)(open.filter(({ locationId }) => inside.has(locationId)));
+  };
+  const openSite = ({ id }) => {
+    const here = open.filter(({ locationId }) => locationId === id);
+    if (here.length === 1) navigation.navigate('TaskDetail', { id: here[0].id });
+    else navigation.navigate('LocationDetail', { id });
+  };
+
+  return (
+    <SitesMap
+      siteIds={siteIds}
+      selectedIds={selectedIds}
+      fitKey={filters}
+      onSelect={choose && select}
+      onPressSite={openSite}
+      withTeammates
+    />
+  );
+};
+
+export default memo(TaskMap);

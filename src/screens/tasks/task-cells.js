@@ -1,0 +1,98 @@
+import { isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import Icon from '../../components/Icon';
+import CellButton from '../../components/table/CellButton';
+import Text from '../../components/Text';
+import { useIsPending, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { colours, radii, sizes } from '../../theme';
+import { formatNear } from '../../utils/tasks/due';
+import { isUrgent } from '../../utils/tasks/task-list';
+import StatusButtons from './StatusButtons';
+import TaskBadge from './TaskBadge';
+import { useAssigneeName } from './useTasks';
+
+/** Called with `{task, field}` to edit a cell. Null for someone who may not. */
+export const EditCellContext = createContext(null);
+
+export const StatusCell = ({ row }) =>
+  useIsPending(row.id) ? (
+    <Text kind="caption" colour={colours.warning}>
+      {`${STATUS_LABELS[row.status]}\nPending sync`}
+    </Text>
+  ) : (
+    <TaskBadge task={row} />
+  );
+
+export const SiteCell = ({ row }) => (
+  <Text kind="label" numberOfLines={1}>
+    {useRecord('locations', row.locationId)?.name ?? 'Unknown site'}
+  </Text>
+);
+
+export const TitleCell = ({ row }) => (
+  <>
+    {isUrgent(row) && <Icon name="flash" size={14} colour={colours.danger} />}
+    <Text kind="cell" numberOfLines={1} style={styles.shrinks}>
+      {isUrgent(row) && (
+        <Text kind="label" colour={colours.danger}>
+          {'Urgent  '}
+        </Text>
+      )}
+      {row.title}
+    </Text>
+  </>
+);
+
+const EditableCell = ({ task, field, title, prompt, verb, colour }) => {
+  const edit = useContext(EditCellContext);
+  if (!edit || !isOpen(task)) {
+    return (
+      <Text kind="cell" colour={colour} numberOfLines={1}>
+        {title}
+      </Text>
+    );
+  }
+  const look = prompt ? { title: prompt, kind: 'label', colour: colours.active } : { title, colour };
+  return (
+    <CellButton
+      label={`${verb} ${task.title}`}
+      accessibilityHint={title}
+      icon="chevron-down"
+      onPress={() => edit({ task, field })}
+      {...look}
+    />
+  );
+};
+
+export const AssigneeCell = ({ row }) => (
+  <EditableCell
+    task={row}
+    field="assigneeId"
+    verb="Assign"
+    title={useAssigneeName(row.assigneeId)}
+    prompt={!row.assigneeId && 'Assign'}
+  />
+);
+
+export const DueCell = ({ row }) => {
+  const now = useNow();
+  const zone = useZone();
+  const isQuiet = !row.dueAt || !isOpen(row);
+  return (
+    <EditableCell
+      task={row}
+      field="dueAt"
+      verb="Reschedule"
+      title={row.dueAt ? formatNear(row.dueAt, now, zone) : 'No date'}
+      colour={isOverdue(row, now) ? colours.danger : isQuiet && colours.meta}
+    />
+  );
+};
+
+export const NextStepCell = ({ row }) => <StatusButtons task={row} inRow style={styles.step} />;
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  step: { flex: 1, minHeight: sizes.row - 6, paddingVertical: 0, paddingHorizontal: 0, borderRadius: radii.field },
+});

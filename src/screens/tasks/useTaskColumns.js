@@ -1,0 +1,101 @@
+import { inZone, TASK_STATUSES } from '@field-service/rules';
+import { useMemo } from 'react';
+import Text from '../../components/Text';
+import { useColumns } from '../../hooks/useColumns';
+import { useSiteFields } from '../../hooks/useSiteFields';
+import { useRecords } from '../../stores/records.store';
+import { formatFieldValue } from '../../utils/sites/field-values';
+import { formatMinutes } from '../../utils/tasks/due';
+import { AssigneeCell, DueCell, NextStepCell, SiteCell, StatusCell, TitleCell } from './task-cells';
+
+const recordsNow = () => useRecords.getState().records;
+
+const byField = (name, more) => ({ keyOf: (task) => task[name], ...more });
+
+/** Orders by what `read(site, records)` finds at each task's site. */
+const bySite = (read, isText = true) => {
+  const rankOf = (id) => {
+    const site = recordsNow().get('locations', id);
+    return site && read(site, recordsNow());
+  };
+  return byField('locationId', { rankOf, isText });
+};
+
+const siteColumn = ({ read, format = (value) => value, isText, ...column }) => {
+  const Cell = ({ row }) => (
+    <Text kind="cell" numberOfLines={1}>
+      {useRecords(({ records }) => {
+        const site = records.get('locations', row.locationId);
+        return site && format(read(site, records));
+      })}
+    </Text>
+  );
+  return { width: 130, optional: true, Cell, order: bySite(read, isText), ...column };
+};
+
+const fieldColumn = (field) =>
+  siteColumn({
+    key: field.id,
+    title: field.label,
+    read: (site) => site.fields[field.id],
+    format: (value) => formatFieldValue(field, value),
+    isText: field.kind === 'text',
+    numeric: field.kind === 'number',
+  });
+
+const nameOf = (userId) => recordsNow().where('members', 'userId', userId)[0]?.name;
+
+const LEADING = [
+  { key: 'site', title: 'Site', width: 136, grow: 3, Cell: SiteCell, order: bySite(({ name }) => name) },
+  { key: 'title', title: 'Task', width: 130, grow: 4, Cell: TitleCell, order: byField('title', { isText: true }) },
+  {
+    key: 'status',
+    title: 'Status',
+    width: 98,
+    Cell: StatusCell,
+    order: byField('status', { rankOf: (status) => TASK_STATUSES.indexOf(status) }),
+  },
+];
+const ASSIGNEE = {
+  key: 'assignee',
+  title: 'Assignee',
+  width: 116,
+  grow: 1,
+  Cell: AssigneeCell,
+  order: byField('assigneeId', { rankOf: nameOf, isText: true }),
+};
+const DUE = { key: 'due', title: 'Due', width: 152, Cell: DueCell, order: byField('dueAt') };
+const NEXT_STEP = { key: 'step', title: 'Next step', width: 116, sortable: false, Cell: NextStepCell };
+
+const OPTIONAL = [
+  {
+    key: 'planned',
+    title: 'Planned day',
+    width: 130,
+    optional: true,
+    text: ({ plannedOn }) => plannedOn && inZone(plannedOn, 'UTC').toFormat('d LLL yyyy'),
+    order: byField('plannedOn'),
+  },
+  {
+    key: 'duration',
+    title: 'Duration',
+    width: 100,
+    numeric: true,
+    optional: true,
+    text: ({ durationMin }) => formatMinutes(durationMin),
+    order: byField('durationMin'),
+  },
+  siteColumn({ key: 'code', title: 'Site code', read: ({ code }) => code }),
+  siteColumn({ key: 'type', title: 'Site type', read: ({ type }) => type }),
+  siteColumn({ key: 'region', title: 'Region', read: (site, records) => records.get('regions', site.regionId)?.name }),
+];
+
+/** The task table's `useColumns`, each with its `order` for `sortRows`. A dispatcher assigns, and a technician starts. */
+export const useTaskColumns = (mayEdit) => {
+  const fields = useSiteFields();
+  const columns = useMemo(
+    () => [...LEADING, ...(mayEdit ? [ASSIGNEE, DUE] : [DUE, NEXT_STEP]), ...OPTIONAL, ...fields.map(fieldColumn)],
+    [mayEdit, fields],
+  );
+  return useColumns('tasks', columns);
+};
