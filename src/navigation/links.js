@@ -1,4 +1,6 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { takeKeptLink } from '../services/platform/links';
+import { APP_SCHEME } from '../utils/invites';
 import { SCREENS } from './screens';
 
 const PATHS = Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path]));
@@ -18,7 +20,8 @@ const withIdsOnly = (address) => {
  * A screen opened by its address goes back to `home`.
  */
 export const linksFrom = (home) => ({
-  prefixes: ['fieldservice://'],
+  prefixes: [APP_SCHEME],
+  getInitialURL: takeKeptLink,
   config: { initialRouteName: home, screens: PATHS },
   getPathFromState: (state, config) => withIdsOnly(getPathFromState(state, config)),
   getStateFromPath: (path, config) => getStateFromPath(withIdsOnly(path), config),
