@@ -70,7 +70,7 @@ test('a task goes to the sites in view on the map', async () => {
   await screen.findByLabelText('Quay, completed');
   fireEvent(screen.UNSAFE_getByType(MapView), 'regionChangeComplete', regionOf(boundsAround(sites[1], 5000)), {});
   await tap('Select sites');
-  await tap('Sites in view');
+  await tap('Sites in view', 'Add task to these');
   await saveTask();
   await eventually(async () => expect(await sitesWithTasks(admin)).toEqual([sites[1].id]));
 });

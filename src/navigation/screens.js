@@ -1,6 +1,7 @@
 import admin from '../screens/admin/screens';
 import auth from '../screens/auth/screens';
 import locations from '../screens/locations/screens';
+import map from '../screens/map/screens';
 import settings from '../screens/settings/screens';
 import shared from '../screens/shared/screens';
 import tasks from '../screens/tasks/screens';
@@ -24,6 +25,7 @@ export const SCREENS = {
   ...admin,
   ...auth,
   ...locations,
+  ...map,
   ...settings,
   ...shared,
   ...tasks,
