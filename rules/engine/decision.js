@@ -14,12 +14,47 @@ const fill = (kind, record, values) => {
 
 /** What one operation reads, and the changes that it collects. */
 export class Decision {
-  constructor({ op, at, seenAt, base }, { actor, records, now, newId }) {
+  constructor({ op, at, seenAt, base }, { actor, records, now, newId, isPreview = false }) {
     Object.assign(this, { op, at, seenAt, base: base ?? {}, actor, records: new RuleRecords(records), now, newId });
+    /** Whether a device is only showing what the server will decide. */
+    this.isPreview = isPreview;
+    /** When the actor says that they acted. `at` may be moved later, to keep a record's history in order. */
+    this.madeAt = at;
+    this.knownUntil = seenAt ?? at;
+    /** Whether the actor is taken to know all that the server does, as a REST caller is. */
+    this.isFresh = this.knownUntil >= now;
     this.changes = [];
     this.conflicts = [];
     /** Changes that stand even when the operation is refused. */
     this.evidence = [];
+  }
+
+  /** Whether the actor cannot have known of what the server stored at this instant. */
+  isUnseen(instant) {
+    return instant > this.knownUntil && instant <= this.now;
+  }
+
+  /** The later of `at` and a stored instant. One that lies in the future counts as now. */
+  laterOf(instant) {
+    const stored = instant > this.now ? this.now : instant;
+    return stored > this.at ? stored : this.at;
+  }
+
+  dateNoEarlierThan(instant) {
+    this.at = this.laterOf(instant);
+  }
+
+  /** Lets the changes so far stand, though the operation is then refused. */
+  keepIfRefused() {
+    this.evidence = [...this.changes];
+  }
+
+  /** A record that this operation, or an earlier one of the same transaction, has created. */
+  findUnsaved(kind, matches) {
+    for (const [id, stored] of this.records.source.originals[kind]) {
+      if (!stored && matches(this.records.get(kind, id))) return this.records.get(kind, id);
+    }
+    return Array.from(this.records.changed[kind]?.values() ?? []).find(matches);
   }
 
   /** The record, deleted or not. */
@@ -57,8 +92,7 @@ export class Decision {
   }
 
   update(kind, record, values) {
-    const updatedAt = record.updatedAt > this.at ? record.updatedAt : this.at;
-    return this.put(kind, fill(kind, { ...record, updatedAt }, values));
+    return this.put(kind, fill(kind, { ...record, updatedAt: this.laterOf(record.updatedAt) }, values));
   }
 
   /** A history entry about `subject`, which is one of history's parent fields, such as `{taskId}`. */

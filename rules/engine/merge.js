@@ -6,8 +6,13 @@ const read = (source, field, record) =>
 const mentions = (source, field) =>
   field === POSITION ? source.lat !== undefined || source.lng !== undefined : source[field] !== undefined;
 
+const isCompound = (value) => typeof value === 'object' && value !== null;
+
 // An empty text and null both mean "nothing there".
-const same = (a, b, field) => (field === POSITION ? a.lat === b.lat && a.lng === b.lng : (a ?? '') === (b ?? ''));
+const same = (a, b) =>
+  isCompound(a) && isCompound(b)
+    ? Object.keys({ ...a, ...b }).every((key) => same(a[key], b[key]))
+    : (a ?? '') === (b ?? '');
 
 const fieldsOf = (patch) => new Set(Object.keys(patch).map((key) => (key === 'lat' || key === 'lng' ? POSITION : key)));
 
@@ -17,7 +22,7 @@ const fieldsOf = (patch) => new Set(Object.keys(patch).map((key) => (key === 'la
  * Returns the fields to store.
  */
 export const mergeEdit = (record, patch, subject, decision) => {
-  const { at, base, actor } = decision;
+  const { madeAt: at, now, base, actor } = decision;
   const fields = { fieldEdits: { ...record.fieldEdits } };
 
   for (const field of fieldsOf(patch)) {
@@ -25,19 +30,22 @@ export const mergeEdit = (record, patch, subject, decision) => {
     const current = read(record, field, record);
     const proposed = read(patch, field, record);
     const hasBase = mentions(base, field);
-    const sawCurrent = hasBase && same(read(base, field, record), current, field);
+    const sawCurrent = hasBase && same(read(base, field, record), current);
     const last = record.fieldEdits?.[field];
+    // An edit dated in the future was stored while the server's clock was fast, and so came before this one.
+    const isLastLater = last?.at > at && last.at <= now;
     // An edit made on top of the same person's previous one follows it, whatever their clock said.
-    const wins = !last || last.at <= at || (sawCurrent && last.by === actor.userId);
+    const wins = !isLastLater || (sawCurrent && last.by === actor.userId);
 
     if (wins) {
       Object.assign(fields, field === POSITION ? proposed : { [field]: proposed });
-      fields.fieldEdits[field] = { at: last?.at > at ? last.at : at, by: actor.userId };
+      fields.fieldEdits[field] = { at: isLastLater ? last.at : at, by: actor.userId };
     }
-    if (!same(proposed, current, field) && (!wins || (hasBase && !sawCurrent))) {
+    if (!same(proposed, current) && (!wins || (hasBase && !sawCurrent))) {
       const conflict = wins ? { field, kept: proposed, lost: current } : { field, kept: current, lost: proposed };
       decision.conflicts.push(conflict);
-      decision.log(subject, 'conflict', conflict);
+      const [keptBy, lostBy] = wins ? [actor.userId, last?.by ?? null] : [last.by, actor.userId];
+      decision.log(subject, 'conflict', { ...conflict, keptBy, lostBy });
     }
   }
   return fields;

@@ -3,6 +3,7 @@ import { creationEntry } from './creation.js';
 
 export * from './authors.js';
 export * from './creation.js';
+export * from './order.js';
 
 export const history = new Kind({
   name: 'history',
@@ -13,6 +14,8 @@ export const history = new Kind({
     regionId: { refersTo: 'regions', isParent: true },
     defectId: { refersTo: 'defects', isParent: true },
     templateId: { refersTo: 'templates', isParent: true },
+    siteFieldId: { refersTo: 'siteFields', isParent: true },
+    programmeId: { refersTo: 'programmes', isParent: true },
     action: {},
     actorId: {},
     at: {},
@@ -24,12 +27,14 @@ export const history = new Kind({
     field: {},
     kept: {},
     lost: {},
+    keptBy: {},
+    lostBy: {},
   },
   visibility: AS_PARENT,
   ageing: AS_PARENT,
   reads: {
     underParent: {
-      kinds: ['tasks'],
+      kinds: ['tasks', 'locations'],
       oldestFirstBy: 'at',
       complete: (entries, kind, parent) => (kind === 'tasks' ? [creationEntry(parent, entries), ...entries] : entries),
     },

@@ -3,6 +3,8 @@ import { LIMITS } from '../../limits.js';
 import { idField, requiredText } from '../../schemas/fields.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
 
+export * from '../inbox/index.js';
+
 const fields = {
   taskId: { input: idField('Task'), refersTo: 'tasks', isParent: true },
   text: { input: requiredText('Note', LIMITS.note) },
@@ -14,7 +16,7 @@ const fields = {
 export const noteSchema = inputSchemaOf(fields);
 
 const addNote = (note, decision) => {
-  requireEvidenceFor(decision.find('tasks', note.taskId), decision);
+  requireEvidenceFor(decision.findEver('tasks', note.taskId), decision);
   const { actor, at, now } = decision;
   return decision.create('notes', { ...note, authorId: actor.userId, createdAt: at, receivedAt: now });
 };

@@ -18,3 +18,11 @@ export const assignment = (assigneeId, { actor, now }) => ({
   assignedBy: assigneeId && actor.userId,
   openedAt: null,
 });
+
+/** Finished or removed work may name a site or a person that has since gone. These fields let it be open again. */
+export const asOpenAgain = (task, decision) => {
+  decision.find('locations', task.locationId);
+  if (isAssignable(task.assigneeId, decision)) return {};
+  decision.log({ taskId: task.id }, 'assigned', { from: task.assigneeId, to: null });
+  return { ...assignment(null, decision), status: 'pending' };
+};

@@ -51,6 +51,7 @@ export const TASK_FIELDS = {
   completedDistanceM: { default: null },
   createdBy: {},
   createdAt: {},
+  removedBy: {},
   ...EDIT_FIELDS,
 };
 

@@ -1,6 +1,8 @@
 import { thoseWho } from '../../access/audiences.js';
 import { Kind } from '../../engine/kind.js';
 import { TASK_FIELDS } from './fields.js';
+import { correctFutureTimes } from './future-times.js';
+import { tellAssignees } from './news.js';
 import { taskOperations } from './operations.js';
 import { isOpen } from './status.js';
 
@@ -18,5 +20,6 @@ export const tasks = new Kind({
   keys: { openAtSite: (task) => (isOpen(task) ? task.locationId : null) },
   lookups: ['locationId', 'assigneeId', 'openAtSite'],
   operations: taskOperations,
+  watches: { tasks: [correctFutureTimes, tellAssignees] },
   reads: { list: true, one: true },
 });

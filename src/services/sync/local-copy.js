@@ -19,7 +19,7 @@ export const createLocalCopy = (store, newId, member) => {
     const actor = records.get('members', member.id) ?? member;
     // As on the server, a slow clock cannot date work before the last sync.
     const at = seenAt > createdAt ? seenAt : createdAt;
-    return decide({ op, payload, at, seenAt }, { actor, records, now: nowInstant(), newId });
+    return decide({ op, payload, at, seenAt }, { actor, records, now: nowInstant(), newId, isPreview: true });
   };
 
   const layOver = (entry) =>

@@ -7,8 +7,9 @@ const KEPT_MS = 2 * DAY_MS;
 /**
  * Runs `work(send, tx)` in one of the workspace's transactions. `send(memberId, payload)` queues a notice that the
  * member's devices collect when they sync. A `payload.id` that the member has been sent already is ignored.
+ * `then(notices, tx)` is called with those that are new.
  */
-export const withPush = (workspaceId, work) =>
+export const withPush = (workspaceId, work, then) =>
   commit(workspaceId, async (tx) => {
     const notices = new Map();
     const expiresAt = new Date(Date.now() + KEPT_MS);
@@ -20,4 +21,5 @@ export const withPush = (workspaceId, work) =>
     const query = { workspaceId, id: { $in: [...notices.keys()] } };
     for (const id of await Notice.collection.distinct('id', query, { session: tx.session })) notices.delete(id);
     tx.notices = [...notices.values()];
+    await then?.(tx.notices, tx);
   });

@@ -1,6 +1,7 @@
 import { MINUTE_MS, REMINDER_LIFE_MS, REMINDER_OFFSETS_MIN, reminderOf, toInstant } from '@field-service/rules';
 import { Schedule } from '../../models/notices.model.js';
 import { RECORDS } from '../../models/records.model.js';
+import { putInInbox } from '../sync/inbox.js';
 import { withPush } from '../feed/push.js';
 
 const TICK_MS = 5000;
@@ -21,19 +22,29 @@ export const remindersBetween = (from, to) => ({
 });
 
 // The tasks are read again in the transaction, because any of them may have changed since they were found.
-const remind = (workspaceId, taskIds, now) =>
-  withPush(workspaceId, async (send, { session }) => {
-    const find = (kind, filter) => RECORDS[kind].collection.find({ workspaceId, ...filter }, { session }).toArray();
-    const tasks = await find('tasks', { id: { $in: taskIds } });
-    const members = await find('members', { userId: { $in: tasks.map((task) => task.assigneeId) }, removedAt: null });
-    const memberIds = new Map(members.map(({ userId, id }) => [userId, id]));
+const pushReminders = async (taskIds, now, send, tx) => {
+  const tasks = await tx.find('tasks', { id: { $in: taskIds } });
+  const members = await tx.find('members', { userId: { $in: tasks.map((task) => task.assigneeId) }, removedAt: null });
+  const memberIds = new Map(members.map(({ userId, id }) => [userId, id]));
+  for (const task of tasks) {
+    const [reminder, memberId] = [reminderOf(task), memberIds.get(task.assigneeId)];
+    if (memberId && reminder && reminder.at <= now) {
+      send(memberId, { id: reminder.id, type: 'reminder', taskId: task.id, at: toInstant(reminder.at) });
+    }
+  }
+};
+
+const keepInInboxes = (pushes, tx) =>
+  tx.runRules(() => {
+    const tasks = pushes.map(({ payload }) => tx.get('tasks', payload.taskId)).filter(Boolean);
     for (const task of tasks) {
-      const [reminder, memberId] = [reminderOf(task), memberIds.get(task.assigneeId)];
-      if (memberId && reminder && reminder.at <= now) {
-        send(memberId, { id: reminder.id, type: 'reminder', taskId: task.id, at: toInstant(reminder.at) });
-      }
+      const values = { title: task.title, dueAt: task.dueAt, reminderId: reminderOf(task).id };
+      putInInbox(tx, [task.assigneeId], { topic: 'reminder', about: { kind: 'tasks', id: task.id }, values });
     }
   });
+
+const remind = (workspaceId, taskIds, now) =>
+  withPush(workspaceId, (send, tx) => pushReminders(taskIds, now, send, tx), keepInInboxes);
 
 /** Sends the reminders that have fallen due since any process last looked. Running it twice sends nothing twice. */
 export const sendDueReminders = async (now = Date.now()) => {
@@ -47,20 +58,4 @@ export const sendDueReminders = async (now = Date.now()) => {
     while (taskIds.length) await remind(workspaceId, taskIds.splice(0, TASKS_PER_COMMIT), now);
   }
   await Schedule.collection.updateOne(SCHEDULE, { $set: { doneUntil: now } }, { upsert: true });
-};
-
-/** Looks for due reminders now and every few seconds. Returns a function that stops that. */
-export const startReminders = () => {
-  let running = null;
-  const tick = () => {
-    running ??= sendDueReminders()
-      .catch((error) => console.error('Reminders will be tried again:', error.message))
-      .then(() => (running = null));
-  };
-  const timer = setInterval(tick, TICK_MS).unref();
-  tick();
-  return async () => {
-    clearInterval(timer);
-    await running;
-  };
 };
