@@ -20,6 +20,7 @@ const operationsOf = ({ name, path, operations }) =>
  * Each operation's `kind` of record, the permission it `needs`, its payload `schema` and its `run(payload, decision)`.
  * `route` is its REST form, whose parameters are payload fields, or null. `audit(record)` gives its audit log details.
  * One that is `serverOnly` exists only for the server's own jobs, whose actor has `isServer`.
+ * One that `isQuiet` is sent unasked, and a refusal that `isHarmless(refusal)` needs nobody's attention.
  */
 export const OPERATIONS = new Map(KINDS.flatMap((kind) => operationsOf(DECLARATIONS[kind])));
 
