@@ -3,6 +3,7 @@ export * from './absences/index.js';
 export * from './answers/index.js';
 export * from './defects/index.js';
 export * from './history/index.js';
+export * from './inbox/index.js';
 export * from './locations/index.js';
 export * from './map-layers/index.js';
 export * from './members/index.js';
