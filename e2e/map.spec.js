@@ -94,7 +94,7 @@ test('the map names towns without collisions, has a true scale and asks no other
   server,
 }) => {
   await twoRegions(admin);
-  const { page, control, tap, signIn, text } = await open(null, { viewport: { width: 1280, height: 800 } });
+  const { page, control, fill, signIn, text } = await open(null, { viewport: { width: 1280, height: 800 } });
   const origins = new Set();
   page.on('request', (request) => /^http/.test(request.url()) && origins.add(new URL(request.url()).origin));
   await signIn(admin);
@@ -112,7 +112,9 @@ test('the map names towns without collisions, has a true scale and asks no other
   const kmPerPixel = parseFloat(await scale.innerText()) / (await scale.boundingBox()).width;
   expect((Math.hypot(a.x - b.x, a.y - b.y) * kmPerPixel) / 359).toBeCloseTo(1, 1);
 
-  await tap('Show Moor Top on the map');
+  await fill({ 'Search sites': 'Moor Top' });
+  await expect(control('Open in Google Maps')).toBeVisible();
+  await expect(control('Add streets')).toBeVisible();
   await expect(text(/^[\d.]+ k?m (north|south|east|west)\S* of \w/)).toBeVisible();
   expect([...origins]).toEqual([server.url]);
 });

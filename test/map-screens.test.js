@@ -3,14 +3,26 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
-import { Dimensions, Platform } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 import * as maps from 'react-native-maps';
 import { canShowMap } from '../src/components/map/map-support';
 import MarkerImage from '../src/components/map/MarkerImage';
 import { useBasket } from '../src/stores/basket.store';
 import { colours } from '../src/theme';
 import { boundsAround, coordinateOf, regionOf } from '../src/utils/map/map-bounds';
-import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap, type } from './support/app';
+import {
+  closeApp,
+  eventually,
+  hides,
+  newAdmin,
+  newMember,
+  openApp,
+  openAppAs,
+  setFault,
+  shows,
+  tap,
+  type,
+} from './support/app';
 import { grid } from './support/sites';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
@@ -252,4 +264,88 @@ test('a long list mounts only the rows near the screen', async () => {
   await shows('Site 0');
   await screen.findAllByText('600 sites · 0 open tasks');
   expect(screen.getAllByLabelText(/^Site \d+$/).length).toBeLessThan(40);
+});
+
+test('the sites in view are assigned, put in a region and added to the route, and the selection stays', async () => {
+  const { admin, add, moor, fell, quay } = await twoRegions();
+  const ann = await newMember(admin, 'viewer');
+  const tasks = await Promise.all([moor, quay].map(({ id }) => add('/tasks', { title: 'Inspect', locationId: id })));
+  const regionOfFell = async () => (await admin.api('get', `/locations/${fell.id}`)).regionId;
+  await openAppAs(admin);
+  await shows('Moor Top, pending');
+  panTo({ lat: 54.5, lng: -2.5 }, 100_000);
+  await tap('Select sites', 'Sites in view');
+  await shows('Fell End, completed, selected');
+
+  await tap('Set region', 'South');
+  await eventually(async () => expect(await regionOfFell()).toBe(quay.regionId));
+  await tap('Undo');
+  await eventually(async () => expect(await regionOfFell()).toBe(fell.regionId));
+  await tap('Assign open tasks', 'Crew viewer');
+  const assigneeOf = async ({ id }) => (await admin.api('get', `/tasks/${id}`)).assigneeId;
+  await eventually(async () => expect(await Promise.all(tasks.map(assigneeOf))).toEqual([ann.user.id, null]));
+  await tap('Add to route');
+  await shows('Route · 2 stops');
+  await type('Search sites', 'moor');
+  await screen.findByText('2 selected, 1 hidden');
+});
+
+test('urgent work, open defects and site fields show on the map and can be filtered by', async () => {
+  const { admin, add, moor, fell } = await twoRegions();
+  await openAppAs(admin);
+  await shows('Moor Top, completed');
+  expect(screen.queryByLabelText(/^(Urgent|Open defects|Site field filter)$/)).toBeNull();
+
+  const voltage = await add('/site-fields', { label: 'Voltage', kind: 'number' });
+  await admin.api('patch', `/locations/${moor.id}`, { fields: { [voltage.id]: 33 } });
+  await admin.api('patch', `/locations/${fell.id}`, { fields: { [voltage.id]: 132 } });
+  await add('/tasks', { title: 'Fault', locationId: moor.id, urgent: true });
+  await add('/defects', { locationId: fell.id, text: 'Fence cut' });
+  await shows('Moor Top, pending, urgent');
+  await shows('Fell End, completed, with an open defect');
+  await tap('Open defects');
+  await screen.findByText('1 site');
+  await tap('Clear all filters', 'Site field filter', 'Voltage', '33 or more', 'Show list');
+  await screen.findByText('2 sites');
+  await shows('Moor Top');
+  expect(screen.getAllByText(/^(Moor Top|Fell End)$/).map(({ props }) => props.children)).toEqual([
+    'Moor Top',
+    'Fell End',
+  ]);
+  await type('Search sites', '132');
+  await screen.findByText('1 site');
+  await admin.api('delete', `/site-fields/${voltage.id}`);
+  await screen.findByText('No sites match');
+  await type('Search sites', '');
+  await screen.findByText('3 sites');
+});
+
+test('teammates who overlap share a marker, which leads to their task, their day and a call', async () => {
+  const { admin, add, moor } = await twoRegions();
+  const crew = [await newMember(admin, 'viewer'), await newMember(admin, 'editor')];
+  for (const person of crew) {
+    await person.api('patch', '/me', { sharingLocation: true, phone: '+44 (0)7700 900123' });
+    await person.api('put', '/positions/me', { lat: moor.lat, lng: moor.lng, accuracyM: 900 });
+  }
+  const job = { locationId: moor.id, assigneeId: crew[0].user.id };
+  await add(`/tasks/${(await add('/tasks', { ...job, title: 'Inspect' })).id}/status`, { status: 'active' });
+  await add('/tasks', { ...job, title: 'Fault', urgent: true });
+  await add('/tasks', { ...job, title: 'Some day' });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openAppAs(admin);
+  await tap(/^2 teammates: /, 'Crew viewer');
+  for (const words of ['Seen just now, to within 900 m', 'Inspect', 'Today: 0 done, 1 to come'])
+    await screen.findByText(words);
+  await tap(/^Call /);
+  expect(openURL).toHaveBeenLastCalledWith('tel:+447700900123');
+});
+
+test('the satellite view carries over to the site form, whose pin shows, and Android keeps no covered map', async () => {
+  await openAppAs((await twoRegions()).admin);
+  await tap('Map layer', 'Satellite');
+  const mounted = () => screen.UNSAFE_queryAllByType(maps.default).map(({ props }) => props.mapType);
+  expect(mounted()).toEqual(['hybrid']);
+  await tap('Moor Top, completed', 'Edit site');
+  await shows('Site pin');
+  expect(mounted()).toEqual(Array(Platform.OS === 'android' ? 1 : 3).fill('hybrid'));
 });
