@@ -1,10 +1,12 @@
 import admin from '../screens/admin/screens';
 import auth from '../screens/auth/screens';
+import defects from '../screens/defects/screens';
 import locations from '../screens/locations/screens';
 import map from '../screens/map/screens';
 import settings from '../screens/settings/screens';
 import shared from '../screens/shared/screens';
 import tasks from '../screens/tasks/screens';
+import templates from '../screens/templates/screens';
 import visits from '../screens/visits/screens';
 import { TABS } from './tab-list';
 import Tabs from './Tabs';
@@ -24,11 +26,13 @@ export const SCREENS = {
   Tabs: { component: Tabs, path: TAB_PATHS },
   ...admin,
   ...auth,
+  ...defects,
   ...locations,
   ...map,
   ...settings,
   ...shared,
   ...tasks,
+  ...templates,
   ...visits,
 };
 

@@ -1,7 +1,7 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colours, sizes } from '../../theme';
-import { leastWidthOf } from './cell-styles';
+import { columnsWithin, leastWidthOf } from './cell-styles';
 import TableHead from './TableHead';
 import TableRow from './TableRow';
 import { useRowActions } from './useRowActions';
@@ -12,15 +12,21 @@ const always = () => true;
 /**
  * A table that draws only the `rows` in view, each having an `id`.
  *
- * - `columns`, which should keep its identity, are `{key, title, width, grow?, numeric?, sortable?}` with either
- *   `text(row)` or a component `Cell` that takes `{row}`.
+ * - `columns`, which should keep its identity, are `{key, title, width, grow?, spare?, numeric?, sortable?}` with
+ *   either `text(row)` or a component `Cell` that takes `{row}`. `columnsWithin` explains `spare`.
  * - `sort` is `{key, descending}` or null, and `onSort` gets the next one. The caller puts the rows in order.
  * - `selection`, from `useSelection`, adds a box to each row that `canSelect`. Shift extends it from the last box.
  * - A row is spoken as `labelOf(row)` and calls `onOpen(row)`. The one with `openId` is marked.
  * - It returns to the top when `sort` or `resetKey` changes. `empty` stands in for no rows, and `footer` follows them.
  */
-const Table = ({ label, rows, columns, labelOf, sort, onSort, selection, canSelect = always, ...rest }) => {
+const Table = ({ label, rows, labelOf, sort, onSort, selection, canSelect = always, ...rest }) => {
   const { openId, onOpen, resetKey, empty, footer } = rest;
+  const [width, setWidth] = useState(Infinity);
+  const hasBoxes = Boolean(selection);
+  const columns = useMemo(
+    () => columnsWithin(width, rest.columns, hasBoxes, sort?.key),
+    [width, rest.columns, hasBoxes, sort?.key],
+  );
   const drawnRows = useRef(new Map());
   const { first, last, scrolling } = useRowWindow(rows.length, sort, resetKey);
   const actions = useRowActions({ rows, selection, canSelect, onOpen, drawnRows });
@@ -32,9 +38,9 @@ const Table = ({ label, rows, columns, labelOf, sort, onSort, selection, canSele
   const toggleAll = () => (hasAll ? selection.drop(rows) : selection.add(rows.filter(canSelect)));
 
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {rows.length ? (
-        <ScrollView horizontal contentContainerStyle={[styles.fill, { minWidth: leastWidthOf(columns, selection) }]}>
+        <ScrollView horizontal contentContainerStyle={[styles.fill, { minWidth: leastWidthOf(columns, hasBoxes) }]}>
           <View role="grid" aria-label={label} aria-rowcount={rows.length + 1} style={styles.fill}>
             <TableHead {...{ columns, sort, onSort, hasAll }} onToggleAll={selection && toggleAll} />
             <ScrollView role="rowgroup" {...scrolling}>
@@ -47,7 +53,7 @@ const Table = ({ label, rows, columns, labelOf, sort, onSort, selection, canSele
                     label={labelOf(row)}
                     columns={columns}
                     actions={actions}
-                    hasBoxes={Boolean(selection)}
+                    hasBoxes={hasBoxes}
                     isChosen={selection && canSelect(row) ? Boolean(chosenIds?.has(row.id)) : undefined}
                     isOpen={row.id === openId}
                   />

@@ -27,3 +27,16 @@ export const cellStyleOf = ({ width, grow = 0, numeric }) => [
 
 export const leastWidthOf = (columns, hasBoxes) =>
   columns.reduce((total, { width }) => total + width, hasBoxes ? sizes.target : 0);
+
+/**
+ * The columns left when the `spare` ones have given way to a narrow table, lowest first. The one that is sorted stays,
+ * and so do all where the user has asked for more: that table scrolls.
+ */
+export const columnsWithin = (width, columns, hasBoxes, sortedKey) => {
+  if (columns.some(({ optional }) => optional)) return columns;
+  const spare = columns.filter((column) => column.spare && column.key !== sortedKey).sort((a, b) => a.spare - b.spare);
+  return spare.reduce(
+    (kept, column) => (leastWidthOf(kept, hasBoxes) > width ? kept.filter((other) => other !== column) : kept),
+    columns,
+  );
+};

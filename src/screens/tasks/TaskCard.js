@@ -1,4 +1,4 @@
-import { distanceM, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
+import { completionWarning, distanceM, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
@@ -13,17 +13,10 @@ import { usePosition } from '../../stores/position.store';
 import { colours, sizes, space } from '../../theme';
 import { formatNear } from '../../utils/tasks/due';
 import { formatDistance } from '../../utils/format';
-import { isNewFor, isUrgent } from '../../utils/tasks/task-list';
+import { isNewFor, isUrgent, seenWords } from '../../utils/tasks/task-list';
 import StatusButtons from './StatusButtons';
 import TaskBadge from './TaskBadge';
 import { useAssigneeName } from './useTasks';
-
-/** Tells a dispatcher whether the assignee has opened an urgent task. */
-const urgencyOf = (task, myId, now, zone) => {
-  if (!isUrgent(task)) return null;
-  if (!task.assigneeId || task.assigneeId === myId || task.status === 'active') return 'Urgent';
-  return `Urgent · ${task.openedAt ? `Seen ${formatNear(task.openedAt, now, zone).replace('Today ', '')}` : 'Not seen'}`;
-};
 
 /**
  * A task in a list. It opens the task, or is a checkbox while `selected` is true or false. A long press calls
@@ -53,7 +46,8 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
         onPress: () => navigation.navigate('TaskDetail', { id: task.id, ...(isOlder && { older: task }) }),
         onLongPress: toggle,
       };
-  const urgency = urgencyOf(task, myId, now, zone);
+  const urgency = isUrgent(task) && ['Urgent', seenWords(task, myId, now, zone)].filter(Boolean).join(' · ');
+  const warning = completionWarning(task);
   const spoken = [
     urgency,
     isNew && 'New',
@@ -63,6 +57,7 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
     isLate && 'Overdue',
     when,
     assignee,
+    warning,
   ];
 
   return (
@@ -108,6 +103,11 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
           {!isMine && (
             <Fact icon="person-outline" numberOfLines={1}>
               {assignee}
+            </Fact>
+          )}
+          {warning && (
+            <Fact icon="warning-outline" colour={colours.warning}>
+              {warning}
             </Fact>
           )}
           {distance ? <Fact icon="navigate-outline">{distance}</Fact> : null}

@@ -13,8 +13,10 @@ import Row from '../../components/Row';
 import Select from '../../components/Select';
 import { useNow, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
+import { fixTaskOf } from '../../utils/evidence/defects';
 import { reminderProblem } from '../../utils/tasks/due';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
+import TemplateField from '../templates/TemplateField';
 import AssigneeChooser from './AssigneeChooser';
 import BulkPreview from './BulkPreview';
 import DueField from './DueField';
@@ -74,6 +76,7 @@ const TaskForm = ({ onBack, ...subject }) => {
   const site = useInput(control, 'locationId');
   const duration = useInput(control, 'durationMin');
   const isCompleted = task?.status === 'completed';
+  const isTiedToSite = Boolean(subject.defectId || task?.defectId || task?.checklistId || task?.programmeId);
   const scroller = useRef(null);
   const suggested = useRef('');
 
@@ -110,6 +113,7 @@ const TaskForm = ({ onBack, ...subject }) => {
       scrollRef={scroller}
     >
       <DraftNotice draft={draft} />
+      <TemplateField form={form} task={task} />
       <Field control={control} name="title" label="Title" />
       {!task && <TitleSuggestions control={control} onChoose={reuse} />}
       {bulk && <BulkPreview {...bulk} onCancel={() => chooseSites(undefined)} />}
@@ -117,7 +121,7 @@ const TaskForm = ({ onBack, ...subject }) => {
         <Notice colour={colours.warning}>Reopen this task to change its site, assignee or due date.</Notice>
       ) : (
         <>
-          {!bulk && <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />}
+          {!bulk && !isTiedToSite && <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />}
           <AssigneeFields control={control} task={task} />
           <DueFields control={control} task={task} />
         </>
@@ -132,11 +136,14 @@ const TaskForm = ({ onBack, ...subject }) => {
 const TaskFormScreen = ({ navigation, route }) => {
   const { id, ...preset } = route.params ?? {};
   const held = useRecord('tasks', id);
+  const defect = useRecord('defects', preset.defectId);
   // Edits are compared with the task as it was opened, so that they never undo what others changed meanwhile.
   const [task, setTask] = useState(held);
   if (held && !task) setTask(held);
   if (id && !task) return <Unavailable title="Task" reason={NO_TASK} onBack={navigation.goBack} />;
-  return <TaskForm task={task} {...preset} onBack={navigation.goBack} />;
+  return (
+    <TaskForm key={defect?.id} task={task} {...preset} {...(defect && fixTaskOf(defect))} onBack={navigation.goBack} />
+  );
 };
 
 const styles = StyleSheet.create({ assignee: { alignItems: 'flex-end' }, fill: { flex: 1 } });

@@ -1,13 +1,13 @@
-import { isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
+import { completionWarning, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
-import Icon from '../../components/Icon';
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../components/Badge';
 import CellButton from '../../components/table/CellButton';
 import Text from '../../components/Text';
-import { useIsPending, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { useIsPending, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { colours, radii, sizes } from '../../theme';
 import { formatNear } from '../../utils/tasks/due';
-import { isUrgent } from '../../utils/tasks/task-list';
+import { isUrgent, seenWords } from '../../utils/tasks/task-list';
 import StatusButtons from './StatusButtons';
 import TaskBadge from './TaskBadge';
 import { useAssigneeName } from './useTasks';
@@ -15,14 +15,21 @@ import { useAssigneeName } from './useTasks';
 /** Called with `{task, field}` to edit a cell. Null for someone who may not. */
 export const EditCellContext = createContext(null);
 
-export const StatusCell = ({ row }) =>
-  useIsPending(row.id) ? (
-    <Text kind="caption" colour={colours.warning}>
-      {`${STATUS_LABELS[row.status]}\nPending sync`}
-    </Text>
-  ) : (
-    <TaskBadge task={row} />
+export const StatusCell = ({ row }) => {
+  const seen = seenWords(row, useMe()?.userId, useNow(), useZone());
+  const remark = useIsPending(row.id) ? 'Pending sync' : (seen ?? completionWarning(row)?.replace('Finished ', ''));
+  if (!remark) return <TaskBadge task={row} />;
+  return (
+    <View style={styles.fill}>
+      <Text kind="caption" colour={colours[row.status]}>
+        {STATUS_LABELS[row.status]}
+      </Text>
+      <Text kind="caption" colour={remark === seen && row.openedAt ? colours.cream : colours.warning} numberOfLines={1}>
+        {remark}
+      </Text>
+    </View>
   );
+};
 
 export const SiteCell = ({ row }) => (
   <Text kind="label" numberOfLines={1}>
@@ -32,13 +39,8 @@ export const SiteCell = ({ row }) => (
 
 export const TitleCell = ({ row }) => (
   <>
-    {isUrgent(row) && <Icon name="flash" size={14} colour={colours.danger} />}
-    <Text kind="cell" numberOfLines={1} style={styles.shrinks}>
-      {isUrgent(row) && (
-        <Text kind="label" colour={colours.danger}>
-          {'Urgent  '}
-        </Text>
-      )}
+    {isUrgent(row) && <Badge title="Urgent" colour={colours.danger} />}
+    <Text kind="cell" numberOfLines={1} style={styles.fill}>
       {row.title}
     </Text>
   </>
@@ -93,6 +95,6 @@ export const DueCell = ({ row }) => {
 export const NextStepCell = ({ row }) => <StatusButtons task={row} inRow style={styles.step} />;
 
 const styles = StyleSheet.create({
-  shrinks: { flexShrink: 1 },
+  fill: { flex: 1 },
   step: { flex: 1, minHeight: sizes.row - 6, paddingVertical: 0, paddingHorizontal: 0, borderRadius: radii.field },
 });

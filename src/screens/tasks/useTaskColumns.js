@@ -47,11 +47,12 @@ const nameOf = (userId) => recordsNow().where('members', 'userId', userId)[0]?.n
 
 const LEADING = [
   { key: 'site', title: 'Site', width: 136, grow: 3, Cell: SiteCell, order: bySite(({ name }) => name) },
-  { key: 'title', title: 'Task', width: 130, grow: 4, Cell: TitleCell, order: byField('title', { isText: true }) },
+  { key: 'title', title: 'Task', width: 130, grow: 2, Cell: TitleCell, order: byField('title', { isText: true }) },
   {
     key: 'status',
     title: 'Status',
     width: 98,
+    spare: 1,
     Cell: StatusCell,
     order: byField('status', { rankOf: (status) => TASK_STATUSES.indexOf(status) }),
   },
@@ -61,11 +62,12 @@ const ASSIGNEE = {
   title: 'Assignee',
   width: 116,
   grow: 1,
+  spare: 3,
   Cell: AssigneeCell,
   order: byField('assigneeId', { rankOf: nameOf, isText: true }),
 };
-const DUE = { key: 'due', title: 'Due', width: 152, Cell: DueCell, order: byField('dueAt') };
-const NEXT_STEP = { key: 'step', title: 'Next step', width: 116, sortable: false, Cell: NextStepCell };
+const DUE = { key: 'due', title: 'Due', width: 152, spare: 2, Cell: DueCell, order: byField('dueAt') };
+const NEXT_STEP = { key: 'step', title: 'Next step', width: 116, spare: 3, sortable: false, Cell: NextStepCell };
 
 const OPTIONAL = [
   {

@@ -1,5 +1,6 @@
 import { DAY_MS, fold, isOpen, isOverdue, titleKeyOf } from '@field-service/rules';
 import { NONE, wordsOf } from '../filters';
+import { formatNear } from './due';
 import { COMPLETED, NOT_URGENT, UNDATED } from './task-index';
 
 export const NO_FILTERS = { assigneeId: null, status: null, regionId: null, due: null, search: '', chosenOnly: false };
@@ -56,6 +57,12 @@ export const countDue = (groups, due, ends) =>
   groups[due].length + groups.urgent.filter((task) => dueGroupOf(task, ends) === due).length;
 
 export const isUrgent = (task) => Boolean(task.urgent) && isOpen(task);
+
+/** Whether the colleague who has an urgent task has opened it, until they start it. Otherwise null. */
+export const seenWords = ({ urgent, status, assigneeId, openedAt }, myId, now, zone) => {
+  if (!urgent || status !== 'pending' || !assigneeId || assigneeId === myId) return null;
+  return openedAt ? `Seen ${formatNear(openedAt, now, zone).replace('Today ', '')}` : 'Not seen';
+};
 
 const openGroupsOf = (groups) => ['urgent', ...Object.keys(DUE_LABELS)].map((group) => groups[group]);
 
