@@ -1,21 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { nowInstant } from '@field-service/rules';
+import { pngOf } from '../../backend/test/fixtures/images.js';
 import { clientOf, newAdmin, newMember } from '../../backend/test/support/client.js';
 
 const PHONES = 8;
 const JOBS_PER_BATCH = 3;
 const RETRY_MS = 250;
-const KINDS = ['tasks', 'notes', 'visits', 'history'];
+const KINDS = ['tasks', 'notes', 'visits', 'history', 'answers', 'photos', 'defects'];
+const TRACES = ['tasks', 'started', 'notes', 'visits', 'answers', 'photos', 'defects'];
+const CHECKS = [{ id: 'fence', label: 'Fence intact', kind: 'pass_fail' }];
+
+// Large enough to be stored in two pieces, so that a kill can fall between them.
+const fileOf = (id) => pngOf(id, 740);
 
 const item = (op, payload) => ({ id: randomUUID(), op, payload, createdAt: nowInstant() });
 
 // Each record of a job carries the task's id, so that it can be counted afterwards.
-const job = (id, locationId) => [
-  item('task.create', { id, locationId, title: 'Inspect' }),
+const job = (id, locationId, templateId) => [
+  item('task.create', { id, locationId, templateId }),
   item('task.status', { id, from: 'pending', status: 'active' }),
   item('note.create', { id: randomUUID(), taskId: id, text: 'On site' }),
   item('visit.create', { id: randomUUID(), taskId: id, locationId, outcome: 'done' }),
+  item('answer.set', { id: randomUUID(), taskId: id, checkId: 'fence', value: 'pass' }),
+  item('photo.create', { id, taskId: id }),
+  item('defect.create', { id, locationId, text: 'Fence cut' }),
 ];
 
 /** Phones that send outbox batches until each is acknowledged, and one that follows the change feed. */
@@ -25,15 +34,16 @@ export class Crew {
     const admin = await newAdmin(urls[0]);
     const site = (await admin.post('/locations', { name: 'Substation', lat: 52, lng: -1 })).body;
     const phones = await Promise.all(Array.from({ length: PHONES }, () => newMember(admin, 'editor')));
-    return Object.assign(new Crew(), { urls, admin, site, phones });
+    const template = (await admin.post('/templates', { title: 'Inspect', checks: CHECKS })).body;
+    return Object.assign(new Crew(), { urls, admin, site, template, phones });
   }
 
-  /** Asks until the answer is 200. A lost connection and 503 are expected, and anything else is tallied as wrong. */
+  /** Asks until the answer is a success. A lost connection and 503 are expected, and anything else is tallied as wrong. */
   async insist(token, ask, tally) {
     for (;;) {
       const url = this.urls[Math.floor(Math.random() * this.urls.length)];
       const { status, body } = await ask(clientOf(url, token)).catch(() => ({}));
-      if (status === 200) return body;
+      if (status < 300) return body;
       tally[status === undefined ? 'dropped' : status === 503 ? 'unavailable' : 'wrong'] += 1;
       await sleep(RETRY_MS * (0.5 + Math.random()));
     }
@@ -41,7 +51,7 @@ export class Crew {
 
   async send({ token }, tally) {
     const taskIds = Array.from({ length: JOBS_PER_BATCH }, () => randomUUID());
-    const items = taskIds.flatMap((id) => job(id, this.site.id));
+    const items = taskIds.flatMap((id) => job(id, this.site.id, this.template.id));
     const post = (client) => {
       const startedAt = Date.now();
       return client.post('/sync', { sentAt: nowInstant(), items }).finally(() => {
@@ -53,6 +63,20 @@ export class Crew {
     tally.doubled += results.filter(({ status }) => status !== 'applied').length;
     tally.acknowledged += items.length;
     tally.taskIds.push(...taskIds);
+
+    const [photoId] = taskIds;
+    await this.insist(token, (client) => client.put(`/photos/${photoId}/file`, fileOf(photoId)), tally);
+    tally.photoIds.push(photoId);
+  }
+
+  /** How many acknowledged files do not come back byte for byte, or are not marked as uploaded in `records`. */
+  async countSpoiledFiles(records, tally) {
+    let spoiled = 0;
+    for (const id of tally.photoIds) {
+      const read = () => this.insist(this.admin.token, (client) => client.get(`/photos/${id}/file`), tally);
+      if (!records.get(`photos ${id}`)?.uploadedAt || !(await read()).equals(fileOf(id))) spoiled += 1;
+    }
+    return spoiled;
   }
 
   /** Pulls into `copy` for as long as `keepsWaiting()`, and then until there is no more. */
@@ -61,7 +85,8 @@ export class Crew {
       const wait = keepsWaiting() ? 1 : 0;
       const get = (client) => client.get(`/sync?wait=${wait}&cursor=${copy.cursor ?? ''}`);
       const { changes, cursor, more } = await this.insist(this.admin.token, get, tally);
-      for (const kind of KINDS) for (const record of changes[kind]) copy.records.set(record.id, { ...record, kind });
+      for (const kind of KINDS)
+        for (const record of changes[kind]) copy.records.set(`${kind} ${record.id}`, { ...record, kind });
       copy.cursor = cursor;
       isLast = !wait && !more;
     }
@@ -74,7 +99,7 @@ export class Crew {
    */
   async workThrough(strike, steadyMs) {
     const counts = { acknowledged: 0, lost: 0, doubled: 0, dropped: 0, unavailable: 0, wrong: 0, slowestMs: 0 };
-    const tally = { ...counts, taskIds: [] };
+    const tally = { ...counts, taskIds: [], photoIds: [] };
     const follower = await this.pull({ records: new Map() }, tally);
     let [struckAt, isWriting, isFollowing] = [Infinity, true, true];
     const waiting = new Set(this.phones);
@@ -106,12 +131,13 @@ export class Crew {
       held.set(key, (held.get(key) ?? 0) + 1);
     }
     for (const id of tally.taskIds) {
-      for (const trace of ['tasks', 'started', 'notes', 'visits']) {
+      for (const trace of TRACES) {
         const copies = held.get(`${id} ${trace}`) ?? 0;
         tally.lost += copies === 0;
         tally.doubled += copies > 1;
       }
     }
+    tally.spoiled = await this.countSpoiledFiles(records, tally);
     tally.unseen = [...records.keys()].filter((id) => !follower.records.has(id)).length;
     return tally;
   }

@@ -72,13 +72,15 @@ const startReplicaSet = async () => {
 const drill = async (fault, urls, strike) => {
   console.log(`kill -9 ${fault}…`);
   const tally = await (await Crew.gather(urls)).workThrough(strike, STEADY_MS);
-  passed &&= tally.acknowledged > 0 && !tally.lost && !tally.doubled && !tally.wrong && !tally.unseen;
+  passed &&= tally.acknowledged > 0 && !tally.lost && !tally.doubled && !tally.wrong && !tally.unseen && !tally.spoiled;
   const seconds = (ms) => Math.round(ms / 100) / 10;
   table[fault] = {
     Acknowledged: tally.acknowledged,
     Lost: tally.lost,
     Doubled: tally.doubled,
     'Not in feed': tally.unseen,
+    Files: tally.photoIds.length,
+    'Files spoiled': tally.spoiled,
     'Outage, s': seconds(tally.outageMs),
     'Slowest answer, s': seconds(tally.slowestMs),
     'No answer': tally.dropped,

@@ -1,19 +1,12 @@
-import { pipeline } from 'node:stream/promises';
 import { declareRefusals, oneOf, Refusal, validate } from '@field-service/rules';
 import { z } from 'zod';
 import { findFile, PHOTO_SIZES, readFile } from '../services/files/photo-store.js';
 import { receivePhoto } from '../services/files/photo-uploads.js';
 import { findVisible } from '../services/reads/lists.js';
 
-const CALLER_LEFT = ['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE'];
-
 const sizeQuery = z.object({ size: oneOf('Size', PHOTO_SIZES).default('full') });
 
 declareRefusals({ photo_on_device: [404, 'This photo is still on the phone that took it.'] });
-
-const unlessCallerLeft = (res) => (error) => {
-  if (!res.socket?.destroyed || !CALLER_LEFT.includes(error.code)) throw error;
-};
 
 export const uploadFile = async (req, res) => {
   const upload = {
@@ -23,10 +16,16 @@ export const uploadFile = async (req, res) => {
     declaredBytes: Number(req.headers['content-length']),
     quotaBytes: req.app.locals.photoQuotaBytes,
   };
-  await receivePhoto(req.member, req.params.id, upload)
-    .catch(unlessCallerLeft(res))
-    .finally(() => upload.chunks.return().then(() => req.resume()));
-  res.status(204).end();
+  try {
+    await receivePhoto(req.member, req.params.id, upload);
+    res.status(204).end();
+  } catch (error) {
+    const callerLeft = req.destroyed && !req.complete;
+    if (callerLeft) return;
+    await upload.chunks.return();
+    req.resume();
+    throw error;
+  }
 };
 
 export const sendFile = async (req, res) => {
@@ -36,5 +35,6 @@ export const sendFile = async (req, res) => {
   const file = (await findFile(photo, size)) ?? (await findFile(photo, 'full'));
   if (!file) throw new Refusal('photo_on_device');
   res.type(file.metadata.type).set('Content-Length', file.length);
-  await pipeline(readFile(file), res).catch(unlessCallerLeft(res));
+  const bytes = readFile(file).on('error', (error) => res.destroy(error));
+  bytes.pipe(res).once('close', () => bytes.abort());
 };

@@ -1,14 +1,13 @@
-import { Refusal } from '../../errors.js';
 import { reportFailure, withdrawFailure } from '../defects/failed-checks.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
+import { alreadyCompleted } from '../tasks/refusals.js';
 import { answerSchema } from './fields.js';
 import { beginCheck } from './seen-checks.js';
 import { answerText, failsCheck, readAnswer } from './values.js';
 
 /** A finished task's checklist still takes what was done before the completion and has arrived after it. */
 export const requireUnfinished = (task, decision) => {
-  if (task.status !== 'completed' || decision.at < task.completedAt) return;
-  throw new Refusal('task_completed', { name: decision.memberOf(task.completedBy)?.name ?? 'Someone' });
+  if (task.status === 'completed' && decision.at >= task.completedAt) throw alreadyCompleted(task, decision);
 };
 
 const answerTo = (task, check, { records }) =>

@@ -2,6 +2,7 @@ import { canForAll } from '../../access/permissions.js';
 import { Kind } from '../../engine/kind.js';
 import { DEFECT_FIELDS, isOpenDefect } from './fields.js';
 import { followFixTask } from './fix-tasks.js';
+import { announceDefect } from './news.js';
 import { defectOperations } from './operations.js';
 
 export * from './fields.js';
@@ -18,6 +19,6 @@ export const defects = new Kind({
   ageing: { from: 'closedAt' },
   indexes: [['status', 'id'], ['closedAt'], ['createdAt']],
   operations: defectOperations,
-  watches: { tasks: followFixTask },
+  watches: { tasks: followFixTask, defects: announceDefect },
   reads: { list: true, one: true },
 });

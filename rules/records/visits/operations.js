@@ -3,21 +3,20 @@ import { invalidField } from '../../errors.js';
 import { severityField } from '../defects/fields.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
 import { visitSchema } from './fields.js';
-import { reportIssue, returnToPending } from './outcomes.js';
+import { reportIssue, reportNoAccess } from './outcomes.js';
 
 // A visit is field evidence, so it is kept even if its site or task has since been deleted.
 const logVisit = ({ severity, ...visit }, decision) => {
   const { locationId, taskId, lat = null, lng = null } = visit;
   if ((lat === null) !== (lng === null)) throw invalidField('lat', 'Give both latitude and longitude, or neither.');
   const location = decision.findEver('locations', locationId);
-  if (taskId) {
-    const task = decision.findEver('tasks', taskId);
-    requireEvidenceFor(task, decision);
+  const task = taskId && decision.findEver('tasks', taskId);
+  if (task) {
+    requireEvidenceFor(task, decision, { outlivesTask: true });
     const wasHere = (entry) => entry.action === 'moved' && entry.from === locationId;
     if (task.locationId !== locationId && !decision.records.where('history', 'taskId', taskId).some(wasHere)) {
       throw invalidField('taskId', 'That task belongs to another site.');
     }
-    if (visit.outcome === 'no_access' && task.locationId === locationId) returnToPending(task, decision);
   }
   const verified = lat !== null;
   const logged = decision.create('visits', {
@@ -29,6 +28,7 @@ const logVisit = ({ severity, ...visit }, decision) => {
     verified,
   });
   if (logged.outcome === 'issue') reportIssue(logged, severity, decision);
+  if (logged.outcome === 'no_access') reportNoAccess(logged, task, decision);
   return logged;
 };
 

@@ -1,9 +1,8 @@
 import { can } from '../../access/permissions.js';
 import { OUTCOME_LABELS } from '../../labels.js';
+import { tellDesk } from '../defects/news.js';
 import { openDefect } from '../defects/operations.js';
-import { STATUS_MOVES } from '../tasks/status.js';
-
-const isStatusChange = (entry) => STATUS_MOVES.some(({ action }) => action === entry.action);
+import { changeStatus } from '../tasks/status-change.js';
 
 /** An "Issue found" opens a defect with the visit's id, unless it only repeats that its task's checks failed. */
 export const reportIssue = ({ id, locationId, taskId, note }, severity, decision) => {
@@ -11,11 +10,12 @@ export const reportIssue = ({ id, locationId, taskId, note }, severity, decision
   openDefect({ id, locationId, visitId: id, text: note || OUTCOME_LABELS.issue, severity }, decision);
 };
 
-/** A "No access" returns its task to pending, unless that has been worked on since. */
-export const returnToPending = (task, decision) => {
-  const { actor, records, at } = decision;
-  if (task.status !== 'active' || task.deleted || !can(actor, 'task.work', task)) return;
-  if (records.where('history', 'taskId', task.id).some((entry) => isStatusChange(entry) && entry.at > at)) return;
-  decision.log({ taskId: task.id }, 'paused');
-  decision.update('tasks', task, { status: 'pending' });
+/** The desk hears of a "No access", and its task is paused. */
+export const reportNoAccess = ({ locationId, note }, task, decision) => {
+  const about = task && !task.deleted ? { kind: 'tasks', id: task.id } : { kind: 'locations', id: locationId };
+  tellDesk('no_access', about, { locationId, text: note }, decision);
+  const isUnderWay = task?.status === 'active' && !task.deleted && task.locationId === locationId;
+  if (isUnderWay && can(decision.actor, 'task.work', task)) {
+    changeStatus({ id: task.id, from: 'active', status: 'pending' }, decision);
+  }
 };

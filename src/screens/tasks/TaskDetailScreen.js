@@ -1,5 +1,5 @@
 import { isOpen, movesFor } from '@field-service/rules';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
@@ -82,9 +82,12 @@ const DeskActions = ({ task, navigation }) => {
 const useOwnTask = (task, hasChecks) => {
   const isOwn = task.assigneeId === useMe()?.userId && isOpen(task);
   const { run } = useOperation();
-  const markSeen = useEffectEvent(() => run('task.open', { id: task.id }));
-  const isUnseen = isOwn && task.urgent && !task.openedAt;
-  useEffect(() => void (isUnseen && markSeen()), [isUnseen]);
+  const wasUnseen = useRef(false);
+  useEffect(() => {
+    const isUnseen = isOwn && task.urgent && !task.openedAt;
+    if (isUnseen && !wasUnseen.current) run('task.open', { id: task.id });
+    wasUnseen.current = isUnseen;
+  });
   const isUnderWay = isOwn && hasChecks && task.status === 'active';
   useEffect(() => void (isUnderWay && findMe()), [isUnderWay]);
 };
