@@ -27,8 +27,12 @@ const npm = (cwd, ...words) =>
 
 const assertServesTheApp = async (url) => {
   const page = await (await fetch(url)).text();
-  const [, script] = /<script src="([^"]+)"/.exec(page);
+  const [, script] = [...page.matchAll(/<script src="([^"]+)"/g)].at(-1);
   assert.match(await (await fetch(new URL(script, url))).text(), /Create workspace/);
+  // One file left out of the package would stop the whole app from being stored for use with no signal.
+  const stored = [...(await (await fetch(`${url}/service-worker.js`)).text()).matchAll(/url:"([^"]+)"/g)];
+  assert.ok(stored.length > 10);
+  for (const [, path] of stored) assert.equal((await fetch(`${url}/${path}`, { method: 'HEAD' })).status, 200, path);
 };
 
 // Also calls on each worker and bundled data file: hashing, the importer, the gazetteer and both exports.

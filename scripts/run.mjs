@@ -26,7 +26,7 @@ const COMMANDS = {
   'install-check': () => runNode('--test', '--test-reporter=spec', 'scripts/install.test.mjs'),
   cli: () => runCommand(...args),
   test: () => import('./test.mjs'),
-  phone: () => runNode(EXPO, 'start', '--dev-client', ...args),
+  phone: withBrowserApp(async () => (await import('./phone.mjs')).servePhones(args)),
   bundles: () => runNode(EXPO, 'export', '-p', 'ios', '-p', 'android', '--output-dir', '.expo/bundles', ...args),
 };
 

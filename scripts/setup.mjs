@@ -49,9 +49,20 @@ export const installPackages = () =>
 export const buildBrowserApp = () =>
   whenStale(
     'dist/.built',
-    ['App.js', 'app.config.js', 'assets', 'index.js', 'package-lock.json', 'public', 'rules', 'src'],
+    [
+      'App.js',
+      'app.config.js',
+      'assets',
+      'index.js',
+      'package-lock.json',
+      'public',
+      'rules',
+      'scripts/browser-app',
+      'src',
+    ],
     () => {
       console.log('Building the browser app…');
       runNode(EXPO, 'export', '--platform', 'web');
+      runNode('scripts/browser-app/finish.mjs');
     },
   );

@@ -5,17 +5,21 @@ import helmet from 'helmet';
 import { answerFailure } from './middleware/errors.middleware.js';
 import api from './routes/api.routes.js';
 import { basemapRoutes } from './routes/basemap.routes.js';
+import { browserAppRoutes } from './routes/browser-app.routes.js';
 
-export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, mapTiles, crashReportOrigin }) => {
+export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, appLinks, mapTiles, crashReportOrigin }) => {
   const app = express().set('etag', false).set('trust proxy', proxyHops);
   Object.assign(app.locals, { signingKey, passwordCost });
   const directives = {
     // HTTPS is the reverse proxy's job, and a trial on a local network has none.
     upgradeInsecureRequests: null,
-    imgSrc: ["'self'", 'data:', ...(mapTiles ? [mapTiles.source] : [])],
-    connectSrc: ["'self'", ...(crashReportOrigin ? [crashReportOrigin] : [])],
+    // An installed app keeps this policy with its page, so it cannot name the tile address that an admin enters later.
+    imgSrc: ["'self'", 'data:', 'blob:', 'https:', ...(mapTiles ? [mapTiles.source] : [])],
+    connectSrc: ["'self'", 'data:', 'blob:', ...(crashReportOrigin ? [crashReportOrigin] : [])],
   };
-  app.use(helmet({ contentSecurityPolicy: { directives } }), compression({ level: 2 }));
+  // Tile services ask which site is calling. They are never told a path, which may hold an invite's code.
+  const referrerPolicy = { policy: 'strict-origin' };
+  app.use(helmet({ contentSecurityPolicy: { directives }, referrerPolicy }), compression({ level: 2 }));
   app.use('/api', (req, res, next) => {
     res.set('Cache-Control', 'no-store');
     next();
@@ -24,9 +28,7 @@ export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, mapTile
     throw new Refusal('not_found', { what: 'address' });
   });
   app.use('/basemap', basemapRoutes(mapTiles));
-  app.use(express.static(webDir));
-  // The browser app's screens have addresses of their own. A missing file, whose name has a dot, is still a 404.
-  app.get(/^[^.]*$/, (req, res) => res.sendFile('index.html', { root: webDir }));
+  app.use(browserAppRoutes(webDir, appLinks));
   app.use(answerFailure);
   return app;
 };

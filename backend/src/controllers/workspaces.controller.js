@@ -5,6 +5,7 @@ import {
   joinSchema,
   nowInstant,
   Refusal,
+  termsOf,
   validate,
   workspaceChangeSchema,
   workspaceSchema,
@@ -13,10 +14,12 @@ import { Invite, User, Workspace } from '../models/accounts.model.js';
 import { audit } from '../services/team/audit.js';
 import { commit } from '../services/writes/commit.js';
 import { limitGuesses } from '../services/accounts/rate-limits.js';
+import { stillUsable, usableInvite } from '../services/invites/invites.js';
 import { actorWho } from '../services/team/members.js';
 import { recordView, workspaceView } from '../services/reads/views.js';
 
-const enrol = async (tx, userId, role) => {
+/** Makes the user a member on these `terms`, which are fields of a member. */
+const enrol = async (tx, userId, terms) => {
   const workspaceId = tx.workspace.id;
   const options = { session: tx.session, lean: true };
   const user = await User.findOneAndUpdate({ id: userId, workspaceId: null }, { workspaceId }, options);
@@ -24,12 +27,12 @@ const enrol = async (tx, userId, role) => {
   const { name, email, phone } = user;
   const member = await tx.runRules(() => {
     const id = tx.where('members', 'userId', userId)[0]?.id ?? randomUUID();
-    const standing = { ...DECLARATIONS.members.defaults, role, joinedAt: tx.now };
+    const standing = { ...DECLARATIONS.members.defaults, ...terms, joinedAt: tx.now };
     const record = { id, workspaceId, userId, name, email, phone, ...standing };
     tx.apply([{ kind: 'members', record }]);
     return record;
   });
-  await audit(member, 'member.join', { role }, tx.session);
+  await audit(member, 'member.join', terms, tx.session);
   return { workspace: workspaceView(tx.workspace), member: recordView(member, 'members', member) };
 };
 
@@ -39,17 +42,16 @@ export const createWorkspace = async (req, res) => {
   const id = randomUUID();
   const feed = { epoch: randomUUID(), counter: 0, seq: 0, liveLocations: 0 };
   await Workspace.create({ id, name, timeZone, ownerId: req.user.id, createdAt: nowInstant(), ...feed });
-  res.status(201).json(await commit(id, (tx) => enrol(tx, req.user.id, FOUNDER_ROLE)));
+  res.status(201).json(await commit(id, (tx) => enrol(tx, req.user.id, { role: FOUNDER_ROLE })));
 };
 
 const redeem = async (code, userId) => {
-  const usable = { code, usedBy: null, expiresAt: { $gt: nowInstant() } };
-  const invite = await Invite.findOne(usable).lean();
-  if (!invite) throw new Refusal('code_invalid');
+  const invite = await usableInvite(code);
+  const usable = { code, ...stillUsable() };
   return commit(invite.workspaceId, async (tx) => {
     const { modifiedCount } = await Invite.updateOne(usable, { usedBy: userId }, { session: tx.session });
     if (!modifiedCount) throw new Refusal('code_invalid');
-    return enrol(tx, userId, invite.role);
+    return enrol(tx, userId, termsOf(invite));
   });
 };
 
