@@ -7,9 +7,18 @@ import api from './routes/api.routes.js';
 import { basemapRoutes } from './routes/basemap.routes.js';
 import { browserAppRoutes } from './routes/browser-app.routes.js';
 
-export const createApp = ({ signingKey, passwordCost, proxyHops, webDir, appLinks, mapTiles, crashReportOrigin }) => {
+export const createApp = ({
+  signingKey,
+  passwordCost,
+  photoQuotaBytes,
+  proxyHops,
+  webDir,
+  appLinks,
+  mapTiles,
+  crashReportOrigin,
+}) => {
   const app = express().set('etag', false).set('trust proxy', proxyHops);
-  Object.assign(app.locals, { signingKey, passwordCost });
+  Object.assign(app.locals, { signingKey, passwordCost, photoQuotaBytes });
   const directives = {
     // HTTPS is the reverse proxy's job, and a trial on a local network has none.
     upgradeInsecureRequests: null,

@@ -1,12 +1,4 @@
-import {
-  inviteListSchema,
-  inviteSchema,
-  inviteSheetSchema,
-  joinSchema,
-  Refusal,
-  termsOf,
-  validate,
-} from '@field-service/rules';
+import { inviteListSchema, inviteSchema, inviteSheetSchema, joinSchema, Refusal, validate } from '@field-service/rules';
 import { Invite, Workspace } from '../models/accounts.model.js';
 import { limitGuesses } from '../services/accounts/rate-limits.js';
 import { issueInvites, sortInvitees, stillUsable, usableInvite } from '../services/invites/invites.js';

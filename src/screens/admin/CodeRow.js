@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import { tell } from '../../services/platform/toast';
 
 // Many browsers have no share sheet, so the message is copied instead.
-const share = (message) =>
+export const share = (message) =>
   Share.share({ message }).catch(async ({ name }) => {
     if (name !== 'AbortError' && (await setStringAsync(message))) tell('Copied. Paste it into a message.');
   });

@@ -1,61 +1,41 @@
-import { ROLE_LABELS } from '@field-service/rules';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { inviteSchema, LIMITS, nullableText } from '@field-service/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Failure from '../../components/Failure';
+import Field from '../../components/Field';
 import Notice from '../../components/Notice';
-import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
-import { useChoices, useZone } from '../../hooks/useLocal';
-import { createInvite, fetchInvites, revokeInvite } from '../../services/api/invites';
-import { useSession } from '../../stores/session.store';
-import { formatWhen } from '../../utils/format';
-import CodeRow from './CodeRow';
+import { useServerForm } from '../../hooks/useServerForm';
+import { createInvite } from '../../services/api/invites';
+import { refreshInvites } from '../invites/useInvites';
 import RolePicker from './RolePicker';
 
-const InvitesCard = () => {
-  const zone = useZone();
-  const server = useSession(({ serverUrl }) => serverUrl);
-  const [role, setRole] = useState('viewer');
-  // Someone joining uses up a code, so the list is read again when the headcount changes.
-  const headcount = useChoices('members').length;
-  const invites = useQuery({
-    queryKey: ['invites', headcount],
-    queryFn: fetchInvites,
-  });
-  const change = useMutation({ mutationFn: (call) => call(), onSettled: () => invites.refetch() });
+const schema = inviteSchema.extend({ name: nullableText('Name', LIMITS.name) });
 
+const InvitesCard = () => {
+  const navigation = useNavigation();
+  const { control, submit, busy, problem } = useServerForm(schema, { role: 'viewer', name: '' }, async (invite) => {
+    await createInvite(invite).finally(refreshInvites);
+    setName('');
+  });
+  const { onChange: setName } = useController({ control, name: 'name' }).field;
+  const { value: role, onChange: setRole } = useController({ control, name: 'role' }).field;
   return (
     <Card title="Invite someone">
       <RolePicker label="Their role" value={role} onChange={setRole} />
+      <Field control={control} name="name" label="Their name (optional)" onSubmitEditing={submit} />
+      <Notice>{problem}</Notice>
+      <Button title="Create invite code" busy={busy} onPress={submit} />
       <Button
-        title="Create invite code"
-        busy={change.isPending}
-        onPress={() => change.mutate(() => createInvite({ role }))}
+        title="Invite a list of people"
+        icon="list-outline"
+        look="secondary"
+        onPress={() => navigation.navigate('InviteList')}
       />
-      <Notice>{!invites.error && change.error?.message}</Notice>
-      <Failure error={invites.error} onRetry={invites.refetch} />
-      {invites.isPending && <Skeleton rows={1} />}
-      {invites.data?.length === 0 && <Text kind="secondary">No unused codes. Each works once, for 7 days.</Text>}
-      {invites.data?.map(({ code, role: granted, expiresAt }) => (
-        <CodeRow
-          key={code}
-          code={code}
-          testID="invite-code"
-          detail={`${ROLE_LABELS[granted]} · until ${formatWhen(expiresAt, zone)}`}
-          message={`Create an account in Field Service at ${server}, then join our workspace with the code ${code}.`}
-        >
-          <Button
-            title={`Revoke ${code}`}
-            icon="trash-outline"
-            iconOnly
-            look="danger"
-            disabled={change.isPending}
-            onPress={() => change.mutate(() => revokeInvite(code))}
-          />
-        </CodeRow>
-      ))}
+      <Text kind="caption" centred>
+        Each invite has a link and a QR code, and works once, for 7 days.
+      </Text>
     </Card>
   );
 };

@@ -3,6 +3,7 @@ import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
 import { useReady } from '../../hooks/useLocal';
+import NotJoinedCard from '../invites/NotJoinedCard';
 import FirstSync from '../shared/FirstSync';
 import AdminPage from './AdminPage';
 import InvitesCard from './InvitesCard';
@@ -14,6 +15,7 @@ const TeamScreen = ({ navigation }) => {
   return (
     <AdminPage title="Team">
       <InvitesCard />
+      <NotJoinedCard />
       {ready ? (
         <Card title={counted(team.length, 'member')}>
           {team.map((member) => (
