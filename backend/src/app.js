@@ -23,7 +23,7 @@ export const createApp = ({
     // HTTPS is the reverse proxy's job, and a trial on a local network has none.
     upgradeInsecureRequests: null,
     // An installed app keeps this policy with its page, so it cannot name the tile address that an admin enters later.
-    imgSrc: ["'self'", 'data:', 'blob:', 'https:', ...(mapTiles ? [mapTiles.source] : [])],
+    imgSrc: ["'self'", 'data:', 'blob:', 'https:', 'http:'],
     connectSrc: ["'self'", 'data:', 'blob:', ...(crashReportOrigin ? [crashReportOrigin] : [])],
   };
   // Tile services ask which site is calling. They are never told a path, which may hold an invite's code.

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 
-/** Writes the service worker that stores every file of `folder`. It leaves the API to the network. */
+/** Writes the service worker that stores every file of `folder`. It stores no answer of the API or the base map. */
 export const writeServiceWorker = async (folder) => {
   // If the server is upgraded while a browser is storing the app, a digest fails and that mixed copy is never used.
   const withDigest = (entry) => ({
@@ -26,19 +26,6 @@ export const writeServiceWorker = async (folder) => {
     clientsClaim: true,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|basemap)\//, /^[^?]*\./],
-    // The base map is public, and whatever part of it was seen is there with no signal.
-    runtimeCaching: [
-      {
-        urlPattern: ({ url, sameOrigin }) => sameOrigin && url.pathname === '/basemap/settings',
-        handler: 'NetworkFirst',
-        options: { cacheName: 'basemap-settings', networkTimeoutSeconds: 2 },
-      },
-      {
-        urlPattern: ({ url, sameOrigin }) => sameOrigin && url.pathname.startsWith('/basemap/'),
-        handler: 'StaleWhileRevalidate',
-        options: { cacheName: 'basemap', expiration: { maxEntries: 2000, purgeOnQuotaError: true } },
-      },
-    ],
   });
   if (warnings.length) throw new Error(warnings.join('\n'));
 };
