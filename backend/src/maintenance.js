@@ -3,10 +3,12 @@ import { resolve } from 'node:path';
 import { counted, nowInstant } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { connectDatabase, openDatabase } from './database/connection.js';
-import { hasPrivateDatabase, reachPrivateDatabase } from './database/private-database.js';
+import { hasPrivateDatabase } from './database/data-folder.js';
+import { DISK_FULL, isDiskFull } from './database/disk-space.js';
+import { reachPrivateDatabase } from './database/private-database.js';
 import { readSettings } from './config/settings.config.js';
 import { User } from './models/accounts.model.js';
-import { restoreBackup, writeBackup } from './database/backup.js';
+import { checkBackup, restoreBackup, writeBackup } from './database/backup.js';
 import { replacePassword } from './services/accounts/credentials.js';
 import { finishRestore } from './database/staged-restore.js';
 
@@ -19,6 +21,8 @@ const withDatabase = async (work, open = openDatabase) => {
     await open(settings.mongoUri ?? database.uri);
     await finishRestore();
     return await work();
+  } catch (error) {
+    throw isDiskFull(error) ? new Error(DISK_FULL) : error;
   } finally {
     await mongoose.disconnect();
     await database?.stop();
@@ -34,11 +38,19 @@ const withExistingDatabase = (work) => {
 const summary = ({ workspaces, locations, tasks }) =>
   `${counted(workspaces, 'workspace')}, ${counted(locations, 'site')} and ${counted(tasks, 'task')}`;
 
-export const backup = (file = `field-service-${nowInstant().slice(0, 19).replaceAll(':', '')}Z.backup`) =>
-  withExistingDatabase(async () => `Saved ${summary(await writeBackup(resolve(file)))} to ${resolve(file)}`);
+export const backup = async (file = `field-service-${nowInstant().slice(0, 19).replaceAll(':', '')}Z.backup`) => {
+  const [path, stopping] = [resolve(file), new AbortController()];
+  const interrupt = () => stopping.abort(new Error('it was interrupted'));
+  process.once('SIGINT', interrupt).once('SIGTERM', interrupt);
+  return `Saved ${summary(await withExistingDatabase(() => writeBackup(path, stopping.signal)))} to ${path}`;
+};
 
-export const restore = (file) =>
-  withDatabase(async () => `Restored ${summary(await restoreBackup(resolve(file)))} from ${resolve(file)}`);
+export const restore = async (file) => {
+  const path = resolve(file);
+  // First, since opening a database creates it.
+  await checkBackup(path);
+  return `Restored ${summary(await withDatabase(() => restoreBackup(path)))} from ${path}`;
+};
 
 export const resetPassword = (email) =>
   withExistingDatabase(async () => {

@@ -1,5 +1,6 @@
-import { createReadStream } from 'node:fs';
-import { open, rm } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { open, rename, rm } from 'node:fs/promises';
 import { pipeline as connect } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
@@ -15,7 +16,6 @@ const CHUNK_BYTES = 2 ** 20;
 const [SMALLEST_DOCUMENT, LARGEST_DOCUMENT] = [5, 2 ** 24];
 
 const REASONS = {
-  EEXIST: 'it already exists',
   ENOENT: 'there is no such file or folder',
   ENOTDIR: 'there is no such file or folder',
   EISDIR: 'it is a folder',
@@ -24,21 +24,32 @@ const REASONS = {
 };
 const reasonFor = (error) => REASONS[error.code] ?? error.message.replace(/\.$/, '');
 
-/** Writes a new file that only its owner can read. `batches` yields `[collection, records]`, with records as BSON. */
+const requireFreeName = (path) => {
+  if (existsSync(path)) throw new Error('it already exists');
+};
+
+/**
+ * Writes a new file that only its owner can read, and that gets its name only once it is whole.
+ * `batches` yields `[collection, records]`, with records as BSON.
+ */
 export const writeBackupFile = async (path, { format, upgrades = [] }, batches) => {
   async function* bytes() {
     yield BSON.serialize({ backup: PRODUCT, format, upgrades });
     for await (const [collection, records] of batches)
       yield Buffer.concat([BSON.serialize({ collection }), ...records]);
   }
+  const draft = `${path}.${randomBytes(3).toString('hex')}.partial`;
   let file;
   try {
-    file = await open(path, 'wx', 0o600);
+    requireFreeName(path);
+    file = await open(draft, 'wx', 0o600);
     await pipeline(bytes, createGzip({ level: 3, chunkSize: CHUNK_BYTES }), (packed) => file.writeFile(packed));
     await file.sync();
     await file.close();
+    requireFreeName(path);
+    await rename(draft, path);
   } catch (error) {
-    if (file) await file.close().then(() => rm(path));
+    if (file) await file.close().then(() => rm(draft));
     throw new Error(`No backup was written to ${path}: ${reasonFor(error)}.`);
   }
 };

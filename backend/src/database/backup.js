@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import mongoose from 'mongoose';
 import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
 import { Position } from '../models/positions.model.js';
 import { readBackupFile, writeBackupFile } from './backup-file.js';
+import { loadModels } from './connection.js';
 import { readInstallation } from './installation.js';
 import { pendingRestore, replaceCollections } from './staged-restore.js';
 import { runUpgrades } from './upgrades.js';
@@ -19,7 +21,7 @@ const savedNames = () => modelsBut(...LEFT_ALONE, ...EMPTIED).map(({ collection 
 const noCounts = () => Object.fromEntries(savedNames().map((name) => [name, 0]));
 
 /** Writes one moment's records to a new file. Returns how many each collection held. */
-export const writeBackup = (path) =>
+export const writeBackup = (path, signal) =>
   mongoose.connection.getClient().withSession({ snapshot: true }, async (session) => {
     const counts = noCounts();
     // The connection's own read concern would overrule the session's.
@@ -29,6 +31,7 @@ export const writeBackup = (path) =>
       for (const name of savedNames()) {
         const cursor = mongoose.connection.db.collection(name).find({}, { ...moment, raw: true, batchSize: BATCH });
         while (await cursor.hasNext()) {
+          signal?.throwIfAborted();
           const records = cursor.readBufferedDocuments();
           counts[name] += records.length;
           yield [name, records];
@@ -40,6 +43,15 @@ export const writeBackup = (path) =>
     await writeBackupFile(path, installation, batches());
     return counts;
   });
+
+/** Reads the whole file, and throws as a restore would if it is not sound. It needs no database. */
+export const checkBackup = async (path) => {
+  await loadModels();
+  await Readable.from(
+    readBackupFile(path, savedNames(), () => {}),
+    { highWaterMark: 1 },
+  ).forEach(() => {});
+};
 
 /** Replaces every record with the backup's, all or nothing. Returns how many each collection now holds. */
 export const restoreBackup = async (path) => {

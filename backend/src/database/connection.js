@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import mongoose from 'mongoose';
+import { DISK_FULL, isDiskFull } from './disk-space.js';
 import { prepareDatabase, readInstallation } from './installation.js';
 
 // The first wire version that has a bulk write across collections.
@@ -33,13 +34,14 @@ const explainConnection = (error) => {
 };
 
 // Every file is loaded, so that the indexes, and backups, cover each model wherever it is used.
-const loadModels = async () => {
+export const loadModels = async () => {
   for (const file of readdirSync(MODELS_FOLDER).filter((name) => name.endsWith('.model.js'))) {
     await import(new URL(file, MODELS_FOLDER));
   }
 };
 
 const explainAccess = (error) => {
+  if (isDiskFull(error)) throw new Error(DISK_FULL);
   throw error.code === UNAUTHORISED ? new Error('MONGODB_URI must name a user who may write to its database.') : error;
 };
 

@@ -11,6 +11,7 @@ const INSTALLATION = { _id: 'installation' };
 // The process that upgrades keeps renewing a lease. If it is killed, the lease runs out and another goes on.
 const LEASE_MS = 10_000;
 const RETRY_MS = 250;
+const SLOW_INDEXES_MS = 15_000;
 
 /** The database's `format`, the `upgrades` that it has had, and the `signingKey`. Throws if it is from a newer release. */
 export const readInstallation = async (options) => {
@@ -58,7 +59,10 @@ const upgrade = async (report) => {
 export const prepareDatabase = async (report = console.log) => {
   const installation = (await readInstallation()) ?? (await createInstallation());
   await finishRestore();
-  await Promise.all(Object.values(mongoose.models).map((model) => buildIndexes(model)));
+  const notice = isCurrent(installation) ? null : setTimeout(report, SLOW_INDEXES_MS, 'Building new indexes…');
+  await Promise.all(Object.values(mongoose.models).map((model) => buildIndexes(model))).finally(() =>
+    clearTimeout(notice),
+  );
   if (!isCurrent(installation)) await upgrade(report);
   return { signingKey: createSecretKey(Buffer.from(installation.signingKey, 'hex')) };
 };

@@ -4,14 +4,21 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { findMongod } from './mongod-binary.js';
 
-/** Starts a mongod on loopback with these command-line options. `exited` resolves when it has ended. */
+const KEPT_OUTPUT = 2000;
+
+/** Starts a mongod on loopback with these command-line options. `exited` resolves to how it ended, and what it printed. */
 export const spawnMongod = async (options) => {
   const flags = Object.entries({ ...options, bind_ip: '127.0.0.1' }).map(([name, value]) => `--${name}=${value}`);
   flags.push('--logappend', '--quiet', '--setParameter=shutdownTimeoutMillisForSignaledShutdown=0');
   if (process.platform !== 'win32') flags.push('--nounixsocket');
   const path = await findMongod();
-  const child = spawn(path, flags, { stdio: 'ignore' });
-  const exited = new Promise((resolve) => child.once('exit', resolve));
+  const child = spawn(path, flags, { stdio: ['ignore', 'pipe', 'pipe'] });
+  let printed = '';
+  const keep = (text) => (printed = (printed + text).slice(-KEPT_OUTPUT));
+  [child.stdout, child.stderr].forEach((stream) => stream.on('data', keep));
+  const describe = (status, signal) =>
+    `${path} ended with ${signal ?? `status ${status}`}${printed.trim() ? `, and printed:\n${printed.trim()}` : '.'}`;
+  const exited = new Promise((resolve) => child.once('close', (...ending) => resolve(describe(...ending))));
   await once(child, 'spawn').catch(() => {
     throw new Error(`${path} cannot be run: set MONGOD_BIN to a mongod of release 8.0.`);
   });
@@ -19,7 +26,7 @@ export const spawnMongod = async (options) => {
     child.kill(signal);
     return exited;
   };
-  return { exited, kill };
+  return { exited, kill, isRunning: () => child.exitCode === null && child.signalCode === null };
 };
 
 /** Runs `work` with the admin database of the server at `uri`, once that answers. */

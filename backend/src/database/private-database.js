@@ -1,90 +1,62 @@
-import { randomBytes } from 'node:crypto';
-import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
-import lockfile from 'proper-lockfile';
+import { repeat } from '../repeat.js';
+import {
+  hasPrivateDatabase,
+  isFolderLocked,
+  lockFolder,
+  mongodIdIn,
+  portOf,
+  savePort,
+  secretIn,
+  uriOf,
+} from './data-folder.js';
+import { logOptionsOf, rotateLog } from './database-log.js';
+import { DISK_FULL, diskWarningFor, isDiskFull } from './disk-space.js';
 import { eventually, spawnMongod, withAdmin } from './mongod.js';
+import { asDatabaseUser, OPLOG_MB, prepareReplicaSet, SET_NAME } from './replica-set.js';
 
-const USER = 'field-service';
-const [AUTHENTICATION_FAILED, INVALID_CONFIGURATION, NOT_INITIALISED] = [18, 93, 94];
+export { mongodIdIn };
+
 const [FIRST_PAUSE_MS, LONGEST_PAUSE_MS] = [500, 30_000];
+const ANSWER_MS = 2000;
+const LOG_CHECK_MS = 60_000;
 
-const numberIn = (path) => (existsSync(path) && Number(readFileSync(path, 'utf8'))) || undefined;
-
-const secretIn = (path) => {
-  if (!existsSync(path)) writeFileSync(path, randomBytes(48).toString('hex'), { mode: 0o600, flush: true });
-  return readFileSync(path, 'utf8');
+// A copy of a data folder has the original's port and password, so the database that answers may be the original's.
+const servesAnotherFolder = async (admin, dataDir) => {
+  const { dbPath } = (await admin.command({ getCmdLineOpts: 1 })).parsed.storage;
+  return !existsSync(dbPath) || realpathSync(dbPath) !== realpathSync(join(dataDir, 'db'));
 };
 
-const passwordOf = (dataDir) => secretIn(join(dataDir, 'db.password'));
-const portOf = (dataDir) => numberIn(join(dataDir, 'db.port'));
-
-const uriOf = (dataDir) =>
-  `mongodb://${USER}:${passwordOf(dataDir)}@127.0.0.1:${portOf(dataDir)}/field-service?authSource=admin&directConnection=true`;
-
-/** The id of the process that has the folder's database open, or last had if it was killed. */
-export const mongodIdIn = (dataDir) => numberIn(join(dataDir, 'db', 'mongod.lock'));
-
-export const hasPrivateDatabase = (dataDir) => existsSync(join(dataDir, 'db.port'));
-
-const lockOptions = (dataDir) => ({ lockfilePath: join(dataDir, 'server.lock'), stale: 5000 });
-
-const lockFolder = async (dataDir) => {
-  try {
-    mkdirSync(join(dataDir, 'db'), { recursive: true, mode: 0o700 });
-    accessSync(join(dataDir, 'db'), constants.W_OK);
-    return await lockfile.lock(dataDir, {
-      ...lockOptions(dataDir),
-      retries: { retries: 28, factor: 1, minTimeout: 250 },
-      // A laptop waking from sleep looks like a lost lock. MongoDB's own lock still guards the files.
-      onCompromised: () => {},
-    });
-  } catch (error) {
-    if (error.code === 'ELOCKED') throw new Error(`Another server is already using ${dataDir}.`);
-    throw new Error(`The data folder ${dataDir} cannot be written to: set DATA_DIR to one that can.`);
-  }
-};
+// It closes the connection in place of an answer.
+const askToStop = (admin) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 }).catch(() => true);
 
 // A server that was killed leaves its database running. The folder's lock shows that nobody owns it now.
 // It is asked to stop with the folder's password, since its process id may by now belong to something else.
 const stopOrphan = async (dataDir) => {
   if (!mongodIdIn(dataDir)) return;
-  const askToStop = (admin) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 }).catch(() => true);
-  const answered = await withAdmin(uriOf(dataDir), askToStop, 2000).catch(() => false);
-  if (answered) await eventually(() => !mongodIdIn(dataDir));
+  const stopIfOurs = async (admin) => !(await servesAnotherFolder(admin, dataDir)) && askToStop(admin);
+  const wasAsked = await asDatabaseUser(dataDir, stopIfOurs, ANSWER_MS).catch(() => false);
+  if (wasAsked) await eventually(() => !mongodIdIn(dataDir));
 };
 
-// Forms the set on the first run, and tells it its new address after the port has changed.
-const becomePrimary = async (admin, port) => {
-  const set = { _id: 'private', version: 1, members: [{ _id: 0, host: `127.0.0.1:${port}` }] };
-  const repair = ({ code }) => {
-    if (code === NOT_INITIALISED) return admin.command({ replSetInitiate: set });
-    if (code === INVALID_CONFIGURATION) return admin.command({ replSetReconfig: set, force: true });
-  };
-  const isPrimary = async () => {
-    if ((await admin.command({ hello: 1 })).isWritablePrimary) return true;
-    // Either repair is refused until the server has read its stored configuration.
-    await admin
-      .command({ replSetGetStatus: 1 })
-      .catch(repair)
-      .catch(() => {});
-  };
-  if (!(await eventually(isPrimary))) throw new Error('No primary');
+// On Windows a signal kills outright, so that is only for a database that does not answer.
+const stopMongod = (mongod, dataDir) => {
+  if (mongod.isRunning()) withAdmin(uriOf(dataDir), askToStop, ANSWER_MS).catch(() => mongod.kill());
+  return mongod.exited;
 };
 
-const prepare = (dataDir, port) =>
-  withAdmin(uriOf(dataDir), (admin) => becomePrimary(admin, port)).catch((error) => {
-    if (error.code !== AUTHENTICATION_FAILED) throw error;
-    // Until it has a user, MongoDB lets a caller on loopback create one.
-    return withAdmin(`mongodb://127.0.0.1:${port}/?directConnection=true`, async (admin) => {
-      await becomePrimary(admin, port);
-      await admin.command({ createUser: USER, pwd: passwordOf(dataDir), roles: ['root'] });
-    });
-  });
+/** What is known of why the mongod has ended. */
+const reasonFor = async (mongod, dataDir) => {
+  const { logpath } = logOptionsOf(dataDir);
+  const reasons = [await diskWarningFor(dataDir), await mongod.exited, existsSync(logpath) && `Its log is ${logpath}.`];
+  return reasons.filter(Boolean).join('\n');
+};
 
 /** Starts `mongod` again whenever it ends, more slowly if it keeps ending. Returns a function that stops it. */
-const supervise = (first, options) => {
+const supervise = (first, dataDir, options) => {
   const stopping = new AbortController();
   let mongod = first;
   const watching = (async () => {
@@ -94,40 +66,57 @@ const supervise = (first, options) => {
       if (Date.now() - startedAt > LONGEST_PAUSE_MS) pauseMs = FIRST_PAUSE_MS;
       await sleep(pauseMs, null, { signal: stopping.signal }).catch(() => {});
       if (stopping.signal.aborted) return;
-      console.error(`The private database stopped, and is being started again. Its log is ${options.logpath}.`);
+      console.error(`The private database stopped, and is being started again. ${await reasonFor(mongod, dataDir)}`);
       mongod = await spawnMongod(options).catch((error) => console.error(error.message) ?? mongod);
-      if (stopping.signal.aborted) mongod.kill();
+      if (stopping.signal.aborted) stopMongod(mongod, dataDir);
     }
   })();
+  const stopRotating = repeat({ name: 'Rotating the log', everyMs: LOG_CHECK_MS, run: () => rotateLog(dataDir) });
   return () => {
     stopping.abort();
-    mongod.kill();
-    return watching;
+    return Promise.all([stopRotating(), stopMongod(mongod, dataDir), watching]);
   };
+};
+
+const startMongod = async (dataDir) => {
+  const [dbpath, keyFile] = ['db', 'db.key'].map((name) => join(dataDir, name));
+  secretIn(keyFile);
+  await stopOrphan(dataDir);
+  const port = await getPort({ port: portOf(dataDir), host: '127.0.0.1' });
+  savePort(dataDir, port);
+
+  const options = { dbpath, port, keyFile, replSet: SET_NAME, oplogSize: OPLOG_MB, ...logOptionsOf(dataDir) };
+  const mongod = await spawnMongod(options);
+  const failed = () => false;
+  if (!(await Promise.race([prepareReplicaSet(dataDir).then(() => true, failed), mongod.exited.then(failed)]))) {
+    await mongod.kill();
+    throw new Error(`The private database did not start. ${await reasonFor(mongod, dataDir)}`);
+  }
+  const warning = await diskWarningFor(dataDir);
+  if (warning) console.error(warning);
+  return supervise(mongod, dataDir, options);
 };
 
 /** Keeps a password-protected, one-member replica set running on loopback, with its files in `dataDir`. */
 export const startPrivateDatabase = async (dataDir) => {
-  const unlock = await lockFolder(dataDir);
-  const [dbpath, keyFile, logpath] = ['db', 'db.key', 'db.log'].map((name) => join(dataDir, name));
-  secretIn(keyFile);
-  await stopOrphan(dataDir);
-  const port = await getPort({ port: portOf(dataDir), host: '127.0.0.1' });
-  writeFileSync(join(dataDir, 'db.port'), String(port));
-
-  const options = { dbpath, port, replSet: 'private', keyFile, logpath };
-  const mongod = await spawnMongod(options);
-  const failed = () => false;
-  if (!(await Promise.race([prepare(dataDir, port).then(() => true, failed), mongod.exited.then(failed)]))) {
-    await mongod.kill();
-    throw new Error(`The private database did not start: see ${logpath}.`);
+  let unlock;
+  try {
+    unlock = await lockFolder(dataDir);
+    const stop = await startMongod(dataDir);
+    return { uri: uriOf(dataDir), stop: () => stop().then(unlock) };
+  } catch (error) {
+    await unlock?.();
+    throw isDiskFull(error) ? new Error(DISK_FULL) : error;
   }
-  const stopMongod = supervise(mongod, options);
-  return { uri: uriOf(dataDir), stop: () => stopMongod().then(() => unlock().catch(() => {})) };
+};
+
+const isRunByServer = async (dataDir) => {
+  if (!hasPrivateDatabase(dataDir) || !(await isFolderLocked(dataDir))) return false;
+  // A fresh copy has the original's lock too.
+  const isCopy = withAdmin(uriOf(dataDir), (admin) => servesAnotherFolder(admin, dataDir), ANSWER_MS);
+  return !(await isCopy.catch(() => false));
 };
 
 /** The private database of a running server, or else one started for the caller to stop. */
 export const reachPrivateDatabase = async (dataDir) =>
-  hasPrivateDatabase(dataDir) && (await lockfile.check(dataDir, lockOptions(dataDir)))
-    ? { uri: uriOf(dataDir), stop: async () => {} }
-    : startPrivateDatabase(dataDir);
+  (await isRunByServer(dataDir)) ? { uri: uriOf(dataDir), stop: async () => {} } : startPrivateDatabase(dataDir);

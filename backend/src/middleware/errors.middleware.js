@@ -1,5 +1,6 @@
 import { Refusal } from '@field-service/rules';
 import { interruption, lacksPrimary, outages } from '../database/availability.js';
+import { isDiskFull } from '../database/disk-space.js';
 
 const CONNECTION_FAILURE = /^(Mongo(ose)?(Network|ServerSelection)|(Mongo)?PoolCleared)/;
 
@@ -8,6 +9,7 @@ const asRefusal = (error) => {
   if (error.type === 'entity.too.large') return new Refusal('body_too_large', { bytes: error.limit });
   if (error.status >= 400 && error.status < 500)
     return new Refusal('invalid', { message: 'The request could not be read.' });
+  if (isDiskFull(error)) return new Refusal('database_full');
   if (interruption()) return new Refusal(interruption());
   if (lacksPrimary() || CONNECTION_FAILURE.test(error.name)) return new Refusal('unavailable');
   console.error(error.stack);
