@@ -5,7 +5,8 @@ import { requestQueue } from './request-queue.middleware.js';
 const LARGE_BYTES = 64 * 1024;
 const SILENT_UPLOAD_MS = 30_000;
 
-const takePlace = requestQueue({ atOnce: 16, atOnceEach: 1, waiting: 1000, waitingEach: 50 });
+// Fewer wait than a member may have in flight, which leaves room for their small requests.
+const takePlace = requestQueue({ atOnce: 16, atOnceEach: 1, waiting: 1000, waitingEach: 16 });
 
 const mayBeLarge = ({ headers }) =>
   headers['content-length'] > LARGE_BYTES || headers['transfer-encoding'] || headers['content-encoding'];

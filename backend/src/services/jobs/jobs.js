@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@field-service/rules';
 import { interruption, lacksPrimary } from '../../database/availability.js';
 import { repeat } from '../../repeat.js';
 import { noticeEndedSessions } from '../accounts/session-ends.js';
+import { runProgrammes } from '../programmes/scheduler.js';
 import { finishErasures } from '../team/erasure.js';
 import { continueHandOvers } from '../team/hand-overs.js';
 import { dropOldDepartures } from '../writes/departures.js';
@@ -15,6 +16,7 @@ const JOBS = [
   { name: 'Handing over tasks', everyMs: 2000, run: continueHandOvers },
   { name: 'Erasing workspaces', everyMs: MINUTE_MS, run: finishErasures },
   { name: 'Dropping old departures', everyMs: HOUR_MS, run: () => dropOldDepartures() },
+  { name: 'Making the tasks of programmes', everyMs: 1000, run: runProgrammes },
 ];
 
 /** Starts the server's repeating work, which rests during an outage or a restore. Returns a function that stops it. */
