@@ -16,6 +16,7 @@ Settings, from the environment
   MONGODB_URI   A replica set to use in place of the private database.
   MONGOD_BIN    The mongod that runs the private database.
   TRUST_PROXY   How many reverse proxies stand in front. Default: 0.
+  MAP_FILE      A PMTiles file, for streets on the browser's map and in address look-up.
   MAP_TILE_URL  Your own tile server, for the browser's map. MAP_TILE_CREDIT is its attribution.
   PHOTO_QUOTA_GB
                 The most that one workspace's photos may take. Default: 50.

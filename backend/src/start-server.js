@@ -5,6 +5,7 @@ import { createApp } from './app.js';
 import { openDatabase } from './database/connection.js';
 import { startPrivateDatabase } from './database/private-database.js';
 import { createServerFor } from './http-server.js';
+import { openMapFile } from './services/basemap/map-file.js';
 import { openGazetteer } from './services/geocoding/gazetteer.js';
 import { watchAvailability } from './database/availability.js';
 import { startJobs } from './services/jobs/jobs.js';
@@ -23,6 +24,8 @@ export const startServer = async (settings, wrap = (app) => app) => {
     while (started.length) await started.pop()();
   };
   try {
+    const mapFile = settings.mapFilePath && (await openMapFile(settings.mapFilePath));
+    if (mapFile) started.push(mapFile.close);
     const database = settings.mongoUri ? null : await startPrivateDatabase(settings.dataDir);
     if (database) started.push(database.stop);
     started.push(() => mongoose.disconnect());
@@ -30,6 +33,7 @@ export const startServer = async (settings, wrap = (app) => app) => {
     started.push(watchAvailability(), listenToOtherProcesses());
     started.push(startJobs());
     const app = createApp({ ...settings, ...shared });
+    app.locals.mapFile = mapFile;
     const server = createServerFor(app, wrap(app)).listen(settings.port, settings.host);
     await once(server, 'listening').catch((error) => {
       throw new Error(explainListening(error, settings));

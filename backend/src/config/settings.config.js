@@ -26,6 +26,7 @@ export const readSettings = (env = process.env) => ({
   proxyHops: wholeNumber('TRUST_PROXY', env.TRUST_PROXY || '0', 10),
   webDir: fileURLToPath(new URL('../../../dist', import.meta.url)),
   mapTiles: readMapTiles(env),
+  mapFilePath: env.MAP_FILE ? resolve(env.MAP_FILE) : undefined,
   appLinks: readAppLinks(env),
   photoQuotaBytes: wholeNumber('PHOTO_QUOTA_GB', env.PHOTO_QUOTA_GB || '50', 1_000_000) * 2 ** 30,
   // Where the browser app sends crash reports, if it was built to.

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import mongoose from 'mongoose';
 import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
+import { PhotoChunk, PhotoFile } from '../models/photo-files.model.js';
 import { Position } from '../models/positions.model.js';
 import { readBackupFile, writeBackupFile } from './backup-file.js';
 import { loadModels } from './connection.js';
@@ -16,6 +17,10 @@ const BATCH = 2000;
 const LEFT_ALONE = [Installation, Session, RateCounter];
 const EMPTIED = [Position, ResetCode];
 
+// A snapshot lasts five minutes, and photos can take hours. They never change, so they are read afterwards, outside it.
+// A file's row is stored after its chunks, so in this order each saved row has them all.
+const AFTER_THE_MOMENT = [PhotoFile, PhotoChunk];
+
 const modelsBut = (...left) => Object.values(mongoose.models).filter((model) => !left.includes(model));
 const savedNames = () => modelsBut(...LEFT_ALONE, ...EMPTIED).map(({ collection }) => collection.name);
 const noCounts = () => Object.fromEntries(savedNames().map((name) => [name, 0]));
@@ -28,8 +33,10 @@ export const writeBackup = (path, signal) =>
     const moment = { session, readConcern: { level: 'snapshot' } };
     async function* batches() {
       if (await pendingRestore(moment)) throw new Error('a restore is under way');
-      for (const name of savedNames()) {
-        const cursor = mongoose.connection.db.collection(name).find({}, { ...moment, raw: true, batchSize: BATCH });
+      for (const model of [...modelsBut(...LEFT_ALONE, ...EMPTIED, ...AFTER_THE_MOMENT), ...AFTER_THE_MOMENT]) {
+        const { name } = model.collection;
+        const options = { ...(!AFTER_THE_MOMENT.includes(model) && moment), raw: true, batchSize: BATCH };
+        const cursor = mongoose.connection.db.collection(name).find({}, options);
         while (await cursor.hasNext()) {
           signal?.throwIfAborted();
           const records = cursor.readBufferedDocuments();

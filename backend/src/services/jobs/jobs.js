@@ -2,10 +2,12 @@ import { HOUR_MS, MINUTE_MS } from '@field-service/rules';
 import { interruption, lacksPrimary } from '../../database/availability.js';
 import { repeat } from '../../repeat.js';
 import { noticeEndedSessions } from '../accounts/session-ends.js';
+import { eraseDeletedPhotos } from '../files/photo-room.js';
 import { runProgrammes } from '../programmes/scheduler.js';
 import { finishErasures } from '../team/erasure.js';
 import { continueHandOvers } from '../team/hand-overs.js';
 import { dropOldDepartures } from '../writes/departures.js';
+import { dropOldInboxEntries } from './inbox.js';
 import { sendDueReminders } from './reminders.js';
 
 // Every server process runs each job, and may be killed in the middle of one, so a job must bear running twice.
@@ -17,6 +19,8 @@ const JOBS = [
   { name: 'Erasing workspaces', everyMs: MINUTE_MS, run: finishErasures },
   { name: 'Dropping old departures', everyMs: HOUR_MS, run: () => dropOldDepartures() },
   { name: 'Making the tasks of programmes', everyMs: 1000, run: runProgrammes },
+  { name: 'Dropping old Inbox entries', everyMs: HOUR_MS, run: () => dropOldInboxEntries() },
+  { name: 'Erasing deleted photos', everyMs: MINUTE_MS, run: eraseDeletedPhotos },
 ];
 
 /** Starts the server's repeating work, which rests during an outage or a restore. Returns a function that stops it. */
