@@ -131,7 +131,8 @@ test('a first sync says its size, and ends equal to the server whatever changes 
   const task = { title: 'Inspect', locationId: sites[0].id, assigneeId: viewer.user.id };
   const tasks = await act(admin, 0, ...Array(LIMITS.pageSize).fill(['task.create', task]));
   const device = newDevice(viewer);
-  assert.equal((await device.pullPage()).total, 2 + sites.length + tasks.length);
+  const inboxEntries = tasks.length / LIMITS.batchItems;
+  assert.equal((await device.pullPage()).total, 2 + sites.length + tasks.length + inboxEntries);
   for (const { id } of [sites[0], sites.at(-1)]) await admin.patch(`/locations/${id}`, { name: 'Renamed' });
   await device.pullPage();
   for (const { id } of [tasks[0], tasks.at(-1)]) await admin.patch(`/tasks/${id}`, { assigneeId: null });

@@ -99,9 +99,10 @@ export class Transaction extends RecordSet {
    * its changes are taken off, the records are loaded together, and it runs again. Call this once per transaction.
    */
   async runRules(work) {
+    const { idsUsed } = this;
     for (;;) {
       let outcome;
-      this.idsUsed = 0;
+      this.idsUsed = idsUsed;
       try {
         outcome = work();
       } catch (error) {
