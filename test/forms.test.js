@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
+  closeApp,
   hides,
   newAccount,
   newAdmin,
+  newMember,
   openApp,
   openAppAs,
   PASSWORD,
@@ -51,10 +53,61 @@ test('a dialog asks before typed text is lost', async () => {
   expect(screen.queryByText('New region')).toBeNull();
 });
 
-test('the time zone is chosen from a list', async () => {
+test('saving the workspace’s name leaves alone a time zone that was set meanwhile', async () => {
+  const admin = await newAdmin();
+  await openAppAs(admin);
+  await tap('Settings tab', 'Name and time zone');
+  await type('Workspace name', 'South Grid');
+  await admin.api('patch', '/workspaces/current', { timeZone: 'Europe/Paris' });
+  await tap('Save workspace');
+  await until(() => admin.api('get', '/me'), { workspace: { name: 'South Grid', timeZone: 'Europe/Paris' } });
+});
+
+test('a draft outlives a restart and a sign-out, without its password, and a mistyped e-mail is corrected', async () => {
+  const admin = await newAdmin();
+  const colleague = await newMember(admin, 'viewer');
+  await openAppAs(admin);
+  await tap('Settings tab', 'Edit profile');
+  await type('E-mail', 'corrected@example.com');
+  await type('Current password', PASSWORD);
+  await closeApp();
+  openApp();
+  await tap('Settings tab', 'Drafts');
+  await screen.findByText('E-mail: corrected@example.com');
+  await tap('Back', 'Sign out');
+  await signIn(colleague);
+  await tap('Settings tab');
+  expect(screen.queryByLabelText('Drafts')).toBeNull();
+  await tap('Sign out');
+
+  await signIn(admin);
+  await tap('Settings tab', 'Edit profile');
+  expect([await typedIn('E-mail'), await typedIn('Current password')]).toEqual(['corrected@example.com', '']);
+  await tap('Save profile');
+  await screen.findByText('Enter your password to change your e-mail.');
+  await type('Current password', PASSWORD);
+  await tap('Save profile');
+  await screen.findByText('corrected@example.com');
+  await hides('Drafts');
+});
+
+test('the only member is warned that the workspace goes with their account', async () => {
+  const admin = await newAdmin();
+  await openAppAs(admin);
+  await tap('Settings tab', 'Delete my account');
+  await screen.findByText(/^As you are the only member of North Grid, the workspace is erased too/);
+  await newMember(admin, 'admin');
+  await screen.findByText(/Your name stays on the work that you did/);
+});
+
+test('the time zone is chosen from a list, under its present name', async () => {
   const admin = await newAdmin();
   await openAppAs(admin);
   await tap('Settings tab', 'Name and time zone', 'Time zone');
+  for (const zone of ['Asia/Kolkata', 'Europe/Kyiv', 'Asia/Kathmandu']) {
+    await type('Search', zone.split('/')[1]);
+    await screen.findByLabelText(zone);
+  }
   await type('Search', 'new york');
   await tap('America/New York', 'Save workspace');
   await until(() => admin.api('get', '/me'), { workspace: { timeZone: 'America/New_York' } });

@@ -52,6 +52,8 @@ test('acceptance check 7: split long routes', async () => {
 test('stops can be moved and removed, survive a restart, and one alone cannot be optimised', async () => {
   await openRoute([1, 2, 3]);
   await tap('Move Mast 3 up');
+  await tap('Remove Mast 3', 'Undo');
+  expect(order()).toEqual([1, 3, 2]);
   await tap('Remove Mast 1');
   await restartOnRoute();
   await waitFor(() => expect(order()).toEqual([3, 2]));
@@ -85,13 +87,14 @@ test('a route is saved, opened without its deleted site, and deleted', async () 
   await tap('Save route');
   await type('Route name', 'Monday');
   await tap('Save');
-  await savedBecomes([{ name: 'Monday', startLat: DEPOT.lat, stopIds: sites.map(({ id }) => id) }]);
+  await savedBecomes([{ name: 'Monday', startLat: sites[0].lat, stopIds: sites.map(({ id }) => id) }]);
   await tap('Clear route');
   await tap('Clear stops');
   await admin.api('delete', `/locations/${sites[1].id}`);
   await tap('Open Monday');
   await screen.findByText('This route skips 1 deleted site.');
   expect(order()).toEqual([3, 2]);
+  await screen.findByLabelText('From: Current position');
   await tap('Delete Monday');
   await tap('Delete route');
   await savedBecomes([]);

@@ -1,12 +1,24 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
 import { http } from '../src/services/api/http';
 import { createWorkspace } from '../src/services/api/workspace';
-import { admit, signOut } from '../src/services/session/session';
+import { admit, currentReplica, signOut } from '../src/services/session/session';
 import { storage } from '../src/services/platform/storage';
+import { tell } from '../src/services/platform/toast';
 import { useRecords } from '../src/stores/records.store';
 import { useSession } from '../src/stores/session.store';
-import { closeApp, newAccount, newAdmin, openApp, openAppAs, setFault, signIn, tap } from './support/app';
+import {
+  closeApp,
+  newAccount,
+  newAdmin,
+  newMember,
+  onServer,
+  openApp,
+  openAppAs,
+  setFault,
+  signIn,
+  tap,
+} from './support/app';
 
 test('a signed-in user opens the app with no connection', async () => {
   await openAppAs(await newAdmin());
@@ -16,11 +28,12 @@ test('a signed-in user opens the app with no connection', async () => {
   expect(await screen.findByText(/^Offline/)).toBeTruthy();
 });
 
-test('a 401 returns to Welcome', async () => {
+test('a 401 returns to Welcome, which says why', async () => {
   await openAppAs(await newAdmin());
   await http.post('/auth/sign-out');
   await expect(http.get('/me')).rejects.toThrow('Your session has ended');
   expect(await screen.findByText('Welcome')).toBeTruthy();
+  expect(screen.getByText(/^You were signed out/)).toBeTruthy();
 });
 
 test('an unreachable server shows a retry message, and the retry works', async () => {
@@ -33,15 +46,21 @@ test('an unreachable server shows a retry message, and the retry works', async (
   expect(await screen.findByLabelText('Settings tab')).toBeTruthy();
 });
 
-test('a sign-out that did not reach the server is sent again', async () => {
+test('a sign-out that did not reach the server is sent after a restart, though the token is gone', async () => {
   const admin = await newAdmin();
   await openAppAs(admin);
-  const asBefore = { headers: { Authorization: `Bearer ${useSession.getState().token}` } };
-  await setFault({ match: 'POST /api/auth/sign-out', status: 503, times: 1 });
+  const { token } = useSession.getState();
+  const asBefore = { headers: { Authorization: `Bearer ${token}` } };
+  await setFault({ match: 'POST /api/auth/sign-out', status: 503 });
   await signOut();
   expect((await http.get('/me', asBefore)).status).toBe(200);
-  await signIn(admin);
-  await screen.findByLabelText('Settings tab');
+  expect(screen.queryByText(/^You were signed out/)).toBeNull();
+  await closeApp();
+  const keys = await storage.keys();
+  expect([...keys, ...(await storage.read(keys))].join()).not.toContain(token);
+  await setFault({});
+  openApp();
+  await screen.findByText('Welcome');
   await waitFor(() => expect(http.get('/me', asBefore)).rejects.toThrow('Your session has ended'), { interval: 200 });
 });
 
@@ -63,4 +82,32 @@ test('signing out erases the records even if the keychain fails', async () => {
   jest.spyOn(Keychain, 'resetGenericPassword').mockRejectedValueOnce(new Error('The keychain is locked.'));
   await signOut();
   expect([await cached(), useRecords.getState().records.all('members')]).toEqual([[], []]);
+});
+
+test('a removed member is told so, and of their unsent work, and is back in once another device has joined', async () => {
+  const admin = await newAdmin();
+  const editor = await newMember(admin, 'editor');
+  await openAppAs(editor);
+  await setFault({ match: 'POST /api/sync', status: 500 });
+  await currentReplica().submit('location.create', [{ payload: { id: 'yard', name: 'Yard', lat: 53, lng: -2 } }]);
+  await admin.api('delete', `/members/${editor.member.id}`);
+  const notice = /no longer a member of North Grid.*keeps your 1 unsent change until you join/;
+  await screen.findByText(notice);
+  await closeApp();
+  openApp();
+  await screen.findByText(notice);
+
+  await setFault({});
+  await editor.api('post', '/workspaces/join', await admin.api('post', '/invites', { role: 'editor' }));
+  await screen.findByLabelText('Settings tab');
+  await onServer(admin, '/locations', [{ name: 'Yard' }]);
+});
+
+test('the next person gets none of the last one’s toasts', async () => {
+  const admin = await newAdmin();
+  await openAppAs(await newMember(admin, 'viewer'));
+  act(() => tell('New task: Inspect Mill Lane', { onPress: () => {} }));
+  await screen.findByText('New task: Inspect Mill Lane');
+  await act(signOut);
+  expect(screen.queryByText('New task: Inspect Mill Lane')).toBeNull();
 });

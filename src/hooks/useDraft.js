@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 import { discardDraft, findDraft, keepDraft, useDrafts } from '../stores/drafts.store';
 
@@ -13,13 +13,14 @@ const readableText = (values, labels) => {
 /**
  * Keeps the changed fields of a react-hook-form `form` on the device, and puts them back when the form with this `key`
  * is next opened. `title` names the draft under Drafts, and `labels` the fields to show there, as `{name: 'Label'}`.
- * Call `discard` once the form is saved; `form.reset()` discards too. Without a `key` nothing is kept.
+ * Call `discard` once the form is saved; `form.reset()` discards too. Nothing is kept of the fields in `secrets`,
+ * or without a `key`.
  */
-export const useDraft = (form, { key, title, labels = {} } = {}) => {
+export const useDraft = (form, { key, title, labels = {}, secrets = [] } = {}) => {
   const [isRestored, setRestored] = useState(false);
-  const words = useRef(null);
+  const latest = useRef(null);
   useEffect(() => {
-    words.current = { title, labels };
+    latest.current = { title, labels, secrets };
   });
 
   const { setValue, subscribe, reset } = form;
@@ -31,12 +32,14 @@ export const useDraft = (form, { key, title, labels = {} } = {}) => {
     // The form also reports when nothing was typed, as at the end of a save, which must not bring the draft back.
     let seen = Object.fromEntries(kept);
     const keepChanges = ({ values: all, defaultValues = {} }) => {
-      const changed = Object.entries(all).filter(([name, value]) => !isSame(value, defaultValues[name]));
+      const changed = Object.entries(all).filter(
+        ([name, value]) => !isSame(value, defaultValues[name]) && !latest.current.secrets.includes(name),
+      );
       const values = JSON.parse(JSON.stringify(Object.fromEntries(changed)));
       if (isSame(values, seen)) return;
       seen = values;
       if (changed.length) {
-        keepDraft(key, { title: words.current.title, values, text: readableText(values, words.current.labels) });
+        keepDraft(key, { title: latest.current.title, values, text: readableText(values, latest.current.labels) });
       } else {
         discardDraft(key);
         setRestored(false);
@@ -52,4 +55,16 @@ export const useDraft = (form, { key, title, labels = {} } = {}) => {
 export const useDraftText = ({ key, title }) => {
   const text = useDrafts((drafts) => drafts[key]?.text ?? '');
   return [text, (typed) => (typed ? keepDraft(key, { title, text: typed }) : discardDraft(key))];
+};
+
+/** The drafts that hold text, newest first, each with its `key`. */
+export const useReadableDrafts = () => {
+  const drafts = useDrafts();
+  return useMemo(
+    () =>
+      Object.entries(drafts)
+        .flatMap(([key, draft]) => (draft.text ? [{ ...draft, key }] : []))
+        .sort((a, b) => (a.at < b.at ? 1 : -1)),
+    [drafts],
+  );
 };

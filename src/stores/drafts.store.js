@@ -5,7 +5,10 @@ import { createPersonalStore } from './personal';
  * What was typed and neither saved nor discarded, by key. Each is `{title, values, text, at}`: `values` go back into
  * the form, and `text` is what a person can read and copy once that form can no longer be opened.
  */
-export const useDrafts = createPersonalStore({}, { name: 'drafts', outlivesSignOut: true });
+export const useDrafts = createPersonalStore(
+  {},
+  { name: 'drafts', outlivesSignOut: true, isSharedByTabs: true, merge: (saved) => saved ?? {} },
+);
 
 export const findDraft = (key) => useDrafts.getState()[key];
 

@@ -2,9 +2,9 @@ import { create } from 'zustand';
 
 /**
  * `point` is where this device was last found, as `{lat, lng, accuracyM}`, or null. `access` is what the app may do
- * with its location: 'unasked', 'denied', 'foreground' or 'always'. `unsentStops` lists the members who turned sharing
- * off here while the server could not be told. Those two are null until they have been read.
+ * with its location: 'unasked', 'denied', 'foreground' or 'always'. `sharingChoices` has, by member id, 'on' for those
+ * who share from this device, and 'stopping' where the server has yet to hear of a stop. Those two are null until read.
  */
-export const usePosition = create(() => ({ point: null, access: null, unsentStops: null }));
+export const usePosition = create(() => ({ point: null, access: null, sharingChoices: null }));
 
 export const isGranted = (access) => access === 'foreground' || access === 'always';

@@ -1,5 +1,9 @@
 import { create } from 'zustand';
 
-export const SIGNED_OUT = { token: null, kept: false, user: null, member: null, workspace: null };
+/**
+ * `departure` says why the last session or membership ended, unless the user ended it: `{reason, workspaceName, unsent,
+ * drafts}`, where `reason` is 'session_ended' or 'removed' and the last two count what stays on this device.
+ */
+export const SIGNED_OUT = { token: null, kept: false, user: null, member: null, workspace: null, departure: null };
 
 export const useSession = create(() => ({ restored: false, serverUrl: '', ...SIGNED_OUT }));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { EDIT_FIELDS, inputSchemaOf } from '../../engine/kind.js';
 import { LIMITS } from '../../limits.js';
 import { idField, latitudeField, longitudeField, nameField } from '../../schemas/fields.js';
+import { seesStart } from './start.js';
 
 const STOPS_ERROR = `A route has ${LIMITS.minStops} to ${LIMITS.maxStops} stops.`;
 
@@ -13,10 +14,12 @@ const stopsField = z
 
 export const ROUTE_FIELDS = {
   name: { input: nameField },
-  startLat: { input: latitudeField },
-  startLng: { input: longitudeField },
+  startLat: { input: latitudeField, seenBy: seesStart },
+  startLng: { input: longitudeField, seenBy: seesStart },
+  startLocationId: { input: idField('Start').nullable(), default: null, refersTo: 'locations' },
   stopIds: { input: stopsField, refersTo: 'locations' },
-  totalKm: {},
+  totalKm: { seenBy: seesStart },
+  fromFirstStop: { serverOnly: true },
   createdBy: {},
   ...EDIT_FIELDS,
 };

@@ -4,8 +4,16 @@ import { ROUTE_FIELDS } from './fields.js';
 import { routeOperations } from './operations.js';
 
 export * from './fields.js';
+export { measuredFrom } from './start.js';
 
-export const routes = new Kind({
+/** Whoever may not see a route's start gets the route as if it began at its first stop. */
+class RouteKind extends Kind {
+  viewOf(route, member) {
+    return { ...route.fromFirstStop, ...super.viewOf(route, member) };
+  }
+}
+
+export const routes = new RouteKind({
   name: 'routes',
   noun: 'route',
   fields: ROUTE_FIELDS,

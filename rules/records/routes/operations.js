@@ -1,16 +1,25 @@
-import { pathKm } from '../../geo/distance.js';
 import { authorise } from '../../access/permissions.js';
 import { bodyOf } from '../../schemas/fields.js';
 import { routeSchema } from './fields.js';
+import { measuredFrom } from './start.js';
 
 export const routeOperations = {
   'route.create': {
     needs: 'route.save',
     schema: routeSchema,
     run: (route, decision) => {
-      const stops = route.stopIds.map((id) => decision.findEver('locations', id)).filter((stop) => !stop.deleted);
-      const totalKm = pathKm([{ lat: route.startLat, lng: route.startLng }, ...stops]);
-      return decision.create('routes', { ...route, totalKm, createdBy: decision.actor.userId });
+      const findSite = (id) => decision.findEver('locations', id);
+      const sites = route.stopIds.map(findSite);
+      const stops = sites.filter((site) => !site.deleted);
+      const start = route.startLocationId
+        ? findSite(route.startLocationId)
+        : { lat: route.startLat, lng: route.startLng };
+      return decision.create('routes', {
+        ...route,
+        ...measuredFrom(start, stops),
+        fromFirstStop: measuredFrom(stops[0] ?? sites[0], stops),
+        createdBy: decision.actor.userId,
+      });
     },
   },
 

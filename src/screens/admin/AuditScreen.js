@@ -26,6 +26,8 @@ const DEEDS = {
   'workspace.update': () => 'changed the workspace settings',
   'sites.import': () => 'imported sites',
   'report.export': () => 'exported a report',
+  'task.delete': ({ name }) => `removed the task ${name}`,
+  'task.restore': ({ name }) => `restored the task ${name}`,
   'location.delete': ({ name }) => `deleted the site ${name}`,
 };
 

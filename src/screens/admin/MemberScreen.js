@@ -84,7 +84,7 @@ const MemberScreen = ({ navigation, route }) => {
         ) : null}
       </Card>
       <RoleCard key={member.role} member={member} />
-      {!can(member, 'team.manage') && <ResetCard member={member} />}
+      {!can(member, 'team.manage') && <ResetCard key={`reset ${member.role}`} member={member} />}
       <RemovalCard member={member} others={team.filter((other) => other !== member)} onRemoved={navigation.goBack} />
     </AdminPage>
   );

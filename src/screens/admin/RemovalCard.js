@@ -26,7 +26,7 @@ const RemovalCard = ({ member, others, onRemoved }) => {
   };
   const options = [
     { value: '', title: 'Nobody' },
-    ...others.map(({ userId, name }) => ({ value: userId, title: name })),
+    ...others.map(({ userId, name, email }) => ({ value: userId, title: name, detail: email })),
   ];
   return (
     <Card title="Leaving the team">

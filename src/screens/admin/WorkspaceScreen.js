@@ -8,6 +8,9 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { updateWorkspace } from '../../services/api/workspace';
 import { tell } from '../../services/platform/toast';
 import { useSession } from '../../stores/session.store';
+import { presentZoneName, zoneOptions } from '../../utils/time-zones';
+
+const DRAFTING = { key: 'workspace', title: 'Workspace name', labels: { name: 'Name' } };
 
 // Hermes cannot list the zones, so on a phone the name is typed.
 const ZoneField = ({ control }) => {
@@ -24,13 +27,11 @@ const ZoneField = ({ control }) => {
       />
     );
   }
-  const zones = new Set([field.value, 'UTC', ...Intl.supportedValuesOf('timeZone')]);
-  const options = [...zones].map((value) => ({ value, title: value.replace(/_/g, ' ') }));
   return (
     <Select
       label="Time zone"
-      options={options}
-      value={field.value}
+      options={zoneOptions([field.value, 'UTC', ...Intl.supportedValuesOf('timeZone')])}
+      value={presentZoneName(field.value)}
       onChange={field.onChange}
       error={fieldState.error?.message}
     />
@@ -39,11 +40,12 @@ const ZoneField = ({ control }) => {
 
 const WorkspaceScreen = ({ navigation }) => {
   const { name, timeZone = 'UTC' } = useSession(({ workspace }) => workspace) ?? {};
-  const form = useServerForm(workspaceSchema, { name, timeZone }, async (changes) => {
-    await updateWorkspace(changes);
+  const save = async (_, changes) => {
+    if (Object.keys(changes).length) await updateWorkspace(changes);
     tell('Workspace saved');
     navigation.goBack();
-  });
+  };
+  const form = useServerForm(workspaceSchema, { name, timeZone }, save, DRAFTING);
   return (
     <FormPage title="Workspace" action="Save workspace" form={form}>
       <Field control={form.control} name="name" label="Workspace name" />

@@ -10,9 +10,12 @@ import { colours } from '../../theme';
 
 const TITLES = { xlsx: 'Export Excel', pdf: 'Export PDF' };
 
-const ExportButtons = ({ filter, report }) => {
+const ExportButtons = ({ filter, report, onExported }) => {
   const reachable = useRecords((state) => state.reachable);
-  const { mutate, isPending, variables, error } = useMutation({ mutationFn: (format) => shareReport(filter, format) });
+  const { mutate, isPending, variables, error } = useMutation({
+    mutationFn: (format) => shareReport(filter, format),
+    onSuccess: () => void onExported?.(),
+  });
   return (
     <>
       <Row>

@@ -52,7 +52,7 @@ const Report = ({ filter }) => {
         />
       )}
       {!isEmpty && <VisitsChart days={report.visitsPerDay} />}
-      {!isEmpty && mayExport && <ExportButtons filter={filter} report={report} />}
+      {!isEmpty && mayExport && <ExportButtons filter={filter} report={report} onExported={refetch} />}
       {perUser?.length > 0 && <PerUserTable users={perUser} />}
       {visitCount > 0 && <VisitHistory filter={filter} total={visitCount} />}
     </>

@@ -14,6 +14,7 @@ const optionsOf = (anyTitle, records, idField) => [
   ...[...records].sort(byName).map((record) => ({
     value: record[idField],
     title: record.removedAt ? `${record.name} (removed)` : record.name,
+    detail: record.email,
   })),
 ];
 

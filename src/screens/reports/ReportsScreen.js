@@ -1,4 +1,4 @@
-import { inZone, reportFilterSchema } from '@field-service/rules';
+import { INVALID_DATE, inZone, reportFilterSchema } from '@field-service/rules';
 import { useState } from 'react';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
@@ -26,7 +26,13 @@ const ReportsScreen = () => {
         quickRanges={quickRanges}
         onChange={(change) => setChosen((current) => ({ ...current, ...change }))}
       />
-      {problem ? <Notice>{problem}</Notice> : <Report key={JSON.stringify(filter)} filter={filter} />}
+      {problem ? (
+        <Notice>
+          {[filter.from, filter.to].includes(INVALID_DATE) ? 'Correct the date to see the report.' : problem}
+        </Notice>
+      ) : (
+        <Report key={JSON.stringify(filter)} filter={filter} />
+      )}
     </Page>
   );
 };

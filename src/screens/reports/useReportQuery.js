@@ -1,15 +1,28 @@
+import { isOverdue } from '@field-service/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useMe } from '../../hooks/useLocal';
+import { useLocal, useMe, useNow } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 
 const REFRESH_MS = 3000;
 
+// A task falls overdue with no change to any record.
+const useOverdueCount = (isShown) => {
+  const now = useNow();
+  return useLocal(
+    ['overdue-count', isShown && now],
+    ['tasks'],
+    (records) => isShown && records.all('tasks').filter((task) => isOverdue(task, now)).length,
+  );
+};
+
 /** Asks the server, and again on return to the tab, on reconnecting, and every few seconds while work is changing. */
 const useReportQuery = (key, ask, options) => {
   const me = useMe();
-  const news = useRecords(({ versions, reachable }) => [versions.visits, versions.tasks, reachable].join());
+  const isShown = useIsFocused();
+  const overdue = useOverdueCount(isShown);
+  const news = useRecords(({ versions, reachable }) => [versions.visits, versions.tasks, reachable, overdue].join());
   const askedAfter = useRef(news);
   return useQuery({
     queryKey: ['reports', me?.id, me?.role, ...key],
@@ -17,7 +30,7 @@ const useReportQuery = (key, ask, options) => {
       askedAfter.current = news;
       return ask();
     },
-    enabled: useIsFocused(),
+    enabled: isShown,
     refetchInterval: () => askedAfter.current !== news && REFRESH_MS,
     ...options,
   });

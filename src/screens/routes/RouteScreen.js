@@ -16,7 +16,7 @@ import RouteSummary from './RouteSummary';
 import SavedRoute from './SavedRoute';
 import SegmentButtons from './SegmentButtons';
 import StopRow from './StopRow';
-import { useRoutePlan } from './useRoutePlan';
+import { ROUTE_FULL, useRoutePlan } from './useRoutePlan';
 
 const RouteScreen = ({ navigation }) => {
   const ready = useReady();
@@ -28,7 +28,7 @@ const RouteScreen = ({ navigation }) => {
   const close = () => setDialog(null);
   const add = (site) => {
     plan.dropSkipped();
-    if (!addStops([site.id])) warn(`A route has at most ${LIMITS.maxStops} stops.`);
+    if (!addStops([site.id])) warn(ROUTE_FULL);
   };
   const clear = () => {
     close();

@@ -7,15 +7,13 @@ import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useBasket } from '../../stores/basket.store';
+import { startAt } from '../../stores/basket.store';
 import { colours } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import SiteChooser from '../shared/SiteChooser';
 import SaveRouteDialog from './SaveRouteDialog';
 
 const HERE = 'Current position';
-
-const startAt = (site) => useBasket.setState({ start: site && { name: site.name, lat: site.lat, lng: site.lng } });
 
 /** The route's length and start point, and what can be done with it. */
 const RouteSummary = ({ plan }) => {
@@ -61,7 +59,14 @@ const RouteSummary = ({ plan }) => {
       {choosing && (
         <SiteChooser title="Start point" noneTitle={HERE} onChoose={startAt} onClose={() => setChoosing(false)} />
       )}
-      {savingFrom && <SaveRouteDialog origin={savingFrom} stops={stops} onClose={() => setSavingFrom(null)} />}
+      {savingFrom && (
+        <SaveRouteDialog
+          origin={savingFrom}
+          startLocationId={start?.id}
+          stops={stops}
+          onClose={() => setSavingFrom(null)}
+        />
+      )}
     </Card>
   );
 };

@@ -6,9 +6,9 @@ import Confirm from '../../components/Confirm';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useCan, useNameOf } from '../../hooks/useLocal';
+import { useCan, useNameOf, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { useBasket } from '../../stores/basket.store';
+import { startAt, useBasket } from '../../stores/basket.store';
 import { space, surfaces } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import PendingBadge from '../shared/PendingBadge';
@@ -18,12 +18,13 @@ const SavedRoute = ({ route, onOpened }) => {
   const { run } = useOperation();
   const mayDelete = useCan('route.delete', route);
   const author = useNameOf(route.createdBy);
+  const startSite = useRecord('locations', route.startLocationId);
   const losesStops = useBasket(({ stopIds }) => stopIds.some((id) => !route.stopIds.includes(id)));
   const close = () => setAsking(null);
   const open = () => {
     close();
-    const start = { name: `Start of ${route.name}`, lat: route.startLat, lng: route.startLng };
-    useBasket.setState({ stopIds: route.stopIds, start, progress: null });
+    startAt(startSite);
+    useBasket.setState({ stopIds: route.stopIds, progress: null });
     onOpened();
   };
   const remove = () => {

@@ -1,11 +1,13 @@
-import { pathKm } from '@field-service/rules';
+import { LIMITS, pathKm } from '@field-service/rules';
 import { useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
 import { findMe } from '../../services/position/position';
-import { tell } from '../../services/platform/toast';
-import { useBasket } from '../../stores/basket.store';
+import { tell, warn } from '../../services/platform/toast';
+import { restoreStop, useBasket } from '../../stores/basket.store';
 import { usePosition } from '../../stores/position.store';
 import { optimiseStops } from '../../utils/routes/route-order';
+
+export const ROUTE_FULL = `A route has at most ${LIMITS.maxStops} stops.`;
 
 const setStops = (stops) => useBasket.setState({ stopIds: stops.map(({ id }) => id) });
 
@@ -46,6 +48,14 @@ export const useRoutePlan = () => {
     setStops(moved);
   };
 
+  const remove = (index) => {
+    const { id, name } = stops[index];
+    setStops(stops.filter((stop) => stop.id !== id));
+    tell(`${name} is off the route`, {
+      action: { label: 'Undo', onPress: () => restoreStop(id, index) || warn(ROUTE_FULL) },
+    });
+  };
+
   return {
     stops,
     start,
@@ -57,7 +67,7 @@ export const useRoutePlan = () => {
     findStart,
     optimise,
     move,
-    remove: (index) => setStops(stops.filter((_, other) => other !== index)),
+    remove,
     dropSkipped: () => setStops(stops),
     clear: () => useBasket.setState({ stopIds: [], start: null, progress: null }),
   };

@@ -1,21 +1,32 @@
 import { accountDeletionSchema } from '@field-service/rules';
 import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
+import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { useChoices } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
 import { deleteAccount } from '../../services/api/account';
-import { leave } from '../../services/session/session';
+import { leaveForGood } from '../../services/session/session';
+import { useSession } from '../../stores/session.store';
 
 const DeleteAccountScreen = () => {
-  const form = useServerForm(accountDeletionSchema, { password: '' }, async (data) => {
-    await deleteAccount(data);
-    await leave();
-  });
+  const workspace = useSession((session) => session.workspace);
+  // There are none before the first sync.
+  const headcount = useChoices('members').length;
+  const erasesWorkspace = Boolean(workspace) && headcount <= 1;
+  const form = useServerForm(accountDeletionSchema, { password: '' }, (data) =>
+    leaveForGood(() => deleteAccount(data)),
+  );
   return (
     <FormPage title="Delete account" action="Delete for good" look="danger" form={form}>
+      <Notice>
+        {erasesWorkspace &&
+          `${headcount ? 'As' : 'If'} you are the only member of ${workspace.name}, the workspace is erased too, with all its sites, tasks, visits and photos. Export what you need first.`}
+      </Notice>
       <Text>
-        Your e-mail, phone number and position are erased, your open tasks become unassigned, and unsent work is lost.
-        Your name stays on the work that you did. This cannot be undone.
+        {erasesWorkspace
+          ? 'Your e-mail, phone number and position are erased, and unsent work is lost. This cannot be undone.'
+          : 'Your e-mail, phone number and position are erased, your open tasks become unassigned, and unsent work is lost. Your name stays on the work that you did. This cannot be undone.'}
       </Text>
       <Field control={form.control} name="password" label="Password" secret autoComplete="current-password" />
     </FormPage>

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Notice from '../../components/Notice';
 import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { askForLocation } from '../../services/position/position';
+import { isStopUnsent } from '../../services/position/sharing';
 import { HAS_BACKGROUND } from '../../services/platform/tracker';
 import { isGranted, usePosition } from '../../stores/position.store';
+import { colours } from '../../theme';
 import BackgroundLocationDialog from '../shared/BackgroundLocationDialog';
-import SharingToggle from '../shared/SharingToggle';
+import SharingToggle, { STOP_UNSENT } from '../shared/SharingToggle';
 import PermissionBanner from './PermissionBanner';
 import Refused from './Refused';
 
@@ -28,12 +31,14 @@ const BackgroundOffer = () => {
 
 const LocationSettings = () => {
   const access = usePosition((position) => position.access);
+  const isStopping = usePosition(isStopUnsent);
   return (
     <Card title="Location">
       <SharingToggle Control={SwitchRow} />
       <Text kind="secondary">
-        {`While this is on, admins and editors see where you are${access === 'always' ? ', even with the app closed' : ''}.`}
+        {`While this is on, admins and editors see where this device is${access === 'always' ? ', even with the app closed' : ''}.`}
       </Text>
+      <Notice colour={colours.warning}>{isStopping && STOP_UNSENT}</Notice>
       {access && !isGranted(access) && (
         <PermissionBanner
           effect="This app may not use your location, so proximity alerts are off, your position is not shared and visits are saved as unverified."

@@ -1,9 +1,10 @@
-import { can, ROLE_LABELS } from '@field-service/rules';
+import { can, counted, ROLE_LABELS } from '@field-service/rules';
 import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
 import Page from '../../components/Page';
 import Person from '../../components/Person';
 import Text from '../../components/Text';
+import { useReadableDrafts } from '../../hooks/useDraft';
 import { useSession } from '../../stores/session.store';
 import { formatWhen } from '../../utils/format';
 import AlertSettings from './AlertSettings';
@@ -26,6 +27,7 @@ const ACCOUNT_PAGES = [
 
 const SettingsScreen = ({ navigation }) => {
   const { user, member, workspace } = useSession();
+  const drafts = useReadableDrafts().length;
   if (!member) return null;
   const link = ({ title, icon, screen }) => (
     <MenuRow key={screen} title={title} icon={icon} onPress={() => navigation.navigate(screen)} />
@@ -39,9 +41,17 @@ const SettingsScreen = ({ navigation }) => {
       <LocationSettings />
       <AlertSettings />
       <Card title="Your account">
-        <Person name={member.name} detail={user.email} />
+        <Person name={member.name} detail={member.email} />
         {user.resetIssued && (
           <Text kind="secondary">{`${user.resetIssued.by} issued a password reset code for your account on ${formatWhen(user.resetIssued.at, workspace.timeZone)}.`}</Text>
+        )}
+        {drafts > 0 && (
+          <MenuRow
+            title="Drafts"
+            detail={`${counted(drafts, 'draft')} not saved`}
+            icon="create-outline"
+            onPress={() => navigation.navigate('Drafts')}
+          />
         )}
         {ACCOUNT_PAGES.map(link)}
       </Card>

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
+import { useReadableDrafts } from '../../hooks/useDraft';
 import { useReady } from '../../hooks/useLocal';
 import FirstSync from './FirstSync';
 
@@ -16,10 +19,24 @@ export const NO_TASK = {
   hint: 'It was removed or given to someone else. Go back to see your tasks.',
 };
 
+const DraftsButton = () => {
+  const navigation = useNavigation();
+  const hasDrafts = useReadableDrafts().length > 0;
+  return (
+    hasDrafts && <Button title="See your unsaved text" look="secondary" onPress={() => navigation.navigate('Drafts')} />
+  );
+};
+
 /** Stands in for a screen that cannot be shown: the first sync while records load, then the reason. */
 const Unavailable = ({ title, reason, onBack }) => (
   <Page title={title} onBack={onBack}>
-    {useReady() ? <EmptyState {...reason} /> : <FirstSync />}
+    {useReady() ? (
+      <EmptyState {...reason}>
+        <DraftsButton />
+      </EmptyState>
+    ) : (
+      <FirstSync />
+    )}
   </Page>
 );
 

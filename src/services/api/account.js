@@ -4,8 +4,7 @@ export const register = (account) => bodyOf(http.post('/auth/register', account)
 
 export const signIn = (credentials) => bodyOf(http.post('/auth/sign-in', credentials));
 
-export const endSession = (token) =>
-  http.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } });
+export const endSession = (sessionId) => http.post('/auth/sign-out-by-id', { sessionId });
 
 export const resetPassword = ({ email, code, password }) =>
   http.post('/auth/reset-password', { email, code, password });

@@ -1,14 +1,15 @@
 import { distanceM, MINUTE_MS } from '@field-service/rules';
-import { usePosition } from '../../stores/position.store';
+import { isGranted, usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
 import { clearAlerts } from '../alerts';
 import { queueAlertWork } from '../alerts/memory';
 import { loadCredentials } from '../platform/credentials';
 import { inBackground, onForeground } from '../platform/foreground';
 import { sendPosition } from '../api/positions';
-import { findMeQuietly, pointOf, RECENT_FIX_MS } from './position';
-import { isSharing, readUnsentStops, sendUnsentStop } from './sharing';
+import { findMeQuietly, pointOf, readAccess, RECENT_FIX_MS } from './position';
+import { followStopElsewhere, isSharing, readSharingChoices, sendUnsentStop, stopSharing } from './sharing';
 import { storage } from '../platform/storage';
+import { warn } from '../platform/toast';
 import { sharingTask } from '../platform/tracker';
 
 const MOVED_M = 100;
@@ -35,7 +36,7 @@ const currentAccount = async () => {
 const reportFromBackground = async (fix) => {
   const point = pointOf(fix);
   if (!isDue(point) || Date.now() - fix.timestamp > RECENT_FIX_MS) return;
-  const [account] = await Promise.all([currentAccount(), readUnsentStops()]);
+  const [account] = await Promise.all([currentAccount(), readSharingChoices()]);
   const refusal = isSharing(account) ? await report(point, account).catch((error) => error) : { code: 'sharing_off' };
   if (refusal.code === 'sharing_off') await queueAlertWork(() => sharingTask.set(false));
   if (['unauthenticated', 'no_workspace'].includes(refusal.code)) await queueAlertWork(clearAlerts);
@@ -46,10 +47,17 @@ export const defineSharingTask = () => sharingTask.onFix(reportFromBackground);
 
 const followInBackground = () =>
   queueAlertWork(() => {
-    const [session, { access, unsentStops }] = [useSession.getState(), usePosition.getState()];
+    const [session, { access, sharingChoices }] = [useSession.getState(), usePosition.getState()];
     const on = isSharing(session) && access === 'always';
-    if (session.restored && access && unsentStops && !(on && inBackground())) return sharingTask.set(on);
+    if (session.restored && access && sharingChoices && !(on && inBackground())) return sharingTask.set(on);
   });
+
+const stopIfRevoked = () => {
+  const { access } = usePosition.getState();
+  if (!access || isGranted(access) || !isSharing(useSession.getState())) return;
+  warn('This app may no longer use your location, so it has stopped sharing your position.');
+  stopSharing().catch(() => {});
+};
 
 /** Reports the position every minute or 100 m while the signed-in member has sharing on. Returns its stop. */
 export const startLivePosition = () => {
@@ -61,24 +69,26 @@ export const startLivePosition = () => {
   // Someone who stands still gets no fixes from the watch. The one found here arrives through the store.
   const look = () => {
     sendUnsentStop();
-    if (!isSharing(useSession.getState()) || !isOld() || inBackground()) return;
-    looking ??= findMeQuietly().finally(() => (looking = null));
+    if (!isSharing(useSession.getState()) || inBackground()) return;
+    // A browser's permission can be revoked without leaving the page.
+    looking ??= (isOld() ? findMeQuietly() : readAccess()).finally(() => (looking = null));
   };
   const resume = () => {
     if (!isSharing(useSession.getState())) last = null;
+    stopIfRevoked();
     look();
     followInBackground();
   };
   const timer = setInterval(look, CHECK_MS);
-  queueAlertWork(readUnsentStops);
+  queueAlertWork(readSharingChoices);
   const stops = [
     useSession.subscribe((now, before) => {
       if (isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
+      if (before.member?.sharingLocation && !now.member?.sharingLocation) followStopElsewhere();
     }),
     usePosition.subscribe((now, before) => {
       if (now.point !== before.point) offer(now.point);
-      if (now.access !== before.access) followInBackground();
-      if (now.unsentStops !== before.unsentStops) resume();
+      if (now.access !== before.access || now.sharingChoices !== before.sharingChoices) resume();
     }),
     onForeground(resume),
     () => clearInterval(timer),

@@ -32,7 +32,8 @@ const publish = (point) => {
   return point;
 };
 
-const readAccess = async () => {
+/** Reads the permission into the store, and resolves to whether it is held. */
+export const readAccess = async () => {
   // Not every browser can say, and none outside HTTPS has a position to give.
   const { granted, status } = await Location.getForegroundPermissionsAsync().catch(() => ({ status: 'denied' }));
   if (granted) usePosition.setState({ access: (await backgroundAllowed()) ? 'always' : 'foreground' });

@@ -1,51 +1,76 @@
 import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
-import { keep, recall } from '../alerts/memory';
 import { updateAccount } from '../api/account';
+import { storage } from '../platform/storage';
 import { findMe } from './position';
+
+const CHOICES_KEY = 'sharing-choices';
+const FORMAT_1_STOPS_KEY = 'alerts:unsent-stops';
+const STOP_WAIT_MS = 4000;
 
 // So that a stop that is still on its way cannot undo a later start.
 const serialQueue = pLimit(1);
 
-export const isSharing = (account, { unsentStops } = usePosition.getState()) =>
-  Boolean(account?.member?.sharingLocation && unsentStops && !unsentStops.includes(account.member.id));
+const myId = () => useSession.getState().member?.id;
+
+/** Sharing takes the member's choice on this very device, so that another one that signs in stays silent. */
+export const isSharing = (account, { sharingChoices } = usePosition.getState()) =>
+  Boolean(account?.member?.sharingLocation) && sharingChoices?.[account.member.id] === 'on';
+
+export const isStopUnsent = ({ sharingChoices } = usePosition.getState()) => sharingChoices?.[myId()] === 'stopping';
 
 /** Nothing is shared until this has resolved. */
-export const readUnsentStops = async () => {
-  const stored = (await recall('unsent-stops')) ?? [];
-  usePosition.setState(({ unsentStops }) => ({ unsentStops: unsentStops ?? stored }));
+export const readSharingChoices = async () => {
+  const [choices, stops] = await storage.read([CHOICES_KEY, FORMAT_1_STOPS_KEY]);
+  const stored = choices
+    ? JSON.parse(choices)
+    : Object.fromEntries(JSON.parse(stops ?? '[]').map((id) => [id, 'stopping']));
+  usePosition.setState(({ sharingChoices }) => ({ sharingChoices: sharingChoices ?? stored }));
 };
 
-const noteStop = async (memberId, isUnsent) => {
-  await readUnsentStops();
-  const others = usePosition.getState().unsentStops.filter((id) => id !== memberId);
-  const unsentStops = isUnsent ? [...others, memberId] : others;
-  usePosition.setState({ unsentStops });
-  await keep('unsent-stops', unsentStops);
+const choose = async (memberId, choice) => {
+  await readSharingChoices();
+  const sharingChoices = { ...usePosition.getState().sharingChoices, [memberId]: choice };
+  usePosition.setState({ sharingChoices });
+  await storage.write([[CHOICES_KEY, JSON.stringify(sharingChoices)]]);
 };
-
-const myId = () => useSession.getState().member?.id;
 
 const tellServer = async (sharingLocation) => {
   const { member } = await updateAccount({ sharingLocation });
   if (!member || member.id !== myId()) return;
-  useSession.setState({ member });
-  await noteStop(member.id, false);
+  useSession.setState((session) => ({ member: { ...session.member, sharingLocation } }));
+  await choose(member.id, sharingLocation ? 'on' : undefined);
 };
 
 let sending = null;
 
 /** Tells the server of a stop that it has not heard of, if it can be reached. */
-export const sendUnsentStop = () => {
-  sending ??= serialQueue(() => usePosition.getState().unsentStops?.includes(myId()) && tellServer(false))
+export const sendUnsentStop = () =>
+  isStopUnsent() &&
+  (sending ??= serialQueue(() => isStopUnsent() && tellServer(false))
     .catch(() => {})
-    .finally(() => (sending = null));
-};
+    .finally(() => (sending = null)));
 
-/** Turning sharing off takes effect at once, with or without a connection. Rejects with a sentence for the user. */
-export const setSharing = async (on) => {
-  if (!on) return noteStop(myId(), true).finally(sendUnsentStop);
+/** After a stop on another device, this one stays off even when that one starts again. */
+export const followStopElsewhere = () =>
+  serialQueue(() => {
+    const { member } = useSession.getState();
+    const isOnHere = usePosition.getState().sharingChoices?.[member?.id] === 'on';
+    return isOnHere && !member.sharingLocation && choose(member.id, undefined);
+  }).catch(() => {});
+
+/** Rejects with a sentence for the user. */
+export const startSharing = async () => {
   if (!(await findMe())) throw new Error('Your position could not be found. Allow location access, then try again.');
   await serialQueue(() => tellServer(true));
+};
+
+/** Takes effect at once, with or without a connection. Resolves to whether the server has erased the last position. */
+export const stopSharing = async () => {
+  await choose(myId(), 'stopping').finally(() =>
+    pTimeout(Promise.resolve(sendUnsentStop()), { milliseconds: STOP_WAIT_MS, message: false }),
+  );
+  return !isStopUnsent();
 };

@@ -1,32 +1,41 @@
+import { visibilityKeyOf } from '@field-service/rules';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
-import { AppState } from 'react-native';
+import { emptyStoresOfRole } from '../../stores/personal';
 import { usePosition } from '../../stores/position.store';
 import { emptyCopy, useRecords } from '../../stores/records.store';
 import { SIGNED_OUT, useSession } from '../../stores/session.store';
 import { deliverNotices } from '../alerts/push';
 import { clearCredentials, DEFAULT_SERVER, loadCredentials, saveCredentials } from '../platform/credentials';
 import { http, whenAccessIsLost } from '../api/http';
-import { endSession, fetchAccount } from '../api/account';
+import { fetchAccount } from '../api/account';
 import { reportCrash } from '../platform/crash-reports';
+import { inBackground, onForeground } from '../platform/foreground';
+import { otherTabs } from '../platform/other-tabs';
 import { outboxMirror } from '../platform/outbox-mirror';
 import { queryClient } from '../api/query-client';
 import { storage } from '../platform/storage';
 import { openReplica } from '../sync/replica';
 import { warn } from '../platform/toast';
-import { closePersonalState, openPersonalState } from './personal-state';
+import { describeDeparture } from './departure';
+import { eraseAbandonedCaches, eraseAllOf } from './leftovers';
+import { closePersonalState, followOtherTabs, openPersonalState } from './personal-state';
+import { queueSignOut, sendSignOuts, sessionIdOf } from './sign-outs';
+
+const IDLE_CHECK_MS = 2000;
 
 let replica = null;
 
 // Signing in and out, joining and being removed never overlap.
 const serialQueue = pLimit(1);
+const idleQueue = pLimit(1);
 
 export const currentReplica = () => replica;
 
 const remember = () => {
-  const { serverUrl, token, kept, user, member, workspace } = useSession.getState();
-  return token && saveCredentials(serverUrl, { token, kept, user, member, workspace });
+  const { serverUrl, token, kept, user, member, workspace, departure } = useSession.getState();
+  return token && saveCredentials(serverUrl, { token, kept, user, member, workspace, departure });
 };
 
 const closeWorkspace = async (erase) => {
@@ -44,6 +53,10 @@ const onPage = (page) => {
   if (page.workspace.id !== workspace.id) return refreshAccount().catch(() => {});
   deliverNotices(page.notices);
   const me = page.changes.members.find(({ id }) => id === member.id);
+  if (me && visibilityKeyOf(me) !== visibilityKeyOf(member)) {
+    queryClient.clear();
+    emptyStoresOfRole();
+  }
   if (me || JSON.stringify(page.workspace) !== JSON.stringify(workspace)) {
     useSession.setState({ member: me ?? member, workspace: page.workspace });
     serialQueue(remember).catch(() => {});
@@ -63,12 +76,15 @@ const enter = async (account) => {
   useSession.setState(account);
 };
 
-/** Carries on as `account`, unless the session that `token` began has ended meanwhile. */
+/** Carries on as `account`, unless the session that `token` began has ended meanwhile, or is that member already. */
 const adopt = (account, token) =>
   serialQueue(async () => {
-    if (token !== useSession.getState().token) return;
-    await enter(account);
+    const session = useSession.getState();
+    if (token !== session.token) return;
+    if (!account.token && account.member && account.member.id === session.member?.id) return;
+    await enter(account.token || account.member ? { ...account, departure: null } : account);
     await remember();
+    if (account.token) await eraseAbandonedCaches(account.user.id).catch(reportCrash);
   });
 
 /** Makes a call that answers with an account or a membership, and carries on as that. */
@@ -79,37 +95,63 @@ const adoptAnswer = async (call, choices) => {
 
 const refreshAccount = () => adoptAnswer(fetchAccount);
 
-/** Forgets the token, the cache, the last position and the map's view. The outbox stays, for this user in this workspace alone. */
-export const leave = () =>
-  serialQueue(async () => {
-    const { serverUrl, token } = useSession.getState();
-    useSession.setState(SIGNED_OUT);
-    // The records go even if the keychain refuses: its token is not used without the stored account.
-    await clearCredentials(serverUrl, token).catch(() => {});
-    await closeWorkspace(true);
-    usePosition.setState({ point: null });
+// Nothing syncs for an account without a workspace, so it has to ask whether another device has joined one.
+const lookForWorkspace = async () => {
+  const { token, member } = useSession.getState();
+  if (!token || member) return;
+  const account = await fetchAccount();
+  if (account.member) await adopt(account, token);
+};
+
+/** Forgets the token, the cache, the last position and the map's view. Unsent work and drafts stay, for this user in this workspace alone. */
+const forget = async (departure = null) => {
+  const { serverUrl, token } = useSession.getState();
+  useSession.setState({ ...SIGNED_OUT, departure });
+  // The records go even if the keychain refuses: its token is not used without the stored account.
+  await clearCredentials(serverUrl, token).catch(() => {});
+  if (token) otherTabs.tell('session-ended', sessionIdOf(token));
+  await closeWorkspace(true);
+  usePosition.setState({ point: null });
+};
+
+const loseSession = (sessionId) =>
+  serialQueue(() => {
+    const { token } = useSession.getState();
+    return token && sessionIdOf(token) === sessionId && forget(describeDeparture('session_ended'));
   });
 
-// Tokens of sign-outs that the server has not heard of yet. They are held in memory only.
-const unended = new Set();
+const loseAccess = async (code) => {
+  const { token, member } = useSession.getState();
+  if (code === 'unauthenticated') return loseSession(sessionIdOf(token));
+  if (!member) return;
+  await adopt({ member: null, workspace: null, departure: describeDeparture('removed') }, token);
+  await lookForWorkspace();
+};
 
-const endSessions = () =>
-  unended.forEach((token) =>
-    endSession(token).then(
-      () => unended.delete(token),
-      ({ code }) => code === 'unauthenticated' && unended.delete(token),
-    ),
-  );
+export const signOut = () =>
+  serialQueue(async () => {
+    const { token } = useSession.getState();
+    if (token) await queueSignOut(token);
+    await forget();
+  });
+
+/** Makes the `call` that deletes the account, and erases all that it kept on this device. */
+export const leaveForGood = (call) =>
+  serialQueue(async () => {
+    const { user } = useSession.getState();
+    await call();
+    await forget();
+    await eraseAllOf(user.id);
+  });
 
 const wake = () => {
   replica?.wake();
-  endSessions();
+  sendSignOuts();
 };
 
-export const signOut = async () => {
-  unended.add(useSession.getState().token);
-  endSessions();
-  await leave();
+const checkWhileIdle = () => {
+  if (replica || inBackground() || idleQueue.activeCount) return;
+  idleQueue(() => Promise.allSettled([sendSignOuts(), lookForWorkspace()]));
 };
 
 /** Makes a `call` that signs in, registers, or creates or joins a workspace. */
@@ -121,10 +163,8 @@ export const admit = (call, choices) =>
   });
 
 export const chooseServer = async (serverUrl) => {
-  // One server's tokens are never shown to another.
-  if (serverUrl !== useSession.getState().serverUrl) unended.clear();
-  endSessions();
   useSession.setState({ serverUrl });
+  sendSignOuts();
   await storage.write([['server', serverUrl]]);
 };
 
@@ -133,14 +173,13 @@ const restore = async () => {
   useSession.setState({ serverUrl });
   const account = await loadCredentials(serverUrl);
   if (account) await enter(account);
+  else await eraseAbandonedCaches().catch(reportCrash);
+  sendSignOuts();
 };
 
 /** Restores the last session and keeps it in step with the server. Returns a function that stops that. */
 export const resumeSession = () => {
-  whenAccessIsLost((code) => {
-    const lose = () => adopt({ member: null, workspace: null }, useSession.getState().token).then(refreshAccount);
-    (code === 'unauthenticated' ? leave() : lose()).catch(() => {});
-  });
+  whenAccessIsLost((code) => loseAccess(code).catch(() => {}));
   // The keychain cannot be read before the phone's first unlock, so a failed read is tried again in the foreground.
   let unread = false;
   const resume = async () => {
@@ -148,19 +187,22 @@ export const resumeSession = () => {
       () => false,
       () => true,
     );
-    if (unread && AppState.currentState !== 'background') warn('The saved session could not be read. Sign in again.');
-    useSession.setState({ restored: !unread || AppState.currentState !== 'background' });
+    if (unread && !inBackground()) warn('The saved session could not be read. Sign in again.');
+    useSession.setState({ restored: !unread || !inBackground() });
   };
   resume();
-  const stopWatching = NetInfo.addEventListener(wake);
-  const foreground = AppState.addEventListener('change', (appState) => {
-    if (appState !== 'active') return;
-    if (unread && !useSession.getState().token) resume();
-    else wake();
-  });
+  // On iOS it would otherwise ask a Google address every minute whether the internet can be reached.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const timer = setInterval(checkWhileIdle, IDLE_CHECK_MS);
+  const stops = [
+    NetInfo.addEventListener(wake),
+    onForeground(() => (unread && !useSession.getState().token ? resume() : wake())),
+    otherTabs.listen('session-ended', loseSession),
+    followOtherTabs(),
+    () => clearInterval(timer),
+  ];
   return () => {
-    stopWatching();
-    foreground.remove();
+    stops.forEach((stop) => stop());
     // Queued too, so that work which is still queued cannot bring the session back.
     serialQueue(() => closeWorkspace(false).finally(() => useSession.setState(useSession.getInitialState())));
   };
