@@ -2,14 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import Toasts from './src/components/Toasts';
 import TouchGuard from './src/components/TouchGuard';
+import Entrance from './src/entrance/Entrance';
 import { useToastQueue } from './src/hooks/useToastQueue';
-import RootNavigator from './src/navigation/RootNavigator';
 import { startAlerts } from './src/services/alerts';
 import { reportCrash } from './src/services/platform/crash-reports';
 import { startLivePosition } from './src/services/position/live-position';
@@ -28,18 +27,18 @@ const App = () => {
   useEffect(followPosition, []);
   useEffect(resumeSession, []);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           <TouchGuard>
             <WithToasts>
-              <ErrorBoundary onError={reportCrash}>{(fontsLoaded || fontError) && <RootNavigator />}</ErrorBoundary>
+              <ErrorBoundary onError={reportCrash}>{(fontsLoaded || fontError) && <Entrance />}</ErrorBoundary>
             </WithToasts>
           </TouchGuard>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 };
 

@@ -150,7 +150,7 @@ test('an admin sees a teammate with the age of the fix, for ten minutes, whateve
   const pass = controlTicks();
   later(60);
   await openAppAs(admin);
-  await tap('Crew viewer, just now');
+  await tap('Crew viewer, just now', 'Close');
   expect(screen.getByLabelText('Share my position')).toBeTruthy();
   await setFault({ match: 'GET /api/positions', status: 500 });
   pass(9);

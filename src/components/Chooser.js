@@ -1,10 +1,10 @@
-import { fold } from '@field-service/rules';
+import { foldForSearch } from '@field-service/rules';
 import { useMemo } from 'react';
 import { wordsOf } from '../utils/filters';
 import SearchDialog from './SearchDialog';
 
 const finderOf = (options) => {
-  const texts = options.map((option) => fold(`${option.title} ${option.detail ?? ''}`));
+  const texts = options.map((option) => foldForSearch(`${option.title} ${option.detail ?? ''}`));
   return (search) => {
     const words = wordsOf(search);
     return options.filter((_, index) => words.every((word) => texts[index].includes(word)));

@@ -5,6 +5,7 @@ import Button from './Button';
 import Header from './Header';
 import Text from './Text';
 import { DialogWarnings } from './Toasts';
+import { useMarkUnsaved } from './unsaved-work';
 
 // An iPhone otherwise turns upright for as long as a dialog is open.
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -15,6 +16,7 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
  */
 const Dialog = ({ title, fill, unsaved, onDiscard, onClose, children }) => {
   const [asking, setAsking] = useState(false);
+  useMarkUnsaved(unsaved);
   const close = () => (unsaved ? setAsking(!asking) : onClose());
   const discard = () => {
     onDiscard?.();

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import Confirm from './Confirm';
+import { useMarkUnsaved } from './unsaved-work';
 
 /**
  * While `unsaved`, asks before the screen is left, and calls `onDiscard` if the user agrees. `isSaved()` lets a save
@@ -15,6 +16,7 @@ const DiscardGuard = ({
 }) => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
+  useMarkUnsaved(unsaved);
   usePreventRemove(unsaved, ({ data }) => (isSaved?.() ? navigation.dispatch(data.action) : setLeaving(data.action)));
   const discard = () => {
     setLeaving(null);

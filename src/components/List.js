@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { keptLaidOut } from './list-layout';
 
 const STAY_PUT = { disabled: true };
 
@@ -11,7 +10,7 @@ const List = (props) => (
   <FlashList
     maintainVisibleContentPosition={STAY_PUT}
     keyboardShouldPersistTaps="handled"
-    {...keptLaidOut}
+
     {...props}
   />
 );

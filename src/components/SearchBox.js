@@ -4,7 +4,7 @@ import { colours, sizes, surfaces, type } from '../theme';
 import Button from './Button';
 import Icon from './Icon';
 
-const SearchBox = ({ label, value, onChange, style }) => {
+const SearchBox = ({ label, value, onChange, style, ...input }) => {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && surfaces.ringed, style]}>
@@ -20,6 +20,7 @@ const SearchBox = ({ label, value, onChange, style }) => {
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
+        {...input}
       />
       {value ? <Button title="Clear search" icon="close" iconOnly look="link" onPress={() => onChange('')} /> : null}
     </View>

@@ -1,3 +1,4 @@
+import { counted } from '@field-service/rules';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar';
@@ -19,12 +20,18 @@ const DEEDS = {
   'member.role': ({ subject, from, role }) => `changed ${subject} from ${from} to ${role}`,
   'member.remove': ({ subject }) => `removed ${subject}`,
   'member.leave': () => 'deleted their account',
-  'invite.create': ({ role }) => `created an invite for the ${role} role`,
+  'invite.create': ({ role, name, count }) =>
+    count
+      ? `invited ${counted(count, 'person', 'people')} to the ${role} role`
+      : `created an invite${name ? ` for ${name}` : ''} for the ${role} role`,
   'invite.revoke': ({ role }) => `revoked an invite for the ${role} role`,
   'reset.issue': ({ subject }) => `issued a reset code for ${subject}`,
   'reset.use': () => 'set a new password with a reset code',
   'workspace.update': () => 'changed the workspace settings',
   'sites.import': () => 'imported sites',
+  'sites.undoImport': () => 'undid an import of sites',
+  'sites.export': () => 'exported the site list',
+  'siteField.delete': ({ name }) => `deleted the site field ${name}`,
   'report.export': () => 'exported a report',
   'task.delete': ({ name }) => `removed the task ${name}`,
   'task.restore': ({ name }) => `restored the task ${name}`,

@@ -1,7 +1,7 @@
 import { isOverdue } from '@field-service/rules';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { useIsShown } from '../../hooks/useIsShown';
 import { useLocal, useMe, useNow } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 
@@ -20,7 +20,7 @@ const useOverdueCount = (isShown) => {
 /** Asks the server, and again on return to the tab, on reconnecting, and every few seconds while work is changing. */
 const useReportQuery = (key, ask, options) => {
   const me = useMe();
-  const isShown = useIsFocused();
+  const isShown = useIsShown();
   const overdue = useOverdueCount(isShown);
   const news = useRecords(({ versions, reachable }) => [versions.visits, versions.tasks, reachable, overdue].join());
   const askedAfter = useRef(news);

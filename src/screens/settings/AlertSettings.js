@@ -5,7 +5,7 @@ import Text from '../../components/Text';
 import { askForNotifications, setAlertsWanted } from '../../services/alerts';
 import { notifier } from '../../services/alerts/notifier';
 import { warn } from '../../services/platform/toast';
-import { HAS_BACKGROUND } from '../../services/platform/tracker';
+import { browser } from '../../services/platform/browser';
 import { useAlerts } from '../../stores/alerts.store';
 import PermissionBanner from './PermissionBanner';
 
@@ -17,7 +17,7 @@ const AlertSettings = () => {
       <SwitchRow label="Notifications" icon="notifications-outline" selected={Boolean(wanted)} onPress={toggle} />
       <Text kind="secondary">
         For task reminders, new tasks and nearby sites with your open tasks.
-        {!HAS_BACKGROUND && ' In a browser they show only while this page is open.'}
+        {browser && ' In a browser they show only while this page is open.'}
       </Text>
       {wanted && !allowed && (
         <PermissionBanner

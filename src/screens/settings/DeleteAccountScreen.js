@@ -3,16 +3,16 @@ import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { useChoices } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
 import { deleteAccount } from '../../services/api/account';
 import { leaveForGood } from '../../services/session/session';
+import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 
 const DeleteAccountScreen = () => {
   const workspace = useSession((session) => session.workspace);
   // There are none before the first sync.
-  const headcount = useChoices('members').length;
+  const headcount = useRecords(({ records }) => records.all('members').filter(({ removedAt }) => !removedAt).length);
   const erasesWorkspace = Boolean(workspace) && headcount <= 1;
   const form = useServerForm(accountDeletionSchema, { password: '' }, (data) =>
     leaveForGood(() => deleteAccount(data)),

@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { useReadableDrafts } from '../../hooks/useDraft';
 import { useSession } from '../../stores/session.store';
 import { formatWhen } from '../../utils/format';
+import ThisAppCard from '../install/ThisAppCard';
 import AlertSettings from './AlertSettings';
 import LocationSettings from './LocationSettings';
 import SignOutButton from './SignOutButton';
@@ -14,6 +15,9 @@ import SignOutButton from './SignOutButton';
 const WORKSPACE_PAGES = [
   { title: 'Team', icon: 'people-outline', screen: 'Team', needs: 'team.manage' },
   { title: 'Regions', icon: 'layers-outline', screen: 'Regions', needs: 'region.manage' },
+  { title: 'Map layers', icon: 'map-outline', screen: 'MapLayers', needs: 'workspace.manage' },
+  { title: 'Site fields', icon: 'list-outline', screen: 'SiteFields', needs: 'siteField.edit' },
+  { title: 'Past imports', icon: 'time-outline', screen: 'PastImports', needs: 'location.import' },
   { title: 'Deleted sites', icon: 'trash-outline', screen: 'DeletedSites', needs: 'location.delete' },
   { title: 'Name and time zone', icon: 'business-outline', screen: 'Workspace', needs: 'workspace.manage' },
   { title: 'Audit log', icon: 'document-text-outline', screen: 'Audit', needs: 'team.manage' },
@@ -40,6 +44,7 @@ const SettingsScreen = ({ navigation }) => {
       </Card>
       <LocationSettings />
       <AlertSettings />
+      <ThisAppCard />
       <Card title="Your account">
         <Person name={member.name} detail={member.email} />
         {user.resetIssued && (

@@ -4,10 +4,11 @@ import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
 import { signOut } from '../../services/session/session';
 import { countUnsent } from '../../utils/outbox-entries';
+import { countUnsentPhotos, usePhotoQueue } from '../../stores/photos.store';
 import { useRecords } from '../../stores/records.store';
 
 const SignOutButton = () => {
-  const unsent = useRecords(({ waiting }) => countUnsent(waiting));
+  const unsent = useRecords(({ waiting }) => countUnsent(waiting)) + usePhotoQueue(countUnsentPhotos);
   const [asking, setAsking] = useState(false);
   return (
     <>

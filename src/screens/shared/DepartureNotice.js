@@ -19,9 +19,13 @@ const WORDS = {
 const DepartureNotice = () => {
   const departure = useSession((session) => session.departure);
   if (!departure) return null;
-  const { reason, workspaceName, unsent, drafts } = departure;
+  const { reason, workspaceName, unsent, photos, drafts } = departure;
   const { why, until } = WORDS[reason];
-  const kept = [unsent && counted(unsent, 'unsent change'), drafts && counted(drafts, 'draft')].filter(Boolean);
+  const kept = [
+    unsent && counted(unsent, 'unsent change'),
+    photos && counted(photos, 'photo'),
+    drafts && counted(drafts, 'draft'),
+  ].filter(Boolean);
   const keeping = kept.length ? ` This device keeps your ${kept.join(' and ')} until ${until}.` : '';
   return <Notice colour={colours.warning}>{why(workspaceName) + keeping}</Notice>;
 };

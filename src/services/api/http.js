@@ -7,6 +7,7 @@ const TIMED_OUT = { code: 'timed_out', message: 'The connection is too slow. Try
 // What a proxy says when the server behind it is down.
 const SERVER_DOWN = { code: 'server_down', message: 'The server is not answering. Try again in a moment.' };
 const NETWORK_SIGN_IN = 511;
+const FILE_TIMEOUT_MS = 120_000;
 
 const failure = (error, answer) =>
   Object.assign(new Error(), error, { message: sentenceOf(error), answer, isFailedCall: true });
@@ -21,6 +22,21 @@ const errorOf = ({ response, code }) => {
 export const http = axios.create({ timeout: 20_000, transitional: { clarifyTimeoutError: true } });
 
 export const bodyOf = async (call) => (await call).data;
+
+// A refusal is JSON even though bytes were asked for. A file can be of another JSON type, such as GeoJSON.
+const bytesOrRefusal = (data, headers) =>
+  /^application\/json/.test(headers['content-type']) ? JSON.parse(new TextDecoder().decode(data)) : data;
+
+/** Fetches the file that an axios `request` names, as `{bytes, mimeType}`. */
+export const fetchFile = async (request) => {
+  const { data, headers } = await http({
+    timeout: FILE_TIMEOUT_MS,
+    ...request,
+    responseType: 'arraybuffer',
+    transformResponse: bytesOrRefusal,
+  });
+  return { bytes: new Uint8Array(data), mimeType: headers['content-type'] };
+};
 
 let onLostAccess = () => {};
 export const whenAccessIsLost = (handler) => {

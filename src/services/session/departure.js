@@ -1,4 +1,5 @@
 import { useDrafts } from '../../stores/drafts.store';
+import { countUnsentPhotos, usePhotoQueue } from '../../stores/photos.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { countUnsent } from '../../utils/outbox-entries';
@@ -10,6 +11,7 @@ export const describeDeparture = (reason) => {
     reason,
     workspaceName: useSession.getState().workspace?.name,
     unsent: countUnsent(waiting) + countUnsent(parked),
+    photos: countUnsentPhotos(usePhotoQueue.getState()),
     drafts: Object.values(useDrafts.getState()).filter(({ text }) => text).length,
   };
 };
