@@ -31,12 +31,19 @@ const withServer = async (settings, work) => {
 
 const onlyFieldsOf = (before, now) => Object.fromEntries(Object.keys(before).map((field) => [field, now?.[field]]));
 
+// Where a route was saved from is its saver's own business.
+const asSharedNow = (route, reader) => {
+  const { startLat, startLng, totalKm, ...rest } = route;
+  return route.createdBy === reader.id ? route : rest;
+};
+
 /** Each member gets all that the released server gave them, and the feed has the fields that have been added since. */
 const assertWhole = async (url) => {
   for (const { email, lists } of Object.values(readFixture('answers.json.gz'))) {
-    const { token } = (await clientOf(url).post('/auth/sign-in', { email, password: PASSWORD })).body;
+    const { token, user } = (await clientOf(url).post('/auth/sign-in', { email, password: PASSWORD })).body;
     const { get } = clientOf(url, token);
-    for (const [path, before] of Object.entries(lists)) {
+    for (const [path, released] of Object.entries(lists)) {
+      const before = path === '/routes' ? released.map((route) => asSharedNow(route, user)) : released;
       const { items } = (await get(path)).body;
       assert.deepEqual(
         items.map((item, index) => onlyFieldsOf(before[index], item)),
