@@ -232,7 +232,7 @@ describe('at a desk, with the table beside the map', () => {
     do {
       [MarkerImage, Marker].forEach((counter) => counter.mockClear());
       await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
-    } while (drawn().length);
+    } while (drawn().length || Marker.mock.calls.length);
     return made;
   };
 

@@ -56,7 +56,7 @@ export const siteColumns = ({ regions, siteFields, from }) => {
   });
   return [
     { key: 'name', title: 'Site', width: 160, grow: true, Cell: NameCell, text: ({ name }) => name },
-    { key: 'region', title: 'Region', width: 125, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
+    { key: 'region', title: 'Region', width: 125, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
     {
       key: 'open',
       title: 'Open',
@@ -65,7 +65,7 @@ export const siteColumns = ({ regions, siteFields, from }) => {
       text: ({ tasks }) => (tasks.length ? formatCount(tasks.length) : ''),
       sortKey: ({ tasks }) => tasks.length,
     },
-    { key: 'due', title: 'Next due', width: 145, Cell: DueCell, sortKey: firstDueOf },
+    { key: 'due', title: 'Next due', width: 145, spare: 1, Cell: DueCell, sortKey: firstDueOf },
     optional('code', 'Code', 100),
     optional('type', 'Type', 130),
     optional('address', 'Address', 200),

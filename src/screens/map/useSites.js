@@ -5,6 +5,7 @@ import { useSiteFilters } from '../../stores/site-filters.store';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { columnsOf, createMatcher, plainGroupOf } from '../../utils/sites/site-matcher';
 import { searchTextOf, predicateOf } from '../../utils/sites/site-search';
+import { assigneesOf } from '../../utils/sites/site-task-filter';
 import { leavesOf } from '../../utils/sites/site-tree';
 import { useCamera } from './useCamera';
 
@@ -12,7 +13,7 @@ const FIRST_PAUSE_MS = 500;
 const SLICE_MS = 8;
 
 function* choresOf({ byNumber, tree }) {
-  for (const site of byNumber) yield site && searchTextOf(site);
+  for (const site of byNumber) yield site && [searchTextOf(site), assigneesOf(site)];
   for (const leaf of leavesOf(tree)) yield columnsOf(leaf);
 }
 

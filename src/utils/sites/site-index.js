@@ -2,6 +2,7 @@ import { byUrgency, isOpen, isOpenDefect, liveSiteFields } from '@field-service/
 import { mercatorY } from '../map/map-bounds';
 import { createMatcher } from './site-matcher';
 import { inNameOrder } from './site-order';
+import { OVERDUE, sortOfTask, URGENT } from './site-task-filter';
 import { NONE } from '../filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
 
@@ -12,17 +13,18 @@ import { changeTree, EMPTY_TREE } from './site-tree';
 const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields) => {
   let first = tasks[0];
   let changesAt = null;
-  let overdue = 0;
-  let urgent = 0;
+  let taskSorts = 0;
+  let marks = 0;
   for (let index = 0; index < tasks.length; index += 1) {
     const task = tasks[index];
     const { dueAt } = task;
-    if (task.urgent) urgent = 1;
-    if (dueAt && dueAt < checkedAt) overdue = 1;
-    else if (dueAt && (!changesAt || dueAt < changesAt)) changesAt = dueAt;
+    const sort = sortOfTask(task, checkedAt);
+    taskSorts |= 1 << sort;
+    marks |= sort;
+    if (dueAt && !(sort & OVERDUE) && (!changesAt || dueAt < changesAt)) changesAt = dueAt;
     // Most tasks are plainly due later, which is quicker to see than their full order.
-    const isPlainlyLater = !task.urgent && dueAt && first.dueAt && dueAt > first.dueAt;
-    if (index && !isPlainlyLater && byUrgency(task, first) < 0) first = task;
+    if (!index || (!task.urgent && dueAt && first.dueAt && dueAt > first.dueAt)) continue;
+    if (byUrgency(task, first) < 0) first = task;
   }
   const status = first?.status ?? 'completed';
   const { id, name, type, lat, lng } = location;
@@ -30,14 +32,15 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields)
   const y = mercatorY(lat);
   // prettier-ignore
   return {
-    number, id, name, type, lat, lng, location, siteFields, tasks, status, openDefects, checkedAt, changesAt,
+    number, id, name, type, lat, lng, location, siteFields, tasks, taskSorts, status, openDefects, checkedAt, changesAt,
     regionId: location.regionId ?? NONE,
-    // Filled in by the first search that needs it.
-    searchText: null,
+    // Filled in by the first search or filter that needs them.
+    searchText: null, assignees: null,
     parts: null, count: 1, x, y, west: x, east: x, bottom: y, top: y,
     pending: status === 'pending' ? 1 : 0,
     active: status === 'active' ? 1 : 0,
-    overdue, urgent,
+    overdue: marks & OVERDUE ? 1 : 0,
+    urgent: marks & URGENT ? 1 : 0,
     defective: openDefects ? 1 : 0,
   };
 };

@@ -2,6 +2,7 @@ import { foldForSearch } from '@field-service/rules';
 import { NONE, wordsOf } from '../filters';
 import { fieldTextOf } from './field-values';
 import { fieldTestOf } from './site-field-filter';
+import { taskTestOf } from './site-task-filter';
 
 export const NO_FILTERS = {
   search: '',
@@ -30,25 +31,11 @@ export const searchTextOf = (site) => {
   ));
 };
 
-/** A test for whether one open task of a site meets all these filters. A plain loop, since phones have no JIT. */
-const hasTaskLike =
-  ({ status, assigneeId, overdue, urgent }) =>
-  ({ tasks, checkedAt }) => {
-    for (let index = 0; index < tasks.length; index += 1) {
-      const task = tasks[index];
-      if (status !== null && task.status !== status) continue;
-      if (assigneeId !== null && (task.assigneeId ?? NONE) !== assigneeId) continue;
-      if (overdue && !(task.dueAt && task.dueAt < checkedAt)) continue;
-      if (!urgent || task.urgent) return true;
-    }
-    return false;
-  };
-
 const both = (first, second) => (site) => first(site) && second(site);
 
 /** A function that tells whether a site passes every filter and contains every word of the search, or null if all do. */
 export const predicateOf = (filters) => {
-  const { search, regionId, type, status, assigneeId, overdue, urgent, defective, fields } = filters;
+  const { search, regionId, type, defective, fields } = filters;
   const checks = [];
   if (regionId !== null) checks.push((site) => site.regionId === regionId);
   if (type !== null) checks.push((site) => site.type === type);
@@ -56,8 +43,7 @@ export const predicateOf = (filters) => {
   // The remembered value is read here, to save a call for each site, which counts on a phone.
   for (const word of wordsOf(search)) checks.push((site) => (site.searchText ?? searchTextOf(site)).includes(word));
   if (fields) checks.push(...fields.map(fieldTestOf));
-  const wantsTask = assigneeId !== null || overdue || urgent || (status !== null && status !== 'completed');
-  if (wantsTask) checks.push(hasTaskLike(filters));
-  else if (status !== null) checks.push((site) => site.status === status);
+  const taskTest = taskTestOf(filters);
+  if (taskTest) checks.push(taskTest);
   return checks.length ? checks.reduce(both) : null;
 };
