@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { lanNetwork } from 'lan-network';
+import { createRequire } from 'node:module';
 import { runServer } from '../backend/src/run-server.js';
 import { EXPO } from './setup.mjs';
+
+// The package can be required, but not imported. Metro finds its own address with it too.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const EVERY_ADDRESS = '0.0.0.0';
 const TARGETS = ['--go', '-g', '--dev-client', '-d'];
