@@ -5,6 +5,7 @@ import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import ExpoGoNotice from '../install/ExpoGoNotice';
+import DepartureNotice from '../shared/DepartureNotice';
 import { EMAIL_INPUT, OWN_PASSWORD_INPUT } from './inputs';
 import KeepField from './KeepField';
 import ServerField from './ServerField';
@@ -21,6 +22,7 @@ const SignInScreen = ({ navigation }) => {
         titleKind="greeting"
         hint="Your sites and their tasks, with or without a signal."
       />
+      <DepartureNotice />
       <ExpoGoNotice />
       <ServerField control={control} />
       <Field control={control} {...EMAIL_INPUT} />

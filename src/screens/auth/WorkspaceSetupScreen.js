@@ -8,6 +8,7 @@ import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { createWorkspace, joinWorkspace } from '../../services/api/workspace';
 import { admit, signOut } from '../../services/session/session';
+import DepartureNotice from '../shared/DepartureNotice';
 
 const Choice = ({ title, hint, action, form, ...field }) => (
   <Card title={title}>
@@ -26,6 +27,7 @@ const WorkspaceSetupScreen = ({ navigation }) => {
   const join = useServerForm(joinSchema, { code: '' }, (body) => admit(() => joinWorkspace(body)));
   return (
     <Page narrow title="Your workspace">
+      <DepartureNotice />
       <Choice
         title="Start a new one"
         hint="You become its admin, and can invite your crew."

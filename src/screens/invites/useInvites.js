@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useChoices } from '../../hooks/useLocal';
 import { fetchInvites } from '../../services/api/invites';
 import { queryClient } from '../../services/api/query-client';
 import { byName } from '../../utils/format';
+import { useTeam } from '../admin/useTeam';
 
 export const isExpired = ({ expiresAt }) => Date.parse(expiresAt) <= Date.now();
 
@@ -15,10 +15,10 @@ const newestFirst = (invites) =>
 
 /** The query for the invites of those who have not joined yet. */
 export const useInvites = () => {
-  // Someone joining uses up a code, so the list is read again when the headcount changes.
-  const headcount = useChoices('members').length;
+  // Joining uses up a code, and an admin's codes go with their role, so the list is read again when the team changes.
+  const team = useTeam().map(({ id, role }) => [id, role]);
   return useQuery({
-    queryKey: ['invites', headcount],
+    queryKey: ['invites', team],
     queryFn: fetchInvites,
     select: newestFirst,
     placeholderData: keepPreviousData,

@@ -14,10 +14,18 @@ const openInvite = (invite) => (useSession.getState().member ? tellAlreadyJoined
  * kept. Call it once the session is restored. Returns a function that stops it.
  */
 export const followLinks = (signedOutPaths) => {
+  let lastKept = null;
   const follow = (link, isShown) => {
     const invite = inviteIn(link);
     if (invite) openInvite(invite);
-    else if (!isShown && !signedOutPaths.map(linkTo).includes(link)) keepLink(link);
+    else if (!isShown && !signedOutPaths.map(linkTo).includes(link)) keepLink((lastKept = link));
+  };
+  const followSession = ({ member, departure }, before) => {
+    if (member && !before.member) closeInvite();
+    if (member || !before.member) return;
+    // The saved session that the link was opened with turned out to have ended.
+    if (lastKept && departure?.reason === 'session_ended') keepLink(lastKept);
+    lastKept = null;
   };
   openingLink()
     .then((link) => link && follow(link, false))
@@ -25,7 +33,7 @@ export const followLinks = (signedOutPaths) => {
   const stops = [
     // The members' navigator follows a link by itself while it is open.
     onLink((link) => follow(link, Boolean(useSession.getState().member))),
-    useSession.subscribe(({ member }, before) => member && !before.member && closeInvite()),
+    useSession.subscribe(followSession),
     () => useArrival.setState(useArrival.getInitialState()),
   ];
   return () => stops.forEach((stop) => stop());
