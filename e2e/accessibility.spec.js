@@ -5,7 +5,7 @@ const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const TARGET = 44;
 
 /** What is wrong with the page as it stands: serious findings of axe, and targets too small for a thumb. */
-const faultsOf = async (page) => {
+const faultsOf = async (page, target) => {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -21,17 +21,17 @@ const faultsOf = async (page) => {
         elements
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
           .map(({ ariaLabel }) => `too small: ${ariaLabel}`),
-      TARGET,
+      target,
     );
   return [...serious, ...small];
 };
 
 /** Each stop is the labels to tap, then text that shows once the screen has loaded. */
-const tour = async ({ page, tap, text }, stops) => {
+const tour = async ({ page, tap, text }, stops, target = TARGET) => {
   for (const stop of stops) {
     await tap(...stop.slice(0, -1));
     await text(stop.at(-1)).waitFor();
-    expect.soft(await faultsOf(page), stop.join(' > ')).toEqual([]);
+    expect.soft(await faultsOf(page, target), stop.join(' > ')).toEqual([]);
   }
 };
 
@@ -46,13 +46,17 @@ test('the screens before a workspace have no serious faults of access', async ({
   await tour(user, [['Register', 'Join your crew']]);
 });
 
-test('the main screens, dialogs and the sheet have no serious faults of access', async ({ admin, open }) => {
+const addWork = async (admin) => {
   const { body: region } = await admin.post('/regions', { name: 'North' });
   const { body: site } = await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2, regionId: region.id });
   const dueAt = new Date(Date.now() - 60_000).toISOString();
   await admin.post('/tasks', { title: 'Inspect', locationId: site.id, assigneeId: admin.user.id, dueAt });
   await admin.post('/visits', { locationId: site.id, outcome: 'issue', note: 'Gate is stiff' });
-  await admin.invite('viewer');
+  return { site, viewer: await admin.invite('viewer') };
+};
+
+test('the main screens, dialogs and the sheet have no serious faults of access', async ({ admin, open }) => {
+  await addWork(admin);
   const user = await open(admin, SMALL_PHONE);
   await tour(user, [
     ['Map tab', '1 site'],
@@ -81,6 +85,27 @@ test('the main screens, dialogs and the sheet have no serious faults of access',
     [/^Offline/, '1 change to send'],
   ]);
 });
+
+// A mouse needs less than a thumb: WCAG asks for 24 points.
+for (const [name, options, target] of [
+  ['a desk', { viewport: { width: 1440, height: 900 } }, 24],
+  ['a tablet', { viewport: { width: 1024, height: 768 }, hasTouch: true, isMobile: true }, TARGET],
+]) {
+  test(`the tables, panels and search of ${name} have no serious faults of access`, async ({ admin, open }) => {
+    const { site, viewer } = await addWork(admin);
+    await admin.post('/tasks', { title: 'Alarm', locationId: site.id, assigneeId: viewer.user.id, urgent: true });
+    const stops = [
+      ['Select Mill Lane', '1 selected'],
+      ['Tasks tab', 'Select all', '2 selected'],
+      ['Edit', 'Planned day'],
+      ['Close', 'Add task', 'Duration'],
+      ['Search everything', 'Type a name'],
+      ['Close', 'Workload', 'Hand over'],
+    ];
+    await tour(await open(admin, options), stops, target);
+    await tour(await open(viewer, options), [['Tasks tab', 'Next step']], target);
+  });
+}
 
 test('the visit sheet’s Close button stays in view, and clear of a toast', async ({ admin, open }) => {
   await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });

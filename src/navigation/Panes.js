@@ -3,9 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaneContext } from '../components/pane-context';
 import { useIsDesk } from '../hooks/useDesk';
 import { useKey } from '../hooks/useKey';
-import { colours, sizes } from '../theme';
+import { colours, sizes, surfaces } from '../theme';
 import Layer from './Layer';
 import { panesOf } from './panel-router';
+import { usePanelFocus } from './usePanelFocus';
 
 const PANEL_WIDTH = { narrow: 360, wide: 400 };
 
@@ -15,8 +16,9 @@ const Pane = ({ isFirst, panelsToClose, navigation, children, ...layer }) => {
     [isFirst, panelsToClose, navigation],
   );
   useKey('Escape', layer.isShown && place.onClose);
+  const focusable = usePanelFocus(layer.isShown && Boolean(panelsToClose));
   return (
-    <Layer {...layer}>
+    <Layer {...layer} {...focusable}>
       <PaneContext value={place}>{children}</PaneContext>
     </Layer>
   );
@@ -58,7 +60,7 @@ const Panes = ({ screens, state: { routes }, descriptors }) => {
 
 const styles = StyleSheet.create({
   panes: { flex: 1 },
-  panel: { left: 'auto', borderLeftWidth: 1, borderLeftColor: colours.controlEdge },
+  panel: { ...surfaces.unringed, left: 'auto', borderLeftWidth: 1, borderLeftColor: colours.controlEdge },
 });
 
 export default Panes;

@@ -15,6 +15,13 @@ const withIdsOnly = (address) => {
   return ids.length ? `${path}?${ids.join('&')}` : path;
 };
 
+/** Puts a screen that was opened by its address over the tab that it belongs to. */
+const overItsTab = (state) => {
+  const [home, ...others] = state?.routes ?? [];
+  const tab = SCREENS[others[0]?.name]?.tab;
+  return tab ? { ...state, routes: [{ ...home, state: { routes: [{ name: tab }] } }, ...others] } : state;
+};
+
 /**
  * Gives each screen an address: in a browser for Back, reloading and bookmarks, and on a phone for links into the app.
  * A screen opened by its address goes back to `home`.
@@ -24,5 +31,5 @@ export const linksFrom = (home) => ({
   getInitialURL: takeKeptLink,
   config: { initialRouteName: home, screens: PATHS },
   getPathFromState: (state, config) => withIdsOnly(getPathFromState(state, config)),
-  getStateFromPath: (path, config) => getStateFromPath(withIdsOnly(path), config),
+  getStateFromPath: (path, config) => overItsTab(getStateFromPath(withIdsOnly(path), config)),
 });

@@ -14,10 +14,11 @@ import Tabs from './Tabs';
 const TAB_PATHS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
 
 /**
- * Every screen of the stack, as `{component, path, stages?, needs?, panel?, menu?, options?}`.
+ * Every screen of the stack, as `{component, path, stages?, needs?, tab?, panel?, menu?, options?}`.
  *
  * - It exists at these `stages` of a session, by default only for a member.
  * - `needs` is the permission that it takes.
+ * - Opened by its address, it goes back to this `tab`, by default the first.
  * - With `panel`, a desk opens it beside the page that is in view.
  * - With `menu`, which is `{title, icon, useCount?, order?}`, it stands in a desk's side navigation, and opens from
  *   Tasks on a phone.

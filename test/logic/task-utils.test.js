@@ -1,9 +1,18 @@
 import { RecordSet } from '@field-service/rules';
 import fc from 'fast-check';
-import { dueEnds, formatNear, fromWallTime, quickDueChoices, toWallTime } from '../../src/utils/tasks/due';
+import {
+  dueEnds,
+  formatNear,
+  fromWallTime,
+  losesReminder,
+  quickDueChoices,
+  reminderProblem,
+  toWallTime,
+} from '../../src/utils/tasks/due';
 import { NONE } from '../../src/utils/filters';
 import { TaskIndex, taskIndexOf } from '../../src/utils/tasks/task-index';
 import {
+  countDue,
   groupTasks,
   isNewFor,
   NO_FILTERS,
@@ -12,6 +21,7 @@ import {
   titlesOf,
   workloadOf,
 } from '../../src/utils/tasks/task-list';
+import { tableRowsOf } from '../../src/utils/tasks/task-order';
 import { timelineOf } from '../../src/utils/tasks/timeline';
 
 const ZONE = 'Europe/Berlin';
@@ -148,6 +158,7 @@ test('whatever changes, the index kept up to date lists what a new one would', (
     id: fc.constantFrom(...'abcdef'),
     title: fc.constantFrom('Inspect', 'Paint'),
     status: fc.constantFrom('pending', 'active', 'completed'),
+    urgent: fc.boolean(),
     dueAt: fc.option(instant),
     completedAt: instant,
     locationId: siteId,
@@ -184,4 +195,30 @@ test('whatever changes, the index kept up to date lists what a new one would', (
     expect(rows(kept)).toEqual(expect.arrayContaining(rows(fresh)));
   });
   fc.assert(property, { seed: 4, numRuns: 300 });
+});
+
+describe('urgent tasks', () => {
+  const urgent = [task('alarm', null, { urgent: true }), task('leak', '2026-03-01T00:00:00.000Z', { urgent: true })];
+  const records = recordsWith([...TASKS, ...urgent]);
+
+  test('lead the list, and still count under their due date', () => {
+    expect(idsOf(rowsOf(listOf(records), 5))).toBe('Urgent,leak,alarm,Overdue,late');
+    expect(idsOf(rowsOf(listOf(records, { due: 'overdue' }), 9))).toBe('Urgent,leak,Overdue,late');
+    expect(countDue(listOf(records), 'overdue', ENDS)).toBe(2);
+  });
+
+  test('lead a table sorted either way, which ends with blanks and then the completed', () => {
+    const byDue = (descending) => idsOf(tableRowsOf(listOf(records), { keyOf: ({ dueAt }) => dueAt }, descending));
+    expect(byDue(false)).toBe('leak,alarm,late,tonight,sunday,monday,undated,finished');
+    expect(byDue(true)).toBe('leak,alarm,monday,sunday,tonight,late,undated,finished');
+  });
+});
+
+test('a reminder cannot be set in the past, though one that has come may stay', () => {
+  const soon = { dueAt: '2026-03-25T10:30:00.000Z', reminderOffsetMin: 60 };
+  expect(reminderProblem(soon, undefined, NOW)).toMatch(/has passed/);
+  expect(reminderProblem(soon, soon, NOW)).toBeUndefined();
+  expect(reminderProblem({ ...soon, reminderOffsetMin: 15 }, soon, NOW)).toBeUndefined();
+  const moves = [undefined, soon.dueAt, '2026-03-26T10:00:00.000Z', '2026-03-25T10:45:00.000Z', null];
+  expect(moves.map((dueAt) => losesReminder(soon, dueAt, NOW))).toEqual([false, false, false, true, true]);
 });

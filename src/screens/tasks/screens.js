@@ -3,8 +3,8 @@ import TaskFormScreen from './TaskFormScreen';
 import WorkloadScreen from './WorkloadScreen';
 
 export default {
-  TaskDetail: { component: TaskDetailScreen, path: 'tasks/:id', panel: true },
-  TaskForm: { component: TaskFormScreen, path: 'task-form/:id?', needs: 'task.edit', panel: true },
+  TaskDetail: { component: TaskDetailScreen, path: 'tasks/:id', tab: 'Tasks', panel: true },
+  TaskForm: { component: TaskFormScreen, path: 'task-form/:id?', needs: 'task.edit', tab: 'Tasks', panel: true },
   Workload: {
     component: WorkloadScreen,
     path: 'workload',

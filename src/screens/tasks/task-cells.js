@@ -6,6 +6,7 @@ import CellButton from '../../components/table/CellButton';
 import Text from '../../components/Text';
 import { useIsPending, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { colours, radii, sizes } from '../../theme';
+import { HAS_MOUSE } from '../../theme/pointer';
 import { formatNear } from '../../utils/tasks/due';
 import { isUrgent, seenWords } from '../../utils/tasks/task-list';
 import StatusButtons from './StatusButtons';
@@ -96,5 +97,11 @@ export const NextStepCell = ({ row }) => <StatusButtons task={row} inRow style={
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  step: { flex: 1, minHeight: sizes.row - 6, paddingVertical: 0, paddingHorizontal: 0, borderRadius: radii.field },
+  step: {
+    flex: 1,
+    minHeight: HAS_MOUSE ? sizes.row - 6 : sizes.row,
+    paddingVertical: 0,
+    paddingHorizontal: 0,
+    borderRadius: radii.field,
+  },
 });
