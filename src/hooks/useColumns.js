@@ -3,7 +3,7 @@ import { createPersonalStore } from '../stores/personal';
 
 const NONE_ADDED = [];
 
-const useAddedColumns = createPersonalStore({}, { name: 'columns' });
+const useAddedColumns = createPersonalStore({}, { name: 'columns', outlivesSignOut: true, outlivesRole: true });
 
 /**
  * The columns that this person sees in the named table: all but the `optional` ones that they have not added.

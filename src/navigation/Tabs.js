@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { ShownContext } from '../hooks/useIsShown';
 import { useIsDesk } from '../hooks/useDesk';
+import FreshPerRole from '../screens/shared/FreshPerRole';
 import LocationBanner from '../screens/shared/LocationBanner';
 import SyncBar from '../screens/shared/SyncBar';
 import { colours } from '../theme';
@@ -34,7 +35,11 @@ const TabLayer = ({ route, children }) => {
 };
 
 const tabBar = (props) => <TabBar {...props} />;
-const layered = (props) => <TabLayer {...props} />;
+const layered = (props) => (
+  <FreshPerRole>
+    <TabLayer {...props} />
+  </FreshPerRole>
+);
 
 const optionsOf = (name, icon) => ({
   tabBarAccessibilityLabel: `${name} tab`,

@@ -1,5 +1,5 @@
 import { horizonOf, nowInstant } from '@field-service/rules';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -94,4 +94,4 @@ const TaskListScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({ none: { padding: space.dialog } });
 
-export default TaskListScreen;
+export default memo(TaskListScreen);

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsShown } from '../../hooks/useIsShown';
 import { useMe, useNow } from '../../hooks/useLocal';
 import { colours } from '../../theme';
 import { countOverdue } from '../../utils/tasks/task-list';
@@ -21,8 +22,9 @@ const OverdueBadge = ({ navigation }) => {
 
 /** Mounted at start-up for its badge. The list, and the index behind it, wait until the tab is first opened. */
 const TasksTab = ({ navigation, route }) => {
-  const [opened, setOpened] = useState(navigation.isFocused);
-  useEffect(() => navigation.addListener('focus', () => setOpened(true)), [navigation]);
+  const isShown = useIsShown();
+  const [opened, setOpened] = useState(isShown);
+  if (isShown && !opened) setOpened(true);
   return (
     <>
       <OverdueBadge navigation={navigation} />
