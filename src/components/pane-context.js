@@ -5,3 +5,6 @@ import { createContext } from 'react';
  * only a panel can be closed.
  */
 export const PaneContext = createContext({ isFirst: false });
+
+/** A control that every tab has in its header, before its own. */
+export const TabActionContext = createContext(null);

@@ -24,12 +24,11 @@ const overItsTab = (state) => {
 
 /**
  * Gives each screen an address: in a browser for Back, reloading and bookmarks, and on a phone for links into the app.
- * A screen opened by its address goes back to `home`.
  */
-export const linksFrom = (home) => ({
+export const LINKS = {
   prefixes: [APP_SCHEME],
   getInitialURL: takeKeptLink,
-  config: { initialRouteName: home, screens: PATHS },
+  config: { initialRouteName: 'Tabs', screens: PATHS },
   getPathFromState: (state, config) => withIdsOnly(getPathFromState(state, config)),
   getStateFromPath: (path, config) => overItsTab(getStateFromPath(withIdsOnly(path), config)),
-});
+};

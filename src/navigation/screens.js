@@ -1,5 +1,4 @@
 import admin from '../screens/admin/screens';
-import auth from '../screens/auth/screens';
 import defects from '../screens/defects/screens';
 import locations from '../screens/locations/screens';
 import map from '../screens/map/screens';
@@ -14,9 +13,8 @@ import Tabs from './Tabs';
 const TAB_PATHS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
 
 /**
- * Every screen of the stack, as `{component, path, stages?, needs?, tab?, panel?, menu?, options?}`.
+ * Every screen of a member's stack, the tabs first, as `{component, path, needs?, tab?, panel?, menu?, options?}`.
  *
- * - It exists at these `stages` of a session, by default only for a member.
  * - `needs` is the permission that it takes.
  * - Opened by its address, it goes back to this `tab`, by default the first.
  * - With `panel`, a desk opens it beside the page that is in view.
@@ -26,7 +24,6 @@ const TAB_PATHS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [na
 export const SCREENS = {
   Tabs: { component: Tabs, path: TAB_PATHS },
   ...admin,
-  ...auth,
   ...defects,
   ...locations,
   ...map,
@@ -35,13 +32,4 @@ export const SCREENS = {
   ...tasks,
   ...templates,
   ...visits,
-};
-
-/** Where each stage of a session begins. */
-export const HOMES = { signedOut: 'SignIn', noWorkspace: 'WorkspaceSetup', member: 'Tabs' };
-
-/** The names of a stage's screens, its home first. */
-export const screensAt = (stage) => {
-  const names = Object.keys(SCREENS).filter((name) => (SCREENS[name].stages ?? ['member']).includes(stage));
-  return [...new Set([HOMES[stage], ...names])];
 };
