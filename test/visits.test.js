@@ -42,6 +42,15 @@ test('a fix that comes after a vague one is the one saved', async () => {
   await logged({ verified: true, distanceM: 150, outcome: 'done' });
 });
 
+test('a sheet opened on site and saved 3 km away records 3 km', async () => {
+  moveTo(northOfDepot(20));
+  const { logged } = await openVisit();
+  await screen.findByText('You are 20 m from this site, inside its radius.');
+  moveTo(northOfDepot(3000));
+  await tap('Save visit');
+  await logged({ verified: true, distanceM: 3000 });
+});
+
 test('a visit from over 500 m away warns, and is saved offline with its task and note', async () => {
   moveTo(northOfDepot(600));
   const { admin, site, logged } = await openVisit();
@@ -76,7 +85,7 @@ test('an issue offers an editor a follow-up task at that site', async () => {
   await tap('Issue found', 'Save visit', 'Add follow-up task');
   await type('Title', 'Mend the fence');
   await tap('Save task');
-  await onServer(admin, '/tasks', [{ locationId: site.id }]);
+  await onServer(admin, '/tasks', [{ locationId: site.id, defectId: expect.any(String) }]);
 });
 
 test('an issue offers a viewer nothing more', async () => {

@@ -1,17 +1,10 @@
 import { MINUTE_MS } from '@field-service/rules';
 import { shareFile } from '../platform/share-file';
-import { bodyOf, http } from './http';
+import { bodyOf, fetchFile, http } from './http';
 
 const FILE_TIMEOUT_MS = 5 * MINUTE_MS;
 
-// A refusal is JSON even though bytes were asked for.
-const bytesOrRefusal = (data, headers) =>
-  /json/.test(headers['content-type']) ? JSON.parse(new TextDecoder().decode(data)) : data;
-
-const fetchBytes = async (path, params) => {
-  const request = { params, responseType: 'arraybuffer', transformResponse: bytesOrRefusal, timeout: FILE_TIMEOUT_MS };
-  return new Uint8Array(await bodyOf(http.get(path, request)));
-};
+const fetchBytes = async (url, params) => (await fetchFile({ url, params, timeout: FILE_TIMEOUT_MS })).bytes;
 
 export const fetchPhotoFile = (id, size) => fetchBytes(`/photos/${id}/file`, { size });
 
