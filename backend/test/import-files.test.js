@@ -117,8 +117,8 @@ test('details are guessed from their headers, but not from yes-or-no columns', a
   assert.deepEqual(await guessed('Site ID,name,lat,lng,RED\n007,A,1,2,true'), [null, null, null, 'Site ID']);
 });
 
-test('a bare id, or a code that repeats, is not guessed to be the code', async () => {
-  assert.equal((await preview('id,code,name,lat,lng\n1,A,Mill,52,1\n2,A,Weir,53,1')).columns.code, null);
+test('a row number, or a code that mostly repeats, is not guessed to be the code', async () => {
+  assert.equal((await preview('id,code,name,lat,lng\n1,A,Mill,52,1\n2,A,Weir,53,1\n3,A,Lock,54,1')).columns.code, null);
 });
 
 test('any column can be chosen or left out, and a refusal offers the headers', async () => {

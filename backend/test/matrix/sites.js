@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 const label = () => ({ label: randomUUID() });
 
 // prettier-ignore
-export default ({ CSV, deletedSite, make, NAME, POINT, region, site }) => ({
+export default ({ CSV, deletedSite, editor, make, NAME, POINT, region, site }) => ({
   'GET /regions':                 ['200 200 200 200 403 200 403 401'],
   'POST /regions':                ['201 403 403 403 403 201 403 401', { body: () => ({ name: randomUUID() }) }],
   'PATCH /regions/:id':           ['200 403 403 403 403 404 403 401', { id: region, body: () => ({ name: randomUUID() }) }],
@@ -19,5 +19,14 @@ export default ({ CSV, deletedSite, make, NAME, POINT, region, site }) => ({
   'PATCH /site-fields/:id':       ['200 200 403 403 403 404 403 401', { id: () => make('/site-fields', label()), body: label }],
   'DELETE /site-fields/:id':      ['204 403 403 403 403 404 403 401', { id: () => make('/site-fields', label()) }],
   'POST /imports/locations':      ['200 200 403 403 403 200 403 401', { body: CSV }],
+  'GET /imports':                 ['200 200 403 403 403 200 403 401'],
+  'POST /imports/:id/undo':       ['200 200 403 403 403 404 403 401', { id: async () => (await editor.post('/imports/locations', CSV)).body.importId }],
+  'GET /coordinate-systems':      ['200 200 403 403 403 200 403 401'],
+  'GET /exports/sites.csv':       ['200 200 403 403 403 200 403 401'],
+  'GET /exports/sites.xlsx':      ['200 200 403 403 403 200 403 401'],
+  'GET /exports/sites.geojson':   ['200 200 403 403 403 200 403 401'],
+  'POST /exports/sites.csv':      ['200 200 403 403 403 200 403 401', { body: { ids: [] } }],
+  'POST /exports/sites.xlsx':     ['200 200 403 403 403 200 403 401', { body: { ids: [] } }],
+  'POST /exports/sites.geojson':  ['200 200 403 403 403 200 403 401', { body: { ids: [] } }],
   'GET /imports/:id':             ['404 404 403 403 403 404 403 401'],
 });

@@ -1,110 +1,108 @@
-import { can, LIMITS, MINUTE_MS, Refusal } from '@field-service/rules';
-import { Piscina } from 'piscina';
-import { ImportProgress } from '../../models/imports.model.js';
+import { randomUUID } from 'node:crypto';
+import { authorise, can, DAY_MS, LIMITS, MINUTE_MS, nowInstant, Refusal } from '@field-service/rules';
+import { Import, ImportProgress } from '../../models/imports.model.js';
 import { RECORDS } from '../../models/records.model.js';
+import { visibleTo } from '../reads/visibility.js';
 import { audit } from '../team/audit.js';
 import { runOperations } from '../writes/operations.js';
+import { choicesByListOf } from './past-imports.js';
+import { countOf, saveRows } from './saving.js';
+import { MOST_ENTRIES_SENT } from './site-writer.js';
+import { inWorker } from './workers.js';
 
-const PAGE_RECORDS = 2_000;
 const PROGRESS_KEPT_MS = 10 * MINUTE_MS;
-const ALWAYS_COMPARED = ['id', 'deleted', 'name', 'code', 'lat', 'lng', 'regionId'];
-const COMPARED_IF_CHOSEN = ['type', 'address', 'notes', 'radiusM'];
+const IMPORT_KEPT_MS = 365 * DAY_MS;
+const UNCOMPARED = { _id: 0, json: 0, workspaceId: 0, seq: 0, codeKey: 0, createdBy: 0, updatedAt: 0 };
 
-const workers = new Piscina({
-  filename: new URL('imports.worker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  // A worker gives its memory back only by ending.
-  idleTimeout: 3_000,
-  resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1536 },
-});
+const findAll = (member, kind) =>
+  RECORDS[kind].collection.find(visibleTo(member, kind), { projection: UNCOMPARED, batchSize: LIMITS.pageSize });
 
-const inWorker = async (name, task) => {
-  const { fault, ...result } = await workers.run(task, { name }).catch((error) => {
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    return { fault: { message: 'This file is too large to read. Split it and import each part.' } };
-  });
-  if (fault) throw Object.assign(new Refusal('invalid', fault), { extra: fault.extra });
-  return result;
-};
-
-const pagesOf = async (kind, workspaceId, fields) => {
-  const projection = { _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) };
-  const cursor = RECORDS[kind].collection.find({ workspaceId }, { projection, batchSize: PAGE_RECORDS });
+const pagesOf = async (cursor) => {
   const pages = [];
   while (await cursor.hasNext()) pages.push(JSON.stringify(cursor.readBufferedDocuments()));
   return pages;
 };
 
-const planFor = async (member, { sites, report }) => {
-  const { workspaceId } = member;
-  const fields = [...ALWAYS_COMPARED, ...COMPARED_IF_CHOSEN.filter((field) => report.columns[field])];
-  const plan = await inWorker('plan', {
-    sites,
-    workspaceId,
-    locationPages: await pagesOf('locations', workspaceId, fields),
-    regionPages: await pagesOf('regions', workspaceId, ['id', 'deleted', 'name']),
+const prepare = async (member, file, signal) => {
+  const workspace = {
+    workspaceId: member.workspaceId,
+    locationPages: await pagesOf(findAll(member, 'locations')),
+    regions: await findAll(member, 'regions').toArray(),
+    siteFields: await findAll(member, 'siteFields').toArray(),
+    choicesByList: await choicesByListOf(member),
     mayCreateRegions: can(member, 'region.manage'),
-  });
-  if (plan.created && plan.sitesAfter > LIMITS.locations) throw new Refusal('workspace_full');
-  return plan;
+  };
+  const prepared = await inWorker('prepare', { ...file, ...workspace }, signal);
+  if (prepared.report.kept.some(({ isNew }) => isNew)) authorise(member, 'siteField.edit');
+  return prepared;
 };
-
-const reportOf = ({ report, siteCount }, { created, updated, newRegions, unknownRegions }, refused = []) => ({
-  ...report,
-  created,
-  updated,
-  unchanged: siteCount - created - updated - refused.length,
-  rejected: [...report.rejected, ...refused].sort((a, b) => a.row - b.row),
-  newRegions,
-  unknownRegions,
-});
 
 const noteProgress = ({ workspaceId }, id, saved, total) => {
   const expiresAt = new Date(Date.now() + PROGRESS_KEPT_MS);
   return id && ImportProgress.updateOne({ workspaceId, id }, { saved, total, expiresAt }, { upsert: true });
 };
 
-/** Carries out a plan, and sets what became of each row in `outcomes`. False if another import got there first. */
-const carryOut = async (member, { batches, created, updated }, outcomes, progressId) => {
-  let saved = 0;
-  let isComplete = true;
-  for (const batch of batches) {
-    await noteProgress(member, progressId, saved, created + updated);
-    const items = JSON.parse(batch);
-    (await runOperations(member, items)).forEach(({ refusal }, index) => {
-      const { row, op } = items[index];
-      if (refusal?.code === 'forbidden') throw refusal;
-      if (!row) return;
-      saved += 1;
-      if (refusal?.code === 'id_taken') isComplete = false;
-      else outcomes.set(row, refusal ? { row, message: refusal.message } : op);
-    });
-  }
-  await noteProgress(member, progressId, saved, created + updated);
-  return isComplete;
-};
-
-/** What importing `{bytes, encoding?, sheet?, chosen}` would do. */
-export const previewImport = async (member, file) => {
-  const reading = await inWorker('read', file);
-  return reportOf(reading, await planFor(member, reading));
-};
-
-/** Imports the file. Rows whose sites an overlapping import has just created are planned again, as matches. */
-export const importLocations = async (member, file, progressId) => {
-  const reading = await inWorker('read', file);
-  const firstPlan = await planFor(member, reading);
-  // Ahead of the saving, so that an import that is cut short is in the log too.
+/** Lists the import before anything is saved, so that one that is cut short can be undone too. */
+const begin = async (member, { report, work }, { importId, fileName }) => {
+  const { workspaceId, userId } = member;
+  const isIdFree = importId && !(await Import.exists({ workspaceId, id: importId }));
+  const id = isIdFree ? importId : randomUUID();
+  const run = { workspaceId, id, list: work.list, expiresAt: new Date(Date.now() + IMPORT_KEPT_MS) };
+  const [regionIds, siteFieldIds] = [work.regions, work.siteFields].map((records) => records.map((one) => one.id));
+  const choices = report.sample.length ? JSON.stringify(work.choices) : null;
+  await Import.create({ ...run, userId, at: nowInstant(), fileName, choices, regionIds, siteFieldIds });
   await audit(member, 'sites.import');
-  const outcomes = new Map();
-  let plan = firstPlan;
-  while (!(await carryOut(member, plan, outcomes, progressId))) plan = await planFor(member, reading);
+  return { ...run, sendsHistory: report.updated <= MOST_ENTRIES_SENT };
+};
 
-  const all = [...outcomes.values()];
-  const [created, updated] = ['location.create', 'location.update'].map((op) => all.filter((one) => one === op).length);
-  const refused = all.filter(({ message }) => message);
-  return reportOf(reading, { ...firstPlan, created, updated }, refused);
+const createAll = async (member, op, payloads) => {
+  for (let start = 0; start < payloads.length; start += LIMITS.batchItems) {
+    const items = payloads.slice(start, start + LIMITS.batchItems).map((payload) => ({ op, payload }));
+    for (const { refusal } of await runOperations(member, items)) {
+      // An id is taken when an overlapping import has just made the same record.
+      if (refusal && refusal.code !== 'id_taken') throw refusal;
+    }
+  }
+};
+
+/** What importing `{bytes, asked}` would do. */
+export const previewImport = async (member, file, signal) => ({
+  ...(await prepare(member, { ...file, isPreview: true }, signal)).report,
+  importId: null,
+});
+
+/** Imports the file. Once saving has begun it goes on, though the caller leaves. */
+export const importLocations = async (member, { importId, fileName, ...file }, signal) => {
+  const { report, work } = await prepare(member, file, signal);
+  const run = await begin(member, { report, work }, { importId, fileName });
+  const total = report.created + report.updated;
+  await noteProgress(member, importId, 0, total);
+  await createAll(member, 'siteField.create', work.siteFields);
+  await createAll(member, 'region.create', work.regions);
+
+  const results = [];
+  for (const [index, batch] of work.batches.entries()) {
+    results.push(...(await saveRows(member, run, JSON.parse(batch))));
+    await noteProgress(member, importId, Math.round((total * (index + 1)) / work.batches.length), total);
+  }
+
+  const [created, updated, held, rejected] = ['created', 'updated', 'held', 'rejected'].map((one) =>
+    countOf(results, one),
+  );
+  const withLate = (list) => {
+    const late = results.filter(({ outcome }) => outcome === list).map(({ row, message }) => ({ row, message }));
+    return [...report[list], ...late].sort((a, b) => a.row - b.row);
+  };
+  const unchanged = report.unchanged + total - created - updated - held - rejected;
+  return {
+    ...report,
+    created,
+    updated,
+    unchanged,
+    held: withLate('held'),
+    rejected: withLate('rejected'),
+    importId: run.id,
+  };
 };
 
 /** `{saved, total}` of the import that was given this id, once it has begun to save. */

@@ -1,36 +1,50 @@
-import { chooseColumns } from './columns.js';
+import { Refusal } from '@field-service/rules';
 import { planImport } from './plan.js';
-import { readSites } from './sites.js';
-import { readTable } from './table.js';
+import { readFile } from './reading.js';
+import { reportOf } from './report.js';
 import { Unreadable } from './unreadable.js';
+
+export { listSystems } from './coordinate-systems.js';
 
 // Long lists enter and leave as JSON text, which the main thread can copy without pausing.
 
-const SAMPLE_SITES = 5;
 // Sites are saved this many to a transaction, so that other changes get their turn.
-const BATCH_ITEMS = 500;
+const BATCH_ROWS = 500;
 
-/** Reads a file into `{sites, siteCount, report}`, or `{fault}`. */
-export const read = async ({ bytes, encoding, sheet, chosen }) => {
-  try {
-    const table = await readTable(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), { encoding, sheet });
-    const { layout, longitudeFirst, warnings } = chooseColumns(table, chosen);
-    const { sites, ...found } = readSites(table, { columns: layout.columns, longitudeFirst });
-    const sample = sites.slice(0, SAMPLE_SITES).map(({ row, fields, region }) => ({ row, ...fields, region }));
-    const report = { ...layout, sample, rejected: found.rejected, warnings: [...warnings, ...found.warnings] };
-    return { sites: JSON.stringify(sites), siteCount: sites.length, report };
-  } catch (error) {
-    // An error loses its class and fields on the way out of a worker.
-    if (error instanceof Unreadable) return { fault: { message: error.message, extra: error.extra } };
-    throw error;
-  }
+const batchesOf = ({ steps }) => {
+  const rows = steps
+    .filter(({ outcome, hasToLearn }) => outcome === 'created' || outcome === 'updated' || hasToLearn)
+    .map(({ row, id, said, regionId, isAccepted }) => ({ row, id, said, regionId, isAccepted }));
+  const batches = [];
+  while (rows.length) batches.push(JSON.stringify(rows.splice(0, BATCH_ROWS)));
+  return batches;
 };
 
-/** Plans the import of `sites` over pages of the workspace's records, and cuts its operations into `batches`. */
-export const plan = ({ sites, locationPages, regionPages, ...workspace }) => {
-  const [locations, regions] = [locationPages, regionPages].map((pages) => pages.flatMap((page) => JSON.parse(page)));
-  const { items, ...summary } = planImport(JSON.parse(sites), { ...workspace, locations, regions });
-  const batches = [];
-  while (items.length) batches.push(JSON.stringify(items.splice(0, BATCH_ITEMS)));
-  return { batches, ...summary };
+const accepterOf = ({ accept, decline }) => {
+  const [accepted, declined] = [new Set(accept), new Set(decline)];
+  return (row) => (accepted.has('all') || accepted.has(String(row))) && !declined.has(String(row));
+};
+
+/** Reads a file and plans its import. Gives its `report` and, unless `isPreview`, the `work` to save; or a `fault`. */
+export const prepare = async ({ bytes, asked, isPreview, locationPages, ...workspace }) => {
+  let reading;
+  try {
+    reading = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), asked, workspace);
+    const locations = locationPages.splice(0).flatMap((page) => JSON.parse(page));
+    const plan = planImport(reading, { ...workspace, locations }, accepterOf(asked));
+    const report = reportOf(reading, plan);
+    if (isPreview) return { report };
+    const regions = plan.newRegions.map(({ id, name, colour }) => ({ id, name, colour }));
+    const siteFields = reading.fields.filter(({ isNew }) => isNew).map(({ id, label, kind }) => ({ id, label, kind }));
+    return {
+      report,
+      work: { list: reading.list, choices: reading.choices, regions, siteFields, batches: batchesOf(plan) },
+    };
+  } catch (error) {
+    if (!(error instanceof Unreadable || error instanceof Refusal)) throw error;
+    // An error loses its class and fields on the way out of a worker.
+    return {
+      fault: { code: error.code ?? 'invalid', message: error.message, extra: { ...reading?.layout, ...error.extra } },
+    };
+  }
 };

@@ -1,84 +1,85 @@
-import { codeKeyOf, fold, nextRegionColour } from '@field-service/rules';
-import { v5 as uuidOf } from 'uuid';
-import { placeKeyOf, rowKeyOf } from './sites.js';
+import { codeKeyOf, formatCount, LIMITS, Refusal } from '@field-service/rules';
+import { idMaker } from './derived-ids.js';
+import { matchRows } from './matching.js';
+import { compareRow, hasToLearn, isNews } from './memory.js';
+import { RegionNames } from './region-names.js';
+import { nameKeyOf, rowKeyOf } from './rows.js';
+import { Unreadable } from './unreadable.js';
+
+// Every device, and every change to a site, reads all regions. A column with more values than this is not of regions.
+const MOST_NEW_REGIONS = 2_000;
 
 const isLive = ({ deleted }) => !deleted;
 
 /**
- * Makes ids from what identifies a record. Two imports that overlap, in any processes, give one new site the same id,
- * so the write path lets only one of them create it. An id that a deleted or renamed record holds is passed over.
+ * What the file would do to the workspace. Each of its `steps` is a row with its site's `id` and an `outcome`: created,
+ * updated, unchanged, deleted, held or rejected. `workspace` is `{workspaceId, locations, regions, mayCreateRegions}`,
+ * with deleted records too, and `accepts(row)` says whether a held row is to be applied.
  */
-const idMaker = (workspaceId, records) => {
-  const taken = new Set(records.map(({ id }) => id));
-  const idFor = (key, attempt = 0) => {
-    const id = uuidOf(Buffer.from(`${workspaceId} ${attempt} ${key}`), uuidOf.URL);
-    return taken.has(id) ? idFor(key, attempt + 1) : id;
-  };
-  return idFor;
-};
-
-const regionPlanner = ({ workspaceId, regions, mayCreateRegions }) => {
-  const idFor = idMaker(workspaceId, regions);
-  const ids = new Map(regions.filter(isLive).map(({ id, name }) => [fold(name), id]));
-  const missing = [];
-  const idOf = (name) => {
-    if (!name) return name === '' ? null : undefined;
-    const key = fold(name);
-    if (!ids.has(key)) {
-      const colour = nextRegionColour(ids.size);
-      ids.set(key, mayCreateRegions ? idFor(`region ${key}`) : undefined);
-      missing.push({ id: ids.get(key), name, colour });
-    }
-    return ids.get(key);
-  };
-  return { idOf, missing };
-};
-
-// Codes are matched first, so that a row without one cannot take a site that another row names by its code.
-const matchAll = (sites, locations) => {
-  const byCode = new Map(locations.filter(({ code }) => code).map((location) => [codeKeyOf(location), location]));
-  const matches = sites.map(({ fields }) => byCode.get(codeKeyOf(fields)));
-  const taken = new Set(matches);
-  const byPlace = new Map();
-  for (const location of locations.filter((candidate) => !taken.has(candidate))) {
-    const key = placeKeyOf(location);
-    if (!byPlace.has(key)) byPlace.set(key, []);
-    byPlace.get(key).push(location);
-  }
-  return sites.map(({ fields }, index) => {
-    if (matches[index]) return matches[index];
-    const candidates = byPlace.get(placeKeyOf(fields)) ?? [];
-    const place = candidates.findIndex(({ code }) => !code || !fields.code);
-    return place < 0 ? undefined : candidates.splice(place, 1)[0];
-  });
-};
-
-/**
- * The operations that bring the workspace in line with the file, as `items`: new regions, then sites, each with its
- * row. `workspace` is `{workspaceId, locations, regions, mayCreateRegions}`, with deleted records too.
- */
-export const planImport = (sites, workspace) => {
+export const planImport = ({ rows, rejected, list }, workspace, accepts) => {
   const { workspaceId, locations, mayCreateRegions } = workspace;
-  const { idOf, missing } = regionPlanner(workspace);
+  const { matches, candidates, unmatched } = matchRows(rows, locations, { workspaceId, list });
+  const regions = new RegionNames(
+    workspace,
+    candidates.map(({ memory }) => memory),
+  );
+  const codeHolders = new Map(locations.filter(codeKeyOf).map((site) => [codeKeyOf(site), site]));
   const idFor = idMaker(workspaceId, locations);
-  const live = locations.filter(isLive);
-  const matches = matchAll(sites, live);
-  const siteItems = sites.flatMap(({ row, fields, region }, index) => {
-    const known = matches[index];
-    const changes = Object.entries({ ...fields, regionId: idOf(region) }).filter(
-      ([field, value]) => value !== undefined && value !== known?.[field],
+  const unknownRegions = new Set();
+
+  const withRegion = (said, { site, memory, isFromFirstRelease } = {}) => {
+    if (said.region === undefined || (site && !isNews(memory, 'region', said.region))) return { said };
+    const wasMovedOut = isFromFirstRelease && !site.regionId && regions.wasDeleted(said.region);
+    if (!said.region || wasMovedOut) return { said, regionId: null };
+    const region = regions.find(said.region, site);
+    if (mayCreateRegions || !region.isNew) return { said, region, regionId: region.id };
+    // The name is not remembered either, so that a later import fills the region in.
+    unknownRegions.add(region.name);
+    return { said: Object.fromEntries(Object.entries(said).filter(([key]) => key !== 'region')) };
+  };
+
+  const codeFault = ({ said, id }) => {
+    const holder = codeHolders.get(codeKeyOf(said));
+    const isTaken = holder && holder.id !== id;
+    return (
+      isTaken && {
+        outcome: 'rejected',
+        message: new Refusal('code_taken', { code: said.code, name: holder.name }).message,
+      }
     );
-    const payload = { id: known?.id ?? idFor(rowKeyOf(fields)), ...Object.fromEntries(changes) };
-    return changes.length ? [{ row, op: known ? 'location.update' : 'location.create', payload }] : [];
-  });
-  const created = matches.filter((known) => !known).length;
-  const names = missing.map(({ name }) => name);
+  };
+
+  const stepOf = (source) => {
+    const { row, said } = source;
+    const match = matches.get(source);
+    if (!match) {
+      const step = { row, id: idFor(rowKeyOf(said)), ...withRegion(said) };
+      return { ...step, outcome: 'created', ...codeFault(step) };
+    }
+    const { site, memory } = match;
+    if (site.deleted) return { row, id: site.id, site, outcome: 'deleted' };
+    const step = { row, id: site.id, site, isAccepted: accepts(row), ...withRegion(said, match) };
+    Object.assign(step, compareRow(site, memory, step));
+    if (!step.changes.length) return { ...step, outcome: 'unchanged', hasToLearn: hasToLearn(memory, step.said, list) };
+    if (step.isHeld && !step.isAccepted) return { ...step, outcome: 'held' };
+    return { ...step, outcome: 'updated', ...(step.changes.some(({ key }) => key === 'code') && codeFault(step)) };
+  };
+
+  const steps = rows.map(stepOf);
+  const created = steps.filter(({ outcome }) => outcome === 'created').length;
+  if (created && created + locations.filter(isLive).length > LIMITS.locations) throw new Refusal('workspace_full');
+  const applied = steps.filter(({ outcome }) => outcome === 'created' || outcome === 'updated');
+  const newRegions = [...new Set(applied.map(({ region }) => region))].filter((region) => region?.isNew);
+  if (newRegions.length > MOST_NEW_REGIONS) {
+    throw new Unreadable(`A file can add at most ${formatCount(MOST_NEW_REGIONS)} regions. Check the Region column.`);
+  }
+  const rejectedNames = new Set(rejected.map(nameKeyOf));
+  const isMissing = ({ site, last, isOfList }) => isOfList && isLive(site) && !rejectedNames.has(nameKeyOf(last));
   return {
-    items: [...(mayCreateRegions ? missing.map((payload) => ({ op: 'region.create', payload })) : []), ...siteItems],
-    sitesAfter: live.length + created,
-    created,
-    updated: siteItems.length - created,
-    newRegions: mayCreateRegions ? names : [],
-    unknownRegions: mayCreateRegions ? [] : names,
+    steps,
+    regions,
+    newRegions,
+    unknownRegions: [...unknownRegions],
+    missing: unmatched.filter(isMissing).map(({ site }) => site),
   };
 };

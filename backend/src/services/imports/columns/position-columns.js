@@ -1,16 +1,17 @@
 import { parseDegrees, parsePoint } from '@field-service/rules';
 import { columnsNamed, namesField } from './header-words.js';
+import { DECIMAL_MARKS, readNumber } from './numbers.js';
 
-const PROJECTED = /^-?\d{4,8}([.,]\d+)?$|^POINT\D*\d{4}/i;
-const FINE = /\d[.,]\d.*\d[.,]\d|[°º]|^POINT/i;
-const LONGITUDE_FIRST = /(lon|lng).*lat|\bx\W*y\b/i;
+const FINE = /\d[.,]\d.*\d[.,]\d|[°º]|\d[NS]\d|^POINT/i;
 
 const mostly = ({ sample }, test) => sample.filter(test).length > sample.length / 2;
-const within = (limit) => (text) => Math.abs(parseDegrees(text) ?? Infinity) <= limit;
+// Either meaning of the hemisphere O will do to tell which columns hold positions.
+const letterO = 'E';
+const within = (limit) => (text) => Math.abs(parseDegrees(text, null, letterO) ?? Infinity) <= limit;
 // "52,53" is one number with a decimal comma, not a point.
 const isPoint = (text) =>
-  parseDegrees(text) === null && Boolean(parsePoint(text) ?? parsePoint(text, { longitudeFirst: true }));
-const decimalsOf = (text) => (/[°º]/.test(text) ? 6 : (/[.,](\d*[1-9])/.exec(text)?.[1].length ?? 0));
+  parseDegrees(text) === null && Boolean(parsePoint(text, { letterO }) ?? parsePoint(text, { longitudeFirst: true }));
+const decimalsOf = (text) => (/[°º']/.test(text) ? 6 : (/[.,](\d*[1-9])/.exec(text)?.[1].length ?? 0));
 const precisionOf = ({ sample }) => sample.reduce((sum, text) => sum + decimalsOf(text), 0) / sample.length;
 
 const pairOf = (lat, lng) => (lat && lng && lat !== lng ? { lat: lat.header, lng: lng.header } : null);
@@ -29,7 +30,7 @@ const combined = (columns) => {
 
 const mustBeLatitude = (column) => namesField('lat', column.header) || mostly(column, (text) => /[NS]/.test(text));
 const mustBeLongitude = (column) =>
-  namesField('lng', column.header) || !mostly(column, within(90)) || mostly(column, (text) => /[EW]/.test(text));
+  namesField('lng', column.header) || !mostly(column, within(90)) || mostly(column, (text) => /[EWO]/.test(text));
 
 const byValues = (columns, leastDecimals) => {
   const precise = columns
@@ -41,28 +42,31 @@ const byValues = (columns, leastDecimals) => {
   return { ...pairOf(first, second), orderAssumed: !mustBeLatitude(first) && !mustBeLongitude(second) };
 };
 
-/** Whether a column of pairs has longitude first, as its header says or as values beyond 90° show. */
-export const hasLongitudeFirst = ({ header, sample }) => {
-  const readable = (longitudeFirst) => sample.filter((text) => parsePoint(text, { longitudeFirst })).length;
-  return LONGITUDE_FIRST.test(header) || readable(true) - readable(false) > sample.length / 10;
+const isOnGrid = (text) => {
+  if (/^(SRID=\d+;)?POINT/i.test(text)) return /[( ]-?\d{4}/.test(text);
+  const readings = DECIMAL_MARKS.map((mark) => readNumber(text, mark)).filter((number) => number !== null);
+  return readings.some((number) => Math.abs(number) >= 1000) && readings.every((number) => Math.abs(number) > 180);
 };
 
-export const isProjected = (column) => mostly(column, (text) => PROJECTED.test(text));
+/** Whether a column holds metres or feet on a grid, not degrees. */
+export const isProjected = (column) => mostly(column, isOnGrid);
 
-/** Whether columns that are named like a position hold metres on a grid. */
-export const hasProjected = (columns) =>
-  columns.some(
-    (column) =>
-      isProjected(column) &&
-      (/^POINT/i.test(column.sample[0]) || ['lat', 'north'].some((field) => namesField(field, column.header))),
+const onGrid = (columns) => {
+  const points = columns.find((column) => /POINT/i.test(column.sample[0]) && isProjected(column));
+  return (
+    byName(columns, 'north', 'east', isProjected) ??
+    byName(columns, 'lat', 'lng', isProjected) ??
+    (points && { coordinates: points.header })
   );
+};
 
-/** `{lat, lng, orderAssumed?}` or `{coordinates}`, as headers, or `{}`. Only columns in degrees are taken. */
+/** `{lat, lng, orderAssumed?}` or `{coordinates}`, as headers, or `{}`. Degrees are preferred to a grid. */
 export const guessPosition = (columns) =>
   byName(columns, 'lat', 'lng', ({ sample }, test) => sample.some((text) => test(text) && !isPoint(text))) ??
   byName(columns, 'north', 'east', mostly) ??
   combined(columns) ??
   // Beside a grid position, numbers with few decimals are more likely prices or ratings.
-  byValues(columns, hasProjected(columns) ? 4 : 2.5) ??
-  byName(columns, 'lat', 'lng', (column) => !isProjected(column)) ??
+  byValues(columns, onGrid(columns) ? 4 : 2.5) ??
+  onGrid(columns) ??
+  byName(columns, 'lat', 'lng', () => true) ??
   {};

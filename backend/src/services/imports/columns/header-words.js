@@ -1,25 +1,34 @@
 import { fold } from '@field-service/rules';
 
-const list = (text) => text.split(/,\s*/);
+/** A header's folded words, with a space between them. */
+export const wordsOfHeader = (header) =>
+  fold(header.normalize('NFKC').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+    .match(/\p{L}+/gu)
+    ?.join(' ') ?? '';
+
+const list = (text) => text.split(/,\s*/).map(wordsOfHeader);
 
 // For each field: words that may stand anywhere in a header, best first; words that must be the whole header;
-// and words that rule a header out. All are folded.
+// and words that rule a header out.
 const VOCABULARY = {
   lat: {
-    within: list('lat, latitude, latitud, latitudine, breitengrad, breite, breedtegraad, enlem, szerokosc, широта'),
+    within: list(`lat, latitude, latitud, latitudine, breitengrad, breite, breedtegraad, enlem, szerokosc, широта,
+      緯度, 纬度, 위도, ละติจูด`),
   },
   lng: {
     within: list(`lng, lon, long, longitude, longitud, longitudine, langengrad, laengengrad, lange, lengtegraad,
-      boylam, dlugosc, долгота`),
+      boylam, dlugosc, долгота, 経度, 经度, 經度, 경도, ลองจิจูด`),
   },
   north: { within: list('y, north, northing, norte, nord, hochwert') },
   east: { within: list('x, east, easting, este, est, ost, rechtswert') },
   name: {
     within: list(`name, sitename, nom, nombre, nome, naam, navn, namn, nimi, nazwa, nazev, adi, isim, ismi,
-      bezeichnung, denominazione, denominacion, название`),
-    whole: list('ad, site, title, label, libelle, rotulo, standort, station, facility, place, location, store'),
+      bezeichnung, denominazione, denominacion, название, 名称, 名稱, 名前, 이름, 명칭, ชื่อ`),
+    whole: list(
+      'ad, site, title, label, libelle, rotulo, standort, station, substation, facility, place, location, store',
+    ),
     never: list(`owner, operator, company, contact, manager, city, town, country, county, region, state, province,
-      district, street, type, file, commune, il, ilce, bolge, mahalle`),
+      district, street, type, file, commune, il, ilce, bolge, mahalle, lang, language`),
   },
   code: {
     within: list(`site code, site id, site number, site ref, location code, location id, asset code, asset id,
@@ -58,14 +67,22 @@ const VOCABULARY = {
   },
 };
 
-const wordsOf = (header) =>
-  fold(header.normalize('NFKC').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
-    .match(/\p{L}+/gu)
-    ?.join(' ') ?? '';
+const IDENTIFIER = /^(id|code|codigo|numero)\b( d[eu]l?\b)?|\b(id|code|number|no|nr|num|nummer|ref|kodu)$/;
+// Other things that have numbers and codes, and the ids that a GIS gives afresh to each export.
+const OTHER_SUBJECTS =
+  list(`post, postal, zip, phone, tel, telephone, mobile, fax, house, street, key, gate, door, lock,
+  access, alarm, meter, serial, order, row, line, object, feature, gml, region, district, country, area`);
+
+/** What a header such as "Substation Number" identifies: "substation". It is '' for a bare "ID", and otherwise null. */
+export const subjectOfIdentifier = (header) => {
+  const words = wordsOfHeader(header);
+  if (!IDENTIFIER.test(words) || words.split(' ').some((word) => OTHER_SUBJECTS.includes(word))) return null;
+  return words.replace(IDENTIFIER, '').trim();
+};
 
 const rankOf = (field, header) => {
   const { within = [], whole = [], never = [], prefer } = VOCABULARY[field];
-  const words = wordsOf(header);
+  const words = wordsOfHeader(header);
   const has = (word) => ` ${words} `.includes(` ${word} `);
   if (within.includes(words)) return 0;
   if (never.some(has)) return Infinity;
