@@ -226,6 +226,10 @@ describe('over the sites', () => {
       { text: 'AV+1', label: '2 teammates: Ann de Vries, Bo', isDim: false },
       { text: 'CT', isDim: true },
     ]);
+    expect(teammateMarkers(crew, viewport, [{ lat: 0.3, lng: 1 }]).map(({ isBelow }) => isBelow)).toEqual([
+      false,
+      true,
+    ]);
     expect(initialsOf('𠮷田')).toBe('𠮷');
   });
 });

@@ -14,7 +14,7 @@ const boundsOf = (map) => {
 /** Markers and lines. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
 const SiteMap = (props) => {
   const { markers, lines, view, target, me } = props;
-  const { element, map, keepTownsClear } = useLeaflet(props.layer, { scrollWheelZoom: true });
+  const { element, map, keepTownsClear } = useLeaflet(props.layer, { scrollWheelZoom: true, freeCorner: 'bottomleft' });
   const latest = useLatest(props);
   const layer = useRef(null);
   const [firstTarget] = useState(target);

@@ -93,13 +93,17 @@ const stopFace = ({ text, colour = CREAM }) => ({
   ink: INK,
 });
 
-const teammateFace = ({ text, isDim, teammates }) => {
+const teammateFace = ({ text, isDim, isBelow, teammates }) => {
   const half = teammates.length > 1 ? 11 : 5;
   const balloon = `M${-half} -12H${half}a12 12 0 0 1 0 24H5L0 21L-5 12H${-half}a12 12 0 0 1 0 -24Z`;
   const paint = isDim
     ? `fill="${INK}" stroke="${colours.meta}" stroke-width="1.5" stroke-dasharray="3 2"`
     : `fill="${CREAM}" ${OUTLINED}`;
-  return { svg: svgOf(`<path d="${balloon}" ${paint}/>`), text, ink: isDim ? colours.meta : INK };
+  return {
+    svg: svgOf(`<path d="${balloon}" ${paint} transform="rotate(${isBelow ? 180 : 0})"/>`),
+    text,
+    ink: isDim ? colours.meta : INK,
+  };
 };
 
 const pictureOf = (marker) => {
@@ -115,7 +119,8 @@ export const faceOf = (marker) => {
 };
 
 /** Text that changes whenever a marker has to be drawn again. */
-export const lookOf = ({ label, name, region, colour, isDim }) => [label, name, region?.colour, colour, isDim].join();
+export const lookOf = ({ label, name, region, colour, isDim, isBelow }) =>
+  [label, name, region?.colour, colour, isDim, isBelow].join();
 
 /** The pin of the one site that a form or a site's page shows. */
 export const CHOSEN_FACE = { svg: svgOf(disc(15, CREAM), GLYPHS.dot), text: '' };

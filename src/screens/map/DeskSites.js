@@ -22,7 +22,7 @@ import { useRoughPosition } from './useRoughPosition';
 import { useSites } from './useSites';
 
 /** The Map tab at a desk: the table of sites beside the map, with one set of filters and one selection. */
-const DeskSites = ({ title, actions }) => {
+const DeskSites = ({ actions }) => {
   const [regions, siteFields, from] = [useChoices('regions'), useSiteFields(), useRoughPosition(true)];
   const columns = useMemo(() => siteColumns({ regions, siteFields, from }), [regions, siteFields, from]);
   const { shown, chooser } = useColumns('sites', columns);
@@ -39,7 +39,7 @@ const DeskSites = ({ title, actions }) => {
     </>
   );
   return (
-    <Page tab fill width="100%" title={title} actions={tools}>
+    <Page tab fill width="100%" title="Sites" actions={tools}>
       <SiteFilters types={sites.types} regions={regions} />
       <NoMapNotice />
       <View style={styles.panes}>
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { flex: 1.3, maxWidth: 380 },
   panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.edge },
-  table: { width: '49%', borderRightWidth: 1, borderRightColor: colours.edge },
+  table: { width: '51%', borderRightWidth: 1, borderRightColor: colours.edge },
 });
 
 export default DeskSites;

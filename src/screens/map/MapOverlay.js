@@ -8,7 +8,7 @@ import SharingToggle from '../shared/SharingToggle';
 import { openTab } from './site-actions';
 
 /** The room that a list leaves at its end, so that its last row can be scrolled clear of these controls. */
-export const OVERLAY_HEIGHT = 2 * sizes.target + 3 * space.gap;
+export const OVERLAY_HEIGHT = 2 * sizes.target + 4 * space.gap;
 
 /** What floats over every state of the Map tab: the route basket's count, and the position-sharing switch. */
 const MapOverlay = () => {
@@ -33,7 +33,8 @@ const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
     right: space.gap,
-    bottom: space.gap,
+    // Above the map's credit.
+    bottom: space.dialog,
     alignItems: 'flex-end',
     gap: space.gap,
     pointerEvents: 'box-none',

@@ -40,7 +40,7 @@ const MapScreen = ({ navigation }) => {
         {canEdit && <Button title="Add site" {...addSite} iconOnly />}
       </>
     );
-    return isDesk ? <DeskSites title={title} actions={actions} /> : <PhoneSites actions={actions} />;
+    return isDesk ? <DeskSites actions={actions} /> : <PhoneSites actions={actions} />;
   }
 
   const hint = canEdit

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 
 /** A square button on the map, lit while `isOn`. */
 export const MapTool = ({ isOn, ...props }) => (
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.gap,
     right: space.gap,
-    bottom: 70,
+    bottom: sizes.target + space.dialog + space.tight,
     flexDirection: 'row',
     gap: space.gap,
     pointerEvents: 'box-none',

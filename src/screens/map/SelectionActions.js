@@ -35,21 +35,15 @@ const SelectionActions = ({ sites, onAddTask }) => {
   };
   const askWhere = () => isTooMany(sites, 'site') || setAsking('region');
   const action = (title, label, icon, onPress) => (
-    <Chip
-      {...{ title, label, onPress }}
-      role="button"
-      icon={isDesk ? icon : undefined}
-      disabled={!sites.length}
-      style={!isDesk && styles.tight}
-    />
+    <Chip {...{ title, label, onPress }} role="button" icon={isDesk ? icon : undefined} disabled={!sites.length} />
   );
 
   return (
     <View style={[styles.actions, !isDesk && styles.ownLine]}>
       {canAssign && action('Add task', 'Add task to these', 'add', onAddTask)}
-      {canAssign && action(isDesk ? 'Assign open tasks' : 'Assign', 'Assign open tasks', 'person-outline', askWho)}
+      {canAssign && action('Assign', 'Assign open tasks', 'person-outline', askWho)}
       {canEdit && action('Set region', 'Set region', 'flag-outline', askWhere)}
-      {action('Add to route', 'Add to route', 'navigate-outline', () => addAllToRoute(sites))}
+      {action('Route', 'Add to route', 'navigate-outline', () => addAllToRoute(sites))}
       {asking === 'assignee' && (
         <AssigneeChooser
           title={`Assign ${counted(openTasks().length, 'open task')} to`}
@@ -76,8 +70,7 @@ const SelectionActions = ({ sites, onAddTask }) => {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.tight },
-  ownLine: { width: '100%', paddingBottom: space.tight },
-  tight: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.tight },
+  ownLine: { width: '100%', paddingBottom: space.gap, paddingLeft: space.tight },
 });
 
 export default SelectionActions;

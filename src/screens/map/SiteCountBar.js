@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
 import Chooser from '../../components/Chooser';
 import Text from '../../components/Text';
 import { useIsDesk } from '../../hooks/useDesk';
@@ -36,7 +35,7 @@ const SelectButton = ({ matches, withMap, choice }) => {
     const select = () => (sitesInView().length ? choice.choose(sitesInView()) : tell('There are no sites in view.'));
     return (
       withMap && (
-        <Chip title="Select those in view" icon="checkmark-done" role="button" style={styles.link} onPress={select} />
+        <Button title="Select those in view" icon="checkmark-done" look="link" style={styles.link} onPress={select} />
       )
     );
   }
@@ -82,10 +81,10 @@ const SiteCountBar = ({ sites, test, matches, withMap, choice, children }) => {
         </Text>
         {isDesk && actions}
         {!isSelecting && canAssign && matches && (
-          <Chip
+          <Button
             title="Add task to all"
             icon="add"
-            role="button"
+            look="link"
             style={styles.link}
             onPress={() => addTaskTo(sitesIn(matches))}
           />
@@ -105,7 +104,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target, paddingLeft: space.tight },
   fill: { flex: 1 },
   beforeActions: { paddingRight: space.gutter },
-  link: { paddingHorizontal: space.gap, borderColor: colours.clear, backgroundColor: colours.clear },
+  link: { minHeight: sizes.target, flexShrink: 1, paddingHorizontal: space.tight, gap: space.tight },
 });
 
 export default SiteCountBar;

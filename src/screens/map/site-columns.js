@@ -55,8 +55,8 @@ export const siteColumns = ({ regions, siteFields, from }) => {
     text: ({ location }) => location[key] ?? '',
   });
   return [
-    { key: 'name', title: 'Site', width: 160, grow: true, Cell: NameCell, text: ({ name }) => name },
-    { key: 'region', title: 'Region', width: 125, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
+    { key: 'name', title: 'Site', width: 175, grow: true, Cell: NameCell, text: ({ name }) => name },
+    { key: 'region', title: 'Region', width: 140, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
     {
       key: 'open',
       title: 'Open',

@@ -18,7 +18,7 @@ export const useMarkers = ({ group, regions, colouring, selectedIds, routes, tea
     () => [
       ...(tally ? sites.map((marker) => withSelected(marker, tally(marker.group).selected)) : sites),
       ...stopMarkers(routes, viewport),
-      ...teammateMarkers(teammates, viewport),
+      ...teammateMarkers(teammates, viewport, sites),
     ],
     [sites, tally, routes, teammates, viewport],
   );

@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useSiteIndex } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
-import { siteIndexOf } from '../../utils/sites/site-index';
+import { changesAtOf, siteIndexOf } from '../../utils/sites/site-index';
 import { columnsOf, createMatcher, plainGroupOf } from '../../utils/sites/site-matcher';
 import { searchTextOf, predicateOf } from '../../utils/sites/site-search';
 import { assigneesOf } from '../../utils/sites/site-task-filter';
@@ -13,7 +13,7 @@ const FIRST_PAUSE_MS = 500;
 const SLICE_MS = 8;
 
 function* choresOf({ byNumber, tree }) {
-  for (const site of byNumber) yield site && [searchTextOf(site), assigneesOf(site)];
+  for (const site of byNumber) yield site && [searchTextOf(site), assigneesOf(site), changesAtOf(site)];
   for (const leaf of leavesOf(tree)) yield columnsOf(leaf);
 }
 

@@ -3,8 +3,9 @@ import { spacedOut } from './map-markers';
 
 const STOP_SPACING_PX = 22;
 const TEAMMATE_SPACING_PX = 44;
-// A teammate's marker points at them from above, so that it leaves the site where they stand in sight.
+// A teammate's marker points at them from above or below, so that it leaves the site where they stand in sight.
 const TEAMMATE_LIFT_PX = 32;
+const TEAMMATE_ROOM_PX = 30;
 
 /** The items in view as `{key, x, y, parts}`, with those that would overlap as parts of the first. */
 const mergedInView = (items, { west, east, bottom, top, scale }, spacingPx) =>
@@ -48,16 +49,31 @@ export const initialsOf = (name) => {
   return [first, ...rest.slice(-1)].map((word) => [...word][0].toUpperCase()).join('');
 };
 
-/** Teammates by their initials. Those that would overlap share a marker, which is dim if all their fixes are doubtful. */
-export const teammateMarkers = (teammates, viewport) => {
+/**
+ * Teammates by their initials. Those that would overlap share a marker, which is dim if all their fixes are doubtful.
+ * It stands above them, unless it would cover less of the `others`, and of other teammates, from below.
+ */
+export const teammateMarkers = (teammates, viewport, others = []) => {
+  if (!teammates.length) return [];
+  const [lift, enough] = [TEAMMATE_LIFT_PX / viewport.scale, TEAMMATE_ROOM_PX / viewport.scale];
+  const taken = others.map(({ lat, lng }) => ({ x: lng, y: mercatorY(lat) }));
+  const roomAt = (x, y) => taken.reduce((least, at) => Math.min(least, Math.hypot(at.x - x, at.y - y)), enough);
   const keyed = teammates.map((teammate) => ({ ...teammate, key: `teammate ${teammate.id}` }));
-  return mergedInView(keyed, viewport, TEAMMATE_SPACING_PX).map(({ key, x, y, parts }) => ({
-    key,
-    label: parts.length > 1 ? `${parts.length} teammates: ${parts.map(({ name }) => name).join(', ')}` : parts[0].label,
-    text: `${initialsOf(parts[0].name)}${parts.length > 1 ? `+${parts.length - 1}` : ''}`,
-    lat: latitudeOf(y + TEAMMATE_LIFT_PX / viewport.scale),
-    lng: x,
-    isDim: parts.every(({ isDoubtful }) => isDoubtful),
-    teammates: parts,
-  }));
+
+  return mergedInView(keyed, viewport, TEAMMATE_SPACING_PX).map(({ key, x, y, parts }) => {
+    const isBelow = roomAt(x, y - lift) > roomAt(x, y + lift);
+    const place = { x, y: isBelow ? y - lift : y + lift };
+    taken.push(place);
+    const names = parts.map(({ name }) => name);
+    return {
+      key,
+      label: parts.length > 1 ? `${parts.length} teammates: ${names.join(', ')}` : parts[0].label,
+      text: `${initialsOf(names[0])}${parts.length > 1 ? `+${parts.length - 1}` : ''}`,
+      lat: latitudeOf(place.y),
+      lng: x,
+      isBelow,
+      isDim: parts.every(({ isDoubtful }) => isDoubtful),
+      teammates: parts,
+    };
+  });
 };

@@ -6,13 +6,9 @@ import { OVERDUE, sortOfTask, URGENT } from './site-task-filter';
 import { NONE } from '../filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
 
-/**
- * A location with its open `tasks`, as the map and the list show it at `checkedAt`. That holds until `changesAt`, when
- * one more task falls overdue. To `groupOf` it is a group of one.
- */
+/** A location with its open `tasks`, as the map and the list show it at `checkedAt`. To `groupOf` it is a group of one. */
 const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields) => {
   let first = tasks[0];
-  let changesAt = null;
   let taskSorts = 0;
   let marks = 0;
   for (let index = 0; index < tasks.length; index += 1) {
@@ -21,7 +17,6 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields)
     const sort = sortOfTask(task, checkedAt);
     taskSorts |= 1 << sort;
     marks |= sort;
-    if (dueAt && !(sort & OVERDUE) && (!changesAt || dueAt < changesAt)) changesAt = dueAt;
     // Most tasks are plainly due later, which is quicker to see than their full order.
     if (!index || (!task.urgent && dueAt && first.dueAt && dueAt > first.dueAt)) continue;
     if (byUrgency(task, first) < 0) first = task;
@@ -32,10 +27,10 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields)
   const y = mercatorY(lat);
   // prettier-ignore
   return {
-    number, id, name, type, lat, lng, location, siteFields, tasks, taskSorts, status, openDefects, checkedAt, changesAt,
+    number, id, name, type, lat, lng, location, siteFields, tasks, taskSorts, status, openDefects, checkedAt,
     regionId: location.regionId ?? NONE,
-    // Filled in by the first search or filter that needs them.
-    searchText: null, assignees: null,
+    // Filled in by the first search, filter or tick of the clock that needs them.
+    searchText: null, assignees: null, changesAt: null,
     parts: null, count: 1, x, y, west: x, east: x, bottom: y, top: y,
     pending: status === 'pending' ? 1 : 0,
     active: status === 'active' ? 1 : 0,
@@ -44,6 +39,16 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields)
     defective: openDefects ? 1 : 0,
   };
 };
+
+// Later than any instant.
+const NEVER = 'never';
+
+/** When the next of a site's tasks falls overdue. */
+export const changesAtOf = (site) =>
+  (site.changesAt ??= site.tasks.reduce(
+    (next, { dueAt }) => (dueAt && dueAt >= site.checkedAt && dueAt < next ? dueAt : next),
+    NEVER,
+  ));
 
 /**
  * Every live site with its status, kept in step with `records`. `read(now)` redoes only the sites that changed or fell
@@ -154,7 +159,7 @@ export const createSiteIndex = (records) => {
 
   const read = (now) => {
     if (now > checkedAt) {
-      if (checkedAt) slots.forEach(({ site }) => site?.changesAt && site.changesAt < now && open(site.id));
+      if (checkedAt) slots.forEach(({ site }) => site && (site.changesAt ?? changesAtOf(site)) < now && open(site.id));
       checkedAt = now;
     }
     if (stale.length) refresh();

@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { colours } from '../../../theme';
+import { isWithin } from '../../../utils/map/map-bounds';
 import { caption } from './icons';
 import { addTowns } from './town-layer';
 
@@ -43,8 +44,9 @@ const addStreets = (map, streets) => {
  * Lays a layer over the bundled land: picture tiles from its `url`, or else town names and its `streets`, if any.
  * Returns how to `remove` it, and `layOutTowns`, which keeps their names clear of `takenBoxes()`.
  */
-export const addBaseLayer = (map, { url, streets, credit }, takenBoxes) => {
-  const towns = url ? null : addTowns(map, takenBoxes);
+export const addBaseLayer = (map, { url, streets, credit }, { takenBoxes, corner }) => {
+  const hasStreetsAt = (point) => streets && isWithin(streets.bounds, point);
+  const towns = url ? null : addTowns(map, { takenBoxes, corner, hasStreetsAt });
   const credits = [credit, towns && TOWNS_CREDIT].filter(Boolean).join(' · ');
   const parts = [
     towns,

@@ -43,12 +43,13 @@ const bearingOf = (map, towns) => {
 };
 
 /**
- * Names the towns that fit, largest first. Too close for any to be in view, it says where the nearest one is.
- * `takenBoxes()` gives the parts of the screen to keep clear. Returns how to `layOut` the names again, and to `remove` them.
+ * Names the towns that fit, largest first. Too close for any to be in view, and with no streets, it says in a `corner`
+ * where the nearest one is. `takenBoxes()` gives the parts of the screen to keep clear. Returns how to `layOut` the
+ * names again, and to `remove` them.
  */
-export const addTowns = (map, takenBoxes) => {
+export const addTowns = (map, { takenBoxes, corner, hasStreetsAt }) => {
   const names = L.layerGroup().addTo(map);
-  const bearing = Object.assign(L.control({ position: 'bottomleft' }), { onAdd: () => caption('') }).addTo(map);
+  const bearing = Object.assign(L.control({ position: corner }), { onAdd: () => caption('') }).addTo(map);
   let towns = [];
   let turn = 0;
 
@@ -73,7 +74,8 @@ export const addTowns = (map, takenBoxes) => {
       const options = { icon: townIcon(town, shift), pane: 'towns', interactive: false, keyboard: false };
       names.addLayer(L.marker(town, options));
     }
-    const isLost = towns.length > 0 && !names.getLayers().length && map.getZoom() >= BEARING_ZOOM;
+    const isLost =
+      !hasStreetsAt(map.getCenter()) && towns.length > 0 && !names.getLayers().length && map.getZoom() >= BEARING_ZOOM;
     Object.assign(bearing.getContainer(), { hidden: !isLost, textContent: isLost ? bearingOf(map, towns) : '' });
   };
 

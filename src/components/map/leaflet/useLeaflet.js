@@ -74,7 +74,7 @@ export const inView = (map, { lat, lng }) => ({ lat, lng: nearestTo(map.getCente
  * A Leaflet map over the bundled land and a `layer`. `element` is the ref for its `div`, and `map` is null until that
  * has a size. `keepTownsClear(placeNames)` takes a function that lays out other names and gives the boxes they take.
  */
-export const useLeaflet = (layer, { still = false, scrollWheelZoom = false }) => {
+export const useLeaflet = (layer, { still = false, scrollWheelZoom = false, freeCorner = 'topleft' }) => {
   const { url, streets, credit } = layer ?? {};
   const element = useRef(null);
   const names = useRef({ place: () => [], layOutTowns: null });
@@ -82,10 +82,14 @@ export const useLeaflet = (layer, { still = false, scrollWheelZoom = false }) =>
 
   useEffect(() => {
     if (!map) return undefined;
-    const base = addBaseLayer(map, { url, streets, credit }, () => names.current.place());
+    const base = addBaseLayer(
+      map,
+      { url, streets, credit },
+      { takenBoxes: () => names.current.place(), corner: freeCorner },
+    );
     names.current.layOutTowns = base.layOutTowns;
     return base.remove;
-  }, [map, url, streets, credit]);
+  }, [map, url, streets, credit, freeCorner]);
 
   useEffect(() => {
     const node = element.current;
