@@ -1,4 +1,13 @@
 import { create } from 'zustand';
 
-/** In a browser: whether a new version waits, its own offer to install the app, and whether the hint was put away. */
-export const useBrowser = create(() => ({ hasUpdate: false, installPrompt: null, isHintHidden: false }));
+/** What only the browser app has. */
+export const useBrowser = create(() => ({
+  // Every file of the app is on the device.
+  isStored: false,
+  hasUpdate: false,
+  // The browser's own offer to install the app.
+  installPrompt: null,
+  isHintHidden: false,
+  // How far the banner pushes the screens down.
+  bannerHeight: 0,
+}));

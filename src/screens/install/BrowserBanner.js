@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
@@ -27,18 +27,24 @@ const NOT_INSTALLED = {
   title: 'Install Field Service',
 };
 
-const Bar = ({ icon, colour = colours.cream, words, action, onPress, children }) => (
-  <SafeAreaView role="status" edges={['left', 'right']} style={styles.bar}>
-    <Icon name={icon} size={16} colour={colour} />
-    <Text kind="caption" colour={colour} style={styles.words}>
-      {words}
-    </Text>
-    <Touch label={action} onPress={onPress} style={styles.action}>
-      <Text kind="label">{action}</Text>
-    </Touch>
-    {children}
-  </SafeAreaView>
-);
+const setHeight = (bannerHeight) => useBrowser.setState({ bannerHeight });
+
+const Bar = ({ icon, colour = colours.cream, words, action, onPress, children }) => {
+  useEffect(() => () => setHeight(0), []);
+  const onLayout = ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+  return (
+    <SafeAreaView role="status" edges={['left', 'right']} style={styles.bar} onLayout={onLayout}>
+      <Icon name={icon} size={16} colour={colour} />
+      <Text kind="caption" colour={colour} style={styles.words}>
+        {words}
+      </Text>
+      <Touch label={action} onPress={onPress} style={styles.action}>
+        <Text kind="label">{action}</Text>
+      </Touch>
+      {children}
+    </SafeAreaView>
+  );
+};
 
 const Hint = ({ title, ...bar }) => {
   const [isOpen, setOpen] = useState(false);

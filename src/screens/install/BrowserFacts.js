@@ -1,5 +1,7 @@
 import Text from '../../components/Text';
 import { browser } from '../../services/platform/browser';
+import { useBrowser } from '../../stores/browser.store';
+import { colours } from '../../theme';
 import InstallSteps from './InstallSteps';
 
 const standing = () => {
@@ -10,12 +12,20 @@ const standing = () => {
 };
 
 /** What the browser app can do here, how to install it, and what only the native app does. */
-const BrowserFacts = () => (
-  <>
-    <Text kind="secondary">{standing()}</Text>
-    {browser.isSecure && !browser.isInstalled && <InstallSteps />}
-    <Text kind="secondary">Only the native phone app gives alerts and shares your position while it is closed.</Text>
-  </>
-);
+const BrowserFacts = () => {
+  const { isStored } = useBrowser();
+  return (
+    <>
+      <Text kind="secondary">{standing()}</Text>
+      {browser.isSecure && !isStored && (
+        <Text kind="secondary" colour={colours.warning}>
+          Not all of the app is on this device yet. Keep it open where there is a signal.
+        </Text>
+      )}
+      {browser.isSecure && !browser.isInstalled && <InstallSteps />}
+      <Text kind="secondary">Only the native phone app gives alerts and shares your position while it is closed.</Text>
+    </>
+  );
+};
 
 export default BrowserFacts;

@@ -16,6 +16,7 @@ const phoneOf = ({ userAgent, maxTouchPoints }) => {
 const startServiceWorker = async () => {
   const worker = new Workbox('/service-worker.js');
   worker.addEventListener('waiting', () => useBrowser.setState({ hasUpdate: true }));
+  navigator.serviceWorker.ready.then(() => useBrowser.setState({ isStored: true }));
   await worker.register();
   const check = () => worker.update().catch(() => {});
   setInterval(check, UPDATE_CHECK_MS);
