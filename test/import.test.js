@@ -2,7 +2,7 @@ import { LIMITS } from '@field-service/rules';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { http } from '../src/services/api/http';
-import { newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
+import { newAdmin, newMember, openAppAs, setFault, shows, tap, type } from './support/app';
 
 const mockFiles = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -85,6 +85,44 @@ test('a file that is too large, projected or already imported cannot be confirme
   await screen.findByText(/needs latitude and longitude/);
   expect(screen.queryByLabelText('Confirm import')).toBeNull();
   await choose('Choose another file', 'name,lat,lng\nMill,52,1');
-  await screen.findByText('Your sites already match this file.');
+  await screen.findByText('This file has nothing new for your sites.');
   await waitFor(() => expect(screen.getByLabelText('Confirm import')).toBeDisabled());
+});
+
+test('a grid file with its own columns is uploaded once, its questions are answered, and it is undone', async () => {
+  const admin = await newAdmin();
+  await openImportAs(admin);
+  const post = jest.spyOn(http, 'post');
+  await choose('Choose file', 'Name,Easting,Northing,kV,Tested\nMill,300400,202800,11,1/2/2024');
+  await tap('Coordinate system');
+  await type('Search', 'british national');
+  await tap('OSGB36 / British National Grid');
+  await shows('To add: 1');
+  await tap('Keep all columns');
+  await tap('1 February 2024');
+  await tap('Confirm import');
+  await screen.findByText('Import finished');
+  const [{ lat, fields }] = (await admin.api('get', '/locations')).items;
+  expect([lat, Object.values(fields)]).toEqual([expect.closeTo(51.715, 3), [11, '2024-02-01']]);
+  expect(post.mock.calls.filter(([path, bytes]) => path === '/imports/locations' && bytes)).toHaveLength(1);
+  await tap('Undo this import');
+  await tap('Undo import');
+  await screen.findByText('1 site taken back');
+  expect((await admin.api('get', '/locations')).items).toEqual([]);
+});
+
+test('a held row is applied once it is ticked, and a site that the file has dropped is named', async () => {
+  const admin = await newAdmin();
+  await openImportAs(admin);
+  await choose('Choose file', 'code,name,lat,lng\n1,Mill,52,1\n2,Weir,53,1');
+  await tap('Confirm import');
+  await tap('Done');
+  await tap('Import sites');
+  await choose('Choose file', 'code,name,lat,lng\n1,Quay,54,1');
+  await screen.findByText(/would rename Mill to Quay/);
+  expect(screen.getByText('Weir · 2')).toBeTruthy();
+  expect(screen.getByLabelText('Confirm import')).toBeDisabled();
+  await tap('Apply row 2');
+  await tap('Confirm import');
+  await shows('Updated: 1');
 });

@@ -3,7 +3,6 @@ import { Kind, NEVER } from '../../engine/kind.js';
 import { codeKeyOf, LOCATION_FIELDS } from './fields.js';
 import { locationOperations } from './operations.js';
 
-export * from '../site-fields/index.js';
 export { keyOfSiteField, siteFieldIdOf, sitePayloadOf, siteValueOf } from './edits.js';
 export * from './fields.js';
 export { codeClash } from './operations.js';

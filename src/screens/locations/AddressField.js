@@ -1,31 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import Button from '../../components/Button';
 import Chooser from '../../components/Chooser';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { lookUpAddress } from '../../services/api/geocoding';
 
-const PRECISION_LABELS = { exact: 'Exact position', address: 'Address of one of your sites', town: 'Town centre' };
+const PRECISION_LABELS = {
+  exact: 'Exact position',
+  address: 'Address of one of your sites',
+  street: 'Somewhere on this street',
+  town: 'Town centre',
+};
 
-/**
- * The address, and its look-up. The best match goes to `onFound` at once, and the others are offered.
- * Leaving the field looks it up too, but that never moves a pin which has been placed.
- */
-const AddressField = ({ control, isPlaced, onFound }) => {
-  const address = useWatch({ control, name: 'address' }).trim();
+/** The address, and its `lookUp`, which leaving the field starts too. Another match can be chosen for `onFound`. */
+const AddressField = ({ control, lookUp, onFound }) => {
+  const { address, matches, find, findUnasked } = lookUp;
   const [choosing, setChoosing] = useState(false);
-  const lookUp = useMutation({
-    mutationFn: ({ q }) => lookUpAddress(q),
-    onSuccess: ([best], { q, asked }) => q === address && (asked || !isPlaced) && onFound(best),
-  });
-  const isCurrent = lookUp.variables?.q === address;
-  const matches = (isCurrent && lookUp.data) || [];
-  const find = () => address && lookUp.mutate({ q: address, asked: true });
-  const findUnasked = () => address && !isPlaced && !isCurrent && lookUp.mutate({ q: address });
-
   return (
     <>
       <Field
@@ -45,7 +35,7 @@ const AddressField = ({ control, isPlaced, onFound }) => {
         busy={lookUp.isPending}
         onPress={find}
       />
-      <Notice>{isCurrent && lookUp.error?.message}</Notice>
+      <Notice>{lookUp.error?.message}</Notice>
       {matches.length > 1 && <Button title="Choose another match" look="link" onPress={() => setChoosing(true)} />}
       {matches.some(({ precision }) => precision === 'town') && (
         <Text kind="caption">Town data: GeoNames (CC BY 4.0)</Text>

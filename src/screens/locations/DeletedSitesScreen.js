@@ -1,6 +1,6 @@
-import { fold } from '@field-service/rules';
-import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { foldForSearch } from '@field-service/rules';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
@@ -8,25 +8,26 @@ import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useCan, useLocal, useReady } from '../../hooks/useLocal';
-import { surfaces } from '../../theme';
+import { useLocal, useReady } from '../../hooks/useLocal';
+import { wordsOf } from '../../utils/filters';
 import { byName } from '../../utils/format';
 import { detailOf } from '../../utils/sites/site-search';
-import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
+import Unavailable from '../shared/Unavailable';
+import CardList from './CardList';
 import RestoreButton from './RestoreButton';
 
 const DeletedSitesScreen = ({ navigation }) => {
   const sites = useLocal(['deletedSites'], ['locations'], (records) =>
     records.where('locations', 'deleted', true).sort(byName),
   );
-  const mayRestore = useCan('location.delete');
+  const texts = useMemo(() => sites.map((site) => foldForSearch(`${site.name} ${detailOf(site)}`)), [sites]);
   const ready = useReady();
   const [search, setSearch] = useState('');
   const page = { title: 'Deleted sites', onBack: navigation.goBack };
-  if (!mayRestore || !ready) return <Unavailable {...page} reason={NOT_ALLOWED} />;
+  if (!ready) return <Unavailable {...page} />;
 
-  const wanted = fold(search.trim());
-  const renderItem = ({ item }) => (
+  const words = wordsOf(search);
+  const cardOf = (item) => (
     <Card>
       <Row>
         <Touch
@@ -44,15 +45,11 @@ const DeletedSitesScreen = ({ navigation }) => {
 
   return (
     <Page {...page} fill>
-      <FlatList
-        data={sites.filter((site) => fold(`${site.name} ${detailOf(site)}`).includes(wanted))}
-        renderItem={renderItem}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={surfaces.list}
-        ListHeaderComponent={
-          sites.length ? <SearchBox label="Search deleted sites" value={search} onChange={setSearch} /> : null
-        }
-        ListEmptyComponent={
+      <CardList
+        records={sites.filter((_, index) => words.every((word) => texts[index].includes(word)))}
+        cardOf={cardOf}
+        header={sites.length ? <SearchBox label="Search deleted sites" value={search} onChange={setSearch} /> : null}
+        empty={
           sites.length ? (
             <Text kind="secondary">Nothing matches.</Text>
           ) : (

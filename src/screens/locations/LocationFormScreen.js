@@ -1,15 +1,16 @@
 import { useController } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Dialog from '../../components/Dialog';
 import DiscardGuard from '../../components/DiscardGuard';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Select from '../../components/Select';
-import Text from '../../components/Text';
-import { useCan, useChoices, useReady, useRecord } from '../../hooks/useLocal';
-import Unavailable, { NO_SITE, NOT_ALLOWED } from '../shared/Unavailable';
+import { useChoices, useReady, useRecord } from '../../hooks/useLocal';
+import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import AddressField from './AddressField';
+import OwnFieldInputs from './OwnFieldInputs';
+import PinQuestion from './PinQuestion';
 import PositionFields from './PositionFields';
 import { useSiteForm } from './useSiteForm';
 
@@ -23,11 +24,12 @@ const RegionField = ({ control }) => {
 };
 
 const SiteForm = ({ title, site, onBack }) => {
-  const { control, point, town, place, submit, busy, townQuestion, guard } = useSiteForm(site);
+  const { control, siteFields, draft, point, match, place, lookUp, submit, busy, question, guard } = useSiteForm(site);
   // The map opens among the other sites, so it starts afresh once they have loaded. What was typed stays in the form.
   const ready = useReady();
   return (
     <Page title={title} onBack={onBack} footer={<Button title="Save site" busy={busy} onPress={submit} />}>
+      <DraftNotice draft={draft} />
       <Card title="Site">
         <Field control={control} name="name" label="Name" />
         <Field control={control} name="type" label="Type" placeholder="For example, substation" />
@@ -42,18 +44,12 @@ const SiteForm = ({ title, site, onBack }) => {
         <RegionField control={control} />
       </Card>
       <Card title="Position">
-        <AddressField control={control} isPlaced={Boolean(point)} onFound={place} />
-        <PositionFields key={ready} control={control} siteId={site?.id} point={point} town={town} onPlace={place} />
+        <AddressField control={control} lookUp={lookUp} onFound={place} />
+        <PositionFields key={ready} control={control} siteId={site?.id} point={point} match={match} onPlace={place} />
       </Card>
       <Field control={control} name="notes" label="Notes" placeholder="Access, hazards, contacts" multiline />
-
-      {townQuestion && (
-        <Dialog title="Save at the town centre?" onClose={townQuestion.onClose}>
-          <Text kind="secondary">{`The pin marks the centre of ${town}, not a street address. Directions will lead there.`}</Text>
-          <Button title="Move the pin" onPress={townQuestion.onClose} />
-          <Button title="Save at town centre" look="secondary" onPress={townQuestion.onConfirm} />
-        </Dialog>
-      )}
+      <OwnFieldInputs control={control} siteFields={siteFields} site={site} />
+      {question && <PinQuestion {...question} match={match} onFind={lookUp.find} />}
       <DiscardGuard {...guard} />
     </Page>
   );
@@ -62,9 +58,7 @@ const SiteForm = ({ title, site, onBack }) => {
 const LocationFormScreen = ({ navigation, route }) => {
   const id = route.params?.id;
   const site = useRecord('locations', id);
-  const mayEdit = useCan('location.edit');
   const page = { title: id ? 'Edit site' : 'New site', onBack: navigation.goBack };
-  if (!mayEdit) return <Unavailable {...page} reason={NOT_ALLOWED} />;
   if (id && !site) return <Unavailable {...page} reason={NO_SITE} />;
   return <SiteForm key={id} {...page} site={site} />;
 };

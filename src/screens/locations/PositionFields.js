@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import { canShowMap, NO_MAP } from '../../components/map/map-support';
-import PinMap from '../../components/map/PinMap';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { useAll } from '../../hooks/useLocal';
@@ -14,7 +13,9 @@ import { useSiteFilters } from '../../stores/site-filters.store';
 import { colours, sizes } from '../../theme';
 import { fitBounds } from '../../utils/map/map-bounds';
 import { useLocate } from '../map/site-actions';
+import SitePinMap from '../map/SitePinMap';
 
+const ROUGH_PLACES = { town: 'at the centre of', street: 'somewhere on' };
 const SAME_SPOT_M = 25;
 // Sites further north or south than this cannot be on the same spot, which spares working out their distance.
 const SAME_SPOT_DEGREES = 0.001;
@@ -26,8 +27,8 @@ const closestOnSpot = (sites, point, ownId) =>
     .filter(({ metres }) => metres <= SAME_SPOT_M)
     .sort((a, b) => a.metres - b.metres)[0];
 
-/** The pin, its radius and its coordinates. `town` names the town whose centre the pin still marks. */
-const PositionFields = ({ control, siteId, point, town, onPlace }) => {
+/** The pin, its radius and its coordinates. `match` is the address match that the pin still marks. */
+const PositionFields = ({ control, siteId, point, match, onPlace }) => {
   const { field: radius } = useController({ control, name: 'radiusM' });
   const sites = useAll('locations');
   const [emptyView] = useState(
@@ -38,9 +39,12 @@ const PositionFields = ({ control, siteId, point, town, onPlace }) => {
 
   return (
     <>
-      <PinMap point={point} radiusM={radius.value} onChange={onPlace} emptyView={emptyView} style={styles.map} />
+      <SitePinMap point={point} radiusM={radius.value} onChange={onPlace} emptyView={emptyView} style={styles.map} />
       <Text kind="caption">{canShowMap() ? 'Tap the map or drag the pin.' : NO_MAP}</Text>
-      <Notice colour={colours.warning}>{town && `The pin is at the centre of ${town}. Move it to the site.`}</Notice>
+      <Notice colour={colours.warning}>
+        {ROUGH_PLACES[match?.precision] &&
+          `The pin is ${ROUGH_PLACES[match.precision]} ${match.label}. Move it to the site.`}
+      </Notice>
       <Notice colour={colours.warning}>
         {neighbour && `${neighbour.name} is ${neighbour.metres} m from here. Check that this is a different site.`}
       </Notice>

@@ -1,28 +1,47 @@
-import { REGION_COLOURS, regionSchema } from '@field-service/rules';
+import { REGION_COLOURS, regionClash, regionSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
+import { useDraft } from '../../hooks/useDraft';
 import { editOf, useOperation } from '../../hooks/useOperation';
+import { useRecords } from '../../stores/records.store';
 import { colours, sizes } from '../../theme';
 
 /** Renames and recolours a region, or creates it when it has no id yet. */
 const RegionDialog = ({ region, onClose }) => {
   const defaultValues = { name: region.name, colour: region.colour };
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(regionSchema), defaultValues });
+  const form = useForm({ resolver: zodResolver(regionSchema), defaultValues });
+  const { control, handleSubmit, formState } = form;
+  const draft = useDraft(form, {
+    key: `region:${region.id ?? 'new'}`,
+    title: region.id ? `Changes to the region ${region.name}` : 'New region',
+    labels: { name: 'Region name' },
+  });
   const { field } = useController({ control, name: 'colour' });
   const { run, isPending } = useOperation();
   const submit = handleSubmit(async (values) => {
-    if (await (region.id ? run('region.update', ...editOf(region, values)) : run('region.create', values))) onClose();
+    const clash = regionClash(useRecords.getState().records, region, values.name);
+    if (clash) return form.setError('name', { message: clash.message });
+    if (!(await (region.id ? run('region.update', ...editOf(region, values)) : run('region.create', values)))) return;
+    draft.discard();
+    onClose();
   });
   return (
-    <Dialog title={region.id ? 'Edit region' : 'New region'} unsaved={formState.isDirty} onClose={onClose}>
+    <Dialog
+      title={region.id ? 'Edit region' : 'New region'}
+      unsaved={formState.isDirty}
+      onDiscard={draft.discard}
+      onClose={onClose}
+    >
+      <DraftNotice draft={draft} />
       <Field control={control} name="name" label="Region name" autoFocus onSubmitEditing={submit} />
       <Text kind="secondary">Colour</Text>
       <Row wrap role="radiogroup" aria-label="Colour">

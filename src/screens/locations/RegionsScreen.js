@@ -1,21 +1,17 @@
 import { counted, nextRegionColour } from '@field-service/rules';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { useCan, useChoices, useLocal, useReady } from '../../hooks/useLocal';
+import { useChoices, useLocal, useReady } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { space, surfaces } from '../../theme';
-import PendingBadge from '../shared/PendingBadge';
-import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
+import Unavailable from '../shared/Unavailable';
+import CardList from './CardList';
+import EditableCard from './EditableCard';
 import RegionDialog from './RegionDialog';
 
-const RegionCard = ({ region, onEdit, onDelete }) => {
+const RegionCard = ({ region, ...actions }) => {
   const count = useLocal(
     ['siteCountOfRegion', region.id],
     ['locations'],
@@ -23,41 +19,24 @@ const RegionCard = ({ region, onEdit, onDelete }) => {
   );
 
   return (
-    <Card stripe={region.colour}>
-      <Row>
-        <View style={styles.words}>
-          <Text kind="strong">{region.name}</Text>
-          <Text kind="secondary">{counted(count, 'site')}</Text>
-          <PendingBadge id={region.id} />
-        </View>
-        <Button
-          title={`Edit ${region.name}`}
-          icon="create-outline"
-          iconOnly
-          look="secondary"
-          onPress={() => onEdit(region)}
-        />
-        <Button
-          title={`Delete ${region.name}`}
-          icon="trash-outline"
-          iconOnly
-          look="danger"
-          onPress={() => onDelete(region)}
-        />
-      </Row>
-    </Card>
+    <EditableCard
+      id={region.id}
+      name={region.name}
+      detail={counted(count, 'site')}
+      stripe={region.colour}
+      {...actions}
+    />
   );
 };
 
 const RegionsScreen = ({ navigation }) => {
   const regions = useChoices('regions');
-  const mayManage = useCan('region.manage');
   const ready = useReady();
   const { run } = useOperation();
   const [editing, setEditing] = useState(null);
   const [deleting, setDeleting] = useState(null);
   const page = { title: 'Regions', onBack: navigation.goBack };
-  if (!mayManage || !ready) return <Unavailable {...page} reason={NOT_ALLOWED} />;
+  if (!ready) return <Unavailable {...page} />;
 
   const add = () => setEditing({ name: '', colour: nextRegionColour(regions.length) });
   const remove = () => {
@@ -67,11 +46,12 @@ const RegionsScreen = ({ navigation }) => {
 
   return (
     <Page {...page} fill actions={<Button title="Add region" icon="add" iconOnly onPress={add} />}>
-      <FlatList
-        data={regions}
-        renderItem={({ item }) => <RegionCard region={item} onEdit={setEditing} onDelete={setDeleting} />}
-        contentContainerStyle={surfaces.list}
-        ListEmptyComponent={
+      <CardList
+        records={regions}
+        cardOf={(region) => (
+          <RegionCard region={region} onEdit={() => setEditing(region)} onDelete={() => setDeleting(region)} />
+        )}
+        empty={
           <EmptyState
             icon="layers-outline"
             title="No regions yet"
@@ -94,9 +74,5 @@ const RegionsScreen = ({ navigation }) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  words: { flex: 1, alignItems: 'flex-start', gap: space.tight },
-});
 
 export default RegionsScreen;

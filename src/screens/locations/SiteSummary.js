@@ -6,7 +6,6 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Fact from '../../components/Fact';
 import { canShowMap } from '../../components/map/map-support';
-import PinMap from '../../components/map/PinMap';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
@@ -15,6 +14,7 @@ import { usePosition } from '../../stores/position.store';
 import { colours, space, surfaces } from '../../theme';
 import { formatDistance, formatWhen } from '../../utils/format';
 import { showOnMap, useLocate } from '../map/site-actions';
+import SitePinMap from '../map/SitePinMap';
 import PendingBadge from '../shared/PendingBadge';
 
 // The header holds about one letter of the name for this much of the window's width, and cuts off the rest.
@@ -51,7 +51,7 @@ const SiteSummary = ({ site, lastVisit, children }) => {
       )}
       {canShowMap() && (
         <View>
-          <PinMap point={site} radiusM={site.radiusM} style={styles.map} />
+          <SitePinMap point={site} radiusM={site.radiusM} style={styles.map} />
           {!site.deleted && (
             <Button
               title="Show on the map"

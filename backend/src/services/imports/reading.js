@@ -3,7 +3,7 @@ import { isSameName, plainName } from '@field-service/rules';
 import { chooseColumns, describeColumns, faultOf } from './columns/columns.js';
 import { chooseKept, withReader } from './columns/kept-columns.js';
 import { positionReaderOf } from './columns/position-reader.js';
-import { encodingDoubtOf, isUnicode } from './files/encodings.js';
+import { encodingDoubtOf, ENCODINGS, isUnicode } from './files/encodings.js';
 import { readTable } from './files/table.js';
 import { readSiteRows } from './rows.js';
 import { Unreadable } from './unreadable.js';
@@ -46,6 +46,7 @@ const interpret = (table, layout, asked, remembered, workspace) => {
   const described = (field) => all.find(({ header }) => header === columns[field]);
   const place = { lat: described('lat'), lng: described('lng'), coordinates: described('coordinates') };
   const answers = { ...remembered.answers, ...asked.answers };
+  layout.answers = answers;
   const { system, read } = positionReaderOf(place, table.gis, {
     ...answers,
     crs: asked.crs,
@@ -101,6 +102,8 @@ export const readFile = async (bytes, asked, workspace) => {
   const table = await tableAsLastRead(bytes, asked, workspace.choicesByList);
   const list = listOf(table);
   const { warning, ...encodings } = encodingDoubtOf(table) ?? {};
+  // Once an encoding has been chosen, the others stay on offer.
+  if (asked.encoding) encodings.encodings = ENCODINGS;
   const earlier = workspace.choicesByList[list];
   const layout = { headers: table.headers, ...table.source, ...encodings, remembered: Boolean(earlier) };
   try {

@@ -3,21 +3,9 @@ import Card from '../../../components/Card';
 import Select from '../../../components/Select';
 import Text from '../../../components/Text';
 import { space } from '../../../theme';
+import { FIELD_LABELS } from './field-labels';
 
-const FIELDS = {
-  name: 'Name',
-  code: 'Code',
-  lat: 'Latitude',
-  lng: 'Longitude',
-  coordinates: 'Coordinates',
-  type: 'Type',
-  region: 'Region',
-  address: 'Address',
-  notes: 'Notes',
-  radiusM: 'Radius',
-};
-
-const ColumnChoices = ({ reading: { headers, examples, columns }, choices, onChoose }) => {
+const ColumnChoices = ({ reading: { headers, examples, columns, remembered }, choices, onChoose }) => {
   const options = [
     { value: '', title: 'None' },
     ...headers.map((title, index) => ({ value: title, title, detail: examples[index] })),
@@ -25,11 +13,12 @@ const ColumnChoices = ({ reading: { headers, examples, columns }, choices, onCho
   return (
     <Card title="Columns">
       <Text kind="secondary">
+        {remembered && 'These start as in the last file with the same headers. '}
         Rows are matched to your sites by {columns.code ? 'code' : 'name and position'}. Use Coordinates when one column
         holds both latitude and longitude.
       </Text>
       <View style={styles.grid}>
-        {Object.entries(FIELDS).map(([field, label]) => (
+        {Object.entries(FIELD_LABELS).map(([field, label]) => (
           <View key={field} style={styles.cell}>
             <Select
               label={`${label} column`}

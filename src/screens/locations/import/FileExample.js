@@ -22,7 +22,7 @@ const FileExample = () => (
       </Row>
     ))}
     <Text kind="caption">
-      {`Code, type, region, address, notes and radius are optional. Columns can have any name and order. Up to ${formatCount(LIMITS.importRows)} rows.`}
+      {`Code, type, region, address, notes and radius are optional, and any other column can be kept. Columns can have any name and order. Up to ${formatCount(LIMITS.importRows)} rows.`}
     </Text>
   </Card>
 );

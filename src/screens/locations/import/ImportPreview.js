@@ -5,19 +5,37 @@ import Skeleton from '../../../components/Skeleton';
 import Text from '../../../components/Text';
 import ColumnChoices from './ColumnChoices';
 import FileCard from './FileCard';
+import HeldRows from './HeldRows';
+import ImportEffects from './ImportEffects';
 import ImportSummary from './ImportSummary';
+import KeptColumns from './KeptColumns';
+import Question from './Question';
+import ReadingChoices from './ReadingChoices';
 import RejectedRows from './RejectedRows';
 import SampleSites from './SampleSites';
 
+const FAULTS_OF_FILE = ['invalid', 'workspace_full', 'too_many_site_fields'];
+
 /** Why the file cannot be confirmed, if it was read without fault. */
-const obstacleIn = ({ created, updated, unchanged }) => {
+const obstacleIn = ({ created, updated, unchanged, held }) => {
   if (created + updated) return null;
-  return unchanged ? 'Your sites already match this file.' : 'No row can be imported. Check the columns.';
+  if (held.length) return 'Nothing changes unless you tick a held row.';
+  return unchanged ? 'This file has nothing new for your sites.' : 'No row can be imported. Check the columns.';
 };
 
-const Footer = ({ flow: { picking, preview, saving, checkAgain, confirm } }) => {
-  const obstacle = preview.data && obstacleIn(preview.data);
-  const isWorthRetrying = preview.isError && !['invalid', 'workspace_full'].includes(preview.error.code);
+/** The report, with the held rows that are ticked counted as updates. */
+const withTicked = (report, ticks) => {
+  const held = report.held.filter(({ row }) => !ticks.has(row));
+  return { ...report, held, updated: report.updated + report.held.length - held.length };
+};
+
+const Footer = ({ flow: { reading, ticks, picking, preview, saving, choose, checkAgain, confirm } }) => {
+  if (preview.isPending) return <Button title="Reading the file…" look="secondary" busy />;
+  if (reading.questions?.length && (!preview.error || preview.error.code === 'invalid')) {
+    return <Question question={reading.questions[0]} onChoose={choose} />;
+  }
+  const obstacle = preview.data && obstacleIn(withTicked(preview.data, ticks));
+  const isWorthRetrying = preview.isError && !FAULTS_OF_FILE.includes(preview.error.code);
   return (
     <>
       <Notice>{(picking.error ?? preview.error)?.message}</Notice>
@@ -27,7 +45,6 @@ const Footer = ({ flow: { picking, preview, saving, checkAgain, confirm } }) => 
           {obstacle}
         </Text>
       ) : null}
-      {preview.isPending && <Button title="Reading the file…" look="secondary" busy />}
       {isWorthRetrying && <Button title="Try again" onPress={checkAgain} />}
       {preview.data && <Button title="Confirm import" disabled={Boolean(obstacle)} onPress={confirm} />}
     </>
@@ -36,17 +53,25 @@ const Footer = ({ flow: { picking, preview, saving, checkAgain, confirm } }) => 
 
 /** What the file would do. The last report stays while a choice is checked, so that the page does not jump. */
 const ImportPreview = ({ flow, ...page }) => {
-  const { file, choices, reading, picking, preview, choose } = flow;
+  const { file, choices, reading, ticks, picking, preview, choose } = flow;
   const hasReport = Boolean(reading.sample);
+  const choosing = { reading, choices, onChoose: choose };
   return (
     <Page {...page} footer={<Footer flow={flow} />}>
-      <FileCard {...{ reading, choices }} name={file.name} onChoose={choose} onReplace={() => picking.mutate()} />
-      {hasReport && <ImportSummary report={reading} />}
-      {reading.headers ? (
-        <ColumnChoices reading={reading} choices={choices} onChoose={choose} />
+      <FileCard name={file.name} onReplace={() => picking.mutate()}>
+        <ReadingChoices {...choosing} />
+      </FileCard>
+      {hasReport && <ImportSummary report={withTicked(reading, ticks)} />}
+      {hasReport && <HeldRows rows={reading.held} ticks={ticks} />}
+      {reading.columns ? (
+        <>
+          <ColumnChoices {...choosing} />
+          <KeptColumns {...choosing} />
+        </>
       ) : (
         preview.isPending && <Skeleton />
       )}
+      {hasReport && <ImportEffects report={reading} />}
       {hasReport && <SampleSites sites={reading.sample} />}
       {hasReport && <RejectedRows rows={reading.rejected} />}
     </Page>

@@ -13,7 +13,7 @@ const listed = (names) =>
 
 /** What an import would do or, with `done`, what it did. */
 const ImportSummary = ({ report, done }) => {
-  const { created, updated, unchanged, rejected, newRegions, unknownRegions, warnings } = report;
+  const { created, updated, unchanged, held, rejected, newRegions, unknownRegions, warnings } = report;
   return (
     <>
       <Row>
@@ -22,13 +22,19 @@ const ImportSummary = ({ report, done }) => {
       </Row>
       <Row>
         <StatTile figure={formatCount(unchanged)} label="Unchanged" />
+        {held.length > 0 && <StatTile figure={formatCount(held.length)} label="Held" colour={colours.warning} />}
         <StatTile
           figure={formatCount(rejected.length)}
           label="Rejected"
           colour={rejected.length ? colours.danger : undefined}
         />
       </Row>
-      {!done && <Notice colour={colours.warning}>{warnings.join(' ')}</Notice>}
+      {!done &&
+        warnings.map((warning) => (
+          <Notice key={warning} colour={colours.warning}>
+            {warning}
+          </Notice>
+        ))}
       {newRegions.length > 0 && (
         <Text kind="secondary">{`${counted(newRegions.length, 'new region')}: ${listed(newRegions)}.`}</Text>
       )}
