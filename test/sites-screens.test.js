@@ -214,3 +214,38 @@ test('an admin adds, renames, recolours and deletes a region', async () => {
   await screen.findByText('No regions yet');
   await onServer(admin, '/locations', [{ regionId: null }]);
 });
+
+test('site fields are added and filled in, a warning tops the site, and a colleague’s value stands', async () => {
+  const { admin, site } = await openWithMill();
+  const make = async (label, kind) => (await admin.api('post', '/site-fields', { label, kind })).id;
+  const [voltage, key] = [await make('Voltage', 'number'), await make('Key', 'text')];
+  await tap('Settings tab', 'Site fields', 'Add site field');
+  await shows('Edit Voltage');
+  await type('Label', 'voltage');
+  await tap('Save site field');
+  await screen.findByText('There is already a site field called Voltage.');
+  await type('Label', 'Hazard');
+  await tap('Show as a warning', 'Save site field');
+  await shows('Edit Hazard');
+
+  await tap('Back', 'Map tab', 'Mill Lane, completed', 'Edit site');
+  await type('Hazard', 'Asbestos');
+  await type('Voltage', 'high');
+  await tap('Save site');
+  await screen.findByText(/Voltage must be a number/);
+  await admin.api('patch', `/locations/${site.id}`, { fields: { [key]: 'K7' } });
+  await type('Voltage', '6,6');
+  await tap('Save site');
+  await screen.findByText('Asbestos');
+  await onServer(admin, '/locations', [{ fields: { [voltage]: 6.6, [key]: 'K7' } }]);
+});
+
+test('replacing an address asks about the pin', async () => {
+  const { admin } = await openWithMill({ address: '4 Mill Lane, Coventry' });
+  await tap('Mill Lane, completed', 'Edit site');
+  await type('Address', '12 Fore Street, St Austell, UK');
+  await tap('Save site', 'Find the new address');
+  await screen.findByText(/The pin is at the centre of/);
+  await tap('Save site', 'Save at town centre');
+  await onServer(admin, '/locations', [{ lat: expect.closeTo(50.34, 1) }]);
+});

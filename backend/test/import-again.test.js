@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { RECORDS } from '../src/models/records.model.js';
+import { clearDeletedSiteFields } from '../src/services/jobs/deleted-site-fields.js';
 import { importerOf, newImporter, tallyOf } from './import-support/importer.js';
 import { newMember } from './support/client.js';
 import { startStandIn } from './support/stand-in.js';
@@ -94,7 +95,9 @@ test('choices are remembered for the same headers, and an upload is sent once', 
   const { changes } = await admin.send(file.replace('11', '33'));
   assert.deepEqual(changes, [{ row: 2, name: 'Mill', field: 'Voltage', fieldId: id, from: 11, to: 33 }]);
   await admin.delete(`/site-fields/${id}`);
+  await clearDeletedSiteFields(new AbortController().signal);
   assert.deepEqual((await admin.send(file)).unusedHeaders, ['type', 'kV']);
+  assert.deepEqual((await admin.site('Mill')).fields, {});
   const editor = importerOf(await newMember(admin, 'editor'));
   assert.equal((await editor.preview('', { uploadId: 'u1' })).error.code, 'upload_expired');
 });

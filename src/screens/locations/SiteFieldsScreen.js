@@ -65,7 +65,7 @@ const SiteFieldsScreen = ({ navigation }) => {
       {deleting && (
         <Confirm
           title={`Delete ${deleting.label}?`}
-          message={`It is filled in at ${sitesWith(deleting)}, and will no longer be shown or exported. This cannot be undone.`}
+          message={`Its values at ${sitesWith(deleting)} are erased. This cannot be undone.`}
           action="Delete"
           onConfirm={remove}
           onClose={() => setDeleting(null)}
