@@ -2,16 +2,17 @@ import { Pressable, StyleSheet } from 'react-native';
 import { sizes } from '../theme';
 import { isSecondTap, rememberTap } from './second-tap';
 
-const TICKED_BY_SPACE = ['checkbox', 'radio', 'switch'];
+const TICK_ROLES = ['checkbox', 'radio', 'switch'];
 
 /**
  * Anything that can be tapped: at least 44 points, labelled, and dimmed while pressed. A double tap counts once, unless
  * the control `repeats`, as a zoom button does.
  */
 const Touch = ({ label, role = 'button', style, disabled, repeats, onPress, ...props }) => {
+  const isTick = TICK_ROLES.includes(role);
   const press = (event) => {
     if (isSecondTap(event?.nativeEvent)) return;
-    if (!repeats) rememberTap(event?.nativeEvent);
+    if (!repeats) rememberTap(event?.nativeEvent, { isTick });
     return onPress?.(event);
   };
   const tickOnSpace = (event) => {
@@ -26,7 +27,7 @@ const Touch = ({ label, role = 'button', style, disabled, repeats, onPress, ...p
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
       onPress={press}
-      onKeyDown={TICKED_BY_SPACE.includes(role) ? tickOnSpace : undefined}
+      onKeyDown={isTick ? tickOnSpace : undefined}
       {...props}
     />
   );
