@@ -15,10 +15,15 @@ import { startLivePosition } from './src/services/position/live-position';
 import { followPosition } from './src/services/position/position';
 import { queryClient } from './src/services/api/query-client';
 import { resumeSession } from './src/services/session/session';
+import { useBrowser } from './src/stores/browser.store';
 import { colours } from './src/theme';
 import { fontFiles } from './src/theme/font-files';
 
-const WithToasts = ({ children }) => <Toasts queue={useToastQueue()}>{children}</Toasts>;
+const WithToasts = ({ children }) => (
+  <Toasts queue={useToastQueue()} lowerBy={useBrowser(({ bannerHeight }) => bannerHeight)}>
+    {children}
+  </Toasts>
+);
 
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);

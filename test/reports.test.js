@@ -4,7 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { written } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { newAdmin, newMember, openAppAs, setFault, tap } from './support/app';
+import * as reports from '../src/services/api/reports';
+import { newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
+import { controlTicks } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-file-system', () => {
@@ -133,4 +135,23 @@ test('a slow report shows a skeleton, and a failed report or export says so', as
   await tap('Export PDF');
   await screen.findByText('Your role does not allow this.');
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('an open report counts a task that falls overdue, though no record changes', async () => {
+  const admin = await newAdmin();
+  const site = await admin.api('post', '/locations', { name: 'Depot', lat: 53, lng: -2 });
+  const dueAt = new Date(Date.now() + 30 * 60_000).toISOString();
+  await admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id, dueAt });
+  const pass = controlTicks();
+  await openAppAs(admin);
+  await shows('Depot, pending');
+  await tap('Reports tab');
+  await shows('Overdue now: 0');
+  // The server's clock cannot be moved on, so its later answer is given here.
+  const { fetchReport } = reports;
+  jest
+    .spyOn(reports, 'fetchReport')
+    .mockImplementation(async (filter) => ({ ...(await fetchReport(filter)), overdue: 1 }));
+  pass(31);
+  await shows('Overdue now: 1');
 });

@@ -55,6 +55,16 @@ test("a demoted editor's phone drops what it may not see, and promotion brings i
   await screen.findByLabelText('Add site');
 });
 
+test('a demoted editor keeps no filter that hides their own work', async () => {
+  const { admin, me } = await crew('editor');
+  await openAppAs(me);
+  await tap('Tasks tab', 'All', 'Assignee filter', 'Night crew');
+  await hides('Start Inspect fence');
+  await admin.api('patch', `/members/${me.member.id}`, { role: 'viewer' });
+  await screen.findByLabelText('Start Inspect fence');
+  expect(screen.queryByText(/Replace fuse/)).toBeNull();
+});
+
 test('a removed member goes to Workspace Setup with the cache cleared', async () => {
   const { admin, me } = await crew('viewer');
   await openAppAs(me);

@@ -34,7 +34,7 @@ const OverScreen = () => {
 const LOOKS = { stack: () => <OverScreen /> };
 
 /** Shows the `queue` of `useToastQueue` over its children, below the header so that it never covers its buttons. */
-const Toasts = ({ queue, children }) => {
+const Toasts = ({ queue, lowerBy = 0, children }) => {
   const [dialogs, setDialogs] = useState(0);
   const hasAny = queue.toasts.length > 0;
   useEffect(() => {
@@ -44,7 +44,7 @@ const Toasts = ({ queue, children }) => {
   return (
     <Queue value={useMemo(() => ({ ...queue, dialogs, setDialogs }), [queue, dialogs])}>
       {children}
-      <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + sizes.header + space.gap} />
+      <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + lowerBy + sizes.header + space.gap} />
     </Queue>
   );
 };

@@ -4,7 +4,7 @@ import PasswordScreen from './PasswordScreen';
 import ProfileScreen from './ProfileScreen';
 
 export default {
-  DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', stages: ['noWorkspace', 'member'] },
+  DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete' },
   Drafts: { component: DraftsScreen, path: 'drafts' },
   Password: { component: PasswordScreen, path: 'account/password' },
   Profile: { component: ProfileScreen, path: 'account' },
