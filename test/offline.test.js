@@ -153,23 +153,45 @@ test('Needs attention shows the reason, and copies, retries or discards', async 
   await openSynced(admin);
   await failUploads();
   await queue('location.update', { id: yard.id, notes: 'Gate code 4411' });
-  await queue('note.create', { taskId: task.id, text: 'Too late' });
+  await queue('task.update', { id: task.id, description: 'Too late' });
   await admin.api('delete', `/locations/${yard.id}`);
   await admin.api('delete', `/tasks/${task.id}`);
   await reconnect();
   await tap('2 changes need attention');
-  await screen.findByText('Note on “Inspect”');
+  await screen.findByText('Edit of task “Inspect at Mill Lane”');
+  screen.getByText('This task was removed before your change arrived. An editor can restore it.');
   await tap('Discard');
   await tap('Discard for good');
   await until(useRecords.getState, { parked: [{ op: 'location.update' }] });
   await screen.findByText('Old Yard has been deleted. An admin can restore it.');
   await tap('Copy text');
-  expect(setStringAsync).toHaveBeenCalledWith('Gate code 4411');
+  expect(setStringAsync).toHaveBeenCalledWith('Edit of site “Old Yard”\nNotes: Gate code 4411');
+  expect(screen.queryByLabelText('Retry')).toBeNull();
   await admin.api('post', `/locations/${yard.id}/restore`);
   await until(() => useRecords.getState().records.get('locations', yard.id), { deleted: false });
   await tap('Retry');
   await screen.findByText('Nothing was refused');
   await until(() => admin.api('get', `/locations/${yard.id}`), { notes: 'Gate code 4411' });
+});
+
+test('a site whose code was taken meanwhile is corrected, and its task follows it', async () => {
+  await openSynced(admin);
+  await failUploads();
+  const id = randomUUID();
+  await queue('location.create', { id, name: 'New Yard', code: 'A1', lat: 52.5, lng: -1.25 });
+  await queue('task.create', { title: 'Survey', locationId: id, assigneeId: admin.user.id });
+  await admin.api('patch', `/locations/${site.id}`, { code: 'A1' });
+  await reconnect();
+  await tap('2 changes need attention');
+  await screen.findByText('Held with it: New task “Survey at New Yard”');
+  screen.getByText(/^52\.5\d*, -1\.25/);
+  screen.getByText(admin.user.name);
+  await tap('Correct');
+  await type('Code', 'A2');
+  await tap('Save and send');
+  await allSent();
+  expect(await admin.api('get', `/locations/${id}`)).toMatchObject({ code: 'A2', lat: 52.5 });
+  expect((await admin.api('get', `/tasks?locationId=${id}`)).items).toMatchObject([{ title: 'Survey' }]);
 });
 
 test('signing out with unsent work warns first', async () => {

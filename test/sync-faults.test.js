@@ -51,7 +51,7 @@ test('work that depends on a refused item is parked with it, and a retry keeps a
   const device = await online(admin);
   device.offline = true;
   const { id: locationId } = await device.submit('location.create', { name: 'New Yard', code: 'A1', ...PLACE });
-  await device.submit('task.delete', { id: task.id });
+  await device.submit('task.update', { id: task.id, title: 'Mend' });
   const { id: taskId } = await device.submit('task.create', { title: 'Survey', locationId });
   await device.submit('note.create', { taskId, text: 'Level ground' });
   const visit = await device.submit('visit.create', { locationId, outcome: 'done' });
@@ -61,7 +61,7 @@ test('work that depends on a refused item is parked with it, and a retry keeps a
   const groups = groupRefused(device.state().parked);
   expect(groups.map((group) => group.map(({ op }) => op))).toEqual([
     ['location.create', 'task.create', 'note.create', 'visit.create'],
-    ['task.delete'],
+    ['task.update'],
   ]);
 
   await admin.api('patch', `/locations/${site.id}`, { code: 'B2' });
@@ -159,6 +159,7 @@ test('a first sync reports its progress and resumes where it was cut, and an edi
   await device.until(({ reachable }) => !reachable);
   await device.restart();
   expect(device.state()).toMatchObject({ ready: false, progress: expect.closeTo(0.8, 1) });
+  expect(device.state().sitesReady).toBe(false);
   const asked = [];
   device.blocks = (method, path) => void asked.push(path);
   await device.until(({ ready }) => ready);
@@ -201,12 +202,13 @@ test('a device drops a task that has aged out, with its notes', async () => {
     items: items.map((item) => ({ ...item, seenAt: null, createdAt: toInstant(Date.now() - 100 * DAY_MS) })),
   });
   const device = await online(admin, { tamper: longAgo });
-  await device.submit('note.create', { taskId: task.id, text: 'Done long ago' });
-  for (const status of ['active', 'completed']) await device.submit('task.status', { id: task.id, status });
+  const { id } = await device.submit('task.create', { title: 'Paint', locationId: site.id });
+  await device.submit('note.create', { taskId: id, text: 'Done long ago' });
+  for (const status of ['active', 'completed']) await device.submit('task.status', { id, status });
   await device.caughtUp();
   device.offline = true;
   await device.restart();
-  expect(['tasks', 'notes', 'history'].flatMap(device.all)).toEqual([]);
+  expect(['tasks', 'notes', 'history'].flatMap(device.all)).toEqual([task]);
   expect(device.all('locations')).toHaveLength(1);
 });
 
@@ -252,4 +254,38 @@ test('a device with a slow clock lets an editor complete a task that it knows wa
     slowClock.mockRestore();
   }
   expect((await admin.api('get', `/tasks/${task.id}`)).status).toBe('completed');
+});
+
+test('a round that two dispatchers hand out, one of them offline, is made once and needs no attention', async () => {
+  const [desk, van] = [await online(admin), await online(await newMember(admin, 'editor'))];
+  const sites = await desk.replica.submit('location.create', sitesNamed(386), PLACE);
+  for (const device of [desk, van]) await device.caughtUp();
+  van.offline = true;
+  for (const device of [van, desk]) {
+    const parts = sites.map(({ id }) => ({ payload: { id: randomUUID(), locationId: id } }));
+    await device.replica.submit('task.create', parts, { title: 'Round', unlessOpen: true });
+  }
+  for (const device of [desk, van]) await device.caughtUp();
+  expect(van.all('tasks').filter(({ title }) => title === 'Round')).toHaveLength(386);
+  expect([van.state().parked, van.warnings, van.all('inbox')]).toEqual([[], [], []]);
+});
+
+test('a device measures its clock’s error as it pulls, and sends that with its work', async () => {
+  const bodies = [];
+  const ahead = (body) => body.now && { ...body, now: toInstant(Date.parse(body.now) + 30_000) };
+  const device = await online(admin, { rewrite: ahead, tamper: (body) => void bodies.push(body) });
+  device.offline = true;
+  await device.submit('note.create', { taskId: task.id, text: 'Oil low' });
+  await device.restart();
+  await device.caughtUp();
+  expect(bodies.at(-1).clockErrorMs / 30_000).toBeCloseTo(1, 1);
+});
+
+test('the sites are ready before the rest of a first sync', async () => {
+  const source = await online(admin);
+  await source.replica.submit('task.create', sitesNamed(LIMITS.pageSize), { title: 'Mow', locationId: site.id });
+  await source.caughtUp();
+  const device = await newDevice(admin, { blocks: (method, path) => !path.endsWith('cursor=') });
+  await device.until(({ reachable }) => !reachable);
+  expect(device.state()).toMatchObject({ ready: false, sitesReady: true });
 });

@@ -11,6 +11,8 @@ export const emptyCopy = () => ({
   versions: newVersions(KINDS),
   /** Whether the copy is whole: read from the cache, or brought by a finished first sync. */
   ready: false,
+  /** Whether all the sites are in, which in a first sync is long before the rest. */
+  sitesReady: false,
   waiting: [],
   parked: [],
   pendingIds: new Set(),

@@ -1,38 +1,31 @@
-import { counted } from '@field-service/rules';
+import { DECLARATIONS, OPERATIONS } from '@field-service/rules';
 
-const TYPED_FIELDS = ['name', 'title', 'code', 'type', 'address', 'description', 'notes', 'note', 'text'];
-const NOUNS = { region: 'region', location: 'site', task: 'task', note: 'note', visit: 'visit', route: 'route' };
-const DEEDS = {
-  create: 'New',
-  update: 'Edit of',
-  status: 'Status change of',
-  delete: 'Removal of',
-  restore: 'Restoring of',
-};
-const EVIDENCE = { 'note.create': 'Note on', 'visit.create': 'Visit to' };
+export const payloadsOf = ({ shared, parts }) => parts.map(({ payload }) => ({ ...shared, ...payload }));
 
-const payloadsOf = ({ shared, parts }) => parts.map(({ payload }) => ({ ...shared, ...payload }));
+export const kindOf = (op) => OPERATIONS.get(op).kind;
+
+/** Whether the entry is something that the user did, and that the server has not had. */
+export const isUnsentWork = ({ op, sent }) => !sent && !OPERATIONS.get(op)?.isQuiet;
 
 /** How many changes these outbox entries hold that the server has not had. */
 export const countUnsent = (entries) =>
-  entries.reduce((total, { parts, sent }) => total + (sent ? 0 : parts.length), 0);
+  entries.filter(isUnsentWork).reduce((total, { parts }) => total + parts.length, 0);
 
-/** "Edit of site Mill Lane", "Note on Inspect fence", "3 new tasks". */
-export const describeEntry = ({ op, parts, subject = '' }) => {
-  const [noun, deed] = op.split('.');
-  if (parts.length > 1)
-    return deed === 'create'
-      ? counted(parts.length, `new ${NOUNS[noun]}`)
-      : `${DEEDS[deed]} ${counted(parts.length, NOUNS[noun])}`;
-  return `${EVIDENCE[op] ?? `${DEEDS[deed]} ${NOUNS[noun]}`} ${subject && `“${subject}”`}`.trim();
+/** The records that an operation is about, as `{kind, id}`: its own, and then those that it names, parents first. */
+export const recordsNamedBy = (op, payload, records) => {
+  const { name, parents, references } = DECLARATIONS[kindOf(op)];
+  const values = { ...records.get(name, payload.id), ...payload };
+  const links = [...parents, ...references].map(({ kind, field }) => ({ kind, id: values[field] }));
+  return [{ kind: name, id: payload.id }, ...links.filter(({ id }) => typeof id === 'string')];
 };
 
-/** What the user typed into an entry, a field to a line. */
-export const typedTextOf = (entry) => {
-  const [payload] = payloadsOf(entry);
-  return TYPED_FIELDS.map((field) => payload[field])
-    .filter(Boolean)
-    .join('\n');
+/** What to call the record of an operation. It is noted early, since by the time of a refusal the record may be gone. */
+export const subjectOf = (op, payload, records) => {
+  const [own, ...others] = recordsNamedBy(op, payload, records).map(({ kind, id }) => records.get(kind, id));
+  const named = [{ ...own, ...payload }, ...others].find((record) => record?.name ?? record?.title);
+  if (!named) return payload.label ?? own?.label;
+  const site = records.get('locations', named.locationId);
+  return site ? `${named.title} at ${site.name}` : (named.name ?? named.title);
 };
 
 /** Refused entries in groups: one that was refused for itself, then those that need a record or a status from the group. */
@@ -41,11 +34,12 @@ export const groupRefused = (parked) => {
   const providers = new Map();
   for (const entry of [...parked].sort((a, b) => a.order - b.order)) {
     const payloads = payloadsOf(entry);
-    const needs = payloads.flatMap(({ id, taskId, locationId, regionId, stopIds = [] }) => [
-      ...[id, taskId, locationId, regionId, ...stopIds],
-      `${entry.op} ${id}`,
-    ]);
-    const group = providers.get(needs.find((need) => providers.has(need))) ?? groups[groups.push([]) - 1];
+    const needs = payloads.flatMap((payload) => [...Object.values(payload).flat(), `${entry.op} ${payload.id}`]);
+    let group = providers.get(needs.find((need) => providers.has(need)));
+    if (!group) {
+      group = [];
+      groups.push(group);
+    }
     group.push(entry);
     for (const { id } of payloads) {
       if (/create|restore/.test(entry.op)) providers.set(id, group);

@@ -33,6 +33,7 @@ const httpOf = (device) => {
   const overLink = async (method, path, body) => {
     if (device.offline || device.blocks?.(method, path)) throw noSignal();
     const loss = device.losses.shift();
+    if (method === 'post' && device.uploadMs) await sleep(device.uploadMs);
     const data = loss !== 'request' && (await device.person.api(method, path, body).catch(refusal));
     if (loss) throw noSignal();
     return { data: device.rewrite?.(data) ?? data };
@@ -46,7 +47,8 @@ const httpOf = (device) => {
 
 /**
  * The real sync code on a `disk` of its own, over a link that a test controls: `offline`, `blocks(method, path)`, a
- * list of `losses` ('request' or 'reply'), `tamper(body)` to alter what is sent and `rewrite(body)` what comes back.
+ * list of `losses` ('request' or 'reply'), `uploadMs`, `tamper(body)` to alter what is sent and `rewrite(body)` what
+ * comes back.
  */
 export const newDevice = async (person, settings) => {
   const device = {

@@ -13,15 +13,17 @@ const topic = (icon, heading, body, many) => ({
   many: (count) => `${formatCount(count)} ${many}`,
 });
 
+const ownWork = (...parts) => ({ ...topic(...parts), isOwnWork: true });
+
 // prettier-ignore
 declareTopics({
-  assigned:    topic('clipboard', 'New task', whereAndWhen, 'new tasks assigned to you'),
-  urgent:      topic('flash', 'Urgent', whereAndWhen, 'urgent tasks for you'),
-  rescheduled: topic('calendar', 'Rescheduled', whereAndWhen, 'of your tasks were rescheduled'),
-  moved:       topic('location', 'Moved', whereAndWhen, 'of your tasks were moved to other sites'),
-  reopened:    topic('refresh', 'Reopened', whereAndWhen, 'of your tasks were reopened'),
-  unplanned:   topic('today', 'Taken off your plan', whereAndWhen, 'tasks were taken off your plan'),
-  planned:     topic('today', 'Planned', saying(({ plannedOn }, { day }) => day(plannedOn)), 'tasks were planned for you'),
+  assigned:    ownWork('clipboard', 'New task', whereAndWhen, 'new tasks assigned to you'),
+  urgent:      ownWork('flash', 'Urgent', whereAndWhen, 'urgent tasks for you'),
+  rescheduled: ownWork('calendar', 'Rescheduled', whereAndWhen, 'of your tasks were rescheduled'),
+  moved:       ownWork('location', 'Moved', whereAndWhen, 'of your tasks were moved to other sites'),
+  reopened:    ownWork('refresh', 'Reopened', whereAndWhen, 'of your tasks were reopened'),
+  unplanned:   ownWork('today', 'Taken off your plan', whereAndWhen, 'tasks were taken off your plan'),
+  planned:     ownWork('today', 'Planned', saying(({ plannedOn }, { day }) => day(plannedOn)), 'tasks were planned for you'),
   taken:       topic('person-remove', 'No longer yours', saying(({ by }) => `${by} took it off your list`), 'tasks are no longer yours'),
   removed:     topic('trash', 'Removed', saying(({ by }) => `${by} removed it`), 'of your tasks were removed'),
   completed:   topic('checkmark', 'Completed', saying(({ by }) => `${by} completed it`), 'of your tasks were completed for you'),

@@ -19,6 +19,11 @@ const markOpened = ({ id }, decision) => {
   return decision.update('tasks', task, { openedAt: decision.at });
 };
 
+const hasCode =
+  (...codes) =>
+  ({ code }) =>
+    codes.includes(code);
+
 const audit = ({ title }) => ({ name: title });
 
 // A refusal that `isHarmless` needs nobody's attention. What `isQuiet` is sent unasked, and is not counted as work.
@@ -27,11 +32,23 @@ export const taskOperations = {
     needs: 'task.edit',
     schema: newTaskSchema,
     run: createTask,
-    isHarmless: ({ code }) => code === 'task_exists',
+    isHarmless: hasCode('task_exists'),
   },
   'task.update': { needs: 'task.edit', schema: editSchema, run: updateTask },
-  'task.delete': { needs: 'task.edit', schema: bodyOf({}), run: removeTask, audit },
-  'task.restore': { needs: 'task.edit', schema: bodyOf({}), run: restoreTask, audit },
+  'task.delete': {
+    needs: 'task.edit',
+    schema: bodyOf({}),
+    run: removeTask,
+    audit,
+    isHarmless: hasCode('task_removed', 'not_found'),
+  },
+  'task.restore': {
+    needs: 'task.edit',
+    schema: bodyOf({}),
+    run: restoreTask,
+    audit,
+    isHarmless: hasCode('task_not_removed'),
+  },
   'task.status': { needs: 'task.work', schema: statusSchema, run: changeStatus },
   'task.open': { needs: 'task.work', schema: bodyOf({}), run: markOpened, isQuiet: true, isHarmless: () => true },
 };

@@ -14,6 +14,7 @@ const workOn = (task, { records }) => {
   return [
     ...statusChanges.map((entry) => [entry.actorId, entry.receivedAt]),
     ...under('notes').map((note) => [note.authorId, note.receivedAt]),
+    ...under('visits').map((visit) => [visit.userId, visit.receivedAt]),
     ...under('answers').map((answer) => [answer.answeredBy, answer.answeredAt]),
     ...under('photos').map((photo) => [photo.authorId, photo.createdAt]),
   ];

@@ -1,7 +1,8 @@
-import { sentenceOf } from '@field-service/rules';
+import { DECLARATIONS } from '@field-service/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
@@ -9,48 +10,81 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
-import { currentReplica } from '../../services/session/session';
 import { tell, warn } from '../../services/platform/toast';
+import { currentReplica } from '../../services/session/session';
 import { colours } from '../../theme';
 import { formatWhen } from '../../utils/format';
-import { describeEntry, typedTextOf } from '../../utils/outbox-entries';
+import CorrectionDialog from '../attention/CorrectionDialog';
+import EntryFacts from '../attention/EntryFacts';
+import { useRefusedWork } from '../attention/useRefusedWork';
+import { DETAIL_SCREENS } from '../inbox/open-alert';
 
-/** A refused entry and those that depend on it, which are retried or discarded together. */
+const warnOf = ({ message }) => warn(message);
+
+/** A refused entry and those that depend on it, which are sent again or discarded together. */
 const RefusedWork = ({ entries }) => {
   const [first, ...dependents] = entries;
+  const navigation = useNavigation();
   const zone = useZone();
-  const [asking, setAsking] = useState(false);
-  const { mutate, isPending } = useMutation({
-    mutationFn: async (deed) => {
-      for (const entry of entries) await currentReplica()[deed](entry);
-    },
-    onError: ({ message }) => warn(message),
-  });
-  const typed = entries.map(typedTextOf).filter(Boolean).join('\n\n');
-  const copy = () => setStringAsync(typed).then(() => tell('Copied'));
+  const { shown, text, reason, mayRetry, mayCorrect, mayRestore, record } = useRefusedWork(entries);
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+
+  const send = async (changes) => {
+    await currentReplica().retry(first, changes);
+    // One that is still refused stays, on a card of its own.
+    for (const entry of dependents) await currentReplica().retry(entry).catch(warnOf);
+  };
+  const retrying = useMutation({ mutationFn: () => send(), onError: warnOf });
+  const discard = () => Promise.all(entries.map(currentReplica().discard)).catch(warnOf);
+  const copy = () => setStringAsync(text).then(() => tell('Copied'));
+  const holdsInput = shown.some(({ facts }) => facts.length);
+
   return (
     <Card stripe={colours.danger}>
       <Text kind="strong" role="heading">
-        {describeEntry(first)}
+        {shown[0].heading}
       </Text>
       <Text kind="caption">{formatWhen(first.createdAt, zone)}</Text>
-      <Notice>{sentenceOf(first.error)}</Notice>
-      {dependents.map((entry) => (
-        <Text key={entry.id} kind="secondary">{`Held with it: ${describeEntry(entry)}`}</Text>
+      <Notice>{reason}</Notice>
+      {shown.map(({ entry, heading, facts }, place) => (
+        <Fragment key={entry.id}>
+          {place > 0 && <Text kind="label">{`Held with it: ${heading}`}</Text>}
+          <EntryFacts entry={entry} facts={facts} />
+        </Fragment>
       ))}
-      {typed ? <Text selectable>{typed}</Text> : null}
       <Row wrap>
-        <Button title="Retry" busy={isPending} onPress={() => mutate('retry')} />
-        {typed ? <Button title="Copy text" look="secondary" onPress={copy} /> : null}
-        <Button title="Discard" look="danger" onPress={() => (typed ? setAsking(true) : mutate('discard'))} />
+        {mayRetry && (
+          <Button
+            title={first.error.code === 'task_worked_on' ? 'Remove anyway' : 'Retry'}
+            busy={retrying.isPending}
+            onPress={() => retrying.mutate()}
+          />
+        )}
+        {mayCorrect && (
+          <Button title="Correct" look={mayRetry ? 'secondary' : 'main'} onPress={() => setDialog('correct')} />
+        )}
+        {mayRestore && !mayRetry && (
+          <Button title="Removed tasks" onPress={() => navigation.navigate('RemovedTasks')} />
+        )}
+        {record && (
+          <Button
+            title={`Open ${DECLARATIONS[record.kind].noun}`}
+            look="secondary"
+            onPress={() => navigation.navigate(DETAIL_SCREENS[record.kind], { id: record.id })}
+          />
+        )}
+        {holdsInput && <Button title="Copy text" look="secondary" onPress={copy} />}
+        <Button title="Discard" look="danger" onPress={holdsInput ? () => setDialog('discard') : discard} />
       </Row>
-      {asking && (
+      {dialog === 'correct' && <CorrectionDialog entry={first} reason={reason} onSend={send} onClose={close} />}
+      {dialog === 'discard' && (
         <Confirm
           title="Discard this work?"
-          message="Its text is not saved anywhere else."
+          message="What you entered is not saved anywhere else."
           action="Discard for good"
-          onConfirm={() => mutate('discard')}
-          onClose={() => setAsking(false)}
+          onConfirm={discard}
+          onClose={close}
         />
       )}
     </Card>

@@ -5,19 +5,21 @@ import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useNow, useZone } from '../../hooks/useLocal';
+import { countUnsentPhotos, usePhotoQueue } from '../../stores/photos.store';
 import { useRecords } from '../../stores/records.store';
 import { colours, space, surfaces } from '../../theme';
 import { formatNear } from '../../utils/tasks/due';
 import { countUnsent } from '../../utils/outbox-entries';
 import { SYNC_PROBLEMS } from '../../utils/sync-problems';
 
-const wordsOf = ({ problem, progress, waiting, parked, lastSyncAt }, now, zone) => {
+const wordsOf = ({ problem, progress, waiting, parked, lastSyncAt }, photos, now, zone) => {
   const unsent = problem ? countUnsent(waiting) : 0;
   const words = [
     SYNC_PROBLEMS[problem]?.label,
     progress !== null &&
       `${!problem || problem === 'slow' ? 'Downloading your workspace' : 'Download paused'}: ${Math.floor(progress * 100)}%`,
     unsent && `${counted(unsent, 'change')} waiting`,
+    photos && `${counted(photos, 'photo')} waiting to upload`,
     parked.length && `${counted(countUnsent(parked), 'change needs', 'changes need')} attention`,
     problem && lastSyncAt && `Last sync ${formatNear(lastSyncAt, now, zone).replace('Today ', '')}`,
   ];
@@ -29,11 +31,12 @@ const iconOf = ({ problem, parked }) => {
   return parked.length ? 'alert-circle-outline' : 'sync-outline';
 };
 
-/** One quiet line, shown only while sync has a problem, during a first sync, or when work was refused. */
+/** One quiet line, shown only while sync has a problem, during a first sync or an upload, or when work was refused. */
 const SyncBar = ({ onPress }) => {
   const zone = useZone();
   const now = useNow();
-  const words = useRecords((state) => wordsOf(state, now, zone));
+  const photos = usePhotoQueue(countUnsentPhotos);
+  const words = useRecords((state) => wordsOf(state, photos, now, zone));
   const progress = useRecords((state) => state.progress);
   const icon = useRecords(iconOf);
   if (!words) return null;

@@ -1,124 +1,123 @@
-import { authorNameOf, noteSchema } from '@field-service/rules';
+import { formatCount, noteSchema } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DiscardGuard from '../../components/DiscardGuard';
 import Failure from '../../components/Failure';
 import Field from '../../components/Field';
-import Icon from '../../components/Icon';
-import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
-import Text from '../../components/Text';
-import { useCan, useLocal, useZone } from '../../hooks/useLocal';
+import { useDraft } from '../../hooks/useDraft';
+import { useCan, useLocal, useMe } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
+import { useWords } from '../../hooks/useWords';
+import { fetchVisitsOfTask } from '../../services/api/history';
 import { fetchUnderTask } from '../../services/api/older-records';
-import { colours, radii, space } from '../../theme';
-import { formatWhen } from '../../utils/format';
-import { timelineOf } from '../../utils/tasks/timeline';
-import PendingBadge from '../shared/PendingBadge';
+import { taskLineOf, timelineOf } from '../../utils/tasks/timeline';
+import HistoryLine from '../history/HistoryLine';
+import Photos from '../photos/Photos';
 
-const Entry = ({ entry, zone }) => (
-  <Row style={styles.entry}>
-    <View style={styles.disc}>
-      <Icon name={entry.icon} size={16} />
-    </View>
-    <View style={styles.words}>
-      <Text kind="secondary" colour={!entry.text && colours.cream}>
-        {entry.sentence}
-      </Text>
-      {entry.text ? (
-        <Text selectable style={styles.note}>
-          {entry.text}
-        </Text>
-      ) : null}
-      <Row wrap>
-        <Text kind="caption">{formatWhen(entry.at, zone)}</Text>
-        {entry.text ? <PendingBadge id={entry.id} /> : null}
-      </Row>
-    </View>
-  </Row>
-);
+const STEP = 50;
 
-const NoteForm = ({ taskId }) => {
+const NoteForm = ({ task }) => {
   const { run, isPending } = useOperation();
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(noteSchema),
-    defaultValues: { taskId, text: '' },
+  const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { taskId: task.id, text: '' } });
+  const draft = useDraft(form, { key: `note:${task.id}`, title: `Note on ${task.title}`, labels: { text: 'Note' } });
+  const add = form.handleSubmit(async (note) => {
+    if (!(await run('note.create', note))) return;
+    draft.discard();
+    form.reset();
   });
-  const add = handleSubmit(async (note) => (await run('note.create', note)) && reset());
   return (
     <>
-      <Field control={control} name="text" label="Note" multiline />
+      <Field control={form.control} name="text" label="Note" multiline />
       <Button title="Add note" look="secondary" busy={isPending} onPress={() => add()} />
       <DiscardGuard
-        unsaved={formState.isDirty}
+        unsaved={form.formState.isDirty}
         title="Discard your note?"
         message="It has not been added to the task."
+        onDiscard={draft.discard}
       />
     </>
   );
 };
 
-/** Shows the `history` and `notes` that `read(records, kind)` gives. `source` names where it finds them. */
-const Entries = ({ task, source, read }) => {
-  const zone = useZone();
-  const entries = useLocal(
-    ['timeline', task.id, source, zone],
-    ['history', 'notes', 'members', 'locations'],
-    (records) =>
-      timelineOf(task, read(records, 'history'), read(records, 'notes'), {
-        person: (userId) => authorNameOf(records, userId),
-        site: (id) => records.get('locations', id)?.name ?? 'another site',
-        zone,
-      }),
+const Entries = ({ task, entries, mayNote }) => {
+  const words = useWords();
+  const userId = useMe()?.userId;
+  const [count, setCount] = useState(STEP);
+  const shown = entries.slice(-count);
+  const earlier = entries.length - shown.length;
+  const myLatestNote = shown.findLast(({ action, actorId }) => action === 'noted' && actorId === userId);
+  return (
+    <>
+      {earlier > 0 && (
+        <Button
+          title={`Show earlier (${formatCount(earlier)})`}
+          look="secondary"
+          onPress={() => setCount(count + STEP)}
+        />
+      )}
+      {shown.map((entry) => (
+        <HistoryLine
+          key={entry.id}
+          id={entry.id}
+          who={words.person(entry.actorId, task)}
+          when={words.when(entry.at)}
+          {...taskLineOf(entry, words)}
+        >
+          {entry.action === 'noted' && (
+            <Photos
+              target={{ taskId: task.id, noteId: entry.id }}
+              name="the note"
+              mayAdd={mayNote && entry === myLatestNote}
+              compact
+            />
+          )}
+          {entry.action === 'visited' && <Photos target={{ visitId: entry.id }} name="the visit" compact />}
+        </HistoryLine>
+      ))}
+    </>
   );
-  return entries.map((entry) => <Entry key={entry.id} entry={entry} zone={zone} />);
+};
+
+const HeldEntries = ({ task, mayNote }) => {
+  const entries = useLocal(['timeline', task.id], ['history', 'notes', 'visits', 'members'], (records) => {
+    const under = (kind) => records.where(kind, 'taskId', task.id);
+    return timelineOf(task, { history: under('history'), notes: under('notes'), visits: under('visits') });
+  });
+  return <Entries task={task} entries={entries} mayNote={mayNote} />;
 };
 
 const OlderEntries = ({ task }) => {
-  const get = (kind) => fetchUnderTask(task.id, kind);
+  const under = (kind) => fetchUnderTask(task.id, kind);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['older-timeline', task.id],
     queryFn: async () => {
-      const [history, notes] = await Promise.all([get('history'), get('notes')]);
-      return { history, notes };
+      const [history, notes, visits] = await Promise.all([
+        under('history'),
+        under('notes'),
+        fetchVisitsOfTask(task.id),
+      ]);
+      return timelineOf(task, { history, notes, visits });
     },
   });
-  if (data) return <Entries task={task} source="server" read={(_, kind) => data[kind]} />;
+  if (data) return <Entries task={task} entries={data} />;
   if (isFetching) return <Skeleton rows={2} />;
   return <Failure error={error} onRetry={refetch} />;
 };
 
 /** A task that `isOlder` than the device keeps has its timeline on the server, and takes no more notes. */
 const Timeline = ({ task, isOlder }) => {
-  const mayNote = useCan('task.work', task);
+  const mayNote = useCan('task.work', task) && !isOlder;
   return (
-    <Card title="Timeline">
-      {isOlder ? (
-        <OlderEntries task={task} />
-      ) : (
-        <Entries task={task} source="device" read={(records, kind) => records.where(kind, 'taskId', task.id)} />
-      )}
-      {mayNote && !isOlder && <NoteForm key={task.id} taskId={task.id} />}
+    <Card key={task.id} title="Timeline">
+      {isOlder ? <OlderEntries task={task} /> : <HeldEntries task={task} mayNote={mayNote} />}
+      {mayNote && <NoteForm task={task} />}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  entry: { alignItems: 'flex-start', paddingBottom: space.tight },
-  disc: {
-    width: 32,
-    height: 32,
-    borderRadius: 16,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colours.edge,
-  },
-  note: { padding: space.gap, borderRadius: radii.tile, backgroundColor: colours.edge, overflow: 'hidden' },
-  words: { flex: 1, gap: 2 },
-});
 
 export default Timeline;

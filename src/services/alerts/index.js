@@ -8,13 +8,12 @@ import { sitesOf } from '../../utils/sites/proximity';
 import { onForeground } from '../platform/foreground';
 import { livePoint } from '../position/position';
 import { fenceTask, stopTasks } from '../platform/tracker';
-import { inApp } from './in-app';
 import { queueAlertWork, keep, recall } from './memory';
+import { announceNews, beginNews } from './news';
 import { notifier } from './notifier';
 import { checkPoint, watchSites } from './proximity';
 import { PushService } from './push';
 import { distrustReminders, hasPushedReminders, receiveReminder, setReminders } from './reminders';
-import { beginWorkNotices, noticeWork } from './work-notices';
 
 const SETTLE_MS = 1000;
 
@@ -27,7 +26,6 @@ export const clearAlerts = async () => {
   await watchSites(null, []);
   await setReminders([]);
   await notifier.dismissAll();
-  inApp.dismissAll();
 };
 
 const reconcile = async () => {
@@ -46,10 +44,26 @@ const reconcile = async () => {
   madeFrom = sources;
 };
 
+const switchOf = (member) => `wanted:${member.id}`;
+
+const recallWanted = async () => {
+  const { member } = useSession.getState();
+  if (!member) return null;
+  // The first release had one switch for the device. It passes to whoever is signed in.
+  if ((await recall('wanted')) === false) await Promise.all([keep(switchOf(member), false), keep('wanted', null)]);
+  return (await recall(switchOf(member))) ?? true;
+};
+
+const wasReadElsewhere = (reminderId) =>
+  useRecords
+    .getState()
+    .records.where('inbox', 'topic', 'reminder')
+    .some(({ readAt, notices }) => readAt && notices.some(({ values }) => values.reminderId === reminderId));
+
 const refresh = () =>
   queueAlertWork(async () => {
     madeFrom = null;
-    useAlerts.setState({ wanted: (await recall('wanted')) ?? true, allowed: await notifier.isAllowed() });
+    useAlerts.setState({ wanted: await recallWanted(), allowed: await notifier.isAllowed() });
     await reconcile();
   });
 
@@ -59,14 +73,14 @@ export const askForNotifications = async () => {
 };
 
 export const setAlertsWanted = async (wanted) => {
-  await keep('wanted', wanted);
+  await keep(switchOf(useSession.getState().member), wanted);
   await (wanted ? askForNotifications() : refresh());
 };
 
 const followSession = ({ restored, member, workspace }, before) => {
   if (member && member.id !== before.member?.id) {
     PushService.register(member.id).catch(() => {});
-    queueAlertWork(beginWorkNotices);
+    queueAlertWork(beginNews);
   }
   if (restored && !member && (before.member || !before.restored)) queueAlertWork(clearAlerts);
   if (member?.id !== before.member?.id || workspace?.timeZone !== before.workspace?.timeZone) refresh();
@@ -79,14 +93,14 @@ export const startAlerts = () => {
     timer ??= setTimeout(() => {
       timer = null;
       queueAlertWork(reconcile);
-      queueAlertWork(async () => (await noticeWork()) && soon());
+      queueAlertWork(async () => (await announceNews()) && soon());
     }, SETTLE_MS);
   };
-  const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.history, versions.locations].join();
+  const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.inbox, versions.locations].join();
   const stops = [
     useSession.subscribe(followSession),
     useRecords.subscribe((now, before) => {
-      if (now.ready && !before.ready) queueAlertWork(beginWorkNotices);
+      if (now.ready && !before.ready) queueAlertWork(beginNews);
       if (stamp(now) !== stamp(before)) soon();
     }),
     usePosition.subscribe(({ point, access }, before) => {
@@ -94,7 +108,7 @@ export const startAlerts = () => {
       if (point !== before.point) queueAlertWork(() => checkPoint(point));
     }),
     PushService.onReceive((payload) => {
-      receiveReminder(payload);
+      if (!wasReadElsewhere(payload.id)) receiveReminder(payload);
       soon();
     }),
     onForeground(() => {

@@ -16,6 +16,8 @@ const prepare = async () => {
 /** The phone's own notifications. The browser's twin shows toasts. */
 export const notifier = {
   prepare,
+  /** Whether what is scheduled still shows once the app has closed. */
+  outlivesApp: true,
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   ask: async () => {
     // Android 13 asks only once a channel exists.

@@ -16,6 +16,7 @@ const show = (notice) => {
 /** Toasts, for as long as the page is open. */
 export const notifier = {
   prepare: () => {},
+  outlivesApp: false,
   isAllowed: () => true,
   ask: () => {},
   mayBeLate: () => false,

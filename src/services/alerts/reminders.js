@@ -6,6 +6,7 @@ import { PushService } from './push';
 const pushed = new Set();
 // The wording of each reminder that is known to be scheduled as it should be.
 let trusted = new Map();
+let scheduledSinceStart = {};
 
 export const receiveReminder = ({ type, id }) => type === 'reminder' && pushed.add(id);
 
@@ -17,7 +18,8 @@ export const distrustReminders = () => trusted.clear();
 /** Shows the reminders of these tasks that are due, schedules the soonest of the rest and cancels all others. */
 export const setReminders = async (tasks, zone) => {
   const [memory, pending] = [await recall('reminders'), new Set(await notifier.pendingIds())];
-  const { due, coming, shown } = planReminders(tasks, { ...memory, pushed, pending }, Date.now());
+  const earlier = notifier.outlivesApp ? memory : { ...memory, scheduled: scheduledSinceStart };
+  const { due, coming, shown } = planReminders(tasks, { ...earlier, pushed, pending }, Date.now());
   pushed.clear();
   const wordings = new Map(coming.map(({ id, task }) => [id, [task.title, task.dueAt, zone].join()]));
   const stands = (id) => pending.has(id) && wordings.has(id) && trusted.get(id) === wordings.get(id);
@@ -31,6 +33,7 @@ export const setReminders = async (tasks, zone) => {
     }
   } finally {
     trusted = wordings;
+    scheduledSinceStart = scheduled;
     await keep('reminders', { shown, scheduled });
   }
 };

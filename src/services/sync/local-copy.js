@@ -1,11 +1,12 @@
 import { decide, KINDS, nowInstant } from '@field-service/rules';
 import { newVersions } from '../../stores/records.store';
+import { isUnsentWork } from '../../utils/outbox-entries';
 import { itemsOf } from './outbox';
 
 const pendingIdsOf = (waiting) => {
   const ids = new Set();
-  for (const { sent, parts } of waiting) {
-    if (!sent) parts.forEach(({ payload }) => ids.add(payload.id).add(payload.taskId ?? payload.id));
+  for (const { shared, parts } of waiting.filter(isUnsentWork)) {
+    parts.forEach(({ payload }) => ids.add(payload.id).add(payload.taskId ?? shared?.taskId ?? payload.id));
   }
   return ids;
 };
@@ -49,9 +50,9 @@ export const createLocalCopy = (store, newId, member) => {
   /** Shows the changes so far, and `state` with them. Screens are not woken for each page of a first sync. */
   const publish = (state) => {
     const before = store.getState();
-    const { waiting, ready } = { ...before, ...state };
+    const { waiting, ready, sitesReady } = { ...before, ...state };
     const pendingIds = waiting === before.waiting ? before.pendingIds : pendingIdsOf(waiting);
-    const shows = touched.size && (ready || before.ready);
+    const shows = touched.size && (ready || before.ready || sitesReady !== before.sitesReady);
     const versions = shows ? { ...before.versions, ...newVersions([...touched]) } : before.versions;
     if (shows) touched.clear();
     store.setState({ ...state, pendingIds, versions });

@@ -6,11 +6,19 @@ const TIMEOUT_MS = 60_000;
 const CACHE_RETRY_MS = 10 * MINUTE_MS;
 const CACHE_FULL = "This device's storage is full. Free some space, or the app will need a signal to open.";
 
+// A first sync brings these only after the last site. A site's latest visit may come with the site.
+const AFTER_SITES = KINDS.slice(KINDS.indexOf('locations') + 1).filter((kind) => kind !== 'visits');
+
+// The server read its clock between the request and the answer. The last estimate stands if it still fits that.
+const clockErrorAfter = (estimate, serverTime, askedAt, answeredAt) =>
+  Math.min(serverTime - askedAt, Math.max(serverTime - answeredAt, estimate));
+
 const countOf = (lists) => KINDS.reduce((total, kind) => total + lists[kind].length, 0);
 
 /** What screens are told of the saved state of the copy. */
-export const standingOf = ({ whole, seenAt, received, total }) => ({
+export const standingOf = ({ whole, hasSites, seenAt, received, total }) => ({
   ready: Boolean(whole),
+  sitesReady: Boolean(whole || hasSites),
   lastSyncAt: whole ? seenAt : null,
   progress: !whole && total ? Math.min(received / total, 0.99) : null,
 });
@@ -18,6 +26,7 @@ export const standingOf = ({ whole, seenAt, received, total }) => ({
 /**
  * Brings the server's changes into the copy and the cache. `state` is what the cache was saved with: the `cursor`, the
  * server's time `seenAt`, and whether the copy is `whole`, or else how many of the `total` records it has `received`.
+ * `clockErrorMs` is how far this device's clock is behind the server's.
  */
 export const createPuller = ({ member, store, http, outbox, cache, copy, closing, onPage, onWarning }, state) => {
   let caughtUp = false;
@@ -52,9 +61,13 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
 
   const advance = (page) => {
     const before = page.reset ? {} : state;
-    const { cursor, now: seenAt, total = before.total } = page;
+    const { cursor, total = before.total } = page;
+    // The server takes it that this device has seen all that was stored before `seenAt`.
+    const seenAt = (page.more && before.seenAt) || page.now;
     if (before.whole || !page.more) return { cursor, seenAt, whole: true, prunedOn: before.prunedOn };
-    return { cursor, seenAt, total, received: (before.received ?? 0) + countOf(page.changes) + countOf(page.removed) };
+    const received = (before.received ?? 0) + countOf(page.changes) + countOf(page.removed);
+    const hasSites = before.hasSites || AFTER_SITES.some((kind) => page.changes[kind].length);
+    return { cursor, seenAt, total, received, hasSites };
   };
 
   const take = async (page, sent) => {
@@ -70,7 +83,8 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
     }
 
     const day = page.now.slice(0, 10);
-    state = { ...advance(page), serverIsCurrent: true };
+    const isFirstSync = page.reset || !state.whole;
+    state = { ...advance(page), clockErrorMs: state.clockErrorMs, serverIsCurrent: true };
     const bringsAged = (kind) => page.changes[kind].some(ageCheckFor(copy.records, kind, page.now));
     const prunes = !page.more && (state.prunedOn !== day || KINDS.some(bringsAged));
     if (prunes) state.prunedOn = day;
@@ -81,7 +95,8 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
       });
     }
     copy.publish({ waiting, ...standingOf(state) });
-    onPage(page);
+    // Pushes that come with a first sync are old, and the Inbox has them.
+    onPage(isFirstSync ? { ...page, notices: [] } : page);
     if (cache) await save(page);
     await outbox.remove([...done]);
   };
@@ -97,6 +112,7 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
       signal: wait ? interruption : closing,
       timeout: TIMEOUT_MS,
     };
+    const askedAt = Date.now();
     const { data: page } = await http.get('/sync', request);
     if (closing.aborted) return;
     if ((page.format ?? 1) < FORMAT || KINDS.some((kind) => !page.changes[kind])) {
@@ -107,6 +123,7 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
       onPage(page);
       throw Object.assign(new Error('This account has moved to another workspace.'), { isFailedCall: true });
     }
+    state.clockErrorMs = clockErrorAfter(state.clockErrorMs ?? 0, Date.parse(page.now), askedAt, Date.now());
     caughtUp = !page.more;
     await take(
       page,
@@ -114,5 +131,11 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
     );
   };
 
-  return { pull, holdSeconds, seenAt: () => state.seenAt, serverIsCurrent: () => Boolean(state.serverIsCurrent) };
+  return {
+    pull,
+    holdSeconds,
+    seenAt: () => state.seenAt,
+    clockErrorMs: () => state.clockErrorMs,
+    serverIsCurrent: () => Boolean(state.serverIsCurrent),
+  };
 };

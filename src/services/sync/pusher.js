@@ -1,4 +1,6 @@
-import { LIMITS, nowInstant, OPERATIONS } from '@field-service/rules';
+import { LIMITS, nowInstant } from '@field-service/rules';
+import { groupRefused } from '../../utils/outbox-entries';
+import { conflictWarningsOf, refusalWarningOf, refusedEntriesOf } from './answers';
 import { itemsOf } from './outbox';
 
 // Small enough to cross a poor link before the request times out.
@@ -16,34 +18,28 @@ const takeBatch = (items) => {
 };
 
 /** Returns a function that sends the waiting entries in order, and parks the parts that the server refuses. */
-export const createPusher = ({ member, store, http, outbox, copy, closing, onWarning }) => {
+export const createPusher = ({ member, store, http, outbox, copy, closing, onWarning }, clockErrorMs) => {
   // Answers are kept until their whole entry has one, so a long entry goes on from where a cut left it.
   const results = new Map();
   const unsent = () => store.getState().waiting.filter(({ sent }) => !sent);
 
-  const warnOfConflicts = (op, items) => {
-    const names = items
-      .filter(({ id }) => results.get(id).conflicts)
-      .map(({ payload }) => copy.records.get(OPERATIONS.get(op).kind, payload.id))
-      .map((record) => record?.name ?? record?.title ?? 'a record');
-    const others = names.length > 1 ? ` and ${names.length - 1} more` : '';
-    if (names.length) onWarning(`Someone else also changed ${names[0]}${others}. The later change was kept.`);
-  };
-
   const recordAnswers = async (entry) => {
     const items = itemsOf(entry);
-    const errors = items.map(({ id }) => results.get(id).error);
-    const error = errors.find(Boolean);
-    const refused = { ...entry, id: `${entry.id}-refused`, parts: entry.parts.filter((_, at) => errors[at]), error };
-    if (error) await outbox.save(refused);
-    warnOfConflicts(entry.op, items);
-    if (error) onWarning(`A change needs attention. ${error.message}`);
+    const answers = items.map(({ id }) => results.get(id));
+    const refused = refusedEntriesOf(entry, answers, copy.records);
+    for (const one of refused) await outbox.save(one);
     items.forEach(({ id }) => results.delete(id));
-    const { parked, waiting } = store.getState();
-    copy.publish({
-      parked: error ? [...parked.filter(({ id }) => id !== refused.id), refused] : parked,
-      waiting: waiting.map((other) => (other === entry ? { ...entry, sent: error ? 'refused' : 'applied' } : other)),
-    });
+    const { parked: before, waiting } = store.getState();
+    const parked = refused.length
+      ? [...before.filter(({ id }) => !refused.some((one) => one.id === id)), ...refused]
+      : before;
+    const sent = answers.some(({ error }) => error) ? 'refused' : 'applied';
+    copy.publish({ parked, waiting: waiting.map((other) => (other === entry ? { ...entry, sent } : other)) });
+
+    // What is held with an earlier refusal has no reason of its own to give.
+    const leading = refused.filter((one) => groupRefused(parked).some(([first]) => first === one));
+    const warnings = [...conflictWarningsOf(entry, answers, copy.records), ...leading.map(refusalWarningOf)];
+    warnings.forEach((warning) => onWarning(...warning));
   };
 
   return async () => {
@@ -54,7 +50,12 @@ export const createPusher = ({ member, store, http, outbox, copy, closing, onWar
       while (isAnswered(entries[0])) await recordAnswers(entries.shift());
       if (!items.length) return;
       const batch = takeBatch(items);
-      const body = { sentAt: nowInstant(), workspaceId: member.workspaceId, items: batch };
+      const body = {
+        sentAt: nowInstant(),
+        clockErrorMs: clockErrorMs(),
+        workspaceId: member.workspaceId,
+        items: batch,
+      };
       const { data } = await http.post('/sync', body, { signal: closing, timeout: TIMEOUT_MS });
       if (batch.some(({ id }, at) => data.results[at].id !== id)) throw new Error('The answer is to something else.');
       data.results.forEach((result) => results.set(result.id, result));

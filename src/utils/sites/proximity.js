@@ -6,9 +6,6 @@ export const MAX_FENCES = 20;
 /** A vaguer fix, such as the phone's "approximate location", cannot show that someone is at a site. */
 export const COARSE_M = 500;
 
-/** A visit logged further than this from its site is pointed out. */
-export const FAR_M = 500;
-
 const COOLDOWN_MS = 2 * HOUR_MS;
 // A stay outlasts a short step outside, as when GPS drifts over the fence. One whose end was missed lapses.
 const AWAY_MS = 10 * MINUTE_MS;

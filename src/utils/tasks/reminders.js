@@ -1,4 +1,4 @@
-import { REMINDER_LIFE_MS, reminderOf } from '@field-service/rules';
+import { REMINDER_LIFE_MS, reminderOf, TOPICS } from '@field-service/rules';
 import { formatWhen } from '../format';
 
 // iOS keeps 64 pending notifications.
@@ -26,12 +26,8 @@ export const planReminders = (tasks, { pushed, pending, shown = {}, scheduled = 
 };
 
 export const reminderNotice = (reminders, zone) => {
-  if (reminders.length > 1) return { title: `Reminders for ${reminders.length} tasks` };
+  const { one, many } = TOPICS.reminder;
+  if (reminders.length > 1) return { title: many(reminders.length) };
   const [{ id, task }] = reminders;
-  return {
-    id,
-    title: `Reminder: ${task.title}`,
-    body: `Due ${formatWhen(task.dueAt, zone)}`,
-    data: { taskId: task.id },
-  };
+  return { id, ...one(task, { when: (instant) => formatWhen(instant, zone) }), data: { taskId: task.id } };
 };

@@ -1,73 +1,54 @@
-import { creationEntry, inZone } from '@field-service/rules';
-import { formatWhen } from '../format';
+import { creationEntry, inTimeOrder, OUTCOME_LABELS } from '@field-service/rules';
+import { conflictLine } from '../conflict-words';
 
-const FIELD_NAMES = {
-  locationId: 'site',
-  assigneeId: 'assignee',
-  dueAt: 'due date',
-  reminderOffsetMin: 'reminder',
-  durationMin: 'duration',
-  plannedOn: 'planned day',
-  plannedOrder: 'place in the day',
-  templateId: 'template',
-  urgent: 'urgency',
-};
-const fieldName = (field) => FIELD_NAMES[field] ?? field;
-
-const valueOf = (field, value, { person, site, zone }) => {
-  if (!value) return 'none';
-  if (field === 'assigneeId') return person(value);
-  if (field === 'locationId') return site(value);
-  if (field === 'dueAt') return formatWhen(value, zone);
-  return field === 'reminderOffsetMin' ? `${value} minutes` : `“${value}”`;
-};
+const line = (icon, deed) => (entry, words) => ({
+  icon,
+  deed: typeof deed === 'string' ? deed : deed(entry, words),
+  text: entry.text,
+});
 
 // Each action's icon, and the words that follow the actor's name.
-const ACTIONS = {
-  created: ['add', ({ to }, { person }) => (to ? `created this task for ${person(to)}` : 'created this task')],
-  assigned: ['person', ({ to }, { person }) => (to ? `assigned it to ${person(to)}` : 'left it unassigned')],
-  rescheduled: [
-    'calendar',
-    ({ to }, { zone }) => (to ? `rescheduled it to ${formatWhen(to, zone)}` : 'removed the due date'),
-  ],
-  moved: ['location', ({ to }, { site }) => `moved it to ${site(to)}`],
-  edited: ['create', ({ fields }) => `changed the ${fields.map(fieldName).join(' and ')}`],
-  planned: [
-    'today',
-    ({ to }, { zone }) => (to ? `planned it for ${inZone(to, zone).toFormat('ccc d LLL')}` : 'took it off the plan'),
-  ],
-  prioritised: ['flash', ({ to }) => (to ? 'marked it urgent' : 'marked it no longer urgent')],
-  opened: ['eye', () => 'saw it'],
-  removed: ['trash', () => 'removed it'],
-  restored: ['arrow-undo', () => 'restored it'],
-  started: ['play', () => 'started it'],
-  paused: ['pause', () => 'paused it'],
-  completed: ['checkmark', () => 'completed it'],
-  reopened: ['refresh', () => 'reopened it'],
-  completion_refused: ['alert', () => 'completed it after it was reassigned, so that was not counted'],
-  conflict: [
+const LINES = {
+  created: line('add', ({ to }, { person }) => (to ? `created this task for ${person(to)}` : 'created this task')),
+  assigned: line('person', ({ to }, { person }) => (to ? `assigned it to ${person(to)}` : 'left it unassigned')),
+  rescheduled: line('calendar', ({ to }, { when }) => (to ? `rescheduled it to ${when(to)}` : 'removed the due date')),
+  planned: line('today', ({ to }, { day }) => (to ? `planned it for ${day(to)}` : 'took it off the plan')),
+  moved: line('location', ({ to }, { name }) => `moved it to ${name('locations', to) ?? 'another site'}`),
+  prioritised: line('flash', ({ to }) => (to ? 'marked it urgent' : 'marked it no longer urgent')),
+  edited: line('create', ({ fields }, words) => `changed the ${words.fields(fields)}`),
+  edit_refused: line(
+    'lock-closed',
+    ({ fields }, words) => `could not change the ${words.fields(fields)}, as it was completed`,
+  ),
+  conflict: (entry, words) => conflictLine('tasks', entry, words),
+  opened: line('eye', 'saw it'),
+  removed: line('trash', 'removed it'),
+  restored: line('arrow-undo', 'restored it'),
+  started: line('play', 'started it'),
+  paused: line('pause', 'paused it'),
+  completed: line('checkmark', 'completed it'),
+  reopened: line('refresh', 'reopened it'),
+  start_superseded: line('play', 'started it without knowing of another change, so that was not counted'),
+  pause_superseded: line('pause', 'paused it without knowing of another change, so that was not counted'),
+  completion_counted: line('checkmark-done', 'had completed it without knowing of that change, so it counts as done'),
+  completion_refused: line('alert', 'completed it, but other changes arrived first, so that was not counted'),
+  answer_replaced: line(
     'git-compare',
-    ({ field, kept, lost }, names) =>
-      `changed the ${fieldName(field)} while someone else did. Kept: ${valueOf(field, kept, names)}. Lost: ${valueOf(field, lost, names)}`,
-  ],
-  noted: ['chatbubble', () => 'added a note'],
+    ({ field, lost }) => `answered “${field}” with ${lost}, and a later answer stands`,
+  ),
+  noted: line('chatbubble', 'added a note'),
+  visited: line('footsteps', ({ outcome }) => `logged a visit: ${OUTCOME_LABELS[outcome]}`),
 };
 
-const byTime = (a, b) => (a.at > b.at) - (a.at < b.at);
-
-/** A task's creation, history and notes as one list, oldest first. `names` is `{person(id), site(id), zone}`. */
-export const timelineOf = (task, history, notes, names) => {
-  const noted = notes.map(({ id, authorId, createdAt, text }) => ({
-    id,
-    action: 'noted',
-    actorId: authorId,
-    at: createdAt,
-    text,
-  }));
-  const entries = [...history, ...noted].filter(({ action }) => action in ACTIONS && action !== 'created').sort(byTime);
-  return [creationEntry(task, entries), ...entries].map((entry) => {
-    const [icon, words] = ACTIONS[entry.action];
-    const sentence = `${names.person(entry.actorId)} ${words(entry, names)}`;
-    return { id: entry.id, at: entry.at, text: entry.text, icon, sentence };
-  });
+/** A task's creation, history, notes and visits as one list of entries, oldest first. */
+export const timelineOf = (task, { history, notes, visits }) => {
+  const entries = [
+    ...visits.map((visit) => ({ ...visit, action: 'visited', actorId: visit.userId, text: visit.note })),
+    ...history.filter(({ action }) => action in LINES && action !== 'created'),
+    ...notes.map((note) => ({ ...note, action: 'noted', actorId: note.authorId, at: note.createdAt })),
+  ].sort(inTimeOrder);
+  return [creationEntry(task, entries), ...entries];
 };
+
+/** An entry of the timeline as `{icon, deed, text?}`. */
+export const taskLineOf = (entry, words) => LINES[entry.action](entry, words);
