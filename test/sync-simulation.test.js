@@ -1,21 +1,40 @@
 import { randomUUID } from 'node:crypto';
-import { KINDS, Refusal } from '@field-service/rules';
+import { HOUR_MS, KINDS, Refusal, toInstant } from '@field-service/rules';
 import fc from 'fast-check';
+import { statusAtEndOf } from '../rules/test/support/timeline';
 import { newAdmin, newMember } from './support/server';
 import { newDevice, sleep } from './support/device';
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 const NEXT_STATUS = { pending: 'active', active: 'completed', completed: 'active' };
-const CREATED_KINDS = { 'note.create': 'notes', 'visit.create': 'visits', 'task.create': 'tasks' };
+const EVIDENCE_KINDS = {
+  'note.create': 'notes',
+  'visit.create': 'visits',
+  'photo.create': 'photos',
+  'defect.create': 'defects',
+};
+const CHECKS = Array.from({ length: 40 }, (_, n) => ({ id: `check-${n}`, label: `Check ${n}`, kind: 'pass_fail' }));
+
+/** A batch as it would leave a device whose clock is this far ahead. */
+const ahead = (ms, { sentAt, items, ...rest }) => {
+  const shifted = (instant) => toInstant(Date.parse(instant) + ms);
+  return {
+    ...rest,
+    sentAt: shifted(sentAt),
+    items: items.map((item) => ({ ...item, createdAt: shifted(item.createdAt) })),
+  };
+};
 
 test.each([1, 2, 3])(
-  'five devices end equal to the server, with each operation applied once or parked (seed %i)',
+  'five devices end equal to the server, with no field work lost or doubled (seed %i)',
   async (seed) => {
     const admin = await newAdmin();
     const people = [admin];
     for (const role of ['editor', 'viewer', 'viewer', 'viewer']) people.push(await newMember(admin, role));
     const site = await admin.api('post', '/locations', { name: 'Mill Lane', lat: 52, lng: -1 });
-    const newTask = ({ user }) => ({ title: 'Inspect', locationId: site.id, assigneeId: user.id });
+    const template = await admin.api('post', '/templates', { title: 'Inspect', checks: CHECKS });
+    const unanswered = [...CHECKS];
+    const newTask = ({ user }) => ({ templateId: template.id, locationId: site.id, assigneeId: user.id });
     for (const person of people) await admin.api('post', '/tasks', newTask(person));
     const sentItems = new Map();
     const tamper = ({ items }) => items.forEach((item) => sentItems.set(item.id, item));
@@ -24,7 +43,7 @@ test.each([1, 2, 3])(
     const accepted = [];
     const submit = (device, op, payload) =>
       device.submit(op, payload).then(
-        ({ id }) => accepted.push({ device, op, id }),
+        (record) => record && accepted.push({ op, ...payload, id: record.id }),
         (error) => expect(error).toBeInstanceOf(Refusal),
       );
     const ACTIONS = {
@@ -33,6 +52,11 @@ test.each([1, 2, 3])(
         submit(device, 'visit.create', { taskId: task.id, locationId: site.id, outcome: 'done' }),
       status: (device, { id, status }) =>
         submit(device, 'task.status', { id, from: status, status: NEXT_STATUS[status] }),
+      pause: (device, { id }) => submit(device, 'task.status', { id, from: 'active', status: 'pending' }),
+      answer: (device, task) =>
+        submit(device, 'answer.set', { taskId: task.id, checkId: unanswered.pop().id, value: 'pass' }),
+      photo: (device, task) => submit(device, 'photo.create', { taskId: task.id }),
+      defect: (device) => submit(device, 'defect.create', { locationId: site.id, text: randomUUID() }),
       create: (device, task, other) => submit(device, 'task.create', newTask(other)),
       remove: (device, { id }) => submit(device, 'task.delete', { id }),
       reassign: (device, { id }, other) => submit(devices[seed % 2], 'task.update', { id, assigneeId: other.user.id }),
@@ -44,13 +68,22 @@ test.each([1, 2, 3])(
           await admin.api('patch', `/members/${member.id}`, { role: member.role === 'viewer' ? 'editor' : 'viewer' }),
         );
       },
+      restore: async () => {
+        const [removed] = (await admin.api('get', '/removed-tasks')).items;
+        if (removed) await submit(devices[0], 'task.restore', { id: removed.id });
+      },
+      toggleSlowUploads: (device) => Object.assign(device, { uploadMs: device.uploadMs ? 0 : 150 }),
+      stepClock: (device) => {
+        const ms = device.aheadMs > 0 ? -2 * HOUR_MS : 3 * HOUR_MS;
+        Object.assign(device, { aheadMs: ms, tamper: (body) => tamper(body) ?? ahead(ms, body) });
+      },
       loseRequest: (device) => device.losses.push('request', 'request'),
       loseReply: (device) => device.losses.push('reply'),
       toggleSignal: (device) => Object.assign(device, { offline: !device.offline }),
       restart: (device) => device.restart(),
     };
-    const step = fc.tuple(fc.constantFrom('note', 'status', ...Object.keys(ACTIONS)), fc.nat(4), fc.nat(4));
-    for (const [action, first, second] of fc.sample(step, { seed, numRuns: 200, unbiased: true })) {
+    const step = fc.tuple(fc.constantFrom('status', 'status', 'status', ...Object.keys(ACTIONS)), fc.nat(4), fc.nat(4));
+    for (const [action, first, second] of fc.sample(step, { seed, numRuns: 250, unbiased: true })) {
       const tasks = devices[first].all('tasks').filter(({ deleted }) => !deleted);
       const task = tasks[second % tasks.length];
       if (task || ACTIONS[action].length < 2) await ACTIONS[action](devices[first], task, people[second]);
@@ -66,20 +99,32 @@ test.each([1, 2, 3])(
       for (const kind of KINDS) expect(byId(device.all(kind))).toEqual(byId(changes[kind]));
     }
 
-    // Every accepted operation reached the server under one id, and each that made no record is parked.
+    // Every accepted operation reached the server under one id.
     expect(accepted.length).toBeGreaterThan(20);
     expect(sentItems.size).toBe(accepted.length);
-    const { changes, removed } = await admin.api('get', '/sync');
+
+    for (const { id } of (await admin.api('get', '/removed-tasks')).items)
+      await admin.api('post', `/tasks/${id}/restore`);
+    const { changes } = await admin.api('get', '/sync');
+    const acceptedOf = (op) => accepted.filter((one) => one.op === op);
+    const idsOf = (list) => list.map(({ id }) => id).sort();
     const parked = devices.flatMap((device) => device.state().parked);
-    const isParked = (op, id) => parked.some((entry) => entry.op === op && entry.parts[0].payload.id === id);
-    for (const { op, id } of accepted.filter((one) => one.op in CREATED_KINDS)) {
-      const kind = CREATED_KINDS[op];
-      expect(id in byId(changes[kind]) || removed[kind].includes(id)).toBe(!isParked(op, id));
+    const parkedFor = (op, field, value) =>
+      parked.find((entry) => entry.op === op && entry.parts[0].payload[field] === value);
+    const wasMade = ({ taskId }) => !taskId || !parkedFor('task.create', 'id', taskId);
+    for (const { id } of acceptedOf('task.create')) expect(id in byId(changes.tasks)).toBe(wasMade({ taskId: id }));
+    for (const [op, kind] of Object.entries(EVIDENCE_KINDS)) {
+      expect({ [kind]: idsOf(changes[kind]) }).toEqual({ [kind]: idsOf(acceptedOf(op).filter(wasMade)) });
     }
-    const kept = new Set(changes.tasks.map(({ id }) => id));
-    const moves = accepted.filter(({ op, id }) => op === 'task.status' && kept.has(id));
-    const parkedMoves = parked.filter(({ op, parts }) => op === 'task.status' && kept.has(parts[0].payload.id));
-    const logged = changes.history.filter(({ action }) => /^(started|paused|completed|reopened)$/.test(action));
-    expect(logged.length + parkedMoves.length).toBe(moves.length);
+    // Only a completion that came before it refuses an answer.
+    for (const { taskId, checkId } of acceptedOf('answer.set').filter(wasMade)) {
+      const { items } = await admin.api('get', `/tasks/${taskId}/answers`);
+      const isKept = items.some((answer) => answer.checkId === checkId);
+      expect(parkedFor('answer.set', 'checkId', checkId)?.error.code).toBe(isKept ? undefined : 'task_completed');
+    }
+    for (const { id, status, startedAt, completedAt } of changes.tasks) {
+      expect(statusAtEndOf(changes.history.filter(({ taskId }) => taskId === id))).toBe(status);
+      if (completedAt) expect(startedAt <= completedAt).toBe(true);
+    }
   },
 );

@@ -10,7 +10,10 @@ export const correctFutureTimes = ({ id }, before, decision) => {
   const task = decision.findEver('tasks', id);
   const entries = historyOf(task, decision).filter(({ at }) => at > now);
   const justBeforeNow = (ms) => toInstant(Date.parse(now) - ms);
-  entries.forEach((entry, place) => decision.put('history', { ...entry, at: justBeforeNow(entries.length - place) }));
+  entries.forEach((entry, place) => {
+    const at = justBeforeNow(entries.length - place);
+    decision.put('history', { ...entry, at, receivedAt: at });
+  });
   const future = TIMES.filter((field) => task[field] > now);
   decision.update('tasks', task, Object.fromEntries(future.map((field) => [field, justBeforeNow(entries.length)])));
 };
