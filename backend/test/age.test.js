@@ -116,3 +116,20 @@ test('an item sent again after its receipt has expired is not applied twice, and
   );
   assert.equal((await admin.get(`/tasks/${id}`)).body.status, 'pending');
 });
+
+test('a batch that repeats a create and adds to it applies only what is new, and a taken id stays taken', async () => {
+  const { admin, task } = await newCrew();
+  const creation = itemOf('task.create', task);
+  const { id } = creation.payload;
+  await sendItems(admin, [creation]);
+  const results = await sendItems(admin, [creation, itemOf('task.status', { id, status: 'active' })]);
+  results.push(
+    ...(await sendItems(admin, [itemOf('task.create', { id }), itemOf('task.update', { id, title: 'Kept' })])),
+  );
+  results.push(...(await sendItems(admin, [itemOf('task.create', { ...task, id })])));
+  assert.deepEqual(
+    results.map(({ status, error }) => error?.code ?? status),
+    ['applied', 'applied', 'invalid', 'applied', 'id_taken'],
+  );
+  assert.equal((await admin.get(`/tasks/${id}`)).body.title, 'Kept');
+});

@@ -7,9 +7,8 @@ import { runOperations } from '../services/writes/operations.js';
 
 /** The REST form of an operation. The path's parameters are fields of its payload. */
 export const operate = (op) => async (req, res) => {
-  const newId = randomUUID();
-  const payload = { id: newId, ...req.body, ...req.params };
-  const [{ refusal, record }] = await runOperations(req.member, [{ op, payload, hasNewId: payload.id === newId }]);
+  const payload = { id: randomUUID(), ...req.body, ...req.params };
+  const [{ refusal, record }] = await runOperations(req.member, [{ op, payload }]);
   // An id that no record could have is as unknown as any other.
   if (Object.keys(req.params).some((field) => refusal?.fields?.[field])) throw new Refusal('not_found');
   if (refusal) throw refusal;

@@ -24,10 +24,9 @@ const answerAgain = (receipt, key) => {
 const wantNamedRecords = (tx, { items }) => {
   const want = (kind, id) => typeof id === 'string' && tx.want(kind, 'id', id);
   tx.want('members');
-  for (const { op, payload, hasNewId } of items) {
+  for (const { op, payload } of items) {
     const kind = OPERATIONS.get(op)?.kind;
     if (!kind || !payload) continue;
-    if (hasNewId) tx.newIds.add(payload.id);
     want(kind, payload.id);
     for (const reference of DECLARATIONS[kind].references) {
       const named = payload[reference.field];
@@ -37,12 +36,22 @@ const wantNamedRecords = (tx, { items }) => {
   }
 };
 
+const creationsIn = (requests) =>
+  requests
+    .flatMap(({ items }) => items)
+    .filter(({ op, payload }) => OPERATIONS.has(op) && op.endsWith('.create') && typeof payload?.id === 'string')
+    .map(({ op, payload }) => [OPERATIONS.get(op).kind, payload.id]);
+
+// The quick attempt, which has no session, presumes that items are no repeats and that new records' ids are free. If that
+// is wrong, a unique index fails its write, and the next attempt looks.
 const runGroup = async (tx, requests) => {
+  const isQuick = !tx.session;
+  const presumed = isQuick ? creationsIn(requests) : [];
+  presumed.forEach(([kind, id]) => tx.presumeAbsent(kind, id));
   requests.forEach((request) => wantNamedRecords(tx, request));
+  await tx.loadWanted();
   const ids = requests.flatMap(({ keys }) => keys.filter(Boolean).map(({ id }) => id));
-  const loading = tx.loadWanted();
-  if (tx.session) await loading;
-  const [stored] = await Promise.all([findReceipts(tx, ids), loading]);
+  const stored = isQuick ? [] : await findReceipts(tx, ids);
   const refusalForAge = ageCheckOf(tx);
   let receipts;
   let audited;
@@ -73,6 +82,8 @@ const runGroup = async (tx, requests) => {
       }
     });
   });
+  const isInserted = ([kind, id]) => tx.originals[kind].has(id) && !tx.originals[kind].get(id);
+  if (!presumed.every(isInserted)) throw new Error('No write would check a presumption.');
   receipts.forEach((document) => document._id || tx.write(Receipt, 'insertOne', { document }));
   audited.forEach((document) => tx.write(AuditEntry, 'insertOne', { document }));
   return answers;
@@ -80,8 +91,7 @@ const runGroup = async (tx, requests) => {
 
 /**
  * The one write path. Runs `items` (`{op, payload, id?, at?, base?}`) in order as the member, and returns
- * `{result, record?, refusal?}` for each. Requests that wait together share one transaction. An item says
- * `hasNewId` if the server has just made up its payload's id, which then need not be looked for.
+ * `{result, record?, refusal?}` for each. Requests that wait together share one transaction.
  */
 export const runOperations = async ({ workspaceId, userId }, items) => {
   const keys = items.map((item) => (item.id ? receiptKeyOf(userId, item) : null));

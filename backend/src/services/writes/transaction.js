@@ -50,6 +50,11 @@ export class Transaction extends RecordSet {
     this.wanted.get(lookup).values.push(value);
   }
 
+  /** Has the record count as absent, without looking for it. */
+  presumeAbsent(kind, id) {
+    this.asked.add(`${kind} id ${id}`);
+  }
+
   get(kind, id) {
     const record = super.get(kind, id);
     if (!record) this.want(kind, 'id', id);
