@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import mongoose from 'mongoose';
 import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
+import { UploadPart } from '../models/imports.model.js';
 import { PhotoChunk, PhotoFile } from '../models/photo-files.model.js';
 import { Position } from '../models/positions.model.js';
 import { readBackupFile, writeBackupFile } from './backup-file.js';
@@ -13,9 +14,9 @@ import { runUpgrades } from './upgrades.js';
 const BATCH = 2000;
 
 // Every model is backed up but these. Leaving the signing key and the sessions as they are keeps devices signed in,
-// revives no ended session and puts no key in the file. Positions and reset codes are short-lived, and are emptied.
+// revives no ended session and puts no key in the file. What is short-lived is emptied.
 const LEFT_ALONE = [Installation, Session, RateCounter];
-const EMPTIED = [Position, ResetCode];
+const EMPTIED = [Position, ResetCode, UploadPart];
 
 // A snapshot lasts five minutes, and photos can take hours. They never change, so they are read afterwards, outside it.
 // A file's row is stored after its chunks, so in this order each saved row has them all.

@@ -7,6 +7,7 @@ import { runProgrammes } from '../programmes/scheduler.js';
 import { finishErasures } from '../team/erasure.js';
 import { continueHandOvers } from '../team/hand-overs.js';
 import { dropOldDepartures } from '../writes/departures.js';
+import { clearDeletedSiteFields } from './deleted-site-fields.js';
 import { dropOldInboxEntries } from './inbox.js';
 import { sendDueReminders } from './reminders.js';
 
@@ -21,6 +22,7 @@ const JOBS = [
   { name: 'Making the tasks of programmes', everyMs: 1000, run: runProgrammes },
   { name: 'Dropping old Inbox entries', everyMs: HOUR_MS, run: () => dropOldInboxEntries() },
   { name: 'Erasing deleted photos', everyMs: MINUTE_MS, run: eraseDeletedPhotos },
+  { name: 'Erasing deleted site fields', everyMs: 2000, run: clearDeletedSiteFields },
 ];
 
 /** Starts the server's repeating work, which rests during an outage or a restore. Returns a function that stops it. */

@@ -42,6 +42,7 @@ const checkLast = async (workspace, work) => {
   let mayHaveCommitted = false;
   try {
     return await inTransaction(async (session) => {
+      mayHaveCommitted = false;
       const done = await run(new Transaction(workspace), work, session);
       mayHaveCommitted = true;
       return done;
