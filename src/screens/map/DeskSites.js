@@ -10,6 +10,7 @@ import { useChoices } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
 import { useSiteFields } from '../../hooks/useSiteFields';
 import { colours } from '../../theme';
+import ExportMatches from './ExportMatches';
 import MapOverlay from './MapOverlay';
 import MapPane from './MapPane';
 import NoMapNotice from './NoMapNotice';
@@ -35,6 +36,7 @@ const DeskSites = ({ actions }) => {
     <>
       <SiteSearch style={styles.search} />
       <ColumnChooser {...chooser} />
+      <ExportMatches matches={matches} test={test} />
       {actions}
     </>
   );

@@ -4,11 +4,12 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import { useIsDesk } from '../../hooks/useDesk';
-import { useCan, useReady } from '../../hooks/useLocal';
+import { useCan } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { surfaces } from '../../theme';
+import InboxBell from '../inbox/InboxBell';
 import FirstSync from '../shared/FirstSync';
 import DeskSites from './DeskSites';
 import MapOverlay, { OVERLAY_HEIGHT } from './MapOverlay';
@@ -17,7 +18,7 @@ import PhoneSites from './PhoneSites';
 const MapScreen = ({ navigation }) => {
   const title = useSession(({ workspace }) => workspace?.name ?? 'Map');
   const isDesk = useIsDesk();
-  const ready = useReady();
+  const ready = useRecords(({ sitesReady }) => sitesReady);
   const hasSites = useRecords(({ records }) => records.liveLocations > 0);
   useEffect(() => {
     // With no sites there is no view worth keeping, and the first to arrive should be fitted.
@@ -47,7 +48,7 @@ const MapScreen = ({ navigation }) => {
     ? 'Add them one by one, or bring them all in from a spreadsheet or a GIS file.'
     : 'Ask an editor to add sites';
   return (
-    <Page tab fill title={title}>
+    <Page tab fill title={title} actions={!isDesk && <InboxBell />}>
       <ScrollView contentContainerStyle={[surfaces.content, styles.clear]}>
         {ready ? (
           <EmptyState icon="map-outline" title="No sites yet" hint={hint}>

@@ -7,6 +7,8 @@ import { useChoices } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { sizes, space } from '../../theme';
+import InboxBell from '../inbox/InboxBell';
+import ExportMatches from './ExportMatches';
 import MapOverlay from './MapOverlay';
 import MapPane from './MapPane';
 import NoMapNotice from './NoMapNotice';
@@ -27,6 +29,7 @@ const PhoneSites = ({ actions }) => {
     <Page tab fill>
       <Row style={styles.top}>
         <SiteSearch style={styles.fill} />
+        <InboxBell />
         {actions}
       </Row>
       <View style={styles.fill}>
@@ -44,6 +47,7 @@ const PhoneSites = ({ actions }) => {
         )}
       </View>
       <SiteCountBar {...{ sites, test, matches, withMap, choice }}>
+        {!withMap && !choice.chosenIds && <ExportMatches matches={matches} test={test} />}
         {canShowMap() && (
           <Button
             title={withMap ? 'Show list' : 'Show map'}

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
   roomy: { paddingVertical: space.tight },
   line: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target, paddingLeft: space.tight },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   beforeActions: { paddingRight: space.gutter },
   link: { minHeight: sizes.target, flexShrink: 1, paddingHorizontal: space.tight, gap: space.tight },
 });

@@ -1,4 +1,3 @@
-import L from 'leaflet';
 import { leafletLayer } from 'protomaps-leaflet';
 import { fonts } from '../../../theme';
 import { WIDEST_STREET_ZOOM } from '../../../utils/map/tile-choice';
@@ -19,7 +18,10 @@ export const streetLayer = ({ bounds: { west, east, south, north }, maxZoom, rea
     ...options,
     // The library reads an archive through this one method.
     url: { getZxy },
-    bounds: L.latLngBounds([south, west], [north, east]),
+    bounds: [
+      [south, west],
+      [north, east],
+    ],
     minZoom: WIDEST_STREET_ZOOM + 1,
     maxDataZoom: maxZoom,
     paintRules,
