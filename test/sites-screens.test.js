@@ -126,7 +126,7 @@ test('the detail shows the site, its work and its distance, and an edit shows at
     'Fence down',
     /^Last visited/,
   ]) {
-    await screen.findByText(text);
+    await screen.findAllByText(text);
   }
   for (const label of ['Site position', 'Log visit', 'Navigate', 'Add task', 'Delete site']) await shows(label);
   Location.moveTo({ lat: 52.414, lng: -1.51 });

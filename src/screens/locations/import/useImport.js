@@ -55,7 +55,9 @@ export const useImport = () => {
   const saving = useMutation({
     mutationFn: (importId) => request.file.send({ ...paramsOf(request.choices), ...ticks.params, importId }),
   });
-  const preview = useMutation({ mutationFn: ({ file, choices, signal }) => file.send(paramsOf(choices), signal) });
+  const preview = useMutation({
+    mutationFn: ({ file, choices, signal }) => file.send({ ...paramsOf(choices), dryRun: true }, signal),
+  });
 
   const check = (next) => {
     checking.current?.abort();

@@ -1,3 +1,4 @@
+import { formatCount } from '@field-service/rules';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { unguarded } from '../../csv-files.js';
@@ -9,6 +10,7 @@ const SAMPLE_ROWS = 200;
 const SAMPLE_CHARACTERS = 256 * 1024;
 // Excel may write out every row of a sheet, used or not, and a sheet has 1,048,576.
 const MOST_LINES = 1_100_000;
+const LONGEST_LINE = 2_000_000;
 
 // Papa's own guess is misled by titles and decimal commas. This counts the rows that agree on a width.
 const agreementOn = (delimiter, text) => {
@@ -24,10 +26,14 @@ const separatorOf = (text) => {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 };
 
-const requireFewLines = (text) => {
-  const lineEnd = /\r\n?|\n/g;
-  for (let lines = 0; lineEnd.test(text); lines += 1) {
+const requireModestLines = (text) => {
+  const lineEnd = /\r\n?|\n|$/g;
+  for (let [lines, start] = [1, 0]; start < text.length && lineEnd.test(text); lines += 1) {
     if (lines > MOST_LINES) throw new Unreadable('This file has over a million lines. Remove blank ones, or split it.');
+    if (lineEnd.lastIndex - start > LONGEST_LINE) {
+      throw new Unreadable(`Line ${lines} has over ${formatCount(LONGEST_LINE)} characters. Give each site a line.`);
+    }
+    start = lineEnd.lastIndex;
   }
 };
 
@@ -35,7 +41,7 @@ const requireFewLines = (text) => {
 export const readCsv = (bytes, options, onRow) => {
   const encoding = encodingOf(bytes, options.encoding);
   const decoded = iconv.decode(bytes, encoding).trimEnd();
-  requireFewLines(decoded);
+  requireModestLines(decoded);
   const text = decoded.replace(/\r\n?/g, '\n');
   let row = 0;
   Papa.parse(text, {
