@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme';
 
-/** Rows drawn beyond each edge, so that scrolling, Tab and the arrows always find the next one there. */
-const SPARE_ROWS = 6;
+/** Rows drawn above those in view, so that scrolling, Tab and the arrows always find the next one there. */
+const SPARE_ROWS = 4;
 
 /**
  * Which of `count` rows to draw, and the props of the view that scrolls them. A list that recycles its rows would
@@ -23,7 +23,8 @@ export const useRowWindow = (count, sort, resetKey) => {
   const onScroll = ({ nativeEvent }) => setScrolledPast(Math.floor(nativeEvent.contentOffset.y / sizes.row));
   return {
     first: Math.max(0, top - SPARE_ROWS),
-    last: top + inView + SPARE_ROWS,
+    // The window is taller than the table, which leaves some to spare below.
+    last: top + inView,
     scrolling: { ref, onScroll, scrollEventThrottle: 16 },
   };
 };

@@ -1,10 +1,11 @@
-import { inZone, TASK_STATUSES } from '@field-service/rules';
+import { inZone, nowInstant, TASK_STATUSES } from '@field-service/rules';
 import { useMemo } from 'react';
 import Text from '../../components/Text';
 import { useColumns } from '../../hooks/useColumns';
 import { useSiteFields } from '../../hooks/useSiteFields';
 import { useRecords } from '../../stores/records.store';
 import { formatFieldValue } from '../../utils/sites/field-values';
+import { siteIndexOf } from '../../utils/sites/site-index';
 import { formatMinutes } from '../../utils/tasks/due';
 import { AssigneeCell, DueCell, NextStepCell, SiteCell, StatusCell, TitleCell } from './task-cells';
 
@@ -20,6 +21,15 @@ const bySite = (read, isText = true) => {
   };
   return byField('locationId', { rankOf, isText });
 };
+
+// The site index keeps its sites in the order of their names, which is far quicker than comparing them again.
+const BY_SITE_NAME = byField('locationId', {
+  keysInOrder: () =>
+    siteIndexOf(recordsNow())
+      .read(nowInstant())
+      .byName()
+      .map(({ site }) => site.id),
+});
 
 const siteColumn = ({ read, format = (value) => value, isText, ...column }) => {
   const Cell = ({ row }) => (
@@ -46,7 +56,7 @@ const fieldColumn = (field) =>
 const nameOf = (userId) => recordsNow().where('members', 'userId', userId)[0]?.name;
 
 const LEADING = [
-  { key: 'site', title: 'Site', width: 136, grow: 3, Cell: SiteCell, order: bySite(({ name }) => name) },
+  { key: 'site', title: 'Site', width: 136, grow: 3, Cell: SiteCell, order: BY_SITE_NAME },
   { key: 'title', title: 'Task', width: 130, grow: 2, Cell: TitleCell, order: byField('title', { isText: true }) },
   {
     key: 'status',

@@ -3,23 +3,34 @@ import { byName } from '../format';
 const isBlank = ({ name }) => name === null || name === undefined || name === '';
 const bySize = ({ name: a }, { name: b }) => (a < b ? -1 : Number(a > b));
 
+const sortedKeys = (keys, { rankOf = (key) => key, isText }) =>
+  keys
+    .map((key) => ({ key, name: rankOf(key) }))
+    .filter((ranked) => !isBlank(ranked))
+    .sort(isText ? byName : bySize)
+    .map(({ key }) => key);
+
 /**
- * Sorts rows by a column, blanks last and ties as they were. Rows share few keys, such as a site's id, so only those
- * are compared: by `rankOf(key)`, which is read as people read names if the column `isText`.
+ * Sorts rows in an `order`, blanks last and ties as they were. Many rows share a `keyOf(row)`, such as a site's id, so
+ * only the keys are compared: by `rankOf(key)`, as people read names if it `isText`. An order that knows its
+ * `keysInOrder()` needs neither.
  */
-export const sortRows = (rows, { keyOf, rankOf = (key) => key, isText }, descending) => {
+export const sortRows = (rows, order, descending) => {
   const groups = new Map();
   for (const row of rows) {
-    const key = keyOf(row);
+    const key = order.keyOf(row);
     const group = groups.get(key);
-    if (group) group.rows.push(row);
-    else groups.set(key, { name: rankOf(key), rows: [row] });
+    if (group) group.push(row);
+    else groups.set(key, [row]);
   }
-  const all = [...groups.values()];
-  const compare = isText ? byName : bySize;
-  const filled = all.filter((group) => !isBlank(group)).sort(descending ? (a, b) => compare(b, a) : compare);
+  const keys = order.keysInOrder?.() ?? sortedKeys([...groups.keys()], order);
   const sorted = [];
-  for (const group of filled.concat(all.filter(isBlank))) for (const row of group.rows) sorted.push(row);
+  const take = (key) => {
+    groups.get(key)?.forEach((row) => sorted.push(row));
+    groups.delete(key);
+  };
+  (descending ? keys.reverse() : keys).forEach(take);
+  [...groups.keys()].forEach(take);
   return sorted;
 };
 
