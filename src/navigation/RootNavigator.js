@@ -1,22 +1,13 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { openAlert } from '../screens/inbox/open-alert';
 import { PushService } from '../services/alerts/push';
-import { useSession } from '../stores/session.store';
 import { NAVIGATION_THEME } from '../theme/navigation';
 import Frame from './Frame';
 import Guard from './Guard';
 import { LINKS } from './links';
 import { SCREENS } from './screens';
 import Stack from './Stack';
-
-const openAlert = (navigation, { taskId, locationId }) => {
-  if (taskId) navigation.navigate('TaskDetail', { id: taskId });
-  else if (locationId) navigation.navigate('LocationDetail', { id: locationId });
-  else {
-    const filters = { assigneeId: useSession.getState().member.userId };
-    navigation.navigate('Tabs', { screen: 'Tasks', params: { filters } }, { pop: true });
-  }
-};
 
 const framed = (props) => <Frame screens={SCREENS} {...props} />;
 const guarded = (props) => <Guard screen={SCREENS[props.route.name]} {...props} />;

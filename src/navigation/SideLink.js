@@ -3,12 +3,22 @@ import { StyleSheet } from 'react-native';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
 import Touch from '../components/Touch';
-import { colours, radii, space, surfaces } from '../theme';
+import { colours, fonts, radii, space, surfaces } from '../theme';
 
 const useNoCount = () => 0;
 
 /** An entry of the side navigation. While that `isNarrow`, its name and count stand below its icon. */
-const SideLink = ({ title, label = title, icon, useCount = useNoCount, hint, isCurrent, isNarrow, onPress }) => {
+const SideLink = ({
+  title,
+  label = title,
+  icon,
+  useCount = useNoCount,
+  hint,
+  isNews,
+  isCurrent,
+  isNarrow,
+  onPress,
+}) => {
   const count = useCount();
   const aside = count ? formatCount(count) : !isNarrow && hint;
   const ink = isCurrent ? colours.onCream : colours.cream;
@@ -21,11 +31,17 @@ const SideLink = ({ title, label = title, icon, useCount = useNoCount, hint, isC
       onPress={onPress}
     >
       <Icon name={icon} colour={ink} />
-      <Text kind={isNarrow ? 'caption' : 'label'} colour={ink} numberOfLines={1} style={!isNarrow && styles.title}>
+      <Text
+        kind={isNarrow ? 'caption' : 'label'}
+        colour={ink}
+        centred={isNarrow}
+        numberOfLines={2}
+        style={!isNarrow && styles.title}
+      >
         {title}
       </Text>
       {aside ? (
-        <Text kind="caption" colour={isCurrent ? ink : undefined}>
+        <Text kind="caption" colour={isCurrent ? ink : undefined} style={isNews && styles.news}>
           {aside}
         </Text>
       ) : null}
@@ -38,6 +54,15 @@ const styles = StyleSheet.create({
   inLine: { ...surfaces.row, paddingHorizontal: space.gap },
   stacked: { alignItems: 'center', justifyContent: 'center', paddingVertical: 7 },
   current: { backgroundColor: colours.cream },
+  news: {
+    fontFamily: fonts.bold,
+    color: colours.onCream,
+    backgroundColor: colours.cream,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+  },
   title: { flex: 1 },
 });
 

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import Text from '../components/Text';
 import { useKey } from '../hooks/useKey';
 import { useMenu } from '../hooks/useMenu';
+import { useUnreadCount } from '../screens/inbox/useInbox';
 import SearchEverything from '../screens/search/SearchEverything';
 import { useSession } from '../stores/session.store';
 import { colours, sizes, space } from '../theme';
@@ -39,6 +40,21 @@ const Search = ({ navigation, isNarrow }) => {
   );
 };
 
+const Inbox = ({ navigation, isNarrow }) => {
+  const count = useUnreadCount();
+  return (
+    <SideLink
+      title="Inbox"
+      label={count ? `Inbox, ${count} unread` : 'Inbox'}
+      icon={count ? 'notifications' : 'notifications-outline'}
+      useCount={useUnreadCount}
+      isNews
+      isNarrow={isNarrow}
+      onPress={() => navigation.navigate('Inbox', undefined, { pop: true })}
+    />
+  );
+};
+
 const tabOf = ({ state, params }) => state?.routes[state.index ?? 0].name ?? params?.screen ?? TABS[0].name;
 
 /** The tabs and the menu, down the side of a desk. `state` and `navigation` are the stack's. */
@@ -66,6 +82,7 @@ const SideNavigation = ({ state: { routes }, navigation }) => {
         {!isNarrow && <Masthead />}
         <ScrollView contentContainerStyle={[styles.links, isNarrow && styles.narrowLinks]}>
           <Search navigation={navigation} isNarrow={isNarrow} />
+          <Inbox navigation={navigation} isNarrow={isNarrow} />
           <View style={styles.rule} />
           {links.map(({ name, ...link }) => (
             <SideLink key={name} isCurrent={name === current} isNarrow={isNarrow} {...link} />

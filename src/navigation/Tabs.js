@@ -3,8 +3,10 @@ import { useNavigationState } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import { TabActionContext } from '../components/pane-context';
 import { ShownContext } from '../hooks/useIsShown';
 import { useIsDesk } from '../hooks/useDesk';
+import InboxBell from '../screens/inbox/InboxBell';
 import FreshPerRole from '../screens/shared/FreshPerRole';
 import LocationBanner from '../screens/shared/LocationBanner';
 import SyncBar from '../screens/shared/SyncBar';
@@ -13,6 +15,8 @@ import Layer from './Layer';
 import { TABS } from './tab-list';
 
 const Tab = createBottomTabNavigator();
+
+const BELL = <InboxBell />;
 
 const TabBar = (props) => {
   const isDesk = useIsDesk();
@@ -51,21 +55,23 @@ const optionsOf = (name, icon) => ({
 const Tabs = () => {
   const tabBarStyle = { height: 58 + useSafeAreaInsets().bottom };
   return (
-    <Tab.Navigator
-      tabBar={tabBar}
-      screenLayout={layered}
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: colours.meta,
-        // Beside its icon, as on a wide window, a label would lie under the badge.
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle,
-      }}
-    >
-      {TABS.map(({ name, component, icon }) => (
-        <Tab.Screen key={name} name={name} component={component} options={optionsOf(name, icon)} />
-      ))}
-    </Tab.Navigator>
+    <TabActionContext value={useIsDesk() ? null : BELL}>
+      <Tab.Navigator
+        tabBar={tabBar}
+        screenLayout={layered}
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: colours.meta,
+          // Beside its icon, as on a wide window, a label would lie under the badge.
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle,
+        }}
+      >
+        {TABS.map(({ name, component, icon }) => (
+          <Tab.Screen key={name} name={name} component={component} options={optionsOf(name, icon)} />
+        ))}
+      </Tab.Navigator>
+    </TabActionContext>
   );
 };
 

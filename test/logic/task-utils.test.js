@@ -22,7 +22,7 @@ import {
   workloadOf,
 } from '../../src/utils/tasks/task-list';
 import { tableRowsOf } from '../../src/utils/tasks/task-order';
-import { timelineOf } from '../../src/utils/tasks/timeline';
+import { taskLineOf, timelineOf } from '../../src/utils/tasks/timeline';
 
 const ZONE = 'Europe/Berlin';
 const NOW = '2026-03-25T10:00:00.000Z';
@@ -101,7 +101,8 @@ test('the timeline starts with the first assignee, and puts notes among the chan
   const moved = { id: 't', createdBy: 'Editor', createdAt: '1', assigneeId: 'B' };
   const history = [{ id: 'h', action: 'assigned', actorId: 'Editor', at: '3', from: 'A', to: 'B' }];
   const notes = [{ id: 'n', authorId: 'A', createdAt: '2', text: 'Gate locked' }];
-  expect(timelineOf(moved, history, notes, { person: (id) => id }).map(({ sentence }) => sentence)).toEqual([
+  const sentenceOf = (entry) => `${entry.actorId} ${taskLineOf(entry, { person: (id) => id }).deed}`;
+  expect(timelineOf(moved, { history, notes, visits: [] }).map(sentenceOf)).toEqual([
     'Editor created this task for A',
     'A added a note',
     'Editor assigned it to B',

@@ -47,7 +47,8 @@ const Table = ({ label, rows, labelOf, sort, onSort, selection, canSelect = alwa
               <View style={{ height: rows.length * sizes.row, paddingTop: first * sizes.row }}>
                 {rows.slice(first, last).map((row, offset) => (
                   <TableRow
-                    key={row.id}
+                    // By place, so that a sort or a search fills the rows that are there and builds none.
+                    key={first + offset}
                     row={row}
                     index={first + offset}
                     label={labelOf(row)}

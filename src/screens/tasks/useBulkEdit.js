@@ -55,7 +55,7 @@ export const useBulkEdit = () => {
 
   const remove = async (tasks) => {
     const removed = await runMany('task.delete', partsFor(tasks));
-    const isStillRemoved = ({ id }) => recordsNow().get('tasks', id)?.deleted;
+    const isStillRemoved = ({ id }) => recordsNow().get('tasks', id)?.deleted !== false;
     if (removed) {
       offerUndo(removed.length, 'removed', () => runMany('task.restore', partsFor(removed.filter(isStillRemoved))));
     }

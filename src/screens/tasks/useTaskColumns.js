@@ -7,6 +7,7 @@ import { useRecords } from '../../stores/records.store';
 import { formatFieldValue } from '../../utils/sites/field-values';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { formatMinutes } from '../../utils/tasks/due';
+import { BY_DUE } from '../../utils/tasks/task-order';
 import { AssigneeCell, DueCell, NextStepCell, SiteCell, StatusCell, TitleCell } from './task-cells';
 
 const recordsNow = () => useRecords.getState().records;
@@ -76,7 +77,7 @@ const ASSIGNEE = {
   Cell: AssigneeCell,
   order: byField('assigneeId', { rankOf: nameOf, isText: true }),
 };
-const DUE = { key: 'due', title: 'Due', width: 152, spare: 2, Cell: DueCell, order: byField('dueAt') };
+const DUE = { key: 'due', title: 'Due', width: 152, spare: 2, Cell: DueCell, order: BY_DUE };
 const NEXT_STEP = { key: 'step', title: 'Next step', width: 116, spare: 3, sortable: false, Cell: NextStepCell };
 
 const OPTIONAL = [

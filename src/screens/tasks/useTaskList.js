@@ -26,9 +26,10 @@ const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0 };
 /** The chosen tasks that are still open, whether or not the `groups` list them, and how many they do not. */
 const chosenAmong = (groups, chosenIds) => {
   if (!chosenIds) return NOTHING_CHOSEN;
+  const listed = openTasksIn(groups).filter(({ id }) => chosenIds.has(id));
+  if (listed.length === chosenIds.size) return { chosen: listed, hiddenCount: 0 };
   const { records } = useRecords.getState();
   const chosen = [...chosenIds].map((id) => records.get('tasks', id)).filter((task) => task && isOpen(task));
-  const listed = openTasksIn(groups).filter(({ id }) => chosenIds.has(id));
   return { chosen, hiddenCount: chosen.length - listed.length };
 };
 

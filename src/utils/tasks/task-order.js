@@ -34,8 +34,22 @@ export const sortRows = (rows, order, descending) => {
   return sorted;
 };
 
+export const BY_DUE = { keyOf: ({ dueAt }) => dueAt };
+
+// Open tasks are listed by due date already, and hardly two share one, which would make this the slowest sort.
+const sortOpen = (tasks, order, descending) => {
+  if (order !== BY_DUE) return sortRows(tasks, order, descending);
+  if (!descending) return tasks;
+  const dated = tasks.filter(BY_DUE.keyOf);
+  return dated.reverse().concat(tasks.slice(dated.length));
+};
+
 /** A list's groups as one table. However it is sorted, urgent tasks come first and completed ones last. */
 export const tableRowsOf = ({ urgent, done, ...byDue }, order, descending) => {
-  const parts = [urgent, [].concat(...Object.values(byDue)), done];
-  return [].concat(...(order ? parts.map((tasks) => sortRows(tasks, order, descending)) : parts));
+  const others = [].concat(...Object.values(byDue));
+  if (!order) return urgent.concat(others, done);
+  return sortOpen(urgent, order, descending).concat(
+    sortOpen(others, order, descending),
+    sortRows(done, order, descending),
+  );
 };
