@@ -151,7 +151,7 @@ test('full storage evicts the cache for the outbox, and past that the user is to
   expect(device.warnings).toEqual([expect.stringContaining('storage is full')]);
 });
 
-test('a first sync reports its progress and resumes where it was cut, and an edit then rewrites one chunk', async () => {
+test('a first sync reports its progress and resumes where it was cut, and an edit then writes one chunk of sites', async () => {
   const source = await online(admin);
   await source.replica.submit('location.create', sitesNamed(LIMITS.pageSize + 500), PLACE);
   await source.caughtUp();
@@ -170,7 +170,7 @@ test('a first sync reports its progress and resumes where it was cut, and an edi
   device.writes.length = 0;
   await admin.api('patch', `/locations/${site.id}`, { name: 'Mill Ln' });
   await device.caughtUp();
-  expect(device.writes.filter((key) => !key.endsWith('index'))).toHaveLength(1);
+  expect(device.writes.filter((key) => JSON.parse(device.disk.get(key)).kind === 'locations')).toHaveLength(1);
 });
 
 test('a bulk action that is cut between batches goes on from there', async () => {
@@ -189,7 +189,7 @@ test('a damaged cache is fetched again, and a damaged outbox entry holds up no o
   device.offline = true;
   for (const text of ['Damaged', 'Whole']) await device.submit('note.create', { taskId: task.id, text });
   await device.replica.close(false);
-  device.disk.forEach((text, key) => /Damaged|Mill Lane/.test(text) && device.disk.set(key, text.slice(0, 40)));
+  device.disk.forEach((text, key) => /Damaged|"Mill Lane"/.test(text) && device.disk.set(key, text.slice(0, 40)));
   await device.restart();
   await device.caughtUp();
   expect(device.all('locations')).toHaveLength(1);

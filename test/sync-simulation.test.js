@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, KINDS, Refusal, toInstant } from '@field-service/rules';
+import { ageCheckFor, HOUR_MS, KINDS, Refusal, toInstant } from '@field-service/rules';
 import fc from 'fast-check';
 import { statusAtEndOf } from '../rules/test/support/timeline';
 import { newAdmin, newMember } from './support/server';
@@ -93,10 +93,14 @@ test.each([1, 2, 3])(
     // Once to send everything, and again to hear what the others sent.
     for (const device of [...devices, ...devices]) await device.caughtUp();
     for (const device of devices) {
-      const { changes } = await device.person.api('get', '/sync');
+      const { changes, now } = await device.person.api('get', '/sync');
       device.offline = true;
       await device.restart();
-      for (const kind of KINDS) expect(byId(device.all(kind))).toEqual(byId(changes[kind]));
+      for (const kind of KINDS) {
+        // A device drops what has aged only once a day.
+        const hasAged = ageCheckFor(device.state().records, kind, now);
+        expect(byId(device.all(kind).filter((record) => !hasAged(record)))).toEqual(byId(changes[kind]));
+      }
     }
 
     // Every accepted operation reached the server under one id.

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@field-service/rules';
 import { RECORDS } from '../src/models/records.model.js';
 import { withPush } from '../src/services/feed/push.js';
+import { dropOldInboxEntries } from '../src/services/jobs/inbox.js';
 import { remindersBetween, sendDueReminders } from '../src/services/jobs/reminders.js';
 import { clientOf, newAdmin, newMember } from './support/client.js';
 import { forkStandIn } from './support/fork-stand-in.js';
@@ -35,6 +36,20 @@ const crew = async (server = url) => {
 const noticesOf = async ({ get, cursor }) => (await get(`/sync?cursor=${cursor}`)).body.notices;
 
 const remindedOf = async (person) => (await noticesOf(person)).map(({ taskId }) => taskId).sort();
+
+test('a reminder is put in its assignee’s Inbox once, where entries stay for 30 days', async () => {
+  const { viewer, addTask } = await crew();
+  const topics = async () => (await viewer.get('/inbox')).body.items.map(({ topic }) => topic).sort();
+  await addTask(Date.now() - 1000);
+  for (let round = 0; round < 2; round += 1) await sendDueReminders();
+  assert.deepEqual(await topics(), ['assigned', 'reminder']);
+  for (const [topic, days] of Object.entries({ assigned: 31, reminder: 29 })) {
+    const at = toInstant(Date.now() - days * DAY_MS);
+    await RECORDS.inbox.collection.updateOne({ userId: viewer.user.id, topic }, { $set: { at } });
+  }
+  await dropOldInboxEntries();
+  assert.deepEqual(await topics(), ['reminder']);
+});
 
 test('`send` reaches one member once, and wakes their held pull', async () => {
   const { admin, viewer } = await crew();

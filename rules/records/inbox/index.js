@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { thoseWho } from '../../access/audiences.js';
+import { thoseWho, visibilityKeyOf } from '../../access/audiences.js';
 import { can, canForAll } from '../../access/permissions.js';
 import { Kind } from '../../engine/kind.js';
 import { Refusal, sentenceOf } from '../../errors.js';
@@ -24,7 +24,12 @@ declareTopics({
   },
 });
 
-const mayRead = (member, { topic }) => !TOPICS[topic]?.needs || canForAll(member, TOPICS[topic].needs);
+// Notices quote their records, so someone who now sees less than when they were told keeps only those of their own work.
+const mayRead = (member, { topic, toldAs }) => {
+  const { needs, isOwnWork } = TOPICS[topic] ?? {};
+  if (needs && !canForAll(member, needs)) return false;
+  return toldAs === visibilityKeyOf(member) || Boolean(isOwnWork) || canForAll(member, 'task.see');
+};
 
 const markRead = ({ id }, decision) => {
   const entry = decision.find('inbox', id);
@@ -37,6 +42,7 @@ export const inbox = new Kind({
   noun: 'Inbox entry',
   fields: {
     userId: { refersTo: 'members' },
+    toldAs: { serverOnly: true },
     topic: {},
     actorId: {},
     actorName: {},

@@ -1,3 +1,4 @@
+import { visibilityKeyOf } from '../../access/audiences.js';
 import { canForAll } from '../../access/permissions.js';
 import { TOPICS } from './topics.js';
 
@@ -32,8 +33,9 @@ export const notify = (decision, userIds, { topic, about, values }) => {
     const entry = decision.findUnsaved('inbox', isAlike);
     if (entry) decision.put('inbox', { ...entry, ...withNotice(entry, notice) });
     else {
+      const to = { userId, toldAs: visibilityKeyOf(member) };
       const from = { actorId, actorName: decision.actor.name };
-      decision.create('inbox', { id: decision.newId(), userId, topic, ...from, at: decision.now, notices: [notice] });
+      decision.create('inbox', { id: decision.newId(), topic, ...to, ...from, at: decision.now, notices: [notice] });
     }
   }
 };

@@ -3,8 +3,6 @@ import { LIMITS } from '../../limits.js';
 import { idField, requiredText } from '../../schemas/fields.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
 
-export * from '../inbox/index.js';
-
 const fields = {
   taskId: { input: idField('Task'), refersTo: 'tasks', isParent: true },
   text: { input: requiredText('Note', LIMITS.note) },

@@ -21,6 +21,10 @@ const presumedStatus = (task, status, { overtaking, history, unseen }) => {
   return status !== 'active' && history.some(isStart) ? 'active' : 'pending';
 };
 
+// The first release let a task keep its start through a hand-over.
+const hasOwnStart = ({ startedAt, assignedAt, fieldEdits }) =>
+  Boolean(startedAt) && !(startedAt < assignedAt && startedAt < fieldEdits?.assigneeId?.at);
+
 const startOrPause = (task, { from, to: status, action }, { overtaking, unseen, later }, decision) => {
   const subject = { taskId: task.id };
   if (task.status === 'completed') throw alreadyCompleted(task, decision);
@@ -34,7 +38,7 @@ const startOrPause = (task, { from, to: status, action }, { overtaking, unseen, 
   }
   decision.log(subject, action);
   const isFirstStart =
-    action === 'started' && !later.some(isHandOver) && (!task.startedAt || decision.at < task.startedAt);
+    action === 'started' && !later.some(isHandOver) && (!hasOwnStart(task) || decision.at < task.startedAt);
   return decision.update('tasks', task, {
     status: later.length ? task.status : status,
     startedAt: isFirstStart ? decision.at : task.startedAt,

@@ -58,7 +58,7 @@ const wasReadElsewhere = (reminderId) =>
   useRecords
     .getState()
     .records.where('inbox', 'topic', 'reminder')
-    .some(({ readAt, notices }) => readAt && notices.some(({ values }) => values.reminderId === reminderId));
+    .some(({ readAt, notices }) => readAt && notices?.some(({ values }) => values.reminderId === reminderId));
 
 const refresh = () =>
   queueAlertWork(async () => {
