@@ -185,6 +185,7 @@ test('dates are read as people spell them', () => {
     '5 de marzo de 2024',
     '2024年3月5日',
     '20240305',
+    '45356',
   ])
     assert.equal(readDate(text, 'dmy'), '2024-03-05', text);
   for (const text of ['31/2/2024', 'March 2024', '5 Mill 24', '1/2/3', ''])

@@ -6,7 +6,8 @@ import { heavyWorkQueue } from '../middleware/heavy-work.middleware.js';
 
 const file = raw({ type: () => true, limit: LIMITS.importBytes });
 const importer = memberWho('location.import');
-const queued = heavyWorkQueue();
+// Files wait again for their worker, so more may hold a place than are read at once.
+const queued = heavyWorkQueue({ atOnce: 4 });
 
 export default Router()
   .post('/imports/locations', importer, queued(file, importFile))

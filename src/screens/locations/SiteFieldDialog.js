@@ -2,10 +2,10 @@ import { SITE_FIELD_KINDS, siteFieldClash, siteFieldSchema } from '@field-servic
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
+import Chip from '../../components/Chip';
 import Dialog from '../../components/Dialog';
 import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
-import Chip from '../../components/Chip';
 import Labelled from '../../components/Labelled';
 import Row from '../../components/Row';
 import SwitchRow from '../../components/SwitchRow';
@@ -37,19 +37,21 @@ const SiteFieldDialog = ({ field, onClose }) => {
     <Dialog title={title} unsaved={form.formState.isDirty} onDiscard={draft.discard} onClose={onClose}>
       <DraftNotice draft={draft} />
       <Field control={control} name="label" label="Label" placeholder="For example, voltage" onSubmitEditing={submit} />
-      <Labelled label="Holds">
-        <Row wrap role="radiogroup" aria-label="Holds">
-          {kinds.map((one) => (
-            <Chip
-              key={one}
-              title={SITE_FIELD_KINDS[one]}
-              role="radio"
-              selected={one === kind.value}
-              onPress={() => kind.onChange(one)}
-            />
-          ))}
-        </Row>
-      </Labelled>
+      {kinds.length > 1 && (
+        <Labelled label="Holds">
+          <Row wrap role="radiogroup" aria-label="Holds">
+            {kinds.map((one) => (
+              <Chip
+                key={one}
+                title={SITE_FIELD_KINDS[one]}
+                role="radio"
+                selected={one === kind.value}
+                onPress={() => kind.onChange(one)}
+              />
+            ))}
+          </Row>
+        </Labelled>
+      )}
       <SwitchRow
         label="Show as a warning"
         icon="warning-outline"

@@ -19,7 +19,7 @@ const findAll = (member, kind) =>
 
 const pagesOf = async (cursor) => {
   const pages = [];
-  while (await cursor.hasNext()) pages.push(JSON.stringify(cursor.readBufferedDocuments()));
+  while (await cursor.hasNext()) pages.push(new TextEncoder().encode(JSON.stringify(cursor.readBufferedDocuments())));
   return pages;
 };
 
@@ -32,7 +32,8 @@ const prepare = async (member, file, signal) => {
     choicesByList: await choicesByListOf(member),
     mayCreateRegions: can(member, 'region.manage'),
   };
-  const prepared = await inWorker('prepare', { ...file, ...workspace }, signal);
+  const transferList = workspace.locationPages.map(({ buffer }) => buffer);
+  const prepared = await inWorker('prepare', { ...file, ...workspace }, { signal, transferList });
   if (prepared.report.kept.some(({ isNew }) => isNew)) authorise(member, 'siteField.edit');
   return prepared;
 };

@@ -30,7 +30,7 @@ export const prepare = async ({ bytes, asked, isPreview, locationPages, ...works
   let reading;
   try {
     reading = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), asked, workspace);
-    const locations = locationPages.splice(0).flatMap((page) => JSON.parse(page));
+    const locations = locationPages.splice(0).flatMap((page) => JSON.parse(new TextDecoder().decode(page)));
     const plan = planImport(reading, { ...workspace, locations }, accepterOf(asked));
     const report = reportOf(reading, plan);
     if (isPreview) return { report };

@@ -11,6 +11,8 @@ const codeAndPlaceOf = (said) => said.code && `${codeOf(said)} ${placeKeyOf(said
 /** A site with its `memory`, and its name, code and position as they are `now` and as they were `last` imported. */
 const candidateOf = (site, list) => {
   const memory = memoryOf(site);
+  // In a full workspace, keeping the text as well would take another 100 MB.
+  site.imported = null;
   const now = { name: site.name, code: site.code, position: site };
   const isFromFirstRelease = !site.createdAt && !memory.lists.length && DERIVED_ID.test(site.id);
   const last = memory.said.name ? memory.said : now;

@@ -3,18 +3,25 @@ import { Piscina } from 'piscina';
 
 const TOO_LARGE = { code: 'invalid', message: 'This file is too large to read. Split it and import each part.' };
 
-const workers = new Piscina({
-  filename: new URL('imports.worker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  // A worker gives its memory back only by ending.
-  idleTimeout: 3_000,
-  resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 },
-});
+const LARGE_FILE_BYTES = 2 * 1024 * 1024;
 
-/** Runs a function of imports.worker.js off the main thread, until `signal` aborts. Its `fault` is thrown as a refusal. */
-export const inWorker = async (name, task, signal) => {
-  const result = await workers.run(task, { name, signal }).catch((error) => {
+const oneWorker = () =>
+  new Piscina({
+    filename: new URL('imports.worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    // A worker gives its memory back only by ending.
+    idleTimeout: 3_000,
+    resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 },
+  });
+
+// Two large files at once would take too much memory, and a small one should not wait behind them.
+const [forLargeFiles, forTheRest] = [oneWorker(), oneWorker()];
+
+/** Runs a function of imports.worker.js off the main thread, with Piscina's `options`. Its `fault` is thrown as a refusal. */
+export const inWorker = async (name, task, options) => {
+  const worker = task?.bytes.length > LARGE_FILE_BYTES ? forLargeFiles : forTheRest;
+  const result = await worker.run(task, { name, ...options }).catch((error) => {
     if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     return { fault: TOO_LARGE };
   });

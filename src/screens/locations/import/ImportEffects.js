@@ -41,6 +41,6 @@ const ImportEffects = ({ report: { changes, changeCount, missing, missingCount, 
   </>
 );
 
-const styles = StyleSheet.create({ map: { height: 300, borderRadius: radii.tile, overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { height: 380, borderRadius: radii.tile, overflow: 'hidden' } });
 
 export default ImportEffects;

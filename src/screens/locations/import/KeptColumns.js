@@ -1,4 +1,4 @@
-import { SITE_FIELD_KINDS } from '@field-service/rules';
+import { LIMITS, SITE_FIELD_KINDS } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
@@ -24,7 +24,9 @@ const KeptColumns = ({ reading: { headers, examples, unusedHeaders, kept = [] },
         <TickRow label={`Keep ${header}`} isTicked={isKept} style={styles.tick} onPress={toggle}>
           <Text>{header}</Text>
           <Text kind="caption" numberOfLines={1}>
-            {[isKept && kind && !isNew && `Goes to ${label}`, example || 'Empty'].filter(Boolean).join(' · ')}
+            {[isKept && label && label !== header && `Goes to ${label}`, example || 'Empty']
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </TickRow>
         {isKept && isNew && (
@@ -49,6 +51,7 @@ const KeptColumns = ({ reading: { headers, examples, unusedHeaders, kept = [] },
       title="Other columns"
       hint="Tick those to keep as site fields. The rest are not imported."
       items={columns}
+      first={LIMITS.siteFields}
       lineOf={lineOf}
     >
       {filled.length > 1 && (

@@ -7,9 +7,9 @@ import Text from '../../../components/Text';
 const FIRST_ITEMS = 8;
 const MORE_ITEMS = 100;
 
-/** A card that shows the first of a long list, under its children. `total` counts those that were not sent, too. */
-const ListCard = ({ title, hint, items, total = items.length, lineOf, children }) => {
-  const [shown, setShown] = useState(FIRST_ITEMS);
+/** A card that shows the `first` of a long list, under its children. `total` counts those that were not sent, too. */
+const ListCard = ({ title, hint, items, total = items.length, first = FIRST_ITEMS, lineOf, children }) => {
+  const [shown, setShown] = useState(first);
   if (!items.length) return null;
   const left = formatCount(total - Math.min(shown, items.length));
   return (

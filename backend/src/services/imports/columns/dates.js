@@ -1,4 +1,4 @@
-import { fold, memoised, plainDigits } from '@field-service/rules';
+import { DAY_MS, fold, memoised, plainDigits } from '@field-service/rules';
 
 const LONGEST_DATE = 60;
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'pt', 'nl', 'pl', 'tr', 'sv', 'da', 'ru'];
@@ -7,6 +7,10 @@ const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'the', 'de', 'del', '年', 
 const WEEKDAY = /^(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?$/;
 // As in Excel, a year written 29 is 2029, and 50 is 1950.
 const FIRST_SHORT_YEAR = 1950;
+
+// A date that has lost its format is a count of days. Five digits cover 1927 to 2173.
+const SERIAL_DAY = /^[1-9]\d{4}$/;
+const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 
 export const DATE_ORDERS = ['dmy', 'mdy'];
 
@@ -32,6 +36,7 @@ const dayOf = (year, month, day) => {
 /** The day, as YYYY-MM-DD, that the text names, or null. `order` decides where day and month are both numbers. */
 export const readDate = (text, order) => {
   if (text.length > LONGEST_DATE) return null;
+  if (SERIAL_DAY.test(text)) return new Date(SERIAL_ZERO + text * DAY_MS).toISOString().slice(0, 10);
   const written = plainDigits(fold(text))
     .replace(TIME, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
