@@ -56,7 +56,7 @@ export const siteColumns = ({ regions, siteFields, from }) => {
   });
   return [
     { key: 'name', title: 'Site', width: 175, grow: true, Cell: NameCell, text: ({ name }) => name },
-    { key: 'region', title: 'Region', width: 140, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
+    { key: 'region', title: 'Region', width: 130, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
     {
       key: 'open',
       title: 'Open',

@@ -5,11 +5,13 @@ import { gunzip } from 'node:zlib';
 import { tileAt } from '@field-service/rules';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { Compression, PMTiles, TileType } from 'pmtiles';
+import { Compression, PMTiles, SharedPromiseCache, TileType } from 'pmtiles';
 
 const BASEMAP_VERSION = 4;
 // The header and the root directory, which differ between any two maps.
 const HEAD_BYTES = 16_384;
+// In a map of the whole world, each of the file's directories takes megabytes.
+const DIRECTORIES_KEPT = 16;
 const OSM_CREDIT = '© OpenStreetMap contributors';
 
 class UnusableMap extends Error {}
@@ -35,7 +37,7 @@ const readMapFile = async (path, file) => {
   const head = Buffer.from((await source.getBytes(0, HEAD_BYTES)).data);
   if (head.toString('latin1', 0, 7) !== 'PMTiles') throw new UnusableMap('is not a PMTiles file');
 
-  const archive = new PMTiles(source);
+  const archive = new PMTiles(source, new SharedPromiseCache(DIRECTORIES_KEPT));
   const header = await archive.getHeader();
   if ((await file.stat()).size < header.tileDataOffset + header.tileDataLength) {
     throw new UnusableMap('is cut short, so copy or download it again');
