@@ -55,7 +55,7 @@ export const siteColumns = ({ regions, siteFields, from }) => {
     text: ({ location }) => location[key] ?? '',
   });
   return [
-    { key: 'name', title: 'Site', width: 175, grow: true, Cell: NameCell, text: ({ name }) => name },
+    { key: 'name', title: 'Site', width: 175, grow: true, Cell: NameCell, sortKey: (site, { nameKey }) => nameKey },
     { key: 'region', title: 'Region', width: 130, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
     {
       key: 'open',

@@ -33,13 +33,13 @@ export const inDistanceOrder = (slots, from) =>
     .sort((a, b) => a.km - b.km)
     .map(({ slot }) => slot);
 
-/** The slots by a column's `sortKey(site)`, or else its `text(site)`. Those with no value come last either way. */
+/** The slots by a column's `sortKey(site, slot)`, or else its `text(site)`. Those with no value come last either way. */
 export const inColumnOrder = (slots, { sortKey, text }, descending) => {
   const textKeys = new Map([['', null]]);
   const keyOfText = (words) => (textKeys.has(words) ? textKeys : textKeys.set(words, nameKeyOf(words))).get(words);
   const keyed = slots.map((slot) => ({
     slot,
-    key: (sortKey ? sortKey(slot.site) : keyOfText(text(slot.site))) ?? null,
+    key: (sortKey ? sortKey(slot.site, slot) : keyOfText(text(slot.site))) ?? null,
   }));
   const before = descending ? 1 : -1;
   return keyed
