@@ -39,11 +39,13 @@ test('a pasted template becomes an inspection that takes nine taps', async ({ ad
   await desk.fill({ Title: 'Inspection', 'New checks, one a line': LABELS.map((label) => `• ${label}`).join('\n') });
   await desk.tap('Add checks', 'Move Gate up', 'Save template');
   await desk.text('7 checks').waitFor();
-  await desk.page.goto(`${server.url}/task-form?locationId=${site.id}&assigneeId=${viewer.user.id}`);
+  await desk.page.goto(`${server.url}/task-form?locationId=${site.id}`);
   await desk.tap('Template', 'Inspection', 'Save task');
   const tasks = async () => (await admin.get('/tasks')).body.items;
   await expect.poll(tasks).toMatchObject([{ title: 'Inspection' }]);
   const [{ id }] = await tasks();
+  await admin.patch(`/tasks/${id}`, { assigneeId: viewer.user.id });
+  await desk.page.close();
 
   const phone = await open(viewer, ON_SITE);
   await phone.page.goto(`${server.url}/tasks/${id}`);
@@ -95,6 +97,7 @@ test('a failed check and its photo outlast no signal and a reload, and reach the
   expect(await list('/defects')).toMatchObject([{ severity: 'dangerous', text: 'Fence: failed. Cut by the road' }]);
   const file = (await admin.get(`/photos/${(await list(`/photos?taskId=${task.id}`))[0].id}/file`)).body;
   expect([file.length < 450_000, file.includes('Exif')]).toEqual([true, false]);
+  await phone.page.close();
 
   const desk = await open(admin, DESK);
   await desk.page.goto(`${server.url}/defects`);

@@ -12,6 +12,7 @@ import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
 import { defectHistoryOf } from '../../utils/evidence/defects';
 import { formatWhen } from '../../utils/format';
+import { useReadOnOpening } from '../inbox/useInbox';
 import Photos from '../photos/Photos';
 import Unavailable from '../shared/Unavailable';
 import CloseDefectDialog from './CloseDefectDialog';
@@ -58,6 +59,7 @@ const DefectDetailScreen = ({ navigation, route }) => {
   const isManager = useCan('defect.manage');
   const isUnsent = useIsPending(id);
   const [isClosing, setClosing] = useState(false);
+  useReadOnOpening(id);
   if (!defect || defect.deleted) return <Unavailable title="Defect" reason={NO_DEFECT} onBack={navigation.goBack} />;
 
   // The server may yet add a failed check to a defect that this device has not heard of, and this one would then go.

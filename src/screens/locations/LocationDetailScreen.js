@@ -12,6 +12,7 @@ import { tell, warn } from '../../services/platform/toast';
 import { colours } from '../../theme';
 import { Rebooking } from '../defects/NoAccessCard';
 import OpenDefects from '../defects/OpenDefects';
+import SiteHistory from '../history/SiteHistory';
 import SitePhotos from '../photos/SitePhotos';
 import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import TaskCard from '../tasks/TaskCard';
@@ -90,6 +91,7 @@ const LocationDetailScreen = ({ navigation, route }) => {
       <Rebooking field="locationId" id={id} />
       <SiteVisits visits={visits} />
       <SitePhotos site={site} />
+      <SiteHistory site={site} />
       {mayExport && (
         <Button title="Site record" icon="document-text-outline" look="secondary" onPress={() => setExporting(true)} />
       )}

@@ -21,7 +21,7 @@ const Thumbnail = ({ photo, label, onPress }) => {
   const state = unsent ? 'waiting to upload' : excuse?.toLowerCase();
   return (
     <Touch label={state ? `${label}, ${state}` : label} style={styles.tile} onPress={onPress}>
-      {isLoading && <ActivityIndicator aria-hidden color={colours.meta} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colours.meta} style={styles.spinner} />}
       {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
       {excuse && (
         <Text kind="caption" colour={colours.secondary} centred>
@@ -43,6 +43,8 @@ const Thumbnail = ({ photo, label, onPress }) => {
 
 const styles = StyleSheet.create({
   tile: { ...tile, backgroundColor: colours.edge, padding: space.tight },
+  // A browser drops a click whose target goes between press and release.
+  spinner: { pointerEvents: 'none' },
   mark: { position: 'absolute', right: 3, bottom: 3, padding: 3, borderRadius: 10, backgroundColor: colours.card },
 });
 

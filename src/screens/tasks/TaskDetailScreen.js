@@ -20,6 +20,7 @@ import TaskSummary from '../checklist/TaskSummary';
 import { useChecklist } from '../checklist/useChecklist';
 import { Rebooking } from '../defects/NoAccessCard';
 import OpenDefects from '../defects/OpenDefects';
+import { useReadOnOpening } from '../inbox/useInbox';
 import SiteWarnings from '../locations/SiteWarnings';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
@@ -113,7 +114,11 @@ const TaskPage = ({ task, isOlder, navigation }) => {
   const above = (
     <>
       <SiteWarnings site={site} />
-      <OpenDefects locationId={task.locationId} fixedId={task.defectId} />
+      <OpenDefects
+        locationId={task.locationId}
+        fixedId={task.defectId}
+        isAnswering={checklist.hasChecks && checklist.mayAnswer}
+      />
       <TaskSummary task={task} site={site} />
       <Rebooking field="taskId" id={task.id} />
       {site && !site.deleted && <SiteCard site={site} task={isOlder ? undefined : task} navigation={navigation} />}
@@ -151,6 +156,7 @@ const TaskDetailScreen = ({ navigation, route }) => {
   const { id, older } = route.params;
   const held = useRecord('tasks', id);
   const task = held ?? older;
+  useReadOnOpening(id);
   useEffect(() => {
     if (held && older) navigation.setParams({ older: undefined });
   }, [navigation, held, older]);
