@@ -38,14 +38,14 @@ export const completeTask = (run, task, point) => {
   );
 };
 
-/** Whoever answered a checklist was at its site. Logs that visit, unless they have done so themselves. */
+/** Whoever answered their own task's checklist was at its site. Logs that visit, unless they have done so themselves. */
 export const logChecklistVisit = (run, { task, answers, userId, point }) => {
-  const own = answers.filter(({ answeredBy }) => answeredBy === userId);
+  const wasThere = (task.assigneeId ?? userId) === userId && answers.some(({ answeredBy }) => answeredBy === userId);
   const isLogged = useRecords
     .getState()
     .records.where('visits', 'taskId', task.id)
     .some((visit) => visit.userId === userId && visit.outcome !== 'no_access');
-  if (!own.length || isLogged) return null;
+  if (!wasThere || isLogged) return null;
   const outcome = answers.some(({ failed }) => failed) ? 'issue' : 'done';
   return run('visit.create', { locationId: task.locationId, taskId: task.id, outcome, ...positionOf(point) });
 };

@@ -1,16 +1,18 @@
 import { inZone, SEVERITY_LABELS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import Badge from '../../components/Badge';
 import CellButton from '../../components/table/CellButton';
 import Table from '../../components/table/Table';
+import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
 import { useOpenId } from '../../hooks/useOpenId';
 import { fixTaskLinkOf } from './DefectActions';
 import { SEVERITY_COLOURS } from './DefectCard';
 
 const Severity = ({ row: { severity } }) => (
-  <Badge title={SEVERITY_LABELS[severity]} colour={SEVERITY_COLOURS[severity]} />
+  <Text kind="label" colour={SEVERITY_COLOURS[severity]}>
+    {SEVERITY_LABELS[severity]}
+  </Text>
 );
 
 const FixTask = ({ row }) => {
