@@ -116,7 +116,7 @@ test('a new user joins by a link, completes a task while the server is down, and
   expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
 });
 
-test('the sign-in form needs under 800 KB, and none of the members’ screens or a whole font', async ({ open }) => {
+test('the sign-in form needs under 800 KB, and no member’s screen, map or whole font', async ({ open }) => {
   const { page, control } = await open(null, { serviceWorkers: 'block' });
   await expect(control('Sign in')).toBeVisible();
   const loaded = await page.evaluate(async () => {
@@ -125,10 +125,14 @@ test('the sign-in form needs under 800 KB, and none of the members’ screens or
   });
   expect(loaded.filter(({ name }) => /MembersApp|\.ttf$/.test(name))).toEqual([]);
   expect(loaded.reduce((sum, { transferSize }) => sum + transferSize, 0)).toBeLessThan(800_000);
-  const script = loaded.find(({ name }) => name.endsWith('.js')).name;
-  expect((await fetch(script, { method: 'HEAD' })).headers.get('cache-control')).toMatch(/immutable/);
+  for (const { name } of loaded.filter((file) => file.name.endsWith('.js'))) {
+    const script = await fetch(name);
+    expect(script.headers.get('cache-control')).toMatch(/immutable/);
+    // Expo puts whatever two lazy chunks share in a script that the page loads at once.
+    expect((await script.text()).includes('leaflet-container'), `Leaflet is in ${name}`).toBe(false);
+  }
   for (const path of ['/', '/service-worker.js']) {
-    expect((await fetch(new URL(path, script))).headers.get('cache-control')).toBe('no-cache');
+    expect((await fetch(new URL(path, page.url()))).headers.get('cache-control')).toBe('no-cache');
   }
 });
 
