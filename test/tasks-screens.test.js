@@ -58,7 +58,7 @@ test('a task goes to the sites ticked in the list, across searches', async () =>
   await type('Search sites', 'quay');
   await hides('Moor Top');
   await tap('Quay');
-  await screen.findByText('2 selected');
+  await screen.findByText('2 selected, 1 hidden');
   await tap('Add task to these');
   await saveTask();
   await eventually(async () => expect(await sitesWithTasks(admin)).toEqual([sites[0].id, sites[2].id].sort()));

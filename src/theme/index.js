@@ -3,9 +3,9 @@ import { HAS_MOUSE } from './pointer';
 export const colours = {
   page: '#2e2e2e',
   card: '#1c1c1c',
-  table: '#242424',
-  hovered: '#2c2b2a',
-  chosen: '#383532',
+  table: '#202020',
+  hovered: '#282726',
+  chosen: '#2f2d2a',
   cream: '#fff3e5',
   secondary: 'rgba(255, 243, 229, 0.7)',
   meta: '#a8a8a8',

@@ -21,7 +21,7 @@ import {
   titlesOf,
   workloadOf,
 } from '../../src/utils/tasks/task-list';
-import { tableRowsOf } from '../../src/utils/tasks/task-order';
+import { BY_DUE, tableRowsOf } from '../../src/utils/tasks/task-order';
 import { taskLineOf, timelineOf } from '../../src/utils/tasks/timeline';
 
 const ZONE = 'Europe/Berlin';
@@ -208,8 +208,9 @@ describe('urgent tasks', () => {
     expect(countDue(listOf(records), 'overdue', ENDS)).toBe(2);
   });
 
-  test('lead a table sorted either way, which ends with blanks and then the completed', () => {
-    const byDue = (descending) => idsOf(tableRowsOf(listOf(records), { keyOf: ({ dueAt }) => dueAt }, descending));
+  // A copy of the order goes without its short cut.
+  test.each([BY_DUE, { ...BY_DUE }])('lead a table sorted either way, with blanks and the completed last', (order) => {
+    const byDue = (descending) => idsOf(tableRowsOf(listOf(records), order, descending));
     expect(byDue(false)).toBe('leak,alarm,late,tonight,sunday,monday,undated,finished');
     expect(byDue(true)).toBe('leak,alarm,monday,sunday,tonight,late,undated,finished');
   });

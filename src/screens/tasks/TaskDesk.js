@@ -33,7 +33,6 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
   const groups = useDeferredValue(list.groups);
   const filters = useDeferredValue(list.filters);
   const chosen = useDeferredValue(list.chosen);
-  const hasMap = useDeferredValue(canShowMap(), false);
 
   const actions = (
     <>
@@ -67,9 +66,7 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
         />
         {canShowMap() && (
           <View style={[styles.map, { width: mapWidthAt(width) }]}>
-            {hasMap && (
-              <TaskMap {...{ groups, filters, chosen }} choose={mayEdit ? list.choose : undefined} add={list.add} />
-            )}
+            <TaskMap {...{ groups, filters, chosen }} choose={mayEdit ? list.choose : undefined} add={list.add} />
           </View>
         )}
       </View>
