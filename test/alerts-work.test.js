@@ -15,8 +15,9 @@ const trayBecomes = (...expected) =>
   waitFor(() => expect([...tray.byId.values()].map(({ title }) => title)).toEqual(expected));
 
 test('a batch that spans several pulls gives one notification, and what the first sync brought gives none', async () => {
-  const { admin, viewer, theirs, assign } = await newCrew();
-  await assign('Known');
+  const { admin, viewer, theirs } = await newCrew();
+  // From the same person within a minute, it would be counted with the batch.
+  await (await newMember(admin, 'editor')).api('post', '/tasks', { title: 'Known', ...theirs });
   tray.status = 'granted';
   await openSynced(viewer);
   for (let part = 0; part < 3; part += 1) {
