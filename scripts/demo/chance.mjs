@@ -1,0 +1,26 @@
+import { addDays, dayOf, dayStart, HOUR_MS, inZone, nowInstant, seededRandom, toInstant } from '@field-service/rules';
+
+export const ZONE = 'Europe/London';
+
+export const random = seededRandom(2);
+export const happens = (share) => random() < share;
+export const between = (least, most) => least + Math.floor(random() * (most - least + 1));
+export const pick = (list) => list[between(0, list.length - 1)];
+
+/** A position up to so many degrees of latitude from another. */
+export const near = ({ lat, lng }, spread) => ({
+  lat: Number((lat + (random() - random()) * spread).toFixed(5)),
+  lng: Number((lng + (random() - random()) * spread * 1.6).toFixed(5)),
+});
+
+const today = dayOf(nowInstant(), ZONE);
+
+export const dayIn = (days) => addDays(today, days);
+export const weekdayOf = (day) => inZone(day, ZONE).weekday;
+export const timeOn = (day, hours) => toInstant(Date.parse(dayStart(day, ZONE)) + Math.round(hours * HOUR_MS));
+
+/** The day so many days ago, or the Friday before if that was at a weekend. */
+export const workdayAgo = (days) => dayIn(-days - Math.max(0, weekdayOf(dayIn(-days)) - 5));
+
+/** When the utility began to use the app. */
+export const OPENED_AT = timeOn(dayIn(-200), 9);
