@@ -64,8 +64,8 @@ const assertWhole = async (url) => {
     }
     assert.ok(changes.notes.every(({ taskId }) => changes.tasks.some(({ id }) => id === taskId)));
     for (const kind of KINDS) {
-      const lacking = (record) =>
-        Object.keys(DECLARATIONS[kind].viewOf(DECLARATIONS[kind].defaults)).filter((field) => !(field in record));
+      const { sentToAll, defaults } = DECLARATIONS[kind];
+      const lacking = (record) => sentToAll.filter((field) => field in defaults && !(field in record));
       assert.deepEqual(changes[kind].flatMap(lacking), [], kind);
     }
   }
