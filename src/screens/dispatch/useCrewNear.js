@@ -1,0 +1,39 @@
+import { formatCount } from '@field-service/rules';
+import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
+import { useToday } from '../../hooks/useMyDay';
+import { useTeammates } from '../../hooks/useTeammates';
+import { formatDistance } from '../../utils/format';
+import { rankByDistance } from '../../utils/planning/nearest';
+import { formatNear } from '../../utils/tasks/due';
+import { useWorkload } from '../tasks/useTasks';
+
+const AWAY_WORDS = { absent: 'Absent today', day_off: 'Not working today' };
+
+const loadWords = ({ open, overdue }) => `${formatCount(open)} open · ${formatCount(overdue)} overdue`;
+
+const sourceWords = ({ source, position, task }, now, zone) => {
+  if (source === 'position') return `their shared position, ${position.seen}`;
+  return source === 'task' ? `their current task, started ${formatNear(task.startedAt, now, zone)}` : 'their base';
+};
+
+/**
+ * Who could be given work at a site, as options `{value, title, detail, remarks, member}`: "Unassigned", then the
+ * nearest first. Without a site they come by name. Those who are away come last.
+ */
+export const useCrewNear = (site) => {
+  const [now, zone, day] = [useNow(), useZone(), useToday()];
+  const [members, positions] = [useChoices('members'), useTeammates(Boolean(site))];
+  const [nobody, ...loads] = useWorkload();
+  const { records } = useLocal(['crew'], ['tasks', 'absences'], (all) => ({ records: all }));
+  const people = rankByDistance(site, members, { positions, records, day }).map((ranked) => {
+    const { member, away, task, source, metres } = ranked;
+    const load = loads.find(({ userId }) => userId === member.userId);
+    const remarks = [
+      AWAY_WORDS[away],
+      source && `${formatDistance(metres)} from ${sourceWords(ranked, now, zone)}`,
+      task && `Working on ${task.title}`,
+    ];
+    return { value: member.userId, title: load.name, detail: loadWords(load), remarks: remarks.filter(Boolean).join('\n'), member };
+  });
+  return [{ value: null, title: nobody.name, detail: loadWords(nobody) }, ...people];
+};

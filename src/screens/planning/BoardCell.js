@@ -1,0 +1,80 @@
+import { counted } from '@field-service/rules';
+import { StyleSheet, View } from 'react-native';
+import Text from '../../components/Text';
+import Touch from '../../components/Touch';
+import { colours, radii, space } from '../../theme';
+import { formatDay, hoursOf } from '../../utils/planning/days';
+import { DropZone } from './dragging';
+
+const AWAY_WORDS = { absent: 'Absent', day_off: 'Day off' };
+
+export const loadWords = ({ workS, travelS, availableS }) =>
+  `${hoursOf(workS)} h work and approx. ${hoursOf(travelS)} h travel, of ${hoursOf(availableS)} h`;
+
+const emptyWords = ({ away, availableS }) =>
+  AWAY_WORDS[away] ?? (availableS ? `${hoursOf(availableS)} h free` : 'Day over');
+
+const Load = ({ cell: { stops, workS, travelS, availableS, warnings }, colour }) => (
+  <>
+    <Text kind="label">{counted(stops.length, 'task')}</Text>
+    <View style={styles.track}>
+      <View style={{ flex: workS, backgroundColor: colour }} />
+      <View style={[styles.travel, { flex: travelS, backgroundColor: colour }]} />
+      <View style={{ flex: Math.max(0, availableS - workS - travelS) }} />
+    </View>
+    <Text kind="caption">{`${hoursOf(workS)}+${hoursOf(travelS)} / ${hoursOf(availableS)}\u00a0h`}</Text>
+    {warnings.map((warning) => (
+      <Text key={warning} kind="caption" colour={colours.danger}>
+        {warning}
+      </Text>
+    ))}
+  </>
+);
+
+/** One person's day on the board. While it `isTarget`, a tap puts the ticked tasks in it. */
+const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop }) => {
+  const { member, day, stops, away, warnings } = cell;
+  const facts = stops.length ? [counted(stops.length, 'task'), loadWords(cell), ...warnings] : [emptyWords(cell)];
+  return (
+    <DropZone onDrop={onDrop}>
+      {(isOver) => (
+        <Touch
+          label={`${member.name}, ${formatDay(day)}: ${facts.join(', ')}`}
+          accessibilityHint={isTarget ? 'Plans the selected tasks here' : 'Shows this route'}
+          style={[
+            styles.cell,
+            away && styles.away,
+            warnings.length > 0 && styles.warned,
+            isTarget && styles.target,
+            (isChosen || isOver) && styles.chosen,
+          ]}
+          onPress={onPress}
+        >
+          {stops.length ? <Load cell={cell} colour={colour} /> : <Text kind="caption" centred>{facts[0]}</Text>}
+        </Touch>
+      )}
+    </DropZone>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    minHeight: 56,
+    justifyContent: 'center',
+    gap: 3,
+    padding: space.tight,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colours.edge,
+    backgroundColor: colours.card,
+  },
+  away: { backgroundColor: colours.clear },
+  warned: { borderColor: colours.danger },
+  target: { borderStyle: 'dashed', borderColor: colours.inputEdge },
+  chosen: { borderColor: colours.cream, backgroundColor: colours.chosen },
+  track: { flexDirection: 'row', height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colours.edge },
+  travel: { opacity: 0.45 },
+});
+
+export default BoardCell;

@@ -1,0 +1,131 @@
+import { formatCount } from '@field-service/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import ChipStrip from '../../components/ChipStrip';
+import { canShowMap } from '../../components/map/map-support';
+import Page from '../../components/Page';
+import Text from '../../components/Text';
+import { useIsDesk } from '../../hooks/useDesk';
+import { useReady } from '../../hooks/useLocal';
+import { colours, space } from '../../theme';
+import { formatDay, shortDay } from '../../utils/planning/days';
+import FirstSync from '../shared/FirstSync';
+import BoardGrid from './BoardGrid';
+import BoardMap from './BoardMap';
+import DayStops from './DayStops';
+import PersonDialog from './PersonDialog';
+import PlanBar from './PlanBar';
+import PlanDialog from './PlanDialog';
+import SkippedTasks from './SkippedTasks';
+import UnplannedTasks from './UnplannedTasks';
+import { useBoardView } from './useBoardView';
+
+const WeekButtons = ({ view: { days, today, turnWeek }, withDates }) => (
+  <>
+    <Button title="Previous week" icon="chevron-back" iconOnly look="link" disabled={days[0] === today} onPress={() => turnWeek(-1)} />
+    <Text kind="label">{withDates ? `${formatDay(days[0])} – ${formatDay(days.at(-1))}` : formatDay(days[0])}</Text>
+    <Button title="Next week" icon="chevron-forward" iconOnly look="link" onPress={() => turnWeek(1)} />
+  </>
+);
+
+const MapOverTasks = ({ view }) => (
+  <>
+    {canShowMap() && (
+      <View style={styles.fill}>
+        <BoardMap view={view} />
+      </View>
+    )}
+    <View style={styles.fill}>
+      {view.cell ? <DayStops view={view} onClose={() => view.show(view.day)} /> : <UnplannedTasks view={view} />}
+    </View>
+  </>
+);
+
+/** A phone has room for one day, and for one `pane` of it. */
+const PhoneBoard = ({ view, grid, pane, onPane }) => {
+  if (view.cell) return <MapOverTasks view={view} />;
+  const panes = { people: 'People', tasks: `Unplanned · ${formatCount(view.unplanned.length)}`, ...(canShowMap() && { map: 'Routes' }) };
+  return (
+    <>
+      <View style={styles.strips}>
+        <ChipStrip bleed>
+          {Object.entries(panes).map(([name, title]) => (
+            <Chip key={name} role="radio" title={title} selected={name === pane} onPress={() => onPane(name)} />
+          ))}
+        </ChipStrip>
+        {pane !== 'tasks' && (
+          <ChipStrip bleed>
+            {view.days.map((day) => (
+              <Chip key={day} role="radio" title={shortDay(day, view.today)} selected={day === view.day} onPress={() => view.show(day)} />
+            ))}
+          </ChipStrip>
+        )}
+      </View>
+      <View style={styles.fill}>
+        {pane === 'people' && grid}
+        {pane === 'tasks' && <UnplannedTasks view={view} />}
+        {pane === 'map' && <BoardMap view={view} />}
+      </View>
+    </>
+  );
+};
+
+const PlanScreen = ({ navigation }) => {
+  const [ready, isDesk, view] = [useReady(), useIsDesk(), useBoardView()];
+  const [pane, setPane] = useState('people');
+  const [dialog, setDialog] = useState({});
+  const close = () => setDialog({});
+  const showDay = (day) => {
+    close();
+    view.show(day);
+    setPane('people');
+  };
+
+  if (!ready) {
+    return (
+      <Page title="Plan" onBack={navigation.goBack}>
+        <FirstSync />
+      </Page>
+    );
+  }
+  const grid = (
+    <BoardGrid
+      view={view}
+      isWide={isDesk}
+      onOpenCell={(cell) => view.show(cell.day, cell === view.cell ? null : cell.member.userId)}
+      onOpenPerson={({ id }) => setDialog({ memberId: id })}
+    />
+  );
+  const isGridHidden = !isDesk && (pane !== 'people' || Boolean(view.cell));
+  const person = view.rows.find(({ member }) => member.id === dialog.memberId)?.member;
+  return (
+    <Page fill width="100%" title="Plan" onBack={navigation.goBack} actions={<WeekButtons view={view} withDates={isDesk} />}>
+      {isDesk ? (
+        <View style={styles.panes}>
+          <View style={styles.grid}>{grid}</View>
+          <View style={styles.side}>
+            <MapOverTasks view={view} />
+          </View>
+        </View>
+      ) : (
+        <PhoneBoard view={view} grid={grid} pane={pane} onPane={setPane} />
+      )}
+      <SkippedTasks />
+      <PlanBar view={view} onPlan={(span) => setDialog({ span })} onChooseDay={isGridHidden && (() => showDay(view.day))} />
+      {dialog.span && <PlanDialog view={view} isWeek={dialog.span === 'week'} onProposed={showDay} onClose={close} />}
+      {person && <PersonDialog view={view} member={person} onProposed={showDay} onClose={close} />}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  grid: { flex: 7, paddingTop: space.gap },
+  side: { flex: 3, borderLeftWidth: 1, borderLeftColor: colours.controlEdge, backgroundColor: colours.table },
+  strips: { gap: space.tight, paddingVertical: space.gap, paddingHorizontal: space.gutter },
+});
+
+export default PlanScreen;

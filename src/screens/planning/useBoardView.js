@@ -1,0 +1,50 @@
+import { counted, whyAway } from '@field-service/rules';
+import { useMemo, useState } from 'react';
+import { useChoices } from '../../hooks/useLocal';
+import { useToday } from '../../hooks/useMyDay';
+import { placesInDay, withAdded } from '../../utils/planning/board';
+import { addDays, formatDay, weekFrom } from '../../utils/planning/days';
+import { useBoard } from './useBoard';
+import { useMoves } from './useMoves';
+
+const NONE = new Set();
+
+/** The board with what its user has chosen: the week, a `day` in it, perhaps one person's `cell`, and `ticked` tasks. */
+export const useBoardView = () => {
+  const today = useToday();
+  const members = useChoices('members');
+  const [chosen, setChosen] = useState({ firstDay: today, day: null, userId: null });
+  const [tickedIds, setTickedIds] = useState(NONE);
+  const firstDay = chosen.firstDay > today ? chosen.firstDay : today;
+  const days = useMemo(() => weekFrom(firstDay), [firstDay]);
+  const board = useBoard(days);
+  const moves = useMoves();
+
+  const isNextToPlan = (day) => day > today && members.some((member) => !whyAway(member, [], day));
+  const day = days.includes(chosen.day) ? chosen.day : (days.find(isNextToPlan) ?? firstDay);
+  const cell = board.rows.find(({ member }) => member.userId === chosen.userId)?.cells[days.indexOf(day)];
+  const ticked = useMemo(() => board.openTasks.filter(({ id }) => tickedIds.has(id)), [board.openTasks, tickedIds]);
+  const untick = () => setTickedIds(NONE);
+
+  const arrange = ({ member, day: on }, tasks, outcome) =>
+    moves.move(placesInDay(tasks.map(({ id }) => id), member.userId, on), outcome);
+
+  return {
+    ...board,
+    ...{ moves, today, days, day, cell, ticked, tickedIds, untick },
+    turnWeek: (step) => setChosen({ ...chosen, firstDay: addDays(firstDay, step * 7) }),
+    show: (on, userId = null) => setChosen({ firstDay: days.includes(on) ? firstDay : on, day: on, userId }),
+    tick: (tasks) => setTickedIds(new Set(tasks.map(({ id }) => id))),
+    toggle: ({ id }) =>
+      setTickedIds((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id])),
+    placeIn: async (target, tasks) => {
+      const outcome = `${counted(tasks.length, 'task')} planned for ${target.member.name} on ${formatDay(target.day)}`;
+      if (await arrange(target, withAdded(target.tasks, tasks), outcome)) untick();
+    },
+    shift: (task, step) => {
+      const tasks = cell.tasks.filter((other) => other !== task);
+      tasks.splice(cell.tasks.indexOf(task) + step, 0, task);
+      return arrange(cell, tasks, 'Order changed');
+    },
+  };
+};

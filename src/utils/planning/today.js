@@ -1,0 +1,27 @@
+import { byPlannedOrder, byUrgency, isOpen } from '@field-service/rules';
+
+const LAST = Number.MAX_SAFE_INTEGER;
+
+/**
+ * Those of a person's tasks that want doing on a day that ends at `end`: the urgent, then the day's plan in its order,
+ * then what was planned for an earlier day, or is unplanned and due.
+ */
+export const tasksOfDay = (tasks, day, end) => {
+  const isWanted = ({ urgent, plannedOn, dueAt }) => urgent || (plannedOn ? plannedOn <= day : dueAt && dueAt < end);
+  const placeOf = ({ plannedOn, plannedOrder }) => (plannedOn === day ? (plannedOrder ?? LAST - 1) : LAST);
+  return tasks
+    .filter((task) => isOpen(task) && isWanted(task))
+    .sort((a, b) => b.urgent - a.urgent || placeOf(a) - placeOf(b) || byUrgency(a, b));
+};
+
+/** A list's groups with the day's plan as Today, in its order and above all but the urgent. With no plan they stay. */
+export const withPlanFirst = (groups, day) => {
+  const { urgent, done, ...byDue } = groups;
+  const isPlanned = ({ plannedOn }) => plannedOn === day;
+  const planned = Object.values(byDue).flatMap((tasks) => tasks.filter(isPlanned));
+  if (!planned.length) return groups;
+  const { today, ...others } = Object.fromEntries(
+    Object.entries(byDue).map(([name, tasks]) => [name, tasks.filter((task) => !isPlanned(task))]),
+  );
+  return { urgent, today: planned.sort(byPlannedOrder).concat(today), ...others, done };
+};
