@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsDesk } from '../hooks/useDesk';
 import { useMe } from '../hooks/useLocal';
 import { MenuContext } from '../hooks/useMenu';
+import UrgentBanner from '../screens/dispatch/UrgentBanner';
 import SyncBar from '../screens/shared/SyncBar';
 import { mayOpen } from './Guard';
 import SideNavigation from './SideNavigation';
@@ -26,6 +27,7 @@ const Frame = ({ screens, state, navigation, children }) => {
         {isDesk && <SideNavigation state={state} navigation={navigation} />}
         <View style={styles.screens}>
           {children}
+          {isDesk && <UrgentBanner navigation={navigation} />}
           {isDesk && <SyncBar onPress={() => navigation.navigate('NeedsAttention')} />}
         </View>
       </View>

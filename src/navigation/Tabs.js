@@ -6,6 +6,7 @@ import Icon from '../components/Icon';
 import { TabActionContext } from '../components/pane-context';
 import { ShownContext } from '../hooks/useIsShown';
 import { useIsDesk } from '../hooks/useDesk';
+import UrgentBanner from '../screens/dispatch/UrgentBanner';
 import InboxBell from '../screens/inbox/InboxBell';
 import FreshPerRole from '../screens/shared/FreshPerRole';
 import LocationBanner from '../screens/shared/LocationBanner';
@@ -25,6 +26,7 @@ const TabBar = (props) => {
       {props.state.routeNames[props.state.index] === 'Map' && (
         <LocationBanner onPress={() => props.navigation.navigate('Settings')} />
       )}
+      {!isDesk && <UrgentBanner navigation={props.navigation} />}
       {!isDesk && <SyncBar onPress={() => props.navigation.navigate('NeedsAttention')} />}
       {!isDesk && <BottomTabBar {...props} />}
     </>

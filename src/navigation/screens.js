@@ -1,7 +1,9 @@
 import admin from '../screens/admin/screens';
 import defects from '../screens/defects/screens';
+import dispatch from '../screens/dispatch/screens';
 import locations from '../screens/locations/screens';
 import map from '../screens/map/screens';
+import planning from '../screens/planning/screens';
 import settings from '../screens/settings/screens';
 import shared from '../screens/shared/screens';
 import tasks from '../screens/tasks/screens';
@@ -25,8 +27,10 @@ export const SCREENS = {
   Tabs: { component: Tabs, path: TAB_PATHS },
   ...admin,
   ...defects,
+  ...dispatch,
   ...locations,
   ...map,
+  ...planning,
   ...settings,
   ...shared,
   ...tasks,

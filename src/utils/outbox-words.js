@@ -29,7 +29,7 @@ const HEADINGS = {
 };
 
 /** Payload fields that the app fills in by itself, or that the heading gives. */
-const UNSHOWN = ['id', 'taskId', 'noteId', 'visitId', 'checklistId', 'unlessOpen', 'timeZone', 'status'];
+const UNSHOWN = ['id', 'taskId', 'noteId', 'visitId', 'checklistId', 'unlessOpen', 'ifUnchanged', 'timeZone', 'status'];
 
 const deedOf = ({ op, shared, parts }) => {
   if (op !== 'task.status') return op.split('.')[1];

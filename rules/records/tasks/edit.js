@@ -1,5 +1,6 @@
 import { mergeEdit } from '../../engine/merge.js';
 import { invalidField } from '../../errors.js';
+import { requireUnchanged } from '../../planning/unchanged.js';
 import { assignment, requireAssignable } from './assignment.js';
 import { tellOfTask } from './news.js';
 import { findLiveTask, historyOf } from './overtaken.js';
@@ -39,8 +40,9 @@ const withoutFixedFields = (task, patch, decision) => {
   return Object.fromEntries(rest);
 };
 
-export const updateTask = ({ id, status, ...patch }, decision) => {
+export const updateTask = ({ id, status, ifUnchanged, ...patch }, decision) => {
   const task = findLiveTask(id, decision);
+  if (ifUnchanged) requireUnchanged(task, decision);
   if (status !== undefined && !Object.keys(patch).length) {
     throw invalidField('status', 'An edit cannot change the status. Use POST /tasks/:id/status, or task.status.');
   }

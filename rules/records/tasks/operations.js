@@ -9,7 +9,9 @@ import { changeStatus } from './status-change.js';
 import { isOpen } from './status.js';
 
 // A whole record may be sent back with its changes, so a `status` is ignored unless it is all that was asked for.
-const editSchema = taskSchema.extend({ status: z.unknown() }).partial();
+const editSchema = taskSchema
+  .extend({ status: z.unknown(), ifUnchanged: z.boolean({ error: 'ifUnchanged must be true or false.' }) })
+  .partial();
 
 const markOpened = ({ id }, decision) => {
   const task = decision.findEver('tasks', id);

@@ -33,7 +33,13 @@ export const useCrewNear = (site) => {
       source && `${formatDistance(metres)} from ${sourceWords(ranked, now, zone)}`,
       task && `Working on ${task.title}`,
     ];
-    return { value: member.userId, title: load.name, detail: loadWords(load), remarks: remarks.filter(Boolean).join('\n'), member };
+    return {
+      value: member.userId,
+      title: load.name,
+      detail: loadWords(load),
+      remarks: remarks.filter(Boolean).join('\n'),
+      member,
+    };
   });
   return [{ value: null, title: nobody.name, detail: loadWords(nobody) }, ...people];
 };

@@ -50,7 +50,13 @@ const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop }) => {
           ]}
           onPress={onPress}
         >
-          {stops.length ? <Load cell={cell} colour={colour} /> : <Text kind="caption" centred>{facts[0]}</Text>}
+          {stops.length ? (
+            <Load cell={cell} colour={colour} />
+          ) : (
+            <Text kind="caption" centred>
+              {facts[0]}
+            </Text>
+          )}
         </Touch>
       )}
     </DropZone>

@@ -33,7 +33,11 @@ const BoardGrid = ({ view, isWide, onOpenCell, onOpenPerson }) => {
       <ScrollView contentContainerStyle={styles.rows}>
         {rows.map(({ member, colour, cells }) => (
           <View key={member.id} style={styles.row}>
-            <Touch label={`Hours and absences of ${member.name}`} style={styles.person} onPress={() => onOpenPerson(member)}>
+            <Touch
+              label={`Hours and absences of ${member.name}`}
+              style={styles.person}
+              onPress={() => onOpenPerson(member)}
+            >
               <View style={[styles.dot, { backgroundColor: colour }]} />
               <Text kind="cell" numberOfLines={2} style={styles.column}>
                 {member.name}

@@ -21,15 +21,27 @@ const BoardTask = ({ view: { siteOf, tickedIds, toggle }, task, lead = '', facts
           style={[surfaces.row, styles.fill]}
           onPress={() => toggle(task)}
         >
-          <Icon name={isTicked ? 'checkbox' : 'square-outline'} size={18} colour={isTicked ? colours.cream : colours.meta} />
+          <Icon
+            name={isTicked ? 'checkbox' : 'square-outline'}
+            size={18}
+            colour={isTicked ? colours.cream : colours.meta}
+          />
           <View style={styles.fill}>
             <Text kind="label" numberOfLines={1}>
               {lead}
-              {task.urgent && <Text kind="label" colour={colours.danger}>{'Urgent · '}</Text>}
+              {task.urgent && (
+                <Text kind="label" colour={colours.danger}>
+                  {'Urgent · '}
+                </Text>
+              )}
               {site}
             </Text>
             <Text kind="caption">{detail}</Text>
-            {warning ? <Text kind="caption" colour={colours.warning}>{warning}</Text> : null}
+            {warning ? (
+              <Text kind="caption" colour={colours.warning}>
+                {warning}
+              </Text>
+            ) : null}
           </View>
         </Touch>
         {children}

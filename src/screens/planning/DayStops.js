@@ -25,7 +25,12 @@ const DayStops = ({ view, onClose }) => {
       warning={isLate && `Misses its deadline, ${formatNear(task.dueAt, now, zone)}`}
     >
       <Action title={`Move ${name} earlier`} icon="arrow-up" disabled={!index} onPress={() => view.shift(task, -1)} />
-      <Action title={`Move ${name} later`} icon="arrow-down" disabled={index === stops.length - 1} onPress={() => view.shift(task, 1)} />
+      <Action
+        title={`Move ${name} later`}
+        icon="arrow-down"
+        disabled={index === stops.length - 1}
+        onPress={() => view.shift(task, 1)}
+      />
       <Action title={`Take ${name} off the plan`} icon="close" onPress={() => view.moves.unplan([task])} />
     </BoardTask>
   );
@@ -35,7 +40,11 @@ const DayStops = ({ view, onClose }) => {
         <View style={styles.fill}>
           <Text kind="strong" role="heading">{`${member.name} · ${formatDay(day)}`}</Text>
           <Text kind="caption">{loadWords(view.cell)}</Text>
-          {warnings.length > 0 && <Text kind="caption" colour={colours.danger}>{warnings.join(' · ')}</Text>}
+          {warnings.length > 0 && (
+            <Text kind="caption" colour={colours.danger}>
+              {warnings.join(' · ')}
+            </Text>
+          )}
         </View>
         <Button title="Close this day" icon="close" iconOnly look="secondary" onPress={onClose} />
       </Row>

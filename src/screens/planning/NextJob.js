@@ -21,16 +21,29 @@ const NextJob = ({ style }) => {
   const site = useRecord('locations', task?.locationId);
   if (!site || !tasks.some(({ plannedOn }) => plannedOn === today)) return null;
   const title = task.status === 'active' ? 'Current job' : 'Next job';
-  const facts = [task.urgent && 'Urgent', formatMinutes(task.durationMin), `${counted(tasks.length, 'job')} left today`];
+  const facts = [
+    task.urgent && 'Urgent',
+    formatMinutes(task.durationMin),
+    `${counted(tasks.length, 'job')} left today`,
+  ];
   return (
     <Card title={title} stripe={task.urgent ? colours.danger : undefined} style={style}>
-      <Touch label={`${title}: ${task.title} at ${site.name}`} onPress={() => navigation.navigate('TaskDetail', { id: task.id })}>
+      <Touch
+        label={`${title}: ${task.title} at ${site.name}`}
+        onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
+      >
         <Text kind="section">{site.name}</Text>
         <Text>{task.title}</Text>
         <Text kind="secondary">{facts.filter(Boolean).join(' · ')}</Text>
       </Touch>
       <Row wrap>
-        <Button title="Navigate" icon="navigate-outline" look="secondary" style={styles.half} onPress={() => navigateTo(site)} />
+        <Button
+          title="Navigate"
+          icon="navigate-outline"
+          look="secondary"
+          style={styles.half}
+          onPress={() => navigateTo(site)}
+        />
         <StatusButtons task={task} style={styles.half} />
       </Row>
     </Card>

@@ -55,17 +55,29 @@ const PersonDialog = ({ view, member, onProposed, onClose }) => {
             ].join(' · ')}
             onPress={openHours}
           />
-          <Text kind="strong" role="heading">Absences</Text>
+          <Text kind="strong" role="heading">
+            Absences
+          </Text>
           {!absences.length && <Text kind="secondary">None is coming up.</Text>}
           {absences.map((absence) => (
             <Row key={absence.id}>
               <Text style={styles.half}>{spanOf(absence)}</Text>
-              <Button title={`Remove absence ${spanOf(absence)}`} icon="trash-outline" iconOnly look="link" onPress={() => run('absence.delete', { id: absence.id })} />
+              <Button
+                title={`Remove absence ${spanOf(absence)}`}
+                icon="trash-outline"
+                iconOnly
+                look="link"
+                onPress={() => run('absence.delete', { id: absence.id })}
+              />
             </Row>
           ))}
           <Row wrap>
             <Labelled label="First day" style={styles.half}>
-              <DayInput label="First day" value={from} onChange={(day) => setSpan({ from: day, to: day !== INVALID_DATE && day > to ? day : to })} />
+              <DayInput
+                label="First day"
+                value={from}
+                onChange={(day) => setSpan({ from: day, to: day !== INVALID_DATE && day > to ? day : to })}
+              />
             </Labelled>
             <Labelled label="Last day" style={styles.half}>
               <DayInput label="Last day" value={to} onChange={(day) => setSpan({ from, to: day })} />

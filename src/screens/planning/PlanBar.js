@@ -25,11 +25,21 @@ const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
   const people = new Set(planned.map(({ place }) => place.assigneeId)).size;
   return (
     <Bar
-      title={planned.length ? `Proposed: ${counted(planned.length, 'task')} for ${counted(people, 'person', 'people')}` : 'This proposal adds no tasks'}
+      title={
+        planned.length
+          ? `Proposed: ${counted(planned.length, 'task')} for ${counted(people, 'person', 'people')}`
+          : 'This proposal adds no tasks'
+      }
       detail={`${formatCount(unplanned.length)} left out. Adjust it as you like: nobody is told until you accept.`}
     >
       <Action title="Discard" look="secondary" onPress={() => usePlanning.setState({ proposal: null })} />
-      <Action title="Accept plan" icon="checkmark" busy={moves.isPending} disabled={!changes.length} onPress={moves.accept} />
+      <Action
+        title="Accept plan"
+        icon="checkmark"
+        busy={moves.isPending}
+        disabled={!changes.length}
+        onPress={moves.accept}
+      />
     </Bar>
   );
 };
@@ -56,7 +66,10 @@ const PlanBar = ({ view, onPlan, onChooseDay }) => {
     );
   }
   return (
-    <Bar title={`${counted(unplanned.length, 'task')} to plan`} detail="Urgent work first, then by due date, with the least travel.">
+    <Bar
+      title={`${counted(unplanned.length, 'task')} to plan`}
+      detail="Urgent work first, then by due date, with the least travel."
+    >
       <Action title="Plan the week" look="secondary" onPress={() => onPlan('week')} />
       <Action title="Plan the day" onPress={() => onPlan('day')} />
     </Bar>

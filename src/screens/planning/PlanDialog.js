@@ -26,7 +26,11 @@ const TaskFilter = ({ filter, onChange }) => {
   const regions = useChoices('regions').map(({ id, name }) => ({ value: id, title: name }));
   return (
     <>
-      <SearchBox label="Task title or site" value={filter.search} onChange={(search) => onChange({ ...filter, search })} />
+      <SearchBox
+        label="Task title or site"
+        value={filter.search}
+        onChange={(search) => onChange({ ...filter, search })}
+      />
       {regions.length > 0 && (
         <ChipField
           label="Region"
@@ -77,7 +81,12 @@ const PlanDialog = ({ view: { rows, unplanned, siteOf, today, ...view }, isWeek,
   return (
     <Dialog title={isWeek ? 'Plan the week' : 'Plan the day'} onClose={onClose}>
       {!isWeek && (
-        <ChipField label="Day" choices={view.days.map((value) => ({ value, title: shortDay(value, today) }))} value={day} onChange={setDay} />
+        <ChipField
+          label="Day"
+          choices={view.days.map((value) => ({ value, title: shortDay(value, today) }))}
+          value={day}
+          onChange={setDay}
+        />
       )}
       <Labelled label="People">
         <Row wrap>

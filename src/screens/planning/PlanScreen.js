@@ -24,7 +24,14 @@ import { useBoardView } from './useBoardView';
 
 const WeekButtons = ({ view: { days, today, turnWeek }, withDates }) => (
   <>
-    <Button title="Previous week" icon="chevron-back" iconOnly look="link" disabled={days[0] === today} onPress={() => turnWeek(-1)} />
+    <Button
+      title="Previous week"
+      icon="chevron-back"
+      iconOnly
+      look="link"
+      disabled={days[0] === today}
+      onPress={() => turnWeek(-1)}
+    />
     <Text kind="label">{withDates ? `${formatDay(days[0])} – ${formatDay(days.at(-1))}` : formatDay(days[0])}</Text>
     <Button title="Next week" icon="chevron-forward" iconOnly look="link" onPress={() => turnWeek(1)} />
   </>
@@ -46,7 +53,11 @@ const MapOverTasks = ({ view }) => (
 /** A phone has room for one day, and for one `pane` of it. */
 const PhoneBoard = ({ view, grid, pane, onPane }) => {
   if (view.cell) return <MapOverTasks view={view} />;
-  const panes = { people: 'People', tasks: `Unplanned · ${formatCount(view.unplanned.length)}`, ...(canShowMap() && { map: 'Routes' }) };
+  const panes = {
+    people: 'People',
+    tasks: `Unplanned · ${formatCount(view.unplanned.length)}`,
+    ...(canShowMap() && { map: 'Routes' }),
+  };
   return (
     <>
       <View style={styles.strips}>
@@ -58,7 +69,13 @@ const PhoneBoard = ({ view, grid, pane, onPane }) => {
         {pane !== 'tasks' && (
           <ChipStrip bleed>
             {view.days.map((day) => (
-              <Chip key={day} role="radio" title={shortDay(day, view.today)} selected={day === view.day} onPress={() => view.show(day)} />
+              <Chip
+                key={day}
+                role="radio"
+                title={shortDay(day, view.today)}
+                selected={day === view.day}
+                onPress={() => view.show(day)}
+              />
             ))}
           </ChipStrip>
         )}
@@ -101,7 +118,13 @@ const PlanScreen = ({ navigation }) => {
   const isGridHidden = !isDesk && (pane !== 'people' || Boolean(view.cell));
   const person = view.rows.find(({ member }) => member.id === dialog.memberId)?.member;
   return (
-    <Page fill width="100%" title="Plan" onBack={navigation.goBack} actions={<WeekButtons view={view} withDates={isDesk} />}>
+    <Page
+      fill
+      width="100%"
+      title="Plan"
+      onBack={navigation.goBack}
+      actions={<WeekButtons view={view} withDates={isDesk} />}
+    >
       {isDesk ? (
         <View style={styles.panes}>
           <View style={styles.grid}>{grid}</View>
@@ -113,7 +136,11 @@ const PlanScreen = ({ navigation }) => {
         <PhoneBoard view={view} grid={grid} pane={pane} onPane={setPane} />
       )}
       <SkippedTasks />
-      <PlanBar view={view} onPlan={(span) => setDialog({ span })} onChooseDay={isGridHidden && (() => showDay(view.day))} />
+      <PlanBar
+        view={view}
+        onPlan={(span) => setDialog({ span })}
+        onChooseDay={isGridHidden && (() => showDay(view.day))}
+      />
       {dialog.span && <PlanDialog view={view} isWeek={dialog.span === 'week'} onProposed={showDay} onClose={close} />}
       {person && <PersonDialog view={view} member={person} onProposed={showDay} onClose={close} />}
     </Page>

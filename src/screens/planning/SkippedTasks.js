@@ -18,7 +18,10 @@ const SkippedTasks = () => {
   const skippedHere = usePlanning(({ skipped }) => skipped);
   const refused = useRecords(({ parked }) => parked).filter(isSkippedMove);
   const nameOf = (payload) => subjectOf('task.update', payload, useRecords.getState().records) ?? 'A removed task';
-  const names = [...skippedHere, ...refused.flatMap(({ parts }) => parts.map((part) => part.subject ?? nameOf(part.payload)))];
+  const names = [
+    ...skippedHere,
+    ...refused.flatMap(({ parts }) => parts.map((part) => part.subject ?? nameOf(part.payload))),
+  ];
   if (!names.length) return null;
   const dismiss = () => {
     usePlanning.setState({ skipped: [] });

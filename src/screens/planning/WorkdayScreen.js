@@ -65,11 +65,18 @@ const BaseFields = ({ control }) => {
       <Text kind="secondary">
         A planned day leaves from the base and returns to it. With no base, it runs from its first stop to its last.
       </Text>
-      <Button title="Use a site as the base" icon="location-outline" look="secondary" onPress={() => setChoosing(true)} />
+      <Button
+        title="Use a site as the base"
+        icon="location-outline"
+        look="secondary"
+        onPress={() => setChoosing(true)}
+      />
       {['baseLat', 'baseLng'].map((name) => (
         <Field key={name} control={control} name={name} label={LABELS[name]} keyboardType="numbers-and-punctuation" />
       ))}
-      {isChoosing && <SiteChooser title="Base" noneTitle="No base" onChoose={choose} onClose={() => setChoosing(false)} />}
+      {isChoosing && (
+        <SiteChooser title="Base" noneTitle="No base" onChoose={choose} onClose={() => setChoosing(false)} />
+      )}
     </>
   );
 };
@@ -82,12 +89,22 @@ const WorkdayForm = ({ member: { id, name, workday }, onSaved }) => {
     onSaved();
   };
   const values = { ...hours, baseLat: String(baseLat ?? ''), baseLng: String(baseLng ?? '') };
-  const form = useServerForm(typedSchema, values, save, { key: `workday:${id}`, title: `${TITLE} of ${name}`, labels: LABELS });
+  const form = useServerForm(typedSchema, values, save, {
+    key: `workday:${id}`,
+    title: `${TITLE} of ${name}`,
+    labels: LABELS,
+  });
   return (
     <FormPage title={TITLE} action="Save hours" form={form}>
       <Text kind="section">{name}</Text>
       {['from', 'to'].map((field) => (
-        <Field key={field} control={form.control} name={field} label={LABELS[field]} keyboardType="numbers-and-punctuation" />
+        <Field
+          key={field}
+          control={form.control}
+          name={field}
+          label={LABELS[field]}
+          keyboardType="numbers-and-punctuation"
+        />
       ))}
       <WeekdaysField control={form.control} />
       <BaseFields control={form.control} />

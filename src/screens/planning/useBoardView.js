@@ -27,7 +27,14 @@ export const useBoardView = () => {
   const untick = () => setTickedIds(NONE);
 
   const arrange = ({ member, day: on }, tasks, outcome) =>
-    moves.move(placesInDay(tasks.map(({ id }) => id), member.userId, on), outcome);
+    moves.move(
+      placesInDay(
+        tasks.map(({ id }) => id),
+        member.userId,
+        on,
+      ),
+      outcome,
+    );
 
   return {
     ...board,

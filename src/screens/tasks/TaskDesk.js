@@ -7,6 +7,7 @@ import Page from '../../components/Page';
 import ColumnChooser from '../../components/table/ColumnChooser';
 import { useKey } from '../../hooks/useKey';
 import { colours, sizes, space, surfaces } from '../../theme';
+import NextJob from '../planning/NextJob';
 import BulkBar from './BulkBar';
 import TaskFilters from './TaskFilters';
 import TaskMap from './TaskMap';
@@ -54,6 +55,7 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
 
   return (
     <Page tab fill width="100%" title={title} actions={actions}>
+      {isMine && <NextJob style={styles.nextJob} />}
       <View style={styles.filters}>
         <TaskFilters inLine filters={list.filters} onChange={list.setFilters} />
         {isMine && <TodaysRoute groups={list.groups} iconOnly={mayEdit} style={styles.route} />}
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
   button: { minHeight: sizes.target },
   filters: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.gap, paddingLeft: space.gutter },
   route: { minHeight: sizes.target, marginLeft: 'auto', marginRight: space.gutter },
+  nextJob: { maxWidth: sizes.column, marginTop: space.gap, marginHorizontal: space.gutter },
   panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.edge },
   map: { borderLeftWidth: 1, borderLeftColor: colours.controlEdge },
 });

@@ -37,7 +37,9 @@ export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, n
   const fromS = day === dayOf(now, zone) ? Math.max(usualS, secondsInto(day, now, zone)) : usualS;
   const jobs = tasks.flatMap((task) => {
     const site = siteOf(task);
-    return site ? { id: site.id, name: site.name, lat: site.lat, lng: site.lng, durationS: task.durationMin * 60, task } : [];
+    return site
+      ? { id: site.id, name: site.name, lat: site.lat, lng: site.lng, durationS: task.durationMin * 60, task }
+      : [];
   });
   const { times, travelS, workS, endS } = timetableOf({ base, fromS }, jobs, speedKmh);
   const startMs = Date.parse(dayStart(day, zone));
@@ -54,7 +56,19 @@ export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, n
     late && `${counted(late, 'deadline')} missed`,
   ].filter(Boolean);
   const availableS = away ? 0 : Math.max(0, toS - fromS);
-  return { key: cellKeyOf(member.userId, day), member, day, away, base, tasks, stops, workS, travelS, availableS, warnings };
+  return {
+    key: cellKeyOf(member.userId, day),
+    member,
+    day,
+    away,
+    base,
+    tasks,
+    stops,
+    workS,
+    travelS,
+    availableS,
+    warnings,
+  };
 };
 
 /** The places that make these tasks a person's day, in this order, as `[taskId, place]`. */
