@@ -13,6 +13,7 @@ export const useSiteFilters = createPersonalStore(
   {
     filters: NO_FILTERS,
     byRegion: false,
+    colourBy: 'status',
     nearestFirst: false,
     listShown: false,
     ...NO_VIEW,

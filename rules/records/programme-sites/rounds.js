@@ -14,9 +14,11 @@ export const isStarted = (task) => task.status !== 'pending' || Boolean(task.sta
 
 /** Whether a person has done anything to a programme's task. Everything is read first, so the server loads it together. */
 export const isTouched = (task, { records }) => {
-  const [history, notes, photos] = ['history', 'notes', 'photos'].map((kind) => records.where(kind, 'taskId', task.id));
+  const [history, ...evidence] = ['history', 'notes', 'photos', 'visits'].map((kind) =>
+    records.where(kind, 'taskId', task.id),
+  );
   const authors = [task.createdBy, ...history.map(({ actorId }) => actorId)];
-  return isStarted(task) || notes.length + photos.length > 0 || authors.some((id) => id !== task.programmeId);
+  return isStarted(task) || evidence.flat().length > 0 || authors.some((id) => id !== task.programmeId);
 };
 
 export const withdraw = (task, decision) => {

@@ -1,3 +1,4 @@
+import { memoised } from '../../memoised.js';
 import { fold } from '../../text.js';
 
 const GRID = 2 ** 20;
@@ -11,14 +12,18 @@ const allowedBy = (list) => {
 export const coverageOf = ({ regionIds = [], types = [], locationIds = [], excludedIds = [], deleted }) => {
   const [hasRegion, hasType, isListed] = [regionIds, types.map(fold), locationIds].map(allowedBy);
   const excluded = new Set(excludedIds);
+  const folded = memoised(fold);
   return (site) =>
     !deleted &&
     !site.deleted &&
     !excluded.has(site.id) &&
     isListed(site.id) &&
     hasRegion(site.regionId) &&
-    hasType(fold(site.type));
+    hasType(folded(site.type));
 };
+
+/** A programme of one named site is what Repeat makes of a task. */
+export const isRepeatingTask = ({ locationIds }) => locationIds.length === 1;
 
 /** The day on which the site's own "last done" field says that the work was done, or null. */
 export const importedDoneOf = ({ lastDoneFieldId }, site) => site.fields?.[lastDoneFieldId] ?? null;
@@ -28,11 +33,16 @@ const curveIndexOf = ({ lat, lng }) => {
   let [x, y] = [lng, lat].map((degrees) => Math.min(GRID - 1, Math.floor(((degrees + 180) / 360) * GRID)));
   let index = 0;
   for (let half = GRID / 2; half >= 1; half /= 2) {
-    const [isEast, isNorth] = [x >= half, y >= half];
+    const isEast = x >= half;
+    const isNorth = y >= half;
     const quarter = isEast ? 3 - isNorth : Number(isNorth);
     index += quarter * half * half;
-    [x, y] = [x % half, y % half];
-    if (!isNorth) [x, y] = isEast ? [half - 1 - y, half - 1 - x] : [y, x];
+    x %= half;
+    y %= half;
+    if (isNorth) continue;
+    const turnedX = isEast ? half - 1 - y : y;
+    y = isEast ? half - 1 - x : x;
+    x = turnedX;
   }
   return index;
 };

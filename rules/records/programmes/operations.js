@@ -1,7 +1,7 @@
 import { mergeEdit } from '../../engine/merge.js';
-import { declareRefusals, invalidField, Refusal } from '../../errors.js';
+import { declareRefusals, invalidField, Refusal, validate } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import { bodyOf } from '../../schemas/fields.js';
+import { bodyOf, idField } from '../../schemas/fields.js';
 import { requireAssignable } from '../tasks/assignment.js';
 import { isOpen } from '../tasks/status.js';
 import { newProgrammeSchema, programmeSchema } from './fields.js';
@@ -48,6 +48,15 @@ const updateProgramme = ({ id, ...patch }, decision) => {
   return decision.update('programmes', programme, mergeEdit(programme, patch, { programmeId: id }, decision));
 };
 
+const exclusionsSchema = programmeSchema.pick({ excludedIds: true });
+
+/** Adds to the list as it stands, so that two people who exclude different sites do not undo each other. */
+const excludeSite = ({ id, locationId }, decision) => {
+  const programme = decision.find('programmes', id);
+  const excludedIds = [...new Set([...programme.excludedIds, locationId])];
+  return decision.update('programmes', programme, validate(exclusionsSchema, { excludedIds }));
+};
+
 const deleteProgramme = ({ id }, decision) =>
   decision.update('programmes', decision.find('programmes', id), { deleted: true });
 
@@ -56,6 +65,7 @@ const managed = { needs: 'programme.manage', audit: ({ title }) => ({ name: titl
 export const programmeOperations = {
   'programme.create': { ...managed, schema: newProgrammeSchema, run: createProgramme },
   'programme.update': { ...managed, schema: programmeSchema.partial(), run: updateProgramme },
+  'programme.exclude': { ...managed, schema: bodyOf({ locationId: idField('Site') }), run: excludeSite },
   'programme.delete': { ...managed, schema: bodyOf({}), run: deleteProgramme },
   'programme.zone': {
     needs: 'programme.manage',

@@ -1,3 +1,4 @@
+import { memoised } from '../../memoised.js';
 import { DAY_MS, dayStart, inZone, toInstant } from '../../time.js';
 
 // When a site's rounds fall due. Days here are calendar days, "YYYY-MM-DD", so no clock change can move them.
@@ -8,11 +9,23 @@ export const addDays = (day, days) => toInstant(Date.parse(day) + days * DAY_MS)
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+const stepperOf = ({ count, unit }) =>
+  memoised((times) =>
+    memoised((day) =>
+      inZone(day, 'UTC')
+        .plus({ [unit]: count * times })
+        .toISODate(),
+    ),
+  );
+
+// Thousands of sites share a few hundred days, and calendar sums are slow on a phone.
+const steppers = new WeakMap();
+
 /** The day so many intervals later. Where that month is too short, it is the month's last day. */
-export const addIntervals = (day, { count, unit }, times = 1) =>
-  inZone(day, 'UTC')
-    .plus({ [unit]: count * times })
-    .toISODate();
+export const addIntervals = (day, every, times = 1) => {
+  if (!steppers.has(every)) steppers.set(every, stepperOf(every));
+  return steppers.get(every)(times)(day);
+};
 
 /** The first of the anchor's calendar dates that is later than `day`. Each is counted from the anchor, so none drifts. */
 const calendarDateAfter = (anchorOn, every, day) => {

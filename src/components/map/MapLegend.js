@@ -15,7 +15,7 @@ const wordsOf = ({ group }) =>
 const MapLegend = ({ colouring, group }) => {
   const entries = [
     ...colouring.states.map((state) => ({ title: state.title, svg: pinSvg({ state }) })),
-    ...badgesOf(group).map((badge) => ({ title: badge.title, svg: badgeSvg(badge) })),
+    ...badgesOf(group, colouring).map((badge) => ({ title: badge.title, svg: badgeSvg(badge) })),
   ];
   return (
     <View role="group" aria-label="Legend" style={styles.legend}>

@@ -7,6 +7,7 @@ import { useIsDesk } from '../../hooks/useDesk';
 import { useOpenId } from '../../hooks/useOpenId';
 import { changeFilters, mapTabCamera, useSiteFilters } from '../../stores/site-filters.store';
 import { NO_FILTERS } from '../../utils/sites/site-search';
+import ColourBy, { useColouring } from './ColourBy';
 import GroupByRegion from './GroupByRegion';
 import MapOverlay from './MapOverlay';
 import MapSurface from './MapSurface';
@@ -28,12 +29,18 @@ const MapPane = ({ matches, regions, choice, coveredTop }) => {
       camera={mapTabCamera}
       group={matches}
       regions={byRegion ? regions : null}
+      colouring={useColouring()}
       withTeammates
       onPressRegion={openRegion}
       selectedIds={choice.chosenIds?.size ? choice.chosenIds : openIds}
       onSelect={select}
       coveredTop={coveredTop}
-      notes={isDesk && <GroupByRegion />}
+      notes={
+        <>
+          {isDesk && <GroupByRegion />}
+          <ColourBy />
+        </>
+      }
     >
       {!matches && !isDesk && (
         <Card style={styles.nothing}>

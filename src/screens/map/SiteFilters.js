@@ -1,4 +1,4 @@
-import { canForAll, ROLE_LABELS, STATUS_LABELS } from '@field-service/rules';
+import { canForAll, COMPLIANCE_LABELS, ROLE_LABELS, STATUS_LABELS } from '@field-service/rules';
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
@@ -7,6 +7,7 @@ import Row from '../../components/Row';
 import Select from '../../components/Select';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useChoices, useMe, useSiteIndex } from '../../hooks/useLocal';
+import { useProgrammes } from '../../hooks/useProgrammes';
 import { usePosition } from '../../stores/position.store';
 import { changeFilters, useSiteFilters } from '../../stores/site-filters.store';
 import { space } from '../../theme';
@@ -18,6 +19,7 @@ import GroupByRegion from './GroupByRegion';
 import { useLocate } from './site-actions';
 
 const STATUSES = Object.entries({ ...STATUS_LABELS, completed: 'No open tasks' }).map(([id, name]) => ({ id, name }));
+const COMPLIANCES = Object.entries(COMPLIANCE_LABELS).map(([id, name]) => ({ id, name }));
 
 /** A chip that filters by one of `choices`. It is hidden when there are none. */
 const Filter = ({ name, label, any, choices }) => {
@@ -69,6 +71,7 @@ const SiteFilters = ({ types, regions, withMap }) => {
     detail: email ?? ROLE_LABELS[role],
   }));
   const assignees = canForAll(useMe(), 'task.see') ? [{ id: NONE, name: 'Unassigned' }, ...members] : [];
+  const programmes = useProgrammes().map(({ id, title }) => ({ id, name: title }));
 
   const chips = (
     <>
@@ -89,6 +92,8 @@ const SiteFilters = ({ types, regions, withMap }) => {
       <Toggle name="defective" title="Open defects" occasional />
       <Filter name="type" label="Type" any="All types" choices={types.map((id) => ({ id, name: id })).sort(byName)} />
       <Filter name="assigneeId" label="Assignee" any="Anyone" choices={assignees} />
+      <Filter name="programmeId" label="Programme" any="All sites" choices={programmes} />
+      <Filter name="compliance" label="Compliance" any="Any state" choices={programmes.length ? COMPLIANCES : []} />
       <FieldFilter />
     </>
   );

@@ -1,4 +1,4 @@
-import { counted, LIMITS, nowInstant } from '@field-service/rules';
+import { counted, dayOf, LIMITS, nowInstant } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
@@ -6,8 +6,10 @@ import { findMe } from '../../services/position/position';
 import { tell, warn } from '../../services/platform/toast';
 import { addStops, useBasket } from '../../stores/basket.store';
 import { useRecords } from '../../stores/records.store';
+import { useSession } from '../../stores/session.store';
 import { changeFilters, moveMap, useSiteFilters } from '../../stores/site-filters.store';
 import { fitGroup } from '../../utils/map/map-markers';
+import { statesBySite } from '../../utils/programmes/compliance';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { NO_FILTERS, predicateOf } from '../../utils/sites/site-search';
 
@@ -38,9 +40,12 @@ export const openInGoogleMaps = ({ lat, lng, zoom }) =>
 
 /** Sends the map to a site, and drops whatever would hide its pin. */
 export const revealSite = (id) => {
-  const site = siteIndexOf(useRecords.getState().records).read(nowInstant()).siteAt(id);
+  const [{ records }, { filters }] = [useRecords.getState(), useSiteFilters.getState()];
+  const site = siteIndexOf(records).read(nowInstant()).siteAt(id);
   if (!site) return;
-  if (predicateOf(useSiteFilters.getState().filters)?.(site) === false) changeFilters(NO_FILTERS);
+  const today = dayOf(nowInstant(), useSession.getState().workspace.timeZone);
+  const states = statesBySite(records, today, filters.programmeId);
+  if (predicateOf(filters, states)?.(site) === false) changeFilters(NO_FILTERS);
   useSiteFilters.setState({ byRegion: false });
   moveMap(fitGroup(site));
 };

@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useSiteIndex } from '../../hooks/useLocal';
+import { useSiteStates } from '../../hooks/useProgrammes';
 import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { changesAtOf, siteIndexOf } from '../../utils/sites/site-index';
@@ -36,7 +37,8 @@ const prepareFilters = (records) => {
 export const useSites = (withMap) => {
   const sites = useSiteIndex();
   const filters = useDeferredValue(useSiteFilters((state) => state.filters));
-  const test = useMemo(() => predicateOf(filters), [filters]);
+  const states = useSiteStates(filters.programmeId, Boolean(filters.programmeId || filters.compliance));
+  const test = useMemo(() => predicateOf(filters, states), [filters, states]);
   const match = useMemo(() => createMatcher(test), [test]);
   const records = useRecords((state) => state.records);
   useEffect(() => prepareFilters(records), [records]);

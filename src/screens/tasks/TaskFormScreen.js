@@ -1,6 +1,5 @@
 import { counted, LIMITS, nowInstant } from '@field-service/rules';
 import { useRef, useState } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -11,10 +10,12 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Select from '../../components/Select';
+import { useInput } from '../../hooks/useInput';
 import { useNow, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
 import { fixTaskOf } from '../../utils/evidence/defects';
 import { reminderProblem } from '../../utils/tasks/due';
+import RepeatField from '../programmes/RepeatField';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import TemplateField from '../templates/TemplateField';
 import AssigneeChooser from './AssigneeChooser';
@@ -26,11 +27,6 @@ import SiteField from './SiteField';
 import TitleSuggestions from './TitleSuggestions';
 import { useTaskForm } from './useTaskForm';
 import { useAssigneeName } from './useTasks';
-
-const useInput = (control, name) => {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
-};
 
 const AssigneeFields = ({ control, task }) => {
   const assignee = useInput(control, 'assigneeId');
@@ -76,7 +72,8 @@ const TaskForm = ({ onBack, ...subject }) => {
   const site = useInput(control, 'locationId');
   const duration = useInput(control, 'durationMin');
   const isCompleted = task?.status === 'completed';
-  const isTiedToSite = Boolean(subject.defectId || task?.defectId || task?.checklistId || task?.programmeId);
+  const isFix = Boolean(subject.defectId || task?.defectId);
+  const isTiedToSite = isFix || Boolean(task?.checklistId || task?.programmeId);
   const scroller = useRef(null);
   const suggested = useRef('');
 
@@ -124,6 +121,7 @@ const TaskForm = ({ onBack, ...subject }) => {
           {!bulk && !isTiedToSite && <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />}
           <AssigneeFields control={control} task={task} />
           <DueFields control={control} task={task} />
+          {!bulk && !isFix && <RepeatField control={control} task={task} />}
         </>
       )}
       <Field control={control} name="description" label="Description" multiline />

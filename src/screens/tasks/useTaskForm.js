@@ -4,8 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDraft } from '../../hooks/useDraft';
-import { useLocal, useRecord } from '../../hooks/useLocal';
+import { useLocal, useRecord, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
+import { repeatOf } from '../../utils/programmes/repeats';
 import { reminderProblem } from '../../utils/tasks/due';
 import { sitesWithOpenTask } from '../../utils/tasks/task-list';
 import { changesSomething, taskEdit } from './task-edit';
@@ -24,6 +25,7 @@ const BLANK = {
   reminderOffsetMin: null,
   durationMin: DEFAULT_DURATION_MIN,
   templateId: null,
+  repeat: null,
 };
 
 const valuesOf = (source) => Object.fromEntries(Object.keys(BLANK).map((name) => [name, source[name] ?? BLANK[name]]));
@@ -61,6 +63,7 @@ export const useTaskForm = ({ task, locationIds, ...preset }) => {
   const navigation = useNavigation();
   const { run, runMany, isPending } = useOperation();
   const round = useBulkEdit();
+  const zone = useZone();
   const [chosenIds, chooseSites] = useState(locationIds);
   const saved = useRef(false);
   const form = useForm({
@@ -83,8 +86,12 @@ export const useTaskForm = ({ task, locationIds, ...preset }) => {
     if (saved.current) return;
     const message = reminderProblem(values, task, nowInstant());
     if (message) return form.setError('reminderOffsetMin', { message });
-    if (!(await store({ ...values, reminderOffsetMin: values.dueAt ? values.reminderOffsetMin : null }))) return;
+    const repeat = !bulk && form.getValues('repeat');
+    if (repeat && !values.dueAt) return form.setError('dueAt', { message: 'A task that repeats needs a due date.' });
+    const stored = await store({ ...values, reminderOffsetMin: values.dueAt ? values.reminderOffsetMin : null });
+    if (!stored) return;
     saved.current = true;
+    if (repeat) await run('programme.create', repeatOf({ ...values, id: (task ?? stored).id }, repeat, zone));
     draft.discard();
     navigation.goBack();
   });

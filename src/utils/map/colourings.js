@@ -1,3 +1,5 @@
+import { COMPLIANCE_STATES } from '../programmes/compliance';
+
 /**
  * A way to colour the map. Pins, clusters, their spoken names and the legend all follow from it.
  *
@@ -5,6 +7,7 @@
  *   theme and a `glyph`, so that colour is never the only sign.
  * - `stateOf(site)` is the id of a site's state.
  * - `mixOf(group)` counts a group's sites by state. `createTally(stateOf)` does that for any colouring.
+ * - `badges`, if given, takes the place of BADGES.
  */
 export const BY_TASK_STATUS = {
   states: [
@@ -30,7 +33,7 @@ export const BADGES = [
   { id: 'defective', word: 'with an open defect', title: 'Defect' },
 ];
 
-export const badgesOf = (group) => BADGES.filter(({ id }) => group[id] > 0);
+export const badgesOf = (group, { badges = BADGES } = {}) => badges.filter(({ id }) => group[id] > 0);
 
 export const stateAt = (site, { states, stateOf } = BY_TASK_STATUS) => states.find(({ id }) => id === stateOf(site));
 
@@ -50,4 +53,14 @@ export const createTally = (keyOf) => {
     return counts;
   };
   return tally;
+};
+
+const UNCOVERED = { id: 'uncovered', word: 'in no programme', title: 'No programme', colour: 'meta', glyph: 'dash' };
+const OVERDUE_TASK = { id: 'overdue', word: 'with an overdue task', title: 'Overdue task' };
+
+/** `states` has each covered site's state by its id. */
+export const byCompliance = (states) => {
+  const stateOf = (site) => states.get(site.id) ?? UNCOVERED.id;
+  const badges = BADGES.map((badge) => (badge.id === OVERDUE_TASK.id ? OVERDUE_TASK : badge));
+  return { states: [...COMPLIANCE_STATES, UNCOVERED], stateOf, mixOf: createTally(stateOf), badges };
 };

@@ -45,7 +45,7 @@ export const largestFirst = (a, b) => b.group.count - a.group.count;
 
 /** A site's pin, or a cluster, which may have a `name`. The `label` is what a screen reader says. */
 export const markerOf = ({ key, group, x, y, name }, colouring = BY_TASK_STATUS) => {
-  const badges = badgesOf(group);
+  const badges = badgesOf(group, colouring);
   if (!group.parts && !name) {
     const state = stateAt(group, colouring);
     const label = [group.name, state.word, ...badges.map(({ word }) => word)].join(', ');

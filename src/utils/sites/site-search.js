@@ -14,6 +14,8 @@ export const NO_FILTERS = {
   urgent: false,
   defective: false,
   fields: null,
+  programmeId: null,
+  compliance: null,
 };
 
 export const NO_REGION = { id: NONE, name: 'No region' };
@@ -33,13 +35,18 @@ export const searchTextOf = (site) => {
 
 const both = (first, second) => (site) => first(site) && second(site);
 
-/** A function that tells whether a site passes every filter and contains every word of the search, or null if all do. */
-export const predicateOf = (filters) => {
-  const { search, regionId, type, defective, fields } = filters;
+/**
+ * A function that tells whether a site passes every filter and contains every word of the search, or null if all do.
+ * To filter by programme or compliance, it needs the sites' `states` in that programme.
+ */
+export const predicateOf = (filters, states) => {
+  const { search, regionId, type, defective, fields, programmeId, compliance } = filters;
   const checks = [];
   if (regionId !== null) checks.push((site) => site.regionId === regionId);
   if (type !== null) checks.push((site) => site.type === type);
   if (defective) checks.push((site) => site.defective > 0);
+  if (compliance) checks.push((site) => states.get(site.id) === compliance);
+  else if (programmeId) checks.push((site) => states.has(site.id));
   // The remembered value is read here, to save a call for each site, which counts on a phone.
   for (const word of wordsOf(search)) checks.push((site) => (site.searchText ?? searchTextOf(site)).includes(word));
   if (fields) checks.push(...fields.map(fieldTestOf));

@@ -1,0 +1,96 @@
+import { dayOf, dayStart, memoised } from '@field-service/rules';
+import { RECORDS } from '../../models/records.model.js';
+import { visibleTo } from '../reads/visibility.js';
+
+// Other requests get their turn between pages.
+const PAGE_SITES = 500;
+
+/** These fields of the records that the member sees and that meet the condition. */
+export const readFields = (member, kind, condition, fields, sort) => {
+  const projection = { _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) };
+  const options = { projection, sort, allowDiskUse: true, batchSize: 5000 };
+  return RECORDS[kind].collection.find({ $and: [visibleTo(member, kind), condition] }, options).toArray();
+};
+
+const listsBy = (records, field) => {
+  const listOf = memoised(() => []);
+  records.forEach((record) => listOf(record[field]).push(record));
+  return listOf;
+};
+
+const TASK_FIELDS = ['id', 'locationId', 'createdBy', 'dueAt', 'completedAt', 'completedBy', 'completedDistanceM'];
+
+const readEvidence = async ({ member, programme, from, zone }, sites) => {
+  const locationId = { $in: sites.map(({ id }) => id) };
+  const since = { $gte: dayStart(from, zone) };
+  const isRound = {
+    locationId,
+    programmeId: programme.id,
+    status: 'completed',
+    $or: [{ completedAt: since }, { dueAt: since }],
+  };
+  const tasks = await readFields(member, 'tasks', isRound, TASK_FIELDS);
+  tasks.sort((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt));
+  const taskId = { $in: tasks.map(({ id }) => id) };
+  const [moves, failures, defects] = await Promise.all([
+    readFields(member, 'history', { taskId, action: 'rescheduled' }, ['taskId', 'actorId', 'from', 'to'], { at: 1 }),
+    readFields(member, 'answers', { taskId, failed: true, deleted: false }, ['taskId', 'label'], { place: 1 }),
+    readFields(member, 'defects', { locationId, status: 'open' }, ['locationId']),
+  ]);
+  return {
+    tasksAt: listsBy(tasks, 'locationId'),
+    movesOf: listsBy(moves, 'taskId'),
+    failuresOf: listsBy(failures, 'taskId'),
+    defectsAt: listsBy(defects, 'locationId'),
+  };
+};
+
+/** The day that the programme set for a round. A person who gives its task a later date does not make it on time. */
+const dueDayOf = ({ programme, zone }, standing, task, moves) => {
+  if (standing.lastTaskId === task.id) return standing.lastDueOn;
+  const own = moves.findLast(({ actorId }) => actorId === programme.id);
+  if (own) return dayOf(own.to, zone);
+  return task.createdBy === programme.id ? dayOf(moves[0]?.from ?? task.dueAt, zone) : programme.startOn;
+};
+
+const roundsAt = (scope, site, standing, { tasksAt, movesOf, failuresOf, defectsAt }) => {
+  const { from, to, today, zone } = scope;
+  const tasks = tasksAt(site.id);
+  const rounds = tasks
+    .map((task) => ({
+      task,
+      dueOn: dueDayOf(scope, standing, task, movesOf(task.id)),
+      doneOn: dayOf(task.completedAt, zone),
+      failures: failuresOf(task.id),
+    }))
+    .filter(({ dueOn, doneOn }) => (dueOn <= to || doneOn <= to) && (dueOn >= from || doneOn >= from))
+    .map((round) => ({ ...round, outcome: round.doneOn > to ? 'afterwards' : 'done' }));
+  // The open task may have been completed since the standings were read.
+  if (!standing.deleted && !rounds.some(({ task }) => task.id === standing.taskId)) {
+    const dueOn = standing.nextDueOn;
+    if (dueOn <= to) rounds.push({ dueOn, outcome: dueOn < today ? 'missed' : 'coming' });
+    else if (!rounds.length) rounds.push({ dueOn, outcome: 'notDue' });
+  }
+  return rounds.map((round) => ({ ...round, site, standing, openDefects: defectsAt(site.id).length }));
+};
+
+/**
+ * Resolves to a function that goes through a programme's rounds in a period, a page at a time, by site name. A round
+ * counts if it was due, overdue or done in the period. Every covered site has at least one, and a site that has left
+ * the programme has only those that were done.
+ */
+export const roundsIn = async (scope) => {
+  const { member, programme } = scope;
+  const fields = ['locationId', 'deleted', 'taskId', 'nextDueOn', 'lastTaskId', 'lastDueOn', 'lastDoneOn'];
+  const found = await readFields(member, 'programmeSites', { programmeId: programme.id }, fields);
+  const standings = new Map(found.map((standing) => [standing.locationId, standing]));
+  const covered = { id: { $in: [...standings.keys()] } };
+  const sites = await readFields(member, 'locations', covered, ['id', 'name', 'code', 'regionId'], { name: 1, id: 1 });
+  return async function* () {
+    for (let start = 0; start < sites.length; start += PAGE_SITES) {
+      const page = sites.slice(start, start + PAGE_SITES);
+      const evidence = await readEvidence(scope, page);
+      yield page.flatMap((site) => roundsAt(scope, site, standings.get(site.id), evidence));
+    }
+  };
+};
