@@ -1,6 +1,8 @@
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS = Math.PI / 180;
 
+export const KM_PER_MILE = 1.609344;
+
 /** Great-circle (haversine) distance between two `{lat, lng}` points. */
 export const distanceKm = (a, b) => {
   const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
