@@ -32,7 +32,10 @@ const prepare = async (member, file, signal) => {
     choicesByList: await choicesByListOf(member),
     mayCreateRegions: can(member, 'region.manage'),
   };
-  const transferList = workspace.locationPages.map(({ buffer }) => buffer);
+  // These are handed over, not copied. A small file shares its buffer with others, which must stay.
+  const transferList = [file.bytes, ...workspace.locationPages]
+    .filter(({ length, buffer }) => length && length === buffer.byteLength)
+    .map(({ buffer }) => buffer);
   const prepared = await inWorker('prepare', { ...file, ...workspace }, { signal, transferList });
   if (prepared.report.kept.some(({ isNew }) => isNew)) authorise(member, 'siteField.edit');
   return prepared;
