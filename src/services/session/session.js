@@ -81,7 +81,7 @@ const adopt = (account, token) =>
   serialQueue(async () => {
     const session = useSession.getState();
     if (token !== session.token) return;
-    if (!account.token && account.member && account.member.id === session.member?.id) return;
+    if (!account.token && account.member?.id === session.member?.id) return;
     await enter(account.token || account.member ? { ...account, departure: null } : account);
     await remember();
     if (account.token) await eraseAbandonedCaches(account.user.id).catch(reportCrash);
