@@ -48,8 +48,7 @@ export const killApp = async () => {
   AppState.become('background');
   Location.endProcess();
   jest.isolateModules(() => {
-    jest.doMock('expo', () => ({ registerRootComponent: () => {} }));
-    jest.doMock('../../App', () => null);
+    jest.doMock('../../App', () => () => null);
     require('../../index');
   });
 };
