@@ -12,7 +12,13 @@ const CATALOGUE = {
   sign_in_failed: [401, 'The e-mail or password is wrong.'],
 
   forbidden: [403, 'Your role does not allow this.'],
-  no_workspace: [403, 'You are not a member of a workspace.'],
+  no_workspace: [
+    403,
+    ({ accessUntil }) =>
+      accessUntil
+        ? 'Your last day in this workspace has passed. An admin can give you a later one.'
+        : 'You are not a member of a workspace.',
+  ],
   other_workspace: [403, 'These changes were made in a workspace that you have left.'],
 
   not_found: [404, ({ what = 'record' }) => `That ${what} was not found.`],

@@ -1,4 +1,4 @@
-import { canForAll, ownerFieldOf } from './permissions.js';
+import { canForAll, isLimited, ownerFieldOf } from './permissions.js';
 
 // Some members see every record of a kind. The others see a record if they are in a group of its audience.
 // A group is EVERYONE, or one user's id. So a kind's `visibility` is `{seesAll(member), audienceOf(record, parent)}`,
@@ -8,8 +8,9 @@ export const EVERYONE = '*';
 
 export const groupsOf = (member) => [member.userId, EVERYONE];
 
-/** Changes whenever what the member may see does. A device then starts afresh. It has no full stop. */
-export const visibilityKeyOf = (member) => member.role;
+/** Changes with the member's role and regions. A device then starts afresh. It has no full stop. */
+export const visibilityKeyOf = (member) =>
+  isLimited(member) ? `${member.role}-${Date.parse(member.limitedAt)}` : member.role;
 
 export const ALL_MEMBERS = { seesAll: () => true, audienceOf: () => [EVERYONE] };
 
@@ -17,6 +18,7 @@ export const ALL_MEMBERS = { seesAll: () => true, audienceOf: () => [EVERYONE] }
 export const thoseWho = (action) => {
   const ownerField = ownerFieldOf(action);
   return {
+    isByOwner: true,
     seesAll: (member) => canForAll(member, action),
     audienceOf: (record) => (record[ownerField] ? [record[ownerField]] : []),
   };

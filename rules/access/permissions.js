@@ -42,19 +42,44 @@ const TABLE = {
   'workspace.manage':  [YES,  NO,    NO],
 };
 
-const cellOf = (member, action) => (member && !member.removedAt && TABLE[action][ROLES.indexOf(member.role)]) || NO;
+export const mayBeLimited = (role) => role !== FOUNDER_ROLE;
+
+/** Whether the member sees only some sites: see sight.js. */
+export const isLimited = (member) => Boolean(member?.regionIds) && mayBeLimited(member.role);
+
+const sharesRegion = (member, other) =>
+  other.userId === member.userId || (isLimited(other) && other.regionIds.some((id) => member.regionIds.includes(id)));
+
+/** What a YES becomes for a limited member. */
+const WHEN_LIMITED = {
+  'contact.see': sharesRegion,
+  'position.see': sharesRegion,
+  'siteField.edit': NO,
+  'template.manage': NO,
+  'programme.manage': NO,
+};
+
+/** The same, at a site outside their regions. */
+const AS_GUEST = { ...WHEN_LIMITED, 'location.edit': NO, 'task.edit': NO, 'task.reopen': NO, 'defect.manage': NO };
+
+const cellOf = (member, action) => {
+  const cell = (member && !member.removedAt && TABLE[action][ROLES.indexOf(member.role)]) || NO;
+  if (cell !== YES || !isLimited(member)) return cell;
+  return (member.isGuest ? AS_GUEST : WHEN_LIMITED)[action] ?? YES;
+};
 
 /** May this member do this to this record? Without a record: may they do it to any record at all? */
 export const can = (member, action, record) => {
   const cell = cellOf(member, action);
-  return typeof cell === 'string' ? !record || record[cell] === member.userId : cell;
+  if (typeof cell === 'boolean') return cell;
+  return !record || (typeof cell === 'string' ? record[cell] === member.userId : cell(member, record));
 };
 
 export const authorise = (member, action, record) => {
   if (!can(member, action, record)) throw new Refusal('forbidden');
 };
 
-/** Whether the member may do this to everyone's records, not only their own. */
+/** Whether the member may do this to everyone's records that are in their sight, not only their own. */
 export const canForAll = (member, action) => cellOf(member, action) === YES;
 
 /** The field values that a record needs for the member to be allowed: `{}` for all, or `{assigneeId}` and the like. */

@@ -1,8 +1,12 @@
 import { AS_PARENT } from '../engine/kind.js';
-import { DECLARATIONS } from '../engine/kinds.js';
+import { DECLARATIONS, SITE_ID_FIELDS } from '../engine/kinds.js';
 import { groupsOf } from './audiences.js';
+import { isLimited } from './permissions.js';
+import { seesSite } from './sight.js';
 
-/** Whether the member sees every record of the kind. */
+export * from './sight.js';
+
+/** Whether the member's role sees every record of the kind. A limit narrows that: see `isWithinLimit`. */
 export const seesAll = (member, kind) => {
   const { visibility, parents } = DECLARATIONS[kind];
   return visibility === AS_PARENT ? parents.every((link) => seesAll(member, link.kind)) : visibility.seesAll(member);
@@ -14,12 +18,27 @@ export const audienceOf = (kind, record, parentAudience = []) => {
   return visibility === AS_PARENT ? parentAudience : visibility.audienceOf(record, parentAudience);
 };
 
-const audienceAmong = (records, kind, record) => {
+/** The record with the `audience` and `siteId` that the server stores beside it. Its ancestors are in `records`. */
+export const withInheritance = (records, kind, record) => {
   const link = DECLARATIONS[kind].parentOf(record);
-  const parent = link && records.get(link.kind, link.id);
-  return audienceOf(kind, record, parent && audienceAmong(records, link.kind, parent));
+  const found = link && records.get(link.kind, link.id);
+  const parent = found && withInheritance(records, link.kind, found);
+  const siteId = parent?.[SITE_ID_FIELDS[link.kind]];
+  return { ...record, audience: audienceOf(kind, record, parent?.audience), siteId };
 };
 
-/** Whether the member may see the record, whose ancestors are in `records`. */
-export const maySee = (member, kind, record, records) =>
-  seesAll(member, kind) || audienceAmong(records, kind, record).some((group) => groupsOf(member).includes(group));
+/** Whether a limit leaves the member this record, which has its inheritance. Their own work is theirs at any site. */
+export const isWithinLimit = (member, kind, record, isInSight) => {
+  const { isSeen } = DECLARATIONS[kind].underLimit;
+  if (isSeen) return isSeen(record, member, isInSight);
+  const field = SITE_ID_FIELDS[kind];
+  return !field || Boolean(record.audience?.includes(member.userId) || (record[field] && isInSight(record[field])));
+};
+
+/** Whether the member may see the record. `records` holds its ancestors, its site and that site's open tasks. */
+export const maySee = (member, kind, record, records) => {
+  if (seesAll(member, kind) && !isLimited(member)) return true;
+  const inherited = withInheritance(records, kind, record);
+  if (!seesAll(member, kind) && !inherited.audience.some((group) => groupsOf(member).includes(group))) return false;
+  return !isLimited(member) || isWithinLimit(member, kind, inherited, (id) => seesSite(member, id, records));
+};

@@ -1,8 +1,9 @@
-import { authorise } from '../access/permissions.js';
+import { authorise, isLimited } from '../access/permissions.js';
 import { Refusal, validate } from '../errors.js';
 import { idField } from '../schemas/fields.js';
 import { Decision } from './decision.js';
 import { DECLARATIONS, KINDS, perKind } from './kinds.js';
+import { LimitedDecision } from './limited-decision.js';
 
 const usualRouteOf = (op, path) => {
   const verb = op.split('.')[1];
@@ -28,11 +29,18 @@ const WATCHERS = perKind((watched) => KINDS.flatMap((kind) => DECLARATIONS[kind]
 
 // The loop also reaches the changes that watchers add.
 const tellWatchers = (decision) => {
+  decision.isWatching = true;
   for (let index = 0; index < decision.changes.length; index += 1) {
     const { kind, record, before } = decision.changes[index];
     for (const watch of WATCHERS[kind]) watch(record, before, decision);
   }
 };
+
+// The file store acts for the author of a photo, whose file is still wanted after its site has left their sight.
+const newDecision = (item, context) =>
+  isLimited(context.actor) && !context.actor.isFileStore
+    ? new LimitedDecision(item, context, OPERATIONS.get(item.op)?.needs)
+    : new Decision(item, context);
 
 /**
  * Decides one operation without changing anything. The phone calls it to show the result at once, and the
@@ -44,7 +52,7 @@ const tellWatchers = (decision) => {
  * Returns `{changes: [{kind, record}], conflicts, record}` or `{changes, refusal}`: a refusal may leave history.
  */
 export const decide = (item, context) => {
-  const decision = new Decision(item, context);
+  const decision = newDecision(item, context);
   try {
     const operation = OPERATIONS.get(item.op);
     if (!operation) throw new Refusal('unknown_op');

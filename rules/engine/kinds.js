@@ -1,5 +1,5 @@
 import * as records from '../records/index.js';
-import { Kind } from './kind.js';
+import { AS_PARENT, Kind } from './kind.js';
 
 /** The version of the database, backups and the feed. Each release that changes a declaration raises it. */
 export const FORMAT = 2;
@@ -42,8 +42,18 @@ export const CHILDREN = perKind((parent) =>
   ),
 );
 
+const siteIdFieldOf = (kind) => {
+  const { visibility, parents, fields } = DECLARATIONS[kind];
+  if (kind === 'locations') return 'id';
+  if (visibility === AS_PARENT) return parents.some((link) => siteIdFieldOf(link.kind)) ? 'siteId' : null;
+  return fields.locationId ? 'locationId' : null;
+};
+
+/** For each kind whose records belong to a site, the stored field that names it. A `siteId` comes from the parent. */
+export const SITE_ID_FIELDS = perKind(siteIdFieldOf);
+
 /** Text that changes whenever stored records of the kind need bringing up to date with its declaration. */
 export const shapeOf = (kind) => {
   const { sentToAll, sentToSome, defaults, keys, parents } = DECLARATIONS[kind];
-  return JSON.stringify([kind, sentToAll, sentToSome, defaults, Object.keys(keys), parents]);
+  return JSON.stringify([kind, sentToAll, sentToSome, defaults, Object.keys(keys), parents, SITE_ID_FIELDS[kind]]);
 };

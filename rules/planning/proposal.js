@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isInRegionsOf } from '../access/sight.js';
 import { declareRefusals } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { memoised } from '../memoised.js';
@@ -7,7 +8,7 @@ import { bodyOf, idField } from '../schemas/fields.js';
 import { formatCount } from '../text.js';
 import { dayOf, dayStart, toInstant } from '../time.js';
 import { timetableOf } from './timetable.js';
-import { secondsInto, shiftOf, whyAway } from './workdays.js';
+import { isPastLastDay, secondsInto, shiftOf, whyAway } from './workdays.js';
 
 declareRefusals({
   too_many_people: [413, `Plan a day for at most ${LIMITS.plannedPeople} people at a time.`],
@@ -40,12 +41,12 @@ export const byPlannedOrder = (a, b) => (a.plannedOrder ?? Number.MAX_VALUE) - (
 
 /**
  * What `planDay` needs, and the tasks that are `left` out before it starts. Each of the open `tasks` has its site's
- * `lat` and `lng`. `takersOf(task, members)` narrows who may be given an unassigned task. Today's plan starts `now`.
+ * `lat`, `lng` and `regionId`. Nobody is given a task outside their regions. Today's plan starts `now`.
  */
-export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now, takersOf = (task, all) => all }) => {
+export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now }) => {
   const today = dayOf(now, zone);
   const [start, end] = [dayStart(day, zone), dayStart(day, zone, 1)];
-  const working = members.filter((member) => !whyAway(member, absences, day));
+  const working = members.filter((member) => !whyAway(member, absences, day) && !isPastLastDay(member, day, zone));
   const people = working.map((member) => {
     const shift = shiftOf(member, day, zone);
     const fromS = day === today ? Math.max(shift.fromS, secondsInto(day, now, zone)) : shift.fromS;
@@ -68,7 +69,7 @@ export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now, 
   };
   const personIdsOf = (task) => {
     if (task.assigneeId) return [task.assigneeId];
-    const takers = takersOf(task, working);
+    const takers = working.filter((member) => isInRegionsOf(member, task));
     return takers.length < working.length ? takers.map(({ userId }) => userId) : undefined;
   };
   const jobOf = (task) => ({

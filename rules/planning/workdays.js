@@ -1,5 +1,6 @@
+import { hasAccessEnded } from '../access/sight.js';
 import { DEFAULT_WORKDAY } from '../records/members/workday.js';
-import { inZone } from '../time.js';
+import { inZone, toInstant } from '../time.js';
 
 /** Seconds from the start of the day to the instant, which on the day the clocks change is not the time on the clock. */
 export const secondsInto = (day, instant, zone) =>
@@ -16,6 +17,12 @@ export const whyAway = (member, absences, day) => {
     return 'absent';
   const weekday = new Date(day).getUTCDay() || 7;
   return (member.workday ?? DEFAULT_WORKDAY).weekdays.includes(weekday) ? null : 'day_off';
+};
+
+/** Whether the member's access will have ended by the time that they start work on that day. */
+export const isPastLastDay = (member, day, zone) => {
+  const { from } = member.workday ?? DEFAULT_WORKDAY;
+  return hasAccessEnded(member, toInstant(inZone(`${day}T${from}`, zone).toMillis()));
 };
 
 /** The member's `base`, and their usual hours on that day as `fromS` and `toS`. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../access/permissions.js';
+import { accessSchema } from '../records/members/access.js';
 import { isTimeZone } from '../time.js';
 import { bodyOf, idField, nameField, nullableText, numberBetween, oneOf, requiredText } from './fields.js';
 
@@ -35,6 +36,11 @@ export const workspaceSchema = bodyOf({ name: nameField, timeZone: timeZone.opti
 export const joinSchema = bodyOf({ code: typedCode });
 
 export const roleSchema = bodyOf({ role: oneOf('Role', ROLES) });
+
+export const memberChangeSchema = roleSchema
+  .partial()
+  .extend(accessSchema.shape)
+  .refine((change) => Object.keys(change).length > 0, { error: 'Give a role, regions or a last day.', path: ['role'] });
 
 export const profileSchema = registerSchema
   .pick({ name: true, phone: true })

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { accessSchema } from '../records/members/access.js';
 import { joinSchema, registerSchema, roleSchema } from './accounts.js';
 import { bodyOf, nameField, requiredText } from './fields.js';
 
 export const MOST_INVITES_AT_ONCE = 200;
 
 /** What an invite carries to the member who joins with it. A field added here is taken, stored and handed on. */
-export const inviteTermsSchema = roleSchema;
+export const inviteTermsSchema = roleSchema.extend(accessSchema.shape);
 
 export const INVITE_TERMS = Object.keys(inviteTermsSchema.shape);
 

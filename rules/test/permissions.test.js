@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { can, DECLARATIONS, OPERATIONS } from '../index.js';
+import { actingAt, can, DECLARATIONS, OPERATIONS } from '../index.js';
 import { createWorld } from './support/world.js';
 
 // prettier-ignore
@@ -52,6 +52,19 @@ for (const [action, expected] of Object.entries(ANSWERS)) {
       assert.equal(answer(outsider, action), 'no');
   });
 }
+
+test('a limit takes only these from an editor, more outside their regions, and nothing from the other roles', () => {
+  const narrowed = (role, regionId) => {
+    const member = { userId: 'me', role };
+    const limited = actingAt({ ...member, regionIds: ['north'] }, { regionId });
+    return Object.keys(ANSWERS).filter((action) => answer(limited, action) !== answer(member, action));
+  };
+  const anywhere = ['contact.see', 'position.see', 'siteField.edit', 'template.manage', 'programme.manage'];
+  const outside = ['location.edit', 'task.edit', 'task.reopen', 'defect.manage'];
+  assert.deepEqual(narrowed('editor', 'north'), anywhere);
+  assert.deepEqual(new Set(narrowed('editor', 'south')), new Set([...anywhere, ...outside]));
+  assert.deepEqual([narrowed('admin', 'south'), narrowed('viewer', 'south')], [[], []]);
+});
 
 test('each role is refused exactly the operations whose permission it lacks', () => {
   const refused = (who) =>

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import {
   accountDeletionSchema,
   emailChangeSchema,
+  hasAccessEnded,
+  nowInstant,
   profileSchema,
   Refusal,
   registerSchema,
@@ -35,11 +37,13 @@ const refuseTakenEmail = (error) => {
 
 const accountView = async (user) => {
   const member = await membershipOf(user);
-  return {
-    user: { ...userView(user), ...(user.resetIssued && { resetIssued: user.resetIssued }) },
-    member: member && recordView(member, 'members', member),
-    workspace: member && workspaceView(await Workspace.findOne({ id: member.workspaceId }).lean()),
-  };
+  const resetIssued = user.resetIssued ?? undefined;
+  const account = { user: { ...userView(user), resetIssued }, member: null, workspace: null };
+  if (!member) return account;
+  const workspace = workspaceView(await Workspace.findOne({ id: member.workspaceId }).lean());
+  return hasAccessEnded(member, nowInstant())
+    ? { ...account, accessEnded: { workspaceName: workspace.name, accessUntil: member.accessUntil } }
+    : { ...account, member: recordView(member, 'members', member), workspace };
 };
 
 const admit = async (user, { signingKey }) => ({

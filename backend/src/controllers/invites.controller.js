@@ -4,14 +4,14 @@ import { limitGuesses } from '../services/accounts/rate-limits.js';
 import { issueInvites, sortInvitees, stillUsable, usableInvite } from '../services/invites/invites.js';
 import { pageOf, readListQuery } from '../services/reads/paging.js';
 import { audit } from '../services/team/audit.js';
-import { actorWho } from '../services/team/members.js';
+import { approveTerms } from '../services/team/member-changes.js';
 import { commit } from '../services/writes/commit.js';
 
 export const createInvite = async (req, res) => {
   const { name, email, ...terms } = validate(inviteSchema, req.body);
   const [invite] = await commit(req.member.workspaceId, async (tx) => {
-    await tx.runRules(() => actorWho(tx, req.member, 'team.manage'));
-    await audit(req.member, 'invite.create', { ...terms, ...(name && { name }) }, tx.session);
+    const details = await tx.runRules(() => approveTerms(tx, req.member, terms));
+    await audit(req.member, 'invite.create', { ...details, ...(name && { name }) }, tx.session);
     return issueInvites(req.member, terms, [{ name, email }], tx.session);
   });
   res.status(201).json(invite);
@@ -23,14 +23,14 @@ export const invitePeople = async (req, res) => {
   const { workspaceId } = req.member;
   const answer = await commit(workspaceId, async (tx) => {
     const { session } = tx;
-    const members = await tx.runRules(() => {
-      actorWho(tx, req.member, 'team.manage');
-      return tx.all('members').filter(({ removedAt }) => !removedAt);
-    });
+    const { details, members } = await tx.runRules(() => ({
+      details: approveTerms(tx, req.member, terms),
+      members: tx.all('members').filter(({ removedAt }) => !removedAt),
+    }));
     const { joined, kept, wanting, outdated } = await sortInvitees(workspaceId, terms, people, members, session);
     await Invite.deleteMany({ code: { $in: outdated.map(({ code }) => code) } }, { session });
     const issued = await issueInvites(req.member, terms, wanting, session);
-    if (issued.length) await audit(req.member, 'invite.create', { ...terms, count: issued.length }, session);
+    if (issued.length) await audit(req.member, 'invite.create', { ...details, count: issued.length }, session);
     return { items: [...kept, ...issued], created: issued.length, joined };
   });
   res.status(201).json(answer);

@@ -1,9 +1,10 @@
-import { can, HOUR_MS, Refusal, removalSchema, roleSchema, toInstant, validate } from '@field-service/rules';
+import { can, HOUR_MS, memberChangeSchema, Refusal, removalSchema, toInstant, validate } from '@field-service/rules';
 import { ResetCode, User } from '../models/accounts.model.js';
 import { audit } from '../services/team/audit.js';
 import { digestOf, randomCode } from '../services/accounts/codes.js';
 import { commit } from '../services/writes/commit.js';
 import { handOverBriefly, startHandOver } from '../services/team/hand-overs.js';
+import { changeStanding } from '../services/team/member-changes.js';
 import {
   actorWho,
   presentMember,
@@ -11,7 +12,6 @@ import {
   requireAnotherAdmin,
   requireSuccessor,
   retire,
-  updateMember,
   voidCodesOf,
 } from '../services/team/members.js';
 import { recordView } from '../services/reads/views.js';
@@ -21,23 +21,17 @@ const partiesTo = (tx, req) => ({
   member: presentMember(tx, req.params.id),
 });
 
-export const changeRole = async (req, res) => {
-  const { role } = validate(roleSchema, req.body);
-  const changed = await commit(req.member.workspaceId, async (tx) => {
-    const { session } = tx;
-    const [before, after] = await tx.runRules(() => {
-      const { member } = partiesTo(tx, req);
-      if (member.role === role) return [member, member];
-      requireAnotherAdmin(tx, member);
-      const formerRoles = { ...member.formerRoles, [member.role]: tx.now };
-      return [member, updateMember(tx, member, { role, formerRoles })];
-    });
-    if (before === after) return after;
-    await voidCodesOf(after, session);
-    await audit(req.member, 'member.role', { userId: after.userId, from: before.role, role }, session);
-    return after;
+export const changeMember = async (req, res) => {
+  const asked = validate(memberChangeSchema, req.body);
+  const member = await commit(req.member.workspaceId, async (tx) => {
+    const { changed, deeds, hasNewRole } = await tx.runRules(() =>
+      changeStanding(tx, partiesTo(tx, req).member, asked),
+    );
+    if (hasNewRole) await voidCodesOf(changed, tx.session);
+    for (const [action, details] of deeds) await audit(req.member, action, details, tx.session);
+    return changed;
   });
-  res.json(recordView(req.member, 'members', changed));
+  res.json(recordView(req.member, 'members', member));
 };
 
 export const removeMember = async (req, res) => {

@@ -1,6 +1,6 @@
 import { bodyOf, instantField, LIMITS, Refusal, requiredText, validate, visibilityKeyOf } from '@field-service/rules';
 import { z } from 'zod';
-import { identify } from '../middleware/access.middleware.js';
+import { identify, requireMember } from '../middleware/access.middleware.js';
 import { onSessionEnd } from '../services/accounts/session-ends.js';
 import { withServerTimes } from '../services/sync/device-times.js';
 import { readFeed } from '../services/feed/feed.js';
@@ -57,7 +57,7 @@ export const pull = async (req, res) => {
     if (res.closed) return;
     // The session or the role may have changed while the request was held.
     await identify(req);
-    if (!req.member) throw new Refusal('no_workspace');
+    requireMember(req);
     const seesTheSame = visibilityKeyOf(req.member) === visibility && req.member.workspaceId === workspaceId;
     if (!seesTheSame) feed = await readFeed(req.member, cursor);
   }

@@ -28,6 +28,7 @@ const enrol = async (tx, userId, terms) => {
   const member = await tx.runRules(() => {
     const id = tx.where('members', 'userId', userId)[0]?.id ?? randomUUID();
     const standing = { ...DECLARATIONS.members.defaults, ...terms, joinedAt: tx.now };
+    if (terms.regionIds) standing.limitedAt = tx.now;
     const record = { id, workspaceId, userId, name, email, phone, ...standing };
     tx.apply([{ kind: 'members', record }]);
     return record;

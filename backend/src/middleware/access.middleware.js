@@ -1,5 +1,6 @@
-import { authorise, Refusal } from '@field-service/rules';
+import { authorise, hasAccessEnded, nowInstant, Refusal } from '@field-service/rules';
 import { resolveToken } from '../services/accounts/sessions.js';
+import { withSight } from '../services/sight/sight.js';
 import { requestQueue } from './request-queue.middleware.js';
 
 // Caps each member's requests in flight. There is room for the held sync requests of all their devices.
@@ -16,12 +17,19 @@ export const signedIn = async (req, res, next) => {
   next();
 };
 
+export const requireMember = ({ member }) => {
+  if (!member) throw new Refusal('no_workspace');
+  // By this code the first release's app also knows to close the workspace.
+  if (hasAccessEnded(member, nowInstant())) throw new Refusal('no_workspace', { accessUntil: member.accessUntil });
+};
+
 /** Lets through a member of a workspace, and with `action` only one whose role allows it. */
 export const memberWho = (action) => async (req, res, next) => {
   await identify(req);
-  if (!req.member) throw new Refusal('no_workspace');
+  requireMember(req);
   if (action) authorise(req.member, action);
   await takePlace(req.member.id, res);
+  req.member = await withSight(req.member);
   next();
 };
 

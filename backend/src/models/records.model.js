@@ -2,9 +2,12 @@ import { ALL_MEMBERS, AS_PARENT, DECLARATIONS, perKind } from '@field-service/ru
 import { defineModel, inWorkspace, UNIQUE } from './define.model.js';
 import { REPORT_INDEXES } from './report-indexes.model.js';
 
-// The reminder scheduler looks across workspaces. Only open tasks that have a reminder are in its index.
+// Jobs look across workspaces. Their indexes hold only open tasks that have a reminder, and members with a last day.
 const HAS_REMINDER = { reminderOffsetMin: { $gt: 0 }, completedAt: null };
-const ACROSS_WORKSPACES = { tasks: [[{ reminderOffsetMin: 1, dueAt: 1 }, { partialFilterExpression: HAS_REMINDER }]] };
+const ACROSS_WORKSPACES = {
+  tasks: [[{ reminderOffsetMin: 1, dueAt: 1 }, { partialFilterExpression: HAS_REMINDER }]],
+  members: [[{ accessUntil: 1 }, { partialFilterExpression: { accessUntil: { $gt: '' } } }]],
+};
 
 // A record has one parent, so the indexes of the less usual ones hold only the records that have them.
 const parentIndexOf = ({ field }, place) =>

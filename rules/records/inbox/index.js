@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { thoseWho, visibilityKeyOf } from '../../access/audiences.js';
+import { INBOX_UNDER_LIMIT } from '../../access/notices.js';
 import { can, canForAll } from '../../access/permissions.js';
 import { Kind } from '../../engine/kind.js';
 import { Refusal, sentenceOf } from '../../errors.js';
@@ -53,6 +54,7 @@ export const inbox = new Kind({
     readAt: { default: null },
   },
   visibility: thoseWho('inbox.read'),
+  underLimit: INBOX_UNDER_LIMIT,
   ageing: { from: 'at' },
   keptDays: 30,
   operations: {

@@ -1,4 +1,5 @@
 import { visibilityKeyOf } from '../../access/audiences.js';
+import { noticeFor } from '../../access/notices.js';
 import { canForAll } from '../../access/permissions.js';
 import { TOPICS } from './topics.js';
 
@@ -25,10 +26,11 @@ const withNotice = ({ count, notices }, notice) => {
 export const notify = (decision, userIds, { topic, about, values }) => {
   if (decision.isPreview) return;
   const actorId = decision.actor.userId;
-  const notice = { ...about, values };
   for (const userId of new Set(userIds)) {
     const member = userId && decision.memberOf(userId);
     if (!member || member.removedAt || (userId === actorId && !TOPICS[topic].reachesActor)) continue;
+    const notice = noticeFor(member, { ...about, values }, topic, decision.records);
+    if (!notice) continue;
     const isAlike = (entry) => entry.userId === userId && entry.topic === topic && entry.actorId === actorId;
     const entry = decision.findUnsaved('inbox', isAlike);
     if (entry) decision.put('inbox', { ...entry, ...withNotice(entry, notice) });

@@ -3,11 +3,14 @@ import { can } from '../../access/permissions.js';
 import { Kind, NEVER } from '../../engine/kind.js';
 import { DEFAULT_WORKDAY, setWorkday, workdaySchema } from './workday.js';
 
+export * from '../sight-changes/index.js';
+export * from './access.js';
 export { DEFAULT_WORKDAY, workdaySchema };
 
 // Of a removed member, only the name stays.
 const forThoseWho = (action) => ({ seenBy: (reader, member) => !member.removedAt && can(reader, action, member) });
 const CONTACT = forThoseWho('contact.see');
+const FOR_PLANNING = forThoseWho('workday.see');
 
 export const members = new Kind({
   name: 'members',
@@ -23,7 +26,14 @@ export const members = new Kind({
     joinedAt: CONTACT,
     // When the member last held each earlier role, so that work done offline in that role is kept.
     formerRoles: { serverOnly: true },
-    workday: { ...forThoseWho('workday.see'), default: DEFAULT_WORKDAY },
+    workday: { ...FOR_PLANNING, default: DEFAULT_WORKDAY },
+    // Null for all sites. An empty list leaves only the sites of their open tasks.
+    regionIds: { ...FOR_PLANNING, default: null },
+    limitedAt: { ...FOR_PLANNING, default: null },
+    // Each is `{regionIds, until}`, and serves as `formerRoles` does.
+    formerLimits: { serverOnly: true },
+    accessUntil: { ...FOR_PLANNING, default: null },
+    isEndNoted: { serverOnly: true },
   },
   visibility: ALL_MEMBERS,
   ageing: NEVER,

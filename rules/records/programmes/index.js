@@ -13,6 +13,15 @@ export const programmes = new Kind({
   noun: 'programme',
   fields: PROGRAMME_FIELDS,
   visibility: thoseWho('programme.see'),
+  // One that lists its sites, as a repeating task does, is seen with any of them.
+  underLimit: {
+    siteIdFields: ['locationIds', 'excludedIds'],
+    isSeen: ({ locationIds }, member, isInSight) => !locationIds.length || locationIds.some(isInSight),
+    view: ({ locationIds, excludedIds }, member, isInSight) => ({
+      locationIds: locationIds.filter(isInSight),
+      excludedIds: excludedIds.filter(isInSight),
+    }),
+  },
   ageing: NEVER,
   isFew: true,
   operations: programmeOperations,

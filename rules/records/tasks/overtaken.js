@@ -1,14 +1,13 @@
 import { can, canForAll } from '../../access/permissions.js';
 import { Refusal } from '../../errors.js';
-import { DAY_MS } from '../../time.js';
 import { inTimeOrder } from '../history/order.js';
+import { FORMER_ACCESS_MS } from '../members/access.js';
 
 // Work is overtaken when the desk hands its task on, removes it or lowers its author's role before the work arrives.
 
-const KEPT_FOR_MS = 30 * DAY_MS;
 const HAND_OVERS = ['assigned', 'completion_counted'];
 
-const isRecent = (instant, { now }) => Date.parse(now) - Date.parse(instant) <= KEPT_FOR_MS;
+const isRecent = (instant, { now }) => Date.parse(now) - Date.parse(instant) <= FORMER_ACCESS_MS;
 
 /** A task's history, oldest first. */
 export const historyOf = (task, { records }) => records.where('history', 'taskId', task.id).sort(inTimeOrder);

@@ -1,16 +1,18 @@
-import { KINDS, LIMITS, seesAll } from '@field-service/rules';
+import { isLimited, KINDS, LIMITS, seesAll } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
 import { changesIndexOf, Departure, RECORDS } from '../../models/records.model.js';
-import { addressedTo, asPredicate, noticesFor, visibleTo } from '../reads/visibility.js';
+import { addressedTo, asPredicate, noticesFor, visibilityCheckFor, visibleTo } from '../reads/visibility.js';
+import { THE_LIMITED } from '../writes/departures.js';
 import { asLargeRead } from './large-reads.js';
 import { AS_JSON, Page } from './page.js';
+import { departuresInSight } from './sites-in-sight.js';
 
 const batchSize = LIMITS.pageSize;
 const sharedReads = new Map();
 
 const indexFor = (query) => changesIndexOf({ byAudience: 'audience' in query });
 
-const readOwn = async (collection, query, seq) => {
+const readOwn = async ({ collection, query }, seq) => {
   const rows = await collection
     .find({ ...query, seq }, { projection: AS_JSON, batchSize, hint: indexFor(query) })
     .toArray();
@@ -18,7 +20,7 @@ const readOwn = async (collection, query, seq) => {
 };
 
 // A change wakes every held request at the same place in the feed, so they share one read and each keeps its own part.
-const readShared = async (collection, query, seq, { id: workspaceId, epoch }) => {
+const readShared = async ({ collection, query, matches = asPredicate(query) }, seq, { id: workspaceId, epoch }) => {
   const key = [workspaceId, epoch, collection.name, seq.$gt, seq.$lte].join();
   if (!sharedReads.has(key)) {
     const reading = collection.find({ workspaceId, seq }, { batchSize, hint: changesIndexOf({}) }).toArray();
@@ -26,19 +28,26 @@ const readShared = async (collection, query, seq, { id: workspaceId, epoch }) =>
     const forget = () => sharedReads.delete(key);
     reading.then(forget, forget);
   }
-  return (await sharedReads.get(key)).filter(asPredicate(query));
+  return (await sharedReads.get(key)).filter(matches);
 };
 
 // A record that left one of the member's groups may be back by now, or be seen through another group.
-const addDepartures = async (page, departures) => {
-  for (const kind of KINDS.filter((one) => !seesAll(page.actor, one))) {
+const addDepartures = async (page, found) => {
+  const { actor } = page;
+  const departures = isLimited(actor) ? await departuresInSight(actor, found) : found;
+  for (const kind of KINDS.filter((one) => isLimited(actor) || !seesAll(actor, one))) {
     const ids = new Set(departures.flatMap((departure) => departure.ids[kind] ?? []));
     if (!ids.size) continue;
-    const stillVisible = { ...visibleTo(page.actor, kind), id: { $in: [...ids] } };
+    const stillVisible = { ...visibleTo(actor, kind), id: { $in: [...ids] } };
     (await RECORDS[kind].collection.distinct('id', stillVisible)).forEach((id) => ids.delete(id));
     ids.forEach((id) => page.addRemoval(kind, id));
   }
 };
+
+const departuresTo = (member) =>
+  isLimited(member)
+    ? { workspaceId: member.workspaceId, audience: { $in: [member.userId, THE_LIMITED] } }
+    : addressedTo(member);
 
 /** Each collection that has changed after `from`, with the `query` for the member's part, and how to `add` that. */
 const sourcesOf = (page, { latest }, from) => {
@@ -47,13 +56,14 @@ const sourcesOf = (page, { latest }, from) => {
     RECORDS[kind],
     visibleTo(actor, kind),
     (found) => found.forEach((one) => page.add(kind, one)),
+    visibilityCheckFor(actor, kind),
   ];
   return [
     ...KINDS.filter((kind) => latest[kind] > from).map(recordsOf),
     [Notice, noticesFor(actor), (found) => page.addNotices(found)],
-    [Departure, addressedTo(actor), (found) => addDepartures(page, found)],
+    [Departure, departuresTo(actor), (found) => addDepartures(page, found)],
   ]
-    .map(([{ collection }, query, add]) => ({ collection, query, add }))
+    .map(([{ collection }, query, add, matches]) => ({ collection, query, add, matches }))
     .filter(({ collection }) => latest[collection.name] > from);
 };
 
@@ -80,7 +90,7 @@ export const readChanges = (actor, workspace, from, wasHeld) => {
   const sources = sourcesOf(page, workspace, from);
   const readUpTo = async (position, read) => {
     const seq = { $gt: from, $lte: position };
-    await Promise.all(sources.map(({ collection, query, add }) => read(collection, query, seq, workspace).then(add)));
+    await Promise.all(sources.map((source) => read(source, seq, workspace).then(source.add)));
     return { page, position };
   };
   const { counter } = workspace;

@@ -2,7 +2,7 @@ import { FORMAT, KINDS, visibilityKeyOf } from '@field-service/rules';
 
 // A cursor is the reader's prefix, then `position`: the number of the last change that the device has. During a first
 // sync that is the counter at its start, followed by `firstSync`: the `kind` reached, the number to go on `after`, and
-// that record's `age` if it has begun to age.
+// that record's `age` if it has begun to age. A limited member's sites come by id, so among them `age` is the last id.
 const PROGRESS = /^(?<position>\d+)(?:\.(?<kind>\w+)\.(?<after>\d+)(?:\.(?<age>[\w-]+))?)?$/;
 
 /** All that decides what a device holds. A cursor with another prefix is void. */

@@ -1,23 +1,25 @@
-import { FORMAT, KINDS, nowInstant } from '@field-service/rules';
-import { Workspace } from '../../models/accounts.model.js';
-import { sharedLookup } from '../reads/shared-lookup.js';
+import { FORMAT, isLimited, KINDS, nowInstant } from '@field-service/rules';
 import { workspaceView } from '../reads/views.js';
-import { workspaceMissing } from '../writes/commit.js';
+import { findWorkspace } from '../reads/workspaces.js';
+import { withSight } from '../sight/sight.js';
 import { readChanges } from './changes.js';
 import { readCursor, readerPrefixOf, writeCursor } from './cursor.js';
 import { countFirstSync, readFirstSync } from './first-sync.js';
+import { addSightChanges, addSiteNames, findSightChanges, MOST_SIGHT_CHANGES } from './sites-in-sight.js';
 
-const findWorkspace = sharedLookup(
-  (ids) => Workspace.collection.find({ id: { $in: ids } }).toArray(),
-  ({ id }) => id,
-);
+/** Where the device goes on from, with a limited member's `sightChanges` since. Null if it must start afresh. */
+const resume = async (actor, workspace, place) => {
+  if (!place || place.firstSync || !isLimited(actor)) return place;
+  const sightChanges = await findSightChanges(actor, workspace, place.position);
+  return sightChanges.length > MOST_SIGHT_CHANGES ? null : { ...place, sightChanges };
+};
 
 /** One page of what changed after `cursor`, as far as the member may see it. `text()` gives the answer's body. */
-export const readFeed = async (actor, cursor, wasHeld) => {
-  const workspace = await findWorkspace(actor.workspaceId);
-  if (!workspace) throw workspaceMissing();
+export const readFeed = async (member, cursor, wasHeld) => {
+  const workspace = await findWorkspace(member.workspaceId);
+  const actor = await withSight(member, workspace);
   const prefix = readerPrefixOf(workspace, actor);
-  const known = readCursor(prefix, cursor, workspace);
+  const known = await resume(actor, workspace, readCursor(prefix, cursor, workspace));
   // Whatever changes during a first sync follows it.
   const start = known ?? { position: workspace.counter, firstSync: { kind: KINDS[0], after: 0 } };
 
@@ -26,6 +28,11 @@ export const readFeed = async (actor, cursor, wasHeld) => {
     : readChanges(actor, workspace, start.position, wasHeld);
   const counting = known ? undefined : countFirstSync(actor, workspace);
   const [{ page, firstSync, position = start.position }, total] = await Promise.all([reading, counting]);
+  if (isLimited(actor)) {
+    const reached = start.sightChanges?.filter(({ seq }) => seq <= position) ?? [];
+    await addSightChanges(page, workspace, reached);
+    await addSiteNames(page);
+  }
   const fields = {
     cursor: writeCursor(prefix, { position, firstSync }),
     more: Boolean(firstSync) || position < workspace.counter,

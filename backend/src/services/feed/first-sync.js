@@ -1,21 +1,15 @@
-import { DECLARATIONS, KINDS, LIMITS, nowInstant, perKind } from '@field-service/rules';
+import { isLimited, KINDS, LIMITS, nowInstant, seesAll } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
 import { noticesFor } from '../reads/visibility.js';
 import { readerPrefixOf, writeCursor } from './cursor.js';
-import { countHeld, findHeld, findOldLatest } from './held-records.js';
+import { addOldLatest, countHeld, findHeld, LATEST_KEPT } from './held-records.js';
 import { asLargeRead } from './large-reads.js';
 import { Page } from './page.js';
+import { addSites } from './sites-in-sight.js';
 
 const MOST_READ_AHEAD = 16;
 const READ_AHEAD_MS = 5000;
-
-/** For each kind, those of which a device holds the latest record for each of its own: for sites, visits. */
-const LATEST_KEPT = perKind((owner) =>
-  KINDS.filter((kind) => {
-    const { fields, ageing } = DECLARATIONS[kind];
-    return fields[ageing.keepLatestPer]?.refersTo === owner;
-  }),
-);
+const SITES_WITH_ALL_WORK = 200;
 
 /** About how many records a first sync will bring. */
 export const countFirstSync = (actor, { latest }) =>
@@ -24,21 +18,32 @@ export const countFirstSync = (actor, { latest }) =>
     return (await Promise.all(counting)).reduce((sum, found) => sum + found, 0);
   });
 
-const readPage = async (actor, { latest }, { position, firstSync }) => {
+/** Adds a limited member's next sites after `lastId`, each with what is there. Returns the last one's id, if more follow. */
+const addNextSites = async (page, workspace, lastId = '') => {
+  const left = page.actor.sight.siteIds.filter((id) => id > lastId);
+  const siteIds = left.slice(0, seesAll(page.actor, 'tasks') ? SITES_WITH_ALL_WORK : LIMITS.pageSize);
+  await addSites(page, workspace, siteIds);
+  return left.length > siteIds.length ? siteIds.at(-1) : null;
+};
+
+const readPage = async (actor, workspace, { position, firstSync }) => {
   const page = new Page(actor);
   const now = nowInstant();
-  const isInUse = (kind) => latest[kind];
+  const isInUse = (kind) => workspace.latest[kind];
   for (const kind of KINDS.slice(KINDS.indexOf(firstSync.kind)).filter(isInUse)) {
     const place = kind === firstSync.kind ? firstSync : { kind, after: 0 };
     const limit = LIMITS.pageSize - page.size;
     if (limit <= 0) return { page, firstSync: place };
-    const keptKinds = LATEST_KEPT[kind].filter(isInUse);
-    const rows = await findHeld(actor, kind, place, { now, limit, withId: keptKinds.length > 0 });
-    rows.forEach(({ found }) => page.add(kind, found));
-    for (const keptKind of keptKinds) {
-      const ownerIds = rows.map(({ id }) => id);
-      for (const record of await findOldLatest(actor, keptKind, ownerIds, now)) page.add(keptKind, record);
+    if (kind === 'locations' && isLimited(actor)) {
+      const lastId = await addNextSites(page, workspace, place.age);
+      if (lastId) return { page, firstSync: { kind, after: 0, age: lastId } };
+      continue;
     }
+    const withId = LATEST_KEPT[kind].some(isInUse);
+    const rows = await findHeld(actor, kind, place, { now, limit, withId });
+    rows.forEach(({ found }) => page.add(kind, found));
+    const ownerIds = withId ? rows.map(({ id }) => id) : [];
+    await addOldLatest(page, workspace, kind, ownerIds, now);
     if (rows.length === limit) return { page, firstSync: { kind, after: rows.at(-1).seq, age: rows.at(-1).age } };
   }
   // Those numbered after `position` follow with the other changes.

@@ -1,11 +1,33 @@
-import { DECLARATIONS, horizonOf, seesAll } from '@field-service/rules';
+import { DECLARATIONS, horizonOf, isLimited, KINDS, perKind, seesAll, SITE_ID_FIELDS } from '@field-service/rules';
 import { ageFieldOf, firstSyncIndexOf, latestIndexOf, RECORDS } from '../../models/records.model.js';
-import { visibleTo } from '../reads/visibility.js';
+import { allowedByRole, visibleTo } from '../reads/visibility.js';
 import { AS_JSON } from './page.js';
 
 // The queries for what a member's device holds. Each names its index, by which it passes over all that has aged.
 
 const viewOf = (member, kind) => ({ byAudience: !seesAll(member, kind) });
+
+/** For each kind, those of which a device holds the latest record for each of its own: for sites, visits. */
+export const LATEST_KEPT = perKind((owner) =>
+  KINDS.filter((kind) => {
+    const { fields, ageing } = DECLARATIONS[kind];
+    return fields[ageing.keepLatestPer]?.refersTo === owner;
+  }),
+);
+
+// A limited member gets what is at a site together with that site, which leaves only their own work to come by kind.
+const partOf = (member, kind) => {
+  const isOwnOnly = isLimited(member) && SITE_ID_FIELDS[kind];
+  return {
+    part: isOwnOnly ? { workspaceId: member.workspaceId, audience: member.userId } : visibleTo(member, kind),
+    hint: firstSyncIndexOf(kind, isOwnOnly ? { byAudience: true } : viewOf(member, kind)),
+  };
+};
+
+export const notAged = (kind, now) => {
+  const field = ageFieldOf(kind);
+  return field ? { [field]: { $not: { $lt: horizonOf(kind, now) } } } : {};
+};
 
 /** Records that do not age yet come first, and then the others from the oldest. These conditions follow `place`. */
 const stretchesAfter = (kind, { after, age }, now) => {
@@ -20,8 +42,9 @@ const stretchesAfter = (kind, { after, age }, now) => {
 /** Up to `limit` held records after a `place`, each as `{found, seq, age}`, and `withId` as `{id}` too. */
 export const findHeld = async (member, kind, place, { now, limit, withId }) => {
   const field = ageFieldOf(kind);
+  const { part, hint } = partOf(member, kind);
   const options = {
-    hint: firstSyncIndexOf(kind, viewOf(member, kind)),
+    hint,
     sort: field ? { [field]: 1, seq: 1 } : { seq: 1 },
     projection: { ...AS_JSON, seq: 1, ...(field && { age: `$${field}` }), ...(withId && { id: 1 }) },
     batchSize: limit + 1,
@@ -30,23 +53,23 @@ export const findHeld = async (member, kind, place, { now, limit, withId }) => {
   const rows = [];
   for (const stretch of stretchesAfter(kind, place, now)) {
     if (rows.length === limit) break;
-    const query = { ...visibleTo(member, kind), ...stretch };
+    const query = { ...part, ...stretch };
     rows.push(...(await RECORDS[kind].collection.find(query, { ...options, limit: limit - rows.length }).toArray()));
   }
   return rows;
 };
 
 export const countHeld = (member, kind, now) => {
-  const field = ageFieldOf(kind);
-  const query = { ...visibleTo(member, kind), ...(field && { [field]: { $not: { $lt: horizonOf(kind, now) } } }) };
-  return RECORDS[kind].collection.countDocuments(query, { hint: firstSyncIndexOf(kind, viewOf(member, kind)) });
+  if (kind === 'locations' && isLimited(member)) return member.sight.siteIds.length;
+  const { part, hint } = partOf(member, kind);
+  return RECORDS[kind].collection.countDocuments({ ...part, ...notAged(kind, now) }, { hint });
 };
 
 /** Each of these owners' latest record of the kind, if that is old. Recent ones come with the rest of their kind. */
-export const findOldLatest = async (member, kind, ownerIds, now) => {
+const findOldLatest = async (member, kind, ownerIds, now) => {
   const { from, keepLatestPer: owner } = DECLARATIONS[kind].ageing;
   const { collection } = RECORDS[kind];
-  const [visible, view] = [visibleTo(member, kind), viewOf(member, kind)];
+  const [visible, view] = [allowedByRole(member, kind), viewOf(member, kind)];
   const isOld = { $lt: horizonOf(kind, now) };
   if (!(await collection.findOne({ ...visible, [from]: isOld }, { hint: firstSyncIndexOf(kind, view) }))) return [];
 
@@ -62,4 +85,11 @@ export const findOldLatest = async (member, kind, ownerIds, now) => {
   const found = await collection.find(candidates, { hint }).toArray();
   const latest = found.filter((record) => times.get(record[owner]) === record[from]);
   return [...new Map(latest.map((record) => [record[owner], record])).values()];
+};
+
+/** Adds the old records that a device keeps for these owners, which the member sees. */
+export const addOldLatest = async (page, { latest }, ownerKind, ownerIds, now) => {
+  for (const kind of LATEST_KEPT[ownerKind].filter((one) => latest[one] && ownerIds.length)) {
+    for (const record of await findOldLatest(page.actor, kind, ownerIds, now)) page.add(kind, record);
+  }
 };

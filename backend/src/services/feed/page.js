@@ -24,6 +24,14 @@ export class Page {
     this.size += 1;
   }
 
+  /** Keeps only the later copy of a record that was added twice. */
+  dropRepeats() {
+    for (const kind of KINDS) {
+      this.changes[kind] = [...new Map(this.changes[kind].map((text) => [JSON.parse(text).id, text])).values()];
+      this.removed[kind] = [...new Set(this.removed[kind])];
+    }
+  }
+
   addNotices(notices) {
     notices.forEach(({ payload }) => this.notices.push(payload));
     this.size += notices.length;

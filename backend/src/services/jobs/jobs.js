@@ -9,6 +9,7 @@ import { continueHandOvers } from '../team/hand-overs.js';
 import { dropOldDepartures } from '../writes/departures.js';
 import { clearDeletedSiteFields } from './deleted-site-fields.js';
 import { dropOldInboxEntries } from './inbox.js';
+import { noteLastDays } from './last-days.js';
 import { sendDueReminders } from './reminders.js';
 
 // Every server process runs each job, and may be killed in the middle of one, so a job must bear running twice.
@@ -17,6 +18,7 @@ const JOBS = [
   { name: 'Sending reminders', everyMs: 5000, run: () => sendDueReminders() },
   { name: 'Looking for ended sessions', everyMs: 750, run: noticeEndedSessions },
   { name: 'Handing over tasks', everyMs: 2000, run: continueHandOvers },
+  { name: 'Looking for last days that have passed', everyMs: 5000, run: noteLastDays },
   { name: 'Erasing workspaces', everyMs: MINUTE_MS, run: finishErasures },
   { name: 'Dropping old departures', everyMs: HOUR_MS, run: () => dropOldDepartures() },
   { name: 'Making the tasks of programmes', everyMs: 1000, run: runProgrammes },

@@ -1,6 +1,7 @@
 import { DECLARATIONS, instantField, invalidField, memoised, Refusal, validate } from '@field-service/rules';
 import { z } from 'zod';
 import { RECORDS, statusIndexOf } from '../../models/records.model.js';
+import { withSiteNames } from '../sight/site-names.js';
 import { pageOf, pageSchema, singleValue } from './paging.js';
 import { visibleTo } from './visibility.js';
 
@@ -29,7 +30,7 @@ const liveRecords = (member, kind, ...conditions) => ({
 export const findVisible = async (member, kind, id) => {
   const record = await RECORDS[kind].collection.findOne(liveRecords(member, kind, { id }), { projection });
   if (!record) throw new Refusal('not_found');
-  return record;
+  return (await withSiteNames(member, kind, [record]))[0];
 };
 
 const pageById = async ({ collection }, filter, { limit, after }, hint) => {
@@ -57,9 +58,11 @@ export const readList = async (member, kind, query) => {
     conditions.push({ locationId: { $in: await RECORDS.locations.collection.distinct('id', inRegion) } });
   }
   const filter = liveRecords(member, kind, ...conditions);
-  if (query.before) return pageByTime(RECORDS[kind], filter, query, DECLARATIONS[kind].ageing.from);
   const isByStatusAlone = conditions.length === 1 && query.status;
-  return pageById(RECORDS[kind], filter, query, isByStatusAlone ? statusIndexOf(kind) : undefined);
+  const { items, next } = await (query.before
+    ? pageByTime(RECORDS[kind], filter, query, DECLARATIONS[kind].ageing.from)
+    : pageById(RECORDS[kind], filter, query, isByStatusAlone ? statusIndexOf(kind) : undefined));
+  return { items: await withSiteNames(member, kind, items), next };
 };
 
 /** A page of the records that have this parent, oldest first. `link` is one of the kind's `parents`. */

@@ -1,7 +1,12 @@
-import { DECLARATIONS, DEFAULT_SPEED_KMH } from '@field-service/rules';
+import { DECLARATIONS, DEFAULT_SPEED_KMH, isLimited } from '@field-service/rules';
 
 /** The fields of a stored record that leave the server for this member. */
-export const recordView = (member, kind, record) => DECLARATIONS[kind].viewOf(record, member);
+export const recordView = (member, kind, record) => {
+  const declaration = DECLARATIONS[kind];
+  const view = declaration.viewOf(record, member);
+  if (!declaration.underLimit.view || !isLimited(member)) return view;
+  return { ...view, ...declaration.underLimit.view(view, member, member.sight.has) };
+};
 
 export const userView = ({ id, name, email, phone }) => ({ id, name, email, phone: phone ?? null });
 

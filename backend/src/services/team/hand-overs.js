@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FOUNDER_ROLE } from '@field-service/rules';
 import { HandOver } from '../../models/accounts.model.js';
 import { firstSyncIndexOf, RECORDS } from '../../models/records.model.js';
+import { openTasksOf } from '../reads/visibility.js';
 import { commit } from '../writes/commit.js';
 
 // A member's access ends in one small transaction, which stores a hand-over. Their open tasks then move in batches,
@@ -18,11 +19,10 @@ export const startHandOver = async ({ workspaceId, userId }, { actorId, successo
   return { id, workspaceId };
 };
 
-const findOpenTasks = ({ workspaceId, userId }, session) => {
-  const theirs = { workspaceId, audience: userId, completedAt: null, assigneeId: userId, deleted: false };
+const findOpenTasks = (member, session) => {
   const hint = firstSyncIndexOf('tasks', { byAudience: true });
   return RECORDS.tasks.collection
-    .find(theirs, { session, hint, projection: { id: 1 }, limit: TASKS_PER_BATCH })
+    .find(openTasksOf(member), { session, hint, projection: { id: 1 }, limit: TASKS_PER_BATCH })
     .toArray();
 };
 

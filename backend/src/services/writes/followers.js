@@ -6,6 +6,7 @@ import { RECORDS } from '../../models/records.model.js';
 const mustSendChildren = (before, after) =>
   String(before.audience) !== String(after.audience) ||
   before.parentGone !== after.parentGone ||
+  before.siteId !== after.siteId ||
   (before.closedAt !== null && before.closedAt !== after.closedAt);
 
 // Of a record's parent fields, only the first that has a value counts.

@@ -27,7 +27,7 @@ export const writeChanges = async (tx, session) => {
     tx.write(model, 'replaceOne', { filter: { workspaceId, id: record.id }, replacement: numbered(model, record) });
 
   const changes = await changesWithFollowers(tx);
-  departuresFor(workspaceId, changes).forEach((departure) => insert(Departure, departure));
+  for (const departure of await departuresFor(tx, changes)) insert(Departure, departure);
   for (const kind of KINDS)
     changes[kind].forEach(({ before, after }) => (before ? replace : insert)(RECORDS[kind], after));
   tx.notices.forEach((notice) => insert(Notice, notice));

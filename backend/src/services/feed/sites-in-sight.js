@@ -1,0 +1,92 @@
+import { DECLARATIONS, KINDS, nowInstant, seesAll, sightGroupsOf } from '@field-service/rules';
+import { changesIndexOf, RECORDS } from '../../models/records.model.js';
+import { allowedByRole, visibilityCheckFor } from '../reads/visibility.js';
+import { findAtSites, findBy } from '../sight/records-at-sites.js';
+import { KINDS_WITH_SITE_NAME, withSiteNames } from '../sight/site-names.js';
+import { addOldLatest, notAged } from './held-records.js';
+import { AS_JSON } from './page.js';
+
+// Nothing is rewritten when a site enters or leaves a limited member's sight. Their feed adds or removes its records.
+
+/** When more sites than this have changed since a device last asked, starting it afresh is quicker. */
+export const MOST_SIGHT_CHANGES = 250;
+
+const sightChangesOf = (member) => ({ workspaceId: member.workspaceId, audience: { $in: sightGroupsOf(member) } });
+
+/** Up to one more than `MOST_SIGHT_CHANGES` of the member's changes of sight that are numbered after `from`. */
+export const findSightChanges = async (member, { latest }, from) => {
+  if (!(latest.sightChanges > from)) return [];
+  const options = { hint: changesIndexOf({ byAudience: true }), limit: MOST_SIGHT_CHANGES + 1 };
+  return RECORDS.sightChanges.collection.find({ ...sightChangesOf(member), seq: { $gt: from } }, options).toArray();
+};
+
+/** Adds the sites, which are in sight, and all that a device holds because of them. */
+export const addSites = async (page, workspace, siteIds) => {
+  const now = nowInstant();
+  const options = { conditionOf: (kind) => ({ ...notAged(kind, now), seq: { $gt: 0 } }), projection: AS_JSON };
+  const rows = await findAtSites(page.actor, workspace, siteIds, options);
+  for (const kind of KINDS) rows[kind].forEach(({ found }) => page.add(kind, found));
+  await addOldLatest(page, workspace, 'locations', siteIds, now);
+};
+
+// What has aged is removed too: a device may not have dropped it yet, and could not once its parent had gone.
+const removeSites = async (page, workspace, siteIds) => {
+  const rows = await findAtSites(page.actor, workspace, siteIds);
+  for (const kind of KINDS) rows[kind].forEach(({ id }) => page.addRemoval(kind, id));
+};
+
+// It gains or loses its site's name.
+const addOwnWork = async (page, siteIds) => {
+  const { workspaceId, userId } = page.actor;
+  for (const kind of KINDS_WITH_SITE_NAME) {
+    const own = { workspaceId, audience: userId, ...notAged(kind, nowInstant()) };
+    for (const { found } of await findBy(kind, 'locationId', siteIds, own, AS_JSON)) page.add(kind, found);
+  }
+};
+
+// Routes and the like, which belong to no one site.
+const reviewMentions = async (page, { latest }, siteIds) => {
+  for (const kind of KINDS.filter((one) => latest[one] && DECLARATIONS[one].underLimit.siteIdFields)) {
+    const mentions = DECLARATIONS[kind].underLimit.siteIdFields.map((field) => ({ [field]: { $in: siteIds } }));
+    const isVisible = visibilityCheckFor(page.actor, kind);
+    for await (const record of RECORDS[kind].collection.find({ ...allowedByRole(page.actor, kind), $or: mentions })) {
+      if (isVisible(record)) page.add(kind, record);
+      else page.addRemoval(kind, record.id);
+    }
+  }
+};
+
+/** Brings a limited member's device into line at the sites that these changes of sight name. */
+export const addSightChanges = async (page, workspace, sightChanges) => {
+  if (!sightChanges.length) return;
+  const { has } = page.actor.sight;
+  const siteIds = [...new Set(sightChanges.map(({ siteId }) => siteId))];
+  const lostIds = siteIds.filter((id) => !has(id));
+  await Promise.all([
+    addSites(page, workspace, siteIds.filter(has)),
+    removeSites(page, workspace, lostIds),
+    addOwnWork(page, siteIds),
+    reviewMentions(page, workspace, siteIds),
+  ]);
+  page.dropRepeats();
+};
+
+/** Those of a limited member's departures that may concern their device, so that it hears nothing of other sites. */
+export const departuresInSight = async (member, departures) => {
+  const elsewhere = departures.map(({ siteId }) => siteId).filter((id) => id && !member.sight.has(id));
+  const onceSeen = { ...sightChangesOf(member), siteId: { $in: elsewhere } };
+  const lostIds = new Set(elsewhere.length ? await RECORDS.sightChanges.collection.distinct('siteId', onceSeen) : []);
+  const isKnown = ({ siteId }) => !siteId || member.sight.has(siteId) || lostIds.has(siteId);
+  return departures.filter(isKnown).map(({ ids, wasPrivate }) => {
+    const seen = Object.entries(ids).filter(([kind]) => !wasPrivate || seesAll(member, kind));
+    return { ids: Object.fromEntries(seen) };
+  });
+};
+
+export const addSiteNames = async ({ actor, changes }) => {
+  for (const kind of KINDS_WITH_SITE_NAME) {
+    const records = changes[kind].map((text) => JSON.parse(text));
+    const named = await withSiteNames(actor, kind, records);
+    if (named !== records) changes[kind] = named.map((record) => JSON.stringify(record));
+  }
+};
