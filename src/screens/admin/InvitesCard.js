@@ -8,22 +8,21 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { createInvite } from '../../services/api/invites';
+import { TermsFields, USUAL_TERMS } from '../access/AccessFields';
 import { refreshInvites } from '../invites/useInvites';
-import RolePicker from './RolePicker';
 
 const schema = inviteSchema.extend({ name: nullableText('Name', LIMITS.name) });
 
 const InvitesCard = () => {
   const navigation = useNavigation();
-  const { control, submit, busy, problem } = useServerForm(schema, { role: 'viewer', name: '' }, async (invite) => {
+  const { control, submit, busy, problem } = useServerForm(schema, { ...USUAL_TERMS, name: '' }, async (invite) => {
     await createInvite(invite).finally(refreshInvites);
     setName('');
   });
   const { onChange: setName } = useController({ control, name: 'name' }).field;
-  const { value: role, onChange: setRole } = useController({ control, name: 'role' }).field;
   return (
     <Card title="Invite someone">
-      <RolePicker label="Their role" value={role} onChange={setRole} />
+      <TermsFields control={control} />
       <Field control={control} name="name" label="Their name (optional)" onSubmitEditing={submit} />
       <Notice>{problem}</Notice>
       <Button title="Create invite code" busy={busy} onPress={submit} />

@@ -8,6 +8,7 @@ import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { createWorkspace, joinWorkspace } from '../../services/api/workspace';
 import { admit, signOut } from '../../services/session/session';
+import { useSession } from '../../stores/session.store';
 import DepartureNotice from '../shared/DepartureNotice';
 
 const Choice = ({ title, hint, action, form, ...field }) => (
@@ -25,27 +26,33 @@ const WorkspaceSetupScreen = ({ navigation }) => {
     admit(() => createWorkspace({ name, timeZone })),
   );
   const join = useServerForm(joinSchema, { code: '' }, (body) => admit(() => joinWorkspace(body)));
+  // Until an admin removes them, their account still belongs to that workspace.
+  const isFree = useSession(({ departure }) => departure?.reason !== 'access_ended');
   return (
     <Page narrow title="Your workspace">
       <DepartureNotice />
-      <Choice
-        title="Start a new one"
-        hint="You become its admin, and can invite your crew."
-        action="Create workspace"
-        form={create}
-        name="name"
-        label="Workspace name"
-      />
-      <Choice
-        title="Join your crew"
-        hint="Ask your admin for a 6-character invite code."
-        action="Join with code"
-        form={join}
-        name="code"
-        label="Invite code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      {isFree && (
+        <>
+          <Choice
+            title="Start a new one"
+            hint="You become its admin, and can invite your crew."
+            action="Create workspace"
+            form={create}
+            name="name"
+            label="Workspace name"
+          />
+          <Choice
+            title="Join your crew"
+            hint="Ask your admin for a 6-character invite code."
+            action="Join with code"
+            form={join}
+            name="code"
+            label="Invite code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+      )}
       <Button title="Sign out" look="link" onPress={signOut} />
       <Button title="Delete my account" look="link" onPress={() => navigation.navigate('DeleteAccount')} />
     </Page>

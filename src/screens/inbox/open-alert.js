@@ -22,6 +22,7 @@ export const markRead = (entryIds) => {
 export const routeOf = ({ topic, kind, id }) => {
   const { records, parked } = useRecords.getState();
   if (topic === 'refused' && parked.length) return ['NeedsAttention'];
+  if (topic === 'access_ended') return id ? ['Member', { id }] : ['Team'];
   if (DETAIL_SCREENS[kind]) return records.get(kind, id) && [DETAIL_SCREENS[kind], { id }];
   if (LIST_SCREENS[kind]) return [LIST_SCREENS[kind]];
   if (!TOPICS[topic]?.isOwnWork) return undefined;

@@ -1,5 +1,4 @@
 import { counted, inviteListSchema } from '@field-service/rules';
-import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { z } from 'zod';
 import Field from '../../components/Field';
@@ -9,7 +8,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { invitePeople } from '../../services/api/invites';
 import { tell } from '../../services/platform/toast';
 import { readPeople } from '../../utils/invites';
-import RolePicker from '../admin/RolePicker';
+import { TermsFields, USUAL_TERMS } from '../access/AccessFields';
 import { refreshInvites } from './useInvites';
 
 const pastedPeople = z.string().transform((text, context) => {
@@ -32,12 +31,11 @@ const outcomeOf = ({ items, created, joined }) =>
 const TallInput = ({ style, ...props }) => <TextInput style={[style, styles.tall]} {...props} />;
 
 const InviteListScreen = ({ navigation }) => {
-  const form = useServerForm(schema, { role: 'viewer', people: '' }, async (list) => {
+  const form = useServerForm(schema, { ...USUAL_TERMS, people: '' }, async (list) => {
     tell(outcomeOf(await invitePeople(list)));
     refreshInvites();
     navigation.popTo('Team');
   });
-  const { value: role, onChange: setRole } = useController({ control: form.control, name: 'role' }).field;
   return (
     <FormPage title="Invite a list of people" action="Create invites" form={form}>
       <Field
@@ -53,7 +51,7 @@ const InviteListScreen = ({ navigation }) => {
         Paste them from a spreadsheet. With an e-mail address beside their name, a person only has to choose a password.
         Whoever has joined, or has this invite already, gets no second one.
       </Text>
-      <RolePicker label="Their role" value={role} onChange={setRole} />
+      <TermsFields control={form.control} />
     </FormPage>
   );
 };

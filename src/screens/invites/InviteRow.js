@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useLimitPhrases } from '../../hooks/useAccess';
 import { useZone } from '../../hooks/useLocal';
 import { createInvite, revokeInvite } from '../../services/api/invites';
 import { useSession } from '../../stores/session.store';
@@ -28,7 +29,8 @@ const InviteRow = ({ invite, change }) => {
   const { code, name, email, role, expiresAt } = invite;
   const [isShown, setShown] = useState(false);
   const hasRunOut = isExpired(invite);
-  const detail = `${ROLE_LABELS[role]} · ${hasRunOut ? 'expired' : 'until'} ${formatWhen(expiresAt, useZone())}`;
+  const terms = [ROLE_LABELS[role], ...useLimitPhrases()(invite)].join(', ');
+  const detail = `${terms} · ${hasRunOut ? 'expired' : 'until'} ${formatWhen(expiresAt, useZone())}`;
   const button = (verb, icon, onPress, look = 'secondary') => (
     <Button
       title={`${verb} ${name ? `the invite for ${name}` : code}`}

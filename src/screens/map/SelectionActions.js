@@ -46,6 +46,7 @@ const SelectionActions = ({ sites, onAddTask }) => {
       {action('Route', 'Add to route', 'navigate-outline', () => addAllToRoute(sites))}
       {asking === 'assignee' && (
         <AssigneeChooser
+          tasks={openTasks()}
           title={`Assign ${counted(openTasks().length, 'open task')} to`}
           onChoose={(assigneeId) => reassign(openTasks(), assigneeId)}
           onClose={stopAsking}

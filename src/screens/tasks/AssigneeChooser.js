@@ -1,15 +1,23 @@
-import { formatCount } from '@field-service/rules';
 import Chooser from '../../components/Chooser';
-import { useWorkload } from './useTasks';
+import { useAssignmentWarning } from '../../hooks/useAccess';
+import { useRecord } from '../../hooks/useLocal';
+import { useCrewNear } from '../dispatch/useCrewNear';
+import CallButton from '../map/CallButton';
 
-/** Chooses a member or nobody, with how much each has already. The user id in `except` is not offered. */
-const AssigneeChooser = ({ except, ...props }) => {
-  const options = useWorkload()
-    .filter(({ userId }) => userId !== except)
-    .map(({ userId, name, pending, active, overdue }) => ({
-      value: userId,
-      title: name,
-      detail: `${formatCount(pending + active)} open · ${formatCount(overdue)} overdue`,
+/**
+ * Chooses a member or nobody for these `tasks`, with how much each has already. For tasks at one site, the nearest come
+ * first. The user id in `except` is not offered.
+ */
+const AssigneeChooser = ({ tasks = [], except, ...props }) => {
+  const warningFor = useAssignmentWarning();
+  const siteIds = [...new Set(tasks.map(({ locationId }) => locationId))];
+  const site = useRecord('locations', siteIds.length === 1 ? siteIds[0] : undefined);
+  const options = useCrewNear(site)
+    .filter(({ value }) => value !== except)
+    .map((option) => ({
+      ...option,
+      warning: warningFor(option.value, siteIds),
+      action: option.member && <CallButton member={option.member} iconOnly />,
     }));
   return <Chooser {...props} options={options} />;
 };

@@ -51,7 +51,12 @@ const BulkBar = ({ list: { chosen: tasks, hiddenCount, showChosen, stop } }) => 
         <Button {...button('Remove')} icon="trash-outline" iconOnly look="danger" />
       </Row>
       {asking === 'Assign' && (
-        <AssigneeChooser title={`Give ${these} to`} onChoose={(userId) => reassign(tasks, userId)} onClose={close} />
+        <AssigneeChooser
+          tasks={tasks}
+          title={`Give ${these} to`}
+          onChoose={(userId) => reassign(tasks, userId)}
+          onClose={close}
+        />
       )}
       {asking === 'Edit' && (
         <BulkEditDialog

@@ -48,6 +48,7 @@ const BulkEditDialog = ({ title, tasks, onSave, onClose }) => {
       <Button title="Save changes" disabled={!given.length || given.includes(INVALID_DATE)} onPress={save} />
       {isChoosing && (
         <AssigneeChooser
+          tasks={tasks}
           title="Assignee"
           value={assignee.value}
           onChoose={assignee.onChange}

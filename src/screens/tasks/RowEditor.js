@@ -16,7 +16,15 @@ const RowEditor = ({ task, field, onClose }) => {
   const name = site ? `${task.title} at ${site.name}` : task.title;
   if (field === 'assigneeId') {
     const choose = (userId) => reassign([task], userId);
-    return <AssigneeChooser title={`Give ${name} to`} value={task.assigneeId} onChoose={choose} onClose={onClose} />;
+    return (
+      <AssigneeChooser
+        tasks={[task]}
+        title={`Give ${name} to`}
+        value={task.assigneeId}
+        onChoose={choose}
+        onClose={onClose}
+      />
+    );
   }
   const save = () => {
     onClose();

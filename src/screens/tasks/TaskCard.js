@@ -37,7 +37,7 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
   const isLate = isOverdue(task, now);
   const isNew = isNewFor(myId, task, now);
   const whenIcon = task.completedAt ? 'checkmark-circle-outline' : isLate ? 'alert-circle' : 'time-outline';
-  const place = site?.name ?? 'Unknown site';
+  const place = site?.name ?? task.locationName ?? 'Unknown site';
   const isSelecting = selected !== undefined;
   const toggle = onToggle && isOpen(task) ? () => onToggle(task.id) : undefined;
   const behaviour = isSelecting

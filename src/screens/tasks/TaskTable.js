@@ -8,8 +8,8 @@ import { tableRowsOf } from '../../utils/tasks/task-order';
 import RowEditor from './RowEditor';
 import { EditCellContext } from './task-cells';
 
-const labelOf = ({ title, locationId }) =>
-  `${title} at ${useRecords.getState().records.get('locations', locationId)?.name ?? 'an unknown site'}`;
+const labelOf = ({ title, locationId, locationName = 'an unknown site' }) =>
+  `${title} at ${useRecords.getState().records.get('locations', locationId)?.name ?? locationName}`;
 
 /** The groups of a `useTaskList` as one table with these `columns`. */
 const TaskTable = ({ list, columns, mayEdit, empty, footer }) => {

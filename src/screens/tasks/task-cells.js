@@ -34,7 +34,7 @@ export const StatusCell = ({ row }) => {
 
 export const SiteCell = ({ row }) => (
   <Text kind="label" numberOfLines={1}>
-    {useRecord('locations', row.locationId)?.name ?? 'Unknown site'}
+    {useRecord('locations', row.locationId)?.name ?? row.locationName ?? 'Unknown site'}
   </Text>
 );
 
