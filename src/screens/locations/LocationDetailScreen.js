@@ -14,6 +14,7 @@ import { Rebooking } from '../defects/NoAccessCard';
 import OpenDefects from '../defects/OpenDefects';
 import SiteHistory from '../history/SiteHistory';
 import SitePhotos from '../photos/SitePhotos';
+import SiteCompliance from '../programmes/SiteCompliance';
 import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import TaskCard from '../tasks/TaskCard';
 import SiteRecordDialog from '../visits/SiteRecordDialog';
@@ -71,9 +72,10 @@ const LocationDetailScreen = ({ navigation, route }) => {
       <SiteWarnings site={site} />
       <OpenDefects key={id} locationId={id} />
       {site.deleted && <Notice colour={colours.warning}>{new Refusal('location_deleted', site).message}</Notice>}
-      <SiteSummary site={site} lastVisit={visits[0]}>
+      <SiteSummary site={site} lastVisit={visits.find(({ outcome }) => outcome !== 'no_access')}>
         {site.deleted ? mayDelete && <RestoreButton site={site} /> : <SiteActions site={site} />}
       </SiteSummary>
+      <SiteCompliance site={site} />
       <SiteFieldValues site={site} />
       {site.notes ? (
         <Card title="Notes">

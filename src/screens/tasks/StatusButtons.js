@@ -33,7 +33,9 @@ const StatusButtons = ({ task, inRow, style, onHoldUp }) => {
     if (holdUp) return (onHoldUp ?? openChecklist)(holdUp);
     const point = precise(livePoint());
     const answers = answersOf(useRecords.getState().records, task.id);
-    if (await completeTask(run, task, point)) await logChecklistVisit(run, { task, answers, userId: me.userId, point });
+    // If the app ends between the two, the task is plainly still open, and completing it again logs no second visit.
+    await logChecklistVisit(run, { task, answers, userId: me.userId, point });
+    await completeTask(run, task, point);
   };
 
   return movesFor(me, task).map(({ action, from, to }) => {

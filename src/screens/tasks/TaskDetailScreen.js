@@ -22,6 +22,8 @@ import { Rebooking } from '../defects/NoAccessCard';
 import OpenDefects from '../defects/OpenDefects';
 import { useReadOnOpening } from '../inbox/useInbox';
 import SiteWarnings from '../locations/SiteWarnings';
+import LeaveProgramme from '../programmes/LeaveProgramme';
+import TaskProgramme from '../programmes/TaskProgramme';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import AssigneeChooser from './AssigneeChooser';
 import ReopenOlder from './ReopenOlder';
@@ -47,7 +49,9 @@ const DeskActions = ({ task, navigation }) => {
   return (
     <>
       {isOpen(task) && (
-        <Button title="Remove task" icon="trash-outline" {...QUIET} onPress={() => setAsking('remove')} />
+        <LeaveProgramme task={task}>
+          <Button title="Remove task" icon="trash-outline" {...QUIET} onPress={() => setAsking('remove')} />
+        </LeaveProgramme>
       )}
       {isOpen(task) && (
         <Button title="Reassign task" icon="swap-horizontal" {...QUIET} onPress={() => setAsking('who')} />
@@ -120,6 +124,7 @@ const TaskPage = ({ task, isOlder, navigation }) => {
         isAnswering={checklist.hasChecks && checklist.mayAnswer}
       />
       <TaskSummary task={task} site={site} />
+      <TaskProgramme task={task} />
       <Rebooking field="taskId" id={task.id} />
       {site && !site.deleted && <SiteCard site={site} task={isOlder ? undefined : task} navigation={navigation} />}
     </>
