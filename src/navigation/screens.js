@@ -4,6 +4,7 @@ import dispatch from '../screens/dispatch/screens';
 import locations from '../screens/locations/screens';
 import map from '../screens/map/screens';
 import planning from '../screens/planning/screens';
+import programmes from '../screens/programmes/screens';
 import settings from '../screens/settings/screens';
 import shared from '../screens/shared/screens';
 import tasks from '../screens/tasks/screens';
@@ -31,6 +32,7 @@ export const SCREENS = {
   ...locations,
   ...map,
   ...planning,
+  ...programmes,
   ...settings,
   ...shared,
   ...tasks,
