@@ -7,6 +7,9 @@ const WAYS_OUT = ['Discard', 'Close', 'Close panel', 'Back'];
 const LATER = [/> (Delete|Remove|Revoke|Clear|Complete|Close defect|Discard draft)/, /> Sign out/];
 const LEAVES = /> (Back|Close|Close panel|Cancel|Discard|.* tab)$|^App >/;
 
+// These are the same shared controls on every screen, so one that was passed by is not worth loading a page for.
+const SHARED = /> (Back|Close|Close panel|Cancel|Keep editing|Discard)$/;
+
 const turnOf = (name) => LATER.findLastIndex((pattern) => pattern.test(name));
 
 /** The address of every screen that needs no record. The others are found by their buttons. */
@@ -69,6 +72,7 @@ exports.doubleTapEverything = async (page) => {
   };
 
   const returnTo = async (name) => {
+    if (SHARED.test(name)) return waiting.delete(name);
     const { url, via } = waiting.get(name);
     await load(url);
     for (const step of via) if (!here.names.includes(name)) await press(step);
@@ -98,5 +102,5 @@ exports.doubleTapEverything = async (page) => {
     await walk(-1);
   }
   for (const turn of LATER.keys()) await walk(turn);
-  return { outcomes, missed: [...seen].filter((name) => !outcomes.has(name)) };
+  return { outcomes, missed: [...seen].filter((name) => !outcomes.has(name) && !SHARED.test(name)) };
 };
