@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import mongoose from 'mongoose';
 import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
 import { UploadPart } from '../models/imports.model.js';
+import { KeySecret, REVOKED } from '../models/key-secrets.model.js';
 import { PhotoChunk, PhotoFile } from '../models/photo-files.model.js';
 import { Position } from '../models/positions.model.js';
 import { readBackupFile, writeBackupFile } from './backup-file.js';
@@ -72,6 +73,9 @@ export const restoreBackup = async (path) => {
     }
     // A new epoch makes every device sync afresh.
     await staged(Workspace.collection.name).updateMany({}, { $set: { epoch: randomUUID() } });
+    // An API key that was revoked since the backup stays revoked.
+    const revoked = await KeySecret.collection.distinct('id', REVOKED);
+    await staged(KeySecret.collection.name).updateMany({ id: { $in: revoked } }, { $set: REVOKED });
   };
   const upgrade = (collection) => runUpgrades({ collection, done: header.upgrades, report: console.log });
   await replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade);

@@ -14,7 +14,7 @@ const mayBeLarge = ({ headers }) =>
 // One caller's large bodies are read and acted on one at a time. An upload over a link that has died gives way.
 const queueIfLarge = (req, res, next) => {
   if (!mayBeLarge(req)) return next();
-  takePlace(req.user?.id ?? req.ip, res).then(() => {
+  takePlace(req.user?.id ?? req.member?.id ?? req.ip, res).then(() => {
     req.setTimeout(SILENT_UPLOAD_MS).once('end', () => req.setTimeout(0));
     next();
   }, next);

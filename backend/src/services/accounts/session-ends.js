@@ -1,4 +1,5 @@
 import { Session } from '../../models/accounts.model.js';
+import { IN_FORCE, KeySecret } from '../../models/key-secrets.model.js';
 
 const watchers = new Set();
 
@@ -9,11 +10,15 @@ export const onSessionEnd = ({ id }, onEnd) => {
   return () => watchers.delete(watcher);
 };
 
-/** One read of an index serves every watcher. */
+/** Two reads of an index serve every watcher. An API key's session has the key's id, and ends when it is revoked. */
 export const noticeEndedSessions = async () => {
   const watching = [...watchers];
   if (!watching.length) return;
-  const standing = new Set(await Session.collection.distinct('id', { id: { $in: watching.map(({ id }) => id) } }));
+  const watched = { id: { $in: watching.map(({ id }) => id) } };
+  const standing = new Set([
+    ...(await Session.collection.distinct('id', watched)),
+    ...(await KeySecret.collection.distinct('id', { ...watched, ...IN_FORCE })),
+  ]);
   for (const watcher of watching) {
     if (!standing.has(watcher.id) && watchers.delete(watcher)) watcher.onEnd();
   }

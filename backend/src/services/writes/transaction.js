@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { decide, DECLARATIONS, LIMITS, nowInstant, RecordSet, Refusal } from '@field-service/rules';
+import { actorOfKey, decide, DECLARATIONS, LIMITS, nowInstant, RecordSet, Refusal } from '@field-service/rules';
 import { LRUCache } from 'lru-cache';
 import { RECORDS } from '../../models/records.model.js';
 
@@ -120,11 +120,15 @@ export class Transaction extends RecordSet {
     }
   }
 
-  /** The member as they are now, so that a role change bites at once. Use inside `runRules`. */
+  /** The member or API key as it is now, so that a role change or a revocation bites at once. Use inside `runRules`. */
   actor(userId) {
     const [member] = this.where('members', 'userId', userId);
-    if (!member || member.removedAt) throw new Refusal('no_workspace');
-    return member;
+    if (member && !member.removedAt) return member;
+    const key = this.get('apiKeys', userId);
+    if (!key) throw new Refusal('no_workspace');
+    if (key.deleted) throw new Refusal('key_invalid');
+    if (key.readOnly) throw new Refusal('key_read_only');
+    return actorOfKey(key);
   }
 
   // Such an id is not looked for. Each run of the rules gets the same ones, or it might never stop asking for records.
