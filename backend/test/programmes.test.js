@@ -5,6 +5,7 @@ import { addDays, addIntervals, dayOf, endOfDay, nowInstant } from '@field-servi
 import { RECORDS } from '../src/models/records.model.js';
 import { runProgrammes } from '../src/services/programmes/scheduler.js';
 import { newAdmin, newMember } from './support/client.js';
+import { rowsOf, workbookOf } from './support/read-export.js';
 import { startStandIn } from './support/stand-in.js';
 
 const { url, stop } = await startStandIn();
@@ -124,4 +125,67 @@ test('with nothing due the job reads no sites, and no caller can do its work', a
   const item = { id: randomUUID(), op: 'programme.zone', payload: { id, timeZone: 'UTC' }, createdAt: nowInstant() };
   const { body } = await admin.post('/sync', { sentAt: nowInstant(), items: [item] });
   assert.equal(body.results[0].error.code, 'unknown_op');
+});
+
+test('pausing keeps a task that someone has tried to get to, and exclusions add up', async () => {
+  const { admin, site, programme, standings, openTasks } = await setUp();
+  const sites = [await site('Mill Lane'), await site('Quay'), await site('Ridge')];
+  const round = await programme({ leadDays: 200 });
+  const [tried] = await openTasks();
+  await admin.post('/visits', { locationId: tried.locationId, taskId: tried.id, outcome: 'no_access' });
+  await admin.patch(`/programmes/${round.id}`, { paused: true });
+  assert.deepEqual(
+    (await openTasks()).map(({ id }) => id),
+    [tried.id],
+  );
+
+  await Promise.all(sites.slice(1).map(({ id }) => admin.post(`/programmes/${round.id}/exclude`, { locationId: id })));
+  assert.deepEqual(
+    (await standings(round)).map(({ locationId }) => locationId),
+    [sites[0].id],
+  );
+});
+
+test('the register has every covered site, after what was not done and the weak evidence', async () => {
+  const { admin, make, site, programme, openTasks, move } = await setUp();
+  const field = await make('/site-fields', { label: 'Last inspected', kind: 'date' });
+  const template = await make('/templates', {
+    title: 'Inspect',
+    checks: [{ id: 'fence', label: 'Fence', kind: 'pass_fail' }],
+  });
+  const dueIn = (name, days) => site(name, { code: name[0], fields: { [field.id]: addDays(today(), days - 100) } });
+  const [near, far, blind] = [await dueIn('A near', 3), await dueIn('B far', -2), await dueIn('C blind', 0)];
+  await Promise.all([dueIn('D missed', -40), dueIn('E later', 60)]);
+  const round = await programme({
+    every: { count: 100, unit: 'day' },
+    lastDoneFieldId: field.id,
+    templateId: template.id,
+  });
+  const tasks = await openTasks();
+  const finish = async ({ id }, value, position) => {
+    const task = tasks.find(({ locationId }) => locationId === id);
+    await admin.patch(`/tasks/${task.id}`, { dueAt: endOfDay(addDays(today(), 9), ZONE) });
+    await move(task, 'active');
+    await admin.put(`/tasks/${task.id}/answers/fence`, { value });
+    assert.equal((await admin.post(`/tasks/${task.id}/status`, { status: 'completed', ...position })).status, 200);
+  };
+  await finish(near, 'fail', { lat: 52, lng: -1 });
+  await finish(far, 'pass', { lat: 52.1, lng: -1 });
+  await finish(blind, 'pass');
+
+  const path = `/programmes/${round.id}/register.xlsx`;
+  assert.equal((await admin.get(`${path}?from=${today()}`)).body.error.fields.to.includes('real date'), true);
+  const book = await workbookOf((await admin.get(`${path}?from=${addDays(today(), -30)}&to=${today()}`)).body);
+  assert.equal(book.worksheets[0].name, 'Exceptions');
+  assert.deepEqual(
+    rowsOf(book, 'Exceptions').map((row) => `${row[0]}: ${row[3]}`),
+    ['B: Finished 11.1 km away', 'C: No position', 'D: Not done'],
+  );
+  const rows = rowsOf(book, 'Register');
+  assert.deepEqual(
+    rows.map((row) => [row[0], row[3], row[7]].join()),
+    ['A,Done,Yes', 'B,Done,No', 'C,Done,Yes', 'D,Not done,No', 'E,Not due in the period,'],
+  );
+  const [dueOn, doneOn] = [new Date(addDays(today(), 3)), new Date(today())];
+  assert.deepEqual(rows[0].slice(4), [dueOn, doneOn, 'Grid Admin', 'Yes', 0, 1, 1, doneOn, 'Fence']);
 });
