@@ -27,16 +27,7 @@ test('a task repeats from its own form, and its completion counts offline', asyn
   await expect(user.text('Last visited')).toBeHidden();
 
   await user.context.setOffline(true);
-  await user.tap(
-    'Mow',
-    'Edit task',
-    'Repeat',
-    'Every month',
-    'Save task',
-    'Start Mow',
-    'Complete Mow',
-    'Programme: Mow',
-  );
+  await user.tap('Mow', 'Edit task', 'Repeat', 'Every month', 'Save task', 'Start', 'Complete', 'Programme: Mow');
   await expect(user.control('In date: 1')).toBeVisible();
   await user.context.setOffline(false);
   const states = async () => {
