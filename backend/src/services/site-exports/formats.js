@@ -1,9 +1,7 @@
-import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { csvHeader, csvLines } from '../csv-files.js';
+import { writeWorkbook } from '../xlsx-files.js';
 import { EXPORT_HEADERS } from './headers.js';
-
-const COLUMN_WIDTH = 20;
 
 const writeCsv = ({ columns, pages }, output, signal) =>
   pipeline(
@@ -33,26 +31,7 @@ const writeGeoJson = ({ columns, pages }, output, signal) => {
   return pipeline(parts, output, { signal });
 };
 
-// A string is written as a cell of text, which Excel never runs.
-const writeXlsx = async ({ columns, pages }, output, signal) => {
-  const { default: ExcelJS } = await import('exceljs');
-  const zipped = new PassThrough();
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream: zipped, useStyles: true, useSharedStrings: true });
-  const sheet = workbook.addWorksheet('Sites', { views: [{ state: 'frozen', ySplit: 1 }] });
-  const styleOf = (isDate) => (isDate ? { numFmt: 'yyyy-mm-dd' } : {});
-  sheet.columns = columns.map(({ header, isDate }) => ({ header, width: COLUMN_WIDTH, style: styleOf(isDate) }));
-  sheet.getRow(1).font = { bold: true };
-  // Excel has no true dates before March 1900.
-  const cellOf = (value, index) => (columns[index].isDate && value > '1900-03' ? new Date(value) : value);
-  const fill = async () => {
-    for await (const rows of pages) {
-      signal.throwIfAborted();
-      for (const row of rows) sheet.addRow(row.map(cellOf)).commit();
-    }
-    await workbook.commit();
-  };
-  await Promise.all([fill(), pipeline(zipped.iterator(), output, { signal })]);
-};
+const writeXlsx = (table, output, signal) => writeWorkbook([{ ...table, title: 'Sites' }], output, signal);
 
 /** For each file extension, `write(table, output, signal)`. */
 export const SITE_FORMATS = { csv: writeCsv, xlsx: writeXlsx, geojson: writeGeoJson };
