@@ -12,9 +12,10 @@ const MOST_WITHOUT_SEARCH = 7;
 const STEPS = { ArrowUp: -1, ArrowDown: 1 };
 
 /**
- * A dialog of the items that `find(search)` returns. `optionOf(item)` gives each one's `{value, title, detail?}` as it
- * is drawn, and the one with this `value` is ticked. Choosing an item closes the dialog. At a keyboard, the arrows
- * move among the items and Enter chooses. With `prompt` the dialog starts as a search, and says this until it is used.
+ * A dialog of the items that `find(search)` returns. `optionOf(item)` gives each one's `value` and `title` as it is
+ * drawn, with any of the texts `remarks`, `detail` and `warning`, and a button as its `action`. The one with this `value`
+ * is ticked. Choosing an item closes the dialog. At a keyboard, the arrows move among the items and Enter chooses. With
+ * `prompt` the dialog starts as a search, and says this until it is used.
  */
 const SearchDialog = ({ title, find, optionOf = (item) => item, value, prompt, onChoose, onClose }) => {
   const list = useRef(null);
@@ -45,18 +46,27 @@ const SearchDialog = ({ title, find, optionOf = (item) => item, value, prompt, o
   const renderItem = ({ item, index }) => {
     const option = optionOf(item);
     return (
-      <Touch
-        label={option.title}
-        accessibilityHint={option.detail}
-        style={[styles.option, index === markedAt && styles.marked]}
-        onPress={() => choose(item)}
-      >
-        <View style={styles.words}>
-          <Text>{option.title}</Text>
-          {option.detail ? <Text kind="caption">{option.detail}</Text> : null}
-        </View>
-        {option.value === value && <Icon name="checkmark" />}
-      </Touch>
+      <View style={styles.line}>
+        <Touch
+          label={option.title}
+          accessibilityHint={[option.remarks, option.detail, option.warning].filter(Boolean).join('. ') || undefined}
+          style={[styles.option, index === markedAt && styles.marked]}
+          onPress={() => choose(item)}
+        >
+          <View style={styles.words}>
+            <Text>{option.title}</Text>
+            {option.remarks ? <Text kind="secondary">{option.remarks}</Text> : null}
+            {option.detail ? <Text kind="caption">{option.detail}</Text> : null}
+            {option.warning ? (
+              <Text kind="caption" colour={colours.warning}>
+                {option.warning}
+              </Text>
+            ) : null}
+          </View>
+          {option.value === value && <Icon name="checkmark" />}
+        </Touch>
+        {option.action}
+      </View>
     );
   };
   const isSearchable = Boolean(prompt || search || sought) || items.length > MOST_WITHOUT_SEARCH;
@@ -89,7 +99,8 @@ const SearchDialog = ({ title, find, optionOf = (item) => item, value, prompt, o
 };
 
 const styles = StyleSheet.create({
-  option: { ...surfaces.row, padding: space.gap, borderBottomWidth: 1, borderBottomColor: colours.edge },
+  line: { ...surfaces.row, borderBottomWidth: 1, borderBottomColor: colours.edge },
+  option: { ...surfaces.row, flex: 1, padding: space.gap },
   marked: { backgroundColor: colours.chosen },
   steady: { flexBasis: 480 },
   words: { flex: 1 },

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 /**
  * `departure` says why the last session or membership ended, unless the user ended it: `{reason, workspaceName, unsent,
- * photos, drafts}`, where `reason` is 'session_ended' or 'removed' and the last three count what stays here.
+ * photos, drafts}`, where `reason` is 'session_ended', 'removed' or 'access_ended'. The last three count what stays here.
  */
 export const SIGNED_OUT = { token: null, kept: false, user: null, member: null, workspace: null, departure: null };
 

@@ -1,5 +1,6 @@
 import {
   bodyOf,
+  can,
   latitudeField,
   LIMITS,
   longitudeField,
@@ -44,7 +45,8 @@ export const reportPosition = async (req, res) => {
 export const listPositions = async (req, res) => {
   const { limit, after } = readListQuery(req.query);
   const { workspaceId } = req.member;
-  const sharers = await RECORDS.members.collection.distinct('id', { workspaceId, ...SHARING });
+  const sharing = await RECORDS.members.collection.find({ workspaceId, ...SHARING }).toArray();
+  const sharers = sharing.filter((other) => can(req.member, 'position.see', other)).map(({ id }) => id);
   const filter = {
     workspaceId,
     memberId: { $in: sharers, $gt: after },

@@ -1,19 +1,21 @@
 import { authorise, hasAccessEnded, nowInstant, Refusal } from '@field-service/rules';
 import { resolveToken } from '../services/accounts/sessions.js';
 import { withSight } from '../services/sight/sight.js';
+import { identifyKey } from './api-keys.middleware.js';
 import { requestQueue } from './request-queue.middleware.js';
 
 // Caps each member's requests in flight. There is room for the held sync requests of all their devices.
 const takePlace = requestQueue({ atOnce: Infinity, atOnceEach: 32, waiting: 5000, waitingEach: 250 });
 
-/** Sets `req.session`, `req.user` and `req.member` from the bearer token. */
+/** Sets `req.session`, `req.user` and `req.member` from the bearer token or the API key. A key has no user. */
 export const identify = async (req) => {
   const token = /^Bearer (.+)$/i.exec(req.headers.authorization ?? '')?.[1];
-  Object.assign(req, await resolveToken(token, req.app.locals.signingKey));
+  Object.assign(req, (await identifyKey(req)) ?? (await resolveToken(token, req.app.locals.signingKey)));
 };
 
 export const signedIn = async (req, res, next) => {
   await identify(req);
+  if (!req.user) throw new Refusal('key_has_no_account');
   next();
 };
 

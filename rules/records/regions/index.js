@@ -11,6 +11,7 @@ export const regions = new Kind({
   noun: 'region',
   fields: REGION_FIELDS,
   visibility: ALL_MEMBERS,
+  underLimit: { isSeen: ({ id }, member) => member.regionIds.includes(id) },
   ageing: NEVER,
   isFew: true,
   operations: regionOperations,

@@ -18,6 +18,12 @@ export const routes = new RouteKind({
   noun: 'route',
   fields: ROUTE_FIELDS,
   visibility: ALL_MEMBERS,
+  // A route's name, start and length tell of all its stops.
+  underLimit: {
+    siteIdFields: ['stopIds', 'startLocationId'],
+    isSeen: ({ createdBy, startLocationId, stopIds }, member, isInSight) =>
+      createdBy === member.userId || [startLocationId, ...stopIds].filter(Boolean).every(isInSight),
+  },
   ageing: NEVER,
   operations: routeOperations,
   reads: { list: true },

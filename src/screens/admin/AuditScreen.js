@@ -12,18 +12,30 @@ import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
 import { fetchAuditPage } from '../../services/api/team';
 import { space } from '../../theme';
+import { formatLastDay, sightWords } from '../../utils/access';
 import { formatWhen } from '../../utils/format';
 import AdminPage from './AdminPage';
+
+const lastDayOf = (instant, zone) => (instant ? formatLastDay(instant, zone) : 'none');
+
+const inviteLimitsOf = ({ regionNames, accessUntil, zone }) => {
+  const limits = [regionNames && sightWords(regionNames), accessUntil && `last day ${lastDayOf(accessUntil, zone)}`];
+  return limits.some(Boolean) ? ` (${limits.filter(Boolean).join('; ')})` : '';
+};
 
 const DEEDS = {
   'member.join': ({ role }) => `joined as ${role}`,
   'member.role': ({ subject, from, role }) => `changed ${subject} from ${from} to ${role}`,
+  'member.regions': ({ subject, fromNames, regionNames }) =>
+    `changed the sites that ${subject} sees from ${sightWords(fromNames)} to ${sightWords(regionNames)}`,
+  'member.lastDay': ({ subject, from, accessUntil, zone }) =>
+    `changed the last day of ${subject} from ${lastDayOf(from, zone)} to ${lastDayOf(accessUntil, zone)}`,
   'member.remove': ({ subject }) => `removed ${subject}`,
   'member.leave': () => 'deleted their account',
-  'invite.create': ({ role, name, count }) =>
+  'invite.create': ({ role, name, count, ...terms }) =>
     count
-      ? `invited ${counted(count, 'person', 'people')} to the ${role} role`
-      : `created an invite${name ? ` for ${name}` : ''} for the ${role} role`,
+      ? `invited ${counted(count, 'person', 'people')} to the ${role} role${inviteLimitsOf(terms)}`
+      : `created an invite${name ? ` for ${name}` : ''} for the ${role} role${inviteLimitsOf(terms)}`,
   'invite.revoke': ({ role }) => `revoked an invite for the ${role} role`,
   'reset.issue': ({ subject }) => `issued a reset code for ${subject}`,
   'reset.use': () => 'set a new password with a reset code',
@@ -50,7 +62,7 @@ const Entry = ({ entry: { actorId, action, details, at } }) => {
     <Row style={styles.entry}>
       <Avatar name={actor} />
       <View style={styles.words}>
-        <Text>{`${actor} ${DEEDS[action]?.({ ...details, subject }) ?? action}`}</Text>
+        <Text>{`${actor} ${DEEDS[action]?.({ ...details, subject, zone }) ?? action}`}</Text>
         <Text kind="caption">{formatWhen(at, zone)}</Text>
       </View>
     </Row>

@@ -1,10 +1,11 @@
-import { can } from '@field-service/rules';
+import { can, mayBeLimited } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Fact from '../../components/Fact';
+import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
 import Person from '../../components/Person';
 import Text from '../../components/Text';
@@ -12,6 +13,7 @@ import { useZone } from '../../hooks/useLocal';
 import { issueResetCode, updateMember } from '../../services/api/team';
 import { tell } from '../../services/platform/toast';
 import { formatWhen } from '../../utils/format';
+import LimitsCard from '../access/LimitsCard';
 import AdminPage from './AdminPage';
 import CodeRow from './CodeRow';
 import RemovalCard from './RemovalCard';
@@ -82,8 +84,14 @@ const MemberScreen = ({ navigation, route }) => {
             {member.phone}
           </Fact>
         ) : null}
+        <MenuRow
+          title="Working hours and base"
+          icon="time-outline"
+          onPress={() => navigation.navigate('Workday', { id: member.id })}
+        />
       </Card>
       <RoleCard key={member.role} member={member} />
+      {mayBeLimited(member.role) && <LimitsCard member={member} />}
       {!can(member, 'team.manage') && <ResetCard key={`reset ${member.role}`} member={member} />}
       <RemovalCard member={member} others={team.filter((other) => other !== member)} onRemoved={navigation.goBack} />
     </AdminPage>

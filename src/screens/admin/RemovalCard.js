@@ -1,4 +1,4 @@
-import { counted } from '@field-service/rules';
+import { counted, isOpen } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import Button from '../../components/Button';
@@ -7,12 +7,17 @@ import Confirm from '../../components/Confirm';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
 import Text from '../../components/Text';
+import { useLocal } from '../../hooks/useLocal';
 import { removeMember } from '../../services/api/team';
 import { tell } from '../../services/platform/toast';
+import AssignmentWarning from '../access/AssignmentWarning';
 
 const RemovalCard = ({ member, others, onRemoved }) => {
   const [handOverTo, setHandOverTo] = useState('');
   const [asking, setAsking] = useState(false);
+  const siteIds = useLocal(['openTaskSites', member.userId], ['tasks'], (records) =>
+    records.where('tasks', 'assigneeId', member.userId).flatMap((task) => (isOpen(task) ? task.locationId : [])),
+  );
   const removal = useMutation({
     mutationFn: () => removeMember(member.id, handOverTo),
     onSuccess: () => {
@@ -39,6 +44,7 @@ const RemovalCard = ({ member, others, onRemoved }) => {
           onChange={setHandOverTo}
         />
       )}
+      <AssignmentWarning userId={handOverTo} siteIds={siteIds} />
       <Notice>{removal.error?.message}</Notice>
       <Button title="Remove member" look="danger" busy={removal.isPending} onPress={() => setAsking(true)} />
       {asking && (

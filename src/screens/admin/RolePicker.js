@@ -3,7 +3,7 @@ import ChipField from '../../components/ChipField';
 import Text from '../../components/Text';
 
 const SUMMARIES = {
-  viewer: 'Sees every site, works on their own tasks and logs visits.',
+  viewer: 'Sees sites, works on their own tasks and logs visits.',
   editor: 'Also adds and edits sites, assigns tasks and sees everyone’s work.',
   admin: 'Also manages the team and regions, and deletes sites.',
 };

@@ -1,11 +1,12 @@
 import { counted, isOpen, ROLE_LABELS } from '@field-service/rules';
+import { useLimitPhrases } from '../../hooks/useAccess';
 import { useLocal } from '../../hooks/useLocal';
 import { byName } from '../../utils/format';
 
-export const standingOf = ({ role, openTasks }) => `${ROLE_LABELS[role]} · ${counted(openTasks, 'open task')}`;
+export const standingOf = ({ role, limits, openTasks }) =>
+  [ROLE_LABELS[role], ...limits, counted(openTasks, 'open task')].join(' · ');
 
-/** The present members by name, each with their number of `openTasks`. */
-export const useTeam = () =>
+const useMembers = () =>
   useLocal(['team'], ['members', 'tasks'], (records) =>
     records
       .all('members')
@@ -16,3 +17,9 @@ export const useTeam = () =>
       }))
       .sort(byName),
   );
+
+/** The present members by name, each with their number of `openTasks` and the phrases for their `limits`. */
+export const useTeam = () => {
+  const phrasesOf = useLimitPhrases();
+  return useMembers().map((member) => ({ ...member, limits: phrasesOf(member) }));
+};

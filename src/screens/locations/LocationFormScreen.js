@@ -6,6 +6,7 @@ import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Select from '../../components/Select';
+import { useIsLimited } from '../../hooks/useAccess';
 import { useChoices, useReady, useRecord } from '../../hooks/useLocal';
 import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import AddressField from './AddressField';
@@ -17,7 +18,7 @@ import { useSiteForm } from './useSiteForm';
 const RegionField = ({ control }) => {
   const { field } = useController({ control, name: 'regionId' });
   const options = [
-    { value: null, title: 'No region' },
+    ...(useIsLimited() ? [] : [{ value: null, title: 'No region' }]),
     ...useChoices('regions').map(({ id, name }) => ({ value: id, title: name })),
   ];
   return <Select label="Region" options={options} value={field.value} onChange={field.onChange} />;

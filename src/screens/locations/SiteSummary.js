@@ -67,7 +67,10 @@ const SiteSummary = ({ site, lastVisit, children }) => {
       {children}
       <Card>
         <Row wrap>
-          <Badge title={region?.name ?? 'No region'} colour={region?.colour ?? colours.pending} />
+          <Badge
+            title={region?.name ?? (site.regionId ? 'Outside your regions' : 'No region')}
+            colour={region?.colour ?? colours.pending}
+          />
           {site.type ? <Badge title={site.type} colour={colours.cream} /> : null}
           <PendingBadge id={site.id} />
         </Row>

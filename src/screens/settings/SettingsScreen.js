@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { useReadableDrafts } from '../../hooks/useDraft';
 import { useSession } from '../../stores/session.store';
 import { formatWhen } from '../../utils/format';
+import OwnLimits from '../access/OwnLimits';
 import ThisAppCard from '../install/ThisAppCard';
 import AlertSettings from './AlertSettings';
 import LocationSettings from './LocationSettings';
@@ -40,6 +41,7 @@ const SettingsScreen = ({ navigation }) => {
     <Page title="Settings" tab>
       <Card title={workspace.name}>
         <Text kind="secondary">{`Your role: ${ROLE_LABELS[member.role]}. Times are shown in ${workspace.timeZone}.`}</Text>
+        <OwnLimits />
         {WORKSPACE_PAGES.filter(({ needs }) => can(member, needs)).map(link)}
       </Card>
       <LocationSettings />

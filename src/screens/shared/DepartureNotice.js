@@ -9,6 +9,11 @@ const WORDS = {
       'You were signed out. That happens when your password is changed, when you sign out in another tab, or after 60 days away.',
     until: 'you sign in here again',
   },
+  access_ended: {
+    why: (workspaceName) =>
+      `Your last day in ${workspaceName} has passed. If its admin gives you a later one, it opens here again.`,
+    until: 'then',
+  },
   removed: {
     why: (workspaceName) => `You are no longer a member of ${workspaceName}. Its admin can invite you again.`,
     until: 'you join that workspace again',

@@ -64,7 +64,7 @@ http.interceptors.response.use(
     const error = errorOf(cause);
     const isThisSession = config?.headers.Authorization === `Bearer ${useSession.getState().token}`;
     if (isThisSession && ['unauthenticated', 'no_workspace', 'other_workspace'].includes(error.code))
-      onLostAccess(error.code);
+      onLostAccess(error);
     throw failure(error, response?.data);
   },
 );

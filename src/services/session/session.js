@@ -1,4 +1,4 @@
-import { visibilityKeyOf } from '@field-service/rules';
+import { hasAccessEnded, nowInstant, visibilityKeyOf } from '@field-service/rules';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
@@ -82,7 +82,9 @@ const adopt = (account, token) =>
     const session = useSession.getState();
     if (token !== session.token) return;
     if (!account.token && account.member?.id === session.member?.id) return;
-    await enter(account.token || account.member ? { ...account, departure: null } : account);
+    const { accessEnded, ...rest } = account;
+    const departure = accessEnded ? { reason: 'access_ended', ...accessEnded } : null;
+    await enter(account.token || account.member ? { ...rest, departure } : rest);
     await remember();
     if (account.token) await eraseAbandonedCaches(account.user.id).catch(reportCrash);
   });
@@ -100,7 +102,21 @@ const lookForWorkspace = async () => {
   const { token, member } = useSession.getState();
   if (!token || member) return;
   const account = await fetchAccount();
-  if (account.member) await adopt(account, token);
+  if (account.member && !hasAccessEnded(account.member, nowInstant())) await adopt(account, token);
+  // Someone whose last day had passed has since been removed, and so may join another workspace.
+  const { departure } = useSession.getState();
+  if (departure?.reason === 'access_ended' && !account.member && !account.accessEnded) {
+    useSession.setState({ departure: { ...departure, reason: 'removed' } });
+  }
+};
+
+const withoutWorkspace = (reason) => ({ member: null, workspace: null, departure: describeDeparture(reason) });
+
+/** Needs no signal. Unsent work stays, as it does after a removal. */
+const closeAfterLastDay = async () => {
+  if (!hasAccessEnded(useSession.getState().member, nowInstant())) return;
+  await enter(withoutWorkspace('access_ended'));
+  await remember();
 };
 
 /** Forgets the token, the cache, the last position and the map's view. Unsent work and drafts stay, for this user in this workspace alone. */
@@ -120,11 +136,11 @@ const loseSession = (sessionId) =>
     return token && sessionIdOf(token) === sessionId && forget(describeDeparture('session_ended'));
   });
 
-const loseAccess = async (code) => {
+const loseAccess = async ({ code, values }) => {
   const { token, member } = useSession.getState();
   if (code === 'unauthenticated') return loseSession(sessionIdOf(token));
   if (!member) return;
-  await adopt({ member: null, workspace: null, departure: describeDeparture('removed') }, token);
+  await adopt(withoutWorkspace(values?.accessUntil ? 'access_ended' : 'removed'), token);
   await lookForWorkspace();
 };
 
@@ -144,12 +160,16 @@ export const leaveForGood = (call) =>
     await eraseAllOf(user.id);
   });
 
+const checkLastDay = () => serialQueue(closeAfterLastDay).catch(reportCrash);
+
 const wake = () => {
+  checkLastDay();
   replica?.wake();
   sendSignOuts();
 };
 
 const checkWhileIdle = () => {
+  checkLastDay();
   if (replica || inBackground() || idleQueue.activeCount) return;
   idleQueue(() => Promise.allSettled([sendSignOuts(), lookForWorkspace()]));
 };
@@ -174,12 +194,13 @@ const restore = async () => {
   const account = await loadCredentials(serverUrl);
   if (account) await enter(account);
   else await eraseAbandonedCaches().catch(reportCrash);
+  await closeAfterLastDay();
   sendSignOuts();
 };
 
 /** Restores the last session and keeps it in step with the server. Returns a function that stops that. */
 export const resumeSession = () => {
-  whenAccessIsLost((code) => loseAccess(code).catch(() => {}));
+  whenAccessIsLost((error) => loseAccess(error).catch(() => {}));
   // The keychain cannot be read before the phone's first unlock, so a failed read is tried again in the foreground.
   let unread = false;
   const resume = async () => {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { authorise, can, DAY_MS, LIMITS, MINUTE_MS, nowInstant, Refusal } from '@field-service/rules';
+import { authorise, can, DAY_MS, isLimited, LIMITS, MINUTE_MS, nowInstant, Refusal } from '@field-service/rules';
 import { Import, ImportProgress } from '../../models/imports.model.js';
 import { RECORDS } from '../../models/records.model.js';
-import { visibleTo } from '../reads/visibility.js';
+import { visibleTo, withinLimit } from '../reads/visibility.js';
 import { audit } from '../team/audit.js';
 import { runOperations } from '../writes/operations.js';
 import { choicesByListOf } from './past-imports.js';
@@ -23,6 +23,12 @@ const pagesOf = async (cursor) => {
   return pages;
 };
 
+/** A limited member's regions, and the codes that sites out of their sight have taken. */
+const limitOf = async (member) => {
+  const hidden = { workspaceId: member.workspaceId, codeKey: { $gt: '' }, $nor: [withinLimit(member, 'locations')] };
+  return { regionIds: member.regionIds, takenCodes: await RECORDS.locations.collection.distinct('codeKey', hidden) };
+};
+
 const prepare = async (member, file, signal) => {
   const workspace = {
     workspaceId: member.workspaceId,
@@ -31,6 +37,7 @@ const prepare = async (member, file, signal) => {
     siteFields: await findAll(member, 'siteFields').toArray(),
     choicesByList: await choicesByListOf(member),
     mayCreateRegions: can(member, 'region.manage'),
+    limit: isLimited(member) ? await limitOf(member) : null,
   };
   // These are handed over, not copied. A small file shares its buffer with others, which must stay.
   const transferList = [file.bytes, ...workspace.locationPages]

@@ -1,13 +1,20 @@
+import { isLimited } from '@field-service/rules';
 import { Import } from '../../models/imports.model.js';
 import { pageOf } from '../reads/paging.js';
 import { mayUndo } from './undo.js';
 
 const LISTS_REMEMBERED = 50;
 
+// Others' imports may be of sites that a limited member does not see.
+const importsSeenBy = (member) => ({
+  workspaceId: member.workspaceId,
+  ...(isLimited(member) && { userId: member.userId }),
+});
+
 /** For each list, the choices of its latest import that was not undone. */
-export const choicesByListOf = async ({ workspaceId }) => {
+export const choicesByListOf = async (member) => {
   const latest = await Import.aggregate([
-    { $match: { workspaceId, undoneAt: null, choices: { $ne: null } } },
+    { $match: { ...importsSeenBy(member), undoneAt: null, choices: { $ne: null } } },
     { $group: { _id: '$list', at: { $max: '$at' }, choices: { $top: { sortBy: { at: -1 }, output: '$choices' } } } },
     { $sort: { at: -1 } },
     { $limit: LISTS_REMEMBERED },
@@ -17,7 +24,7 @@ export const choicesByListOf = async ({ workspaceId }) => {
 
 /** A page of the workspace's imports, newest first. */
 export const listImports = async (member, { limit, after }) => {
-  const found = await Import.find({ workspaceId: member.workspaceId, ...(after && { at: { $lt: after } }) })
+  const found = await Import.find({ ...importsSeenBy(member), ...(after && { at: { $lt: after } }) })
     .select('-_id id at userId fileName created updated undoneAt undone kept')
     .sort({ at: -1 })
     .limit(limit + 1)

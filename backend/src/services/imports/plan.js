@@ -17,13 +17,14 @@ const isLive = ({ deleted }) => !deleted;
  * with deleted records too, and `accepts(row)` says whether a held row is to be applied.
  */
 export const planImport = ({ rows, rejected, list }, workspace, accepts) => {
-  const { workspaceId, locations, mayCreateRegions } = workspace;
+  const { workspaceId, locations, mayCreateRegions, limit } = workspace;
   const { matches, candidates, unmatched } = matchRows(rows, locations, { workspaceId, list });
   const regions = new RegionNames(
     workspace,
     candidates.map(({ memory }) => memory),
   );
   const codeHolders = new Map(locations.filter(codeKeyOf).map((site) => [codeKeyOf(site), site]));
+  for (const code of limit?.takenCodes ?? []) codeHolders.set(code, { name: 'another site' });
   const idFor = idMaker(workspaceId, locations);
   const unknownRegions = new Set();
 
@@ -65,7 +66,14 @@ export const planImport = ({ rows, rejected, list }, workspace, accepts) => {
     return { ...step, outcome: 'updated', ...(step.changes.some(({ key }) => key === 'code') && codeFault(step)) };
   };
 
-  const steps = rows.map(stepOf);
+  const withinRegions = (step) => {
+    const { outcome, site, regionId = site?.regionId } = step;
+    const isInside = [regionId, site ? site.regionId : regionId].every((id) => limit.regionIds.includes(id));
+    if (isInside || !['created', 'updated', 'held'].includes(outcome)) return step;
+    return { ...step, outcome: 'rejected', message: new Refusal('outside_regions').message };
+  };
+
+  const steps = limit ? rows.map(stepOf).map(withinRegions) : rows.map(stepOf);
   const created = steps.filter(({ outcome }) => outcome === 'created').length;
   if (created && created + locations.filter(isLive).length > LIMITS.locations) throw new Refusal('workspace_full');
   const applied = steps.filter(({ outcome }) => outcome === 'created' || outcome === 'updated');
