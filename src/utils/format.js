@@ -1,8 +1,17 @@
-import { inZone } from '@field-service/rules';
+import { formatDistance as formatDistanceIn, inZone } from '@field-service/rules';
 
 export const formatWhen = (instant, zone) => inZone(instant, zone).toFormat('ccc d LLL yyyy, HH:mm');
 
-export { formatDistance } from '@field-service/rules';
+let unit;
+
+export const distanceUnit = () => unit;
+
+export const showDistancesIn = (chosen) => {
+  unit = chosen;
+};
+
+/** Metres in the workspace's unit. */
+export const formatDistance = (metres) => formatDistanceIn(metres, distanceUnit());
 
 // One collator for every comparison: `localeCompare` builds a new one each time, which is very slow on Hermes.
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });

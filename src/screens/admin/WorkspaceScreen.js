@@ -1,4 +1,4 @@
-import { workspaceSchema } from '@field-service/rules';
+import { DEFAULT_SPEED_KMH, workspaceChangeSchema } from '@field-service/rules';
 import { useController } from 'react-hook-form';
 import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
@@ -9,6 +9,7 @@ import { updateWorkspace } from '../../services/api/workspace';
 import { tell } from '../../services/platform/toast';
 import { useSession } from '../../stores/session.store';
 import { presentZoneName, zoneOptions } from '../../utils/time-zones';
+import TravelFields from '../planning/TravelFields';
 
 const DRAFTING = { key: 'workspace', title: 'Workspace name', labels: { name: 'Name' } };
 
@@ -39,18 +40,24 @@ const ZoneField = ({ control }) => {
 };
 
 const WorkspaceScreen = ({ navigation }) => {
-  const { name, timeZone = 'UTC' } = useSession(({ workspace }) => workspace) ?? {};
+  const {
+    name,
+    timeZone = 'UTC',
+    speedKmh = DEFAULT_SPEED_KMH,
+    distanceUnit = 'km',
+  } = useSession(({ workspace }) => workspace) ?? {};
   const save = async (_, changes) => {
     if (Object.keys(changes).length) await updateWorkspace(changes);
     tell('Workspace saved');
     navigation.goBack();
   };
-  const form = useServerForm(workspaceSchema, { name, timeZone }, save, DRAFTING);
+  const form = useServerForm(workspaceChangeSchema, { name, timeZone, speedKmh, distanceUnit }, save, DRAFTING);
   return (
     <FormPage title="Workspace" action="Save workspace" form={form}>
       <Field control={form.control} name="name" label="Workspace name" />
       <ZoneField control={form.control} />
       <Text kind="secondary">Everyone sees due times and reports in this zone.</Text>
+      <TravelFields control={form.control} />
     </FormPage>
   );
 };

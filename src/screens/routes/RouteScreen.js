@@ -10,6 +10,7 @@ import { useChoices, useReady } from '../../hooks/useLocal';
 import { warn } from '../../services/platform/toast';
 import { addStops } from '../../stores/basket.store';
 import { colours } from '../../theme';
+import RouteMap from '../planning/RouteMap';
 import FirstSync from '../shared/FirstSync';
 import SiteChooser from '../shared/SiteChooser';
 import RouteSummary from './RouteSummary';
@@ -53,10 +54,15 @@ const RouteScreen = ({ navigation }) => {
       title="Route"
       tab
       actions={actions}
-      footer={stops.length > 0 && <SegmentButtons stops={stops} start={plan.start} />}
+      footer={stops.length > 0 && <SegmentButtons plan={plan} />}
       scrollRef={scroller}
     >
       <Notice colour={colours.warning}>{skipped > 0 && `This route skips ${counted(skipped, 'deleted site')}.`}</Notice>
+      <Notice colour={colours.warning}>
+        {plan.unfitted > 0 &&
+          `Today’s plan has more sites than the ${LIMITS.maxStops} that a route holds. As you finish stops, add today’s sites again from your tasks.`}
+      </Notice>
+      {stops.length > 0 && <RouteMap stops={stops} start={plan.start} />}
       {stops.length ? (
         <RouteSummary plan={plan} />
       ) : (
@@ -74,6 +80,7 @@ const RouteScreen = ({ navigation }) => {
           stop={stop}
           number={index + 1}
           from={index ? stops[index - 1] : plan.origin}
+          isDone={plan.doneIds.has(stop.id)}
           isLast={index === stops.length - 1}
           onOpen={() => navigation.navigate('LocationDetail', { id: stop.id })}
           onMove={(step) => plan.move(index, step)}

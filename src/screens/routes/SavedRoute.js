@@ -8,7 +8,7 @@ import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useCan, useNameOf, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { startAt, useBasket } from '../../stores/basket.store';
+import { openSavedRoute, useBasket } from '../../stores/basket.store';
 import { space, surfaces } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import PendingBadge from '../shared/PendingBadge';
@@ -23,8 +23,7 @@ const SavedRoute = ({ route, onOpened }) => {
   const close = () => setAsking(null);
   const open = () => {
     close();
-    startAt(startSite);
-    useBasket.setState({ stopIds: route.stopIds, progress: null });
+    openSavedRoute(route.stopIds, startSite);
     onOpened();
   };
   const remove = () => {

@@ -4,8 +4,11 @@ import { openSegment } from '../../services/platform/directions';
 import { useBasket } from '../../stores/basket.store';
 import { segmentsOf } from '../../utils/routes/maps-links';
 
-/** Opens the route in Google Maps a segment at a time. Changing the route starts the count again. */
-const SegmentButtons = ({ stops, start }) => {
+/** Opens what is left of the route in Google Maps a segment at a time. Changing the route starts the count again. */
+const SegmentButtons = ({ plan }) => {
+  const stops = plan.remaining;
+  const isResumed = stops.length < plan.stops.length;
+  const start = isResumed ? null : plan.start;
   const routeKey = [start?.lat, start?.lng, ...stops.map(({ id }) => id)].join();
   const opened = useBasket(({ progress }) => (progress?.routeKey === routeKey ? progress.opened : 0));
   const segments = segmentsOf(stops, start);
@@ -13,11 +16,17 @@ const SegmentButtons = ({ stops, start }) => {
   const open = async (index) => {
     if (await openSegment(segments[index])) useBasket.setState({ progress: { routeKey, opened: index + 1 } });
   };
+  if (!stops.length)
+    return (
+      <Text kind="strong" centred>
+        Every stop is done.
+      </Text>
+    );
   return (
     <>
       {hasNext && <Button title="Next segment" icon="play-skip-forward" onPress={() => open(opened)} />}
       <Button
-        title="Start in Google Maps"
+        title={isResumed ? 'Resume in Google Maps' : 'Start in Google Maps'}
         icon="navigate"
         look={hasNext ? 'secondary' : 'main'}
         onPress={() => open(0)}

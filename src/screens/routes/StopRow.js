@@ -1,36 +1,28 @@
-import { counted, dayOf, distanceM, isOpen } from '@field-service/rules';
+import { counted, distanceM, isOpen } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useLocal, useMe, useNow, useZone } from '../../hooks/useLocal';
+import { useLocal } from '../../hooks/useLocal';
 import { navigateTo } from '../../services/platform/directions';
 import { colours, space, surfaces } from '../../theme';
 import { formatDistance } from '../../utils/format';
 
 const Action = (props) => <Button iconOnly look="link" {...props} />;
 
-/** What is left to do at a site, and whether this person has been there today. */
-const useProgress = (siteId) => {
-  const [myId, zone] = [useMe()?.userId, useZone()];
-  const today = dayOf(useNow(), zone);
-  return useLocal(['stop', siteId, myId, today, zone], ['tasks', 'visits'], (records) => ({
-    open: records.where('tasks', 'locationId', siteId).filter(isOpen).length,
-    visited: records
-      .where('visits', 'locationId', siteId)
-      .some(({ userId, at }) => userId === myId && dayOf(at, zone) === today),
-  }));
-};
-
 /** One stop. `from` is the point before it, if that is known. */
-const StopRow = ({ stop, number, from, isLast, onOpen, onMove, onRemove }) => {
-  const { open, visited } = useProgress(stop.id);
-  const standing = [visited && 'Visited today', open && counted(open, 'open task')].filter(Boolean).join(' · ');
+const StopRow = ({ stop, number, from, isDone, isLast, onOpen, onMove, onRemove }) => {
+  const open = useLocal(
+    ['open at', stop.id],
+    ['tasks'],
+    (records) => records.where('tasks', 'locationId', stop.id).filter(isOpen).length,
+  );
+  const standing = [isDone && 'Visited', open && counted(open, 'open task')].filter(Boolean).join(' · ');
   return (
     <View style={styles.card}>
       <Touch label={`Stop ${number}: ${stop.name}`} accessibilityHint={standing} style={surfaces.row} onPress={onOpen}>
-        <View style={[styles.number, visited && styles.visited]}>
+        <View style={[styles.number, isDone && styles.visited]}>
           <Text kind="label" colour={colours.onCream}>
             {number}
           </Text>

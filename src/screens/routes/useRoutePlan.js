@@ -1,15 +1,17 @@
 import { LIMITS, pathKm } from '@field-service/rules';
 import { useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
+import { useDoneStops } from '../../hooks/useRouteProgress';
 import { findMe } from '../../services/position/position';
 import { tell, warn } from '../../services/platform/toast';
-import { restoreStop, useBasket } from '../../stores/basket.store';
+import { restoreStop, setStopIds, useBasket } from '../../stores/basket.store';
 import { usePosition } from '../../stores/position.store';
 import { optimiseStops } from '../../utils/routes/route-order';
+import { useFollowPlan } from '../planning/useFollowPlan';
 
 export const ROUTE_FULL = `A route has at most ${LIMITS.maxStops} stops.`;
 
-const setStops = (stops) => useBasket.setState({ stopIds: stops.map(({ id }) => id) });
+const setStops = (stops) => setStopIds(stops.map(({ id }) => id));
 
 /** The basket as live sites, with its length and the ways to change it. Deleted sites are skipped and counted. */
 export const useRoutePlan = () => {
@@ -21,6 +23,9 @@ export const useRoutePlan = () => {
     stopIds.map((id) => records.get('locations', id)).filter((site) => site && !site.deleted),
   );
   const origin = start ?? here;
+  const doneIds = useDoneStops();
+  const unfitted = useFollowPlan(doneIds);
+  const [done, remaining] = [true, false].map((isDone) => stops.filter(({ id }) => doneIds.has(id) === isDone));
 
   // With no position to be had, the route starts at its first stop.
   const findStart = async () => {
@@ -37,7 +42,7 @@ export const useRoutePlan = () => {
     // Finding the position takes a while, and the user may have changed the route meanwhile.
     const basket = useBasket.getState();
     if (basket.stopIds !== stopIds || basket.start !== start) return;
-    const ordered = optimiseStops(from, stops);
+    const ordered = [...done, ...optimiseStops(done.length ? (here ?? done.at(-1)) : from, remaining)];
     setStops(ordered);
     if (ordered.every((stop, index) => stop === stops[index])) tell('No shorter order was found.');
   };
@@ -58,6 +63,9 @@ export const useRoutePlan = () => {
 
   return {
     stops,
+    remaining,
+    doneIds,
+    unfitted,
     start,
     origin,
     skipped: stopIds.length - stops.length,
@@ -69,6 +77,9 @@ export const useRoutePlan = () => {
     move,
     remove,
     dropSkipped: () => setStops(stops),
-    clear: () => useBasket.setState({ stopIds: [], start: null, progress: null }),
+    clear: () => {
+      setStopIds([]);
+      useBasket.setState({ progress: null });
+    },
   };
 };

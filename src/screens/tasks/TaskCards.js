@@ -1,14 +1,12 @@
 import { formatCount } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import Button from '../../components/Button';
 import Page from '../../components/Page';
-import { useToday } from '../../hooks/useMyDay';
 import { findMe } from '../../services/position/position';
 import { usePosition } from '../../stores/position.store';
-import { withPlanFirst } from '../../utils/planning/today';
 import { countOpen, openTasksIn } from '../../utils/tasks/task-list';
 import NextJob from '../planning/NextJob';
+import { useDayOrder } from '../planning/useDayOrder';
 import BulkBar from './BulkBar';
 import MoreMenu from './MoreMenu';
 import TaskFilters from './TaskFilters';
@@ -55,15 +53,14 @@ const EditorActions = ({ list: { groups, start } }) => {
 
 /** A `useTaskList` on a phone: its filters and counts over its cards. */
 const TaskCards = ({ title, list, mayEdit, isMine, empty, footer }) => {
-  const { groups, filters, setFilters, chosen, hasTasks } = list;
-  const today = useToday();
-  const listed = useMemo(() => (isMine ? withPlanFirst(groups, today) : groups), [groups, isMine, today]);
+  const { filters, setFilters, chosen, hasTasks } = list;
+  const listInDayOrder = useDayOrder(list, isMine);
   const header = hasTasks && (
     <>
       {!chosen && isMine && <NextJob />}
       <TaskFilters filters={filters} onChange={setFilters} />
       <TaskTiles list={list} />
-      {!chosen && isMine && <TodaysRoute groups={groups} />}
+      {!chosen && isMine && <TodaysRoute />}
       {!chosen && isMine && <AskForPosition />}
     </>
   );
@@ -82,7 +79,7 @@ const TaskCards = ({ title, list, mayEdit, isMine, empty, footer }) => {
       actions={chosen ? <SelectionActions list={list} /> : actions}
       ownActionsOnly={Boolean(chosen)}
     >
-      <TaskRows list={{ ...list, groups: listed }} {...{ isMine, header, empty, footer }} maySelect={mayEdit} />
+      <TaskRows list={listInDayOrder} {...{ isMine, header, empty, footer }} maySelect={mayEdit} />
       {chosen && <BulkBar list={list} />}
     </Page>
   );

@@ -8,6 +8,7 @@ import ColumnChooser from '../../components/table/ColumnChooser';
 import { useKey } from '../../hooks/useKey';
 import { colours, sizes, space, surfaces } from '../../theme';
 import NextJob from '../planning/NextJob';
+import { useDayOrder } from '../planning/useDayOrder';
 import BulkBar from './BulkBar';
 import TaskFilters from './TaskFilters';
 import TaskMap from './TaskMap';
@@ -29,6 +30,7 @@ const EscapeKey = ({ onPress }) => {
 const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const listInDayOrder = useDayOrder(list, isMine);
   const columns = useTaskColumns(mayEdit);
   // The table answers a key or a click first, and the map follows.
   const groups = useDeferredValue(list.groups);
@@ -58,11 +60,12 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
       {isMine && <NextJob style={styles.nextJob} />}
       <View style={styles.filters}>
         <TaskFilters inLine filters={list.filters} onChange={list.setFilters} />
-        {isMine && <TodaysRoute groups={list.groups} iconOnly={mayEdit} style={styles.route} />}
+        {isMine && <TodaysRoute iconOnly={mayEdit} style={styles.route} />}
       </View>
       <View style={styles.panes}>
         <TaskTable
-          {...{ list, mayEdit, empty }}
+          list={listInDayOrder}
+          {...{ mayEdit, empty }}
           columns={columns.shown}
           footer={footer && <View style={surfaces.list}>{footer}</View>}
         />

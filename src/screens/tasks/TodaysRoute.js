@@ -1,16 +1,17 @@
 import { counted, LIMITS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
+import { useMyDay } from '../../hooks/useMyDay';
+import { useFillRoute } from '../../hooks/useRouteProgress';
 import { warn } from '../../services/platform/toast';
-import { addStops } from '../../stores/basket.store';
 
-/** Puts the sites of urgent, overdue and today's tasks in the route basket, in that order, as far as they fit. */
-const TodaysRoute = ({ groups: { urgent, overdue, today }, ...look }) => {
+/** Puts the sites of today's work on the route, in order, in place of the stops that are finished. */
+const TodaysRoute = (look) => {
   const navigation = useNavigation();
-  if (!urgent.length && !overdue.length && !today.length) return null;
+  const [tasks, fill] = [useMyDay(), useFillRoute()];
+  if (!tasks.length) return null;
   const plan = () => {
-    const siteIds = new Set(urgent.concat(overdue, today).map((task) => task.locationId));
-    const left = [...siteIds].filter((id) => !addStops([id])).length;
+    const left = fill(tasks.map(({ locationId }) => locationId));
     if (left) warn(`A route holds ${LIMITS.maxStops} stops, so ${counted(left, 'site was', 'sites were')} left out.`);
     navigation.navigate('Route');
   };

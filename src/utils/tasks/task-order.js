@@ -36,9 +36,11 @@ export const sortRows = (rows, order, descending) => {
 
 export const BY_DUE = { keyOf: ({ dueAt }) => dueAt };
 
-// Open tasks are listed by due date already, and hardly two share one, which would make this the slowest sort.
+// Open tasks mostly come by due date already, and hardly two share one, which would make this the slowest sort.
+const isByDue = (tasks) =>
+  tasks.every(({ dueAt }, at) => !at || !dueAt || (tasks[at - 1].dueAt && tasks[at - 1].dueAt <= dueAt));
 const sortOpen = (tasks, order, descending) => {
-  if (order !== BY_DUE) return sortRows(tasks, order, descending);
+  if (order !== BY_DUE || !isByDue(tasks)) return sortRows(tasks, order, descending);
   if (!descending) return tasks;
   const dated = tasks.filter(BY_DUE.keyOf);
   return dated.reverse().concat(tasks.slice(dated.length));
