@@ -1,6 +1,7 @@
 // Every kind of record, a line each. engine/kind.js says what a declaration holds.
 export * from './absences/index.js';
 export * from './answers/index.js';
+export * from './api-keys/index.js';
 export * from './defects/index.js';
 export * from './history/index.js';
 export * from './inbox/index.js';
@@ -13,6 +14,7 @@ export * from './programme-sites/index.js';
 export * from './programmes/index.js';
 export * from './regions/index.js';
 export * from './routes/index.js';
+export * from './sight-changes/index.js';
 export * from './site-fields/index.js';
 export * from './tasks/index.js';
 export * from './templates/index.js';
