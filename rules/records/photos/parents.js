@@ -22,8 +22,9 @@ export const PARENT_GUARDS = {
     if (!sawItOpen && !can(decision.actor, 'defect.manage')) throw new Refusal('not_found', { what: 'defect' });
   },
   locationId: ({ locationId }, decision) => {
-    authorise(decision.actor, 'location.edit');
+    // Finding the site comes first, since a limited editor has fewer rights outside their regions.
     decision.findEver('locations', locationId);
+    authorise(decision.actor, 'location.edit');
   },
 };
 

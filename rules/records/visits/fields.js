@@ -6,6 +6,8 @@ export const VISIT_OUTCOMES = ['done', 'issue', 'no_access'];
 
 export const VISIT_FIELDS = {
   locationId: { input: idField('Site'), refersTo: 'locations', filter: true },
+  // As a task's.
+  locationName: {},
   outcome: { input: oneOf('Outcome', VISIT_OUTCOMES) },
   note: { input: plainText('Note', LIMITS.longText), default: '' },
   lat: { input: latitudeField.nullable(), default: null },

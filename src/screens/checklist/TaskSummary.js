@@ -50,6 +50,7 @@ const TaskSummary = ({ task, site }) => {
       {task.completedAt ? (
         <Fact icon="checkmark-circle-outline">{`Finished ${formatWhen(task.completedAt, zone)}, ${completionPlace(task)}`}</Fact>
       ) : null}
+      {!site && task.locationName ? <Fact icon="location-outline">{task.locationName}</Fact> : null}
       {site?.deleted && <Fact icon="trash-outline">Its site, {site.name}, was deleted</Fact>}
       {task.description ? <Text selectable>{task.description}</Text> : null}
     </Card>

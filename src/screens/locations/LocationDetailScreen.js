@@ -6,6 +6,7 @@ import Confirm from '../../components/Confirm';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
+import { useCanAt } from '../../hooks/useAccess';
 import { useCan, useLocal, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell, warn } from '../../services/platform/toast';
@@ -38,7 +39,7 @@ const LocationDetailScreen = ({ navigation, route }) => {
   const visits = useLocal(['lastVisitsToSite', id], ['visits'], (records) =>
     records.where('visits', 'locationId', id).sort(newestFirst),
   );
-  const mayEdit = useCan('location.edit');
+  const mayEdit = useCanAt('location.edit', id);
   const mayDelete = useCan('location.delete');
   const mayExport = useCan('report.export');
   const [exporting, setExporting] = useState(false);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
-import { useCan } from '../../hooks/useLocal';
+import { useCanAt } from '../../hooks/useAccess';
 import { navigateTo } from '../../services/platform/directions';
 import { useBasket } from '../../stores/basket.store';
 import { space } from '../../theme';
@@ -10,7 +10,7 @@ import { addToRoute, openTab } from '../map/site-actions';
 
 const SiteActions = ({ site }) => {
   const navigation = useNavigation();
-  const mayAddTask = useCan('task.edit');
+  const mayAddTask = useCanAt('task.edit', site.id);
   const isOnRoute = useBasket(({ stopIds }) => stopIds.includes(site.id));
   const here = { locationId: site.id };
   const secondary = { look: 'secondary', style: styles.action };
@@ -26,6 +26,14 @@ const SiteActions = ({ site }) => {
       <Button title="Navigate" icon="navigate-outline" {...secondary} onPress={() => navigateTo(site)} />
       {mayAddTask && (
         <Button title="Add task" icon="add" {...secondary} onPress={() => navigation.navigate('TaskForm', here)} />
+      )}
+      {mayAddTask && (
+        <Button
+          title="Dispatch a fault"
+          icon="flash-outline"
+          {...secondary}
+          onPress={() => navigation.navigate('Dispatch', here)}
+        />
       )}
       <Button
         title={isOnRoute ? 'View route' : 'Add to route'}

@@ -1,7 +1,7 @@
 import { answersOf, movesFor } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
-import { useMe } from '../../hooks/useLocal';
+import { useMeAt } from '../../hooks/useAccess';
 import { useOperation } from '../../hooks/useOperation';
 import { warn } from '../../services/platform/toast';
 import { livePoint } from '../../services/position/position';
@@ -21,7 +21,7 @@ const BUTTONS = {
  */
 const StatusButtons = ({ task, inRow, style, onHoldUp }) => {
   const navigation = useNavigation();
-  const me = useMe();
+  const me = useMeAt(task.locationId);
   const { run } = useOperation();
 
   const openChecklist = ({ message }) => {

@@ -6,7 +6,8 @@ import Confirm from '../../components/Confirm';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
-import { useCan, useMe, useRecord } from '../../hooks/useLocal';
+import { useCanAt, useMeAt } from '../../hooks/useAccess';
+import { useMe, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell } from '../../services/platform/toast';
 import { findMe } from '../../services/position/position';
@@ -64,6 +65,7 @@ const DeskActions = ({ task, navigation }) => {
       />
       {asking === 'who' && (
         <AssigneeChooser
+          tasks={[task]}
           title="Give this task to"
           except={task.assigneeId}
           onChoose={(userId) => reassign([task], userId)}
@@ -99,14 +101,14 @@ const useOwnTask = (task, hasChecks) => {
 
 const TaskPage = ({ task, isOlder, navigation }) => {
   const site = useRecord('locations', task.locationId);
-  const mayEdit = useCan('task.edit') && !isOlder;
+  const mayEdit = useCanAt('task.edit', task.locationId) && !isOlder;
   const checklist = useChecklist(task);
   const [holdUp, setHoldUp] = useState(null);
   const stillToAnswer = useRecords(({ records }) => holdUp && isOpen(task) && unansweredIn(records, task)?.message);
   useOwnTask(task, checklist.hasChecks);
 
   const Moves = isOlder ? ReopenOlder : StatusButtons;
-  const footer = movesFor(useMe(), task).length > 0 && (
+  const footer = movesFor(useMeAt(task.locationId), task).length > 0 && (
     <>
       <Notice colour={colours.warning}>{stillToAnswer}</Notice>
       {isOpen(task) && checklist.hasChecks && <ChecklistProgress rows={checklist.rows} />}

@@ -10,7 +10,8 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
-import { useCan, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { useCanAt } from '../../hooks/useAccess';
+import { useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours, space } from '../../theme';
 import { formatWhen } from '../../utils/format';
@@ -31,7 +32,7 @@ const VisitLogScreen = ({ navigation, route }) => {
   const { isDirty, isSubmitting } = form.formState;
   const unsaved = (isDirty || isSubmitting) && !saved;
   const defect = useRecord('defects', saved?.id);
-  const offersFollowUp = useCan('task.edit') && Boolean(defect) && !site?.deleted;
+  const offersFollowUp = useCanAt('task.edit', locationId) && Boolean(defect) && !site?.deleted;
   const finished = Boolean(saved) && !offersFollowUp;
   const [outcome, chosenId] = useWatch({ control: form.control, name: ['outcome', 'taskId'] });
   const task = useRecord('tasks', chosenId);
