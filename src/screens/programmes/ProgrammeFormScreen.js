@@ -11,6 +11,7 @@ import { useInput } from '../../hooks/useInput';
 import { useProgramme } from '../../hooks/useProgrammes';
 import { colours } from '../../theme';
 import { describeMoves } from '../../utils/programmes/words';
+import AssignmentWarning from '../access/AssignmentWarning';
 import AssigneeChooser from '../tasks/AssigneeChooser';
 import DurationField from '../tasks/DurationField';
 import { useAssigneeName } from '../tasks/useTasks';
@@ -21,7 +22,7 @@ import ProgrammePreview from './ProgrammePreview';
 import { IntervalField, LastDoneField, TimingFields } from './ScheduleFields';
 import { usePreview, useProgrammeForm } from './useProgrammeForm';
 
-const TaskFields = ({ control, isEdit }) => {
+const TaskFields = ({ control, isEdit, siteIds = [] }) => {
   const assignee = useInput(control, 'assigneeId');
   const chosen = { value: assignee.value, title: useAssigneeName(assignee.value) };
   return (
@@ -31,6 +32,7 @@ const TaskFields = ({ control, isEdit }) => {
       </Text>
       {isEdit && <Text kind="secondary">Tasks already made keep their wording, template, assignee and duration.</Text>}
       <Select label="Assignee" options={[chosen]} Picker={AssigneeChooser} {...assignee} />
+      <AssignmentWarning userId={assignee.value} siteIds={siteIds} />
       <DurationField {...useInput(control, 'durationMin')} />
       <Field control={control} name="description" label="Description" multiline />
     </>
@@ -60,7 +62,7 @@ const ProgrammeForm = ({ programme, onBack }) => {
       <ProgrammePreview preview={preview} />
       <TimingFields control={control} />
       {choosesSites && <ExcludedField control={control} />}
-      <TaskFields control={control} isEdit={Boolean(programme)} />
+      <TaskFields control={control} isEdit={Boolean(programme)} siteIds={preview?.siteIds} />
       <DiscardGuard unsaved={formState.isDirty} isSaved={isSaved} onDiscard={draft.discard} />
     </Page>
   );

@@ -15,6 +15,7 @@ import { useNow, useRecord } from '../../hooks/useLocal';
 import { colours } from '../../theme';
 import { fixTaskOf } from '../../utils/evidence/defects';
 import { reminderProblem } from '../../utils/tasks/due';
+import AssignmentWarning from '../access/AssignmentWarning';
 import RepeatField from '../programmes/RepeatField';
 import Unavailable, { NO_TASK } from '../shared/Unavailable';
 import TemplateField from '../templates/TemplateField';
@@ -28,7 +29,7 @@ import TitleSuggestions from './TitleSuggestions';
 import { useTaskForm } from './useTaskForm';
 import { useAssigneeName } from './useTasks';
 
-const AssigneeFields = ({ control, task }) => {
+const AssigneeFields = ({ control, task, siteIds }) => {
   const assignee = useInput(control, 'assigneeId');
   const urgent = useInput(control, 'urgent');
   const chosen = { value: assignee.value, title: useAssigneeName(assignee.value) };
@@ -47,6 +48,7 @@ const AssigneeFields = ({ control, task }) => {
         />
       </Row>
       <Notice colour={colours.warning}>{isTakenOver && 'Reassigning an active task returns it to pending.'}</Notice>
+      <AssignmentWarning userId={assignee.value} siteIds={siteIds} />
     </>
   );
 };
@@ -119,7 +121,7 @@ const TaskForm = ({ onBack, ...subject }) => {
       ) : (
         <>
           {!bulk && !isTiedToSite && <SiteField {...site} onChooseMany={task ? undefined : chooseSites} />}
-          <AssigneeFields control={control} task={task} />
+          <AssigneeFields control={control} task={task} siteIds={bulk?.sites.map(({ id }) => id) ?? [site.value]} />
           <DueFields control={control} task={task} />
           {!bulk && !isFix && <RepeatField control={control} task={task} />}
         </>

@@ -33,5 +33,6 @@ export const previewOf = (records, programme, today) => {
   dueDays.forEach((day) => addOn(weeks, day, 1));
   addLaterRounds(weeks, dueDays, programme.every, 1);
   const leaving = known.filter(({ deleted }) => !deleted).length - (sites.length - counts.joining);
-  return { ...counts, overdue: dueDays.filter((day) => day < today).length, leaving, weeks };
+  const overdue = dueDays.filter((day) => day < today).length;
+  return { ...counts, overdue, leaving, weeks, siteIds: sites.map(({ id }) => id) };
 };
