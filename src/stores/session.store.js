@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { showDistancesIn } from '../utils/format';
 
 /**
  * `departure` says why the last session or membership ended, unless the user ended it: `{reason, workspaceName, unsent,
@@ -7,3 +8,5 @@ import { create } from 'zustand';
 export const SIGNED_OUT = { token: null, kept: false, user: null, member: null, workspace: null, departure: null };
 
 export const useSession = create(() => ({ restored: false, serverUrl: '', ...SIGNED_OUT }));
+
+useSession.subscribe(({ workspace }) => showDistancesIn(workspace?.distanceUnit));

@@ -12,7 +12,7 @@ import { useIsPending, useMe, useNow, useRecord, useZone } from '../../hooks/use
 import { usePosition } from '../../stores/position.store';
 import { colours, sizes, space } from '../../theme';
 import { formatNear } from '../../utils/tasks/due';
-import { formatDistance } from '../../utils/format';
+import { distanceUnit, formatDistance } from '../../utils/format';
 import { isNewFor, isUrgent, seenWords } from '../../utils/tasks/task-list';
 import StatusButtons from './StatusButtons';
 import TaskBadge from './TaskBadge';
@@ -47,7 +47,7 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
         onLongPress: toggle,
       };
   const urgency = isUrgent(task) && ['Urgent', seenWords(task, myId, now, zone)].filter(Boolean).join(' · ');
-  const warning = completionWarning(task);
+  const warning = completionWarning(task, distanceUnit());
   const spoken = [
     urgency,
     isNew && 'New',

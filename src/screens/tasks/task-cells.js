@@ -6,6 +6,7 @@ import CellButton from '../../components/table/CellButton';
 import Text from '../../components/Text';
 import { useIsPending, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
 import { colours, radii, sizes } from '../../theme';
+import { distanceUnit } from '../../utils/format';
 import { HAS_MOUSE } from '../../theme/pointer';
 import { formatNear } from '../../utils/tasks/due';
 import { isUrgent, seenWords } from '../../utils/tasks/task-list';
@@ -18,7 +19,9 @@ export const EditCellContext = createContext(null);
 
 export const StatusCell = ({ row }) => {
   const seen = seenWords(row, useMe()?.userId, useNow(), useZone());
-  const remark = useIsPending(row.id) ? 'Pending sync' : (seen ?? completionWarning(row)?.replace('Finished ', ''));
+  const remark = useIsPending(row.id)
+    ? 'Pending sync'
+    : (seen ?? completionWarning(row, distanceUnit())?.replace('Finished ', ''));
   if (!remark) return <TaskBadge task={row} />;
   return (
     <View style={styles.fill}>
