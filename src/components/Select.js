@@ -12,11 +12,18 @@ import Touch from './Touch';
  * A labelled choice among `options`, as a form field or, with `chip`, as a filter that is lit unless null.
  * A `Picker` lists its own options once it is opened, and then `options` need hold only the chosen one.
  */
-const Select = ({ label, options, value, onChange, error, chip, Picker = Chooser }) => {
+const Select = ({ label, options, value, onChange, error, chip, Picker = Chooser, pickerProps }) => {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.title;
   const chooser = open && (
-    <Picker title={label} options={options} value={value} onChoose={onChange} onClose={() => setOpen(false)} />
+    <Picker
+      {...pickerProps}
+      title={label}
+      options={options}
+      value={value}
+      onChoose={onChange}
+      onClose={() => setOpen(false)}
+    />
   );
   if (chip) {
     const lit = value !== null && Boolean(chosen);

@@ -18,6 +18,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { tell } from '../../services/platform/toast';
 import { currentReplica } from '../../services/session/session';
 import { colours, radii, space, surfaces } from '../../theme';
+import AssignmentWarning from '../access/AssignmentWarning';
 import CallButton from '../map/CallButton';
 import FirstSync from '../shared/FirstSync';
 import { useCrewNear } from './useCrewNear';
@@ -61,6 +62,7 @@ const DispatchForm = ({ site, onLeave }) => {
   const form = useServerForm(schema, { title: 'Fault' }, send, drafting);
   const footer = (
     <>
+      <AssignmentWarning userId={assigneeId} siteIds={[site.id]} />
       <Notice>{form.problem}</Notice>
       <Button title="Dispatch now" icon="flash" busy={form.busy} onPress={form.submit} />
     </>

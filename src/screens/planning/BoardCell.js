@@ -6,7 +6,7 @@ import { colours, radii, space } from '../../theme';
 import { formatDay, hoursOf } from '../../utils/planning/days';
 import { DropZone } from './dragging';
 
-const AWAY_WORDS = { absent: 'Absent', day_off: 'Day off' };
+const AWAY_WORDS = { absent: 'Absent', day_off: 'Day off', ended: 'Access ended' };
 
 export const loadWords = ({ workS, travelS, availableS }) =>
   `${hoursOf(workS)} h work and approx. ${hoursOf(travelS)} h travel, of ${hoursOf(availableS)} h`;

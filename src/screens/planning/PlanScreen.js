@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import ChipStrip from '../../components/ChipStrip';
+import Confirm from '../../components/Confirm';
 import { canShowMap } from '../../components/map/map-support';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
@@ -142,6 +143,15 @@ const PlanScreen = ({ navigation }) => {
         onChooseDay={isGridHidden && (() => showDay(view.day))}
       />
       {dialog.span && <PlanDialog view={view} isWeek={dialog.span === 'week'} onProposed={showDay} onClose={close} />}
+      {view.question && (
+        <Confirm
+          title="Give them this work?"
+          message={view.question.warning}
+          action="Plan it anyway"
+          onConfirm={view.question.goAhead}
+          onClose={view.dropQuestion}
+        />
+      )}
       {person && <PersonDialog view={view} member={person} onProposed={showDay} onClose={close} />}
     </Page>
   );

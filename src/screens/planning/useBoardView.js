@@ -1,5 +1,6 @@
 import { counted, whyAway } from '@field-service/rules';
 import { useMemo, useState } from 'react';
+import { useAssignmentWarning } from '../../hooks/useAccess';
 import { useChoices } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useMyDay';
 import { placesInDay, withAdded } from '../../utils/planning/board';
@@ -15,6 +16,8 @@ export const useBoardView = () => {
   const members = useChoices('members');
   const [chosen, setChosen] = useState({ firstDay: today, day: null, userId: null });
   const [tickedIds, setTickedIds] = useState(NONE);
+  const [question, setQuestion] = useState(null);
+  const warningFor = useAssignmentWarning();
   const firstDay = chosen.firstDay > today ? chosen.firstDay : today;
   const days = useMemo(() => weekFrom(firstDay), [firstDay]);
   const board = useBoard(days);
@@ -44,9 +47,19 @@ export const useBoardView = () => {
     tick: (tasks) => setTickedIds(new Set(tasks.map(({ id }) => id))),
     toggle: ({ id }) =>
       setTickedIds((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id])),
-    placeIn: async (target, tasks) => {
+    question,
+    dropQuestion: () => setQuestion(null),
+    placeIn: (target, tasks) => {
       const outcome = `${counted(tasks.length, 'task')} planned for ${target.member.name} on ${formatDay(target.day)}`;
-      if (await arrange(target, withAdded(target.tasks, tasks), outcome)) untick();
+      const goAhead = async () => {
+        setQuestion(null);
+        if (await arrange(target, withAdded(target.tasks, tasks), outcome)) untick();
+      };
+      const warning = warningFor(
+        target.member.userId,
+        tasks.map(({ locationId }) => locationId),
+      );
+      return warning ? setQuestion({ warning, goAhead }) : goAhead();
     },
     shift: (task, step) => {
       const tasks = cell.tasks.filter((other) => other !== task);

@@ -3,6 +3,7 @@ import {
   counted,
   dayOf,
   dayStart,
+  isPastLastDay,
   secondsInto,
   shiftOf,
   standingPlanOf,
@@ -32,7 +33,7 @@ export const sortOntoBoard = (openTasks, moves, today) => {
 
 /** One person's day: its `stops` with their times, its hours, and its `warnings`. Today has only the hours still left. */
 export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, now }) => {
-  const away = whyAway(member, absences, day);
+  const away = isPastLastDay(member, day, zone) ? 'ended' : whyAway(member, absences, day);
   const { base, toS, fromS: usualS } = shiftOf(member, day, zone);
   const fromS = day === dayOf(now, zone) ? Math.max(usualS, secondsInto(day, now, zone)) : usualS;
   const jobs = tasks.flatMap((task) => {
