@@ -1,0 +1,101 @@
+import { DEFAULT_WORKDAY, formatDistance } from '@field-service/rules';
+import { createWorld, minute } from '../../rules/test/support/world';
+import { cellOf, placesInDay, sortOntoBoard } from '../../src/utils/planning/board';
+import { rankByDistance } from '../../src/utils/planning/nearest';
+import { editsFor, proposeDays } from '../../src/utils/planning/proposals';
+import { tasksOfDay } from '../../src/utils/planning/today';
+
+const [SUNDAY, MONDAY, TUESDAY] = ['2026-03-01', '2026-03-02', '2026-03-03'];
+const job = (id, more) => ({
+  id,
+  status: 'pending',
+  urgent: false,
+  dueAt: null,
+  durationMin: 300,
+  assigneeId: 'viewer',
+  plannedOn: MONDAY,
+  ...more,
+});
+const idsOf = (tasks) => tasks.map(({ id }) => id);
+
+test('a day warns when it is overfull, misses a deadline, or is a day off', () => {
+  const setting = {
+    siteOf: () => ({ lat: 50, lng: 8 }),
+    absences: [],
+    zone: 'UTC',
+    speedKmh: 40,
+    now: '2026-02-27T09:00:00.000Z',
+  };
+  const warningsOf = (day, ...tasks) => cellOf({ userId: 'viewer' }, day, tasks, setting).warnings;
+  expect(warningsOf(MONDAY, job('a'))).toEqual([]);
+  expect(warningsOf(MONDAY, job('a'), job('b'))).toEqual(['Overfull']);
+  expect(warningsOf(MONDAY, job('a', { dueAt: minute(60) }))).toEqual(['1 deadline missed']);
+  expect(warningsOf(SUNDAY, job('a'))).toEqual(['Work on a day off']);
+});
+
+test("work not done on its day is unplanned again, and stays in its technician's day", () => {
+  const tasks = [
+    job('missed', { plannedOn: SUNDAY }),
+    job('b', { plannedOrder: 2 }),
+    job('a', { plannedOrder: 1 }),
+    job('later', { plannedOn: TUESDAY }),
+  ];
+  expect(idsOf(sortOntoBoard(tasks, null, MONDAY).unplanned)).toEqual(['missed']);
+  expect(idsOf(tasksOfDay(tasks, MONDAY, minute(900)))).toEqual(['a', 'b', 'missed']);
+});
+
+test('each day of a week is planned from what the days before it left', async () => {
+  const tasks = ['a', 'b', 'c'].map((id) => job(id));
+  const takeOne = ({ taskIds: [taskId, ...rest] }) => ({
+    people: [{ userId: 'viewer', stops: [{ taskId }] }],
+    left: rest.map((id) => ({ taskId: id, reason: 'no_room' })),
+  });
+  const seenTasks = new Map(tasks.map((task) => [task.id, task]));
+  const { moves, left } = await proposeDays(
+    { days: [MONDAY, TUESDAY], userIds: ['viewer'], tasks, seenTasks },
+    takeOne,
+  );
+  expect([...moves].map(([id, { place }]) => `${id} ${place.plannedOn}`)).toEqual([`a ${MONDAY}`, `b ${TUESDAY}`]);
+  expect([...left]).toEqual([['c', 'no_room']]);
+});
+
+test.each([
+  ['started', (world) => world.move('viewer', 'pending', 'active')],
+  ['handed on', (world) => world.edit('admin', { assigneeId: 'admin' })],
+  ['made longer', (world) => world.edit('admin', { durationMin: 90 })],
+])('a plan skips a task that was %s, whether or not the device knew', (_, change) => {
+  const world = createWorld();
+  const [[id, place]] = placesInDay(['task'], 'other', MONDAY);
+  const moves = new Map([[id, { seen: world.task(), place }]]);
+  const [{ payload, base }] = editsFor(moves, world.records).parts;
+  change(world);
+  expect(editsFor(moves, world.records)).toMatchObject({ parts: [], skipped: [{ id }] });
+  expect(world.act('editor', 'task.update', payload, { base }).refusal.code).toBe('task_changed');
+  expect(world.task().plannedOn).toBeNull();
+});
+
+test('people rank by their position, else current task, else base, and the absent come last', () => {
+  const { records, move, act } = createWorld();
+  move('viewer', 'pending', 'active');
+  act('admin', 'absence.create', { id: 'away', userId: 'admin', from: MONDAY, to: MONDAY });
+  const members = ['admin', 'editor', 'other', 'viewer'].map((id) => ({
+    id,
+    userId: id,
+    workday: { ...DEFAULT_WORKDAY, baseLat: 51, baseLng: 8 },
+  }));
+  const ranked = rankByDistance({ lat: 50, lng: 8 }, members, {
+    positions: [{ id: 'other', lat: 50.1, lng: 8 }],
+    records,
+    day: MONDAY,
+  });
+  expect(ranked.map(({ member, source }) => `${member.id} ${source}`)).toEqual([
+    'viewer task',
+    'other position',
+    'editor base',
+    'admin base',
+  ]);
+});
+
+test('distances can be given in miles', () => {
+  expect([100, 8047, 200_000].map((metres) => formatDistance(metres, 'mi'))).toEqual(['109 yd', '5.0 mi', '124 mi']);
+});
