@@ -1,10 +1,11 @@
 import {
+  baseOf,
   byPlannedOrder,
   counted,
-  dayOf,
   dayStart,
+  DEFAULT_WORKDAY,
   isPastLastDay,
-  secondsInto,
+  memoised,
   shiftOf,
   standingPlanOf,
   timetableOf,
@@ -31,11 +32,18 @@ export const sortOntoBoard = (openTasks, moves, today) => {
   return { planned, unplanned };
 };
 
+// Time zones are slow to work with, and most of a crew share their hours.
+const hoursOn = memoised((key) => {
+  const [day, zone, from, to] = key.split('|');
+  return { ...shiftOf({ workday: { from, to } }, day, zone), startMs: Date.parse(dayStart(day, zone)) };
+});
+
 /** One person's day: its `stops` with their times, its hours, and its `warnings`. Today has only the hours still left. */
 export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, now }) => {
-  const away = isPastLastDay(member, day, zone) ? 'ended' : whyAway(member, absences, day);
-  const { base, toS, fromS: usualS } = shiftOf(member, day, zone);
-  const fromS = day === dayOf(now, zone) ? Math.max(usualS, secondsInto(day, now, zone)) : usualS;
+  const away = member.accessUntil && isPastLastDay(member, day, zone) ? 'ended' : whyAway(member, absences, day);
+  const [base, { from, to }] = [baseOf(member), member.workday ?? DEFAULT_WORKDAY];
+  const { startMs, toS, fromS: usualS } = hoursOn([day, zone, from, to].join('|'));
+  const fromS = Math.max(usualS, Math.floor((Date.parse(now) - startMs) / 1000));
   const jobs = tasks.flatMap((task) => {
     const site = siteOf(task);
     return site
@@ -43,7 +51,6 @@ export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, n
       : [];
   });
   const { times, travelS, workS, endS } = timetableOf({ base, fromS }, jobs, speedKmh);
-  const startMs = Date.parse(dayStart(day, zone));
   const stops = jobs.map((job, at) => ({
     ...job,
     ...times[at],
