@@ -3,7 +3,6 @@ import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { tilesRoundSites } from '../../utils/map/tile-choice';
 import { readMapSettings, readStreetTile } from './street-tiles';
-import { forgetTiles } from './tile-store';
 
 const PAUSE_MS = 2000;
 
@@ -47,12 +46,7 @@ export const keepStreetsAhead = () => {
   const stops = [
     () => clearTimeout(timer),
     useRecords.subscribe((now, before) => now.lastSyncAt !== before.lastSyncAt && schedule()),
-    // The tiles kept show where a person works.
-    useSession.subscribe((now, before) => {
-      if (!before.member || now.member?.id === before.member.id) return;
-      fetched.clear();
-      forgetTiles();
-    }),
+    useSession.subscribe((now, before) => now.member?.id !== before.member?.id && fetched.clear()),
   ];
   schedule();
   return () => stops.forEach((stop) => stop());

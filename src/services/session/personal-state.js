@@ -4,6 +4,7 @@ import {
   namesErasedAtSignOut,
   rereadPersonalStore,
 } from '../../stores/personal';
+import { forgetTiles } from '../basemap/forget-tiles';
 import { otherTabs } from '../platform/other-tabs';
 import { storage } from '../platform/storage';
 import { warn } from '../platform/toast';
@@ -38,8 +39,9 @@ export const openPersonalState = (serverUrl, { workspaceId, userId }) => {
   return attachPersonalStores(storageOf);
 };
 
-/** Takes a member's stores off the device, but for those that outlive a sign-out. */
-export const erasePersonalState = (whose) => storage.remove(namesErasedAtSignOut().map((name) => keyOf(name, whose)));
+/** Erases a member's stores, but for those that outlive a sign-out, and the street tiles that show where they work. */
+export const erasePersonalState = (whose) =>
+  Promise.all([storage.remove(namesErasedAtSignOut().map((name) => keyOf(name, whose))), forgetTiles()]);
 
 /** Empties the member's stores, and with `erase` erases them too. */
 export const closePersonalState = async (erase) => {

@@ -1,0 +1,2 @@
+/** Phones keep their own maps. */
+export const forgetTiles = async () => {};

@@ -1,0 +1,1 @@
+export { forgetTiles } from './tile-store';
