@@ -35,8 +35,14 @@ const SiteMap = (props) => {
   useEffect(() => {
     if (!map) return;
     layer.current.show(markers);
-    keepTownsClear(layer.current.placeNames);
-  }, [map, markers, keepTownsClear]);
+    layer.current.placeNames();
+  }, [map, markers]);
+
+  // A selection or a change of status leaves the markers where they are, and so the towns' names too.
+  const places = markers.map(({ key, name, lat, lng }) => [key, name, lat, lng]).join();
+  useEffect(() => {
+    if (map) keepTownsClear(layer.current.placeNames);
+  }, [map, places, keepTownsClear]);
 
   useEffect(() => {
     if (!map || !me) return undefined;

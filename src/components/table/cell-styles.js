@@ -16,6 +16,8 @@ export const cellStyles = StyleSheet.create({
     marginHorizontal: -space.gap,
     paddingHorizontal: space.gap,
   },
+  /** A site's name, which takes a second line before it is cut short. */
+  name: { flexShrink: 1, lineHeight: 16 },
   numeric: { justifyContent: 'flex-end' },
 });
 

@@ -1,15 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canShowMap } from '../../components/map/map-support';
 import Page from '../../components/Page';
 import ColumnChooser from '../../components/table/ColumnChooser';
 import { useColumns } from '../../hooks/useColumns';
-import { useKey } from '../../hooks/useKey';
 import { useChoices } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
 import { useSiteFields } from '../../hooks/useSiteFields';
 import { colours } from '../../theme';
+import EscapeKey from '../shared/EscapeKey';
 import ExportMatches from './ExportMatches';
 import MapOverlay from './MapOverlay';
 import MapPane from './MapPane';
@@ -30,7 +29,6 @@ const DeskSites = ({ actions }) => {
   const choice = useSelection();
   const withMap = canShowMap();
   const { sites, test, matches } = useSites(withMap);
-  useKey('Escape', useIsFocused() && choice.chosenIds && choice.stop);
 
   const tools = (
     <>
@@ -51,6 +49,7 @@ const DeskSites = ({ actions }) => {
         {withMap ? <MapPane matches={matches} regions={regions} choice={choice} /> : <MapOverlay />}
       </View>
       <SiteCountBar {...{ sites, test, matches, withMap, choice }} />
+      {choice.chosenIds && <EscapeKey onPress={choice.stop} />}
     </Page>
   );
 };

@@ -1,6 +1,6 @@
 import { distanceM, formatCount } from '@field-service/rules';
-import { StyleSheet } from 'react-native';
 import SitePin from '../../components/map/SitePin';
+import { cellStyles } from '../../components/table/cell-styles';
 import Text from '../../components/Text';
 import { useIsPending, useNow, useZone } from '../../hooks/useLocal';
 import { colours } from '../../theme';
@@ -14,7 +14,7 @@ const firstDueOf = ({ tasks }) =>
 const NameCell = ({ row }) => (
   <>
     <SitePin site={row} size={28} />
-    <Text kind="label" numberOfLines={1} style={styles.name}>
+    <Text kind="label" numberOfLines={2} style={cellStyles.name}>
       {row.name}
     </Text>
     {useIsPending(row.id) && (
@@ -55,12 +55,13 @@ export const siteColumns = ({ regions, siteFields, from }) => {
     text: ({ location }) => location[key] ?? '',
   });
   return [
-    { key: 'name', title: 'Site', width: 175, grow: true, Cell: NameCell, sortKey: (site, { nameKey }) => nameKey },
+    { key: 'name', title: 'Site', width: 228, grow: true, Cell: NameCell, sortKey: (site, { nameKey }) => nameKey },
     { key: 'region', title: 'Region', width: 130, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
     {
       key: 'open',
       title: 'Open',
       width: 72,
+      spare: 3,
       numeric: true,
       text: ({ tasks }) => (tasks.length ? formatCount(tasks.length) : ''),
       sortKey: ({ tasks }) => tasks.length,
@@ -78,5 +79,3 @@ export const siteColumns = ({ regions, siteFields, from }) => {
     ...siteFields.map(fieldColumn),
   ].filter(Boolean);
 };
-
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
