@@ -19,6 +19,8 @@ const pastedPeople = z.string().transform((text, context) => {
 
 const schema = inviteListSchema.extend({ people: pastedPeople.pipe(inviteListSchema.shape.people) });
 
+const DRAFTING = { key: 'invite-list', title: 'People to invite', labels: { people: 'Names' } };
+
 const outcomeOf = ({ items, created, joined }) =>
   [
     `Made ${counted(created, 'invite')}.`,
@@ -31,11 +33,12 @@ const outcomeOf = ({ items, created, joined }) =>
 const TallInput = ({ style, ...props }) => <TextInput style={[style, styles.tall]} {...props} />;
 
 const InviteListScreen = ({ navigation }) => {
-  const form = useServerForm(schema, { ...USUAL_TERMS, people: '' }, async (list) => {
+  const invite = async (list) => {
     tell(outcomeOf(await invitePeople(list)));
     refreshInvites();
     navigation.popTo('Team');
-  });
+  };
+  const form = useServerForm(schema, { ...USUAL_TERMS, people: '' }, invite, DRAFTING);
   return (
     <FormPage title="Invite a list of people" action="Create invites" form={form}>
       <Field

@@ -1,9 +1,12 @@
 import { counted, INVALID_DATE } from '@field-service/rules';
 import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import ChipField from '../../components/ChipField';
 import Dialog from '../../components/Dialog';
+import DraftNotice from '../../components/DraftNotice';
 import Notice from '../../components/Notice';
+import { useDraft } from '../../hooks/useDraft';
 import { colours } from '../../theme';
 import AssigneeChooser from './AssigneeChooser';
 import DueField from './DueField';
@@ -13,7 +16,10 @@ import { useAssigneeName } from './useTasks';
 
 /** Sets any of the assignee, due date and planned day of these `tasks`. What is to be kept is undefined in `onSave`. */
 const BulkEditDialog = ({ title, tasks, onSave, onClose }) => {
-  const [values, setValues] = useState({});
+  // One field holds them all, since a draft would not tell an empty field ("No date") from a missing one ("Keep").
+  const form = useForm({ defaultValues: { changes: {} } });
+  const { value: values, onChange: setValues } = useController({ control: form.control, name: 'changes' }).field;
+  const draft = useDraft(form, { key: 'bulk-edit', title: 'Changes to many tasks' });
   const [isChoosing, setChoosing] = useState(false);
   const bind = (name) => ({ value: values[name], onChange: (value) => setValues({ ...values, [name]: value }) });
   const assignee = bind('assigneeId');
@@ -23,13 +29,14 @@ const BulkEditDialog = ({ title, tasks, onSave, onClose }) => {
   const paused = tasks.filter(
     (task) => isReassigning && task.status === 'active' && task.assigneeId !== assignee.value,
   );
-  const save = () => {
+  const save = async () => {
     onClose();
-    onSave(values);
+    if (await onSave(values)) draft.discard();
   };
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} unsaved={given.length > 0} onDiscard={draft.discard} onClose={onClose}>
+      <DraftNotice draft={draft} />
       <ChipField
         label="Assignee"
         choices={[

@@ -2,6 +2,7 @@ import { completionWarning, isOpen, isOverdue, STATUS_LABELS } from '@field-serv
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
+import { cellStyles } from '../../components/table/cell-styles';
 import CellButton from '../../components/table/CellButton';
 import Text from '../../components/Text';
 import { useIsPending, useMe, useNow, useRecord, useZone } from '../../hooks/useLocal';
@@ -36,7 +37,7 @@ export const StatusCell = ({ row }) => {
 };
 
 export const SiteCell = ({ row }) => (
-  <Text kind="label" numberOfLines={1}>
+  <Text kind="label" numberOfLines={2} style={cellStyles.name}>
     {useRecord('locations', row.locationId)?.name ?? row.locationName ?? 'Unknown site'}
   </Text>
 );
