@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
+import { addDays, daysBetween } from './records/programmes/schedule.js';
 import { dayField } from './schemas/days.js';
 import { idField } from './schemas/fields.js';
 import { formatCount } from './text.js';
-import { DAY_MS } from './time.js';
+import { inZone } from './time.js';
+
+export * from './report-figures.js';
 
 const MAX_REPORT_DAYS = 3_660;
 
@@ -11,7 +14,7 @@ const MAX_REPORT_DAYS = 3_660;
 const narrowing = (label) => z.preprocess((id) => id || undefined, idField(label).optional()).optional();
 
 /** The number of days from one day to another, both included. */
-export const daysIn = ({ from, to }) => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+export const daysIn = ({ from, to }) => daysBetween(from, to) + 1;
 
 export const reportFilterSchema = z
   .object({
@@ -19,6 +22,7 @@ export const reportFilterSchema = z
     to: dayField('To'),
     regionId: narrowing('Region'),
     userId: narrowing('User'),
+    locationId: narrowing('Site'),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The range must not end before it starts.' })
   .refine((range) => daysIn(range) <= MAX_REPORT_DAYS, {
@@ -26,13 +30,30 @@ export const reportFilterSchema = z
     error: `A report covers at most ${formatCount(MAX_REPORT_DAYS)} days.`,
   });
 
-/** "45 min", "2 h 5 min", "3 d 4 h", or a dash when there is nothing to measure. */
-export const formatMinutes = (minutes) => {
-  if (minutes === null) return '–';
-  const whole = Math.round(minutes);
-  const hours = Math.floor(whole / 60);
-  if (hours >= 24) return `${Math.floor(hours / 24)} d ${hours % 24} h`;
-  return hours ? `${hours} h ${whole % 60} min` : `${whole} min`;
+const wholeMonthsIn = ({ from, to }) => {
+  const [start, end] = [from, addDays(to, 1)].map((day) => inZone(day, 'UTC'));
+  return start.day === 1 && end.day === 1 ? end.diff(start, 'months').months : 0;
+};
+
+/**
+ * The range that a report is compared with: as many whole months, or else days, just before it. While the report's own
+ * range is still running, the earlier one is cut to as many days as have begun, so that like is set against like.
+ */
+export const periodBefore = (range, today) => {
+  const months = wholeMonthsIn(range);
+  const length = months ? { months } : { days: daysIn(range) };
+  const [from, to] = [inZone(range.from, 'UTC').minus(length).toISODate(), addDays(range.from, -1)];
+  const isRunning = range.from <= today && today < range.to;
+  const samePoint = addDays(from, daysBetween(range.from, today));
+  return { from, to: isRunning && samePoint < to ? samePoint : to };
+};
+
+const fileWords = (text) => [...text.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim()].slice(0, 20).join('');
+
+/** A file's name. `choices` are the region, user and site chosen, as `{id, name}`. Their ids tell namesakes apart. */
+export const reportFileName = ({ from, to }, choices, format) => {
+  const words = [...choices.map(({ name }) => name), choices.map(({ id }) => id.slice(-4)).join('')].map(fileWords);
+  return `${['report', from, 'to', to, ...words].join(' ').trim().replace(/ +/g, '-')}.${format}`;
 };
 
 /** What to tell the reader when an export cannot hold all of a report's rows, otherwise null. */

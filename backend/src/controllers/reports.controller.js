@@ -1,15 +1,21 @@
-import { can, LIMITS, reportFilterSchema, validate } from '@field-service/rules';
+import { can, FIGURE_KEYS, LIMITS, oneOf, REPORT_FIGURES, reportFilterSchema, validate } from '@field-service/rules';
 import { z } from 'zod';
 import { audit } from '../services/team/audit.js';
 import { buildExport, prepareExport } from '../services/reports/exports.js';
 import { limitField } from '../services/reads/paging.js';
 import { figuresOf } from '../services/reports/figures.js';
-import { rowsOf } from '../services/reports/rows.js';
-import { selectForReport } from '../services/reports/selection.js';
+import { newestRows } from '../services/reports/rows.js';
+import { queryBehind, selectForReport } from '../services/reports/selection.js';
 
 const historyQuery = z.object({ limit: limitField(LIMITS.exportRows, 20) });
 
-const selectionOf = (req) => selectForReport(req.member, validate(reportFilterSchema, req.query));
+const recordsQuery = historyQuery.extend({
+  figure: oneOf('Figure', FIGURE_KEYS),
+  unassigned: oneOf('Unassigned', ['true', 'false']).optional(),
+});
+
+const selectionOf = (req, narrowing) =>
+  selectForReport(req.member, { ...validate(reportFilterSchema, req.query), ...narrowing });
 
 export const showReport = async (req, res) => {
   const { perUser, ...figures } = await figuresOf(await selectionOf(req));
@@ -21,16 +27,20 @@ export const showReport = async (req, res) => {
 /** The newest visits of a report, with names in place of ids. */
 export const showVisitHistory = async (req, res) => {
   const { limit } = validate(historyQuery, req.query);
-  const { visits } = await rowsOf(await selectionOf(req), { visits: limit }, ['id', 'verified', 'distanceM']);
-  res.json({ items: visits });
+  const selection = await selectionOf(req);
+  res.json({ items: await newestRows(selection, 'visits', selection.visits, limit) });
+};
+
+/** The newest of the records behind one of a report's figures. */
+export const showRecordsBehind = async (req, res) => {
+  const { figure, unassigned, limit } = validate(recordsQuery, req.query);
+  const selection = await selectionOf(req, unassigned === 'true' && { userId: null });
+  res.json({ items: await newestRows(selection, REPORT_FIGURES[figure].kind, queryBehind(figure, selection), limit) });
 };
 
 export const exportAs = (format) => async (req, res, signal) => {
   const selection = await selectionOf(req);
-  const { bytes, rowCount, truncated } = await buildExport(selection, format, signal);
+  const { bytes, name, rowCount, truncated } = await buildExport(selection, format, signal);
   await audit(req.member, 'report.export');
-  res
-    .attachment(`report-${selection.filter.from}-to-${selection.filter.to}.${format}`)
-    .set({ 'X-Row-Count': rowCount, 'X-Truncated': truncated })
-    .send(bytes);
+  res.attachment(name).set({ 'X-Row-Count': rowCount, 'X-Truncated': truncated }).send(bytes);
 };

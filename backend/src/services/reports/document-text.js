@@ -1,73 +1,80 @@
-import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
 import { memoised } from '@field-service/rules/memoised.js';
+import { fontsOf } from './document-fonts.js';
+import { directionOf, runsInSightOrder, runsOf } from './document-runs.js';
 
-// The built-in PDF fonts cannot print Turkish, Polish, Greek or Cyrillic.
-const FONTS = { regular: 'DejaVuSansCondensed', bold: 'DejaVuSansCondensed-Bold' };
-
-/** What is printed in place of characters that the font lacks, such as Chinese and most emoji. */
+/** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
 
-const LETTERS = /.\p{M}*/gu;
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
-
-const NOTHING = { text: '', width: 0 };
-
-const joined = (runs) => ({
-  text: runs.map(({ text }) => text).join(''),
-  width: runs.reduce((sum, { width }) => sum + width, 0),
-});
+const LETTERS = /.[\p{M}\p{Join_Control}]*/gu;
+// After a letter, a joiner decides its shape in Persian and the Indian scripts.
+const INVISIBLE = /(?<![\p{L}\p{M}])\p{Join_Control}|(?!\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
 
 /**
- * Writes in one weight. A line is `{text, width}`, with the width in units of the font's size. The pen breaks lines
- * itself, measuring each letter once, since a row's height must be known before it is drawn.
+ * Writes in one weight, in any script. A line has a `width`, in units of the font's size. The pen breaks lines itself,
+ * measuring each word once, since a row's height must be known before it is drawn.
  */
 export const penOf = (doc, weight) => {
-  const file = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${FONTS[weight]}.ttf`);
-  const font = openSync(file);
-  doc.registerFont(weight, file);
+  const { main, fontFor } = fontsOf(weight);
+  const ascent = main.ascent / main.unitsPerEm;
   const pen = { missedAny: false };
 
-  const measure = (text) => ({ text, width: font.layout(text).advanceWidth / font.unitsPerEm });
-  const [space, missing] = [' ', MISSING].map(measure);
-  const measureLetter = memoised((letter) => {
-    if ([...letter].every((part) => font.hasGlyphForCodePoint(part.codePointAt(0)))) return measure(letter);
-    pen.missedAny = true;
-    return missing;
+  const widthsIn = memoised((font) => memoised((text) => font.layout(text).advanceWidth / font.unitsPerEm));
+  const widthOf = ({ text, font }) => widthsIn(font)(text);
+  const missing = { text: MISSING, font: main };
+  const letterOf = memoised((text) => {
+    const font = fontFor(text);
+    pen.missedAny ||= !font;
+    return font ? { text, font } : missing;
   });
-  const lettersOf = (word) =>
-    (word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? [])
-      .map(measureLetter)
-      .filter((letter, index, letters) => letter !== missing || letters[index - 1] !== missing);
-  const measureWord = memoised((word) => joined(lettersOf(word)));
+
+  // The main font's letters keep their width in any word, and adding those up is far quicker than laying it out.
+  const pieceOf = (letters) => {
+    const runs = runsOf(letters);
+    const parts = runs.every(({ font }) => font === main) ? letters : runs;
+    return { letters, runs, width: parts.reduce((sum, part) => sum + widthOf(part), 0) };
+  };
+  const wordOf = memoised((word) => {
+    const letters = (word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? []).map(letterOf);
+    return pieceOf(letters.filter((letter, index) => letter !== missing || letters[index - 1] !== missing));
+  });
+  const pieceOfLetter = memoised((letter) => pieceOf([letter]));
+  const [space, nothing] = [' ', ''].map(wordOf);
 
   /** Breaks text into lines that fit the width: between words, or inside a word that is itself too wide. */
   pen.wrap = (text, size, width = Infinity) => {
     const room = width / size;
     const lines = [];
-    const place = (run, gap) => {
+    const place = (piece, gap) => {
       const line = lines.at(-1);
-      if (!line.text) return Object.assign(line, run);
-      if (line.width + gap.width + run.width > room) return lines.push({ ...run });
-      line.text += gap.text + run.text;
-      line.width += gap.width + run.width;
+      const alone = { pieces: [piece], width: piece.width };
+      if (!line.pieces.length) return Object.assign(line, alone);
+      if (line.width + gap.width + piece.width > room) return lines.push({ ...line, ...alone });
+      line.pieces.push(gap, piece);
+      line.width += gap.width + piece.width;
     };
     for (const paragraph of text.split('\n')) {
-      lines.push({ ...NOTHING });
-      for (const word of paragraph.match(/\S+/g) ?? []) {
-        const whole = measureWord(word);
-        if (whole.width <= room) place(whole, space);
-        else lettersOf(word).forEach((letter, index) => place(letter, index ? NOTHING : space));
+      lines.push({ pieces: [], width: 0, direction: directionOf(paragraph) });
+      for (const word of (paragraph.match(/\S+/g) ?? []).map(wordOf)) {
+        if (word.width <= room) place(word, space);
+        else word.letters.forEach((letter, index) => place(pieceOfLetter(letter), index ? nothing : space));
       }
     }
     return lines;
   };
 
-  /** Draws lines downward from `top`, each `leading` below the last. */
-  pen.draw = (lines, size, left, top, leading = 0) => {
-    doc.font(weight, size);
-    lines.forEach(({ text }, index) => text && doc.text(text, left, top + index * leading, { lineBreak: false }));
+  const drawLine = ({ pieces, direction }, size, left, baseline) => {
+    const all = (part) => pieces.flatMap((piece) => piece[part]);
+    const runs = direction ? runsInSightOrder(all('letters'), direction) : runsOf(all('runs'));
+    let x = left;
+    runs.forEach((run, index) => {
+      if (index) x += widthOf(runs[index - 1]) * size;
+      doc.font(run.font, size).text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+    });
   };
+
+  /** Draws lines downward from `top`, each `leading` below the last. */
+  pen.draw = (lines, size, left, top, leading = 0) =>
+    lines.forEach((line, index) => drawLine(line, size, left, top + ascent * size + index * leading));
 
   return pen;
 };

@@ -1,45 +1,53 @@
 import { buffer } from 'node:stream/consumers';
-import { formatCount, formatMinutes } from '@field-service/rules';
+import { formatCount } from '@field-service/rules/text.js';
 import PDFDocument from 'pdfkit';
 import { drawTable, MARGIN } from './document-table.js';
 import { MISSING, penOf } from './document-text.js';
-import { HEADERS, printable } from './tables.js';
 
 const LEADING = 1.5;
 const GAP = 12;
-const FIGURE_LEFT = 170;
+const FACT_LEFT = 130;
 const MISSING_KEY = `${MISSING} marks characters that this PDF's font lacks. The Excel export has them.`;
-const ROW_WIDTHS = [105, 125, 80, 100, 65, 125, 170];
-const USER_HEADERS = ['User', 'Visits', 'Tasks', 'Completed', 'Average completion', 'Overdue now'];
-const USER_WIDTHS = [240, 100, 100, 100, 130, 100];
+const WIDTHS = {
+  Figures: [240, 140, 140, 250],
+  'Per user': [120, 46, 46, 60, 54, 56, 60, 84, 72, 88, 84],
+  Visits: [104, 100, 60, 76, 56, 96, 112, 52, 50, 64],
+  Tasks: [76, 72, 48, 60, 50, 72, 70, 46, 50, 64, 54, 54, 54],
+};
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-const dateText = (date) => `${WEEKDAYS[date.getUTCDay()]} ${date.toISOString().slice(0, 16).replace('T', ' ')}`;
+const timeText = (date, separator) => date.toISOString().slice(0, 16).replace('T', separator);
 
-const figureCells = (figures) => [
-  ...[figures.visitCount, figures.taskCount, figures.tasksCompleted].map(formatCount),
-  formatMinutes(figures.averageCompletionMin),
-  formatCount(figures.overdue),
-];
+const cellText = (cell) => {
+  if (cell instanceof Date) return timeText(cell, ', ');
+  return typeof cell === 'number' ? formatCount(cell) : (cell ?? '');
+};
 
-const drawSummary = (sheet, { heading, figures, notice }) => {
+const rowTexts = ([date, ...cells]) => [`${WEEKDAYS[date.getUTCDay()]} ${timeText(date, ' ')}`, ...cells.map(cellText)];
+
+const drawSummary = (sheet, { title, facts, notice, figures, perUser }) => {
   const { doc, regular, bold } = sheet;
   let y = MARGIN;
   const write = (pen, size, text, left = MARGIN) => {
-    const lines = pen.wrap(printable(text), size, doc.page.width - MARGIN - left);
+    const lines = pen.wrap(text, size, doc.page.width - MARGIN - left);
     pen.draw(lines, size, left, y, size * LEADING);
     return lines.length * size * LEADING;
   };
-  y += write(bold, 20, `${heading.workspace}: field report`);
-  y += write(regular, 11, `${heading.from} to ${heading.to}, times in ${heading.zone}`);
-  y += write(regular, 11, `${heading.region} · ${heading.user}`) + GAP;
-  if (notice) y += write(bold, 11, notice) + GAP;
-  figureCells(figures).forEach((figure, index) => {
-    write(regular, 11, USER_HEADERS[index + 1]);
-    y += write(bold, 11, figure, FIGURE_LEFT);
-  });
-  const rows = figures.perUser.map((user) => [printable(user.name), ...figureCells(user)]);
-  if (rows.length) drawTable(sheet, { title: 'Per user', headers: USER_HEADERS, widths: USER_WIDTHS, rows }, y + GAP);
+  const drawFigures = (table, top) => {
+    const rows = table.rows.map((cells) => cells.map(({ text }) => text));
+    drawTable(sheet, { ...table, widths: WIDTHS[table.title], rows }, top);
+  };
+  y += write(bold, 20, title) + GAP;
+  for (const [label, value] of facts) {
+    write(regular, 11, label);
+    y += write(bold, 11, value, FACT_LEFT);
+  }
+  y += GAP;
+  if (notice) y += write(bold, 11, notice);
+  drawFigures(figures, y + GAP);
+  if (!perUser.rows.length) return;
+  doc.addPage();
+  drawFigures(perUser);
 };
 
 const drawFooters = ({ doc, regular, bold }) => {
@@ -51,24 +59,15 @@ const drawFooters = ({ doc, regular, bold }) => {
   }
 };
 
-export default ({ tables, ...summary }) => {
-  const doc = new PDFDocument({
-    size: 'A4',
-    layout: 'landscape',
-    bufferPages: true,
-    info: { Title: `Field report, ${summary.heading.from} to ${summary.heading.to}` },
-  });
+export default (summary, tables) => {
+  const doc = new PDFDocument({ size: 'A4', layout: 'landscape', bufferPages: true, info: { Title: summary.title } });
   const bytes = buffer(doc);
   const sheet = { doc, regular: penOf(doc, 'regular'), bold: penOf(doc, 'bold') };
   drawSummary(sheet, summary);
-  for (const { title, rows } of tables.filter((table) => table.rows.length)) {
+  for (const { title, headers, rows } of tables.filter((table) => table.rows.length)) {
     doc.addPage();
-    drawTable(sheet, {
-      title: `${title} (${formatCount(rows.length)})`,
-      headers: HEADERS,
-      widths: ROW_WIDTHS,
-      rows: rows.map(([date, ...texts]) => [dateText(date), ...texts]),
-    });
+    const counted = `${title} (${formatCount(rows.length)})`;
+    drawTable(sheet, { title: counted, headers, widths: WIDTHS[title], rows: rows.map(rowTexts) });
   }
   drawFooters(sheet);
   doc.end();

@@ -7,7 +7,7 @@ export const loadWriter = async (format) => {
   await WRITERS[format]();
 };
 
-export default async ({ format, visits, tasks, ...report }) => {
+export default async ({ format, visits, tasks, summary }) => {
   const { default: write } = await WRITERS[format]();
-  return write({ ...report, tables: tablesOf({ Visits: visits, Tasks: tasks }, report.heading.zone) });
+  return write(summary, tablesOf({ visits, tasks }, summary.zone));
 };

@@ -1,8 +1,11 @@
+import { completionWarning, visitWarning } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
 import { visibleTo } from '../reads/visibility.js';
+import { withSiteNames } from '../sight/site-names.js';
+import { DEFECT_ACTORS } from './selection.js';
 
-const only = (...fields) => ({ _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) });
+export const only = (...fields) => ({ _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) });
 
 /** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
 export const lookUp = async (kind, member, ids, ...fields) => {
@@ -33,44 +36,62 @@ const newest = ($match, dateField, $limit, $project) => [
 const read = (kind, stages, limit) =>
   RECORDS[kind].collection.aggregate(stages, { hint: REPORT_INDEXES[kind], batchSize: limit + 1 }).toArray();
 
-const newestVisits = (query, limit, extras) => {
-  const fields = only('at', 'locationId', 'userId', 'outcome', 'taskId', 'note', ...extras);
-  return read('visits', newest(query, 'at', limit, fields), limit);
+const VISIT_ROW = only('id', 'at', 'locationId', 'userId', 'outcome', 'taskId', 'note', 'verified', 'distanceM');
+
+const TASK_ROW = {
+  ...only('id', 'locationId', 'dueAt', 'startedAt', 'completedAt', 'completedDistanceM'),
+  userId: '$assigneeId',
+  outcome: '$status',
+  task: '$title',
+  note: '$description',
 };
 
-const TASK_AS_VISIT = { userId: '$assigneeId', outcome: '$status', task: '$title', note: '$description' };
+const newestVisits = (query, limit) => read('visits', newest(query, 'at', limit, VISIT_ROW), limit);
 
 // Each query is cut to its own newest by the index, which is quicker than sorting all of them together.
 const newestTasks = (queries, limit) => {
   const [first, ...others] = Object.keys(queries).map((dateField, place, dateFields) => {
     // The index is in this date's order only where the dates ahead of it have one value.
     const undated = Object.fromEntries(dateFields.slice(0, place).map((field) => [field, null]));
-    const fields = { ...only('locationId'), at: `$${dateField}`, ...TASK_AS_VISIT };
+    const fields = { ...TASK_ROW, at: `$${dateField}` };
     return newest({ ...queries[dateField], ...undated }, dateField, limit, fields);
   });
   const unions = others.map((pipeline) => ({ $unionWith: { coll: RECORDS.tasks.collection.name, pipeline } }));
   return read('tasks', [...first, ...unions, { $sort: { at: -1 } }, { $limit: limit }], limit);
 };
 
+const newestDefects = (queries, limit, member) => {
+  const [[dateField, query]] = Object.entries(queries);
+  const dated = { at: `$${dateField}`, userId: `$${DEFECT_ACTORS[dateField]}` };
+  const fields = { ...only('id', 'locationId', 'text', 'severity', 'status'), ...dated };
+  return read('defects', newest({ $and: [query, visibleTo(member, 'defects')] }, dateField, limit, fields), limit);
+};
+
+const NEWEST = { visits: newestVisits, tasks: newestTasks, defects: newestDefects };
+const WARNINGS = { visits: visitWarning, tasks: completionWarning, defects: () => null };
+
 /**
- * So many of a selection's newest `visits` and `tasks`, each as `{at, location, region, user, outcome, task, note}`.
- * A visit also has the stored fields named in `visitExtras`.
+ * The newest records of a kind that one of a selection's queries finds. Each has `{id, at, locationId, location, code,
+ * region, user, warning}`, and a visit or task also `{outcome, task, note}`.
  */
-export const rowsOf = async ({ member, workspace, ...queries }, limits, visitExtras = []) => {
-  const [visits, tasks, nameOf] = await Promise.all([
-    limits.visits ? newestVisits(queries.visits, limits.visits, visitExtras) : [],
-    limits.tasks ? newestTasks(queries.tasks, limits.tasks) : [],
+export const newestRows = async ({ member, workspace }, kind, query, limit) => {
+  if (!limit) return [];
+  const rows = await withSiteNames(member, kind, await NEWEST[kind](query, limit, member));
+  const [sites, visitedFor, nameOf] = await Promise.all([
+    lookUp('locations', member, pluck(rows, 'locationId'), 'name', 'code', 'regionId'),
+    lookUp('tasks', member, pluck(rows, 'taskId'), 'title'),
     userNames(workspace),
   ]);
-  const [sites, visitedFor] = await Promise.all([
-    lookUp('locations', member, pluck([...visits, ...tasks], 'locationId'), 'name', 'regionId'),
-    lookUp('tasks', member, pluck(visits, 'taskId'), 'title'),
-  ]);
   const regions = await lookUp('regions', member, pluck(sites.values(), 'regionId'), 'name');
-  const named = ({ locationId, userId, taskId, task = visitedFor.get(taskId)?.title ?? '', ...row }) => {
-    const site = sites.get(locationId);
-    const region = regions.get(site?.regionId)?.name ?? '';
-    return Object.assign(row, { location: site?.name ?? '', region, user: nameOf(userId), task });
-  };
-  return { visits: visits.map(named), tasks: tasks.map(named) };
+  return rows.map((row) => {
+    const site = sites.get(row.locationId);
+    return Object.assign(row, {
+      location: site?.name ?? row.locationName ?? '',
+      code: site?.code ?? '',
+      region: regions.get(site?.regionId)?.name ?? '',
+      user: nameOf(row.userId),
+      task: row.task ?? visitedFor.get(row.taskId)?.title ?? '',
+      warning: WARNINGS[kind](row),
+    });
+  });
 };

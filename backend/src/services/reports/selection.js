@@ -1,39 +1,84 @@
-import { dayStart, nowInstant, scopeOf } from '@field-service/rules';
+import { canForAll, dayStart, nowInstant, scopeOf } from '@field-service/rules';
 import { Workspace } from '../../models/accounts.model.js';
 import { RECORDS } from '../../models/records.model.js';
+import { visibleTo, withinLimit } from '../reads/visibility.js';
 
 // An index alone can answer "is not text", whereas a test for null reads each record.
 const NO_TIME = { $not: { $gte: '' } };
 
-/** The queries for what a member's report covers. The screen and both exports are built from the same ones. */
+/** For each date of a defect, the field that says whose doing it was. */
+export const DEFECT_ACTORS = { createdAt: 'createdBy', closedAt: 'closedBy' };
+
+const siteConditionOf = async (member, { regionId, locationId }) => {
+  if (!regionId) return locationId ? { locationId } : {};
+  const sites = { ...visibleTo(member, 'locations'), regionId, ...(locationId && { id: locationId }) };
+  return { locationId: { $in: await RECORDS.locations.collection.distinct('id', sites) } };
+};
+
+/**
+ * The queries for what a member's report covers. The screen and the exports are built from the same ones. A `userId` of
+ * null selects what is unassigned, and `over(range)` gives the same selection for other days.
+ */
 export const selectForReport = async (member, filter) => {
   const { workspaceId } = member;
-  const { from, to, regionId, userId } = filter;
-  const [workspace, siteIds] = await Promise.all([
+  const [workspace, atSites] = await Promise.all([
     Workspace.findOne({ id: workspaceId }).lean(),
-    regionId && RECORDS.locations.collection.distinct('id', { workspaceId, regionId }),
+    siteConditionOf(member, filter),
   ]);
-  const range = { $gte: dayStart(from, workspace.timeZone), $lt: dayStart(to, workspace.timeZone, 1) };
   // By the owner's field and not the audience, because the reports' indexes hold the former.
-  const narrowed = (action, userField, condition) => ({
+  const narrowed = (kind, scope, userField, condition) => ({
     $and: [
-      { workspaceId, ...scopeOf(member, action) },
-      { ...(userId && { [userField]: userId }), ...(regionId && { locationId: { $in: siteIds } }) },
+      { workspaceId, ...scope, ...withinLimit(member, kind) },
+      { ...(filter.userId !== undefined && { [userField]: filter.userId }), ...atSites },
       condition,
     ],
   });
-  const tasksWhere = (condition) => narrowed('task.see', 'assigneeId', { deleted: false, ...condition });
-  return {
-    member,
-    workspace,
-    filter,
-    visits: narrowed('visit.see', 'userId', { at: range }),
-    // A task is dated by its completion, else its due date, else its creation. Each query is named for that field.
-    tasks: {
-      completedAt: tasksWhere({ completedAt: range }),
-      dueAt: tasksWhere({ completedAt: NO_TIME, dueAt: range }),
-      createdAt: tasksWhere({ completedAt: NO_TIME, dueAt: NO_TIME, createdAt: range }),
-    },
-    overdue: tasksWhere({ completedAt: NO_TIME, dueAt: { $lt: nowInstant() } }),
+  const tasksWhere = (condition) =>
+    narrowed('tasks', scopeOf(member, 'task.see'), 'assigneeId', { deleted: false, ...condition });
+  const defectsBy = (dateField, range) => {
+    const userField = DEFECT_ACTORS[dateField];
+    const scope = canForAll(member, 'defect.manage') ? {} : { [userField]: member.userId };
+    return narrowed('defects', scope, userField, { deleted: false, [dateField]: range });
   };
+
+  const over = ({ from, to }) => {
+    const range = { $gte: dayStart(from, workspace.timeZone), $lt: dayStart(to, workspace.timeZone, 1) };
+    return {
+      member,
+      workspace,
+      filter: { ...filter, from, to },
+      range,
+      atSites,
+      over,
+      visits: narrowed('visits', scopeOf(member, 'visit.see'), 'userId', { at: range }),
+      // A task is dated by its completion, else its due date, else its creation. Each query is named for that field.
+      tasks: {
+        completedAt: tasksWhere({ completedAt: range }),
+        dueAt: tasksWhere({ completedAt: NO_TIME, dueAt: range }),
+        createdAt: tasksWhere({ completedAt: NO_TIME, dueAt: NO_TIME, createdAt: range }),
+      },
+      overdue: tasksWhere({ completedAt: NO_TIME, dueAt: { $lt: nowInstant() } }),
+      defects: { createdAt: defectsBy('createdAt', range), closedAt: defectsBy('closedAt', range) },
+    };
+  };
+  return over(filter);
+};
+
+const IS_LATE = { dueAt: { $gt: '' }, $expr: { $gt: ['$completedAt', '$dueAt'] } };
+
+/** The query for the records behind a figure. Behind the share on time are the late tasks, which are what lowers it. */
+export const queryBehind = (figure, { visits, tasks, overdue, defects }) => {
+  const completed = { completedAt: tasks.completedAt };
+  return {
+    visitCount: visits,
+    noAccessCount: { ...visits, outcome: 'no_access' },
+    taskCount: tasks,
+    tasksCompleted: completed,
+    timeOnSiteMin: completed,
+    averageCompletionMin: completed,
+    onTimeShare: { completedAt: { ...tasks.completedAt, ...IS_LATE } },
+    overdue: { dueAt: overdue },
+    defectsOpened: { createdAt: defects.createdAt },
+    defectsClosed: { closedAt: defects.closedAt },
+  }[figure];
 };

@@ -3,9 +3,29 @@ import { OUTCOME_LABELS, STATUS_LABELS } from '@field-service/rules/labels.js';
 import { DAY_MS, inZone, MINUTE_MS, toInstant } from '@field-service/rules/time.js';
 import { memoised } from '@field-service/rules/memoised.js';
 
-export const HEADERS = ['Date', 'Location', 'Region', 'User', 'Outcome', 'Task', 'Note'];
-
 const OUTCOMES = { ...OUTCOME_LABELS, ...STATUS_LABELS };
+
+const column = (header, read, type = 'text') => ({ header, read, type });
+
+const VISIT_COLUMNS = [
+  column('Date', (row) => row.at, 'time'),
+  column('Location', (row) => row.location),
+  column('Region', (row) => row.region),
+  column('User', (row) => row.user),
+  column('Outcome', (row) => OUTCOMES[row.outcome]),
+  column('Task', (row) => row.task),
+  column('Note', (row) => row.note),
+  column('Site code', (row) => row.code),
+  column('Verified', (row) => row.warning ?? (row.verified || row.completedAt ? 'Verified' : '')),
+  column('Distance (m)', (row) => row.distanceM ?? row.completedDistanceM, 'metres'),
+];
+
+const TASK_COLUMNS = [
+  ...VISIT_COLUMNS,
+  column('Due', (row) => row.dueAt, 'time'),
+  column('Started', (row) => row.startedAt, 'time'),
+  column('Completed', (row) => row.completedAt, 'time'),
+];
 
 const PLAIN = /^[ -~]*$/;
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}|\p{Noncharacter_Code_Point}/gu;
@@ -24,12 +44,17 @@ const wallClockOf = (zone) => {
   };
 };
 
-/** Titled tables whose rows follow HEADERS: a local date, then text. */
-export const tablesOf = (rowsByTitle, zone) => {
-  const wallClock = wallClockOf(zone);
-  const cellsOf = ({ at, location, region, user, outcome, task, note }) => [
-    wallClock(at),
-    ...[location, region, user, OUTCOMES[outcome], task, note].map(printable),
-  ];
-  return Object.entries(rowsByTitle).map(([title, rows]) => ({ title, rows: rows.map(cellsOf) }));
+/** The tables of both files, as `{title, headers, rows}`. A cell is text, a local date, a number or null. */
+export const tablesOf = ({ visits, tasks }, zone) => {
+  const writers = { text: printable, time: wallClockOf(zone), metres: Math.round };
+  const cellOf = (row, { read, type }) => {
+    const value = read(row) ?? null;
+    return value === null ? null : writers[type](value);
+  };
+  const tableOf = (title, columns, rows) => ({
+    title,
+    headers: columns.map(({ header }) => header),
+    rows: rows.map((row) => columns.map((one) => cellOf(row, one))),
+  });
+  return [tableOf('Visits', VISIT_COLUMNS, visits), tableOf('Tasks', TASK_COLUMNS, tasks)];
 };

@@ -1,14 +1,24 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
-import { HEADERS } from './tables.js';
 
-const WIDTHS = [18, 32, 20, 24, 14, 36, 60];
+const WIDTHS = [18, 32, 20, 24, 14, 36, 60, 16, 24, 14, 18, 18, 18];
+const SUMMARY_WIDTHS = [30, 18, 18, ...Array(8).fill(16)];
+const BOLD = { name: 'Calibri', size: 11, bold: true };
 const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left', vertical: 'top' } };
 const TEXT_STYLE = { alignment: { vertical: 'top', wrapText: true } };
 const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];
 const PAGE = { orientation: 'landscape', fitToPage: true, fitToWidth: 1, fitToHeight: 0 };
 const QUICK_ZIP = { zlib: { level: 1 } };
+
+// A spreadsheet counts time in days.
+const TIME = { numFmt: '[h] "h" m "min"', toNumber: (minutes) => Math.round(minutes) / 1440 };
+const FIGURE_CELLS = {
+  count: { numFmt: '#,##0', toNumber: Number },
+  share: { numFmt: '0.0%', toNumber: Number },
+  hours: TIME,
+  duration: TIME,
+};
 
 // Spreadsheets read "_x0041_" as the letter A unless its underscore is itself escaped.
 const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') || null;
@@ -17,22 +27,53 @@ const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') || nul
 const linesOf = (text, width) =>
   text.split('\n').reduce((sum, { length }) => sum + Math.ceil((length * 1.15) / width || 1), 0);
 
-const addTable = (book, { title, rows }) => {
+const isText = (cell) => typeof cell === 'string';
+
+const addTable = (book, { title, headers, rows }) => {
   const sheet = book.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }], pageSetup: PAGE });
-  sheet.columns = HEADERS.map((header, index) => ({ header, width: WIDTHS[index] }));
-  sheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
-  for (const [date, ...texts] of rows) {
-    const row = sheet.addRow([date, ...texts.map(literal)]);
+  sheet.columns = headers.map((header, index) => ({ header, width: WIDTHS[index] }));
+  sheet.getRow(1).font = BOLD;
+  for (const cells of rows) {
+    const row = sheet.addRow(cells.map((cell) => (isText(cell) ? literal(cell) : cell)));
     // exceljs works out each style object once, and would otherwise give every cell an object of its own.
-    row.eachCell((cell, column) => (cell.style = column === 1 ? DATE_STYLE : TEXT_STYLE));
-    const lines = Math.max(...texts.map((text, index) => linesOf(text, WIDTHS[index + 1])));
+    row.eachCell((cell, column) => (cell.style = cells[column - 1] instanceof Date ? DATE_STYLE : TEXT_STYLE));
+    const lines = Math.max(...cells.map((cell, index) => (isText(cell) ? linesOf(cell, WIDTHS[index]) : 1)));
     if (lines > 1) row.height = Math.min(lines * LINE_HEIGHT, TALLEST_ROW);
     row.commit();
   }
   sheet.commit();
 };
 
-export default async ({ tables, notice }) => {
+const addSummary = (book, { title, facts, figures, perUser }) => {
+  const sheet = book.addWorksheet('Summary', { pageSetup: PAGE });
+  sheet.columns = SUMMARY_WIDTHS.map((width) => ({ width }));
+  const addRow = (cells, font) => {
+    const row = sheet.addRow([]);
+    cells.forEach(({ text, unit, value = null }, index) => {
+      const { numFmt, toNumber } = FIGURE_CELLS[unit] ?? {};
+      Object.assign(row.getCell(index + 1), {
+        value: value === null ? literal(text) : toNumber(value),
+        style: { font, numFmt, alignment: { horizontal: 'left' } },
+      });
+    });
+  };
+  const addTexts = (texts, font) =>
+    addRow(
+      texts.map((text) => ({ text })),
+      font,
+    );
+  addTexts([title], { ...BOLD, size: 16 });
+  facts.forEach((fact) => addTexts(fact));
+  for (const { headers, rows } of [figures, perUser]) {
+    addTexts([]);
+    addTexts(headers, BOLD);
+    rows.forEach((row) => addRow(row));
+  }
+  sheet.commit();
+};
+
+export default async (summary, tables) => {
+  const { notice } = summary;
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const book = new ExcelJS.stream.xlsx.WorkbookWriter({
@@ -42,13 +83,14 @@ export default async ({ tables, notice }) => {
     zip: QUICK_ZIP,
   });
   tables.forEach((table) => addTable(book, table));
+  addSummary(book, summary);
   if (notice) {
-    // On a sheet of its own, at which the file opens, so that the tables hold nothing but rows.
     const sheet = book.addWorksheet('Notice');
     sheet.columns = [{ header: notice, width: notice.length }];
     sheet.commit();
-    book.views = [{ activeTab: tables.length }];
   }
+  // The tables come first, for programs that read them. For people, the file opens at its last sheet.
+  book.views = [{ activeTab: tables.length + (notice ? 1 : 0) }];
   await book.commit();
   return bytes;
 };
