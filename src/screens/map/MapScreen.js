@@ -9,13 +9,13 @@ import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { surfaces } from '../../theme';
-import InboxBell from '../inbox/InboxBell';
 import FirstSync from '../shared/FirstSync';
 import DeskSites from './DeskSites';
 import MapOverlay, { OVERLAY_HEIGHT } from './MapOverlay';
+import NextStep from './NextStep';
 import PhoneSites from './PhoneSites';
 
-const MapScreen = ({ navigation }) => {
+const Sites = ({ navigation }) => {
   const title = useSession(({ workspace }) => workspace?.name ?? 'Map');
   const isDesk = useIsDesk();
   const ready = useRecords(({ sitesReady }) => sitesReady);
@@ -48,7 +48,7 @@ const MapScreen = ({ navigation }) => {
     ? 'Add them one by one, or bring them all in from a spreadsheet or a GIS file.'
     : 'Ask an editor to add sites';
   return (
-    <Page tab fill title={title} actions={!isDesk && <InboxBell />}>
+    <Page tab fill title={title}>
       <ScrollView contentContainerStyle={[surfaces.content, styles.clear]}>
         {ready ? (
           <EmptyState icon="map-outline" title="No sites yet" hint={hint}>
@@ -63,6 +63,13 @@ const MapScreen = ({ navigation }) => {
     </Page>
   );
 };
+
+const MapScreen = ({ navigation }) => (
+  <>
+    <Sites navigation={navigation} />
+    <NextStep navigation={navigation} />
+  </>
+);
 
 const styles = StyleSheet.create({ clear: { paddingBottom: OVERLAY_HEIGHT } });
 
