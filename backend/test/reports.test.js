@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { DAY_MS, dayOf, MINUTE_MS, toInstant } from '@field-service/rules';
+import { DAY_MS, dayOf, MINUTE_MS, nowInstant, toInstant } from '@field-service/rules';
 import { newAdmin } from './support/client.js';
 import { busyWeek, crew, MONDAY_0030, WEEK } from './support/report-week.js';
 import { startStandIn } from './support/stand-in.js';
@@ -11,8 +12,12 @@ after(stop);
 
 test("a report counts by the workspace's days, empty ones included", async () => {
   const { admin } = await busyWeek(url);
-  const { visitsPerDay, perUser, ...totals } = (await admin.get(`/reports?${WEEK}`)).body;
-  assert.deepEqual(totals, { visitCount: 2, taskCount: 2, tasksCompleted: 1, averageCompletionMin: 90, overdue: 2 });
+  const { visitsPerDay, perUser, previous, ...totals } = (await admin.get(`/reports?${WEEK}`)).body;
+  assert.deepEqual(totals, {
+    ...{ visitCount: 2, taskCount: 2, tasksCompleted: 1, averageCompletionMin: 90, overdue: 2 },
+    ...{ onTimeShare: null, timeOnSiteMin: 90, noAccessCount: 0, defectsOpened: 0, defectsClosed: 0 },
+  });
+  assert.deepEqual([previous.from, previous.to, previous.visitCount], ['2024-02-26', '2024-03-03', 1]);
   assert.deepEqual(
     visitsPerDay.map(({ count }) => count),
     [1, 0, 0, 0, 0, 0, 1],
@@ -25,13 +30,15 @@ test("a report counts by the workspace's days, empty ones included", async () =>
 });
 
 test('filters narrow a report, and a viewer gets only their own figures', async () => {
-  const { admin, viewer, region } = await busyWeek(url);
+  const { admin, viewer, region, other } = await busyWeek(url);
   const counts = async (person, query) => {
     const { body } = await person.get(`/reports?${WEEK}${query}`);
     return [body.visitCount, body.taskCount, body.overdue, 'perUser' in body];
   };
   assert.deepEqual(await counts(admin, `&regionId=${region.id}`), [1, 1, 0, true]);
   assert.deepEqual(await counts(admin, `&userId=${admin.user.id}`), [1, 0, 0, true]);
+  assert.deepEqual(await counts(admin, `&locationId=${other.id}`), [1, 1, 2, true]);
+  assert.deepEqual(await counts(admin, `&locationId=${other.id}&regionId=${region.id}`), [0, 0, 0, true]);
   assert.deepEqual(await counts(admin, '&regionId=&userId='), [2, 2, 2, true]);
   assert.deepEqual(await counts(viewer, ''), [1, 1, 1, false]);
   assert.deepEqual(await counts(viewer, `&userId=${admin.user.id}`), [0, 0, 0, false]);
@@ -91,4 +98,69 @@ test('the average runs from first start to completion, and a wrong clock cannot 
   await addTasks([done('2024-03-01T10:00:00.000Z'), done('2024-03-05T10:05:00.000Z')]);
   const { tasksCompleted, averageCompletionMin } = (await admin.get(`/reports?${WEEK}`)).body;
   assert.deepEqual([tasksCompleted, averageCompletionMin], [2, 2 * 24 * 60]);
+});
+
+const behind = async (person, figure, query = WEEK) =>
+  (await person.get(`/reports/records?${query}&figure=${figure}`)).body.items;
+
+const aroundToday = () => {
+  const [from, to] = [-2, 2].map((days) => toInstant(Date.now() + days * DAY_MS).slice(0, 10));
+  return `from=${from}&to=${to}`;
+};
+
+test('the share on time leaves out undated tasks, and each figure lists its records', async () => {
+  const { admin, addTasks, addVisits } = await crew(url);
+  const completedAt = '2024-03-05T10:00:00.000Z';
+  const done = (title, dueAt) => ({ title, dueAt, status: 'completed', startedAt: completedAt, completedAt });
+  await addTasks([
+    ...[done('Late', MONDAY_0030), done('Just in time', completedAt), done('Undated', null)],
+    ...[{ title: 'Forgotten', dueAt: MONDAY_0030, assigneeId: null }, { dueAt: MONDAY_0030 }],
+  ]);
+  await addVisits([{}, { outcome: 'no_access', note: 'Locked' }]);
+  const { onTimeShare, noAccessCount, perUser } = (await admin.get(`/reports?${WEEK}`)).body;
+  assert.deepEqual([onTimeShare, perUser[0].onTimeShare, noAccessCount], [0.5, 0.5, 1]);
+  const wordsBehind = async (...request) =>
+    (await behind(admin, ...request)).map(({ task, note }) => task || note).sort();
+  assert.deepEqual(await wordsBehind('onTimeShare'), ['Late']);
+  assert.deepEqual(await wordsBehind('tasksCompleted'), ['Just in time', 'Late', 'Undated']);
+  assert.deepEqual(await wordsBehind('noAccessCount'), ['Locked']);
+  assert.deepEqual(await wordsBehind('overdue', `${WEEK}&unassigned=true`), ['Forgotten']);
+  assert.equal((await admin.get(`/reports/records?${WEEK}&figure=constructor`)).status, 400);
+});
+
+test('time on site leaves out a pause, which the completion time includes', async () => {
+  const { admin, site } = await crew(url);
+  const [id, start] = [randomUUID(), Date.now() - 300 * MINUTE_MS];
+  const item = (minute, op, fields) => ({
+    id: randomUUID(),
+    op,
+    payload: { id, ...fields },
+    createdAt: toInstant(start + minute * MINUTE_MS),
+  });
+  const moves = Object.entries({ 10: 'active', 30: 'pending', 200: 'active', 215: 'completed' });
+  const items = [
+    item(0, 'task.create', { title: 'Paint', locationId: site.id, assigneeId: admin.user.id }),
+    ...moves.map(([minute, status]) => item(minute, 'task.status', { status })),
+  ];
+  await admin.post('/sync', { sentAt: nowInstant(), items });
+  const { timeOnSiteMin, averageCompletionMin } = (await admin.get(`/reports?${aroundToday()}`)).body;
+  assert.deepEqual([timeOnSiteMin, averageCompletionMin], [35, 205]);
+});
+
+test('defects count for whoever opened and closed them, and a viewer reads no closed one', async () => {
+  const { admin, viewer, site, other } = await crew(url);
+  const { body: rust } = await viewer.post('/defects', { locationId: site.id, text: 'Rust' });
+  await admin.post('/defects', { locationId: other.id, text: 'Leak' });
+  await admin.post(`/defects/${rust.id}/close`, { reason: 'Painted' });
+  const counts = async (person, query = '') => {
+    const { body } = await person.get(`/reports?${aroundToday()}${query}`);
+    return [body.defectsOpened, body.defectsClosed];
+  };
+  assert.deepEqual(await counts(admin), [2, 1]);
+  assert.deepEqual(await counts(admin, `&locationId=${other.id}`), [1, 0]);
+  assert.deepEqual(await counts(admin, `&userId=${admin.user.id}`), [1, 1]);
+  assert.deepEqual(await counts(viewer), [1, 0]);
+  const [{ text, user }, ...others] = await behind(admin, 'defectsClosed', aroundToday());
+  assert.deepEqual([text, user, others], ['Rust', 'Grid Admin', []]);
+  assert.deepEqual(await behind(viewer, 'defectsOpened', aroundToday()), []);
 });

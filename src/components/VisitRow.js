@@ -1,4 +1,4 @@
-import { FAR_M, formatDistance, OUTCOME_LABELS } from '@field-service/rules';
+import { OUTCOME_LABELS, visitWarning } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../theme';
 import Badge from './Badge';
@@ -8,19 +8,18 @@ import Text from './Text';
 const OUTCOME_COLOURS = { done: colours.completed, issue: colours.danger, no_access: colours.warning };
 
 /** A visit in a card's list, under a hairline unless it `isFirst`. Children follow its `detail`. */
-const VisitRow = ({ visit: { outcome, note, verified, distanceM }, title, detail, isFirst, children }) => (
+const VisitRow = ({ visit, title, detail, isFirst, children }) => (
   <View style={[styles.visit, !isFirst && styles.later]}>
     <Row>
       <Text kind="strong" style={styles.title}>
         {title}
       </Text>
-      <Badge title={OUTCOME_LABELS[outcome]} colour={OUTCOME_COLOURS[outcome]} />
+      <Badge title={OUTCOME_LABELS[visit.outcome]} colour={OUTCOME_COLOURS[visit.outcome]} />
     </Row>
-    {note ? <Text selectable>{note}</Text> : null}
+    {visit.note ? <Text selectable>{visit.note}</Text> : null}
     <Row wrap>
       <Text kind="caption">{detail}</Text>
-      {!verified && <Badge title="Unverified" colour={colours.warning} />}
-      {distanceM > FAR_M && <Badge title={`Logged ${formatDistance(distanceM)} away`} colour={colours.warning} />}
+      {visitWarning(visit) && <Badge title={visitWarning(visit)} colour={colours.warning} />}
       {children}
     </Row>
   </View>

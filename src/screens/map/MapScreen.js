@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
+import { useCanAdd, useIsLimited } from '../../hooks/useAccess';
 import { useIsDesk } from '../../hooks/useDesk';
-import { useCan } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
@@ -24,8 +24,11 @@ const Sites = ({ navigation }) => {
     // With no sites there is no view worth keeping, and the first to arrive should be fitted.
     if (ready && !hasSites) useSiteFilters.setState({ view: null });
   }, [ready, hasSites]);
-  const canEdit = useCan('location.edit');
-  const canImport = useCan('location.import');
+  const canEdit = useCanAdd('location.edit');
+  const canImport = useCanAdd('location.import');
+  const waitingHint = useIsLimited()
+    ? 'A site appears here while you have an open task there.'
+    : 'Ask an editor to add sites';
   const addSite = { icon: 'add', onPress: () => navigation.navigate('LocationForm', {}) };
   const importSites = {
     title: 'Import sites',
@@ -44,9 +47,7 @@ const Sites = ({ navigation }) => {
     return isDesk ? <DeskSites actions={actions} /> : <PhoneSites actions={actions} />;
   }
 
-  const hint = canEdit
-    ? 'Add them one by one, or bring them all in from a spreadsheet or a GIS file.'
-    : 'Ask an editor to add sites';
+  const hint = canEdit ? 'Add them one by one, or bring them all in from a spreadsheet or a GIS file.' : waitingHint;
   return (
     <Page tab fill title={title}>
       <ScrollView contentContainerStyle={[surfaces.content, styles.clear]}>

@@ -1,24 +1,28 @@
 import { truncationNotice } from '@field-service/rules';
 import { useMutation } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import { shareReport } from '../../services/api/reports';
 import { useRecords } from '../../stores/records.store';
-import { colours } from '../../theme';
+import { colours, sizes } from '../../theme';
+import { useFilterChoices } from './filter-words';
 
 const TITLES = { xlsx: 'Export Excel', pdf: 'Export PDF' };
 
-const ExportButtons = ({ filter, report, onExported }) => {
+/** The two buttons fill their line, unless something stands `beside` them. */
+const ExportButtons = ({ filter, report, beside, onExported }) => {
+  const choices = useFilterChoices(filter);
   const reachable = useRecords((state) => state.reachable);
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (format) => shareReport(filter, format),
+    mutationFn: (format) => shareReport(filter, choices, format),
     onSuccess: () => void onExported?.(),
   });
   return (
     <>
       <Row>
+        {beside && <View style={styles.fill}>{beside}</View>}
         {Object.entries(TITLES).map(([format, title]) => (
           <Button
             key={format}
@@ -27,7 +31,7 @@ const ExportButtons = ({ filter, report, onExported }) => {
             busy={isPending && variables === format}
             disabled={!reachable || isPending}
             onPress={() => mutate(format)}
-            style={styles.button}
+            style={beside ? styles.compact : styles.fill}
           />
         ))}
       </Row>
@@ -39,6 +43,6 @@ const ExportButtons = ({ filter, report, onExported }) => {
   );
 };
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, compact: { minHeight: sizes.target } });
 
 export default ExportButtons;

@@ -1,49 +1,40 @@
-import { formatCount, formatMinutes } from '@field-service/rules';
-import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
-import Row from '../../components/Row';
+import { FIGURE_KEYS, REPORT_FIGURES } from '@field-service/rules';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { cellStyleOf, cellStyles } from '../../components/table/cell-styles';
+import TableHead from '../../components/table/TableHead';
 import Text from '../../components/Text';
-import { colours, space } from '../../theme';
+import FigureCell from './FigureCell';
 
-// A title, its cells' style, and the figure.
-const COLUMNS = [
-  ['Visits', { flex: 15 }, (user) => formatCount(user.visitCount)],
-  ['Completed', { flex: 24 }, (user) => formatCount(user.tasksCompleted)],
-  ['Average', { flex: 25 }, (user) => formatMinutes(user.averageCompletionMin)],
-  // At the card's edge, this stays clear of a long average on a small phone.
-  ['Overdue', { flex: 16, textAlign: 'right' }, (user) => formatCount(user.overdue)],
-];
+const [LETTER_WIDTH, ARROW_AND_PADDING] = [7.5, 44];
 
-const describe = (user) => [user.name, ...COLUMNS.map(([title, , read]) => `${title}: ${read(user)}`)].join(', ');
+const NAME = { key: 'name', title: 'Name', width: 130, grow: 4 };
+const FIGURES = FIGURE_KEYS.map((key) => {
+  const title = REPORT_FIGURES[key].heading;
+  return { key, title, numeric: true, width: title.length * LETTER_WIDTH + ARROW_AND_PADDING, grow: 1 };
+});
 
-/** Each name has a line of its own above its figures, so that long names fit a small phone. */
-const PerUserTable = ({ users }) => (
-  <Card title="Per user">
-    <Row aria-hidden style={styles.cells}>
-      {COLUMNS.map(([title, style]) => (
-        <Text key={title} kind="caption" style={style}>
-          {title}
-        </Text>
-      ))}
-    </Row>
-    {users.map((user) => (
-      <View key={user.userId ?? 'unassigned'} accessible role="group" aria-label={describe(user)} style={styles.user}>
-        <Text kind="label">{user.name}</Text>
-        <Row style={styles.cells}>
-          {COLUMNS.map(([title, style, read]) => (
-            <Text key={title} kind="secondary" style={style}>
-              {read(user)}
+const PerUserTable = ({ users, sort, onSort, onOpen }) => (
+  <ScrollView horizontal contentContainerStyle={styles.grows}>
+    <View role="table" aria-label="Per user" style={styles.grows}>
+      <TableHead columns={[NAME, ...FIGURES]} sort={sort} onSort={onSort} />
+      {users.map((user) => (
+        <View key={user.userId ?? 'unassigned'} role="row" style={[cellStyles.row, cellStyles.rule]}>
+          <View role="rowheader" style={cellStyleOf(NAME)}>
+            <Text kind="label" numberOfLines={1}>
+              {user.name}
             </Text>
+          </View>
+          {FIGURES.map((column) => (
+            <View key={column.key} role="cell" style={cellStyleOf(column)}>
+              <FigureCell user={user} figure={column.key} numeric onOpen={onOpen} />
+            </View>
           ))}
-        </Row>
-      </View>
-    ))}
-  </Card>
+        </View>
+      ))}
+    </View>
+  </ScrollView>
 );
 
-const styles = StyleSheet.create({
-  user: { gap: space.tight, paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.edge },
-  cells: { gap: 0 },
-});
+const styles = StyleSheet.create({ grows: { flexGrow: 1 } });
 
 export default PerUserTable;

@@ -1,20 +1,24 @@
-import { formatCount, formatMinutes } from '@field-service/rules';
+import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
-import StatTile from '../../components/StatTile';
+import Text from '../../components/Text';
 import { useCan } from '../../hooks/useLocal';
 import { fetchReport } from '../../services/api/reports';
 import { colours } from '../../theme';
 import ExportButtons from './ExportButtons';
-import PerUserTable from './PerUserTable';
+import FigureTiles from './FigureTiles';
+import { rangeText } from './filter-words';
+import PerUser from './PerUser';
+import RecordRows from './RecordRows';
+import { paramsOf } from './records-address';
 import useReportQuery from './useReportQuery';
-import VisitHistory from './VisitHistory';
 import VisitsChart from './VisitsChart';
 
-const Report = ({ filter }) => {
+const Report = ({ filter, isWide }) => {
+  const navigation = useNavigation();
   const mayExport = useCan('report.export');
   const { data: report, error, refetch, isFetching } = useReportQuery([filter], () => fetchReport(filter));
   if (!report && !error) return <Skeleton />;
@@ -28,33 +32,33 @@ const Report = ({ filter }) => {
       </>
     );
   }
-  const { visitCount, taskCount, tasksCompleted, averageCompletionMin, overdue, perUser } = report;
+  const { visitCount, taskCount, perUser, previous } = report;
   const isEmpty = visitCount + taskCount === 0;
+  const open = (figure, userId = filter.userId) =>
+    navigation.navigate('ReportRecords', paramsOf(figure, { ...filter, userId }));
+  const comparison = <Text kind="secondary">{`Compared with ${rangeText(previous)}`}</Text>;
+  const exporting = !isEmpty && mayExport && { filter, report, onExported: refetch };
   return (
     <>
       <Notice colour={colours.warning}>{error && `These figures may be out of date. ${error.message}`}</Notice>
-      <Row>
-        <StatTile label="Visits" figure={formatCount(visitCount)} />
-        <StatTile label="Tasks" figure={formatCount(taskCount)} />
-      </Row>
-      <Row>
-        <StatTile label="Tasks completed" figure={formatCount(tasksCompleted)} />
-        <StatTile label="Overdue now" figure={formatCount(overdue)} colour={overdue ? colours.danger : undefined} />
-      </Row>
-      <Row>
-        <StatTile label="Average completion time" figure={formatMinutes(averageCompletionMin)} />
-      </Row>
-      {isEmpty && (
+      {exporting && isWide ? <ExportButtons {...exporting} beside={comparison} /> : comparison}
+      <FigureTiles report={report} isWide={isWide} onOpen={open} />
+      {isEmpty ? (
         <EmptyState
           icon="bar-chart-outline"
           title="No visits or tasks"
           hint="Choose other dates or filters, or log a visit at a site."
         />
+      ) : (
+        <VisitsChart days={report.visitsPerDay} />
       )}
-      {!isEmpty && <VisitsChart days={report.visitsPerDay} />}
-      {!isEmpty && mayExport && <ExportButtons filter={filter} report={report} onExported={refetch} />}
-      {perUser?.length > 0 && <PerUserTable users={perUser} />}
-      {visitCount > 0 && <VisitHistory filter={filter} total={visitCount} />}
+      {exporting && !isWide && <ExportButtons {...exporting} />}
+      {perUser?.length > 0 && <PerUser users={perUser} isWide={isWide} onOpen={open} />}
+      {visitCount > 0 && (
+        <Card title="Visit history">
+          <RecordRows figure="visitCount" filter={filter} />
+        </Card>
+      )}
     </>
   );
 };

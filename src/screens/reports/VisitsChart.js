@@ -1,17 +1,16 @@
-import { counted, formatCount, inZone } from '@field-service/rules';
+import { counted, formatCount } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import { AreaChart, BarChart, Grid, YAxis } from 'react-native-svg-charts';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { colours, fonts, space } from '../../theme';
+import { dayText } from './filter-words';
 
 const HEIGHT = 160;
 const INSET = { top: 10, bottom: 10 };
 const AXIS_WIDTH = 42;
 const DAYS_NAMED = 7;
 const MOST_BARS = 92;
-
-const dayText = (day, format) => inZone(day, 'UTC').toFormat(format);
 
 const describe = (days) => {
   const busy = days.filter(({ count }) => count);
@@ -54,7 +53,7 @@ const VisitsChart = ({ days }) => {
         <View style={styles.days}>
           {(namesAll ? days : [days[0], days.at(-1)]).map(({ day }) => (
             <Text key={day} kind="caption" centred style={namesAll && styles.fill}>
-              {namesAll ? `${dayText(day, 'ccc')}\n${dayText(day, 'd')}` : dayText(day, 'd LLL yyyy')}
+              {namesAll ? `${dayText(day, 'ccc')}\n${dayText(day, 'd')}` : dayText(day)}
             </Text>
           ))}
         </View>

@@ -22,10 +22,12 @@ const useReportQuery = (key, ask, options) => {
   const me = useMe();
   const isShown = useIsShown();
   const overdue = useOverdueCount(isShown);
-  const news = useRecords(({ versions, reachable }) => [versions.visits, versions.tasks, reachable, overdue].join());
+  const news = useRecords(({ versions, reachable }) =>
+    [versions.visits, versions.tasks, versions.defects, reachable, overdue].join(),
+  );
   const askedAfter = useRef(news);
   return useQuery({
-    queryKey: ['reports', me?.id, me?.role, ...key],
+    queryKey: ['reports', me?.id, me?.role, me?.regionIds, ...key],
     queryFn: () => {
       askedAfter.current = news;
       return ask();

@@ -1,3 +1,4 @@
+import { reportFileName } from '@field-service/rules';
 import { fetchFile, http } from './http';
 import { shareFile } from '../platform/share-file';
 
@@ -5,11 +6,11 @@ const UTIS = { xlsx: 'org.openxmlformats.spreadsheetml.sheet', pdf: 'com.adobe.p
 
 export const fetchReport = async (filter) => (await http.get('/reports', { params: filter })).data;
 
-export const fetchVisitHistory = async (filter, limit) =>
-  (await http.get('/reports/visits', { params: { ...filter, limit } })).data.items;
+export const fetchRecordsBehind = async (figure, filter, limit) =>
+  (await http.get('/reports/records', { params: { ...filter, figure, limit } })).data.items;
 
 /** Has the server build the report as `xlsx` or `pdf`, and hands the file to the share sheet. */
-export const shareReport = async (filter, format) => {
+export const shareReport = async (filter, choices, format) => {
   const file = await fetchFile({ url: `/exports/${format}`, params: filter });
-  await shareFile({ ...file, name: `report-${filter.from}-to-${filter.to}.${format}`, uti: UTIS[format] });
+  await shareFile({ ...file, name: reportFileName(filter, choices, format), uti: UTIS[format] });
 };

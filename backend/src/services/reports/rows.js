@@ -1,4 +1,4 @@
-import { completionWarning, visitWarning } from '@field-service/rules';
+import { completionWarning, keyNameOf, visitWarning } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
 import { visibleTo } from '../reads/visibility.js';
@@ -14,12 +14,15 @@ export const lookUp = async (kind, member, ids, ...fields) => {
   return new Map(records.map((record) => [record.id, record]));
 };
 
-/** Resolves to a function that names a user, also one who has been removed. */
+/** Resolves to a function that names a user or an API key, also one that has been removed. */
 export const userNames = async (workspace) => {
   const members = await RECORDS.members.collection
     .find({ workspaceId: workspace.id }, { projection: only('userId', 'name') })
     .toArray();
   const names = new Map(members.map(({ userId, name }) => [userId, name]));
+  for await (const key of RECORDS.apiKeys.collection.find({ workspaceId: workspace.id })) {
+    names.set(key.id, keyNameOf(key));
+  }
   return (userId) => (userId ? (names.get(userId) ?? 'Former member') : 'Unassigned');
 };
 

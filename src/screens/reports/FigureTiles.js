@@ -1,0 +1,61 @@
+import { changeOf, FIGURE_KEYS, formatFigure, REPORT_FIGURES } from '@field-service/rules';
+import { StyleSheet } from 'react-native';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import Touch from '../../components/Touch';
+import { useCan } from '../../hooks/useLocal';
+import { colours, radii, space, surfaces } from '../../theme';
+
+const Tile = ({ figure, report, isWide, style, onOpen }) => {
+  const { label, better } = REPORT_FIGURES[figure];
+  const value = formatFigure(figure, report[figure]);
+  const { text, direction } = changeOf(figure, report);
+  const verdict = better && direction && (direction === better ? colours.completed : colours.warning);
+  return (
+    <Touch
+      label={`${label}: ${value}`}
+      accessibilityHint={text}
+      style={[styles.tile, style]}
+      onPress={() => onOpen(figure)}
+    >
+      <Text kind={isWide ? 'secondary' : 'caption'} colour={colours.secondary}>
+        {label}
+      </Text>
+      <Text kind={isWide ? 'figure' : 'title'} colour={figure === 'overdue' && report.overdue > 0 && colours.danger}>
+        {value}
+      </Text>
+      <Text kind="caption" colour={verdict}>
+        {text}
+      </Text>
+    </Touch>
+  );
+};
+
+/** A report's figures with their changes: in two rows where the page `isWide`, and otherwise in as many as it takes. */
+const FigureTiles = (props) => {
+  const seesDefects = useCan('defect.manage');
+  const figures = FIGURE_KEYS.filter((key) => seesDefects || REPORT_FIGURES[key].kind !== 'defects');
+  const size = props.isWide && { flexBasis: `${Math.floor(180 / figures.length)}%`, padding: space.gutter };
+  return (
+    <Row wrap style={styles.tiles}>
+      {figures.map((figure) => (
+        <Tile key={figure} figure={figure} style={size} {...props} />
+      ))}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    ...surfaces.card,
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: 2,
+    padding: space.gap,
+    borderRadius: radii.tile,
+    borderColor: colours.controlEdge,
+  },
+});
+
+export default FigureTiles;

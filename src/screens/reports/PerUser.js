@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import Card from '../../components/Card';
+import { sortRows } from '../../utils/tasks/task-order';
+import PerUserList from './PerUserList';
+import PerUserTable from './PerUserTable';
+
+/** Each person's figures, sorted by any of them. `onOpen(figure, userId)` shows the records behind one. */
+const PerUser = ({ users, isWide, onOpen }) => {
+  const [sort, setSort] = useState(null);
+  const order = sort && { keyOf: (user) => user[sort.key], isText: sort.key === 'name' };
+  const Layout = isWide ? PerUserTable : PerUserList;
+  return (
+    <Card title="Per user">
+      <Layout users={sort ? sortRows(users, order, sort.descending) : users} {...{ sort, onOpen }} onSort={setSort} />
+    </Card>
+  );
+};
+
+export default PerUser;
