@@ -67,7 +67,7 @@ export const changeOf = (key, report) => {
 };
 
 /** The mark for a visit that was logged far from its site or with no position, otherwise null. */
-export const visitWarning = ({ verified, distanceM }) => {
+export const visitWarning = ({ verified, distanceM }, unit) => {
   if (!verified) return 'Unverified';
-  return distanceM > FAR_M ? `Logged ${formatDistance(distanceM)} away` : null;
+  return distanceM > FAR_M ? `Logged ${formatDistance(distanceM, unit)} away` : null;
 };

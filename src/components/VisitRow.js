@@ -1,11 +1,14 @@
 import { OUTCOME_LABELS, visitWarning } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../theme';
+import { distanceUnit } from '../utils/format';
 import Badge from './Badge';
 import Row from './Row';
 import Text from './Text';
 
 const OUTCOME_COLOURS = { done: colours.completed, issue: colours.danger, no_access: colours.warning };
+
+const Warning = ({ title }) => title && <Badge title={title} colour={colours.warning} />;
 
 /** A visit in a card's list, under a hairline unless it `isFirst`. Children follow its `detail`. */
 const VisitRow = ({ visit, title, detail, isFirst, children }) => (
@@ -19,7 +22,7 @@ const VisitRow = ({ visit, title, detail, isFirst, children }) => (
     {visit.note ? <Text selectable>{visit.note}</Text> : null}
     <Row wrap>
       <Text kind="caption">{detail}</Text>
-      {visitWarning(visit) && <Badge title={visitWarning(visit)} colour={colours.warning} />}
+      <Warning title={visitWarning(visit, distanceUnit())} />
       {children}
     </Row>
   </View>

@@ -94,7 +94,7 @@ export const newestRows = async ({ member, workspace }, kind, query, limit) => {
       region: regions.get(site?.regionId)?.name ?? '',
       user: nameOf(row.userId),
       task: row.task ?? visitedFor.get(row.taskId)?.title ?? '',
-      warning: WARNINGS[kind](row),
+      warning: WARNINGS[kind](row, workspace.distanceUnit),
     });
   });
 };
