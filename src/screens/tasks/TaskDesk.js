@@ -1,14 +1,14 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
 import { canShowMap } from '../../components/map/map-support';
 import Page from '../../components/Page';
 import ColumnChooser from '../../components/table/ColumnChooser';
-import { useKey } from '../../hooks/useKey';
 import { colours, sizes, space, surfaces } from '../../theme';
 import NextJob from '../planning/NextJob';
 import { useDayOrder } from '../planning/useDayOrder';
+import EscapeKey from '../shared/EscapeKey';
 import BulkBar from './BulkBar';
 import TaskFilters from './TaskFilters';
 import TaskMap from './TaskMap';
@@ -19,12 +19,6 @@ import { useTaskColumns } from './useTaskColumns';
 
 // The map's width follows the window's alone. A panel takes its room from the table, and leaves the map's view as it is.
 const mapWidthAt = (windowWidth) => Math.round(windowWidth * (windowWidth < sizes.wideDesk ? 0.25 : 0.29));
-
-/** While a panel is open, Escape is for closing that. */
-const EscapeKey = ({ onPress }) => {
-  useKey('Escape', useIsFocused() && onPress);
-  return null;
-};
 
 /** A `useTaskList` at a desk: its table and its map, with one filter and one selection. */
 const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
