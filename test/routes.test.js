@@ -10,7 +10,7 @@ const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
 
 const order = () =>
   screen
-    .getAllByLabelText(/^Stop \d/)
+    .getAllByLabelText(/^Stop \d+:/)
     .map(({ props }) => Number(/\d+$/.exec(props.accessibilityLabel ?? props['aria-label'])));
 
 const restartOnRoute = async () => {
