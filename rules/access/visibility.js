@@ -4,8 +4,6 @@ import { groupsOf } from './audiences.js';
 import { isLimited } from './permissions.js';
 import { seesSite } from './sight.js';
 
-export * from './sight.js';
-
 /** Whether the member's role sees every record of the kind. A limit narrows that: see `isWithinLimit`. */
 export const seesAll = (member, kind) => {
   const { visibility, parents } = DECLARATIONS[kind];

@@ -1,6 +1,6 @@
 import { ALL_MEMBERS, AS_PARENT, DECLARATIONS, perKind } from '@field-service/rules';
 import { defineModel, inWorkspace, UNIQUE } from './define.model.js';
-import { REPORT_INDEXES } from './report-indexes.model.js';
+import { PARTIAL_REPORT_INDEXES, REPORT_INDEXES } from './report-indexes.model.js';
 
 // Jobs look across workspaces. Their indexes hold only open tasks that have a reminder, and members with a last day.
 const HAS_REMINDER = { reminderOffsetMin: { $gt: 0 }, completedAt: null };
@@ -46,6 +46,7 @@ const indexesOf = ({ name, visibility, lookups, parents, indexes }) => {
     ...indexes.map((fields) => [inWorkspace(...fields)]),
     [statusIndexOf(name)],
     [REPORT_INDEXES[name]],
+    ...(PARTIAL_REPORT_INDEXES[name] ?? []),
     ...(ACROSS_WORKSPACES[name] ?? []),
   ];
   // Of two with the same keys, the later stands.

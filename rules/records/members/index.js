@@ -3,7 +3,6 @@ import { can } from '../../access/permissions.js';
 import { Kind, NEVER } from '../../engine/kind.js';
 import { DEFAULT_WORKDAY, setWorkday, workdaySchema } from './workday.js';
 
-export * from '../sight-changes/index.js';
 export * from './access.js';
 export { DEFAULT_WORKDAY, workdaySchema };
 
