@@ -31,7 +31,7 @@ test('acceptance check 6: optimise a route', async ({ admin, open }) => {
   await planRoute(admin, user, [40, 11, 53, 20, 31]);
   await expect(user.text('approx. 155 km')).toBeVisible();
   await user.tap('Optimise');
-  await expect(user.page.getByLabel(/^Stop \d/)).toHaveText([/11$/, /20$/, /31$/, /40$/, /53$/]);
+  await expect(user.page.getByLabel(/^Stop \d+:/)).toHaveText([/11$/, /20$/, /31$/, /40$/, /53$/]);
   await expect(user.text('approx. 53.0 km')).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import locations from '../screens/locations/screens';
 import map from '../screens/map/screens';
 import planning from '../screens/planning/screens';
 import programmes from '../screens/programmes/screens';
+import reports from '../screens/reports/screens';
 import settings from '../screens/settings/screens';
 import shared from '../screens/shared/screens';
 import tasks from '../screens/tasks/screens';
@@ -33,6 +34,7 @@ export const SCREENS = {
   ...map,
   ...planning,
   ...programmes,
+  ...reports,
   ...settings,
   ...shared,
   ...tasks,
