@@ -1,11 +1,9 @@
-import { dayOf } from '@field-service/rules';
 import { byName } from '../utils/format';
 import { countStates, liveProgrammes, sitesOf, statesBySite } from '../utils/programmes/compliance';
-import { useLocal, useNow, useRecord, useZone } from './useLocal';
+import { useLocal, useRecord } from './useLocal';
+import { useToday } from './useMyDay';
 
 const STANDINGS = ['programmes', 'programmeSites'];
-
-export const useToday = () => dayOf(useNow(), useZone());
 
 /** The programmes that have not been deleted, by title. */
 export const useProgrammes = () =>

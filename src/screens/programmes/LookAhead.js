@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocal, useZone } from '../../hooks/useLocal';
-import { useToday } from '../../hooks/useProgrammes';
+import { useToday } from '../../hooks/useMyDay';
 import { colours, space } from '../../theme';
 import { lookAhead } from '../../utils/programmes/look-ahead';
 import { describeFit } from '../../utils/programmes/words';

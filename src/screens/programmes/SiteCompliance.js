@@ -2,7 +2,8 @@ import { complianceOn } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
 import { useLocal } from '../../hooks/useLocal';
-import { useProgrammes, useToday } from '../../hooks/useProgrammes';
+import { useToday } from '../../hooks/useMyDay';
+import { useProgrammes } from '../../hooks/useProgrammes';
 import StandingRow from './StandingRow';
 
 /** Where a site stands in each programme that covers it. Renders nothing if none does. */

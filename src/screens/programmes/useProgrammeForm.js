@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useDraft } from '../../hooks/useDraft';
 import { useLocal, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { useToday } from '../../hooks/useProgrammes';
+import { useToday } from '../../hooks/useMyDay';
 import { tell } from '../../services/platform/toast';
 import { useRecords } from '../../stores/records.store';
 import { minutesEachOf } from '../../utils/programmes/look-ahead';

@@ -33,12 +33,13 @@ const AssigneeFields = ({ control, task, siteIds }) => {
   const assignee = useInput(control, 'assigneeId');
   const urgent = useInput(control, 'urgent');
   const chosen = { value: assignee.value, title: useAssigneeName(assignee.value) };
+  const tasks = siteIds.filter(Boolean).map((locationId) => ({ locationId }));
   const isTakenOver = task?.status === 'active' && assignee.value !== task.assigneeId;
   return (
     <>
       <Row style={styles.assignee}>
         <View style={styles.fill}>
-          <Select label="Assignee" options={[chosen]} Picker={AssigneeChooser} {...assignee} />
+          <Select label="Assignee" options={[chosen]} Picker={AssigneeChooser} pickerProps={{ tasks }} {...assignee} />
         </View>
         <Chip
           title="Urgent"
