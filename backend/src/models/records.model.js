@@ -6,7 +6,11 @@ import { PARTIAL_REPORT_INDEXES, REPORT_INDEXES } from './report-indexes.model.j
 const HAS_REMINDER = { reminderOffsetMin: { $gt: 0 }, completedAt: null };
 const ACROSS_WORKSPACES = {
   tasks: [[{ reminderOffsetMin: 1, dueAt: 1 }, { partialFilterExpression: HAS_REMINDER }]],
-  members: [[{ accessUntil: 1 }, { partialFilterExpression: { accessUntil: { $gt: '' } } }]],
+  members: [
+    [{ accessUntil: 1 }, { partialFilterExpression: { accessUntil: { $gt: '' } } }],
+    // Every request finds its member from the session's user.
+    [{ userId: 1 }],
+  ],
 };
 
 // A record has one parent, so the indexes of the less usual ones hold only the records that have them.
