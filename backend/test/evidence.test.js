@@ -10,7 +10,8 @@ import mongoose from 'mongoose';
 import { restoreBackup, writeBackup } from '../src/database/backup.js';
 import { PhotoChunk, PhotoFile, PhotoUsage } from '../src/models/photo-files.model.js';
 import { eraseDeletedPhotos } from '../src/services/files/photo-room.js';
-import { newAdmin, newMember } from './support/client.js';
+import { erasePhotoFiles } from '../src/services/files/photo-store.js';
+import { clientOf, newAdmin, newMember } from './support/client.js';
 import { pngOf } from './fixtures/images.js';
 import { pagesOf } from './support/read-export.js';
 import { startStandIn } from './support/stand-in.js';
@@ -88,6 +89,22 @@ test('an upload that is cut short, or that runs past the limit, leaves nothing',
   assert.equal(await upload(id, pngOf('whole')), '204');
 });
 
+test('a day after a server was killed, its half-written file is erased and its whole one counted', async () => {
+  const begun = (hoursAgo) => mongoose.Types.ObjectId.createFromTime(Math.round(Date.now() / 1000) - hoursAgo * 3600);
+  const [half, whole, arriving] = [25, 26, 1].map(begun);
+  const [workspaceId, uploadIds] = [randomUUID(), [half, whole, arriving]];
+  await PhotoChunk.collection.insertMany(uploadIds.map((id) => ({ files_id: id, n: 0 })));
+  await PhotoFile.collection.insertOne({ _id: whole, filename: 'whole', length: 7, metadata: { workspaceId } });
+  await PhotoUsage.collection.insertOne({ workspaceId, uploadIds });
+  const left = () => PhotoChunk.collection.distinct('files_id', { files_id: { $in: uploadIds } });
+
+  await Promise.all([eraseDeletedPhotos(), eraseDeletedPhotos()]);
+  assert.deepEqual((await left()).map(String), [whole, arriving].map(String));
+  assert.equal((await PhotoUsage.findOne({ workspaceId })).bytes, 7);
+  await erasePhotoFiles(workspaceId);
+  assert.deepEqual(await left(), []);
+});
+
 test('the quota and a nearly full disk refuse the file, and the rest of the work stands', async ({ mock }) => {
   const id = await newPhoto();
   await PhotoUsage.updateOne(usage, { bytes: 50 * 2 ** 30 });
@@ -151,6 +168,9 @@ test('a site’s record has its answers, earlier readings, distances, visits and
   await make('/photos', { visitId }, tech);
   await upload(await make('/photos', { visitId }, tech), pngOf('damaged', 60).subarray(0, 200));
 
+  const { key } = (await admin.post('/api-keys', { name: 'SCADA' })).body;
+  await make('/defects', { locationId, text: 'Door alarm' }, clientOf(url, key));
+
   const { items } = (await admin.get(`/tasks/${taskId}/earlier-readings`)).body;
   assert.deepEqual([items.length, items[0].value], [1, 61.5]);
   const { changes } = (await admin.get('/sync')).body;
@@ -165,6 +185,7 @@ test('a site’s record has its answers, earlier readings, distances, visits and
     '44.5 km from the site',
     '95 °C, outside its limits 61.5 °C (',
     'Gate locked',
+    'Reported by SCADA (API key)',
     'Still on the phone',
     'A PDF cannot show this file',
     'Oil temperature: 95 °C (should be at most 80 °C)',

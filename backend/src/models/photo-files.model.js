@@ -14,7 +14,12 @@ export const PhotoChunk = defineModel(`${PHOTO_BUCKET}.chunks`, {}, [[{ files_id
   strict: false,
 });
 
-/** The `bytes` of a workspace's photos. Photos deleted up to the change number `erasedUpTo` have no files left. */
-export const PhotoUsage = defineModel('photousage', { workspaceId: String, bytes: Number, erasedUpTo: Number }, [
-  [{ workspaceId: 1 }, UNIQUE],
-]);
+/**
+ * The `bytes` of a workspace's photos, and the `uploadIds` of files that are still arriving. Photos deleted up to the
+ * change number `erasedUpTo` have no files left.
+ */
+export const PhotoUsage = defineModel(
+  'photousage',
+  { workspaceId: String, bytes: Number, uploadIds: ['ObjectId'], erasedUpTo: Number },
+  [[{ workspaceId: 1 }, UNIQUE]],
+);

@@ -15,7 +15,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useNameOf, useNow, useZone } from '../../hooks/useLocal';
 import { colours, space } from '../../theme';
-import { formatWhen } from '../../utils/format';
+import { distanceUnit, formatWhen } from '../../utils/format';
 import { REMINDER_LABELS } from '../../utils/tasks/due';
 import PendingBadge from '../shared/PendingBadge';
 
@@ -23,7 +23,7 @@ const TaskSummary = ({ task, site }) => {
   const assignee = useNameOf(task.assigneeId);
   const zone = useZone();
   const isLate = isOverdue(task, useNow());
-  const warning = completionWarning(task);
+  const warning = completionWarning(task, distanceUnit());
 
   return (
     <Card stripe={colours[task.status]}>
@@ -48,7 +48,7 @@ const TaskSummary = ({ task, site }) => {
         <Fact icon="notifications-outline">Reminder {REMINDER_LABELS[task.reminderOffsetMin]} before</Fact>
       ) : null}
       {task.completedAt ? (
-        <Fact icon="checkmark-circle-outline">{`Finished ${formatWhen(task.completedAt, zone)}, ${completionPlace(task)}`}</Fact>
+        <Fact icon="checkmark-circle-outline">{`Finished ${formatWhen(task.completedAt, zone)}, ${completionPlace(task, distanceUnit())}`}</Fact>
       ) : null}
       {!site && task.locationName ? <Fact icon="location-outline">{task.locationName}</Fact> : null}
       {site?.deleted && <Fact icon="trash-outline">Its site, {site.name}, was deleted</Fact>}

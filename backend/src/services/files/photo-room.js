@@ -1,8 +1,8 @@
-import { declareRefusals, Refusal } from '@field-service/rules';
+import { DAY_MS, declareRefusals, Refusal } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { PhotoUsage } from '../../models/photo-files.model.js';
 import { RECORDS } from '../../models/records.model.js';
-import { eraseFile, findFiles } from './photo-store.js';
+import { eraseFile, findFiles, settleUpload } from './photo-store.js';
 
 const GB = 2 ** 30;
 
@@ -25,9 +25,17 @@ const eraseDeletedIn = async ({ workspaceId, erasedUpTo = 0 }, signal) => {
   }
 };
 
-/** Erases the files of photos that have been deleted, which gives their room back. */
+// No request lasts a day, so the process that was taking such an upload was killed.
+const settleAbandonedIn = async ({ workspaceId, uploadIds = [] }) => {
+  for (const id of uploadIds) if (Date.now() - id.getTimestamp() > DAY_MS) await settleUpload(workspaceId, id);
+};
+
+/** Erases the files of photos that have been deleted, and the parts of abandoned uploads, which gives their room back. */
 export const eraseDeletedPhotos = async (signal) => {
-  for await (const usage of PhotoUsage.collection.find()) await eraseDeletedIn(usage, signal);
+  for await (const usage of PhotoUsage.collection.find()) {
+    await settleAbandonedIn(usage);
+    await eraseDeletedIn(usage, signal);
+  }
 };
 
 /** Refuses more bytes where they would pass the workspace's quota, or reach into the disk's last gigabyte. */

@@ -14,9 +14,6 @@ const bucket = () =>
 
 export const fileNameOf = ({ workspaceId, fileId }, size) => `${workspaceId}/${fileId}/${size}`;
 
-const addUsage = (workspaceId, bytes) =>
-  PhotoUsage.collection.updateOne({ workspaceId }, { $inc: { bytes } }, { upsert: true });
-
 export const findFile = (photo, size) => PhotoFile.collection.findOne({ filename: fileNameOf(photo, size) });
 
 /** The stored files of these photos, of both sizes. */
@@ -27,27 +24,37 @@ export const findFiles = (photos) => {
 
 export const readFile = (file) => bucket().openDownloadStream(file._id);
 
+/** Counts an upload's file as stored, or without one erases its chunks. A second call changes nothing. */
+export const settleUpload = async (workspaceId, uploadId) => {
+  // The database may have stored the file and then failed to say so.
+  const file = await PhotoFile.collection.findOne({ _id: uploadId }, { readConcern: { level: 'local' } });
+  if (!file) await PhotoChunk.collection.deleteMany({ files_id: uploadId });
+  await PhotoUsage.collection.updateOne(
+    { workspaceId, uploadIds: uploadId },
+    { $pull: { uploadIds: uploadId }, $inc: { bytes: file?.length ?? 0 } },
+  );
+};
+
 /** Stores the bytes of `chunks`, whole or not at all. Resolves to false if another upload of the file got there first. */
 export const writeFile = async (photo, size, type, chunks) => {
   const { workspaceId } = photo;
-  const upload = bucket().openUploadStream(fileNameOf(photo, size), { metadata: { workspaceId, type } });
+  const id = new mongoose.Types.ObjectId();
+  await PhotoUsage.collection.updateOne({ workspaceId }, { $push: { uploadIds: id } }, { upsert: true });
   try {
-    await pipeline(chunks, upload);
+    await pipeline(chunks, bucket().openUploadStream(fileNameOf(photo, size), { id, metadata: { workspaceId, type } }));
+    return true;
   } catch (error) {
-    // The database may have stored the file and then failed to say so.
-    const isStored = await PhotoFile.collection.findOne({ _id: upload.id }, { readConcern: { level: 'local' } });
-    if (!isStored) await PhotoChunk.collection.deleteMany({ files_id: upload.id });
     if (error.code === DUPLICATE_KEY) return false;
     throw error;
+  } finally {
+    await settleUpload(workspaceId, id);
   }
-  await addUsage(workspaceId, upload.length);
-  return true;
 };
 
-export const eraseFile = async ({ _id, length, metadata }) => {
+export const eraseFile = async ({ _id, length, metadata: { workspaceId } }) => {
   await PhotoChunk.collection.deleteMany({ files_id: _id });
   const { deletedCount } = await PhotoFile.collection.deleteOne({ _id });
-  if (deletedCount) await addUsage(metadata.workspaceId, -length);
+  if (deletedCount) await PhotoUsage.collection.updateOne({ workspaceId }, { $inc: { bytes: -length } });
 };
 
 /** Erases every photo file of a workspace. After an interruption it can be run again. */
@@ -60,5 +67,7 @@ export const erasePhotoFiles = async (workspaceId) => {
     await PhotoChunk.collection.deleteMany({ files_id: ids });
     await PhotoFile.collection.deleteMany({ _id: ids });
   }
+  const usage = await PhotoUsage.collection.findOne({ workspaceId });
+  await PhotoChunk.collection.deleteMany({ files_id: { $in: usage?.uploadIds ?? [] } });
   await PhotoUsage.collection.deleteOne({ workspaceId });
 };

@@ -49,17 +49,18 @@ const imagesOf = async (photos, signal) => {
 export const contentsOf = async (member, locationId, { from, to }, signal) => {
   const [site] = await find(member, 'locations', { id: locationId });
   if (!site) throw new Refusal('not_found', { what: 'site' });
-  const { name, timeZone: zone } = await Workspace.collection.findOne({ id: member.workspaceId });
+  const { name, timeZone: zone, distanceUnit } = await Workspace.collection.findOne({ id: member.workspaceId });
   const [start, end] = [dayStart(from, zone), dayStart(to, zone, 1)];
   const inRange = { $gte: start, $lt: end };
   const here = { locationId, deleted: { $ne: true } };
 
   const openInRange = [{ dueAt: inRange }, { dueAt: null, createdAt: inRange }, { startedAt: inRange }];
-  const [tasks, visits, defects, members] = await Promise.all([
+  const [tasks, visits, defects, members, apiKeys] = await Promise.all([
     find(member, 'tasks', { ...here, $or: [{ completedAt: inRange }, { completedAt: null, $or: openInRange }] }),
     find(member, 'visits', { locationId, at: inRange }),
     find(member, 'defects', { ...here, createdAt: { $lt: end }, closedAt: { $not: { $lt: start } } }),
     find(member, 'members', {}),
+    find(member, 'apiKeys', {}),
   ]);
   const photoParents = [under('taskId', tasks), under('visitId', visits), under('defectId', defects)];
   const [answers, notes, checklists, photos, earlierReadings] = await Promise.all([
@@ -69,7 +70,17 @@ export const contentsOf = async (member, locationId, { from, to }, signal) => {
     find(member, 'photos', { $or: photoParents.map((query) => ({ workspaceId: member.workspaceId, ...query })) }),
     readingsBefore(member, locationId, start, { taskId: { $nin: tasks.map(({ id }) => id) } }),
   ]);
-  const names = new Map(members.map((one) => [one.userId, one.name]));
+  const authors = { members, apiKeys };
   const records = { tasks, visits, defects, answers, notes, checklists, photos, earlierReadings };
-  return { workspace: name, zone, from, to, site, names, ...records, images: await imagesOf(photos, signal) };
+  return {
+    workspace: name,
+    zone,
+    distanceUnit,
+    from,
+    to,
+    site,
+    authors,
+    ...records,
+    images: await imagesOf(photos, signal),
+  };
 };

@@ -1,10 +1,12 @@
 import {
   answerText,
+  authorNameOf,
   completionPlace,
   formatDistance,
   inZone,
   limitsText,
   OUTCOME_LABELS,
+  RecordSet,
   SEVERITY_LABELS,
   STATUS_LABELS,
 } from '@field-service/rules';
@@ -20,6 +22,13 @@ const groupedBy = (records, keyOf) => {
     groups.get(keyOf(record)).push(record);
   }
   return (key) => groups.get(key) ?? [];
+};
+
+/** Returns a function that names an author, from the records of each kind that can be one. */
+const namerOf = (authors) => {
+  const records = new RecordSet();
+  for (const [kind, list] of Object.entries(authors)) list.forEach((author) => records.set(kind, author.id, author));
+  return (actorId) => authorNameOf(records, actorId);
 };
 
 const checkKeyOf = ({ templateId, checkId }) => `${templateId} ${checkId}`;
@@ -57,9 +66,9 @@ const answerRowsOf = ({ answers, checklists, earlierReadings, zone }) => {
 
 /** The record's sections in words. Each has a `title` and `entries` of `{heading, lines, rows?, photos}`. */
 export const sectionsOf = (contents) => {
-  const { tasks, visits, defects, notes, photos, checklists, images, names, zone } = contents;
+  const { tasks, visits, defects, notes, photos, checklists, images, authors, zone, distanceUnit } = contents;
   const when = (instant) => inZone(instant, zone).toFormat('ccc d LLL yyyy, HH:mm');
-  const who = (userId) => names.get(userId) ?? 'A former member';
+  const who = namerOf(authors);
   const byCreation = (records) => oldestFirst(records, ({ createdAt }) => createdAt);
   const notesOf = groupedBy(byCreation(notes), ({ taskId }) => taskId);
   const rowsOf = answerRowsOf(contents);
@@ -75,7 +84,7 @@ export const sectionsOf = (contents) => {
     heading: task.title,
     lines: [
       task.completedAt
-        ? `Completed by ${who(task.completedBy)} on ${when(task.completedAt)}, ${completionPlace(task)}`
+        ? `Completed by ${who(task.completedBy)} on ${when(task.completedAt)}, ${completionPlace(task, distanceUnit)}`
         : `${STATUS_LABELS[task.status]}, ${task.assigneeId ? `assigned to ${who(task.assigneeId)}` : 'unassigned'}`,
       task.completedAt &&
         task.assigneeId &&
@@ -90,7 +99,7 @@ export const sectionsOf = (contents) => {
   const visitEntry = (visit) => ({
     heading: `${OUTCOME_LABELS[visit.outcome]}, ${when(visit.at)}`,
     lines: [
-      `${who(visit.userId)}, ${visit.verified ? `${formatDistance(visit.distanceM)} from the site` : 'unverified'}`,
+      `${who(visit.userId)}, ${visit.verified ? `${formatDistance(visit.distanceM, distanceUnit)} from the site` : 'unverified'}`,
       visit.note,
     ],
     photos: photosOf('visitId', visit),
