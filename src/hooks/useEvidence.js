@@ -2,7 +2,7 @@ import { DECLARATIONS, horizonOf, nowInstant } from '@field-service/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { fetchAll } from '../services/api/evidence';
+import { fetchAll } from '../services/api/pages';
 import { useRecords } from '../stores/records.store';
 
 const NONE = [];

@@ -7,7 +7,8 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useNameOf, useRecord, useZone } from '../../hooks/useLocal';
+import { useAuthorName } from '../../hooks/useAuthorName';
+import { useRecord, useZone } from '../../hooks/useLocal';
 import { colours, space, surfaces } from '../../theme';
 import { formatWhen } from '../../utils/format';
 import PendingBadge from '../shared/PendingBadge';
@@ -31,7 +32,7 @@ export const DefectBadges = ({ defect }) => (
 const DefectCard = ({ defect, withSite, children }) => {
   const navigation = useNavigation();
   const site = useRecord('locations', defect.locationId);
-  const reporter = useNameOf(defect.createdBy) ?? 'Former member';
+  const reporter = useAuthorName(defect.createdBy);
   return (
     <Card stripe={colourOfDefect(defect)}>
       <Touch

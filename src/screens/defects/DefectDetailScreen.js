@@ -1,4 +1,4 @@
-import { authorNameOf, isOpenDefect } from '@field-service/rules';
+import { isOpenDefect } from '@field-service/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
@@ -7,9 +7,9 @@ import MenuRow from '../../components/MenuRow';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useCanAt } from '../../hooks/useAccess';
+import { useAuthorName } from '../../hooks/useAuthorName';
 import { useWhere } from '../../hooks/useEvidence';
 import { useIsPending, useRecord, useZone } from '../../hooks/useLocal';
-import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
 import { defectHistoryOf } from '../../utils/evidence/defects';
 import { formatWhen } from '../../utils/format';
@@ -31,7 +31,7 @@ export const NO_DEFECT = {
 const Entry = ({ entry }) => (
   <View>
     <Text kind="secondary" colour={colours.cream} selectable>
-      {`${useRecords(({ records }) => authorNameOf(records, entry.actorId))} ${entry.deed}`}
+      {`${useAuthorName(entry.actorId)} ${entry.deed}`}
     </Text>
     <Text kind="caption">{formatWhen(entry.at, useZone())}</Text>
   </View>

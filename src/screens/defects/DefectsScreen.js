@@ -1,4 +1,4 @@
-import { fold, formatCount, worstFirst } from '@field-service/rules';
+import { foldForSearch, formatCount, worstFirst } from '@field-service/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
@@ -41,7 +41,10 @@ const listsOf = (records) => {
 const matching = (rows, search) => {
   const words = wordsOf(search);
   if (!words.length) return rows;
-  return rows.filter((row) => words.every((word) => fold(`${row.siteName} ${row.text ?? row.note}`).includes(word)));
+  return rows.filter((row) => {
+    const text = foldForSearch(`${row.siteName} ${row.text ?? row.note}`);
+    return words.every((word) => text.includes(word));
+  });
 };
 
 const DefectsScreen = ({ navigation }) => {

@@ -3,7 +3,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import VisitRow from '../../components/VisitRow';
-import { useCan, useNameOf, useRecord, useZone } from '../../hooks/useLocal';
+import { useAuthorName } from '../../hooks/useAuthorName';
+import { useCan, useRecord, useZone } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
 import { awaitsRebooking } from '../../utils/evidence/no-access';
@@ -20,7 +21,9 @@ const RebookButton = ({ visit: { taskId, locationId, note }, ...props }) => {
 const NoAccessCard = ({ visit }) => {
   const { name } = useRecord('locations', visit.locationId) ?? {};
   const task = useRecord('tasks', visit.taskId);
-  const detail = [task?.title, useNameOf(visit.userId), formatWhen(visit.at, useZone())].filter(Boolean).join(' · ');
+  const detail = [task?.title, useAuthorName(visit.userId), formatWhen(visit.at, useZone())]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card stripe={colours.warning}>
       <VisitRow visit={visit} title={name} detail={detail} isFirst />

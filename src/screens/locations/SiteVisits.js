@@ -2,7 +2,8 @@ import { DECLARATIONS } from '@field-service/rules';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import VisitRow from '../../components/VisitRow';
-import { useMe, useNameOf, useZone } from '../../hooks/useLocal';
+import { useAuthorName } from '../../hooks/useAuthorName';
+import { useMe, useZone } from '../../hooks/useLocal';
 import { useOlder } from '../../hooks/useOlder';
 import { formatWhen } from '../../utils/format';
 import Photos from '../photos/Photos';
@@ -12,11 +13,11 @@ const SHOWN = 10;
 
 const Visit = ({ visit, isFirst }) => {
   const zone = useZone();
-  const name = useNameOf(visit.userId);
+  const name = useAuthorName(visit.userId);
   const isOwn = useMe()?.userId === visit.userId;
   return (
     <>
-      <VisitRow visit={visit} title={name ?? 'Former member'} detail={formatWhen(visit.at, zone)} isFirst={isFirst}>
+      <VisitRow visit={visit} title={name} detail={formatWhen(visit.at, zone)} isFirst={isFirst}>
         <PendingBadge id={visit.id} />
       </VisitRow>
       <Photos

@@ -7,7 +7,8 @@ import Header from '../../components/Header';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useNameOf, useZone } from '../../hooks/useLocal';
+import { useAuthorName } from '../../hooks/useAuthorName';
+import { useZone } from '../../hooks/useLocal';
 import { usePhotoQueue } from '../../stores/photos.store';
 import { colours } from '../../theme';
 import { formatWhen } from '../../utils/format';
@@ -25,7 +26,7 @@ const PhotoViewer = ({ photos, start, mayDelete, onDelete, onClose }) => {
   const thumb = usePhotoFile(photo, 'thumb');
   const uri = full.uri ?? thumb.uri;
   const unsent = usePhotoQueue((queue) => queue.unsent[photo.fileId]);
-  const author = useNameOf(photo.authorId);
+  const author = useAuthorName(photo.authorId);
   const zone = useZone();
   const { top, bottom } = useSafeAreaInsets();
   const title = `Photo ${place + 1} of ${photos.length}`;
@@ -91,9 +92,7 @@ const PhotoViewer = ({ photos, start, mayDelete, onDelete, onClose }) => {
             <Row>
               <Button title="Previous photo" icon="chevron-back" {...step(-1)} />
               <Text kind="secondary" centred style={styles.fill}>
-                {photo.createdAt
-                  ? `${author ?? 'Former member'} · ${formatWhen(photo.createdAt, zone)}`
-                  : 'Not saved yet'}
+                {photo.createdAt ? `${author} · ${formatWhen(photo.createdAt, zone)}` : 'Not saved yet'}
               </Text>
               <Button title="Next photo" icon="chevron-forward" {...step(1)} />
             </Row>

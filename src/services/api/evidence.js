@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@field-service/rules';
 import { shareFile } from '../platform/share-file';
-import { bodyOf, fetchFile, http } from './http';
+import { fetchFile, http } from './http';
 
 const FILE_TIMEOUT_MS = 5 * MINUTE_MS;
 
@@ -15,17 +15,6 @@ export const sendPhotoFile = (id, size, bytes, signal) =>
     signal,
     timeout: FILE_TIMEOUT_MS,
   });
-
-/** Every record of a list, page after page. */
-export const fetchAll = async (path, filters) => {
-  const records = [];
-  for (let after = ''; after !== null;) {
-    const page = await bodyOf(http.get(path, { params: { ...filters, after } }));
-    records.push(...page.items);
-    after = page.next;
-  }
-  return records;
-};
 
 /** Has the server build a site's record for the days `from` to `to`, and hands the PDF to the share sheet. */
 export const shareSiteRecord = async (site, { from, to }) =>

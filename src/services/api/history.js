@@ -1,8 +1,9 @@
 import { bodyOf, http } from './http';
+import { fetchAll } from './pages';
 
 export const fetchSiteHistory = async (id) => (await bodyOf(http.get(`/locations/${id}/history`))).items;
 
-export const fetchVisitsOfTask = async (taskId) => (await bodyOf(http.get('/visits', { params: { taskId } }))).items;
+export const fetchVisitsOfTask = (taskId) => fetchAll('/visits', { taskId });
 
 export const fetchRemovedTasks = (after) => bodyOf(http.get('/removed-tasks', { params: { limit: 50, after } }));
 
