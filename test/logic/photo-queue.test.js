@@ -91,3 +91,9 @@ test('the cache fetches a file once, and drops the least recently used', async (
   expect(fetchFile).toHaveBeenCalledTimes(MOST_CACHED.full + 1);
   expect([files.size, files.has('0.full'), files.has('1.full')]).toEqual([MOST_CACHED.full, true, false]);
 });
+
+test('the cache can drop every file but those of some photos, also files from an earlier start', async () => {
+  const files = new Map(['near.thumb', 'near.full', 'far.thumb', 'far.full'].map((name) => [name, pngOf(1)]));
+  await createPhotoCache(folderOf(files), jest.fn()).keepOnly(new Set(['near']));
+  expect([...files.keys()]).toEqual(['near.thumb', 'near.full']);
+});

@@ -70,6 +70,13 @@ export const createPhotoCache = (folder, fetchFile) => {
         if (!namesFor(photo.fileId, 'thumb').some((name) => held.has(name))) await download(photo, 'thumb');
       }
     },
+    async keepOnly(fileIds) {
+      const held = await listing;
+      const kept = new Set([...fileIds].flatMap((fileId) => namesFor(fileId, 'thumb')));
+      const others = [...held].filter((name) => !kept.has(name));
+      others.forEach((name) => held.delete(name));
+      await folder.remove(others);
+    },
     close() {
       isClosed = true;
     },

@@ -1,4 +1,4 @@
-import { visibilityKeyOf } from '@field-service/rules';
+import { isLimited, visibilityKeyOf } from '@field-service/rules';
 import { usePhotoQueue } from '../../stores/photos.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
@@ -19,9 +19,17 @@ let current = null;
 /** The signed-in member's `uploader`, and `lend(photo, size)`, which finds a photo's file wherever it is. */
 export const currentPhotos = () => (current ??= openPhotos(useSession.getState().member));
 
-const keepFetchingAhead = (cache, userId) => {
-  // Each is fetched ahead once, or those that the cache has no room for would be fetched for ever.
-  const fetched = new Set();
+/** A site that leaves a limited member's sight takes the files of its photos with it. */
+const keepWithinSight = (cache, fetched) =>
+  useRecords.subscribe(({ records, versions, ready }, before) => {
+    const hasNews = ['locations', 'photos'].some((kind) => versions[kind] !== before.versions[kind]);
+    if (!ready || !hasNews || !isLimited(useSession.getState().member)) return;
+    const fileIds = new Set(records.all('photos').map(({ fileId }) => fileId));
+    fetched.forEach((fileId) => fileIds.has(fileId) || fetched.delete(fileId));
+    cache.keepOnly(fileIds).catch(ignore);
+  });
+
+const keepFetchingAhead = (cache, userId, fetched) => {
   let timer = null;
   const fetchAhead = async () => {
     timer = null;
@@ -56,7 +64,14 @@ const openPhotos = ({ workspaceId, userId }) => {
       Promise.all(Object.entries(files).map(([size, bytes]) => bytes && cache.put(id, size, bytes))).catch(ignore),
     onWarning: warn,
   });
-  const stops = [uploader.stop, cache.close, keepFetchingAhead(cache, userId)];
+  // Each is fetched ahead once, or those that the cache has no room for would be fetched for ever.
+  const fetched = new Set();
+  const stops = [
+    uploader.stop,
+    cache.close,
+    keepFetchingAhead(cache, userId, fetched),
+    keepWithinSight(cache, fetched),
+  ];
   return {
     uploader,
     lend: async (photo, size) => (await folder.lend(fileNameOf(photo.fileId, size))) ?? cache.lend(photo, size),
