@@ -1,4 +1,4 @@
-import { can, MINUTE_MS, nowInstant } from '@field-service/rules';
+import { actorNameOf, can, MINUTE_MS, nowInstant } from '@field-service/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useRecords } from '../stores/records.store';
@@ -31,7 +31,7 @@ export const useChoices = (kind) =>
       .sort(byName),
   );
 
-export const useNameOf = (userId) => useRecords(({ records }) => records.where('members', 'userId', userId)[0]?.name);
+export const useNameOf = (userId) => useRecords(({ records }) => actorNameOf(records, userId));
 
 export const useIsPending = (id) => useRecords(({ pendingIds }) => pendingIds.has(id));
 

@@ -1,7 +1,6 @@
 import { AS_PARENT, Kind } from '../../engine/kind.js';
 import { creationEntry } from './creation.js';
 
-export * from '../api-keys/index.js';
 export * from './authors.js';
 export * from './creation.js';
 export * from './order.js';
