@@ -17,4 +17,8 @@ export const DAYS = {
 
 export const IN_REGION = { 'regionId?': described(text, 'Only the sites of this region.') };
 
-export const NARROWING = { ...IN_REGION, 'userId?': described(text, 'Only this person’s work.') };
+export const NARROWING = {
+  ...IN_REGION,
+  'locationId?': described(text, 'Only this site.'),
+  'userId?': described(text, 'Only this person’s work.'),
+};

@@ -11,19 +11,10 @@ const IDLE_MS = 60 * DAY_MS;
 export const membershipOf = ({ id, workspaceId }) =>
   workspaceId ? RECORDS.members.collection.findOne({ workspaceId, userId: id, removedAt: null }) : null;
 
+// A look-up with a pipeline of its own is planned again for each session, and costs three times as much.
 const WITH_USER_AND_MEMBER = [
-  { $lookup: { from: User.collection.name, localField: 'userId', foreignField: 'id', as: 'user' } },
-  { $unwind: '$user' },
-  {
-    $lookup: {
-      from: RECORDS.members.collection.name,
-      let: { workspaceId: '$user.workspaceId' },
-      localField: 'userId',
-      foreignField: 'userId',
-      pipeline: [{ $match: { $expr: { $eq: ['$workspaceId', '$$workspaceId'] }, removedAt: null } }],
-      as: 'members',
-    },
-  },
+  { $lookup: { from: User.collection.name, localField: 'userId', foreignField: 'id', as: 'users' } },
+  { $lookup: { from: RECORDS.members.collection.name, localField: 'userId', foreignField: 'userId', as: 'members' } },
 ];
 
 const findSession = sharedLookup(
@@ -61,8 +52,10 @@ const sessionIds = new LRUCache({
 /** `{session, user, member}` for a token, as they are now. */
 export const resolveToken = async (token, signingKey) => {
   const session = await findSession(sessionIds.memo(token, { context: signingKey }));
-  if (!session || session.expiresAt < Date.now()) throw new Refusal('unauthenticated');
+  const user = session?.users[0];
+  if (!user || session.expiresAt < Date.now()) throw new Refusal('unauthenticated');
   const expiresAt = Date.now() + IDLE_MS;
   if (expiresAt - session.expiresAt > DAY_MS) await Session.updateOne({ id: session.id }, { expiresAt });
-  return { session, user: session.user, member: session.members[0] ?? null };
+  const member = session.members.find(({ workspaceId, removedAt }) => workspaceId === user.workspaceId && !removedAt);
+  return { session, user, member: member ?? null };
 };

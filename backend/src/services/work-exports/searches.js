@@ -42,11 +42,15 @@ const SEARCHES = {
 };
 
 /** The `query`, with its options, for the records of a kind that a member's export holds. */
-export const searchFor = async (member, kind, { from, to, regionId, userId }, zone) => {
+export const searchFor = async (member, kind, { from, to, regionId, locationId, userId }, zone) => {
   const inRegion = { ...visibleTo(member, 'locations'), regionId };
   const atSites = regionId && { locationId: { $in: await RECORDS.locations.collection.distinct('id', inRegion) } };
   const where = (userField, condition) => ({
-    $and: [visibleTo(member, kind), { ...atSites, ...(userId && { [userField]: userId }), ...condition }],
+    $and: [
+      visibleTo(member, kind),
+      { ...atSites },
+      { ...(locationId && { locationId }), ...(userId && { [userField]: userId }), ...condition },
+    ],
   });
   const range = { ...(from && { $gte: dayStart(from, zone) }), ...(to && { $lt: dayStart(to, zone, 1) }) };
   return SEARCHES[kind](where, from || to ? range : null);

@@ -72,8 +72,8 @@ export class Transaction extends RecordSet {
     return super.all(kind);
   }
 
-  find(kind, query) {
-    const options = { session: this.session, projection: { _id: 0, json: 0 }, batchSize: LIMITS.pageSize };
+  find(kind, query, session = this.session) {
+    const options = { session, projection: { _id: 0, json: 0 }, batchSize: LIMITS.pageSize };
     return RECORDS[kind].collection.find({ workspaceId: this.workspace.id, ...query }, options).toArray();
   }
 
