@@ -7,7 +7,12 @@ import { isGone } from '../src/database/stored-form.js';
 import { RateCounter } from '../src/models/accounts.model.js';
 import { RECORDS } from '../src/models/records.model.js';
 import api from '../src/routes/api.routes.js';
+import { recordView } from '../src/services/reads/views.js';
+import { withSight } from '../src/services/sight/sight.js';
 import { clientOf, newAccount, newAdmin, newMember } from './support/client.js';
+import { newMemberOn } from './support/limited.js';
+import { assertDescribed } from './support/openapi.js';
+import { routesOf } from './support/routes.js';
 import { startStandIn } from './support/stand-in.js';
 
 const { url, stop } = await startStandIn();
@@ -31,8 +36,10 @@ const CALLERS = [
 
 const POINT = { lat: 52, lng: -1 };
 const make = async (path, body, by = admin) => (await by.post(path, body)).body.id;
-const site = () => make('/locations', { name: 'Mill Lane', ...POINT });
 const region = () => make('/regions', { name: randomUUID() });
+// Every sample is at a site of this region.
+const [here, elsewhere] = [await region(), await region()];
+const site = () => make('/locations', { name: 'Mill Lane', regionId: here, ...POINT });
 const taskBody = async () => ({ title: 'Inspect', locationId: await site(), assigneeId: assigned.user.id });
 const task = async () => make('/tasks', await taskBody());
 const routeBody = async () => ({ name: 'Round', startLat: 52, startLng: -1, stopIds: [await site(), await site()] });
@@ -47,6 +54,17 @@ const deletedSite = async () => {
 };
 const CSV = new TextEncoder().encode('name,lat,lng\nMill Lane,52,-1\n');
 const [NAME, ROLE] = [{ name: 'Renamed' }, { role: 'editor' }];
+
+const LIMITED_CALLERS = [];
+for (const terms of [
+  { role: 'editor', regionIds: [here] },
+  { role: 'editor', regionIds: [elsewhere] },
+  { role: 'viewer', regionIds: [here] },
+  { role: 'viewer', regionIds: [elsewhere] },
+  { role: 'editor', accessUntil: '2020-01-01T00:00:00Z' },
+]) {
+  LIMITED_CALLERS.push(await newMemberOn(admin, terms));
+}
 
 const SAMPLES = {
   admin,
@@ -79,11 +97,6 @@ for (const file of readdirSync(new URL('matrix/', import.meta.url))) {
   Object.assign(MATRIX, (await import(`./matrix/${file}`)).default(SAMPLES));
 }
 
-const routesOf = ({ stack }) =>
-  stack.flatMap(({ route: found, handle }) => {
-    if (found) return Object.keys(found.methods).map((method) => `${method.toUpperCase()} ${found.path}`);
-    return handle.stack ? routesOf(handle) : [];
-  });
 const ROUTES = routesOf(api);
 const valueOf = (source) => (typeof source === 'function' ? source() : source);
 
@@ -110,6 +123,21 @@ const throughOutbox = async (caller, op, fields) => {
   return (answer.body.results?.[0] ?? answer.body).error?.code;
 };
 
+const NOT_FOR_THE_LIMITED =
+  /^(POST|PATCH|DELETE) \/(templates|programmes|site-fields)|^POST \/(locations|imports\/:id\/undo)$/;
+const REFUSED_ONCE_FOUND = ['DELETE /routes/:id', 'PUT /photos/:id/file'];
+const ABOUT_ONE_SITE = /^(?!GET \/\w+$)\w+ \/(locations|tasks|visits|defects|photos|routes)\b/;
+
+/** A row's answers for those five. Each has their role's, but finds nothing at a site that is out of their sight. */
+const limitedAnswersOf = (line, answers) => {
+  const [, editors, , viewers] = answers.split(' ');
+  const outOfSight = (status) =>
+    ABOUT_ONE_SITE.test(line) && (status !== '403' || REFUSED_ONCE_FOUND.includes(line)) ? '404' : status;
+  const inSight = [NOT_FOR_THE_LIMITED.test(line) ? '403' : editors, viewers];
+  const afterLastDay = line === 'POST /workspaces/join' ? editors : answers.split(' ')[4];
+  return [...inSight.flatMap((status) => [status, outOfSight(status)]), afterLastDay].join(' ');
+};
+
 const checkRow = (line) =>
   test(line, async () => {
     await RateCounter.deleteMany();
@@ -117,18 +145,26 @@ const checkRow = (line) =>
     const [method, pattern] = line.split(' ');
     const op = OP_AT.get(line);
     const statuses = [];
-    for (const caller of CALLERS) {
-      const params = await paramsOf(pattern, call);
+    const newSample = async () => ({ params: await paramsOf(pattern, call), sent: await valueOf(call.body) });
+    let sample;
+    for (const caller of [...CALLERS, ...LIMITED_CALLERS]) {
+      const { params, sent } = sample ?? (await newSample());
       const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]) + (call.query ?? '');
-      const { status, body } = await caller[method.toLowerCase()](path, await valueOf(call.body));
+      const { status, body, headers } = await caller[method.toLowerCase()](path, sent);
+      assertDescribed(line, { status, body, headers }, caller);
       statuses.push(status);
+      // A refusal has changed nothing, so its sample serves again.
+      sample = status >= 400 ? { params, sent } : null;
       assert.doesNotMatch(JSON.stringify(body), /passwordHash|pushToken|digest/);
+      const seesNoSample = caller.member?.regionIds?.includes(elsewhere) && call.body !== CSV;
+      if (seesNoSample) assert.doesNotMatch(Buffer.isBuffer(body) ? String(body) : JSON.stringify(body), /Mill Lane/);
       if (!op) continue;
-      const fields = { ...(await valueOf(call.body)), ...(await paramsOf(pattern, call)) };
+      const again = sample ?? (await newSample());
+      const fields = { ...again.sent, ...again.params };
       assert.equal(await throughOutbox(caller, op, fields), body.error?.code, 'the outbox answers as REST does');
       if (caller.member && !can(caller.member, OPERATIONS.get(op).needs)) assert.equal(status, 403);
     }
-    assert.equal(statuses.join(' '), expected);
+    assert.equal(statuses.join(' '), `${expected} ${limitedAnswersOf(line, expected)}`);
   });
 
 Object.keys(MATRIX)
@@ -144,18 +180,19 @@ test('each member receives the records and fields that the declarations allow, a
     const found = await RECORDS[kind].collection.find({ workspaceId: admin.workspace.id }).toArray();
     found.forEach((record) => stored.set(kind, record.id, record));
   }
-  for (const { member: reader, get } of [admin, editor, assigned, other]) {
+  for (const { member: reader, get } of [admin, editor, assigned, other, ...LIMITED_CALLERS.slice(0, -1)]) {
     const received = perKind(() => []);
     for (let page = { cursor: '', more: true }; page.more;) {
       page = (await get(`/sync?cursor=${page.cursor}`)).body;
       for (const kind of KINDS) received[kind].push(...page.changes[kind]);
     }
+    const sighted = await withSight(reader);
     for (const kind of KINDS) {
       const declaration = DECLARATIONS[kind];
       const visible = stored
         .all(kind)
         .filter((record) => !isGone(kind, record) && maySee(reader, kind, record, stored));
-      const views = JSON.parse(JSON.stringify(visible.map((record) => declaration.viewOf(record, reader))));
+      const views = JSON.parse(JSON.stringify(visible.map((record) => recordView(sighted, kind, record))));
       assert.deepEqual(byId(received[kind]), byId(views), `${kind} in the feed of the ${reader.role}`);
       if (!declaration.reads.list) continue;
       const live = views.filter(({ deleted, removedAt }) => !deleted && !removedAt);

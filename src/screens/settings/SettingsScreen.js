@@ -21,6 +21,7 @@ const WORKSPACE_PAGES = [
   { title: 'Past imports', icon: 'time-outline', screen: 'PastImports', needs: 'location.import' },
   { title: 'Deleted sites', icon: 'trash-outline', screen: 'DeletedSites', needs: 'location.delete' },
   { title: 'Name and time zone', icon: 'business-outline', screen: 'Workspace', needs: 'workspace.manage' },
+  { title: 'API keys', icon: 'key-outline', screen: 'ApiKeys', needs: 'team.manage' },
   { title: 'Audit log', icon: 'document-text-outline', screen: 'Audit', needs: 'team.manage' },
 ];
 
