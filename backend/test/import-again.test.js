@@ -57,6 +57,16 @@ test('a name or position that does not single out one site of the same list matc
   assert.deepEqual([tallyOf(other), other.missing], [{ created: 1 }, []]);
 });
 
+test('a namesake in another list with the same headers is a new site, but a list that has grown still moves its own', async () => {
+  const [admin] = await imported('name,lat,lng\nMill,52,1\nWeir,52.1,1\nLock,52.2,1');
+  const newRows = 'Quay,53.8,1\nFord,53.9,1\nPier,54,1\nDock,54.1,1';
+  const grown = `name,lat,lng\nMill,52.05,1\nWeir,52.1,1\nLock,52.2,1\n${newRows}`;
+  assert.deepEqual(tallyOf(await admin.preview(grown)), { created: 4, updated: 1, unchanged: 2 });
+  const other = `name,lat,lng\nMill,53.7,1\n${newRows}`;
+  assert.deepEqual(tallyOf(await admin.send(other)), { created: 5 });
+  assert.deepEqual(tallyOf(await admin.send(other)), { unchanged: 5 });
+});
+
 test('a row that would replace an edit, or looks like another site, is held until it is accepted', async () => {
   const [admin] = await imported(CODED);
   await edit(admin, 'Weir', { notes: 'Gate 4711' });

@@ -1,5 +1,5 @@
 import { derivedId } from './derived-ids.js';
-import { isElsewhere, memoryOf } from './memory.js';
+import { isElsewhere, isFarFrom, memoryOf } from './memory.js';
 import { nameKeyOf, placeKeyOf, positionKeyOf, rowKeyOf } from './rows.js';
 
 // The first release gave imported sites a derived id, which is a UUID of version 5.
@@ -93,8 +93,13 @@ export const matchRows = (rows, locations, { workspaceId, list }) => {
     const fitting = found.filter(({ last }) => !last.code || !row.said.code);
     return fitting.map((candidate) => ({ row, candidate, isOnly: fitting.length === 1 }));
   });
+  // A file of mostly new rows, which lacks most of the old ones, is another list with the same headers. Its High Street
+  // is another High Street.
+  const sharedCount = matches.size + new Set(claims.map(({ row }) => row)).size;
+  const isAnotherList = 2 * sharedCount < Math.min(rows.length, matches.size + ofList.length);
   for (const [candidate, [{ row, isOnly }, rival]] of groupBy(claims, (one) => one.candidate)) {
-    if (isOnly && !rival) claim(row, candidate);
+    const isNamesake = isAnotherList && isFarFrom(row.said, candidate.last);
+    if (isOnly && !rival && !isNamesake) claim(row, candidate);
   }
   return { matches, candidates, unmatched: [...free] };
 };

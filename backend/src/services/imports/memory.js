@@ -41,9 +41,10 @@ const losesTyping = (site, memory, { key, from, to }) => {
   return isAsTyped && (isBlank(to) || key === 'notes' || Boolean(siteFieldIdOf(key)));
 };
 
+export const isFarFrom = (said, site) => distanceKm(said.position, site.position ?? site) > 1;
+
 /** Whether a row has another name than the site and lies over a kilometre from it, and so may be a different site. */
-export const isElsewhere = (said, site) =>
-  nameKeyOf(said) !== nameKeyOf(site) && distanceKm(said.position, site.position ?? site) > 1;
+export const isElsewhere = (said, site) => nameKeyOf(said) !== nameKeyOf(site) && isFarFrom(said, site);
 
 /**
  * What a row would do to its site: `changes` as `{key, from, to, isEdited}`, and whether it `isHeld` until the user
