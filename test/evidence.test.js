@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { camera } from 'expo-image-picker';
 import { moveTo } from 'expo-location';
 import { closeApp, onServer, openApp, shows, tap, type } from './support/app';
@@ -55,6 +55,30 @@ test('a visit’s note and photo outlast a restart, and its issue stands at the 
   await onServer(admin, '/photos', Array(2).fill({ uploadedAt: expect.any(String) }));
 });
 
+test('a picture reaches its check, or its form, though the app was ended while the camera was open', async () => {
+  const { admin, viewer, sites, assign } = await newCrew();
+  const template = await admin.api('post', '/templates', { title: 'Inspect', checks: CHECKS });
+  const task = await assign('Inspect', { templateId: template.id });
+  const endInCamera = async (...labels) => {
+    camera.outlivesApp = true;
+    await tap(...labels);
+    await waitFor(() => expect(camera.outlivesApp).toBe(false));
+    await closeApp();
+    openApp();
+  };
+  moveTo(sites[0]);
+  await openTasksAs(viewer);
+  await endInCamera('Inspect', 'Take photo: Name plate');
+  await onServer(admin, `/photos?taskId=${task.id}`, [{ checkId: 'plate', uploadedAt: expect.any(String) }]);
+
+  await endInCamera('Tasks tab', 'Inspect', 'Log visit', 'Take photo: the visit');
+  await screen.findByText(/^Your photo is in the form/);
+  await tap('Tasks tab', 'Inspect', 'Log visit');
+  await shows(/^Photo 1: the visit/);
+  await tap('Save visit');
+  await onServer(admin, '/photos', Array(2).fill({ uploadedAt: expect.any(String) }));
+});
+
 test('No access takes a one-tap reason, pauses the task, and reaches the desk', async () => {
   const { admin, viewer, sites, assign } = await newCrew();
   await assign('Inspect');
@@ -72,14 +96,18 @@ test('the desk rebooks a No access, and closes a defect with a reason', async ()
   const [task, locationId] = [await assign('Inspect'), sites[0].id];
   await viewer.api('post', '/visits', { locationId, taskId: task.id, outcome: 'no_access' });
   await viewer.api('post', '/defects', { locationId, text: 'Rust', severity: 'minor' });
-  await viewer.api('post', '/defects', { locationId, text: 'Fence cut', severity: 'dangerous' });
+  await viewer.api('post', '/defects', { locationId, text: 'Gate 14-B open', severity: 'dangerous' });
   await openTasksAs(admin);
   await tap('More', /^Defects/);
   const cards = await screen.findAllByLabelText(/ defect: /);
   expect(cards.map(({ props }) => props.accessibilityLabel)).toEqual([
-    'Dangerous defect: Fence cut',
+    'Dangerous defect: Gate 14-B open',
     'Minor defect: Rust',
   ]);
+  await type('Search by site or words', '14-B');
+  await waitFor(() => expect(screen.queryByLabelText('Minor defect: Rust')).toBeNull());
+  await shows('Dangerous defect: Gate 14-B open');
+  await type('Search by site or words', '');
   await tap('Close: Rust', 'Close defect');
   await screen.findByText('Reason is required.');
   await type('Reason', 'Painted');

@@ -1,9 +1,19 @@
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReady } from '../hooks/useLocal';
 import RootNavigator from '../navigation/RootNavigator';
 import { keepStreetsAhead } from '../services/basemap/streets-ahead';
+import { recoverInterruptedPhotos } from '../services/photos/interrupted-photos';
 import { startPhotos } from '../services/photos/photos';
+import { reportCrash } from '../services/platform/crash-reports';
 import { keepLink, showKeptLink } from '../services/platform/links';
+
+// A component of its own, so that the navigator is not drawn again when the records are ready.
+const PhotoRecovery = () => {
+  const isReady = useReady();
+  useEffect(() => void (isReady && recoverInterruptedPhotos().catch(reportCrash)), [isReady]);
+  return null;
+};
 
 /** Everything that only a member sees. */
 const MembersApp = () => {
@@ -15,6 +25,7 @@ const MembersApp = () => {
   return (
     <GestureHandlerRootView>
       <RootNavigator />
+      <PhotoRecovery />
     </GestureHandlerRootView>
   );
 };

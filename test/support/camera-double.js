@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
 import { pngOf } from '../../backend/test/fixtures/images';
 
-/** `sizes` lists each picture that was encoded. */
-const camera = { sizes: [] };
+/** `sizes` lists each picture that was encoded. With `outlivesApp`, the next one is left for the app's next start. */
+const camera = { sizes: [], outlivesApp: false };
+const pendingResults = [];
 
 const newFile = () => {
   const file = new File(Paths.cache, `${randomUUID()}.jpg`);
@@ -13,11 +14,18 @@ const newFile = () => {
   return { uri: file.uri };
 };
 
-const launch = async () => ({ canceled: false, assets: [newFile()] });
+const launch = async () => {
+  const result = { canceled: false, assets: [newFile()] };
+  if (!camera.outlivesApp) return result;
+  camera.outlivesApp = false;
+  pendingResults.push(result);
+  return new Promise(() => {});
+};
 
 export const picker = {
   camera,
   requestCameraPermissionsAsync: async () => ({ granted: true }),
+  getPendingResultAsync: async () => pendingResults.pop() ?? null,
   launchCameraAsync: launch,
   launchImageLibraryAsync: launch,
 };

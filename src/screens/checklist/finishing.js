@@ -1,7 +1,10 @@
-import { answersOf, checklistOf, missingChecks, sentenceOf } from '@field-service/rules';
+import { answersOf, checklistOf, HOUR_MS, missingChecks, sentenceOf } from '@field-service/rules';
+import { photosKept } from '../../services/photos/take-photos';
 import { useRecords } from '../../stores/records.store';
 import { COARSE_M } from '../../utils/sites/proximity';
 import { inTurn, saveTyped } from './answering';
+
+const LONGEST_VISIT_MS = 12 * HOUR_MS;
 
 /** The point, if it is precise enough to prove where someone was. */
 export const precise = (point) => (point && point.accuracyM <= COARSE_M ? point : null);
@@ -17,9 +20,10 @@ export const unansweredIn = (records, task) => {
     : null;
 };
 
-/** Saves whatever is typed in the task's checklist, and then resolves as `unansweredIn`. */
+/** Saves whatever is typed in the task's checklist, and any photo just taken, and then resolves as `unansweredIn`. */
 export const readyChecklist = (run, task) =>
   inTurn(async () => {
+    await photosKept();
     const { records } = useRecords.getState();
     const checklist = checklistOf(records, task);
     for (const check of checklist?.checks ?? []) {
@@ -44,7 +48,8 @@ export const logChecklistVisit = (run, { task, answers, userId, point }) => {
   const isLogged = useRecords
     .getState()
     .records.where('visits', 'taskId', task.id)
-    .some((visit) => visit.userId === userId && visit.outcome !== 'no_access');
+    .filter((visit) => visit.userId === userId && visit.outcome !== 'no_access')
+    .some(({ at }) => Date.now() - Date.parse(at) < LONGEST_VISIT_MS);
   if (!wasThere || isLogged) return null;
   const outcome = answers.some(({ failed }) => failed) ? 'issue' : 'done';
   return run('visit.create', { locationId: task.locationId, taskId: task.id, outcome, ...positionOf(point) });

@@ -59,7 +59,7 @@ const DefectForm = ({ title, site, defect, navigation }) => {
       <Text kind="section">{site.name}</Text>
       <Field control={form.control} name="text" label="What is wrong" multiline />
       <SeverityField value={severity.value} onChange={severity.onChange} />
-      {!defect && <PhotosField form={form} name="the defect" />}
+      {!defect && <PhotosField form={form} draftKey={key} name="the defect" />}
       <Fact icon="people-outline">{SEEN_BY_ALL}</Fact>
       <DiscardGuard unsaved={isDirty} isSaved={() => isSaved.current} onDiscard={discard} />
     </Page>

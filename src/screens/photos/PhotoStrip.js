@@ -15,8 +15,8 @@ const SOURCES = [
   { source: 'library', title: 'Choose photo', icon: 'images-outline' },
 ];
 
-/** Thumbnails that open the viewer. With `onAdd(id)` there are tiles that add more. `name` says whose they are. */
-const PhotoStrip = ({ photos, name, onAdd, mayDelete, onDelete }) => {
+/** Thumbnails that open the viewer. With `onAdd(id)`, tiles add more to the `destination`. `name` says whose they are. */
+const PhotoStrip = ({ photos, name, destination, onAdd, mayDelete, onDelete }) => {
   const [opened, setOpened] = useState(null);
   const [busySource, setBusySource] = useState(null);
   const room = onAdd ? LIMITS.photosPerRecord - photos.length : 0;
@@ -24,7 +24,7 @@ const PhotoStrip = ({ photos, name, onAdd, mayDelete, onDelete }) => {
 
   const add = (source) => {
     setBusySource(source);
-    takePhotos({ source, most: room, onKept: onAdd }).finally(() => setBusySource(null));
+    takePhotos({ source, most: room, destination, onKept: onAdd }).finally(() => setBusySource(null));
   };
   return (
     <Row wrap style={styles.strip}>

@@ -31,6 +31,7 @@ const Photos = ({ target, name, mayAdd, compact }) => {
       <PhotoStrip
         photos={photos}
         name={name}
+        destination={{ target }}
         onAdd={offersSources ? add : undefined}
         mayDelete={(photo) => isHeld(photo) && mayDeletePhoto(me, photo) && !(photo.createdAt <= completedAt)}
         onDelete={({ id }) => run('photo.delete', { id })}

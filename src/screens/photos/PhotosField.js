@@ -13,7 +13,7 @@ export const attachPhotos = (runMany, photoIds, target) =>
 export const discardPhotos = (photoIds) => currentPhotos().uploader.discard(photoIds);
 
 /** Photos for a record that its `form` has yet to create. Their files wait on the device, and their ids in `photoIds`. */
-const PhotosField = ({ form: { control, getValues, setValue }, name }) => {
+const PhotosField = ({ form: { control, getValues, setValue }, draftKey, name }) => {
   const photoIds = useWatch({ control, name: 'photoIds' });
   const change = (ids) => setValue('photoIds', ids, { shouldDirty: true });
   const remove = ({ id }) => {
@@ -25,6 +25,7 @@ const PhotosField = ({ form: { control, getValues, setValue }, name }) => {
       <PhotoStrip
         photos={photoIds.map((id) => ({ id, fileId: id }))}
         name={name}
+        destination={{ draftKey }}
         onAdd={(id) => change([...getValues('photoIds'), id])}
         mayDelete={() => true}
         onDelete={remove}

@@ -8,6 +8,7 @@ import SheetInput from '../../components/SheetInput';
 import { useLocal } from '../../hooks/useLocal';
 import SeverityField, { SEEN_BY_ALL } from '../defects/SeverityField';
 import PhotosField from '../photos/PhotosField';
+import { visitDraftKeyOf } from './useVisitForm';
 
 const OUTCOMES = VISIT_OUTCOMES.map((value) => ({ value, title: OUTCOME_LABELS[value] }));
 
@@ -58,7 +59,7 @@ const VisitFields = ({ form, locationId }) => {
           <Fact icon="people-outline">{`Your note becomes a defect. ${SEEN_BY_ALL}`}</Fact>
         </>
       )}
-      <PhotosField form={form} name="the visit" />
+      <PhotosField form={form} draftKey={visitDraftKeyOf(locationId)} name="the visit" />
     </>
   );
 };

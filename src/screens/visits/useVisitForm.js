@@ -14,6 +14,8 @@ import { useVisitFix } from './useVisitFix';
 
 const resolver = zodResolver(visitSchema);
 
+export const visitDraftKeyOf = (locationId) => `visit:${locationId}`;
+
 /** The task that a visit is most likely for: this person's only active one at the site, or else their only open one. */
 const likelyTaskAt = (locationId, userId) => {
   const mine = useRecords
@@ -41,7 +43,7 @@ export const useVisitForm = (site, { locationId, taskId, outcome }) => {
   }));
   const form = useForm({ resolver, defaultValues });
   const draft = useDraft(form, {
-    key: `visit:${locationId}`,
+    key: visitDraftKeyOf(locationId),
     title: `Visit to ${site?.name}`,
     labels: { note: 'Note' },
   });

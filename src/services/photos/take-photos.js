@@ -1,6 +1,8 @@
 import { counted } from '@field-service/rules';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
+import pLimit from 'p-limit';
+import { useOpenPicker } from '../../stores/photos.store';
 import { openPicture } from '../platform/picture';
 import { warn } from '../platform/toast';
 import { currentPhotos } from './photos';
@@ -30,20 +32,31 @@ const filesOf = async (asset) => {
   return shrink(picture).finally(picture.close);
 };
 
-/**
- * Lets the user take or choose at `most` so many photos, from the `camera` or the `library`. Awaits `onKept(id)` for
- * each once its files are on the device. One that fails is mentioned, and the others go on.
- */
-export const takePhotos = async ({ source, most, onKept }) => {
-  const { uploader } = currentPhotos();
-  const mention = ({ message }) => warn(message);
-  const assets = (await PICKERS[source](most).catch(mention))?.assets ?? [];
-  if (assets.length > most) warn(`There was room for only ${counted(most, 'more photo')}.`);
+const mention = ({ message }) => warn(message);
 
+const keeping = pLimit(1);
+
+/** Resolves once every picture that has been taken or chosen so far is on its record. */
+export const photosKept = () => keeping(() => {});
+
+/** Awaits `onKept(id)` for each picture once its files are on the device. One that fails is mentioned, and the others go on. */
+export const keepPictures = (assets, uploader, onKept) => {
   const keep = async (asset) => {
     const [id, files] = [randomUUID(), await filesOf(asset).catch(failWith(UNREADABLE))];
     await uploader.keep(id, files).catch(failWith(STORAGE_FULL));
     await onKept(id);
   };
-  for (const asset of assets.slice(0, most)) await keep(asset).catch(mention);
+  return keeping(async () => {
+    for (const asset of assets) await keep(asset).catch(mention);
+  });
+};
+
+/** Lets the user take or choose at `most` so many photos, from the `camera` or the `library`, and keeps them. */
+export const takePhotos = async ({ source, most, destination, onKept }) => {
+  const { uploader } = currentPhotos();
+  useOpenPicker.setState({ destination });
+  const assets = (await PICKERS[source](most).catch(mention))?.assets ?? [];
+  useOpenPicker.setState({ destination: null });
+  if (assets.length > most) warn(`There was room for only ${counted(most, 'more photo')}.`);
+  await keepPictures(assets.slice(0, most), uploader, onKept);
 };

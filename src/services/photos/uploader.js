@@ -16,9 +16,10 @@ const photoIdsIn = (entries) =>
 /**
  * Sends the photos in `folder`, one at a time, each once the server has its record. The folder is the queue: a file
  * leaves it only when the server has answered that it has it. `store` is the replica's. `onChange` is told what is
- * `unsent`, as `{[id]: {problem?}}`, and `onSent(id, files)` gets a photo's files before they go.
+ * `unsent`, as `{[id]: {problem?}}`, and `onSent(id, files)` gets a photo's files before they go. One that never got a
+ * record goes after 30 days, unless it `isInDraft`.
  */
-export const startUploader = ({ folder, store, send, onChange, onSent, onWarning }) => {
+export const startUploader = ({ folder, store, send, isInDraft, onChange, onSent, onWarning }) => {
   const closer = new AbortController();
   // For each photo here, `{restsUntil?, isUnattached?, problem?}`. One in a form that is not yet saved is unattached.
   const photos = new Map();
@@ -64,7 +65,7 @@ export const startUploader = ({ folder, store, send, onChange, onSent, onWarning
     if (error.code === 'photo_deleted') return discard([id]);
     if (error.code === 'not_found') {
       const savedAt = (await folder.savedAt(fileNameOf(id, 'thumb'))) ?? Date.now();
-      if (Date.now() - savedAt > UNATTACHED_LIFE_MS) return discard([id]);
+      if (Date.now() - savedAt > UNATTACHED_LIFE_MS && !isInDraft(id)) return discard([id]);
       rest(id, { isUnattached: true });
     } else if (REFUSALS.includes(error.code)) {
       if (!photos.get(id)?.problem) onWarning(`A photo stays on this device. ${error.message}`);
