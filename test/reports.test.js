@@ -155,3 +155,30 @@ test('an open report counts a task that falls overdue, though no record changes'
   pass(31);
   await shows('Overdue now: 1');
 });
+
+test('a figure opens its records, people sort by any figure, and a site narrows the report', async () => {
+  const { admin } = await workingDay();
+  await openReportsAs(admin);
+  await tap('Sort filter', 'Visits');
+  const people = screen.getAllByLabelText(/, Visits: \d+, /).map(({ props }) => props['aria-label'].split(',')[0]);
+  expect(people).toEqual(['Grid Admin', 'Crew viewer', 'Unassigned']);
+
+  await tap('Unassigned, Overdue: 0');
+  await screen.findByText(/^There are none/);
+  await tap('Back', 'Site filter', 'Mast');
+  await seesTotals({ Visits: 1 });
+  await tap('Tasks completed: 1');
+  await screen.findByText('Mast · Crew viewer');
+});
+
+test('a new admin is offered sites, crew and a first task in turn', async () => {
+  const admin = await newAdmin();
+  await openAppAs(admin);
+  await screen.findByText('Add your sites');
+  const site = await admin.api('post', '/locations', { name: 'Depot', lat: 53, lng: -2 });
+  await shows('Invite your crew');
+  await newMember(admin, 'viewer');
+  await shows('Create a first task');
+  await admin.api('post', '/tasks', { title: 'Sweep', locationId: site.id });
+  await waitFor(() => expect(screen.queryByText(/^Step \d of 3/)).toBeNull());
+});
