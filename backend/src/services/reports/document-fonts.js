@@ -24,6 +24,9 @@ const LAST_RESORT = '@fontsource/unifont/files/unifont-latin-400-normal.woff';
 
 const JOINERS = /\p{Join_Control}/gu;
 
+export const canPrint = (font, text) =>
+  [...text.replace(JOINERS, '')].every((part) => font.hasGlyphForCodePoint(part.codePointAt(0)));
+
 /** The fonts of one weight, each opened when first needed: the `main` one, and `fontFor(letter)` if any has it. */
 export const fontsOf = (weight) => {
   const open = memoised((file) => openSync(resolve(file)));
@@ -32,9 +35,8 @@ export const fontsOf = (weight) => {
     `@fontsource/noto-sans-${name}/files/noto-sans-${name}-${name}-${NOTO_WEIGHTS[weight]}-normal.woff`;
 
   const fontFor = (letter) => {
-    const points = Array.from(letter.replace(JOINERS, ''), (part) => part.codePointAt(0));
     const files = [...SHAPED.filter(({ pattern }) => pattern.test(letter)).map(notoOf), main, LAST_RESORT];
-    const file = files.find((one) => points.every((point) => open(one).hasGlyphForCodePoint(point)));
+    const file = files.find((one) => canPrint(open(one), letter));
     return file && open(file);
   };
   return { main: open(main), fontFor };

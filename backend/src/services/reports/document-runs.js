@@ -4,7 +4,7 @@ import createBidi from 'bidi-js';
 
 const bidi = createBidi();
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** Joins neighbouring letters of one font, where `belongTogether(before, after)` agrees. */
 export const runsOf = (letters, belongTogether = () => true) => {

@@ -1,6 +1,6 @@
 import { memoised } from '@field-service/rules/memoised.js';
-import { fontsOf } from './document-fonts.js';
-import { directionOf, runsInSightOrder, runsOf } from './document-runs.js';
+import { canPrint, fontsOf } from './document-fonts.js';
+import { directionOf, RIGHT_TO_LEFT, runsInSightOrder, runsOf } from './document-runs.js';
 
 /** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
@@ -21,20 +21,23 @@ export const penOf = (doc, weight) => {
   const widthsIn = memoised((font) => memoised((text) => font.layout(text).advanceWidth / font.unitsPerEm));
   const widthOf = ({ text, font }) => widthsIn(font)(text);
   const missing = { text: MISSING, font: main };
+  const mainLetterOf = memoised((text) => canPrint(main, text) && { text, font: main });
   const letterOf = memoised((text) => {
     const font = fontFor(text);
     pen.missedAny ||= !font;
     return font ? { text, font } : missing;
   });
 
-  // The main font's letters keep their width in any word, and adding those up is far quicker than laying it out.
+  // Letters that do not join keep their width in any word, and adding those up is far quicker than laying it out.
   const pieceOf = (letters) => {
     const runs = runsOf(letters);
-    const parts = runs.every(({ font }) => font === main) ? letters : runs;
+    const parts = runs.every(({ text, font }) => font === main && !RIGHT_TO_LEFT.test(text)) ? letters : runs;
     return { letters, runs, width: parts.reduce((sum, part) => sum + widthOf(part), 0) };
   };
   const wordOf = memoised((word) => {
-    const letters = (word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? []).map(letterOf);
+    const texts = word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? [];
+    // Letters join only within one font. The main font's Arabic is the one that PDF readers can search and copy.
+    const letters = texts.map(texts.every(mainLetterOf) ? mainLetterOf : letterOf);
     return pieceOf(letters.filter((letter, index) => letter !== missing || letters[index - 1] !== missing));
   });
   const pieceOfLetter = memoised((letter) => pieceOf([letter]));

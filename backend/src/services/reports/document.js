@@ -35,7 +35,7 @@ const drawSummary = (sheet, { title, facts, notice, figures, perUser }) => {
   };
   const drawFigures = (table, top) => {
     const rows = table.rows.map((cells) => cells.map(({ text }) => text));
-    drawTable(sheet, { ...table, widths: WIDTHS[table.title], rows }, top);
+    return drawTable(sheet, { ...table, widths: WIDTHS[table.title], rows }, top);
   };
   y += write(bold, 20, title) + GAP;
   for (const [label, value] of facts) {
@@ -43,11 +43,9 @@ const drawSummary = (sheet, { title, facts, notice, figures, perUser }) => {
     y += write(bold, 11, value, FACT_LEFT);
   }
   y += GAP;
-  if (notice) y += write(bold, 11, notice);
-  drawFigures(figures, y + GAP);
-  if (!perUser.rows.length) return;
-  doc.addPage();
-  drawFigures(perUser);
+  if (notice) y += write(bold, 11, notice) + GAP;
+  y = drawFigures(figures, y);
+  if (perUser.rows.length) drawFigures(perUser, y + GAP);
 };
 
 const drawFooters = ({ doc, regular, bold }) => {
