@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 const COLUMN_WIDTH = 20;
 
 // Spreadsheets read "_x0041_" as the letter A unless its underscore is itself escaped.
-const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+export const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
 
 const addSheet = async (workbook, { title, columns, pages }, signal) => {
   const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
