@@ -1,4 +1,5 @@
 import { isLimited, visibilityKeyOf } from '@field-service/rules';
+import { useDrafts } from '../../stores/drafts.store';
 import { usePhotoQueue } from '../../stores/photos.store';
 import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
@@ -59,6 +60,7 @@ const openPhotos = ({ workspaceId, userId }) => {
     folder,
     store: useRecords,
     send: sendPhotoFile,
+    isInDraft: (id) => Object.values(useDrafts.getState()).some(({ values }) => values?.photoIds?.includes(id)),
     onChange: usePhotoQueue.setState,
     onSent: (id, files) =>
       Promise.all(Object.entries(files).map(([size, bytes]) => bytes && cache.put(id, size, bytes))).catch(ignore),
