@@ -2,13 +2,14 @@ import { mergeEdit } from '../../engine/merge.js';
 import { declareRefusals, Refusal } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { bodyOf, requiredText } from '../../schemas/fields.js';
+import { actorNameOf } from '../history/authors.js';
 import { defectSchema, isOpenDefect } from './fields.js';
 
 declareRefusals({ defect_closed: [409, ({ name }) => `${name} has already closed this defect.`] });
 
 export const requireOpenDefect = (defect, decision) => {
   if (isOpenDefect(defect)) return;
-  throw new Refusal('defect_closed', { name: decision.memberOf(defect.closedBy)?.name ?? 'Someone' });
+  throw new Refusal('defect_closed', { name: actorNameOf(decision.records, defect.closedBy) ?? 'Someone' });
 };
 
 /** A defect is field evidence, so it is kept even if its site has since been deleted. */
