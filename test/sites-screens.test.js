@@ -142,7 +142,7 @@ test('the detail shows the site, its work and its distance, and an edit shows at
   await tap('Save site');
   await screen.findByRole('heading', { name: 'Mill Road' });
   await tap('Show on the map');
-  await shows('Mill Road, pending');
+  await shows('Mill Road, pending, with an open defect');
   await onServer(admin, '/locations', [{ name: 'Mill Road', lat: MILL.lat }]);
 });
 
