@@ -148,6 +148,41 @@ test('a link that is opened signed out goes on to its task, also after a reload'
   await expect(page).toHaveURL(link);
 });
 
+test('a link that is opened with an ended session goes on to its task', async ({ admin, open, server }) => {
+  const link = `${server.url}/tasks/${(await giveTask(admin)).id}`;
+  const { page, control, fill, tap } = await open(admin);
+  const { token } = await page.evaluate(() => JSON.parse(sessionStorage.getItem('account')));
+  await page.goto(`${server.url}/delete-account.html`);
+  const { clientOf, PASSWORD } = await import('../backend/test/support/client.js');
+  expect((await clientOf(server.url, token).post('/auth/sign-out')).status).toBe(204);
+
+  await page.goto(link);
+  await fill({ 'E-mail': admin.user.email, Password: PASSWORD });
+  await tap('Sign in');
+  await expect(control('Edit task')).toBeVisible();
+  await expect(page).toHaveURL(link);
+});
+
+test('a pasted list of people outlives a reload', async ({ admin, open }) => {
+  const { page, tap, fill, control } = await open(admin);
+  await tap('Settings tab', 'Team', 'Invite a list of people');
+  await fill({ 'Names, one on each line': 'Ann Reid\nSam Roy' });
+  await tap('Back', 'Close');
+  await page.reload();
+  await expect(control('Names, one on each line')).toHaveValue('Ann Reid\nSam Roy');
+});
+
+test('an invite that has run out is renewed with its name and role', async ({ admin, open, server }) => {
+  const { body: old } = await admin.post('/invites', { role: 'editor', name: 'Ann Reid' });
+  const { page, tap } = await open(admin);
+  await page.clock.setSystemTime(Date.parse(old.expiresAt));
+  await page.goto(`${server.url}/team`);
+  await tap('Renew the invite for Ann Reid');
+  await expect
+    .poll(async () => (await admin.get('/invites?expired=true')).body.items)
+    .toMatchObject([{ role: 'editor', name: 'Ann Reid', code: expect.not.stringContaining(old.code) }]);
+});
+
 test('an iPhone is shown how to install, and the installed app stays signed in and asks to keep its storage', async ({
   admin,
   open,

@@ -96,6 +96,34 @@ test('the task table sorts, selects and edits by mouse and by keyboard', async (
   await expect(page).toHaveURL(`${server.url}/tasks`);
 });
 
+test('an added column and an unsaved bulk edit outlive a reload', async ({ admin, open, grid }) => {
+  const { page, tap, control, text } = await open(admin, DESK);
+  await tap('Tasks tab', 'Columns', 'Duration', 'Close');
+  await tap(`Select ${taskAt(0)}`, 'Edit', 'No date', 'Choose assignee', 'Ann Reid', 'Close', 'Keep editing');
+  await page.reload();
+  await expect(control(taskAt(0))).toContainText('30 min');
+  await tap(`Select ${taskAt(0)}`, 'Edit');
+  await expect(text('This is your unsaved draft.')).toBeVisible();
+  await tap('Save changes');
+  await grid.annsTasks().toMatchObject([{ id: grid.tasks[0].id, dueAt: null }]);
+  await tap('Edit');
+  await expect(control('Save changes')).toBeDisabled();
+});
+
+test('a round is made from a template, and undone', async ({ admin, open, grid }) => {
+  const { body: template } = await admin.post('/templates', { title: 'Paint', checks: [] });
+  const { tap } = await open(admin, DESK);
+  const round = () =>
+    expect.poll(async () => {
+      const { items } = (await admin.get(`/tasks?locationId=${grid.sites[1].id}`)).body;
+      return items.filter(({ templateId }) => templateId === template.id);
+    });
+  await tap('Select Mast 0', 'Select Mast 1', 'Add task to these', 'Template', 'Paint', /^Create 2 tasks/);
+  await round().toMatchObject([{ title: 'Paint' }]);
+  await tap('Undo');
+  await round().toEqual([]);
+});
+
 test('a panel has its own address, gives way to the next, and asks before typed text goes', async ({
   admin,
   open,

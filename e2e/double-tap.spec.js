@@ -1,50 +1,58 @@
-const { doubleTapEverything } = require('./double-tap/walk');
+const { addressesOf, furnish, screenPaths } = require('./double-tap/screens');
+const { startWalk } = require('./double-tap/walk');
 const { expect, test } = require('./fixtures');
 
 const VIEWPORTS = { phone: { width: 390, height: 844 }, desk: { width: 1440, height: 900 } };
 const AT_A_SITE = { permissions: ['geolocation'], geolocation: { latitude: 53, longitude: -2 } };
-// A walk that made none of these changes would prove little.
-const MUST_BE_MADE = [
-  'task.create',
-  'task.status',
-  'task.update',
-  'visit.create',
-  'location.restore',
-  'change the route',
-  'POST /api/invites',
-];
 
-const furnish = async (admin) => {
-  const { user } = await admin.invite('viewer', 'Sample Technician');
-  const { body: region } = await admin.post('/regions', { name: 'Sample Region' });
-  const ids = [];
-  for (let index = 0; index < 6; index += 1) {
-    const site = { name: `Sample Site${index}`, lat: 53 + index / 10, lng: -2, regionId: region.id };
-    ids.push((await admin.post('/locations', site)).body.id);
-  }
-  for (const id of ids.splice(4)) await admin.delete(`/locations/${id}`);
-  for (const [index, locationId] of [...ids, ...ids].entries()) {
-    const assigneeId = index % 4 ? admin.user.id : user.id;
-    await admin.post('/tasks', { title: `Sample Task${index}`, locationId, assigneeId, dueAt: '2020-01-01T12:00:00Z' });
-  }
-  await admin.post('/routes', { name: 'Sample Route', startLat: 53, startLng: -2, stopIds: ids });
-};
+// A screen is in the first tour that `takes` its path. A tour that made none of the changes in `makes` proves little.
+const MEMBERS_TOURS = [
+  {
+    name: 'the route and deleted sites',
+    takes: /^(route|deleted-sites)$/,
+    makes: ['change the route', 'location.restore'],
+  },
+  {
+    name: 'tasks and planning',
+    takes: /task|work(load|ing)|plan|dispatch/,
+    makes: ['task.status', 'task.update', 'task.create'],
+  },
+  { name: 'the map and sites', takes: /^$|map|site|import|region|defect/, makes: ['location.create', 'visit.create'] },
+  { name: 'the other screens', takes: /./, makes: ['POST /api/invites', 'POST /api/auth/sign-out-by-id'] },
+];
+const pathsOf = (tour) => screenPaths().filter((path) => MEMBERS_TOURS.find(({ takes }) => takes.test(path)) === tour);
+
+const TOURS = [
+  ...MEMBERS_TOURS.map((tour) => ({ ...tour, paths: pathsOf(tour), isSignedIn: true })),
+  {
+    name: 'signing up',
+    paths: ['sign-in', 'reset-password', 'register', 'set-up/delete-account', 'set-up'],
+    makes: ['POST /api/auth/register', 'POST /api/workspaces'],
+  },
+  { name: 'joining', paths: ['join/:code'], makes: ['POST /api/auth/register'] },
+];
 
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  test(`at ${size} width, a double tap on any button of any screen makes at most one change`, async ({
-    admin,
-    open,
-  }) => {
-    await furnish(admin);
-    const { page } = await open(admin, { viewport, isHurried: true, ...AT_A_SITE });
-    const { outcomes, missed } = await doubleTapEverything(page);
+  for (const { name, paths, makes, isSignedIn } of TOURS) {
+    test(`at ${size} width, a double tap makes at most one change in ${name}`, async ({ admin, open }) => {
+      const samples = await furnish(admin);
+      const screens = await Promise.all(paths.map((path) => addressesOf(path, samples)));
+      const { page, signIn } = await open(null, { viewport, isHurried: true, serviceWorkers: 'block', ...AT_A_SITE });
+      // A request is held open only once the first sync is over.
+      if (isSignedIn)
+        await Promise.all([page.waitForRequest(/\/api\/sync\?.*wait=[1-9]/, { timeout: 0 }), signIn(admin)]);
+      const { doubleTapAllAt, outcomes, missed } = await startWalk(page);
+      for (const addresses of screens) await test.step(addresses[0], () => doubleTapAllAt(addresses));
+      await test
+        .info()
+        .attach('controls', { body: JSON.stringify({ outcomes, missed }), contentType: 'application/json' });
 
-    const actedTwice = [...outcomes].filter(([, [first, second]]) => first.length && second.length);
-    expect(actedTwice).toEqual([]);
-    expect([...outcomes.values()].flat(2)).toEqual(expect.arrayContaining(MUST_BE_MADE));
-    // Some are gone before their turn, as a toast is.
-    expect(missed.length, missed.join('\n')).toBeLessThan(outcomes.size / 4);
-  });
+      expect(outcomes.filter(({ first, second }) => first.length && second.length)).toEqual([]);
+      expect(outcomes.flatMap(({ first, second }) => [...first, ...second])).toEqual(expect.arrayContaining(makes));
+      // A few are gone before their turn, as Pause is once the task is complete.
+      expect(missed.length, missed.join('\n')).toBeLessThan(outcomes.length / 4);
+    });
+  }
 }

@@ -26,6 +26,14 @@ const hasStreets = (page) =>
       tiles.some((tile) => tile.getContext('2d').getImageData(0, 0, 256, 256).data.some(Boolean)),
     );
 
+const countKeptTiles = () =>
+  new Promise((resolve) => {
+    indexedDB.open('street-tiles').onsuccess = ({ target }) => {
+      const counting = target.result.transaction('tiles').objectStore('tiles').count();
+      counting.onsuccess = () => resolve(counting.result);
+    };
+  });
+
 test('the streets round an open task are there with no signal, though never shown', async ({ admin, open }) => {
   const { nearTruro } = await loadFixture();
   const site = (await admin.post('/locations', { name: 'Kiosk', ...nearTruro(120, 0) })).body;
@@ -44,6 +52,17 @@ test('the streets round an open task are there with no signal, though never show
   await expect(control('Open in Google Maps')).toBeHidden();
   await tap('Show list', 'Show Moor Top on the map');
   await expect(control('Open in Google Maps')).toBeVisible();
+});
+
+test('the streets kept by a tab that was closed go when the app is next opened', async ({ admin, open }) => {
+  const site = (await admin.post('/locations', { name: 'Kiosk', ...(await loadFixture()).nearTruro(120, 0) })).body;
+  await admin.post('/tasks', { title: 'Inspect', locationId: site.id, assigneeId: admin.user.id });
+  const first = await open(admin);
+  await expect.poll(() => hasStreets(first.page)).toBe(true);
+  await expect.poll(() => first.page.evaluate(countKeptTiles)).toBeGreaterThan(0);
+  await first.page.close();
+  const { page } = await open(null, { context: first.context });
+  await expect.poll(() => page.evaluate(countKeptTiles)).toBe(0);
 });
 
 test("an admin's tile address reaches everyone's layer switch, and is told our origin", async ({

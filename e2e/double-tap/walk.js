@@ -1,106 +1,88 @@
-const { readdirSync, readFileSync } = require('node:fs');
 const { installProbe } = require('./probe');
 
 const GAP_MS = 175;
-const WAYS_OUT = ['Discard', 'Close', 'Close panel', 'Back'];
-// What takes other controls away with it is left until they have had their turn.
-const LATER = [/> (Delete|Remove|Revoke|Clear|Complete|Close defect|Discard draft)/, /> Sign out/];
-const LEAVES = /> (Back|Close|Close panel|Cancel|Discard|.* tab)$|^App >/;
+const BETWEEN_CONTROLS_MS = 1000;
+// What leaves the screen, or takes other controls away with it, waits until they have had their turn.
+const LATER = [
+  /^(Save|Add note)\b/,
+  /^(Back|Close panel)$| tab$/,
+  /^(Delete|Remove|Revoke|Clear route|Complete|Close defect|Discard draft)/,
+  /^(Sign out|Register|Join|Create workspace)$/,
+];
+const FIRST = /> (Close|Cancel|Keep editing)$/;
 
-// These are the same shared controls on every screen, so one that was passed by is not worth loading a page for.
-const SHARED = /> (Back|Close|Close panel|Cancel|Keep editing|Discard)$/;
+const turnOf = (name) => (FIRST.test(name) ? -2 : LATER.findLastIndex((pattern) => pattern.test(name)));
 
-const turnOf = (name) => LATER.findLastIndex((pattern) => pattern.test(name));
-
-/** The address of every screen that needs no record. The others are found by their buttons. */
-const screenPaths = () =>
-  readdirSync('src/screens', { recursive: true })
-    .filter((file) => file.endsWith('screens.js'))
-    .flatMap((file) => [...readFileSync(`src/screens/${file}`, 'utf8').matchAll(/path: '([\w/-]+?)(\/:\w+\?)?'/g)])
-    .map(([, path]) => `/${path}`);
-
-/** Double-taps each control that can be reached. Resolves to the changes that each of the two taps made, by control. */
-exports.doubleTapEverything = async (page) => {
+/**
+ * `doubleTapAllAt(addresses)` double-taps each control of one screen, and of the dialogs that it opens. `outcomes` has
+ * the changes that each tap made, and `missed` the controls that were seen but could not be reached again.
+ */
+exports.startWalk = async (page) => {
   const probe = (method, value) => page.evaluate(([name, given]) => window.probe[name](given), [method, value]);
   const devTools = await page.context().newCDPSession(page);
-  const { origin } = new URL(page.url());
-  const outcomes = new Map();
-  /** How to get back to each control that has yet to be tapped: an address, and what to press there. */
-  const waiting = new Map();
-  const seen = new Set();
-  let here;
-  let clock = Date.now();
-
-  const look = async (pressed) => {
-    const url = page.url();
-    const names = await probe('names');
-    const opened = here?.url === url && names.some((name) => !here.names.includes(name));
-    const isAtRest = here?.url !== url || names.every((name) => here.atRest.includes(name));
-    const via = isAtRest ? [] : [...here.via, ...(opened && pressed ? [pressed] : [])];
-    here = { url, via, names, atRest: here?.url === url ? here.atRest : names };
-    for (const name of names.filter((one) => !seen.has(one))) {
-      seen.add(name);
-      waiting.set(name, here);
-    }
-  };
-
-  const press = (name) => probe('press', name).then(() => look(name));
-
-  const load = async (url) => {
-    await page.goto(url);
-    await page.waitForFunction(() => window.probe.names().length);
-    await probe('settle', 60);
-    here = null;
-    await look();
-  };
+  const [outcomes, missed] = [[], []];
+  let clock = 0;
 
   // Each tap carries its own time, so that a busy machine cannot stretch the gap between the two.
-  const tap = async (point, afterMs, quietMs) => {
-    clock = Math.max(clock + afterMs, afterMs > GAP_MS ? Date.now() : 0);
-    const click = { ...point, button: 'left', clickCount: 1, timestamp: clock / 1000 };
+  const tap = async (point, at) => {
+    clock = at;
+    const click = { ...point, button: 'left', clickCount: 1, timestamp: at / 1000 };
     await Promise.all(
       ['mousePressed', 'mouseReleased'].map((type) => devTools.send('Input.dispatchMouseEvent', { ...click, type })),
     );
-    return probe('settle', quietMs);
+    return probe('settle');
   };
 
-  const doubleTap = async (name) => {
-    waiting.delete(name);
-    const point = await probe('aimAt', name);
-    if (point) outcomes.set(name, [await tap(point, 1000, 40), await tap(point, GAP_MS, 15)]);
-    await look(name);
+  const goTo = async (address, isAfresh) => {
+    if (!address.startsWith('/join/')) return probe('goTo', { address, isAfresh });
+    // An invite is read only as the page loads.
+    await page.goto(new URL(address, page.url()).href);
+    return page.getByLabel('Join', { exact: true }).waitFor();
   };
 
-  const returnTo = async (name) => {
-    if (SHARED.test(name)) return waiting.delete(name);
-    const { url, via } = waiting.get(name);
-    await load(url);
-    for (const step of via) if (!here.names.includes(name)) await press(step);
-    if (!here.names.includes(name)) waiting.delete(name);
+  const reach = async (name, address, via) => {
+    let point = await probe('aimAt', { name, address });
+    for (const isAfresh of [false, true]) {
+      if (point) break;
+      await goTo(address, isAfresh);
+      point = await probe('aimAt', { name, address, via });
+    }
+    return point;
   };
 
-  const walk = async (turn) => {
-    const isDue = (name) => waiting.has(name) && turnOf(name) <= turn;
-    for (let retreats = 0; [...waiting.keys()].some(isDue);) {
-      const due = here.names.filter(isDue);
-      const next = due.find((name) => !LEAVES.test(name)) ?? due[0];
-      const wayOut = WAYS_OUT.map((way) => here.names.find((name) => name.endsWith(`> ${way}`))).find(Boolean);
-      retreats = next ? 0 : retreats + 1;
-      if (next) await doubleTap(next);
-      else if (wayOut && retreats <= WAYS_OUT.length) await press(wayOut);
-      else await returnTo([...waiting.keys()].findLast(isDue));
+  const doubleTapAt = async (address, seen) => {
+    /** The controls that have yet to be tapped, each with those that were pressed to bring it into view. */
+    const waiting = new Map();
+    const look = async (via) => {
+      const names = await probe('namesAt', address);
+      for (const name of names.filter((one) => !seen.has(one))) waiting.set(name, via);
+      names.forEach((name) => seen.add(name));
+      return names;
+    };
+    await goTo(address, true);
+    let inView = await look([]);
+    if (!inView.length) throw new Error(`Nothing can be tapped at ${address}`);
+
+    while (waiting.size) {
+      const candidates = [...inView.filter((name) => waiting.has(name)), ...[...waiting.keys()].reverse()];
+      const [name] = candidates.sort((a, b) => turnOf(a) - turnOf(b));
+      const via = waiting.get(name);
+      waiting.delete(name);
+      const point = await reach(name, address, via);
+      if (point) {
+        const first = await tap(point, Math.max(clock + BETWEEN_CONTROLS_MS, Date.now()));
+        outcomes.push({ address, name, first, second: await tap(point, clock + GAP_MS) });
+      } else missed.push(`${address} ${name}`);
+      inView = await look([...via, name]);
     }
   };
 
-  await page.addInitScript(installProbe);
+  const doubleTapAllAt = async (addresses) => {
+    const seen = new Set();
+    for (const address of addresses) await doubleTapAt(address, seen);
+  };
+
+  await Promise.all([page.evaluate(installProbe), page.addInitScript(installProbe)]);
   page.on('filechooser', () => {});
-  await load(origin);
-  await walk(-1);
-  const visited = [...outcomes.values()].flat(2);
-  for (const path of screenPaths().filter((one) => !visited.includes(`go to ${one}`))) {
-    await load(origin + path);
-    await walk(-1);
-  }
-  for (const turn of LATER.keys()) await walk(turn);
-  return { outcomes, missed: [...seen].filter((name) => !outcomes.has(name) && !SHARED.test(name)) };
+  return { doubleTapAllAt, outcomes, missed };
 };
