@@ -101,6 +101,21 @@ test('a removal is refused if the task was worked on unseen, and any other can b
   assert.equal(world.act('admin', 'task.restore', { id: 'task' }, online(130)).refusal.code, 'task_not_removed');
 });
 
+for (const [op, payload] of [
+  ['answer.set', { checkId: 'oil', value: 'Low' }],
+  ['photo.create', {}],
+]) {
+  test(`${op} made before the remover’s last sync, and received after it, also stops a removal`, () => {
+    const world = createWorld();
+    const checks = [{ id: 'oil', label: 'Oil', kind: 'text' }];
+    world.act('editor', 'template.create', { id: 'round', title: 'Round', checks }, online(1));
+    world.edit('editor', { templateId: 'round' }, online(2));
+    assert.ifError(world.act('viewer', op, { id: 'work', taskId: 'task', ...payload }, offline(10, 60)).refusal);
+    const removal = { ...offline(40), seenAt: minute(30) };
+    assert.equal(world.act('editor', 'task.delete', { id: 'task' }, removal).refusal?.code, 'task_worked_on');
+  });
+}
+
 test('a completed task keeps its assignee, site and due date, and a crossing edit its other fields', () => {
   const world = createWorld();
   world.act('admin', 'location.create', { id: 'yard', name: 'Yard', lat: 0, lng: 0 });

@@ -22,6 +22,7 @@ export const ANSWER_FIELDS = {
   severity: {},
   answeredBy: {},
   answeredAt: {},
+  receivedAt: { serverOnly: true },
   updatedAt: { serverOnly: true },
   deleted: { default: false },
 };

@@ -13,7 +13,7 @@ export const requireUnfinished = (task, decision) => {
 const answerTo = (task, check, { records }) =>
   records.where('answers', 'taskId', task.id).find(({ checkId }) => checkId === check.id);
 
-const describe = (task, check, { value, remark, severity }, { actor, at }) => ({
+const describe = (task, check, { value, remark, severity }, { actor, at, now }) => ({
   taskId: task.id,
   locationId: task.locationId,
   templateId: check.checklist.templateId,
@@ -28,6 +28,7 @@ const describe = (task, check, { value, remark, severity }, { actor, at }) => ({
   severity,
   answeredBy: actor.userId,
   answeredAt: at,
+  receivedAt: now,
   deleted: value === null,
 });
 

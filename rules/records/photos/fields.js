@@ -16,6 +16,7 @@ export const PHOTO_FIELDS = {
   fileId: {},
   authorId: {},
   createdAt: {},
+  receivedAt: { serverOnly: true },
   /** Null while the file is still on its author's device. */
   uploadedAt: { default: null },
   updatedAt: { serverOnly: true },

@@ -38,8 +38,9 @@ const countOnCheck = (photo, checklistId, decision) => {
 
 const addPhoto = ({ checklistId, ...values }, decision) => {
   PARENT_GUARDS[parentFieldOf(values)](values, decision);
-  const { actor, at } = decision;
-  const photo = decision.create('photos', { ...values, fileId: values.id, authorId: actor.userId, createdAt: at });
+  const { actor, at, now } = decision;
+  const origin = { authorId: actor.userId, createdAt: at, receivedAt: now };
+  const photo = decision.create('photos', { ...values, ...origin, fileId: values.id });
   if (siblingsOf(photo, decision).length > LIMITS.photosPerRecord) throw new Refusal('too_many_photos');
   if (photo.checkId) countOnCheck(photo, checklistId, decision);
   const defect = defectShownBy(photo, decision);

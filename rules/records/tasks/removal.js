@@ -15,8 +15,8 @@ const workOn = (task, { records }) => {
     ...statusChanges.map((entry) => [entry.actorId, entry.receivedAt]),
     ...under('notes').map((note) => [note.authorId, note.receivedAt]),
     ...under('visits').map((visit) => [visit.userId, visit.receivedAt]),
-    ...under('answers').map((answer) => [answer.answeredBy, answer.answeredAt]),
-    ...under('photos').map((photo) => [photo.authorId, photo.createdAt]),
+    ...under('answers').map((answer) => [answer.answeredBy, answer.receivedAt]),
+    ...under('photos').map((photo) => [photo.authorId, photo.receivedAt]),
   ];
 };
 
