@@ -184,6 +184,7 @@ test('a site whose code was taken meanwhile is corrected, and its task follows i
   await reconnect();
   await tap('2 changes need attention');
   await screen.findByText('Held with it: New task “Survey at New Yard”');
+  expect(screen.queryByText(/^A change needs attention/)).toBeNull();
   screen.getByText(/^52\.5\d*, -1\.25/);
   screen.getByText(admin.user.name);
   await tap('Correct');

@@ -79,6 +79,17 @@ test('a member’s large uploads are capped, and hold up neither a colleague’s
   uploads.forEach((upload) => upload.destroy());
 });
 
+test('a member has 32 requests in flight and 250 waiting, which hold up no colleague and are all served', async () => {
+  const admin = await newAdmin(urls[0]);
+  const editor = await newMember(admin, 'editor');
+  const [{ cursor }] = await pullPages(editor);
+  const held = Array.from({ length: 32 + 250 + 1 }, () => editor.get(`/sync?cursor=${cursor}&wait=25`));
+  assert.equal((await Promise.race(held)).body.error?.code, 'busy');
+  assert.equal((await admin.post('/locations', { name: 'North', lat: 1, lng: 1 })).status, 201);
+  const statuses = (await Promise.all(held)).map(({ status }) => status);
+  assert.deepEqual(statuses.sort(), [...Array(32 + 250).fill(200), 429]);
+});
+
 test('of 400 wrong guesses at once from one address, 200 are checked', async () => {
   const headers = { 'Content-Type': 'application/json', 'X-Forwarded-For': '127.0.0.9' };
   const guess = async (_, index) => {

@@ -4,7 +4,7 @@ export const conflictLine = (kind, { field, kept, lost, keptBy, lostBy }, words)
     `${verdict}${by ? `, from ${words.person(by)}` : ''}: ${words.value(kind, field, value) || 'nothing'}`;
   return {
     icon: 'git-compare',
-    deed: `changed the ${words.field(field)} while another edit did`,
+    deed: `changed the ${words.field(field)} without having seen another edit`,
     text: [side('Kept', keptBy, kept), side('Replaced', lostBy, lost)].join('\n'),
   };
 };

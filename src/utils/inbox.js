@@ -1,4 +1,4 @@
-import { horizonOf, inTimeOrder, MINUTE_MS, TOPICS } from '@field-service/rules';
+import { DECLARATIONS, horizonOf, inTimeOrder, MINUTE_MS, TOPICS } from '@field-service/rules';
 
 const MOST_NAMED = 3;
 
@@ -42,15 +42,21 @@ export const inboxRowsOf = (records, now) => {
   return rows.sort(inTimeOrder).reverse();
 };
 
+// A refusal is named from what was sent, which for most edits holds no name.
+const nameOf = ({ kind, id, values }, words) => values.name ?? (DECLARATIONS[kind] && words.name(kind, id));
+
 /** One of a row's notices as `{title, body}`. */
-export const noticeWordsOf = (row, { values }, words) => TOPICS[row.topic].one({ ...values, by: row.actorName }, words);
+export const noticeWordsOf = (row, notice, words) =>
+  TOPICS[row.topic].one({ ...notice.values, name: nameOf(notice, words), by: row.actorName }, words);
 
 /** A row as `{title, body}`. */
 export const rowWordsOf = (row, words) => {
   if (row.count === 1) return noticeWordsOf(row, row.notices[0], words);
-  const names = [...new Set(row.notices.map(({ values }) => values.name ?? values.site ?? values.title))].filter(
-    Boolean,
-  );
+  const shortNameOf = (notice) => {
+    const { name, site, title } = notice.values;
+    return name ?? site ?? title ?? nameOf(notice, words);
+  };
+  const names = [...new Set(row.notices.map(shortNameOf))].filter(Boolean);
   const hasMore = names.length > MOST_NAMED || row.count > row.notices.length;
   const body = names.length ? names.slice(0, MOST_NAMED).join(', ') + (hasMore ? ', …' : '') : undefined;
   return { title: TOPICS[row.topic].many(row.count), body };

@@ -6,6 +6,7 @@ const second = (count) => toInstant(Date.parse('2030-01-01T09:00:00Z') + count *
 
 const titlesOf = (...entries) => {
   const records = new RecordSet();
+  records.set('tasks', 'held', { id: 'held', title: 'Inspect' });
   entries.forEach(([at, topic, title, fields], id) => {
     const notices = [{ kind: 'tasks', id: title, values: { title } }];
     records.set('inbox', id, { id, topic, actorId: 'boss', at: second(at), count: 1, notices, ...fields });
@@ -25,4 +26,10 @@ test('a task changed twice counts once, what was read takes in no news, and what
   expect(titlesOf([0, 'rescheduled', 'A'], [5, 'rescheduled', 'A'])).toEqual(['Rescheduled: A']);
   expect(titlesOf([0, 'moved', 'A', { readAt: second(1) }], [5, 'moved', 'B'])).toEqual(['Moved: B', 'Moved: A']);
   expect(titlesOf([-31 * 24 * 3600, 'assigned', 'A'])).toEqual([]);
+});
+
+test('a refused change that held no name is named after its record', () => {
+  const refusalOf = (id) => ({ notices: [{ kind: 'tasks', id, values: { error: { code: 'task_reassigned' } } }] });
+  expect(titlesOf([0, 'refused', '', refusalOf('held')])).toEqual(['Not saved: Inspect']);
+  expect(titlesOf([0, 'refused', '', refusalOf('gone')])).toEqual(['A change was not saved']);
 });

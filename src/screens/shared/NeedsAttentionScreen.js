@@ -1,11 +1,13 @@
 import { counted } from '@field-service/rules';
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Fact from '../../components/Fact';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
+import { dismissWarnings } from '../../services/platform/toast';
 import { currentReplica } from '../../services/session/session';
 import { countUnsentPhotos, usePhotoQueue } from '../../stores/photos.store';
 import { useRecords } from '../../stores/records.store';
@@ -22,6 +24,10 @@ const NeedsAttentionScreen = ({ navigation }) => {
   const photos = usePhotoQueue(countUnsentPhotos);
   const [cards, setCards] = useState(CARDS_AT_ONCE);
   const groups = groupRefused(parked);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) dismissWarnings('refused');
+  }, [isFocused, parked]);
   return (
     <Page title="Needs attention" onBack={navigation.goBack}>
       {groups.slice(0, cards).map((entries) => (

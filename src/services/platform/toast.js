@@ -17,7 +17,12 @@ const enqueue = (toast) =>
 /** Confirms what the user did, perhaps with an `action` of `{label, onPress}`. With `onPress` it is news to open. */
 export const tell = (text, { action, onPress } = {}) => void enqueue({ text, action, onPress });
 
-export const warn = (text, { action, onPress } = {}) => void enqueue({ text, action, onPress, isWarning: true });
+export const warn = (text, { action, onPress, topic } = {}) =>
+  void enqueue({ text, action, onPress, topic, isWarning: true });
 
-export const dismissToast = (id) =>
-  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+const keepOnly = (stays) => useToasts.setState(({ toasts }) => ({ toasts: toasts.filter(stays) }));
+
+export const dismissToast = (id) => keepOnly((toast) => toast.id !== id);
+
+/** For a screen that shows in full what the warnings of this `topic` say. */
+export const dismissWarnings = (topic) => keepOnly((toast) => toast.topic !== topic);

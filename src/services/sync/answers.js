@@ -14,15 +14,17 @@ export const refusedEntriesOf = (entry, results, records) => {
     if (!error || OPERATIONS.get(entry.op)?.isHarmless?.(error)) return;
     if (!byCode.has(error.code))
       byCode.set(error.code, { ...entry, id: `${entry.id}-${error.code}`, parts: [], error });
-    const subject = subjectOf(entry.op, { ...entry.shared, ...part.payload }, records);
-    byCode.get(error.code).parts.push({ ...part, error, subject: subject ?? (place ? undefined : entry.subject) });
+    // The first part was named when it was made, while all the records that it names were still there.
+    const subject =
+      (place === 0 && entry.subject) || subjectOf(entry.op, { ...entry.shared, ...part.payload }, records);
+    byCode.get(error.code).parts.push({ ...part, error, subject });
   });
   return [...byCode.values()].map((refused) => ({ ...refused, subject: refused.parts[0].subject }));
 };
 
 export const refusalWarningOf = ({ parts, error }) => [
   `${parts.length > 1 ? `${counted(parts.length, 'change')} need` : 'A change needs'} attention. ${sentenceOf(error)}`,
-  { onPress: () => inApp.open({ topic: 'refused' }) },
+  { topic: 'refused', onPress: () => inApp.open({ topic: 'refused' }) },
 ];
 
 const CONFLICT_SENTENCES = {
