@@ -6,6 +6,7 @@ import express from 'express';
 import { answerFailure } from '../src/middleware/errors.middleware.js';
 import { heavyWorkQueue } from '../src/middleware/heavy-work.middleware.js';
 import { User } from '../src/models/accounts.model.js';
+import { RECORDS } from '../src/models/records.model.js';
 import { createFairQueue } from '../src/services/load/fair-queue.js';
 import { commit } from '../src/services/writes/commit.js';
 import { pullPages } from './support/aged-workspace.js';
@@ -120,6 +121,27 @@ test('a process that last wrote alone still sees what another has written since'
   await elsewhere.delete(`/members/${editor.member.id}`);
   const [{ id: locationId }] = (await admin.get('/locations')).body.items;
   assert.equal((await admin.post('/tasks', { title: 'Inspect', locationId, assigneeId: editor.user.id })).status, 400);
+});
+
+test('a site that a process has read is read again once any process has changed it', async () => {
+  const admin = await newAdmin(urls[0]);
+  for (const remover of [admin, clientOf(urls[1], admin.token)]) {
+    const { body: site } = await admin.post('/locations', { name: 'North', lat: 1, lng: 1 });
+    const logVisit = () => admin.post('/visits', { locationId: site.id, outcome: 'done' });
+    for (let count = 0; count < 3; count += 1) assert.equal((await logVisit()).status, 201);
+    await remover.delete(`/locations/${site.id}`);
+    const { body } = await admin.post('/tasks', { title: 'Inspect', locationId: site.id });
+    assert.equal(body.error?.code, 'location_deleted');
+  }
+});
+
+test('a read before the lock waits for the process’s last write, which a new primary may not yet show', async (t) => {
+  const { workspace } = await newAdmin(urls[0]);
+  const reads = t.mock.method(RECORDS.tasks.collection, 'find');
+  const earlier = await commit(workspace.id, ({ session }) => session.operationTime);
+  await commit(workspace.id, (tx) => tx.find('tasks', { id: 'any' }), { usesSession: false });
+  const [, { session }] = reads.mock.calls.find((call) => call.arguments[0]?.id === 'any').arguments;
+  assert.ok(session.operationTime.greaterThan(earlier));
 });
 
 test('a transaction whose last write meets a passing conflict is run again', async () => {

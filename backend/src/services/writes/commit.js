@@ -7,19 +7,23 @@ import { announce } from '../feed/announcements.js';
 import { isOwnRevision, newRevision } from './revisions.js';
 import { createSerialQueues } from './serial-queues.js';
 import { Transaction } from './transaction.js';
+import { UnlockedTransaction } from './unlocked-transaction.js';
 import { writeChanges } from './write-changes.js';
 
 const DURABLE = { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority', journal: true } };
 const enqueue = createSerialQueues();
 
-/** Each workspace as this process left it, unless other processes have been writing to it too. */
+/** Each workspace as this process left it, and when, unless other processes have been writing to it too. */
 const lastWritten = new LRUCache({ max: 1000 });
 
 /** Why a workspace that a request began with cannot be found. The caller's next request learns if it is gone for good. */
 export const workspaceMissing = () => new Refusal(interruption() ?? 'unavailable');
 
 const inTransaction = (work) =>
-  mongoose.connection.getClient().withSession((session) => session.withTransaction(work, DURABLE));
+  mongoose.connection.getClient().withSession(async (session) => {
+    const done = await session.withTransaction(work, DURABLE);
+    return { ...done, writtenAt: session.operationTime };
+  });
 
 const run = async (tx, work, session) => {
   const result = await work(tx);
@@ -33,17 +37,17 @@ const lockFirst = (id, work) =>
     const workspace = await Workspace.collection.findOneAndUpdate({ id, isErased: { $ne: true } }, lock, { session });
     if (!workspace) throw workspaceMissing();
     const done = await run(new Transaction(workspace, session), work, session);
-    return { ...done, hasOtherWriters: !isOwnRevision(workspace.revision) };
+    return { ...done, lockedRevision: done.workspace.revision, hasOtherWriters: !isOwnRevision(workspace.revision) };
   });
 
 // Saves round trips: records are read side by side before the transaction begins, and its one write succeeds only if
 // the workspace still has the revision that it had before they were read. Resolves to null if nothing was written.
-const checkLast = async (workspace, work) => {
+const checkLast = async (known, work) => {
   let mayHaveCommitted = false;
   try {
     return await inTransaction(async (session) => {
       mayHaveCommitted = false;
-      const done = await run(new Transaction(workspace), work, session);
+      const done = await run(new UnlockedTransaction(known), work, session);
       mayHaveCommitted = true;
       return done;
     });
@@ -62,7 +66,8 @@ export const commit = (workspaceId, work, { usesSession = true } = {}) =>
     const known = !usesSession && lastWritten.get(workspaceId);
     lastWritten.delete(workspaceId);
     const done = (known && (await checkLast(known, work))) || (await lockFirst(workspaceId, work));
-    if (!done.hasOtherWriters && !done.workspace.isErased) lastWritten.set(workspaceId, done.workspace);
-    announce(done.workspace);
-    return done.result;
+    const { result, workspace, writtenAt, hasOtherWriters, lockedRevision = known.lockedRevision } = done;
+    if (!hasOtherWriters && !workspace.isErased) lastWritten.set(workspaceId, { workspace, writtenAt, lockedRevision });
+    announce(workspace);
+    return result;
   });
