@@ -38,13 +38,15 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
   for (const { name, paths, makes, isSignedIn } of TOURS) {
     test(`at ${size} width, a double tap makes at most one change in ${name}`, async ({ admin, open }) => {
       const samples = await furnish(admin);
-      const screens = await Promise.all(paths.map((path) => addressesOf(path, samples)));
       const { page, signIn } = await open(null, { viewport, isHurried: true, serviceWorkers: 'block', ...AT_A_SITE });
-      // A request is held open only once the first sync is over.
-      if (isSignedIn)
-        await Promise.all([page.waitForRequest(/\/api\/sync\?.*wait=[1-9]/, { timeout: 0 }), signIn(admin)]);
-      const { doubleTapAllAt, outcomes, missed } = await startWalk(page);
-      for (const addresses of screens) await test.step(addresses[0], () => doubleTapAllAt(addresses));
+      const { untilSynced, doubleTapAllAt, outcomes, missed } = await startWalk(page);
+      if (isSignedIn) await signIn(admin);
+      for (const path of paths) {
+        const addresses = await addressesOf(path, samples);
+        // Records arrive in order, so the screen's own are there before this task.
+        if (isSignedIn) await untilSynced(await samples.task());
+        await test.step(`/${path}`, () => doubleTapAllAt(addresses));
+      }
       await test
         .info()
         .attach('controls', { body: JSON.stringify({ outcomes, missed }), contentType: 'application/json' });

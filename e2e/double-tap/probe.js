@@ -20,6 +20,7 @@ exports.installProbe = () => {
 
   const changes = [];
   const outboxKeys = new Set();
+  const pulls = [];
   let calls = 0;
 
   const watch = (owner, method, note) => {
@@ -44,6 +45,7 @@ exports.installProbe = () => {
     if (!/\.(open|read)$/.test(op)) changes.push(op);
   });
   watch(XMLHttpRequest.prototype, 'open', function (method, url) {
+    if (method === 'GET' && url.includes('/api/sync')) pulls.push(this);
     if (/\/api\/(sync|positions)/.test(url)) return;
     waitFor(this, 'loadend');
     if (method !== 'GET') changes.push(`${method} ${new URL(url).pathname}`);
@@ -175,5 +177,8 @@ exports.installProbe = () => {
     return null;
   };
 
-  window.probe = { goTo, namesAt, aimAt, settle };
+  // The app asks again only when it has taken in the last answer.
+  const hasSynced = (id) => pulls.slice(0, -1).some(({ responseText }) => responseText.includes(id));
+
+  window.probe = { hasSynced, goTo, namesAt, aimAt, settle };
 };

@@ -21,8 +21,8 @@ exports.furnish = async (admin) => {
   const several = (count, make) => Promise.all(Array.from({ length: count }, () => make()));
 
   const regionId = await create('/regions', { name: named('Region') });
-  const site = () => create('/locations', { name: named('Site'), lat: 53 + made / 10, lng: -2, regionId });
-  const stopIds = await several(3, site);
+  const site = (more) => create('/locations', { name: named('Site'), lat: 53 + made / 10, lng: -2, ...more });
+  const stopIds = await several(3, () => site({ regionId }));
   const [locationId] = stopIds;
   const overdue = { locationId, assigneeId: admin.user.id, dueAt: '2020-01-01T12:00:00Z' };
   const samples = {
@@ -45,7 +45,10 @@ exports.furnish = async (admin) => {
     invite: () => create('/invites', { role: 'viewer' }),
   };
   await Promise.all([
-    several(4, samples.task),
+    several(3, samples.task),
+    samples.defect(),
+    samples.template(),
+    samples.programme(),
     several(2, async () => admin.delete(`/locations/${await site()}`)),
     several(2, async () => admin.delete(`/tasks/${await samples.task()}`)),
     create('/routes', { name: named('Route'), startLat: 53, startLng: -2, stopIds }),
@@ -63,7 +66,7 @@ const KIND_AT = [
   [/join/, 'invite'],
 ];
 
-/** A screen's addresses: with and without an optional id. It has records of its own, since it may delete them. */
+/** A screen's addresses: with and without an optional id. Its records are new, since earlier screens may have deleted any. */
 const addressesOf = async (path, samples) => {
   const [, before, isOptional, after] = /^(.*?):\w+(\??)(.*)$/.exec(path) ?? [];
   if (!before) return [`/${path}`];

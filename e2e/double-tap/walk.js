@@ -82,7 +82,9 @@ exports.startWalk = async (page) => {
     for (const address of addresses) await doubleTapAt(address, seen);
   };
 
+  const untilSynced = (id) => page.waitForFunction((wanted) => window.probe.hasSynced(wanted), id);
+
   await Promise.all([page.evaluate(installProbe), page.addInitScript(installProbe)]);
   page.on('filechooser', () => {});
-  return { doubleTapAllAt, outcomes, missed };
+  return { untilSynced, doubleTapAllAt, outcomes, missed };
 };
