@@ -78,6 +78,7 @@ export default {
     about: 'Viewers get their own figures, without `perUser`.',
     query,
     answer: extended(FIGURES, {
+      previous: described(extended(COMPARED, { from: day, to: day }), 'The period before, to compare with.'),
       visitsPerDay: listOf(object({ day, count })),
       'perUser?': listOf(extended(FIGURES, { userId: orNull(text), name: text })),
     }),
