@@ -10,13 +10,15 @@ const following = (key) => {
   return { $or: [{ updatedAt: { $lt: updatedAt } }, { updatedAt, id: { $lt: id } }] };
 };
 
+// The list is for restoring, which a limited editor can do only in their regions.
+const restorableBy = ({ sight }) => sight && { locationId: { $in: [...sight.inRegions] } };
+
 /** The latest removal first. A removed task's `updatedAt` is when it was removed. */
 export const listRemovedTasks = async ({ member, query }, res) => {
   const { limit, after } = readListQuery(query);
   // Only open tasks can be removed, so an index passes over the finished ones.
-  const filter = {
-    $and: [visibleTo(member, 'tasks'), { completedAt: null, deleted: true }, after ? following(after) : {}],
-  };
+  const isRemoved = { completedAt: null, deleted: true, ...restorableBy(member) };
+  const filter = { $and: [visibleTo(member, 'tasks'), isRemoved, after ? following(after) : {}] };
   const options = { sort: { updatedAt: -1, id: -1 }, limit: limit + 1 };
   const { items, next } = pageOf(await RECORDS.tasks.collection.find(filter, options).toArray(), limit, keyOf);
   res.json({ items: items.map((task) => recordView(member, 'tasks', task)), next });

@@ -1,3 +1,4 @@
+import { hasAccessEnded } from '../../access/sight.js';
 import { invalidField } from '../../errors.js';
 
 export const isAssignable = (userId, decision) => {
@@ -5,6 +6,10 @@ export const isAssignable = (userId, decision) => {
   const member = decision.memberOf(userId);
   return Boolean(member) && !member.removedAt;
 };
+
+/** Whether work given to this person would reach them. It would not after their last day. */
+export const canTakeWork = (userId, decision) =>
+  Boolean(userId) && isAssignable(userId, decision) && !hasAccessEnded(decision.memberOf(userId), decision.now);
 
 export const requireAssignable = (userId, decision) => {
   if (isAssignable(userId, decision)) return;

@@ -1,3 +1,4 @@
+import { seesSite } from '../../access/sight.js';
 import { invalidField, Refusal, validate } from '../../errors.js';
 import { codeKeyOf } from '../locations/fields.js';
 import { assignment, requireAssignable } from './assignment.js';
@@ -8,10 +9,12 @@ const essentials = taskSchema.pick({ title: true, locationId: true });
 /** Two titles name the same job if their keys are equal: letter case and spacing are ignored. */
 export const titleKeyOf = (title) => title.normalize().toLowerCase().replace(/\s+/g, ' ').trim();
 
-const siteIdOf = ({ locationId, locationCode }, { records }) => {
+const siteIdOf = ({ locationId, locationCode }, { actor, records }) => {
   if (locationCode === undefined) return locationId;
   const [site] = records.where('locations', 'codeKey', codeKeyOf({ code: locationCode }));
-  if (!site) throw new Refusal('not_found', { what: 'site code', fields: { locationCode: 'No site has that code.' } });
+  if (!site || !seesSite(actor, site.id, records)) {
+    throw new Refusal('not_found', { what: 'site code', fields: { locationCode: 'No site has that code.' } });
+  }
   if (locationId && locationId !== site.id) throw invalidField('locationCode', 'That code belongs to another site.');
   return site.id;
 };

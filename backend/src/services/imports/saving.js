@@ -36,7 +36,7 @@ const updateSite = (site, item, writer, { id: importId, list }) => {
 const saveRow = (item, writer, run) => {
   const site = writer.tx.get('locations', item.id);
   if (!site) return createSite(item, writer, run);
-  if (!maySee(writer.actor, 'locations', site, writer.tx)) return rejected(new Refusal('forbidden'));
+  if (!maySee(writer.actor, 'locations', site, writer.tx)) return rejected(new Refusal('outside_regions'));
   return site.deleted ? { outcome: 'unchanged' } : updateSite(site, item, writer, run);
 };
 
