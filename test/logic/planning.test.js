@@ -45,7 +45,7 @@ test("work not done on its day is unplanned again, and stays in its technician's
 });
 
 test('each day of a week is planned from what the days before it left', async () => {
-  const tasks = ['a', 'b', 'c'].map((id) => job(id));
+  const tasks = ['a', 'b', 'c'].map((id) => job(id, { plannedOn: null }));
   const takeOne = ({ taskIds: [taskId, ...rest] }) => ({
     people: [{ userId: 'viewer', stops: [{ taskId }] }],
     left: rest.map((id) => ({ taskId: id, reason: 'no_room' })),
@@ -57,6 +57,13 @@ test('each day of a week is planned from what the days before it left', async ()
   );
   expect([...moves].map(([id, { place }]) => `${id} ${place.plannedOn}`)).toEqual([`a ${MONDAY}`, `b ${TUESDAY}`]);
   expect([...left]).toEqual([['c', 'no_room']]);
+});
+
+test('a proposal leaves alone a day to which it adds nothing', async () => {
+  const seenTasks = new Map(['a', 'b'].map((id, at) => [id, job(id, { plannedOrder: at + 1 })]));
+  const reverse = () => ({ people: [{ userId: 'viewer', stops: [{ taskId: 'b' }, { taskId: 'a' }] }], left: [] });
+  const { moves } = await proposeDays({ days: [MONDAY], userIds: ['viewer'], tasks: [], seenTasks }, reverse);
+  expect(moves.size).toBe(0);
 });
 
 test.each([

@@ -11,6 +11,7 @@ import Text from '../../components/Text';
 import { useAll } from '../../hooks/useLocal';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { colours, sizes } from '../../theme';
+import { formatDistance } from '../../utils/format';
 import { fitBounds } from '../../utils/map/map-bounds';
 import { useLocate } from '../map/site-actions';
 import SitePinMap from '../map/SitePinMap';
@@ -46,7 +47,8 @@ const PositionFields = ({ control, siteId, point, match, onPlace }) => {
           `The pin is ${ROUGH_PLACES[match.precision]} ${match.label}. Move it to the site.`}
       </Notice>
       <Notice colour={colours.warning}>
-        {neighbour && `${neighbour.name} is ${neighbour.metres} m from here. Check that this is a different site.`}
+        {neighbour &&
+          `${neighbour.name} is ${formatDistance(neighbour.metres)} from here. Check that this is a different site.`}
       </Notice>
       <Text kind="secondary">{`Proximity radius: ${radius.value} m`}</Text>
       <Slider

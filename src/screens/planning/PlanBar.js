@@ -21,7 +21,10 @@ const Action = (props) => <Button style={styles.grows} {...props} />;
 
 const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
   const changes = [...proposal.moves.values()].filter(isRealMove);
-  const planned = changes.filter(({ place }) => place.plannedOn);
+  const planned = changes.filter(
+    ({ seen, place }) =>
+      place.plannedOn && (place.plannedOn !== seen.plannedOn || place.assigneeId !== seen.assigneeId),
+  );
   const people = new Set(planned.map(({ place }) => place.assigneeId)).size;
   return (
     <Bar

@@ -11,7 +11,7 @@ import Text from '../../components/Text';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useReady } from '../../hooks/useLocal';
 import { colours, space } from '../../theme';
-import { formatDay, shortDay } from '../../utils/planning/days';
+import { formatWeek, shortDay } from '../../utils/planning/days';
 import FirstSync from '../shared/FirstSync';
 import BoardGrid from './BoardGrid';
 import BoardMap from './BoardMap';
@@ -23,7 +23,7 @@ import SkippedTasks from './SkippedTasks';
 import UnplannedTasks from './UnplannedTasks';
 import { useBoardView } from './useBoardView';
 
-const WeekButtons = ({ view: { days, today, turnWeek }, withDates }) => (
+const WeekButtons = ({ view: { days, today, turnWeek } }) => (
   <>
     <Button
       title="Previous week"
@@ -33,7 +33,7 @@ const WeekButtons = ({ view: { days, today, turnWeek }, withDates }) => (
       disabled={days[0] === today}
       onPress={() => turnWeek(-1)}
     />
-    <Text kind="label">{withDates ? `${formatDay(days[0])} – ${formatDay(days.at(-1))}` : formatDay(days[0])}</Text>
+    <Text kind="label">{formatWeek(days)}</Text>
     <Button title="Next week" icon="chevron-forward" iconOnly look="link" onPress={() => turnWeek(1)} />
   </>
 );
@@ -119,13 +119,7 @@ const PlanScreen = ({ navigation }) => {
   const isGridHidden = !isDesk && (pane !== 'people' || Boolean(view.cell));
   const person = view.rows.find(({ member }) => member.id === dialog.memberId)?.member;
   return (
-    <Page
-      fill
-      width="100%"
-      title="Plan"
-      onBack={navigation.goBack}
-      actions={<WeekButtons view={view} withDates={isDesk} />}
-    >
+    <Page fill width="100%" title="Plan" onBack={navigation.goBack} actions={<WeekButtons view={view} />}>
       {isDesk ? (
         <View style={styles.panes}>
           <View style={styles.grid}>{grid}</View>

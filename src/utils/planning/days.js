@@ -6,6 +6,9 @@ export const weekFrom = (day) => Array.from({ length: 7 }, (_, later) => addDays
 
 export const formatDay = (day) => inZone(day, 'UTC').toFormat('ccc d LLL');
 
+export const formatWeek = (days) =>
+  [days[0], days.at(-1)].map((day) => inZone(day, 'UTC').toFormat('d LLL')).join(' – ');
+
 /** "Today" or "Mon 11", for a day of the week in view. */
 export const shortDay = (day, today) => (day === today ? 'Today' : inZone(day, 'UTC').toFormat('ccc d'));
 

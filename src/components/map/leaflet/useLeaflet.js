@@ -3,6 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { colours, fonts, radii, sizes } from '../../../theme';
 import { mapColours } from '../../../theme/map';
+import { distanceUnit } from '../../../utils/format';
 import { nearestTo, wrapLng } from '../../../utils/map/map-bounds';
 import { addBaseLayer, MAX_ZOOM } from './base-layer';
 import { addLand } from './land-layer';
@@ -29,7 +30,8 @@ const restyle = (map, selector, style) =>
 const addControls = (map, still) => {
   const side = `${sizes.target}px`;
   const dark = { background: colours.card, color: colours.cream, borderColor: colours.controlEdge };
-  L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+  const imperial = distanceUnit() === 'mi';
+  L.control.scale({ imperial, metric: !imperial, maxWidth: 80 }).addTo(map);
   // Fingers can pinch, and a phone has no room to spare.
   if (!still && !matchMedia('(pointer: coarse)').matches) L.control.zoom({ position: 'bottomleft' }).addTo(map);
   restyle(map, '.leaflet-control-scale-line', { ...dark, textShadow: 'none', borderColor: colours.meta });

@@ -1,0 +1,48 @@
+const { test, expect } = require('./fixtures');
+
+test('a day is planned and undone, and a task that changed unseen is skipped and named', async ({ admin, open }) => {
+  const technician = await admin.invite('viewer', 'Asha');
+  const tasks = [];
+  for (const at of [1, 2, 3]) {
+    const site = await admin.post('/locations', { name: `Mast ${at}`, lat: 53 + at / 100, lng: -2 });
+    tasks.push((await admin.post('/tasks', { title: 'Inspect', locationId: site.body.id })).body);
+  }
+  const assignees = () => Promise.all(tasks.map(async ({ id }) => (await admin.get(`/tasks/${id}`)).body.assigneeId));
+  const desk = await open(admin, { viewport: { width: 1440, height: 900 } });
+  await desk.page.goto(`${admin.url}/plan`);
+  await desk.tap('Plan the day', 'Propose a plan');
+  await desk.text('Proposed: 3 tasks for 1 person').waitFor();
+
+  await desk.context.setOffline(true);
+  await admin.patch(`/tasks/${tasks[1].id}`, { durationMin: 200 });
+  await desk.tap('Accept plan');
+  await desk.context.setOffline(false);
+  await expect(desk.page.getByRole('alert').filter({ hasText: 'Skipped 1 task' })).toContainText('Inspect at Mast 2');
+  await expect.poll(assignees).toEqual([technician.user.id, null, technician.user.id]);
+
+  const phone = await open(technician);
+  await phone.page.goto(`${admin.url}/inbox`);
+  await phone.text('2 tasks were planned for you').waitFor();
+
+  await desk.tap('Undo plan');
+  await expect.poll(assignees).toEqual([null, null, null]);
+});
+
+test('distances follow the workspace into miles', async ({ admin, open }) => {
+  const [member] = (await admin.get('/members')).body.items;
+  await admin.put(`/members/${member.id}/workday`, {
+    from: '08:00',
+    to: '16:30',
+    weekdays: [1],
+    baseLat: 53,
+    baseLng: -2,
+  });
+  const site = await admin.post('/locations', { name: 'Mast', lat: 53.1, lng: -2 });
+  const user = await open(admin);
+  await user.tap('Settings tab', 'Name and time zone', 'Miles');
+  await user.text('25 mph').waitFor();
+  await user.tap('Save workspace');
+  await user.text('Workspace saved').waitFor();
+  await user.page.goto(`${admin.url}/dispatch/${site.body.id}`);
+  await expect(user.text('6.9 mi from their base')).toBeVisible();
+});
