@@ -9,7 +9,7 @@ import Labelled from '../../components/Labelled';
 import MenuRow from '../../components/MenuRow';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useAll } from '../../hooks/useLocal';
+import { useAll, useCan } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { formatDay, WEEKDAY_NAMES } from '../../utils/planning/days';
 import ReplanOffer from './ReplanOffer';
@@ -22,6 +22,7 @@ const PersonDialog = ({ view, member, onProposed, onClose }) => {
   const { run, isPending } = useOperation();
   const [{ from, to }, setSpan] = useState({ from: view.day, to: view.day });
   const [stranded, setStranded] = useState([]);
+  const mayManage = useCan('workday.manage', member);
   const { userId } = member;
   const workday = member.workday ?? DEFAULT_WORKDAY;
   const absences = useAll('absences')
@@ -45,16 +46,18 @@ const PersonDialog = ({ view, member, onProposed, onClose }) => {
         <ReplanOffer {...{ view, member, onProposed, onClose }} tasks={stranded} />
       ) : (
         <>
-          <MenuRow
-            title="Working hours and base"
-            icon="time-outline"
-            detail={[
-              `${workday.from}–${workday.to}`,
-              workday.weekdays.map((day) => WEEKDAY_NAMES[day - 1]).join(', ') || 'No working days',
-              baseOf(member) ? 'Has a base' : 'No base',
-            ].join(' · ')}
-            onPress={openHours}
-          />
+          {mayManage && (
+            <MenuRow
+              title="Working hours and base"
+              icon="time-outline"
+              detail={[
+                `${workday.from}–${workday.to}`,
+                workday.weekdays.map((day) => WEEKDAY_NAMES[day - 1]).join(', ') || 'No working days',
+                baseOf(member) ? 'Has a base' : 'No base',
+              ].join(' · ')}
+              onPress={openHours}
+            />
+          )}
           <Text kind="strong" role="heading">
             Absences
           </Text>
@@ -62,28 +65,34 @@ const PersonDialog = ({ view, member, onProposed, onClose }) => {
           {absences.map((absence) => (
             <Row key={absence.id}>
               <Text style={styles.half}>{spanOf(absence)}</Text>
-              <Button
-                title={`Remove absence ${spanOf(absence)}`}
-                icon="trash-outline"
-                iconOnly
-                look="link"
-                onPress={() => run('absence.delete', { id: absence.id })}
-              />
+              {mayManage && (
+                <Button
+                  title={`Remove absence ${spanOf(absence)}`}
+                  icon="trash-outline"
+                  iconOnly
+                  look="link"
+                  onPress={() => run('absence.delete', { id: absence.id })}
+                />
+              )}
             </Row>
           ))}
-          <Row wrap>
-            <Labelled label="First day" style={styles.half}>
-              <DayInput
-                label="First day"
-                value={from}
-                onChange={(day) => setSpan({ from: day, to: day !== INVALID_DATE && day > to ? day : to })}
-              />
-            </Labelled>
-            <Labelled label="Last day" style={styles.half}>
-              <DayInput label="Last day" value={to} onChange={(day) => setSpan({ from, to: day })} />
-            </Labelled>
-          </Row>
-          <Button title="Record absence" busy={isPending} disabled={isRecorded} onPress={record} />
+          {mayManage && (
+            <>
+              <Row wrap>
+                <Labelled label="First day" style={styles.half}>
+                  <DayInput
+                    label="First day"
+                    value={from}
+                    onChange={(day) => setSpan({ from: day, to: day !== INVALID_DATE && day > to ? day : to })}
+                  />
+                </Labelled>
+                <Labelled label="Last day" style={styles.half}>
+                  <DayInput label="Last day" value={to} onChange={(day) => setSpan({ from, to: day })} />
+                </Labelled>
+              </Row>
+              <Button title="Record absence" busy={isPending} disabled={isRecorded} onPress={record} />
+            </>
+          )}
         </>
       )}
     </Dialog>

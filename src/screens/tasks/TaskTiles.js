@@ -28,7 +28,7 @@ const TaskTiles = ({ list: { groups, ends, filters, setFilters: onChange } }) =>
         {...tile('due', 'overdue')}
       />
       <StatTile
-        label="Today"
+        label="Due today"
         figure={formatCount(countDue(groups, 'today', ends))}
         colour={colours.warning}
         {...tile('due', 'today')}
