@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { bodyOf } from '../../schemas/fields.js';
 import { importedDoneOf } from '../programmes/coverage.js';
 import { addDays, endOfDay, nextDueOf } from '../programmes/schedule.js';
-import { isAssignable } from '../tasks/assignment.js';
+import { canTakeWork } from '../tasks/assignment.js';
 import { createTask } from '../tasks/create.js';
 import { covers, findProgrammeSite, isStarted, isTouched, withdraw } from './rounds.js';
 
@@ -16,7 +16,7 @@ const makeTask = (programme, { locationId, nextDueOn }, decision) => {
     description: programme.description || undefined,
     durationMin: programme.durationMin ?? undefined,
     templateId: template && !template.deleted ? template.id : null,
-    assigneeId: isAssignable(programme.assigneeId, decision) ? programme.assigneeId : null,
+    assigneeId: canTakeWork(programme.assigneeId, decision) ? programme.assigneeId : null,
     dueAt: endOfDay(nextDueOn, programme.timeZone),
   };
   return createTask(task, decision).id;

@@ -1,23 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import Chip from '../../components/Chip';
 import Chooser from '../../components/Chooser';
-import { useProgrammes, useSiteStates } from '../../hooks/useProgrammes';
+import { useProgrammes } from '../../hooks/useProgrammes';
 import { useSiteFilters } from '../../stores/site-filters.store';
-import { BY_TASK_STATUS, byCompliance } from '../../utils/map/colourings';
 
 const OPTIONS = [
   { value: 'status', title: 'Task status', detail: 'Pending, active or no open tasks' },
   { value: 'compliance', title: 'Compliance', detail: 'In the programme you filter by, or else the worst in any' },
 ];
-
-/** The colouring chosen for the Map tab. */
-export const useColouring = () => {
-  const hasProgrammes = useProgrammes().length > 0;
-  const isChosen = useSiteFilters(({ colourBy }) => colourBy === 'compliance');
-  const programmeId = useSiteFilters(({ filters }) => filters.programmeId);
-  const states = useSiteStates(programmeId, hasProgrammes && isChosen);
-  return useMemo(() => (states ? byCompliance(states) : BY_TASK_STATUS), [states]);
-};
 
 /** Hidden until there is a programme. */
 const ColourBy = () => {

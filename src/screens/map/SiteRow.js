@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import { canShowMap } from '../../components/map/map-support';
-import SitePin from '../../components/map/SitePin';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useIsPending } from '../../hooks/useLocal';
@@ -14,6 +13,7 @@ import { colours, space, surfaces } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { detailOf } from '../../utils/sites/site-search';
 import { addToRoute, showOnMap } from './site-actions';
+import SitePin from './SitePin';
 
 /** How far away the site is. It centres the map there, or where there is no map, starts directions. */
 const DistanceButton = ({ site }) => {

@@ -1,5 +1,4 @@
 import { distanceM, formatCount } from '@field-service/rules';
-import SitePin from '../../components/map/SitePin';
 import { cellStyles } from '../../components/table/cell-styles';
 import Text from '../../components/Text';
 import { useIsPending, useNow, useZone } from '../../hooks/useLocal';
@@ -7,6 +6,7 @@ import { colours } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { formatFieldValue } from '../../utils/sites/field-values';
 import { formatNear } from '../../utils/tasks/due';
+import SitePin from './SitePin';
 
 const firstDueOf = ({ tasks }) =>
   tasks.reduce((first, { dueAt }) => (dueAt && (!first || dueAt < first) ? dueAt : first), null);

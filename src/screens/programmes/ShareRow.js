@@ -7,8 +7,6 @@ import { colours, radii, space } from '../../theme';
 import { COMPLIANCE_STATES, percentUpToDate } from '../../utils/programmes/compliance';
 import { describeCounts } from '../../utils/programmes/words';
 
-const BEST_FIRST = [...COMPLIANCE_STATES].reverse();
-
 /** The share of a programme's or a region's sites that are up to date, over a bar of their `counts` by state. */
 const ShareRow = ({ title, detail, counts, onPress }) => {
   const share = counts.total ? `${percentUpToDate(counts)}% up to date` : 'No sites yet';
@@ -27,7 +25,7 @@ const ShareRow = ({ title, detail, counts, onPress }) => {
       {counts.total > 0 && (
         <>
           <View style={styles.bar}>
-            {BEST_FIRST.filter(({ id }) => counts[id]).map(({ id, colour }) => (
+            {COMPLIANCE_STATES.filter(({ id }) => counts[id]).map(({ id, colour }) => (
               <View key={id} style={[styles.part, { flexGrow: counts[id], backgroundColor: colours[colour] }]} />
             ))}
           </View>

@@ -9,10 +9,11 @@ export const describeInterval = ({ count, unit }) => `Every ${count === 1 ? unit
 export const describeStanding = ({ lastDoneOn, nextDueOn }) =>
   [lastDoneOn && `Last done ${shortDay(lastDoneOn)}`, `Due ${shortDay(nextDueOn)}`].filter(Boolean).join(' · ');
 
+/** The sites that need attention. */
 export const describeCounts = (counts) =>
-  COMPLIANCE_STATES.filter(({ id }) => counts[id])
+  COMPLIANCE_STATES.filter(({ id }) => id !== 'in_date' && counts[id])
     .map(({ id, word }) => `${formatCount(counts[id])} ${word}`)
-    .join(' · ');
+    .join(' · ') || 'Nothing is due soon';
 
 /** What an edit will change, a sentence for each count of its preview. */
 export const describeMoves = ({ joining, leaving, earlier, later, movedTasks, started }) =>
