@@ -20,7 +20,7 @@ export const formatMinutes = (minutes) => {
 const percentOf = (share) => Math.min(Math.round(share * 100), share < 1 ? 99 : 100);
 
 const UNITS = {
-  count: { round: Math.round, write: formatCount },
+  count: { round: Math.round, write: formatCount, writeChange: formatCount },
   hours: { round: Math.round, write: formatHours },
   duration: { round: Math.round, write: formatMinutes },
   share: { round: percentOf, write: (percent) => `${percent}%`, writeChange: (points) => counted(points, 'point') },
@@ -55,14 +55,15 @@ export const formatFigure = (key, value) => {
 /** How a figure of a report has moved since the period before: `{text, direction?}`, such as "Up 12 from 80". */
 export const changeOf = (key, report) => {
   const { unit, remark } = REPORT_FIGURES[key];
-  const { round, write, writeChange = write } = UNITS[unit];
+  const { round, writeChange } = UNITS[unit];
   const [now, before] = [report[key], report.previous[key]];
   if (remark) return { text: remark };
   if (before === null) return { text: 'None to compare with' };
   if (now === null) return { text: `Was ${formatFigure(key, before)}` };
   const step = round(now) - round(before);
   if (!step) return { text: 'No change' };
-  const text = `${step > 0 ? 'Up' : 'Down'} ${writeChange(Math.abs(step))} from ${formatFigure(key, before)}`;
+  const size = writeChange ? ` ${writeChange(Math.abs(step))}` : '';
+  const text = `${step > 0 ? 'Up' : 'Down'}${size} from ${formatFigure(key, before)}`;
   return { text, direction: step > 0 ? 'up' : 'down' };
 };
 

@@ -5,7 +5,7 @@ import { colours } from '../../theme';
 export const figureWords = (user, figure) => `${REPORT_FIGURES[figure].heading}: ${formatFigure(figure, user[figure])}`;
 
 const colourOf = (figure, value) => {
-  if (!value) return colours.meta;
+  if (figure === 'onTimeShare' ? value === null : !value) return colours.meta;
   return figure === 'overdue' ? colours.danger : undefined;
 };
 

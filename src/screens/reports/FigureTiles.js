@@ -1,12 +1,13 @@
 import { changeOf, FIGURE_KEYS, formatFigure, REPORT_FIGURES } from '@field-service/rules';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { useCan } from '../../hooks/useLocal';
-import { colours, radii, space, surfaces } from '../../theme';
+import { colours, radii, sizes, space, surfaces } from '../../theme';
 
-const Tile = ({ figure, report, isWide, style, onOpen }) => {
+const Tile = ({ figure, report, isLarge, style, onOpen }) => {
   const { label, better } = REPORT_FIGURES[figure];
   const value = formatFigure(figure, report[figure]);
   const { text, direction } = changeOf(figure, report);
@@ -15,13 +16,13 @@ const Tile = ({ figure, report, isWide, style, onOpen }) => {
     <Touch
       label={`${label}: ${value}`}
       accessibilityHint={text}
-      style={[styles.tile, style]}
+      style={[styles.tile, isLarge && styles.large, style]}
       onPress={() => onOpen(figure)}
     >
-      <Text kind={isWide ? 'secondary' : 'caption'} colour={colours.secondary}>
+      <Text kind={isLarge ? 'secondary' : 'caption'} colour={colours.secondary}>
         {label}
       </Text>
-      <Text kind={isWide ? 'figure' : 'title'} colour={figure === 'overdue' && report.overdue > 0 && colours.danger}>
+      <Text kind={isLarge ? 'figure' : 'title'} colour={figure === 'overdue' && report.overdue > 0 && colours.danger}>
         {value}
       </Text>
       <Text kind="caption" colour={verdict}>
@@ -35,11 +36,12 @@ const Tile = ({ figure, report, isWide, style, onOpen }) => {
 const FigureTiles = (props) => {
   const seesDefects = useCan('defect.manage');
   const figures = FIGURE_KEYS.filter((key) => seesDefects || REPORT_FIGURES[key].kind !== 'defects');
-  const size = props.isWide && { flexBasis: `${Math.floor(180 / figures.length)}%`, padding: space.gutter };
+  const size = props.isWide && { flexBasis: `${Math.floor(180 / figures.length)}%` };
+  const [isLarge, setIsLarge] = useState(props.isWide);
   return (
-    <Row wrap style={styles.tiles}>
+    <Row wrap style={styles.tiles} onLayout={({ nativeEvent }) => setIsLarge(nativeEvent.layout.width >= sizes.desk)}>
       {figures.map((figure) => (
-        <Tile key={figure} figure={figure} style={size} {...props} />
+        <Tile key={figure} figure={figure} isLarge={isLarge} style={size} {...props} />
       ))}
     </Row>
   );
@@ -47,6 +49,7 @@ const FigureTiles = (props) => {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
+  large: { padding: space.gutter },
   tile: {
     ...surfaces.card,
     flexGrow: 1,

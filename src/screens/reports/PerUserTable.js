@@ -5,9 +5,9 @@ import TableHead from '../../components/table/TableHead';
 import Text from '../../components/Text';
 import FigureCell from './FigureCell';
 
-const [LETTER_WIDTH, ARROW_AND_PADDING] = [7.5, 44];
+const [LETTER_WIDTH, ARROW_AND_PADDING] = [7.5, 38];
 
-const NAME = { key: 'name', title: 'Name', width: 130, grow: 4 };
+const NAME = { key: 'name', title: 'Name', width: 120, grow: 4 };
 const FIGURES = FIGURE_KEYS.map((key) => {
   const title = REPORT_FIGURES[key].heading;
   return { key, title, numeric: true, width: title.length * LETTER_WIDTH + ARROW_AND_PADDING, grow: 1 };
