@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
+import { literal } from '../xlsx-files.js';
 
 const WIDTHS = [18, 32, 20, 24, 14, 36, 60, 16, 24, 14, 18, 18, 18];
 const SUMMARY_WIDTHS = [30, 18, 18, ...Array(8).fill(16)];
@@ -20,8 +21,7 @@ const FIGURE_CELLS = {
   duration: TIME,
 };
 
-// Spreadsheets read "_x0041_" as the letter A unless its underscore is itself escaped.
-const literal = (text) => text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') || null;
+const textCell = (text) => literal(text) || null;
 
 // LibreOffice does not fit these rows to their text, so the lines are estimated, with room for breaks between words.
 const linesOf = (text, width) =>
@@ -34,7 +34,7 @@ const addTable = (book, { title, headers, rows }) => {
   sheet.columns = headers.map((header, index) => ({ header, width: WIDTHS[index] }));
   sheet.getRow(1).font = BOLD;
   for (const cells of rows) {
-    const row = sheet.addRow(cells.map((cell) => (isText(cell) ? literal(cell) : cell)));
+    const row = sheet.addRow(cells.map((cell) => (isText(cell) ? textCell(cell) : cell)));
     // exceljs works out each style object once, and would otherwise give every cell an object of its own.
     row.eachCell((cell, column) => (cell.style = cells[column - 1] instanceof Date ? DATE_STYLE : TEXT_STYLE));
     const lines = Math.max(...cells.map((cell, index) => (isText(cell) ? linesOf(cell, WIDTHS[index]) : 1)));
@@ -52,7 +52,7 @@ const addSummary = (book, { title, facts, figures, perUser }) => {
     cells.forEach(({ text, unit, value = null }, index) => {
       const { numFmt, toNumber } = FIGURE_CELLS[unit] ?? {};
       Object.assign(row.getCell(index + 1), {
-        value: value === null ? literal(text) : toNumber(value),
+        value: value === null ? textCell(text) : toNumber(value),
         style: { font, numFmt, alignment: { horizontal: 'left' } },
       });
     });
