@@ -60,7 +60,8 @@ const findTakers = (job, allowed) => {
  * - `people` are `{id, base, fromS, toS}`, where `base` is a point or null.
  * - `tasks` are `{id, locationId, lat, lng, durationS, rank, dueS?, goesFirst?, personIds?, isPlanned?}`. As many as fit
  *   of rank 0 are planned, then of rank 1, and so on, with the least travel. `personIds` limits who may do one. Those
- *   that are already planned come in their order, and stay with their one person.
+ *   that are already planned come in their order, and stay with their one person. A day that gains nothing keeps
+ *   its order.
  *
  * Returns each person's `taskIds` in order, and what was `left`, with the reason.
  */
@@ -75,10 +76,14 @@ export const planDay = ({ people, tasks, speedKmh, seed = 1, effort = effortFor(
   tourOf.forEach((tour, id) => keepPlanned(tour, jobs.filter(isPlannedFor(id))));
   jobs.forEach((job, index) => findTakers(job, tasks[index].personIds?.flatMap((id) => tourOf.get(id) ?? []) ?? tours));
 
+  const plannedBefore = tours.map((tour) => [...tour.jobs]);
   const movable = jobs.filter((job) => job.tours.length);
   new Search(tours, movable, legs, seededRandom(seed)).run(effort);
+  const days = tours.map((tour, index) =>
+    tour.jobs.length > plannedBefore[index].length ? tour.jobs : plannedBefore[index],
+  );
   return {
-    people: people.map(({ id }, index) => ({ id, taskIds: tours[index].jobs.map((job) => job.id) })),
+    people: people.map(({ id }, index) => ({ id, taskIds: days[index].map((job) => job.id) })),
     left: jobs.filter((job) => !job.tour).map(({ id, reason }) => ({ taskId: id, reason })),
   };
 };

@@ -2,7 +2,7 @@ import { declareRefusals, Refusal } from '../errors.js';
 
 declareRefusals({ task_changed: [409, 'This task changed while the plan was being made, so the plan skipped it.'] });
 
-const PLANNED_FROM = ['assigneeId', 'status', 'locationId', 'dueAt', 'urgent', 'durationMin', 'plannedOn'];
+export const PLANNED_FROM = ['assigneeId', 'status', 'locationId', 'dueAt', 'urgent', 'durationMin', 'plannedOn'];
 
 /** What a plan relies on in a task. */
 export const plannedFrom = (task) => Object.fromEntries(PLANNED_FROM.map((field) => [field, task[field]]));

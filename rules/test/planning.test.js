@@ -127,6 +127,13 @@ test('what is already planned stays, even in an overfull day, and what is left o
   );
 });
 
+test('a day that gains nothing keeps the order that it was given', () => {
+  const zigzag = [0, 0.3, 0.1, 0.2].map((lng, plannedOrder) =>
+    task(`${plannedOrder}`, { lng, assigneeId: 'one', plannedOn: DAY, plannedOrder }),
+  );
+  assert.deepEqual(propose([member('one')], zigzag).ids, [['0', '1', '2', '3']]);
+});
+
 test('a plan for today starts now', () => {
   const [{ stops }] = propose([member('one')], [task('job')], { now: at('11:15') }).people;
   assert.deepEqual(stops, [{ taskId: 'job', arriveAt: at('11:15'), leaveAt: at('11:45') }]);

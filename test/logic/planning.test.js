@@ -1,8 +1,9 @@
 import { DEFAULT_WORKDAY, formatDistance } from '@field-service/rules';
 import { createWorld, minute } from '../../rules/test/support/world';
 import { cellOf, placesInDay, sortOntoBoard } from '../../src/utils/planning/board';
+import { packProposal, unpackProposal, withoutLapsed } from '../../src/utils/planning/kept-proposal';
 import { rankByDistance } from '../../src/utils/planning/nearest';
-import { editsFor, proposeDays } from '../../src/utils/planning/proposals';
+import { editsFor, proposeDays, whyLeftOut } from '../../src/utils/planning/proposals';
 import { tasksOfDay } from '../../src/utils/planning/today';
 
 const [SUNDAY, MONDAY, TUESDAY] = ['2026-03-01', '2026-03-02', '2026-03-03'];
@@ -79,6 +80,45 @@ test.each([
   expect(editsFor(moves, world.records)).toMatchObject({ parts: [], skipped: [{ id }] });
   expect(world.act('editor', 'task.update', payload, { base }).refusal.code).toBe('task_changed');
   expect(world.task().plannedOn).toBeNull();
+});
+
+test('a proposal that was kept on the device makes the same edits, and still skips what changed', () => {
+  const world = createWorld();
+  const [[id, place]] = placesInDay(['task'], 'other', MONDAY);
+  const proposal = { moves: new Map([[id, { seen: world.task(), place }]]), left: new Map([['far', 'no_room']]) };
+  const kept = unpackProposal(JSON.parse(JSON.stringify(packProposal(proposal))));
+  expect(editsFor(kept.moves, world.records).parts).toHaveLength(1);
+  expect(editsFor(kept.moves, world.records)).toEqual(editsFor(proposal.moves, world.records));
+  expect(['far', 'filtered out'].map((taskId) => whyLeftOut(kept, taskId))).toEqual([
+    'There is no room left in the day',
+    'It was not among the tasks chosen for this plan',
+  ]);
+  world.edit('admin', { durationMin: 90 });
+  expect(editsFor(kept.moves, world.records)).toMatchObject({ parts: [], skipped: [{ id }] });
+});
+
+test('a proposal loses the days that have passed and the people who have left', () => {
+  const members = createWorld().records.all('members');
+  const places = [
+    ...placesInDay(['past'], 'viewer', SUNDAY),
+    ...placesInDay(['stays'], 'viewer', MONDAY),
+    ...placesInDay(['orphan'], 'gone', MONDAY),
+  ];
+  const proposal = { moves: new Map(places.map(([id, place]) => [id, { seen: job(id), place }])), left: new Map() };
+  const standing = withoutLapsed(proposal, MONDAY, members);
+  expect([[...standing.moves.keys()], [...standing.left.keys()]]).toEqual([['stays'], ['past', 'orphan']]);
+  expect(withoutLapsed(standing, MONDAY, members)).toBe(standing);
+  expect(withoutLapsed(standing, TUESDAY, members)).toBeNull();
+});
+
+test('someone whose access has ended ranks last, however near', () => {
+  const members = [
+    { id: 'ended', accessUntil: `${SUNDAY}T23:59:59.000Z`, workday: { ...DEFAULT_WORKDAY, baseLat: 50, baseLng: 8 } },
+    { id: 'far', workday: { ...DEFAULT_WORKDAY, baseLat: 52, baseLng: 8 } },
+  ].map((member) => ({ ...member, userId: member.id }));
+  const setting = { positions: [], records: createWorld().records, day: MONDAY, zone: 'UTC' };
+  const ranked = rankByDistance({ lat: 50, lng: 8 }, members, setting);
+  expect(ranked.map(({ member, away }) => `${member.id} ${away}`)).toEqual(['far null', 'ended ended']);
 });
 
 test('people rank by their position, else current task, else base, and the absent come last', () => {

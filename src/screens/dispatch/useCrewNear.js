@@ -7,7 +7,7 @@ import { rankByDistance } from '../../utils/planning/nearest';
 import { formatNear } from '../../utils/tasks/due';
 import { useWorkload } from '../tasks/useTasks';
 
-const AWAY_WORDS = { absent: 'Absent today', day_off: 'Not working today' };
+const AWAY_WORDS = { absent: 'Absent today', day_off: 'Not working today', ended: 'Access ended' };
 
 const loadWords = ({ open, overdue }) => `${formatCount(open)} open · ${formatCount(overdue)} overdue`;
 
@@ -25,7 +25,7 @@ export const useCrewNear = (site) => {
   const [members, positions] = [useChoices('members'), useTeammates(Boolean(site))];
   const [nobody, ...loads] = useWorkload();
   const { records } = useLocal(['crew'], ['tasks', 'absences'], (all) => ({ records: all }));
-  const people = rankByDistance(site, members, { positions, records, day }).map((ranked) => {
+  const people = rankByDistance(site, members, { positions, records, day, zone }).map((ranked) => {
     const { member, away, task, source, metres } = ranked;
     const load = loads.find(({ userId }) => userId === member.userId);
     const remarks = [

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { tell } from '../../services/platform/toast';
 import { usePlanning } from '../../stores/planning.store';
 import { colours, space } from '../../theme';
 import { isRealMove } from '../../utils/planning/board';
@@ -18,6 +19,11 @@ const Bar = ({ title, detail, children }) => (
 );
 
 const Action = (props) => <Button style={styles.grows} {...props} />;
+
+const discard = (proposal) => {
+  usePlanning.setState({ proposal: null });
+  tell('Proposal discarded', { action: { label: 'Undo', onPress: () => usePlanning.setState({ proposal }) } });
+};
 
 const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
   const changes = [...proposal.moves.values()].filter(isRealMove);
@@ -35,7 +41,7 @@ const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
       }
       detail={`${formatCount(unplanned.length)} left out. Adjust it as you like: nobody is told until you accept.`}
     >
-      <Action title="Discard" look="secondary" onPress={() => usePlanning.setState({ proposal: null })} />
+      <Action title="Discard" look="secondary" onPress={() => discard(proposal)} />
       <Action
         title="Accept plan"
         icon="checkmark"

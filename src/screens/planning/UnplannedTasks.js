@@ -1,4 +1,4 @@
-import { foldForSearch, formatCount, LEFT_OUT_REASONS } from '@field-service/rules';
+import { foldForSearch, formatCount } from '@field-service/rules';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import List from '../../components/List';
@@ -9,6 +9,7 @@ import { usePlanning } from '../../stores/planning.store';
 import { space } from '../../theme';
 import { wordsOf } from '../../utils/filters';
 import { formatDay } from '../../utils/planning/days';
+import { whyLeftOut } from '../../utils/planning/proposals';
 import { formatMinutes, formatNear } from '../../utils/tasks/due';
 import BoardTask from './BoardTask';
 
@@ -24,11 +25,11 @@ export const tasksMatching = (tasks, search, siteOf) => {
 
 const UnplannedTask = ({ view, task }) => {
   const [now, zone, assignee] = [useNow(), useZone(), useNameOf(task.assigneeId)];
-  const reason = usePlanning(({ proposal }) => proposal?.left.get(task.id));
+  const reason = usePlanning(({ proposal }) => proposal && whyLeftOut(proposal, task.id));
   const missed = task.plannedOn && task.plannedOn < view.today && `Not done on ${formatDay(task.plannedOn)}`;
   const due = task.dueAt && `${task.dueAt < now ? 'Was due' : 'Due'} ${formatNear(task.dueAt, now, zone)}`;
   const facts = [formatMinutes(task.durationMin), due, assignee];
-  return <BoardTask view={view} task={task} facts={facts} warning={LEFT_OUT_REASONS[reason] ?? missed} />;
+  return <BoardTask view={view} task={task} facts={facts} warning={reason ?? missed} />;
 };
 
 /** The work that is in nobody's day, most pressing first, with why a proposal left it out. */

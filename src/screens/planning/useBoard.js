@@ -1,8 +1,8 @@
 import { can, DEFAULT_SPEED_KMH } from '@field-service/rules';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useAll, useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useMyDay';
-import { usePlanning } from '../../stores/planning.store';
+import { dropLapsedMoves, usePlanning } from '../../stores/planning.store';
 import { useSession } from '../../stores/session.store';
 import { routeColourAt } from '../../theme/routes';
 import { cellKeyOf, cellOf, sortOntoBoard } from '../../utils/planning/board';
@@ -24,6 +24,8 @@ export const useBoard = (days) => {
   const [members, absences] = [useChoices('members'), useAll('absences')];
   const speedKmh = useSession(({ workspace }) => workspace?.speedKmh ?? DEFAULT_SPEED_KMH);
   const moves = usePlanning(({ proposal }) => proposal?.moves);
+  const everMembers = useAll('members');
+  useEffect(() => dropLapsedMoves(today, everMembers), [moves, today, everMembers]);
   const { openTasks, siteOf } = useLocal(['board'], ['tasks', 'locations'], readWork);
   const { planned, unplanned } = useMemo(() => sortOntoBoard(openTasks, moves, today), [openTasks, moves, today]);
   const rows = useMemo(() => {

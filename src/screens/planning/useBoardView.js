@@ -1,10 +1,10 @@
-import { counted, whyAway } from '@field-service/rules';
+import { addDays, counted, whyAway } from '@field-service/rules';
 import { useMemo, useState } from 'react';
 import { useAssignmentWarning } from '../../hooks/useAccess';
 import { useChoices } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useMyDay';
 import { placesInDay, withAdded } from '../../utils/planning/board';
-import { addDays, formatDay, weekFrom } from '../../utils/planning/days';
+import { formatDay, weekFrom } from '../../utils/planning/days';
 import { useBoard } from './useBoard';
 import { useMoves } from './useMoves';
 

@@ -4,13 +4,12 @@ import {
   counted,
   dayStart,
   DEFAULT_WORKDAY,
-  isPastLastDay,
   memoised,
   shiftOf,
   standingPlanOf,
   timetableOf,
-  whyAway,
 } from '@field-service/rules';
+import { whyUnavailable } from './away';
 
 // A move is `{seen, place}`: a task as it was stored when the move was decided, and the `assigneeId`, `plannedOn` and
 // `plannedOrder` that it is to have. Moves are kept in a Map by task id.
@@ -40,7 +39,7 @@ const hoursOn = memoised((key) => {
 
 /** One person's day: its `stops` with their times, its hours, and its `warnings`. Today has only the hours still left. */
 export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, now }) => {
-  const away = member.accessUntil && isPastLastDay(member, day, zone) ? 'ended' : whyAway(member, absences, day);
+  const away = whyUnavailable(member, absences, day, zone);
   const [base, { from, to }] = [baseOf(member), member.workday ?? DEFAULT_WORKDAY];
   const { startMs, toS, fromS: usualS } = hoursOn([day, zone, from, to].join('|'));
   const fromS = Math.max(usualS, Math.floor((Date.parse(now) - startMs) / 1000));

@@ -1,6 +1,4 @@
-import { inZone } from '@field-service/rules';
-
-export const addDays = (day, days) => inZone(day, 'UTC').plus({ days }).toISODate();
+import { addDays, inZone } from '@field-service/rules';
 
 export const weekFrom = (day) => Array.from({ length: 7 }, (_, later) => addDays(day, later));
 

@@ -1,4 +1,5 @@
-import { baseOf, distanceM, whyAway } from '@field-service/rules';
+import { baseOf, distanceM } from '@field-service/rules';
+import { whyUnavailable } from './away';
 
 const FURTHEST = Number.MAX_SAFE_INTEGER;
 
@@ -12,7 +13,7 @@ const currentTaskOf = ({ userId }, records) =>
  * The members by their distance from a site, with those who are away that day last, as `{member, away, task, position,
  * source, metres}`. The `source` is their shared 'position', else their current 'task', else their 'base', else null.
  */
-export const rankByDistance = (site, members, { positions, records, day }) => {
+export const rankByDistance = (site, members, { positions, records, day, zone }) => {
   const absences = records.all('absences');
   return members
     .map((member) => {
@@ -21,7 +22,7 @@ export const rankByDistance = (site, members, { positions, records, day }) => {
       const points = { position, task: task && records.get('locations', task.locationId), base: baseOf(member) };
       const source = (site && Object.keys(points).find((name) => points[name])) ?? null;
       const metres = source && distanceM(points[source], site);
-      return { member, away: whyAway(member, absences, day), task, position, source, metres };
+      return { member, away: whyUnavailable(member, absences, day, zone), task, position, source, metres };
     })
     .sort((a, b) => Boolean(a.away) - Boolean(b.away) || (a.metres ?? FURTHEST) - (b.metres ?? FURTHEST));
 };
