@@ -45,6 +45,16 @@ test("work not done on its day is unplanned again, and stays in its technician's
   expect(idsOf(tasksOfDay(tasks, MONDAY, minute(900)))).toEqual(['a', 'b', 'missed']);
 });
 
+test("urgent work goes first in a technician's day, unless the plan has timed it to its deadline", () => {
+  const tasks = [
+    job('timed', { urgent: true, dueAt: minute(400), plannedOrder: 2 }),
+    job('routine', { plannedOrder: 1 }),
+    job('undated', { urgent: true, plannedOrder: 3 }),
+    job('unplanned', { urgent: true, dueAt: minute(400), plannedOn: null, plannedOrder: null }),
+  ];
+  expect(idsOf(tasksOfDay(tasks, MONDAY, minute(900)))).toEqual(['undated', 'unplanned', 'routine', 'timed']);
+});
+
 test('each day of a week is planned from what the days before it left', async () => {
   const tasks = ['a', 'b', 'c'].map((id) => job(id, { plannedOn: null }));
   const takeOne = ({ taskIds: [taskId, ...rest] }) => ({

@@ -87,3 +87,23 @@ test('the look-ahead counts each round once, against the hours of the crew that 
   away('2030-07-02', '2030-07-14');
   expect(describeFit(weeks()).text).toBe('The work does not fit: by 14 Jul 2030 the crew is 8 hours short.');
 });
+
+test("the look-ahead counts a contractor's hours only until their last day", () => {
+  const { records, put } = world();
+  put('members', { id: 'hired', userId: 'hired', role: 'viewer', accessUntil: '2030-07-09T23:59:59.000Z' });
+  const limits = lookAhead(records, MONDAY, 'UTC').weeks.map(({ limit }) => limit);
+  expect(limits.slice(0, 3)).toEqual([85, 59.5, 42.5]);
+});
+
+test('on fixed dates, a late round does not move those that follow it in the chart', () => {
+  const records = new RecordSet();
+  records.set('locations', 'site', { id: 'site', type: '', lat: 50, lng: 0 });
+  const busyWeeks = (from) => {
+    const programme = { every: { count: 4, unit: 'week' }, leadDays: 7, startOn: '2030-06-17', from };
+    return previewOf(records, programme, MONDAY).weeks.flatMap(({ amount }, week) => (amount && week < 9 ? week : []));
+  };
+  expect(['completion', 'calendar'].map(busyWeeks)).toEqual([
+    [0, 4, 8],
+    [0, 2, 6],
+  ]);
+});

@@ -10,6 +10,7 @@ import { useRecord } from '../../hooks/useLocal';
 import { useMyDay, useToday } from '../../hooks/useMyDay';
 import { navigateTo } from '../../services/platform/directions';
 import { colours } from '../../theme';
+import { goesFirst } from '../../utils/planning/today';
 import { formatMinutes } from '../../utils/tasks/due';
 import StatusButtons from '../tasks/StatusButtons';
 
@@ -17,7 +18,7 @@ import StatusButtons from '../tasks/StatusButtons';
 const NextJob = ({ style }) => {
   const navigation = useNavigation();
   const [tasks, today] = [useMyDay(), useToday()];
-  const task = tasks.find(({ status, urgent }) => urgent || status === 'active') ?? tasks[0];
+  const task = tasks.find((one) => goesFirst(one, today) || one.status === 'active') ?? tasks[0];
   const site = useRecord('locations', task?.locationId);
   if (!site || !tasks.some(({ plannedOn }) => plannedOn === today)) return null;
   const title = task.status === 'active' ? 'Current job' : 'Next job';

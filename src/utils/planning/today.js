@@ -2,16 +2,20 @@ import { byPlannedOrder, byUrgency, isOpen } from '@field-service/rules';
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
+/** Urgent work goes first, unless the day's plan has timed it to its deadline: moving it would make others late. */
+export const goesFirst = ({ urgent, dueAt, plannedOn, plannedOrder }, day) =>
+  urgent && !(dueAt && plannedOn === day && plannedOrder !== null);
+
 /**
- * Those of a person's tasks that want doing on a day that ends at `end`: the urgent, then the day's plan in its order,
- * then what was planned for an earlier day, or is unplanned and due.
+ * Those of a person's tasks that want doing on a day that ends at `end`: what goes first, then the day's plan in its
+ * order, then what was planned for an earlier day, or is unplanned and due.
  */
 export const tasksOfDay = (tasks, day, end) => {
   const isWanted = ({ urgent, plannedOn, dueAt }) => urgent || (plannedOn ? plannedOn <= day : dueAt && dueAt < end);
   const placeOf = ({ plannedOn, plannedOrder }) => (plannedOn === day ? (plannedOrder ?? LAST - 1) : LAST);
   return tasks
     .filter((task) => isOpen(task) && isWanted(task))
-    .sort((a, b) => b.urgent - a.urgent || placeOf(a) - placeOf(b) || byUrgency(a, b));
+    .sort((a, b) => goesFirst(b, day) - goesFirst(a, day) || placeOf(a) - placeOf(b) || byUrgency(a, b));
 };
 
 /** A list's groups with the day's plan as Today, in its order and above all but the urgent. With no plan they stay. */

@@ -1,4 +1,5 @@
-import { addDays, baseOf, can, dayStart, DEFAULT_DURATION_MIN, isOpen, shiftOf, whyAway } from '@field-service/rules';
+import { addDays, baseOf, can, dayStart, DEFAULT_DURATION_MIN, isOpen, shiftOf } from '@field-service/rules';
+import { whyUnavailable } from '../planning/away';
 import { liveProgrammes, standingsOf } from './compliance';
 import { addLaterRounds, addOn, weeksFrom } from './weeks';
 
@@ -20,11 +21,11 @@ const dailyMinutesOf = (member, day) => {
   return (toS - fromS) / 60;
 };
 
-const crewMinutesIn = (week, crew, records) => {
+const crewMinutesIn = (week, crew, records, zone) => {
   const days = Array.from({ length: 7 }, (_, day) => addDays(week.from, day));
   return crew.reduce((sum, { member, dailyMinutes }) => {
     const absences = records.where('absences', 'userId', member.userId);
-    return sum + dailyMinutes * days.filter((day) => !whyAway(member, absences, day)).length;
+    return sum + dailyMinutes * days.filter((day) => !whyUnavailable(member, absences, day, zone)).length;
   }, 0);
 };
 
@@ -46,12 +47,16 @@ export const lookAhead = (records, today, zone) => {
     addLaterRounds(
       weeks,
       standings.map(({ nextDueOn }) => nextDueOn),
-      programme.every,
+      programme,
       minutes,
     );
   }
   const crew = crewOf(records, openTasks).map((member) => ({ member, dailyMinutes: dailyMinutesOf(member, today) }));
-  const inHours = (week) => ({ ...week, amount: week.amount / 60, limit: crewMinutesIn(week, crew, records) / 60 });
+  const inHours = (week) => ({
+    ...week,
+    amount: week.amount / 60,
+    limit: crewMinutesIn(week, crew, records, zone) / 60,
+  });
   return { crewSize: crew.length, weeks: weeks.map(inHours) };
 };
 

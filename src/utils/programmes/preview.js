@@ -31,7 +31,7 @@ export const previewOf = (records, programme, today) => {
 
   const weeks = weeksFrom(today, WEEKS);
   dueDays.forEach((day) => addOn(weeks, day, 1));
-  addLaterRounds(weeks, dueDays, programme.every, 1);
+  addLaterRounds(weeks, dueDays, programme, 1);
   const leaving = known.filter(({ deleted }) => !deleted).length - (sites.length - counts.joining);
   const overdue = dueDays.filter((day) => day < today).length;
   return { ...counts, overdue, leaving, weeks, siteIds: sites.map(({ id }) => id) };

@@ -1,4 +1,4 @@
-import { addDays, addIntervals, daysBetween } from '@field-service/rules';
+import { addDays, addIntervals, daysBetween, memoised, nextDueOf } from '@field-service/rules';
 
 /** Weeks of seven days from today, each `{from, to, amount}`. */
 export const weeksFrom = (today, count) =>
@@ -15,15 +15,18 @@ export const addOn = (weeks, day, amount) => {
 };
 
 /** Adds `amount` for every round that follows one due on each of `dueDays`, if each is done on its day or else today. */
-export const addLaterRounds = (weeks, dueDays, every, amount) => {
+export const addLaterRounds = (weeks, dueDays, programme, amount) => {
   const [today, lastDay] = [weeks[0].from, weeks.at(-1).to];
+  const roundAfter = memoised((dueOn) =>
+    nextDueOf(programme, { lastDueOn: dueOn, lastDoneOn: dueOn < today ? today : dueOn }),
+  );
   const counts = new Map();
-  for (const dueOn of dueDays) {
-    const doneOn = dueOn < today ? today : dueOn;
-    counts.set(doneOn, (counts.get(doneOn) ?? 0) + 1);
+  for (const dueOn of dueDays.filter((day) => day < lastDay)) {
+    const nextOn = roundAfter(dueOn);
+    counts.set(nextOn, (counts.get(nextOn) ?? 0) + 1);
   }
-  counts.forEach((count, doneOn) => {
-    for (let day = addIntervals(doneOn, every); day <= lastDay; day = addIntervals(day, every)) {
+  counts.forEach((count, nextOn) => {
+    for (let day = nextOn; day <= lastDay; day = addIntervals(day, programme.every)) {
       addOn(weeks, day, count * amount);
     }
   });
