@@ -18,7 +18,7 @@ declareTopics({
     icon: 'hourglass',
     one: ({ name, openTasks }) => ({
       title: `Access ended: ${name}`,
-      body: `They left ${counted(openTasks, 'open task')}. Hand those on, or give them a later last day.`,
+      body: `They left ${counted(openTasks, 'open task')}. Hand that work on, or set a later last day.`,
     }),
     many: (count) => `Access ended for ${formatCount(count)} people with open tasks`,
     needs: 'team.manage',

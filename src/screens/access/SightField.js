@@ -43,6 +43,7 @@ const SightField = ({ value, onChange, error }) => {
             <Chip
               key={region.id}
               role="button"
+              selected
               icon="close"
               title={region.name}
               label={`Take away ${region.name}`}

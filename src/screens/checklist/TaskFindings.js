@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
-import { useCan } from '../../hooks/useLocal';
+import { useCan, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import Photos from '../photos/Photos';
 import { readyChecklist } from './finishing';
@@ -14,6 +14,7 @@ const TaskFindings = ({ task, isOlder, onHoldUp }) => {
   const { run } = useOperation();
   const mayAdd = useCan('task.work', task) && !isOlder;
   const { id: taskId, locationId } = task;
+  const isSiteInSight = Boolean(useRecord('locations', locationId));
   const photos = <Photos target={{ taskId }} name="the task" mayAdd={mayAdd} />;
   if (!mayAdd) return photos;
 
@@ -26,17 +27,19 @@ const TaskFindings = ({ task, isOlder, onHoldUp }) => {
   return (
     <Card title="Photos and findings">
       {photos}
-      <Row wrap>
-        <Button
-          title="Report a defect"
-          icon="warning-outline"
-          {...secondary}
-          onPress={() => navigation.navigate('DefectForm', { locationId })}
-        />
-        {task.status === 'active' && (
-          <Button title="Finish with an issue" icon="flag-outline" {...secondary} onPress={finishWithIssue} />
-        )}
-      </Row>
+      {isSiteInSight && (
+        <Row wrap>
+          <Button
+            title="Report a defect"
+            icon="warning-outline"
+            {...secondary}
+            onPress={() => navigation.navigate('DefectForm', { locationId })}
+          />
+          {task.status === 'active' && (
+            <Button title="Finish with an issue" icon="flag-outline" {...secondary} onPress={finishWithIssue} />
+          )}
+        </Row>
+      )}
     </Card>
   );
 };
