@@ -45,7 +45,7 @@ export const byPlannedOrder = (a, b) => (a.plannedOrder ?? Number.MAX_VALUE) - (
  */
 export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now }) => {
   const today = dayOf(now, zone);
-  const [start, end] = [dayStart(day, zone), dayStart(day, zone, 1)];
+  const [start, end] = [day === today ? now : dayStart(day, zone), dayStart(day, zone, 1)];
   const working = members.filter((member) => !whyAway(member, absences, day) && !isPastLastDay(member, day, zone));
   const people = working.map((member) => {
     const shift = shiftOf(member, day, zone);

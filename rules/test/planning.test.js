@@ -138,3 +138,9 @@ test('a plan for today starts now', () => {
   const [{ stops }] = propose([member('one')], [task('job')], { now: at('11:15') }).people;
   assert.deepEqual(stops, [{ taskId: 'job', arriveAt: at('11:15'), leaveAt: at('11:45') }]);
 });
+
+test('a plan for today takes work whose due time passed earlier today', () => {
+  const tasks = [task('fault', { urgent: true, dueAt: at('09:30') }), task('due_too_soon', { dueAt: at('10:10') })];
+  const { ids, left } = propose([member('one')], tasks, { now: at('10:00') });
+  assert.deepEqual([ids, left], [[['fault']], [{ taskId: 'due_too_soon', reason: 'due_too_soon' }]]);
+});
