@@ -56,7 +56,7 @@ test('a dialog asks before typed text is lost', async () => {
 test('saving the workspace’s name leaves alone a time zone that was set meanwhile', async () => {
   const admin = await newAdmin();
   await openAppAs(admin);
-  await tap('Settings tab', 'Name and time zone');
+  await tap('Settings tab', 'Name, time zone, units and speed');
   await type('Workspace name', 'South Grid');
   await admin.api('patch', '/workspaces/current', { timeZone: 'Europe/Paris' });
   await tap('Save workspace');
@@ -103,7 +103,7 @@ test('the only member is warned that the workspace goes with their account', asy
 test('the time zone is chosen from a list, under its present name', async () => {
   const admin = await newAdmin();
   await openAppAs(admin);
-  await tap('Settings tab', 'Name and time zone', 'Time zone');
+  await tap('Settings tab', 'Name, time zone, units and speed', 'Time zone');
   for (const zone of ['Asia/Kolkata', 'Europe/Kyiv', 'Asia/Kathmandu']) {
     await type('Search', zone.split('/')[1]);
     await screen.findByLabelText(zone);

@@ -61,11 +61,11 @@ test('a screen that throws is reported, and offers a way back that keeps the ses
   const broken = jest.spyOn(timeZones, 'zoneOptions').mockImplementation(() => {
     throw error;
   });
-  await tap('Settings tab', 'Name and time zone');
+  await tap('Settings tab', 'Name, time zone, units and speed');
   await screen.findByText('Something went wrong');
   await waitFor(() => expect(Sentry.captureException).toHaveBeenCalledWith(error));
   broken.mockRestore();
   await tap('Back to the start');
-  await tap('Settings tab', 'Name and time zone');
+  await tap('Settings tab', 'Name, time zone, units and speed');
   await screen.findByLabelText('Save workspace');
 });

@@ -20,7 +20,12 @@ const WORKSPACE_PAGES = [
   { title: 'Site fields', icon: 'list-outline', screen: 'SiteFields', needs: 'siteField.edit' },
   { title: 'Past imports', icon: 'time-outline', screen: 'PastImports', needs: 'location.import' },
   { title: 'Deleted sites', icon: 'trash-outline', screen: 'DeletedSites', needs: 'location.delete' },
-  { title: 'Name and time zone', icon: 'business-outline', screen: 'Workspace', needs: 'workspace.manage' },
+  {
+    title: 'Name, time zone, units and speed',
+    icon: 'business-outline',
+    screen: 'Workspace',
+    needs: 'workspace.manage',
+  },
   { title: 'API keys', icon: 'key-outline', screen: 'ApiKeys', needs: 'team.manage' },
   { title: 'Audit log', icon: 'document-text-outline', screen: 'Audit', needs: 'team.manage' },
 ];
