@@ -45,7 +45,7 @@ const InviteListScreen = ({ navigation }) => {
         control={form.control}
         name="people"
         label="Names, one on each line"
-        placeholder={'Ann Lee\nSam Roy, sam@example.com'}
+        placeholder={'Name\nName, name@example.com'}
         multiline
         autoCorrect={false}
         Input={TallInput}
