@@ -8,7 +8,7 @@ export const MOST_INVITES_AT_ONCE = 200;
 /** What an invite carries to the member who joins with it. A field added here is taken, stored and handed on. */
 export const inviteTermsSchema = roleSchema.extend(accessSchema.shape);
 
-export const INVITE_TERMS = Object.keys(inviteTermsSchema.shape);
+const INVITE_TERMS = Object.keys(inviteTermsSchema.shape);
 
 export const termsOf = (invite) =>
   Object.fromEntries(INVITE_TERMS.filter((term) => invite[term] !== undefined).map((term) => [term, invite[term]]));

@@ -2,8 +2,8 @@ import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import getPort from 'get-port';
+import { mongodIdIn } from '../../backend/src/database/data-folder.js';
 import { eventually, spawnMongod, withAdmin } from '../../backend/src/database/mongod.js';
-import { mongodIdIn } from '../../backend/src/database/private-database.js';
 import { commandWith } from '../../backend/test/support/server-process.js';
 import { Crew } from './crew.mjs';
 

@@ -51,12 +51,6 @@ export const useDraft = (form, { key, title, labels = {}, secrets = [] } = {}) =
   return { isRestored, discard: () => discardDraft(key), startAgain: () => reset() };
 };
 
-/** As `useState('')`, for one text box whose text is kept on the device. Setting it to '' discards the draft. */
-export const useDraftText = ({ key, title }) => {
-  const text = useDrafts((drafts) => drafts[key]?.text ?? '');
-  return [text, (typed) => (typed ? keepDraft(key, { title, text: typed }) : discardDraft(key))];
-};
-
 /** The drafts that hold text, newest first, each with its `key`. */
 export const useReadableDrafts = () => {
   const drafts = useDrafts();

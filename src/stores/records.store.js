@@ -28,3 +28,6 @@ export const emptyCopy = () => ({
 
 /** The local copy of the records with unsent work laid over it. `versions` says which kinds changed. */
 export const useRecords = create(emptyCopy);
+
+/** The records at this moment, for code that need not run again when they change. */
+export const recordsNow = () => useRecords.getState().records;

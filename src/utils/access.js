@@ -12,7 +12,7 @@ export const sightWords = (names, mostNamed = Infinity) => {
   return names.slice(0, mostNamed).join(', ') + (others > 0 ? ` and ${counted(others, 'more region')}` : '');
 };
 
-export const liveRegionsOf = (records, regionIds) =>
+const liveRegionsOf = (records, regionIds) =>
   regionIds.map((id) => records.get('regions', id)).filter((region) => region && !region.deleted);
 
 /** A member's or an invite's limits, as short phrases. There are none for someone who has no limits. */

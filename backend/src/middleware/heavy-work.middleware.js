@@ -5,7 +5,7 @@ import { createFairQueue } from '../services/load/fair-queue.js';
 const USUAL_SIZE = { atOnce: 2, atOnceEach: 1, waiting: 20, waitingEach: 4 };
 
 /** A signal that aborts if the caller leaves before they have been answered. */
-export const callerSignal = (res) => {
+const callerSignal = (res) => {
   const leaving = new AbortController();
   const abortIfUnanswered = () => res.writableEnded || leaving.abort();
   if (res.closed) abortIfUnanswered();

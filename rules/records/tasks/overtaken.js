@@ -29,7 +29,7 @@ const handOverFrom = (holderId, task, decision) => {
 };
 
 /** The history entry of the task's removal, if the actor did not know of it. */
-export const unseenRemovalOf = (task, decision) => {
+const unseenRemovalOf = (task, decision) => {
   if (!task.deleted) return undefined;
   const wasShown = decision.base.assigneeId !== undefined;
   // A removal by the first release, or by another kind's rule, may have no entry.

@@ -17,7 +17,7 @@ const FORMATS = [
 ];
 
 /** Exports all sites, or with `getIds` those that the filters leave. `count` is how many that is. */
-export const ExportSitesDialog = ({ getIds, count, onClose }) => {
+const ExportSitesDialog = ({ getIds, count, onClose }) => {
   const reachable = useRecords((state) => state.reachable);
   const sharing = useMutation({ mutationFn: (format) => shareSites(format, getIds?.()), onSuccess: onClose });
   return (

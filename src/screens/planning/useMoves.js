@@ -2,12 +2,11 @@ import { counted } from '@field-service/rules';
 import { useOperation } from '../../hooks/useOperation';
 import { tell } from '../../services/platform/toast';
 import { usePlanning } from '../../stores/planning.store';
-import { useRecords } from '../../stores/records.store';
+import { recordsNow } from '../../stores/records.store';
 import { subjectOf } from '../../utils/outbox-entries';
 import { offThePlan, placeOf } from '../../utils/planning/board';
 import { editsFor } from '../../utils/planning/proposals';
 
-const recordsNow = () => useRecords.getState().records;
 const seenTask = (id) => usePlanning.getState().proposal?.moves.get(id)?.seen ?? recordsNow().get('tasks', id);
 
 /** Changes who does what and when. While there is a proposal, a change adjusts that and stores nothing. */

@@ -1,11 +1,10 @@
 import { counted, nowInstant } from '@field-service/rules';
 import { useOperation } from '../../hooks/useOperation';
 import { tell } from '../../services/platform/toast';
-import { useRecords } from '../../stores/records.store';
+import { recordsNow } from '../../stores/records.store';
 import { losesReminder } from '../../utils/tasks/due';
 import { changesSomething, taskEdit, undoingEdits } from './task-edit';
 
-const recordsNow = () => useRecords.getState().records;
 const partsFor = (tasks) => tasks.map(({ id }) => ({ payload: { id } }));
 
 const handedTo = (userId) =>

@@ -3,14 +3,12 @@ import { useMemo } from 'react';
 import Text from '../../components/Text';
 import { useColumns } from '../../hooks/useColumns';
 import { useSiteFields } from '../../hooks/useSiteFields';
-import { useRecords } from '../../stores/records.store';
+import { recordsNow, useRecords } from '../../stores/records.store';
 import { formatFieldValue } from '../../utils/sites/field-values';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { formatMinutes } from '../../utils/tasks/due';
 import { BY_DUE } from '../../utils/tasks/task-order';
 import { AssigneeCell, DueCell, NextStepCell, SiteCell, StatusCell, TitleCell } from './task-cells';
-
-const recordsNow = () => useRecords.getState().records;
 
 const byField = (name, more) => ({ keyOf: (task) => task[name], ...more });
 

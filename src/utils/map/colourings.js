@@ -27,7 +27,7 @@ export const AS_POSITIONS = {
 };
 
 /** What a marker shows whatever its colour. Each `id` is a count that sites and groups carry. */
-export const BADGES = [
+const BADGES = [
   { id: 'overdue', word: 'overdue', title: 'Overdue' },
   { id: 'urgent', word: 'urgent', title: 'Urgent' },
   { id: 'defective', word: 'with an open defect', title: 'Defect' },

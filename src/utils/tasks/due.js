@@ -15,8 +15,7 @@ export const fromWallTime = (wallTime, zone) => {
 };
 
 /** The end of the working day, some days after an instant. */
-export const endOfWork = (instant, zone, days) =>
-  toInstant(inZone(instant, zone).plus({ days }).set(END_OF_WORK).toMillis());
+const endOfWork = (instant, zone, days) => toInstant(inZone(instant, zone).plus({ days }).set(END_OF_WORK).toMillis());
 
 /** The end of the working day today, tomorrow and in a week, leaving out what has passed. */
 export const quickDueChoices = (now, zone) =>

@@ -1,6 +1,7 @@
 import { addDays, coverageOf, dayOf, importedDoneOf, nowInstant, spreadSites } from '@field-service/rules';
 import { ProgrammeProgress } from '../../models/programmes.model.js';
 import { RECORDS } from '../../models/records.model.js';
+import { only } from '../reads/projection.js';
 import { actAsProgramme, reviewSites } from './reviews.js';
 
 const batchSize = 5000;
@@ -16,7 +17,7 @@ const findStandings = ({ workspaceId, id }, condition) =>
 const findSitesAfter = ({ workspaceId, lastDoneFieldId }, seq) => {
   const lastDone = lastDoneFieldId ? [`fields.${lastDoneFieldId}`] : [];
   const fields = ['id', 'lat', 'lng', 'regionId', 'type', 'deleted', ...lastDone];
-  const projection = { _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) };
+  const projection = only(...fields);
   return RECORDS.locations.collection.find({ workspaceId, seq: { $gt: seq } }, { projection, batchSize }).toArray();
 };
 

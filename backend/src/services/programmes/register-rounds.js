@@ -1,5 +1,7 @@
-import { dayOf, dayStart, memoised } from '@field-service/rules';
+import { dayOf, dayStart } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
+import { listsBy } from '../grouping.js';
+import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 
 // Other requests get their turn between pages.
@@ -7,15 +9,9 @@ const PAGE_SITES = 500;
 
 /** These fields of the records that the member sees and that meet the condition. */
 export const readFields = (member, kind, condition, fields, sort) => {
-  const projection = { _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) };
+  const projection = only(...fields);
   const options = { projection, sort, allowDiskUse: true, batchSize: 5000 };
   return RECORDS[kind].collection.find({ $and: [visibleTo(member, kind), condition] }, options).toArray();
-};
-
-const listsBy = (records, field) => {
-  const listOf = memoised(() => []);
-  records.forEach((record) => listOf(record[field]).push(record));
-  return listOf;
 };
 
 const TASK_FIELDS = ['id', 'locationId', 'createdBy', 'dueAt', 'completedAt', 'completedBy', 'completedDistanceM'];
@@ -38,10 +34,10 @@ const readEvidence = async ({ member, programme, from, zone }, sites) => {
     readFields(member, 'defects', { locationId, status: 'open' }, ['locationId']),
   ]);
   return {
-    tasksAt: listsBy(tasks, 'locationId'),
-    movesOf: listsBy(moves, 'taskId'),
-    failuresOf: listsBy(failures, 'taskId'),
-    defectsAt: listsBy(defects, 'locationId'),
+    tasksAt: listsBy(tasks, ({ locationId }) => locationId),
+    movesOf: listsBy(moves, ({ taskId }) => taskId),
+    failuresOf: listsBy(failures, ({ taskId }) => taskId),
+    defectsAt: listsBy(defects, ({ locationId }) => locationId),
   };
 };
 

@@ -1,8 +1,8 @@
 import { inTimeOrder } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { IS_BREAK } from '../../models/report-indexes.model.js';
-import { groupedBy } from './group.js';
-import { only } from './rows.js';
+import { groupedBy } from '../grouping.js';
+import { only } from '../reads/projection.js';
 
 const msBetween = (from, to) => Math.max(0, Date.parse(to) - Date.parse(from));
 
@@ -37,7 +37,7 @@ export const breaksIn = async ({ workspace: { id: workspaceId }, range, tasks },
   );
   const isStep = { taskId: { $in: broken.map(({ id }) => id) }, action: { $in: ['started', 'paused', 'completed'] } };
   const steps = await read('history', { workspaceId, ...isStep }, 'taskId', 'action', 'at', 'receivedAt');
-  const stepsByTask = groupedBy(steps.sort(inTimeOrder), 'taskId');
+  const stepsByTask = groupedBy(steps.sort(inTimeOrder), ({ taskId }) => taskId);
   return broken.map(({ id, assigneeId, startedAt, completedAt }) => {
     const sinceStart = stepsByTask.get(id)?.filter(({ at }) => at >= startedAt && at <= completedAt) ?? [];
     return { _id: assigneeId, breakMs: msBetween(startedAt, completedAt) - msAtWork(sinceStart) };

@@ -1,7 +1,8 @@
 import { dayOf, FIGURE_KEYS, MINUTE_MS, nowInstant, periodBefore, REPORT_FIGURES } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
+import { groupedBy } from '../grouping.js';
 import { breaksIn } from './breaks.js';
-import { COUNT, group, groupedBy } from './group.js';
+import { COUNT, group } from './group.js';
 import { userNames } from './rows.js';
 import { visitsByDay } from './visits-by-day.js';
 
@@ -84,7 +85,7 @@ export const figuresOf = async (selection) => {
     previousOf(selection),
     userNames(selection.workspace),
   ]);
-  const perUser = [...groupedBy(tallies, '_id')]
+  const perUser = [...groupedBy(tallies, ({ _id }) => _id)]
     .map(([userId, own]) => ({ userId, name: nameOf(userId), ...figuresFrom(own) }))
     .sort((a, b) => !a.userId - !b.userId || a.name.localeCompare(b.name, 'en', { numeric: true }));
   return { ...figuresFrom(tallies), previous, visitsPerDay, perUser };

@@ -1,11 +1,10 @@
 import { completionWarning, keyNameOf, visitWarning } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
+import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 import { withSiteNames } from '../sight/site-names.js';
 import { DEFECT_ACTORS } from './selection.js';
-
-export const only = (...fields) => ({ _id: 0, ...Object.fromEntries(fields.map((field) => [field, 1])) });
 
 /** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
 export const lookUp = async (kind, member, ids, ...fields) => {

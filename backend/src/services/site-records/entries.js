@@ -10,19 +10,10 @@ import {
   SEVERITY_LABELS,
   STATUS_LABELS,
 } from '@field-service/rules';
+import { listsBy } from '../grouping.js';
 import { EARLIER_READINGS_SHOWN } from './readings.js';
 
 const oldestFirst = (records, timeOf) => records.toSorted((a, b) => Date.parse(timeOf(a)) - Date.parse(timeOf(b)));
-
-/** Returns a function that gives the records with a key. */
-const groupedBy = (records, keyOf) => {
-  const groups = new Map();
-  for (const record of records) {
-    if (!groups.has(keyOf(record))) groups.set(keyOf(record), []);
-    groups.get(keyOf(record)).push(record);
-  }
-  return (key) => groups.get(key) ?? [];
-};
 
 /** Returns a function that names an author, from the records of each kind that can be one. */
 const namerOf = (authors) => {
@@ -35,10 +26,10 @@ const checkKeyOf = ({ templateId, checkId }) => `${templateId} ${checkId}`;
 
 /** Returns a function that gives a task's table: a row of check, answer and earlier readings for each check. */
 const answerRowsOf = ({ answers, checklists, earlierReadings, zone }) => {
-  const answersOf = groupedBy(answers, ({ taskId }) => taskId);
+  const answersOf = listsBy(answers, ({ taskId }) => taskId);
   const checksOf = new Map(checklists.map(({ id, checks }) => [id, checks]));
   const readings = [...earlierReadings, ...answers.filter(({ kind }) => kind === 'number')];
-  const readingsOf = groupedBy(
+  const readingsOf = listsBy(
     oldestFirst(readings, ({ answeredAt }) => answeredAt),
     checkKeyOf,
   );
@@ -70,7 +61,7 @@ export const sectionsOf = (contents) => {
   const when = (instant) => inZone(instant, zone).toFormat('ccc d LLL yyyy, HH:mm');
   const who = namerOf(authors);
   const byCreation = (records) => oldestFirst(records, ({ createdAt }) => createdAt);
-  const notesOf = groupedBy(byCreation(notes), ({ taskId }) => taskId);
+  const notesOf = listsBy(byCreation(notes), ({ taskId }) => taskId);
   const rowsOf = answerRowsOf(contents);
   const photosOf = (field, { id, checklistId }) => {
     const checks = checklists.find((checklist) => checklist.id === checklistId)?.checks;
