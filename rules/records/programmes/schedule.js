@@ -52,8 +52,10 @@ export const nextDueOf = ({ every, from, startOn }, { lastDoneOn, lastDueOn, anc
   );
 };
 
+const dayEndsIn = memoised((zone) => memoised((day) => toInstant(Date.parse(dayStart(day, zone, 1)) - 1000)));
+
 /** The last second of a day in the zone. */
-export const endOfDay = (day, zone) => toInstant(Date.parse(dayStart(day, zone, 1)) - 1000);
+export const endOfDay = (day, zone) => dayEndsIn(zone)(day);
 
 export const COMPLIANCE_LABELS = { overdue: 'Overdue', never: 'Never done', due_soon: 'Due soon', in_date: 'In date' };
 
