@@ -123,8 +123,10 @@ const throughOutbox = async (caller, op, fields) => {
   return (answer.body.results?.[0] ?? answer.body).error?.code;
 };
 
-const NOT_FOR_THE_LIMITED =
-  /^(POST|PATCH|DELETE) \/(templates|programmes|site-fields)|^POST \/(locations|imports\/:id\/undo)$/;
+const NOT_FOR_THE_LIMITED = /^(POST|PATCH|DELETE) \/(templates|programmes|site-fields)|^POST \/locations$/;
+// The samples are of a member who shares no region with them, and of someone else's import.
+const ABOUT_A_STRANGER = /^(POST|DELETE) \/absences|\/workday$/;
+const ABOUT_AN_IMPORT = /\/imports\/:id/;
 const REFUSED_ONCE_FOUND = ['DELETE /routes/:id', 'PUT /photos/:id/file'];
 const ABOUT_ONE_SITE = /^(?!GET \/\w+$)\w+ \/(locations|tasks|visits|defects|photos|routes)\b/;
 
@@ -133,7 +135,8 @@ const limitedAnswersOf = (line, answers) => {
   const [, editors, , viewers] = answers.split(' ');
   const outOfSight = (status) =>
     ABOUT_ONE_SITE.test(line) && (status !== '403' || REFUSED_ONCE_FOUND.includes(line)) ? '404' : status;
-  const inSight = [NOT_FOR_THE_LIMITED.test(line) ? '403' : editors, viewers];
+  const isRefused = NOT_FOR_THE_LIMITED.test(line) || ABOUT_A_STRANGER.test(line);
+  const inSight = [(isRefused && '403') || (ABOUT_AN_IMPORT.test(line) && '404') || editors, viewers];
   const afterLastDay = line === 'POST /workspaces/join' ? editors : answers.split(' ')[4];
   return [...inSight.flatMap((status) => [status, outOfSight(status)]), afterLastDay].join(' ');
 };

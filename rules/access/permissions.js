@@ -54,6 +54,7 @@ const sharesRegion = (member, other) =>
 const WHEN_LIMITED = {
   'contact.see': sharesRegion,
   'position.see': sharesRegion,
+  'workday.manage': sharesRegion,
   'siteField.edit': NO,
   'template.manage': NO,
   'programme.manage': NO,

@@ -33,7 +33,7 @@ export const inputSchemaOf = (fields) => {
  * - `underLimit` is for a kind that names sites or regions without belonging to one site. (A kind with a `locationId`,
  *   and its children, need nothing: a limited member sees those at the sites in their sight, and their own.) It has any
  *   of `isSeen` and `view`, which take `(record, member, isInSight)` and give whether the member sees the record and
- *   which fields differ for them, and `siteIdFields`, the paths of the site ids that those two read.
+ *   which fields differ for them, and `siteIdFields` and `regionIdFields`, the paths of the ids that those two read.
  * - `ageing` is NEVER, AS_PARENT or `{from, keepLatestPer?}`: devices drop a record `keptDays` after that instant.
  * - `keptWhenDeleted` leaves a deleted record on devices, because others still name it.
  * - `lookups` are the fields that rules may pass to `where`. `keys` computes look-up values that are no field.

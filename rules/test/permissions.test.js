@@ -59,7 +59,14 @@ test('a limit takes only these from an editor, more outside their regions, and n
     const limited = actingAt({ ...member, regionIds: ['north'] }, { regionId });
     return Object.keys(ANSWERS).filter((action) => answer(limited, action) !== answer(member, action));
   };
-  const anywhere = ['contact.see', 'position.see', 'siteField.edit', 'template.manage', 'programme.manage'];
+  const anywhere = [
+    'contact.see',
+    'position.see',
+    'workday.manage',
+    'siteField.edit',
+    'template.manage',
+    'programme.manage',
+  ];
   const outside = ['location.edit', 'task.edit', 'task.reopen', 'defect.manage'];
   assert.deepEqual(narrowed('editor', 'north'), anywhere);
   assert.deepEqual(new Set(narrowed('editor', 'south')), new Set([...anywhere, ...outside]));

@@ -10,6 +10,7 @@ import {
   signInSchema,
   validate,
 } from '@field-service/rules';
+import { requireMember } from '../middleware/access.middleware.js';
 import { Session, User, Workspace } from '../models/accounts.model.js';
 import { audit } from '../services/team/audit.js';
 import { commit } from '../services/writes/commit.js';
@@ -90,6 +91,7 @@ const emailChangeOf = async (req) => {
 export const updateAccount = async (req, res) => {
   const changes = { ...validate(profileSchema, req.body), ...(await emailChangeOf(req)) };
   const { sharingLocation, ...profile } = changes;
+  if (sharingLocation) requireMember(req);
   const saveProfile = (session) =>
     User.updateOne({ id: req.user.id }, { $set: profile }, { session }).catch(refuseTakenEmail);
   if (req.member) {
@@ -99,7 +101,6 @@ export const updateAccount = async (req, res) => {
     });
     if (sharingLocation === false) await erasePosition(req.member);
   } else {
-    if (sharingLocation) throw new Refusal('no_workspace');
     await saveProfile();
   }
   res.json(await accountView({ ...req.user, ...profile }));

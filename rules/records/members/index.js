@@ -11,7 +11,16 @@ const forThoseWho = (action) => ({ seenBy: (reader, member) => !member.removedAt
 const CONTACT = forThoseWho('contact.see');
 const FOR_PLANNING = forThoseWho('workday.see');
 
-export const members = new Kind({
+/** A base is someone's home or a site, so it goes only to those who have their contact details. */
+class MemberKind extends Kind {
+  viewOf(member, reader) {
+    const view = super.viewOf(member, reader);
+    if (!view.workday || CONTACT.seenBy(reader, member)) return view;
+    return { ...view, workday: { ...view.workday, baseLat: null, baseLng: null } };
+  }
+}
+
+export const members = new MemberKind({
   name: 'members',
   noun: 'member',
   fields: {

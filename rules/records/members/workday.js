@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { authorise } from '../../access/permissions.js';
 import { invalidField } from '../../errors.js';
 import { bodyOf, latitudeField, longitudeField } from '../../schemas/fields.js';
 
@@ -26,6 +27,7 @@ export const workdaySchema = bodyOf({
 
 export const setWorkday = ({ id, from, to, weekdays, baseLat = null, baseLng = null }, decision) => {
   const member = decision.find('members', id);
+  authorise(decision.actor, 'workday.manage', member);
   const minutes = minutesOf(to) - minutesOf(from);
   if (minutes <= 0) throw invalidField('to', 'The working day must end after it starts.');
   if (minutes > LONGEST_DAY_H * 60) throw invalidField('to', `A working day lasts at most ${LONGEST_DAY_H} hours.`);

@@ -13,10 +13,14 @@ export const programmes = new Kind({
   noun: 'programme',
   fields: PROGRAMME_FIELDS,
   visibility: thoseWho('programme.see'),
-  // One that lists its sites, as a repeating task does, is seen with any of them.
+  // One that lists its regions, or its sites as a repeating task does, is seen with any of them.
   underLimit: {
     siteIdFields: ['locationIds', 'excludedIds'],
-    isSeen: ({ locationIds }, member, isInSight) => !locationIds.length || locationIds.some(isInSight),
+    regionIdFields: ['regionIds'],
+    isSeen: ({ locationIds, regionIds }, member, isInSight) =>
+      locationIds.length
+        ? locationIds.some(isInSight)
+        : !regionIds.length || regionIds.some((id) => member.regionIds.includes(id)),
     view: ({ locationIds, excludedIds }, member, isInSight) => ({
       locationIds: locationIds.filter(isInSight),
       excludedIds: excludedIds.filter(isInSight),

@@ -5,7 +5,7 @@ import { RECORDS } from '../../models/records.model.js';
 import { visibleTo, withinLimit } from '../reads/visibility.js';
 import { audit } from '../team/audit.js';
 import { runOperations } from '../writes/operations.js';
-import { choicesByListOf } from './past-imports.js';
+import { choicesByListOf, importsSeenBy } from './past-imports.js';
 import { countOf, saveRows } from './saving.js';
 import { MOST_ENTRIES_SENT } from './site-writer.js';
 import { inWorker } from './workers.js';
@@ -23,10 +23,11 @@ const pagesOf = async (cursor) => {
   return pages;
 };
 
-/** A limited member's regions, and the codes that sites out of their sight have taken. */
+/** A limited member's regions, and the ids and codes that sites out of their sight have taken. */
 const limitOf = async (member) => {
-  const hidden = { workspaceId: member.workspaceId, codeKey: { $gt: '' }, $nor: [withinLimit(member, 'locations')] };
-  return { regionIds: member.regionIds, takenCodes: await RECORDS.locations.collection.distinct('codeKey', hidden) };
+  const hidden = { workspaceId: member.workspaceId, $nor: [withinLimit(member, 'locations')] };
+  const taken = (field) => RECORDS.locations.collection.distinct(field, { ...hidden, [field]: { $gt: '' } });
+  return { regionIds: member.regionIds, takenIds: new Set(await taken('id')), takenCodes: await taken('codeKey') };
 };
 
 const prepare = async (member, file, signal) => {
@@ -117,8 +118,9 @@ export const importLocations = async (member, { importId, fileName, ...file }, s
 };
 
 /** `{saved, total}` of the import that was given this id, once it has begun to save. */
-export const progressOf = async ({ workspaceId }, id) => {
-  const progress = await ImportProgress.findOne({ workspaceId, id }).readConcern('local').lean();
-  if (!progress) throw new Refusal('not_found', { what: 'import' });
+export const progressOf = async (member, id) => {
+  const progress = await ImportProgress.findOne({ workspaceId: member.workspaceId, id }).readConcern('local').lean();
+  const isSeen = progress && (await Import.exists({ ...importsSeenBy(member), id }));
+  if (!isSeen) throw new Refusal('not_found', { what: 'import' });
   return { saved: progress.saved, total: progress.total };
 };

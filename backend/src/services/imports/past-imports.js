@@ -1,15 +1,16 @@
-import { isLimited } from '@field-service/rules';
+import { can, isLimited } from '@field-service/rules';
 import { Import } from '../../models/imports.model.js';
 import { pageOf } from '../reads/paging.js';
-import { mayUndo } from './undo.js';
 
 const LISTS_REMEMBERED = 50;
 
 // Others' imports may be of sites that a limited member does not see.
-const importsSeenBy = (member) => ({
+export const importsSeenBy = (member) => ({
   workspaceId: member.workspaceId,
   ...(isLimited(member) && { userId: member.userId }),
 });
+
+export const mayUndo = (member, { userId }) => userId === member.userId || can(member, 'location.delete');
 
 /** For each list, the choices of its latest import that was not undone. */
 export const choicesByListOf = async (member) => {

@@ -68,7 +68,8 @@ export const planImport = ({ rows, rejected, list }, workspace, accepts) => {
 
   const withinRegions = (step) => {
     const { outcome, site, regionId = site?.regionId } = step;
-    const isInside = [regionId, site ? site.regionId : regionId].every((id) => limit.regionIds.includes(id));
+    const regionIds = [regionId, site ? site.regionId : regionId];
+    const isInside = regionIds.every((id) => limit.regionIds.includes(id)) && !limit.takenIds.has(step.id);
     if (isInside || !['created', 'updated', 'held'].includes(outcome)) return step;
     return { ...step, outcome: 'rejected', message: new Refusal('outside_regions').message };
   };

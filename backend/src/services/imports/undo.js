@@ -1,18 +1,10 @@
-import {
-  can,
-  DECLARATIONS,
-  FOUNDER_ROLE,
-  KINDS,
-  maySee,
-  nowInstant,
-  Refusal,
-  sitePayloadOf,
-} from '@field-service/rules';
+import { DECLARATIONS, FOUNDER_ROLE, KINDS, maySee, nowInstant, Refusal, sitePayloadOf } from '@field-service/rules';
 import { Import, ImportStep } from '../../models/imports.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { audit } from '../team/audit.js';
 import { commit } from '../writes/commit.js';
 import { isEditedInApp, memoryOf, stamped } from './memory.js';
+import { importsSeenBy, mayUndo } from './past-imports.js';
 import { MOST_ENTRIES_SENT, writeSites } from './site-writer.js';
 
 const STEPS_PER_TRANSACTION = 12;
@@ -24,8 +16,6 @@ const USES_OF_SITES = KINDS.filter((kind) => kind !== 'history').flatMap((kind) 
 
 // An editor cannot delete, but may take back what their own import added while nobody has touched it.
 const asDeleter = (actor) => ({ ...actor, role: FOUNDER_ROLE });
-
-export const mayUndo = (member, { userId }) => userId === member.userId || can(member, 'location.delete');
 
 /** Those of the sites that any record refers to, or with `since`, that were given a task from then on. */
 const sitesInUse = async (tx, ids, since) => {
@@ -100,7 +90,7 @@ const dropUnused = (member, { workspaceId, regionIds, siteFieldIds }) =>
 
 /** Takes an import back, but for what was edited or given tasks since. One that was cut short can be undone again. */
 export const undoImport = async (member, id) => {
-  const filter = { workspaceId: member.workspaceId, id };
+  const filter = { ...importsSeenBy(member), id };
   const run = await Import.findOne(filter).lean();
   if (!run) throw new Refusal('not_found', { what: 'import' });
   if (!mayUndo(member, run)) throw new Refusal('forbidden');

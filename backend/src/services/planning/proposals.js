@@ -10,6 +10,7 @@ import {
 import { Piscina } from 'piscina';
 import { Workspace } from '../../models/accounts.model.js';
 import { RECORDS } from '../../models/records.model.js';
+import { recordView } from '../reads/views.js';
 import { visibleTo } from '../reads/visibility.js';
 import { findCandidates } from './candidates.js';
 
@@ -25,7 +26,8 @@ const findPeople = async (member, userIds) => {
   const people = await RECORDS.members.collection.find(query, { sort: { userId: 1 } }).toArray();
   if (people.length < userIds.length)
     throw invalidField('userIds', 'One of those people is not a member of this workspace.');
-  return people;
+  // Travel times would give away a base that the member may not see.
+  return people.map((person) => recordView(member, 'members', person));
 };
 
 /** A proposed day for these people. It changes nothing, and stops when `signal` aborts. */

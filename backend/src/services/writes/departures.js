@@ -14,7 +14,8 @@ export const THE_LIMITED = 'the limited';
 /** If the change may take the record from limited members: the site where it was, and if only some roles saw it. */
 const limitedAddressOf = (kind, { before, after }) => {
   const field = SITE_ID_FIELDS[kind];
-  const isMoved = (field ? [field] : (DECLARATIONS[kind].underLimit.siteIdFields ?? [])).some(
+  const { siteIdFields = [], regionIdFields = [] } = DECLARATIONS[kind].underLimit;
+  const isMoved = (field ? [field] : [...siteIdFields, ...regionIdFields]).some(
     (one) => String(before[one]) !== String(after[one]),
   );
   const [wasPrivate, isPrivate] = [before, after].map((one) => !inheritanceOf(kind, one).audience.includes(EVERYONE));
