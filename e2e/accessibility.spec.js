@@ -75,7 +75,7 @@ test('the main screens, dialogs and the sheet have no serious faults of access',
     ['Settings tab', 'Your account'],
     ['Regions', 'Add region', 'Colour'],
     ['Close', 'Back', 'Audit log', 'joined as viewer'],
-    ['Back', 'Name and time zone', 'Save workspace'],
+    ['Back', 'Name, time zone, units and speed', 'Save workspace'],
     ['Back', 'Team', 'Create invite code', 'Viewer · until'],
     ['Crew viewer', 'Leaving the team'],
   ]);

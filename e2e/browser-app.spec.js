@@ -164,11 +164,11 @@ test('a link that is opened with an ended session goes on to its task', async ({
 });
 
 test('a pasted list of people outlives a reload', async ({ admin, open }) => {
-  const { page, tap, fill, control } = await open(admin);
+  const { reload, tap, fill, control } = await open(admin);
   await tap('Settings tab', 'Team', 'Invite a list of people');
   await fill({ 'Names, one on each line': 'Ann Reid\nSam Roy' });
   await tap('Back', 'Close');
-  await page.reload();
+  await reload();
   await expect(control('Names, one on each line')).toHaveValue('Ann Reid\nSam Roy');
 });
 

@@ -97,10 +97,10 @@ test('the task table sorts, selects and edits by mouse and by keyboard', async (
 });
 
 test('an added column and an unsaved bulk edit outlive a reload', async ({ admin, open, grid }) => {
-  const { page, tap, control, text } = await open(admin, DESK);
+  const { reload, tap, control, text } = await open(admin, DESK);
   await tap('Tasks tab', 'Columns', 'Duration', 'Close');
   await tap(`Select ${taskAt(0)}`, 'Edit', 'No date', 'Choose assignee', 'Ann Reid', 'Close', 'Keep editing');
-  await page.reload();
+  await reload();
   await expect(control(taskAt(0))).toContainText('30 min');
   await tap(`Select ${taskAt(0)}`, 'Edit');
   await expect(text('This is your unsaved draft.')).toBeVisible();

@@ -84,13 +84,13 @@ test('a failed check and its photo outlast no signal and a reload, and reach the
   await phone.text('could not be read as a picture').waitFor();
   await pick(phone, 'Take photo: Fence', await cameraPhoto(phone.page));
   await phone.control('Photo 1: Fence, waiting to upload').waitFor();
-  await phone.page.reload();
+  await phone.reload();
   await phone.tap('Complete');
   await phone.text('Still to answer: Oil.').waitFor();
   await phone.fill({ Oil: '61,5' });
   await phone.tap('Complete');
   await phone.context.unrouteAll();
-  await phone.page.reload();
+  await phone.reload();
 
   await expect.poll(() => list(`/photos?taskId=${task.id}`)).toMatchObject([{ uploadedAt: expect.any(String) }]);
   expect((await list(`/tasks/${task.id}/answers`)).map(({ value }) => value)).toEqual(['fail', 61.5]);

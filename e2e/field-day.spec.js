@@ -53,7 +53,7 @@ test('acceptance check 7: split long routes', async ({ admin, browser, open }) =
   await expect(user.control('Next segment')).toBeVisible();
   expect((await opened('waypoints')).split('|')).toHaveLength(9);
   const firstEnd = await opened('destination');
-  await user.page.reload();
+  await user.reload();
   await user.tap('Route tab', 'Next segment');
   expect(await opened('origin')).toBe(firstEnd);
 });
@@ -115,11 +115,13 @@ test('a visit and a shared position come from the browser', async ({ admin, open
 });
 
 test('a reminder shows once while the page is open, and opens its task', async ({ admin, open }) => {
-  const { page } = await open(admin);
-  await addTask(admin, { dueAt: new Date(Date.now() + 15 * MINUTE_MS + 4000).toISOString(), reminderOffsetMin: 15 });
+  const { page, text } = await open(admin);
+  // A reminder that comes with the first sync counts as an old one.
+  await text('No sites yet').waitFor();
   const pushed = page.waitForResponse(async (response) =>
     /"type":"reminder"/.test(await response.text().catch(() => '')),
   );
+  await addTask(admin, { dueAt: new Date(Date.now() + 15 * MINUTE_MS + 4000).toISOString(), reminderOffsetMin: 15 });
   const reminder = page.getByLabel(/^Reminder: Inspect · Due /);
   await reminder.click();
   await expect(page.getByRole('heading', { name: 'Inspect' })).toBeVisible();

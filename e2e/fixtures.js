@@ -35,6 +35,14 @@ const paceClicks = () => {
   for (const name of ['mousedown', 'click', 'dblclick']) globalThis.addEventListener(name, postdate, true);
 };
 
+const readStoredKeys = () =>
+  new Promise((resolve) => {
+    indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+      const reading = target.result.transaction('keyval').objectStore('keyval').getAllKeys();
+      reading.onsuccess = () => resolve(reading.result);
+    };
+  });
+
 /** A page, with its controls found by their accessibility labels. */
 const userOf = (page) => {
   const control = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
@@ -58,7 +66,17 @@ const userOf = (page) => {
     await control('Settings tab').waitFor();
   };
   const text = (words) => page.getByText(words).filter({ visible: true }).last();
-  return { page, context: page.context(), control, tap, fill, register, signIn, text };
+  const storedKeys = () => page.evaluate(readStoredKeys);
+  // A read waits for the writes before it, which a reload that is quicker than any hand would cut short.
+  const reload = () => storedKeys().then(() => page.reload());
+  return { page, context: page.context(), control, tap, fill, register, signIn, text, storedKeys, reload };
+};
+
+/** Moves a workspace to where it is about noon, so that its day and its week cannot end during the test. */
+exports.moveToNoon = async (admin) => {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+  base.expect((await admin.patch('/workspaces/current', { timeZone })).status).toBe(200);
 };
 
 exports.expect = base.expect;

@@ -1,4 +1,4 @@
-const { expect, test } = require('./fixtures');
+const { expect, moveToNoon, test } = require('./fixtures');
 
 test('acceptance check 1: register and create a workspace, then import sites', async ({ open }) => {
   const { page, control, tap, fill, register, text } = await open();
@@ -32,6 +32,7 @@ test('acceptance check 3: join as viewer', async ({ admin, open }) => {
 });
 
 test("the admin's pin follows a viewer's task, and the work survives a restart", async ({ admin, open, server }) => {
+  await moveToNoon(admin);
   await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
   const [phone, desk] = [await open(await admin.invite('viewer')), await open(admin)];
   await desk.tap('Mill Lane, completed', 'Add task');

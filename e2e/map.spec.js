@@ -42,7 +42,7 @@ test('acceptance check 5: block location delete', async ({ admin, open }) => {
 
 test('acceptance check 10: region filter', async ({ admin, open }) => {
   await twoRegions(admin);
-  const { page, control, tap } = await open(admin, { viewport: { width: 1280, height: 800 } });
+  const { page, control, tap, reload } = await open(admin, { viewport: { width: 1280, height: 800 } });
   await expect(control('Quay, completed')).toBeVisible();
   const [row, map] = await Promise.all(['Quay', 'Map of sites'].map((label) => control(label).boundingBox()));
   expect(row.x + row.width).toBeLessThan(map.x);
@@ -55,7 +55,7 @@ test('acceptance check 10: region filter', async ({ admin, open }) => {
 
   const scale = await page.locator('.leaflet-control-scale').innerText();
   const before = await control('Moor Top, completed').boundingBox();
-  await page.reload();
+  await reload();
   await expect(control('Region filter')).toContainText('North');
   await expect(page.locator('.leaflet-control-scale')).toHaveText(scale);
   expect((await control('Moor Top, completed').boundingBox()).x).toBeCloseTo(before.x, -1);

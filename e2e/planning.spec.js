@@ -12,6 +12,8 @@ test('a day is planned and undone, and a task that changed unseen is skipped and
   await desk.page.goto(`${admin.url}/plan`);
   await desk.tap('Plan the day', 'Propose a plan');
   await desk.text('Proposed: 3 tasks for 1 person').waitFor();
+  await desk.reload();
+  await desk.text('Proposed: 3 tasks for 1 person').waitFor();
 
   await desk.context.setOffline(true);
   await admin.patch(`/tasks/${tasks[1].id}`, { durationMin: 200 });
@@ -39,7 +41,7 @@ test('distances follow the workspace into miles', async ({ admin, open }) => {
   });
   const site = await admin.post('/locations', { name: 'Mast', lat: 53.1, lng: -2 });
   const user = await open(admin);
-  await user.tap('Settings tab', 'Name and time zone', 'Miles');
+  await user.tap('Settings tab', 'Name, time zone, units and speed', 'Miles');
   await user.text('25 mph').waitFor();
   await user.tap('Save workspace');
   await user.text('Workspace saved').waitFor();

@@ -22,18 +22,8 @@ const newTask = async (admin, fields) => {
   return (await admin.post('/tasks', { title: 'Inspect', locationId: site.id, ...fields })).body;
 };
 
-const cachedKeys = ({ page }, { user }) =>
-  page
-    .evaluate(
-      () =>
-        new Promise((resolve) => {
-          indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-            const reading = target.result.transaction('keyval').objectStore('keyval').getAllKeys();
-            reading.onsuccess = () => resolve(reading.result);
-          };
-        }),
-    )
-    .then((keys) => keys.filter((key) => key.startsWith('cache|') && key.includes(user.id)));
+const cachedKeys = async ({ storedKeys }, { user }) =>
+  (await storedKeys()).filter((key) => key.startsWith('cache|') && key.includes(user.id));
 
 for (const [size, options] of Object.entries({ phone: {}, desk: DESK })) {
   test(`at ${size} width, a covered list stays light and keeps its place`, async ({ admin, open }) => {
@@ -97,11 +87,13 @@ test('a note outlives a reload, and can be copied once its task has been handed 
 }) => {
   const viewer = await admin.invite('viewer');
   const task = await newTask(admin, { assigneeId: viewer.user.id });
-  const { page, control, fill, tap, text } = await open(viewer, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const { page, control, fill, tap, text, reload } = await open(viewer, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   const note = 'Asbestos in the switch room';
   await page.goto(`${server.url}/tasks/${task.id}`);
   await fill({ Note: note });
-  await page.reload();
+  await reload();
   await expect(control('Note')).toHaveValue(note);
   await admin.patch(`/tasks/${task.id}`, { assigneeId: admin.user.id });
   await tap('See your unsaved text', 'Copy text');

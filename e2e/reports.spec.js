@@ -1,8 +1,9 @@
 const { readFileSync } = require('node:fs');
-const { expect, test } = require('./fixtures');
+const { expect, moveToNoon, test } = require('./fixtures');
 
 test('acceptance check 11: export', async ({ admin, open }) => {
   const { countRows } = await import('../backend/test/support/read-export.js');
+  await moveToNoon(admin);
   const { body: site } = await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
   for (const outcome of ['done', 'issue', 'no_access']) await admin.post('/visits', { locationId: site.id, outcome });
   await admin.post('/tasks', { title: 'Inspect', locationId: site.id });

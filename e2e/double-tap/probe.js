@@ -96,7 +96,9 @@ exports.installProbe = () => {
     return named;
   };
 
-  const idle = () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+  // After a tap, Chromium may hold back requestIdleCallback for seconds, though it has nothing to do.
+  const idle = () =>
+    new Promise((resolve) => requestAnimationFrame(() => scheduler.postTask(resolve, { priority: 'background' })));
   const isBusy = () => calls > 0 || Boolean(lastShown('button [role=progressbar]'));
 
   /** Resolves, once the app is at rest, to the changes made since the last time. */

@@ -68,6 +68,7 @@ const KIND_AT = [
 
 /** A screen's addresses: with and without an optional id. Its records are new, since earlier screens may have deleted any. */
 const addressesOf = async (path, samples) => {
+  if (path.startsWith('reports/')) return ['/reports/overdue/2020-01-01/2020-01-31/all/all/all'];
   const [, before, isOptional, after] = /^(.*?):\w+(\??)(.*)$/.exec(path) ?? [];
   if (!before) return [`/${path}`];
   const [, kind] = KIND_AT.find(([pattern]) => pattern.test(before)) ?? [];

@@ -6,7 +6,8 @@ const BETWEEN_CONTROLS_MS = 1000;
 const LATER = [
   /^(Save|Add note)\b/,
   /^(Back|Close panel)$| tab$/,
-  /^(Delete|Remove|Revoke|Clear route|Complete|Close defect|Discard draft)/,
+  /^Complete/,
+  /^(Delete|Remove|Hide these steps|Revoke|Clear route|Close #|Discard draft)/,
   /^(Sign out|Register|Join|Create workspace)$/,
 ];
 const FIRST = /> (Close|Cancel|Keep editing)$/;

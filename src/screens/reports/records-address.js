@@ -1,7 +1,5 @@
 // The list behind a figure keeps its whole filter in its address, so that it can be reloaded or sent to someone.
 
-export const RECORDS_PATH = 'reports/:figure/:from/:to/:region/:user/:site';
-
 const [ALL, NOBODY] = ['all', 'unassigned'];
 
 /** The parameters of the ReportRecords screen. A `userId` of null means the unassigned tasks. */

@@ -1,6 +1,10 @@
-import { RECORDS_PATH } from './records-address';
 import ReportRecordsScreen from './ReportRecordsScreen';
 
 export default {
-  ReportRecords: { component: ReportRecordsScreen, path: RECORDS_PATH, tab: 'Reports', panel: true },
+  ReportRecords: {
+    component: ReportRecordsScreen,
+    path: 'reports/:figure/:from/:to/:region/:user/:site',
+    tab: 'Reports',
+    panel: true,
+  },
 };
