@@ -14,6 +14,11 @@ const STEPS = 90;
 const TODAY = new Date().toISOString().slice(0, 10);
 const DAYS = `from=${TODAY}&to=${TODAY}`;
 const LISTS = ['locations', 'tasks', 'visits', 'defects', 'photos', 'routes', 'inbox', 'removed-tasks'];
+const REPORTS = [
+  `reports/visits?${DAYS}`,
+  ...['taskCount', 'defectsOpened'].map((figure) => `reports/records?${DAYS}&figure=${figure}`),
+];
+const FILES = ['sites', 'tasks', 'visits', 'answers', 'defects'].map((name) => `exports/${name}.csv`);
 
 /** The permission table and the paragraph on limits, read plainly. `all` is what an admin's device holds. */
 const plainReading = (all, { userId, role, regionIds }) => {
@@ -103,11 +108,14 @@ const checkPerson = async (person, { admin, records: all }, where, isThorough) =
 
   if (isThorough) {
     const removed = (await admin.get('/removed-tasks')).body.items;
-    marksIn(removed.filter(sees.tasks)).forEach((mark) => allowedMarks.add(mark));
+    // No device holds removed tasks, or the answers of finished ones.
+    const finished = all.all('tasks').filter((task) => task.completedAt && sees.tasks(task));
+    const given = await Promise.all(finished.map(({ id }) => succeeded(admin.get(`/tasks/${id}/answers`))));
+    marksIn([removed.filter(sees.tasks), given]).forEach((mark) => allowedMarks.add(mark));
     const fresh = deviceOf(person);
     answers.push(await fresh.pull());
     assert.deepEqual(person.device.records.tables, fresh.records.tables, `a new device holds the same, ${where}`);
-    const paths = [...LISTS, `reports/visits?${DAYS}`, 'exports/sites.csv'];
+    const paths = [...LISTS, ...REPORTS, ...FILES];
     for (const { body } of await Promise.all(paths.map((path) => person.get(`/${path}`)))) answers.push(body);
   }
   const leaked = answers.flatMap(marksIn).filter((mark) => !allowedMarks.has(mark));
