@@ -1,3 +1,4 @@
+import mongoose from 'mongoose';
 import { DATABASE_USER, passwordOf, portOf, uriOf } from './data-folder.js';
 import { eventually, withAdmin } from './mongod.js';
 
@@ -44,8 +45,14 @@ export const asDatabaseUser = async (dataDir, work, timeoutMs) =>
   });
 
 /** Resolves once the folder's mongod takes writes. */
-export const prepareReplicaSet = (dataDir) =>
-  asDatabaseUser(dataDir, async (admin) => {
+export const prepareReplicaSet = async (dataDir) => {
+  const prepare = async (admin) => {
     await becomePrimary(admin, portOf(dataDir));
-    await admin.command({ replSetResizeOplog: 1, size: OPLOG_MB });
-  });
+    return admin.command({ replSetResizeOplog: 1, size: OPLOG_MB });
+  };
+  // Just after it starts listening, a mongod that finds its port changed closes every connection.
+  const unlessCutOff = (error) => {
+    if (!(error instanceof mongoose.mongo.MongoNetworkError)) throw error;
+  };
+  if (!(await eventually(() => asDatabaseUser(dataDir, prepare).catch(unlessCutOff)))) throw new Error('No connection');
+};
