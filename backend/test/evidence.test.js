@@ -13,6 +13,7 @@ import { eraseDeletedPhotos } from '../src/services/files/photo-room.js';
 import { erasePhotoFiles } from '../src/services/files/photo-store.js';
 import { clientOf, newAdmin, newMember } from './support/client.js';
 import { pngOf } from './fixtures/images.js';
+import { keepClearOfMidnight } from './support/midnight.js';
 import { pagesOf } from './support/read-export.js';
 import { startStandIn } from './support/stand-in.js';
 import { throwawayFolder } from './support/throwaway.js';
@@ -150,6 +151,7 @@ test('everyone at the site sees a failed check’s defect and its photo, until i
 });
 
 test('a site’s record has its answers, earlier readings, distances, visits and defects', async () => {
+  await keepClearOfMidnight(admin.workspace.timeZone);
   const locationId = await newSite();
   let taskId;
   for (const [reading, point] of [

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { finished } from 'node:stream/promises';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { eventually } from '../src/database/mongod.js';
@@ -67,8 +68,7 @@ test('correcting an e-mail takes the password and an address that is free', asyn
   assert.deepEqual([await signIn(admin.user.email), await signIn(user.email)], [401, 200]);
 });
 
-// A request that nothing woke would outlast this test.
-test('the end of a session or a membership answers a sync held by another process', { timeout: 20_000 }, async () => {
+test('the end of a session or a membership answers a sync held by another process', async () => {
   const admin = await newAdmin(url);
   const endings = [
     (viewer) => viewer.post('/auth/sign-out'),
@@ -80,9 +80,10 @@ test('the end of a session or a membership answers a sync held by another proces
     const viewer = await newMember(admin, 'viewer');
     const device = clientOf(secondUrl, viewer.token);
     const held = device.get(`/sync?wait=25&cursor=${(await device.get('/sync')).body.cursor}`);
+    const unwoken = sleep(20_000, { status: 'still held' }, { ref: false });
     await device.get('/me');
     await end(viewer);
-    statuses.push((await held).status);
+    statuses.push((await Promise.race([held, unwoken])).status);
   }
   assert.deepEqual(statuses, [401, 401, 403]);
 });

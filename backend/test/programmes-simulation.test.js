@@ -44,6 +44,11 @@ test('over three years no site has two open tasks or misses one, and each agrees
     keepUp((await all('programmes'))[0], await Workspace.collection.findOne({ id: workspaceId }), signal);
   const killed = (batches) => ({ throwIfAborted: () => assert.ok(batches-- > 0, 'killed') });
 
+  // The server's own job would step in at moments that the seed does not decide, so it is shown no workspace.
+  const find = Workspace.collection.find.bind(Workspace.collection);
+  t.mock.method(Workspace.collection, 'find', (filter, options) =>
+    find(filter['latest.programmes'] ? { id: null } : filter, options),
+  );
   t.mock.timers.enable({ apis: ['Date'], now: Date.parse('2031-01-31T09:00:00Z') });
   for (const [index, id] of SITES.entries()) await act(admin, 'location.create', { id, name: id, lat: 52, lng: index });
   const fields = {

@@ -5,6 +5,7 @@ import { addDays, addIntervals, dayOf, endOfDay, nowInstant } from '@field-servi
 import { RECORDS } from '../src/models/records.model.js';
 import { runProgrammes } from '../src/services/programmes/scheduler.js';
 import { newAdmin, newMember } from './support/client.js';
+import { keepClearOfMidnight } from './support/midnight.js';
 import { rowsOf, workbookOf } from './support/read-export.js';
 import { startStandIn } from './support/stand-in.js';
 
@@ -16,6 +17,7 @@ const today = () => dayOf(nowInstant(), ZONE);
 const every = { count: 6, unit: 'month' };
 
 const setUp = async () => {
+  await keepClearOfMidnight(ZONE);
   const admin = await newAdmin(url, ZONE);
   const make = async (path, body) => (await admin.post(path, body)).body;
   const site = (name, fields) => make('/locations', { name, type: 'Primary', lat: 52, lng: -1, ...fields });

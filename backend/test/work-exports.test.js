@@ -6,6 +6,7 @@ import { RECORDS } from '../src/models/records.model.js';
 import { workTableFor } from '../src/services/work-exports/work-exports.js';
 import { inspectedWorkspace } from './support/inspection.js';
 import { newMemberOn } from './support/limited.js';
+import { keepClearOfMidnight } from './support/midnight.js';
 import { startStandIn } from './support/stand-in.js';
 
 const { url, stop } = await startStandIn();
@@ -15,6 +16,7 @@ const KINDS = ['tasks', 'visits', 'answers', 'defects'];
 const FORMULA = '=HYPERLINK("x", "Łódź"),\nsecond line';
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
+await keepClearOfMidnight('Europe/London');
 const { admin, technician, make, region, site, yard, done, open } = await inspectedWorkspace(url, FORMULA);
 
 const rowsOf = async (kind, query = '', reader = admin) => {
