@@ -118,7 +118,10 @@ test.each([1, 2, 3])(
     const wasMade = ({ taskId }) => !taskId || !parkedFor('task.create', 'id', taskId);
     for (const { id } of acceptedOf('task.create')) expect(id in byId(changes.tasks)).toBe(wasMade({ taskId: id }));
     for (const [op, kind] of Object.entries(EVIDENCE_KINDS)) {
-      expect({ [kind]: idsOf(changes[kind]) }).toEqual({ [kind]: idsOf(acceptedOf(op).filter(wasMade)) });
+      const gathered = idsOf(acceptedOf(op).filter(wasMade));
+      const lost = gathered.filter((id) => !(id in byId(changes[kind])));
+      expect(lost.map((id) => parkedFor(op, 'id', id) ?? { op, id })).toEqual([]);
+      expect({ [kind]: idsOf(changes[kind]) }).toEqual({ [kind]: gathered });
     }
     // Only a completion that came before it refuses an answer.
     for (const { taskId, checkId } of acceptedOf('answer.set').filter(wasMade)) {

@@ -165,5 +165,7 @@ test('an editor’s offline work on a colleague’s task is kept after their rol
   world.records.set('members', 'editor', { ...editor, role: 'viewer', formerRoles: { editor: minute(50) } });
   const note = (id, when) => world.act('editor', 'note.create', { id, taskId: 'task', text: 'Gate code 4411' }, when);
   assert.equal(note('before', offline(20)).record.text, 'Gate code 4411');
+  // A pull that overlaps the change is dated after it, and yet leaves the task on the device.
+  assert.equal(note('crossing', { ...offline(52), seenAt: minute(51) }).refusal, undefined);
   assert.equal(note('after', online(110)).refusal.code, 'not_found');
 });

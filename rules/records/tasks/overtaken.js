@@ -44,11 +44,12 @@ export const overtakingOf = (task, decision) => {
   return handOverFrom(namesHolder ? base.assigneeId : actor.userId, task, decision) ?? unseenRemovalOf(task, decision);
 };
 
+// A pull that overlaps a change of role is dated after it without bringing it, so the device's word counts too.
 const couldInFormerRole = (task, decision) =>
-  Object.entries(decision.actor.formerRoles ?? {}).some(
-    ([role, until]) =>
-      decision.isUnseen(until) && isRecent(until, decision) && can({ ...decision.actor, role }, 'task.work', task),
-  );
+  Object.entries(decision.actor.formerRoles ?? {}).some(([role, until]) => {
+    const wasUnknown = decision.isUnseen(until) || decision.base.assigneeId !== undefined;
+    return wasUnknown && isRecent(until, decision) && can({ ...decision.actor, role }, 'task.work', task);
+  });
 
 const requireRecent = (overtaking, code, decision) => {
   if (!overtaking) throw new Refusal('not_found', { what: 'task' });
