@@ -82,7 +82,10 @@ export const newDevice = async (person, settings) => {
     });
   };
   device.until = async (test) => {
-    for (device.replica.wake(); !test(device.state()); device.replica.wake()) await sleep(60);
+    for (device.replica.wake(); !test(device.state()); device.replica.wake()) {
+      if (!open.has(device)) throw new Error('The test ended while this device was still waiting.');
+      await sleep(60);
+    }
   };
   device.caughtUp = async () => {
     Object.assign(device, { losses: [], offline: false, blocks: null });

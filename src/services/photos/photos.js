@@ -91,14 +91,16 @@ const sightOf = ({ member }) => member && `${member.id} ${visibilityKeyOf(member
 
 /** Sends and fetches the signed-in member's photos. Fetched ones go when they leave, and unsent ones stay for them. */
 export const startPhotos = () => {
+  let isStopped = false;
   currentPhotos();
   const unsubscribe = useSession.subscribe(async (session, before) => {
     if (sightOf(session) === sightOf(before)) return;
     closePhotos();
     await eraseCachedPhotos().catch(ignore);
-    if (useSession.getState().member) currentPhotos();
+    if (!isStopped && useSession.getState().member) currentPhotos();
   });
   return () => {
+    isStopped = true;
     unsubscribe();
     closePhotos();
   };
