@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, replayFences, tasks } from 'expo-location';
 import { tapNotification, tray } from 'expo-notifications';
+import { startSharing } from '../src/services/position/sharing';
 import { signOut } from '../src/services/session/session';
 import { closeApp, newAdmin, newMember, openApp, openAppAs, alertsDone, tap } from './support/app';
 import { allow, become, goTo, killApp, later, northOfDepot, titles } from './support/phone';
@@ -87,6 +88,7 @@ test('the 20 nearest sites are fenced, and chosen again on task changes and on m
   await admin.api('delete', `/tasks/${jobs[0].id}`);
   await waitFor(() => expect(fenced()).toEqual(siteIds.slice(1, 21).sort()));
   expect(new Set(fences().map(({ radius }) => radius))).toEqual(new Set([100, 200]));
+  await waitFor(() => expect(titles()).toEqual(['Removed: Inspect']));
   const { registrations } = gps;
   await walk(5000);
   expect(gps.registrations).toBe(registrations);
@@ -96,7 +98,7 @@ test('the 20 nearest sites are fenced, and chosen again on task changes and on m
   await walk(225_000);
   expect(fenced()).toEqual(siteIds.slice(4).sort());
   await walk(230_000);
-  expect(titles()).toEqual(['Near Mast 23: 1 open task']);
+  expect(titles()).toEqual(['Removed: Inspect', 'Near Mast 23: 1 open task']);
 });
 
 test('fences need precise background permission, and are registered again on returning to the app', async () => {
@@ -115,9 +117,12 @@ test.each([
 ])('%s ends every fence, background task and reminder', async (_, end) => {
   const crew = await openWithSites('always', 21);
   await crew.admin.api('patch', `/tasks/${crew.jobs[0].id}`, { dueAt: '2099-01-01T12:00:00Z', reminderOffsetMin: 60 });
-  await crew.viewer.api('patch', '/me', { sharingLocation: true });
+  await waitFor(() => expect(titles()).toEqual(['Rescheduled: Inspect']));
+  await act(startSharing);
   await walk(0);
-  await waitFor(() => expect([tasks.size, tray.pending.size, titles()]).toEqual([3, 1, [NEAR]]));
+  await waitFor(() =>
+    expect([tasks.size, tray.pending.size, titles()]).toEqual([3, 1, ['Rescheduled: Inspect', NEAR]]),
+  );
   await end(crew);
   await waitFor(() => expect([tasks.size, tray.pending.size, titles()]).toEqual([0, 0, []]));
   await walk(10_000);
@@ -125,8 +130,8 @@ test.each([
 });
 
 test('turning notifications off ends the fences and leaves sharing on', async () => {
-  const { viewer } = await openWithSites('always');
-  await viewer.api('patch', '/me', { sharingLocation: true });
+  await openWithSites('always');
+  await act(startSharing);
   await tap('Settings tab');
   await tap('Notifications');
   await waitFor(() => expect([...tasks.keys()]).toEqual(['live-position']));
