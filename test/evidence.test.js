@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { camera } from 'expo-image-picker';
 import { moveTo } from 'expo-location';
-import { closeApp, onServer, openApp, shows, tap, type } from './support/app';
+import { closeApp, hides, onServer, openApp, shows, tap, type } from './support/app';
 import { newCrew, openTasksAs } from './support/task-crew';
 
 jest.mock('expo-image-picker', () => require('./support/camera-double').picker);
@@ -105,7 +105,7 @@ test('the desk rebooks a No access, and closes a defect with a reason', async ()
     'Minor defect: Rust',
   ]);
   await type('Search by site or words', '14-B');
-  await waitFor(() => expect(screen.queryByLabelText('Minor defect: Rust')).toBeNull());
+  await hides('Minor defect: Rust');
   await shows('Dangerous defect: Gate 14-B open');
   await type('Search by site or words', '');
   await tap('Close: Rust', 'Close defect');

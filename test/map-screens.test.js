@@ -186,7 +186,7 @@ test('the list sorts by distance, and its distance button centres the map', asyn
   Location.moveTo({ lat: 51.009, lng: -1 });
   await tap('Nearest first');
   await screen.findByText('1.0 km');
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'North' })).toBeNull());
+  await waitFor(() => expect(screen.queryAllByRole('heading', { name: 'North' }).length).toBe(0));
   await tap('Show Şişli Quay on the map');
   await shows('Şişli Quay, completed');
   expect(screen.getByTestId('site-map').props.initialRegion.latitude).toBeCloseTo(quay.lat);

@@ -5,7 +5,7 @@ import { written } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import * as reports from '../src/services/api/reports';
-import { newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
+import { hidesText, newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
 import { controlTicks } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -180,5 +180,5 @@ test('a new admin is offered sites, crew and a first task in turn', async () => 
   await newMember(admin, 'viewer');
   await shows('Create a first task');
   await admin.api('post', '/tasks', { title: 'Sweep', locationId: site.id });
-  await waitFor(() => expect(screen.queryByText(/^Step \d of 3/)).toBeNull());
+  await hidesText(/^Step \d of 3/);
 });

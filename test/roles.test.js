@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { usePosition } from '../src/stores/position.store';
-import { eventually, hides, newAdmin, newMember, openApp, openAppAs } from './support/app';
+import { eventually, hides, hidesText, newAdmin, newMember, openApp, openAppAs } from './support/app';
 import { serverUrl, signIn, tap, type } from './support/app';
 
 const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -31,7 +31,7 @@ test("a viewer's pins, counts, search and cache show nothing of another's at the
   await screen.findByLabelText('Start Inspect fence');
   expect(screen.queryByText(/Replace fuse/)).toBeNull();
   await type('Search tasks', 'fuse');
-  await eventually(() => expect(screen.queryByText(/Inspect fence/)).toBeNull());
+  await hidesText(/Inspect fence/);
   expect(screen.queryByText(/Replace fuse/)).toBeNull();
   await untilStored('Inspect fence');
   const cache = await stored();

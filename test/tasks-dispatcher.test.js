@@ -36,7 +36,8 @@ test('each workload figure opens its list', async () => {
     ['Unassigned, Pending: 1', 'Spare'],
   ]) {
     await tap('More', 'Workload', figure);
-    await eventually(() => expect(screen.getAllByText(/^(Late|Begun|Spare)$/)).toEqual([screen.getByText(title)]));
+    const counts = () => [/^(Late|Begun|Spare)$/, title].map((text) => screen.queryAllByText(text).length);
+    await eventually(() => expect(counts()).toEqual([1, 1]));
     await screen.findByLabelText('To do: 1');
   }
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { eventually, tap, type } from './support/app';
+import { eventually, hidesText, tap, type } from './support/app';
 import { inDays, newCrew, openTasksAs, push } from './support/task-crew';
 
 // A row's face is labelled with its title, so the labels drawn say which rows were.
@@ -52,7 +52,7 @@ test('only rows on screen are drawn, and a keystroke, a change or a selection re
   const startHere = async () => {
     await tap('Start Job 1');
     await screen.findByLabelText('Complete Job 1');
-    await eventually(() => expect(screen.queryByText('Pending sync')).toBeNull());
+    await hidesText('Pending sync');
   };
   expect(await drawnBy(startHere)).toEqual(['Job 1']);
 

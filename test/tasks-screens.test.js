@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { boundsAround, regionOf } from '../src/utils/map/map-bounds';
-import { eventually, hides, newAdmin, newMember, openAppAs, tap, type } from './support/app';
+import { eventually, hides, hidesText, newAdmin, newMember, openAppAs, tap, type } from './support/app';
 import { controlTicks } from './support/phone';
 import { push, tasksOf } from './support/task-crew';
 
@@ -42,7 +42,7 @@ test('800 sites and a double tap on Create make exactly 800 tasks', async () => 
   await tap('Tasks tab');
   await screen.findByText('No date · 800');
   await eventually(async () => expect(await sitesWithTasks(admin)).toEqual(siteIds));
-  await eventually(() => expect(screen.queryAllByText(/Pending sync/).length).toBe(0));
+  await hidesText(/Pending sync/);
   expect(await tasksOf(admin)).toHaveLength(800);
 });
 

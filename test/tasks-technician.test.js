@@ -24,7 +24,7 @@ test('acceptance check 4: task status flow', async () => {
   await tap('Complete');
   await becomes({ status: 'completed', completedAt: expect.any(String), completedBy: viewer.user.id });
   await screen.findByText('Crew viewer completed it');
-  await eventually(() => expect(screen.queryByLabelText(/^(Start|Complete|Pause|Reopen)$/)).toBeNull());
+  await hides(/^(Start|Complete|Pause|Reopen)$/);
 });
 
 test('a double tap on Start neither completes the task nor starts another', async () => {

@@ -22,7 +22,12 @@ configure({ asyncUtilTimeout: process.env.CI ? 60_000 : 25_000 });
 
 export const shows = (label) => screen.findByLabelText(label);
 
-export const hides = (label) => waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
+// Counts, because Jest takes seconds to print an element each time that it fails a check, and the app stalls meanwhile.
+const untilNone = (queryAll) => waitFor(() => expect(queryAll().length).toBe(0));
+
+export const hides = (label) => untilNone(() => screen.queryAllByLabelText(label));
+
+export const hidesText = (text) => untilNone(() => screen.queryAllByText(text));
 
 /** Taps each control in turn, as it appears. */
 export const tap = async (...labels) => {
