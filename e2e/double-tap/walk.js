@@ -4,11 +4,12 @@ const GAP_MS = 175;
 const BETWEEN_CONTROLS_MS = 1000;
 // What leaves the screen, or takes other controls away with it, waits until they have had their turn.
 const LATER = [
-  /^(Save|Add note)\b/,
+  /^(Save|Add note|Admin|Change role)\b/,
   /^(Back|Close panel)$| tab$/,
   /^Complete/,
   /^(Delete|Remove|Hide these steps|Revoke|Clear route|Close #|Discard draft)/,
-  /^(Sign out|Register|Join|Create workspace)$/,
+  /^(Register|Join|Create workspace)$/,
+  /^Sign out$/,
 ];
 const FIRST = /> (Close|Cancel|Keep editing)$/;
 
@@ -73,8 +74,8 @@ exports.startWalk = async (page) => {
       if (point) {
         const first = await tap(point, Math.max(clock + BETWEEN_CONTROLS_MS, Date.now()));
         outcomes.push({ address, name, first, second: await tap(point, clock + GAP_MS) });
+        inView = await look([...via, name]);
       } else missed.push(`${address} ${name}`);
-      inView = await look([...via, name]);
     }
   };
 
