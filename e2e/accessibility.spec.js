@@ -1,8 +1,13 @@
 const { default: AxeBuilder } = require('@axe-core/playwright');
-const { expect, test } = require('./fixtures');
+const { expect, moveToNoon, test } = require('./fixtures');
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const TARGET = 44;
+// A mouse needs less than a thumb: WCAG asks for 24 points.
+const WIDE_SIZES = [
+  ['a desk', { viewport: { width: 1440, height: 900 } }, 24],
+  ['a tablet', { viewport: { width: 1024, height: 768 }, hasTouch: true, isMobile: true }, TARGET],
+];
 
 /** What is wrong with the page as it stands: serious findings of axe, and targets too small for a thumb. */
 const faultsOf = async (page, target) => {
@@ -35,6 +40,9 @@ const tour = async ({ page, tap, text }, stops, target = TARGET) => {
   }
 };
 
+// Each tour runs axe on up to twenty screens.
+test.describe.configure({ timeout: 400_000 });
+
 test('the screens before a workspace have no serious faults of access', async ({ open }) => {
   const user = await open(null, SMALL_PHONE);
   await tour(user, [
@@ -47,6 +55,7 @@ test('the screens before a workspace have no serious faults of access', async ({
 });
 
 const addWork = async (admin) => {
+  await moveToNoon(admin);
   const { body: region } = await admin.post('/regions', { name: 'North' });
   const { body: site } = await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2, regionId: region.id });
   const dueAt = new Date(Date.now() - 60_000).toISOString();
@@ -86,11 +95,7 @@ test('the main screens, dialogs and the sheet have no serious faults of access',
   ]);
 });
 
-// A mouse needs less than a thumb: WCAG asks for 24 points.
-for (const [name, options, target] of [
-  ['a desk', { viewport: { width: 1440, height: 900 } }, 24],
-  ['a tablet', { viewport: { width: 1024, height: 768 }, hasTouch: true, isMobile: true }, TARGET],
-]) {
+for (const [name, options, target] of WIDE_SIZES) {
   test(`the tables, panels and search of ${name} have no serious faults of access`, async ({ admin, open }) => {
     const { site, viewer } = await addWork(admin);
     await admin.post('/tasks', { title: 'Alarm', locationId: site.id, assigneeId: viewer.user.id, urgent: true });
@@ -107,10 +112,61 @@ for (const [name, options, target] of [
   });
 }
 
+/** The stops that follow each address. */
+const UPKEEP_TOURS = {
+  inbox: [['Mark all as read']],
+  plan: [
+    ['to plan'],
+    ['Hours and absences of Crew viewer', 'Absences'],
+    ['Close', 'Plan the day', 'Everyone', 'Nothing changes until you accept'],
+    ['Propose a plan', 'Proposed: '],
+    [/^Grid Admin, .*: \d tasks?, /, /approx\. \d\d:\d\d/],
+  ],
+  programmes: [
+    ['The next twelve weeks'],
+    ['Mow, 0% up to date', 'Export register'],
+    ['Never done: 1', 'Show on map'],
+    ['Back', 'Edit programme', 'Each task'],
+  ],
+  defects: [
+    ['Fence is cut'],
+    ['Close: Fence is cut', 'Close this defect'],
+    ['Close', /defect: Fence is cut/, 'History'],
+  ],
+  templates: [['1 check'], ['Patrol', 'Edit template'], ['Edit Oil', 'Lowest good reading']],
+  keys: [['No keys'], ['Create key', 'is required']],
+};
+
+for (const [name, options, target] of [['a phone', SMALL_PHONE, TARGET], ...WIDE_SIZES]) {
+  test(`plans, programmes, defects, templates, the Inbox and keys on ${name} have no serious faults of access`, async ({
+    admin,
+    open,
+  }) => {
+    const { site, viewer } = await addWork(admin);
+    const every = { count: 1, unit: 'year' };
+    await admin.post('/programmes', { title: 'Mow', every, leadDays: 14, startOn: '2040-01-01' });
+    await admin.post('/templates', { title: 'Patrol', checks: [{ id: 'oil', label: 'Oil', kind: 'number' }] });
+    await viewer.post('/defects', { text: 'Fence is cut', severity: 'dangerous', locationId: site.id });
+    const user = await open(admin, options);
+    for (const [path, stops] of Object.entries(UPKEEP_TOURS)) {
+      await user.page.goto(`${admin.url}/${path}`);
+      await tour(user, stops, target);
+    }
+    await user.fill({ 'Name of the system': 'Alarm panel' });
+    await tour(user, [['Create key', 'Never used']], target);
+  });
+}
+
 test('the visit sheet’s Close button stays in view, and clear of a toast', async ({ admin, open }) => {
   await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
-  const { tap, control } = await open(admin);
-  await tap('Mill Lane, completed', 'Add to route');
+  const { page, tap, control } = await open(admin);
+  await tap('Mill Lane, completed');
+  // A toast stays for as long as the page takes itself to be out of sight.
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await tap('Add to route');
   const toast = await control(/is on the route/).elementHandle();
   await tap('Log visit');
   await control('Note').fill('Gate is stiff');
