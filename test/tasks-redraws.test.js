@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { useRecords } from '../src/stores/records.store';
 import { eventually, hidesText, tap, type } from './support/app';
 import { inDays, newCrew, openTasksAs, push } from './support/task-crew';
 
@@ -53,6 +54,8 @@ test('only rows on screen are drawn, and a keystroke, a change or a selection re
     await tap('Start Job 1');
     await screen.findByLabelText('Complete Job 1');
     await hidesText('Pending sync');
+    // The server's copy of the task follows in the next pull, and draws its row once more.
+    await eventually(() => expect(useRecords.getState().waiting).toEqual([]));
   };
   expect(await drawnBy(startHere)).toEqual(['Job 1']);
 
