@@ -92,7 +92,7 @@ test('moved work is announced, and the notice opens my tasks', async ({ crew: { 
   await user.tap('Settings tab');
   const editor = await admin.invite('editor');
   await Promise.all(ids.map((id) => editor.patch(`/tasks/${id}`, { assigneeId: admin.user.id })));
-  await user.tap('2 new tasks assigned to you');
+  await user.tap('2 new tasks assigned to you · Mill Lane');
   await expect(user.control('Paint')).toBeVisible();
   await expect(user.control('Mow')).toBeHidden();
 });
