@@ -94,7 +94,7 @@ test('the map names towns without collisions, has a true scale and asks no other
   server,
 }) => {
   await twoRegions(admin);
-  const { page, control, fill, signIn, text } = await open(null, { viewport: { width: 1280, height: 800 } });
+  const { page, control, fill, signIn, text } = await open(null, { viewport: { width: 1600, height: 1000 } });
   const origins = new Set();
   page.on('request', (request) => /^http/.test(request.url()) && origins.add(new URL(request.url()).origin));
   await signIn(admin);

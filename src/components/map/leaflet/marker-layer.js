@@ -12,17 +12,26 @@ const sideOf = ({ mix }) => (mix ? mapSizes.marker - 4 : mapSizes.pin);
 const listen = (map, element, { press, hold }) => {
   let timer;
   let held = false;
-  const cancel = () => clearTimeout(timer);
-  element.addEventListener('pointerdown', ({ button }) => {
+  let holdAt = Infinity;
+  const cancel = () => {
+    clearTimeout(timer);
+    holdAt = Infinity;
+  };
+  const takeHold = () => {
+    cancel();
+    held = true;
+    hold();
+  };
+  element.addEventListener('pointerdown', ({ button, timeStamp }) => {
     held = false;
     if (button !== 0) return;
     map.once('movestart', cancel);
-    timer = setTimeout(() => {
-      held = true;
-      hold();
-    }, HOLD_MS);
+    holdAt = timeStamp + HOLD_MS;
+    timer = setTimeout(takeHold, HOLD_MS);
   });
-  ['pointerup', 'pointerleave', 'pointercancel'].forEach((name) => element.addEventListener(name, cancel));
+  // A busy page hears that the finger has lifted before it runs an overdue timer.
+  element.addEventListener('pointerup', ({ timeStamp }) => (timeStamp >= holdAt ? takeHold() : cancel()));
+  ['pointerleave', 'pointercancel'].forEach((name) => element.addEventListener(name, cancel));
   element.addEventListener('contextmenu', (event) => event.preventDefault());
   element.addEventListener('keydown', ({ key }) => (key === 'Enter' || key === ' ') && press());
   return ({ originalEvent }) => {
