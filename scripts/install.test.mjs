@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
@@ -82,14 +82,12 @@ const installAndUse = async (t, name, source) => {
 describe('the installed command serves the app, runs the main job and maintains its data', { concurrency: 2 }, () => {
   test('from a tarball', async (t) => {
     await npm('.', 'pack', '--pack-destination', folder);
-    await installAndUse(
-      t,
-      'packed',
-      join(
-        folder,
-        readdirSync(folder).find((file) => file.endsWith('.tgz')),
-      ),
+    const tarball = join(
+      folder,
+      readdirSync(folder).find((file) => file.endsWith('.tgz')),
     );
+    assert.ok(statSync(tarball).size < 70e6, 'The tarball is under 70 MB.');
+    await installAndUse(t, 'packed', tarball);
   });
 
   test('from a git address', (t) => installAndUse(t, 'cloned', `git+${pathToFileURL('.')}`));

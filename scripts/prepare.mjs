@@ -1,6 +1,7 @@
 import { existsSync, lstatSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildBrowserApp, installPackages, noteInstall } from './setup.mjs';
+import { copyPdfFonts } from './pdf-fonts.mjs';
+import { buildBrowserApp, EXPO, installPackages, noteInstall } from './setup.mjs';
 
 // npm runs this before it packs the project, from a checkout or for a git address, and the package needs the browser
 // app. It also runs it after every install into a checkout, where nothing needs building yet.
@@ -21,8 +22,13 @@ const unlinkTemporaryClone = () => {
 
 unlinkTemporaryClone();
 if (isInstallingHere) {
-  noteInstall();
+  // An install may have left out the libraries that only building needs.
+  if (existsSync(EXPO)) {
+    copyPdfFonts();
+    noteInstall();
+  }
 } else {
   installPackages();
+  copyPdfFonts();
   buildBrowserApp();
 }

@@ -33,8 +33,8 @@ const whenStale = (stampFile, sources, rebuild) => {
 
 const whenLockChanged = (install) => whenStale('node_modules/.installed', ['package-lock.json'], install);
 
-/** Records an install that npm itself has just made, unless that left the app's libraries out. */
-export const noteInstall = () => existsSync(EXPO) && whenLockChanged(() => {});
+/** Records an install that npm itself has just made. */
+export const noteInstall = () => whenLockChanged(() => {});
 
 export const installPackages = () =>
   whenLockChanged(() => {
