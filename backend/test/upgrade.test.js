@@ -9,9 +9,9 @@ import { restoreBackup } from '../src/database/backup.js';
 import { STEP_NAMES } from '../src/database/upgrades.js';
 import { clientOf, PASSWORD } from './support/client.js';
 import { forkStandIn } from './support/fork-stand-in.js';
-import { FORMAT_1, loadFormat1, readFixture, withDatabase } from './support/format-1.js';
+import { FORMAT_1, loadFormat1, readFixture } from './support/format-1.js';
 import { startStandIn } from './support/stand-in.js';
-import { newDatabase } from './support/test-database.js';
+import { newDatabase, withDatabase } from './support/test-database.js';
 import { throwawayFolder } from './support/throwaway.js';
 
 const database = await newDatabase();

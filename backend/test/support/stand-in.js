@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@field-service/rules';
 import { readSettings } from '../../src/config/settings.config.js';
 import { startServer } from '../../src/start-server.js';
+import { dropDatabase } from './test-database.js';
 import { throwawayFolder } from './throwaway.js';
 
 // PUT /faults takes `{match, delayMs?, status?, dropRequest?, dropReply?, times?}`, and `{}` to clear it.
@@ -27,16 +28,15 @@ const withFaults = (app) => {
 };
 
 /** The real server over a throwaway database, with switches to delay, fail, drop a reply or answer 403. */
-export const startStandIn = (overrides) =>
-  startServer(
-    {
-      ...readSettings({}),
-      port: 0,
-      passwordCost: 4,
-      dataDir: throwawayFolder(),
-      mongoUri: process.env.TEST_MONGODB_URI,
-      dbName: `test-${randomUUID()}`,
-      ...overrides,
-    },
-    withFaults,
-  );
+export const startStandIn = async (overrides) => {
+  const dbName = `test-${randomUUID()}`;
+  const throwaway = { dataDir: throwawayFolder(), mongoUri: process.env.TEST_MONGODB_URI, dbName };
+  const settings = { ...readSettings({}), port: 0, passwordCost: 4, ...throwaway, ...overrides };
+  const server = await startServer(settings, withFaults);
+  const stop = async () => {
+    await server.stop();
+    if (settings.mongoUri && settings.mongoUri === throwaway.mongoUri && settings.dbName === dbName)
+      await dropDatabase(settings);
+  };
+  return { ...server, stop };
+};

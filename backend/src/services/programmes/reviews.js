@@ -2,7 +2,7 @@ import { FOUNDER_ROLE } from '@field-service/rules';
 import { commit } from '../writes/commit.js';
 
 // Small enough that another writer waits well under a quarter of a second for its turn.
-const SITES_PER_COMMIT = 400;
+const SITES_PER_COMMIT = 250;
 
 /** Runs operations with the programme as their author. `itemsOf(tx)` gives them. */
 export const actAsProgramme = ({ id, workspaceId, title }, itemsOf) =>
