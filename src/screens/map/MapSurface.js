@@ -82,7 +82,7 @@ const MapSurface = (props) => {
     <>
       {group && (isRoomy || isLegendOpen) && <MapLegend colouring={colouring} group={group} />}
       {area.hint || notes}
-      {!area.hint && <NoStreetsNote viewport={viewport} />}
+      {!area.hint && <NoStreetsNote viewport={viewport} mapHeight={size.height} />}
     </>
   );
   return (

@@ -9,12 +9,14 @@ import { isWithin, middleOf } from '../../utils/map/map-bounds';
 import { openInGoogleMaps } from './site-actions';
 
 const CLOSE_ZOOM = 13;
+// On a shorter map, the admin's part of the note would cover the site in the middle.
+const HEIGHT_FOR_ADVICE = 560;
 
 /** Close up where the map has no streets, offers Google Maps, and tells an admin how to get some. */
-const NoStreetsNote = ({ viewport }) => {
+const NoStreetsNote = ({ viewport, mapHeight }) => {
   const navigation = useNavigation();
   const { layers, layer, isKnown } = useMapLayers();
-  const needsStreets = useCan('workspace.manage') && !layers.some(hasDetail);
+  const needsStreets = useCan('workspace.manage') && !layers.some(hasDetail) && mapHeight >= HEIGHT_FOR_ADVICE;
   const middle = middleOf(viewport);
   const isDetailed = layer.streets ? isWithin(layer.streets.bounds, middle) : hasDetail(layer);
   if (!isKnown || isDetailed || middle.zoom < CLOSE_ZOOM) return null;
