@@ -9,9 +9,8 @@ export const openPicture = async ({ file }) => {
       const pen = Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high', fillStyle: 'white' });
       pen.fillRect(0, 0, width, height);
       pen.drawImage(bitmap, 0, 0, width, height);
-      // Chromium's toBlob waits for the page to be idle, which can take seconds for each picture.
-      const [, base64] = canvas.toDataURL('image/jpeg', quality).split(',');
-      return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+      const jpeg = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
+      return new Uint8Array(await jpeg.arrayBuffer());
     },
     close: () => bitmap.close(),
   };
