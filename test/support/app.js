@@ -29,12 +29,25 @@ export const hides = (label) => untilNone(() => screen.queryAllByLabelText(label
 
 export const hidesText = (text) => untilNone(() => screen.queryAllByText(text));
 
-/** Taps each control in turn, as it appears. */
+// Sync can redraw the screen at any moment, and an event sent to a control that has gone is dropped. So the control is
+// found and used in one step.
+const actOn = (find, action) =>
+  waitFor(() => {
+    const control = find();
+    if (control.props.accessibilityState?.disabled) throw new Error('The control is disabled.');
+    action(control);
+  });
+
+/** Taps each control in turn, once it is there and enabled. */
 export const tap = async (...labels) => {
-  for (const label of labels) fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+  for (const label of labels) await actOn(() => screen.getAllByLabelText(label).at(-1), fireEvent.press);
 };
 
-export const type = async (label, text) => fireEvent.changeText(await shows(label), text);
+export const type = (label, text) =>
+  actOn(
+    () => screen.getByLabelText(label),
+    (field) => fireEvent.changeText(field, text),
+  );
 
 /** Waits for a check that may call the server. */
 export const eventually = (check) => waitFor(check, { interval: 100 });
