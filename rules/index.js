@@ -1,6 +1,6 @@
 export * from './access/audiences.js';
 export * from './access/permissions.js';
-export * from './access/sight.js';
+export * from './access/scope.js';
 export * from './access/visibility.js';
 export * from './engine/ageing.js';
 export * from './engine/decide.js';

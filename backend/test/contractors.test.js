@@ -39,7 +39,7 @@ test('a limited editor has the bases, and sets the hours and absences, only of t
   assert.deepEqual(await dealingsWith(admin), ['16:00', null, false, 403, 403, 403]);
 });
 
-test('a programme of other regions is out of sight, and leaves the device when it becomes one', async () => {
+test('a programme of other regions is out of scope, and leaves the device when it becomes one', async () => {
   const device = deviceOf(foreman);
   const id = await make('/programmes', { ...YEARLY, title: 'Locks', startOn: '2999-01-01', regionIds: [south] });
   for (const regionIds of [[south], [north, south], [south], []]) {
@@ -66,7 +66,7 @@ test('a limited editor is offered only the removed tasks that they can restore',
   await succeeded(foreman.post(`/tasks/${task.id}/restore`, {}));
 });
 
-test('the row of a site that was moved out of sight is rejected, in the preview too', async () => {
+test('the row of a site that was moved out of scope is rejected, in the preview too', async () => {
   const file = new TextEncoder().encode('name,lat,lng,region\nPole 1,52.5,-1,North');
   await succeeded(foreman.post('/imports/locations', file));
   const { id } = (await itemsOf(admin, '/locations')).find(({ name }) => name === 'Pole 1');

@@ -119,7 +119,7 @@ const checkPerson = async (person, { admin, records: all }, where, isThorough) =
     for (const { body } of await Promise.all(paths.map((path) => person.get(`/${path}`)))) answers.push(body);
   }
   const leaked = answers.flatMap(marksIn).filter((mark) => !allowedMarks.has(mark));
-  assert.deepEqual(leaked, [], `words from out of sight, ${where}`);
+  assert.deepEqual(leaked, [], `words from out of scope, ${where}`);
   return all.all('locations').filter((site) => !sees.locations(site)).length;
 };
 

@@ -122,7 +122,7 @@ test('deleting a region takes its sites away, however many, and shows no others'
   assert.deepEqual([namesOn(device), (await limited.get('/locations')).body.items], [[], []]);
 });
 
-test('a limited editor edits only inside their regions, and cannot widen their own sight', async () => {
+test('a limited editor edits only inside their regions, and cannot widen their own scope', async () => {
   const { limited, assign, north, south, near, far } = await setUp('editor');
   const site = { name: 'New', ...POINT };
   await succeeded(limited.post('/locations', { ...site, regionId: north }));
@@ -150,7 +150,7 @@ test('a limited editor edits only inside their regions, and cannot widen their o
   assert.equal(await codeOf(limited.post(`/tasks/${taskId}/status`, { status: 'active' })), 'forbidden');
 });
 
-test('field work is kept for 30 days though its site left sight first, and desk work is not', async () => {
+test('field work is kept for 30 days though its site left scope first, and desk work is not', async () => {
   const { admin, limited, assign, change, near, far } = await setUp('editor');
   const taskId = await assign(far);
   const seenAt = (await limited.get('/sync')).body.now;
@@ -173,11 +173,11 @@ test('field work is kept for 30 days though its site left sight first, and desk 
 
   assert.equal(await codeOf(limited.post('/visits', visit[1])), 'not_found');
   const [longAgo, earlier] = [31, 32].map((days) => toInstant(Date.now() - days * DAY_MS));
-  await RECORDS.sightChanges.collection.updateMany({ siteId: far }, { $set: { at: longAgo } });
+  await RECORDS.scopeChanges.collection.updateMany({ siteId: far }, { $set: { at: longAgo } });
   assert.deepEqual(await sendLate(limited, earlier, visit), ['not_found']);
 });
 
-test('reports, address look-up, imports and programmes know only the sites in sight', async () => {
+test('reports, address look-up, imports and programmes know only the sites in scope', async () => {
   const { admin, limited, make, near, far } = await setUp('editor');
   for (const locationId of [near, far]) await make('/visits', { locationId, outcome: 'done' });
   assert.equal((await limited.get(`/reports?${DAYS}`)).body.visitCount, 1);

@@ -8,7 +8,7 @@ import { RateCounter } from '../src/models/accounts.model.js';
 import { RECORDS } from '../src/models/records.model.js';
 import api from '../src/routes/api.routes.js';
 import { recordView } from '../src/services/reads/views.js';
-import { withSight } from '../src/services/sight/sight.js';
+import { withScope } from '../src/services/scope/scope.js';
 import { clientOf, newAccount, newAdmin, newMember } from './support/client.js';
 import { newMemberOn } from './support/limited.js';
 import { assertDescribed } from './support/openapi.js';
@@ -130,15 +130,15 @@ const ABOUT_AN_IMPORT = /\/imports\/:id/;
 const REFUSED_ONCE_FOUND = ['DELETE /routes/:id', 'PUT /photos/:id/file'];
 const ABOUT_ONE_SITE = /^(?!GET \/\w+$)\w+ \/(locations|tasks|visits|defects|photos|routes)\b/;
 
-/** A row's answers for those five. Each has their role's, but finds nothing at a site that is out of their sight. */
+/** A row's answers for those five. Each has their role's, but finds nothing at a site that is out of their scope. */
 const limitedAnswersOf = (line, answers) => {
   const [, editors, , viewers] = answers.split(' ');
-  const outOfSight = (status) =>
+  const outOfScope = (status) =>
     ABOUT_ONE_SITE.test(line) && (status !== '403' || REFUSED_ONCE_FOUND.includes(line)) ? '404' : status;
   const isRefused = NOT_FOR_THE_LIMITED.test(line) || ABOUT_A_STRANGER.test(line);
-  const inSight = [(isRefused && '403') || (ABOUT_AN_IMPORT.test(line) && '404') || editors, viewers];
+  const inScope = [(isRefused && '403') || (ABOUT_AN_IMPORT.test(line) && '404') || editors, viewers];
   const afterLastDay = line === 'POST /workspaces/join' ? editors : answers.split(' ')[4];
-  return [...inSight.flatMap((status) => [status, outOfSight(status)]), afterLastDay].join(' ');
+  return [...inScope.flatMap((status) => [status, outOfScope(status)]), afterLastDay].join(' ');
 };
 
 const checkRow = (line) =>
@@ -189,13 +189,13 @@ test('each member receives the records and fields that the declarations allow, a
       page = (await get(`/sync?cursor=${page.cursor}`)).body;
       for (const kind of KINDS) received[kind].push(...page.changes[kind]);
     }
-    const sighted = await withSight(reader);
+    const scoped = await withScope(reader);
     for (const kind of KINDS) {
       const declaration = DECLARATIONS[kind];
       const visible = stored
         .all(kind)
         .filter((record) => !isGone(kind, record) && maySee(reader, kind, record, stored));
-      const views = JSON.parse(JSON.stringify(visible.map((record) => recordView(sighted, kind, record))));
+      const views = JSON.parse(JSON.stringify(visible.map((record) => recordView(scoped, kind, record))));
       assert.deepEqual(byId(received[kind]), byId(views), `${kind} in the feed of the ${reader.role}`);
       if (!declaration.reads.list) continue;
       const live = views.filter(({ deleted, removedAt }) => !deleted && !removedAt);

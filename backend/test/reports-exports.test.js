@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { directionOf, runsInSightOrder } from '../src/services/reports/document-runs.js';
+import { directionOf, runsInScopeOrder } from '../src/services/reports/document-runs.js';
 import { pagesOf, rowsOf, workbookOf } from './support/read-export.js';
 import { busyWeek, crew, MONDAY_0030, NAME, WEEK } from './support/report-week.js';
 import { startStandIn } from './support/stand-in.js';
@@ -72,7 +72,7 @@ test('the PDF has a font for every script, and sets words in their order', async
   for (const note of notes.slice(0, 4)) assert.ok(text.includes(note), note);
 
   const fromTheLeft = (line) =>
-    runsInSightOrder(
+    runsInScopeOrder(
       [...line].map((letter) => ({ text: letter, font: 'any' })),
       directionOf(line),
     ).map((run) => run.text);

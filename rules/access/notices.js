@@ -1,8 +1,8 @@
 import { TOPICS } from '../records/inbox/topics.js';
 import { isLimited } from './permissions.js';
-import { seesSite } from './sight.js';
+import { seesSite } from './scope.js';
 
-/** An Inbox notice as it is stored for this member, or null if it is about something outside their sight. */
+/** An Inbox notice as it is stored for this member, or null if it is about something outside their scope. */
 export const noticeFor = (member, notice, topic, records) => {
   const { kind, id } = notice;
   const record = isLimited(member) && kind && id && records.get(kind, id);
@@ -17,12 +17,12 @@ export const noticeFor = (member, notice, topic, records) => {
   return { ...notice, siteId: formerSiteId || siteId, isOwn };
 };
 
-/** When a site leaves someone's sight, news of it goes too. News of their own work stays, without the site's name. */
+/** When a site leaves someone's scope, news of it goes too. News of their own work stays, without the site's name. */
 export const INBOX_UNDER_LIMIT = {
   siteIdFields: ['notices.siteId'],
-  view: ({ notices = [], at }, member, isInSight) => {
+  view: ({ notices = [], at }, member, isInScope) => {
     const shown = notices.flatMap(({ siteId, isOwn, ...notice }) => {
-      if (!siteId || isInSight(siteId)) return notice;
+      if (!siteId || isInScope(siteId)) return notice;
       return isOwn ? { ...notice, values: { ...notice.values, site: undefined } } : [];
     });
     // What came before the limit does not say which sites it is about.

@@ -44,7 +44,7 @@ const TABLE = {
 
 export const mayBeLimited = (role) => role !== FOUNDER_ROLE;
 
-/** Whether the member sees only some sites: see sight.js. */
+/** Whether the member sees only some sites: see scope.js. */
 export const isLimited = (member) => Boolean(member?.regionIds) && mayBeLimited(member.role);
 
 const sharesRegion = (member, other) =>
@@ -80,7 +80,7 @@ export const authorise = (member, action, record) => {
   if (!can(member, action, record)) throw new Refusal('forbidden');
 };
 
-/** Whether the member may do this to everyone's records that are in their sight, not only their own. */
+/** Whether the member may do this to everyone's records that are in their scope, not only their own. */
 export const canForAll = (member, action) => cellOf(member, action) === YES;
 
 /** The field values that a record needs for the member to be allowed: `{}` for all, or `{assigneeId}` and the like. */

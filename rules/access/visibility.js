@@ -2,7 +2,7 @@ import { AS_PARENT } from '../engine/kind.js';
 import { DECLARATIONS, SITE_ID_FIELDS } from '../engine/kinds.js';
 import { groupsOf } from './audiences.js';
 import { isLimited } from './permissions.js';
-import { seesSite } from './sight.js';
+import { seesSite } from './scope.js';
 
 /** Whether the member's role sees every record of the kind. A limit narrows that: see `isWithinLimit`. */
 export const seesAll = (member, kind) => {
@@ -26,11 +26,11 @@ export const withInheritance = (records, kind, record) => {
 };
 
 /** Whether a limit leaves the member this record, which has its inheritance. Their own work is theirs at any site. */
-export const isWithinLimit = (member, kind, record, isInSight) => {
+export const isWithinLimit = (member, kind, record, isInScope) => {
   const { isSeen } = DECLARATIONS[kind].underLimit;
-  if (isSeen) return isSeen(record, member, isInSight);
+  if (isSeen) return isSeen(record, member, isInScope);
   const field = SITE_ID_FIELDS[kind];
-  return !field || Boolean(record.audience?.includes(member.userId) || (record[field] && isInSight(record[field])));
+  return !field || Boolean(record.audience?.includes(member.userId) || (record[field] && isInScope(record[field])));
 };
 
 /** Whether the member may see the record. `records` holds its ancestors, its site and that site's open tasks. */

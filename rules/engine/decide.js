@@ -36,7 +36,7 @@ const tellWatchers = (decision) => {
   }
 };
 
-// The file store acts for the author of a photo, whose file is still wanted after its site has left their sight.
+// The file store acts for the author of a photo, whose file is still wanted after its site has left their scope.
 const newDecision = (item, context) =>
   isLimited(context.actor) && !context.actor.isFileStore
     ? new LimitedDecision(item, context, OPERATIONS.get(item.op)?.needs)

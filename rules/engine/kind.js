@@ -31,8 +31,8 @@ export const inputSchemaOf = (fields) => {
  *   - `filter`, true or a schema, if the REST list filters by it.
  * - `visibility` is AS_PARENT or one of access/audiences.js. It has no default.
  * - `underLimit` is for a kind that names sites or regions without belonging to one site. (A kind with a `locationId`,
- *   and its children, need nothing: a limited member sees those at the sites in their sight, and their own.) It has any
- *   of `isSeen` and `view`, which take `(record, member, isInSight)` and give whether the member sees the record and
+ *   and its children, need nothing: a limited member sees those at the sites in their scope, and their own.) It has any
+ *   of `isSeen` and `view`, which take `(record, member, isInScope)` and give whether the member sees the record and
  *   which fields differ for them, and `siteIdFields` and `regionIdFields`, the paths of the ids that those two read.
  * - `ageing` is NEVER, AS_PARENT or `{from, keepLatestPer?}`: devices drop a record `keptDays` after that instant.
  * - `keptWhenDeleted` leaves a deleted record on devices, because others still name it.

@@ -1,17 +1,17 @@
 import { can } from '../access/permissions.js';
-import { actingAt, isInRegionsOf, seesSite } from '../access/sight.js';
+import { actingAt, isInRegionsOf, seesSite } from '../access/scope.js';
 import { isWithinLimit, withInheritance } from '../access/visibility.js';
 import { Refusal } from '../errors.js';
 import { FORMER_ACCESS_MS } from '../records/members/access.js';
-import { sightChangeTimesOf } from '../records/sight-changes/index.js';
+import { scopeChangeTimesOf } from '../records/scope-changes/index.js';
 import { Decision } from './decision.js';
 import { DECLARATIONS, SITE_ID_FIELDS } from './kinds.js';
 import { RuleRecords } from './rule-records.js';
 
-/** Work that needs only one of these is kept, though its site left its author's sight before the work arrived. */
+/** Work that needs only one of these is kept, though its site left its author's scope before the work arrived. */
 const FIELD_WORK = ['task.work', 'visit.log', 'defect.report', 'route.save'];
 
-/** A look-up must still find a site that is out of sight, since its code is taken, but no refusal may name it. */
+/** A look-up must still find a site that is out of scope, since its code is taken, but no refusal may name it. */
 class LimitedRecords extends RuleRecords {
   constructor(records, member) {
     super(records);
@@ -53,8 +53,8 @@ export class LimitedDecision extends Decision {
   }
 
   reach(kind, record) {
-    const isInSight = (id) => this.reachedSiteIds.has(id) || seesSite(this.actor, id, this.records);
-    const isKnown = (id) => isInSight(id) || this.wasInSight(id) || this.wasMovedFromSight(kind, record, isInSight);
+    const isInScope = (id) => this.reachedSiteIds.has(id) || seesSite(this.actor, id, this.records);
+    const isKnown = (id) => isInScope(id) || this.wasInScope(id) || this.wasMovedFromScope(kind, record, isInScope);
     // A device holds nothing else.
     if (!this.isPreview && !isWithinLimit(this.actor, kind, record, isKnown)) {
       throw new Refusal('not_found', { what: DECLARATIONS[kind].noun });
@@ -74,18 +74,18 @@ export class LimitedDecision extends Decision {
     return FIELD_WORK.includes(this.needs) && wasUnknown && isRecent;
   }
 
-  wasInSight(siteId) {
+  wasInScope(siteId) {
     const { actor, records } = this;
     const formerLimits = (actor.formerLimits ?? []).filter(({ until }) => this.wasOvertakenAt(until));
     const sawIt = (member) =>
       isInRegionsOf(member, records.get('locations', siteId)) ||
-      sightChangeTimesOf(member, siteId, records).some((at) => this.wasOvertakenAt(at));
+      scopeChangeTimesOf(member, siteId, records).some((at) => this.wasOvertakenAt(at));
     return [actor, ...formerLimits].some(({ regionIds }) => sawIt({ ...actor, regionIds }));
   }
 
-  wasMovedFromSight(kind, { id }, isInSight) {
+  wasMovedFromScope(kind, { id }, isInScope) {
     const isUnseenMove = ({ action, receivedAt }) => action === 'moved' && this.wasOvertakenAt(receivedAt);
     const moves = kind === 'tasks' ? this.records.where('history', 'taskId', id).filter(isUnseenMove) : [];
-    return moves.some(({ from }) => isInSight(from) || this.wasInSight(from));
+    return moves.some(({ from }) => isInScope(from) || this.wasInScope(from));
   }
 }

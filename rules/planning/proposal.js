@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isInRegionsOf } from '../access/sight.js';
+import { isInRegionsOf } from '../access/scope.js';
 import { declareRefusals } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { memoised } from '../memoised.js';

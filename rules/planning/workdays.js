@@ -1,4 +1,4 @@
-import { hasAccessEnded } from '../access/sight.js';
+import { hasAccessEnded } from '../access/scope.js';
 import { DEFAULT_WORKDAY } from '../records/members/workday.js';
 import { inZone, toInstant } from '../time.js';
 

@@ -14,7 +14,7 @@ export * from './programme-sites/index.js';
 export * from './programmes/index.js';
 export * from './regions/index.js';
 export * from './routes/index.js';
-export * from './sight-changes/index.js';
+export * from './scope-changes/index.js';
 export * from './site-fields/index.js';
 export * from './tasks/index.js';
 export * from './templates/index.js';

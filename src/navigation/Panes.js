@@ -31,7 +31,7 @@ const Panes = ({ screens, state: { routes }, descriptors }) => {
   const isPanel = (name) => isDesk && Boolean(screens[name]?.panel);
   const { pageAt, panels } = panesOf(routes, isPanel);
 
-  const placeOf = (name, at) =>
+  const layoutOf = (name, at) =>
     isPanel(name)
       ? {
           role: 'complementary',
@@ -50,7 +50,7 @@ const Panes = ({ screens, state: { routes }, descriptors }) => {
   return (
     <View style={styles.panes}>
       {routes.map(({ key, name }, at) => (
-        <Pane key={key} navigation={descriptors[key].navigation} {...placeOf(name, at)}>
+        <Pane key={key} navigation={descriptors[key].navigation} {...layoutOf(name, at)}>
           {descriptors[key].render()}
         </Pane>
       ))}

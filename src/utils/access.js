@@ -5,7 +5,7 @@ const MOST_NAMED = 3;
 export const formatLastDay = (instant, zone) => inZone(instant, zone).toFormat('d LLL yyyy');
 
 /** Which sites someone sees, from their regions' names, or null for no limit. */
-export const sightWords = (names, mostNamed = Infinity) => {
+export const scopeWords = (names, mostNamed = Infinity) => {
   if (!names) return 'all sites';
   if (!names.length) return 'task sites only';
   const others = names.length - mostNamed;
@@ -21,7 +21,7 @@ export const limitPhrasesOf = (person, { records, zone, now }) => {
   const names = regionIds && liveRegionsOf(records, regionIds).map(({ name }) => name);
   const lastDay = hasAccessEnded(person, now) ? 'access ended' : 'last day';
   return [
-    names && sightWords(names.sort(), MOST_NAMED),
+    names && scopeWords(names.sort(), MOST_NAMED),
     accessUntil && `${lastDay} ${formatLastDay(accessUntil, zone)}`,
   ].filter(Boolean);
 };

@@ -11,7 +11,7 @@ const following = (key) => {
 };
 
 // The list is for restoring, which a limited editor can do only in their regions.
-const restorableBy = ({ sight }) => sight && { locationId: { $in: [...sight.inRegions] } };
+const restorableBy = ({ scope }) => scope && { locationId: { $in: [...scope.inRegions] } };
 
 /** The latest removal first. A removed task's `updatedAt` is when it was removed. */
 export const listRemovedTasks = async ({ member, query }, res) => {

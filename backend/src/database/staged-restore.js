@@ -13,7 +13,7 @@ export const RESTORE_CHECK_MS = 500;
 const PREFIX = 'staged.';
 const FENCE = 'fence';
 const [NAMESPACE_NOT_FOUND, DUPLICATE_KEY] = [26, 11000];
-const RESTORE = { _id: 'swap' };
+const RESTORE = { _id: 'restore' };
 
 const staged = (id, name) => mongoose.connection.db.collection(`${PREFIX}${id}.${name}`);
 

@@ -1,6 +1,6 @@
 import { authorise, hasAccessEnded, nowInstant, Refusal } from '@field-service/rules';
 import { resolveToken } from '../services/accounts/sessions.js';
-import { withSight } from '../services/sight/sight.js';
+import { withScope } from '../services/scope/scope.js';
 import { identifyKey } from './api-keys.middleware.js';
 import { requestQueue } from './request-queue.middleware.js';
 
@@ -31,7 +31,7 @@ export const memberWho = (action) => async (req, res, next) => {
   requireMember(req);
   if (action) authorise(req.member, action);
   await takePlace(req.member.id, res);
-  req.member = await withSight(req.member);
+  req.member = await withScope(req.member);
   next();
 };
 

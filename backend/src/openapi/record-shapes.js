@@ -31,7 +31,7 @@ const BY_NAME = {
   value: described({ type: ['string', 'number', 'null'] }, 'Of a photo check, the number of photos.'),
   failed: yesOrNo,
   verified: described(yesOrNo, 'Whether it came with a position.'),
-  locationName: described(text, 'Sent to a limited member with their own work at a site that has left their sight.'),
+  locationName: described(text, 'Sent to a limited member with their own work at a site that has left their scope.'),
   notices: listOf(mapOf(anything)),
   count,
   order: number,

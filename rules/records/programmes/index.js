@@ -17,13 +17,13 @@ export const programmes = new Kind({
   underLimit: {
     siteIdFields: ['locationIds', 'excludedIds'],
     regionIdFields: ['regionIds'],
-    isSeen: ({ locationIds, regionIds }, member, isInSight) =>
+    isSeen: ({ locationIds, regionIds }, member, isInScope) =>
       locationIds.length
-        ? locationIds.some(isInSight)
+        ? locationIds.some(isInScope)
         : !regionIds.length || regionIds.some((id) => member.regionIds.includes(id)),
-    view: ({ locationIds, excludedIds }, member, isInSight) => ({
-      locationIds: locationIds.filter(isInSight),
-      excludedIds: excludedIds.filter(isInSight),
+    view: ({ locationIds, excludedIds }, member, isInScope) => ({
+      locationIds: locationIds.filter(isInScope),
+      excludedIds: excludedIds.filter(isInScope),
     }),
   },
   ageing: NEVER,

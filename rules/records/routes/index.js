@@ -21,8 +21,8 @@ export const routes = new RouteKind({
   // A route's name, start and length tell of all its stops.
   underLimit: {
     siteIdFields: ['stopIds', 'startLocationId'],
-    isSeen: ({ createdBy, startLocationId, stopIds }, member, isInSight) =>
-      createdBy === member.userId || [startLocationId, ...stopIds].filter(Boolean).every(isInSight),
+    isSeen: ({ createdBy, startLocationId, stopIds }, member, isInScope) =>
+      createdBy === member.userId || [startLocationId, ...stopIds].filter(Boolean).every(isInScope),
   },
   ageing: NEVER,
   operations: routeOperations,

@@ -1,4 +1,4 @@
-import { hasAccessEnded } from '../../access/sight.js';
+import { hasAccessEnded } from '../../access/scope.js';
 import { invalidField } from '../../errors.js';
 
 export const isAssignable = (userId, decision) => {

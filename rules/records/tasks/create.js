@@ -1,4 +1,4 @@
-import { seesSite } from '../../access/sight.js';
+import { seesSite } from '../../access/scope.js';
 import { invalidField, Refusal, validate } from '../../errors.js';
 import { codeKeyOf } from '../locations/fields.js';
 import { assignment, requireAssignable } from './assignment.js';

@@ -28,7 +28,7 @@ export const TASK_FIELDS = {
   title: { input: requiredText('Title', LIMITS.title) },
   description: { input: plainText('Description', LIMITS.longText), default: '' },
   locationId: { input: idField('Site'), refersTo: 'locations', filter: true },
-  // Never stored. A limited member gets it with their own work at a site that has left their sight.
+  // Never stored. A limited member gets it with their own work at a site that has left their scope.
   locationName: {},
   assigneeId: { input: idField('Assignee').nullable(), default: null, refersTo: 'members', filter: true },
   assignedAt: {},

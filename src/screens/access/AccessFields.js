@@ -2,14 +2,14 @@ import { mayBeLimited, NO_LIMITS } from '@field-service/rules';
 import { useInput } from '../../hooks/useInput';
 import RolePicker from '../admin/RolePicker';
 import LastDayField from './LastDayField';
-import SightField from './SightField';
+import ScopeField from './ScopeField';
 
 export const USUAL_TERMS = { role: 'viewer', ...NO_LIMITS };
 
 /** A form's `regionIds` and `accessUntil`. */
 export const LimitFields = ({ control }) => (
   <>
-    <SightField {...useInput(control, 'regionIds')} />
+    <ScopeField {...useInput(control, 'regionIds')} />
     <LastDayField {...useInput(control, 'accessUntil')} />
   </>
 );

@@ -7,10 +7,10 @@ const OwnLimits = () => {
   const { regionIds, accessUntil } = useMe() ?? {};
   const names = useChoices('regions').map(({ name }) => name);
   const zone = useZone();
-  const sight = names.length
+  const scope = names.length
     ? `You see the sites of ${names.join(', ')}, and any other while you have an open task there.`
     : 'You see a site while you have an open task there.';
-  const sentences = [regionIds && sight, accessUntil && `Your last day is ${formatLastDay(accessUntil, zone)}.`];
+  const sentences = [regionIds && scope, accessUntil && `Your last day is ${formatLastDay(accessUntil, zone)}.`];
   return sentences.some(Boolean) && <Text kind="secondary">{sentences.filter(Boolean).join(' ')}</Text>;
 };
 

@@ -12,14 +12,14 @@ import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
 import { fetchAuditPage } from '../../services/api/team';
 import { space } from '../../theme';
-import { formatLastDay, sightWords } from '../../utils/access';
+import { formatLastDay, scopeWords } from '../../utils/access';
 import { formatWhen } from '../../utils/format';
 import AdminPage from './AdminPage';
 
 const lastDayOf = (instant, zone) => (instant ? formatLastDay(instant, zone) : 'none');
 
 const inviteLimitsOf = ({ regionNames, accessUntil, zone }) => {
-  const limits = [regionNames && sightWords(regionNames), accessUntil && `last day ${lastDayOf(accessUntil, zone)}`];
+  const limits = [regionNames && scopeWords(regionNames), accessUntil && `last day ${lastDayOf(accessUntil, zone)}`];
   return limits.some(Boolean) ? ` (${limits.filter(Boolean).join('; ')})` : '';
 };
 
@@ -27,7 +27,7 @@ const DEEDS = {
   'member.join': ({ role }) => `joined as ${role}`,
   'member.role': ({ subject, from, role }) => `changed ${subject} from ${from} to ${role}`,
   'member.regions': ({ subject, fromNames, regionNames }) =>
-    `changed the sites that ${subject} sees from ${sightWords(fromNames)} to ${sightWords(regionNames)}`,
+    `changed the sites that ${subject} sees from ${scopeWords(fromNames)} to ${scopeWords(regionNames)}`,
   'member.lastDay': ({ subject, from, accessUntil, zone }) =>
     `changed the last day of ${subject} from ${lastDayOf(from, zone)} to ${lastDayOf(accessUntil, zone)}`,
   'member.remove': ({ subject }) => `removed ${subject}`,

@@ -6,12 +6,12 @@ import { enteredIn } from '../../utils/outbox-words';
 const CHOSEN_FROM_LIST = ['members', 'regions', 'templates', 'siteFields'];
 
 /** Choices among fixed values, which are never why work is refused. */
-const SETTLED = ['outcome', 'severity', 'kind', 'colour', 'checkId', 'plannedOrder', 'reminderOffsetMin'];
+const NOT_CORRECTABLE = ['outcome', 'severity', 'kind', 'colour', 'checkId', 'plannedOrder', 'reminderOffsetMin'];
 
 /** The sort of input that corrects this value, if any does. */
 const inputOf = (kind, name, value) => {
   // A position that the device measured is evidence.
-  if (SETTLED.includes(name) || (['lat', 'lng'].includes(name) && kind !== 'locations')) return undefined;
+  if (NOT_CORRECTABLE.includes(name) || (['lat', 'lng'].includes(name) && kind !== 'locations')) return undefined;
   const referred = referredKindOf(kind, name);
   if (name.endsWith('Ids')) return undefined;
   if (referred === 'locations') return 'site';

@@ -14,7 +14,7 @@ const TaskFindings = ({ task, isOlder, onHoldUp }) => {
   const { run } = useOperation();
   const mayAdd = useCan('task.work', task) && !isOlder;
   const { id: taskId, locationId } = task;
-  const isSiteInSight = Boolean(useRecord('locations', locationId));
+  const isSiteInScope = Boolean(useRecord('locations', locationId));
   const photos = <Photos target={{ taskId }} name="the task" mayAdd={mayAdd} />;
   if (!mayAdd) return photos;
 
@@ -27,7 +27,7 @@ const TaskFindings = ({ task, isOlder, onHoldUp }) => {
   return (
     <Card title="Photos and findings">
       {photos}
-      {isSiteInSight && (
+      {isSiteInScope && (
         <Row wrap>
           <Button
             title="Report a defect"

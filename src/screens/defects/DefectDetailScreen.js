@@ -64,8 +64,8 @@ const DefectDetailScreen = ({ navigation, route }) => {
   if (!defect || defect.deleted) return <Unavailable title="Defect" reason={NO_DEFECT} onBack={navigation.goBack} />;
 
   // The server may yet add a failed check to a defect that this device has not heard of, and this one would then go.
-  const isSettled = isOpenDefect(defect) && !(isUnsent && defect.checkId && !defect.actedOn);
-  const mayManage = isManager && isSettled;
+  const isConfirmedOpen = isOpenDefect(defect) && !(isUnsent && defect.checkId && !defect.actedOn);
+  const mayManage = isManager && isConfirmedOpen;
   const edit = () => navigation.navigate('DefectForm', { id, locationId: defect.locationId });
   return (
     <Page
@@ -81,7 +81,7 @@ const DefectDetailScreen = ({ navigation, route }) => {
         <Text kind="section" selectable>
           {defect.text}
         </Text>
-        <Photos target={{ defectId: id }} name="the defect" mayAdd={isSettled} />
+        <Photos target={{ defectId: id }} name="the defect" mayAdd={isConfirmedOpen} />
       </Card>
       <Card>
         {site && (

@@ -4,7 +4,7 @@ import { tell } from '../../services/platform/toast';
 import { usePlanning } from '../../stores/planning.store';
 import { recordsNow } from '../../stores/records.store';
 import { subjectOf } from '../../utils/outbox-entries';
-import { offThePlan, placeOf } from '../../utils/planning/board';
+import { offThePlan, planSlotOf } from '../../utils/planning/board';
 import { editsFor } from '../../utils/planning/proposals';
 
 const seenTask = (id) => usePlanning.getState().proposal?.moves.get(id)?.seen ?? recordsNow().get('tasks', id);
@@ -19,7 +19,7 @@ export const useMoves = () => {
     const tasks = await runMany('task.update', parts);
     if (!tasks) return null;
     usePlanning.setState({ skipped: skipped.map((task) => subjectOf('task.update', task, recordsNow())) });
-    return new Map(tasks.map((task) => [task.id, { seen: task, place: placeOf(moves.get(task.id).seen) }]));
+    return new Map(tasks.map((task) => [task.id, { seen: task, place: planSlotOf(moves.get(task.id).seen) }]));
   };
 
   const undo = async (moves) => {

@@ -15,7 +15,7 @@ import { checkPoint, watchSites } from './proximity';
 import { PushService } from './push';
 import { distrustReminders, hasPushedReminders, receiveReminder, setReminders } from './reminders';
 
-const SETTLE_MS = 1000;
+const DEBOUNCE_MS = 1000;
 
 // The records that the alerts were last made from. Most changes in a workspace touch none of them.
 let madeFrom = null;
@@ -94,7 +94,7 @@ export const startAlerts = () => {
       timer = null;
       queueAlertWork(reconcile);
       queueAlertWork(async () => (await announceNews()) && soon());
-    }, SETTLE_MS);
+    }, DEBOUNCE_MS);
   };
   const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.inbox, versions.locations].join();
   const stops = [

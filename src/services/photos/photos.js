@@ -10,7 +10,7 @@ import { warn } from '../platform/toast';
 import { createPhotoCache, MOST_CACHED } from './photo-cache';
 import { fileNameOf, startUploader } from './uploader';
 
-const SETTLE_MS = 2000;
+const DEBOUNCE_MS = 2000;
 
 // The cache only saves fetching again, so no work fails for want of it.
 const ignore = () => {};
@@ -20,8 +20,8 @@ let current = null;
 /** The signed-in member's `uploader`, and `lend(photo, size)`, which finds a photo's file wherever it is. */
 export const currentPhotos = () => (current ??= openPhotos(useSession.getState().member));
 
-/** A site that leaves a limited member's sight takes the files of its photos with it. */
-const keepWithinSight = (cache, fetched) =>
+/** A site that leaves a limited member's scope takes the files of its photos with it. */
+const keepWithinScope = (cache, fetched) =>
   useRecords.subscribe(({ records, versions, ready }, before) => {
     const hasNews = ['locations', 'photos'].some((kind) => versions[kind] !== before.versions[kind]);
     if (!ready || !hasNews || !isLimited(useSession.getState().member)) return;
@@ -39,7 +39,7 @@ const keepFetchingAhead = (cache, userId, fetched) => {
     await cache.fetchAhead(photos);
     photos.forEach(({ fileId }) => fetched.add(fileId));
   };
-  const soon = () => (timer ??= setTimeout(() => fetchAhead().catch(ignore), SETTLE_MS));
+  const soon = () => (timer ??= setTimeout(() => fetchAhead().catch(ignore), DEBOUNCE_MS));
   soon();
   const unsubscribe = useRecords.subscribe(({ versions, reachable }, before) => {
     const hasNews = ['tasks', 'photos'].some((kind) => versions[kind] !== before.versions[kind]);
@@ -72,7 +72,7 @@ const openPhotos = ({ workspaceId, userId }) => {
     uploader.stop,
     cache.close,
     keepFetchingAhead(cache, userId, fetched),
-    keepWithinSight(cache, fetched),
+    keepWithinScope(cache, fetched),
   ];
   return {
     uploader,
@@ -87,14 +87,14 @@ const closePhotos = () => {
   usePhotoQueue.setState(usePhotoQueue.getInitialState());
 };
 
-const sightOf = ({ member }) => member && `${member.id} ${visibilityKeyOf(member)}`;
+const scopeOf = ({ member }) => member && `${member.id} ${visibilityKeyOf(member)}`;
 
 /** Sends and fetches the signed-in member's photos. Fetched ones go when they leave, and unsent ones stay for them. */
 export const startPhotos = () => {
   let isStopped = false;
   currentPhotos();
   const unsubscribe = useSession.subscribe(async (session, before) => {
-    if (sightOf(session) === sightOf(before)) return;
+    if (scopeOf(session) === scopeOf(before)) return;
     closePhotos();
     await eraseCachedPhotos().catch(ignore);
     if (!isStopped && useSession.getState().member) currentPhotos();

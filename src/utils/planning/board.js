@@ -82,7 +82,7 @@ export const cellOf = (member, day, tasks, { siteOf, absences, zone, speedKmh, n
 export const placesInDay = (taskIds, assigneeId, plannedOn) =>
   taskIds.map((id, at) => [id, { assigneeId, plannedOn, plannedOrder: at + 1 }]);
 
-export const placeOf = ({ assigneeId, plannedOn, plannedOrder }) => ({ assigneeId, plannedOn, plannedOrder });
+export const planSlotOf = ({ assigneeId, plannedOn, plannedOrder }) => ({ assigneeId, plannedOn, plannedOrder });
 
 export const offThePlan = (assigneeId) => ({ assigneeId, plannedOn: null, plannedOrder: null });
 

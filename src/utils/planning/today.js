@@ -12,10 +12,10 @@ export const goesFirst = ({ urgent, dueAt, plannedOn, plannedOrder }, day) =>
  */
 export const tasksOfDay = (tasks, day, end) => {
   const isWanted = ({ urgent, plannedOn, dueAt }) => urgent || (plannedOn ? plannedOn <= day : dueAt && dueAt < end);
-  const placeOf = ({ plannedOn, plannedOrder }) => (plannedOn === day ? (plannedOrder ?? LAST - 1) : LAST);
+  const orderOf = ({ plannedOn, plannedOrder }) => (plannedOn === day ? (plannedOrder ?? LAST - 1) : LAST);
   return tasks
     .filter((task) => isOpen(task) && isWanted(task))
-    .sort((a, b) => goesFirst(b, day) - goesFirst(a, day) || placeOf(a) - placeOf(b) || byUrgency(a, b));
+    .sort((a, b) => goesFirst(b, day) - goesFirst(a, day) || orderOf(a) - orderOf(b) || byUrgency(a, b));
 };
 
 /** A list's groups with the day's plan as Today, in its order and above all but the urgent. With no plan they stay. */

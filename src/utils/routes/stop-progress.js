@@ -4,11 +4,11 @@
  */
 export const isStopDone = (records, siteId, { userId, since, wanted }) => {
   const left = wanted.filter(({ locationId }) => locationId === siteId);
-  const settles = (visit) =>
+  const finishesStop = (visit) =>
     visit.userId === userId && visit.at >= since && !left.some(({ assignedAt }) => assignedAt > visit.at);
   const isOwnWork = ({ completedBy, completedAt }) => completedBy === userId && completedAt >= since;
   return (
-    records.where('visits', 'locationId', siteId).some(settles) ||
+    records.where('visits', 'locationId', siteId).some(finishesStop) ||
     (!left.length && records.where('tasks', 'locationId', siteId).some(isOwnWork))
   );
 };

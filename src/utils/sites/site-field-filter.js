@@ -17,7 +17,7 @@ const RELATIONS = {
 };
 
 /** A test for the sites that meet a condition on one of their own fields, `{id, relation, value?}`. */
-export const fieldTestOf = ({ id, relation, value }) => {
+export const fieldFilterFor = ({ id, relation, value }) => {
   const { holds } = RELATIONS[relation];
   return (site) => holds(site.location.fields?.[id] ?? null, value);
 };

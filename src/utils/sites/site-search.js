@@ -1,8 +1,8 @@
 import { foldForSearch } from '@field-service/rules';
 import { NONE, wordsOf } from '../filters';
 import { fieldTextOf } from './field-values';
-import { fieldTestOf } from './site-field-filter';
-import { taskTestOf } from './site-task-filter';
+import { fieldFilterFor } from './site-field-filter';
+import { taskFilterFor } from './site-task-filter';
 
 export const NO_FILTERS = {
   search: '',
@@ -49,8 +49,8 @@ export const predicateOf = (filters, states) => {
   else if (programmeId) checks.push((site) => states.has(site.id));
   // The remembered value is read here, to save a call for each site, which counts on a phone.
   for (const word of wordsOf(search)) checks.push((site) => (site.searchText ?? searchTextOf(site)).includes(word));
-  if (fields) checks.push(...fields.map(fieldTestOf));
-  const taskTest = taskTestOf(filters);
-  if (taskTest) checks.push(taskTest);
+  if (fields) checks.push(...fields.map(fieldFilterFor));
+  const passesTaskFilter = taskFilterFor(filters);
+  if (passesTaskFilter) checks.push(passesTaskFilter);
   return checks.length ? checks.reduce(both) : null;
 };

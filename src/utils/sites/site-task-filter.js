@@ -14,7 +14,7 @@ export const sortOfTask = ({ status, dueAt, urgent }, now) =>
 export const assigneesOf = (site) => (site.assignees ??= site.tasks.map((task) => task.assigneeId ?? NONE));
 
 /** A test for the sites where one open task meets all these filters, or null if none of them is set. */
-export const taskTestOf = ({ status, assigneeId, overdue, urgent }) => {
+export const taskFilterFor = ({ status, assigneeId, overdue, urgent }) => {
   if (assigneeId === null && !overdue && !urgent) {
     if (status === null) return null;
     if (status === 'completed') return (site) => site.taskSorts === 0;

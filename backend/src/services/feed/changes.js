@@ -5,7 +5,7 @@ import { addressedTo, asPredicate, noticesFor, visibilityCheckFor, visibleTo } f
 import { THE_LIMITED } from '../writes/departures.js';
 import { asLargeRead } from './large-reads.js';
 import { AS_JSON, Page } from './page.js';
-import { departuresInSight } from './sites-in-sight.js';
+import { departuresInScope } from './sites-in-scope.js';
 
 const batchSize = LIMITS.pageSize;
 const sharedReads = new Map();
@@ -34,7 +34,7 @@ const readShared = async ({ collection, query, matches = asPredicate(query) }, s
 // A record that left one of the member's groups may be back by now, or be seen through another group.
 const addDepartures = async (page, found) => {
   const { actor } = page;
-  const departures = isLimited(actor) ? await departuresInSight(actor, found) : found;
+  const departures = isLimited(actor) ? await departuresInScope(actor, found) : found;
   for (const kind of KINDS.filter((one) => isLimited(actor) || !seesAll(actor, one))) {
     const ids = new Set(departures.flatMap((departure) => departure.ids[kind] ?? []));
     if (!ids.size) continue;

@@ -1,23 +1,23 @@
 import { FORMAT, isLimited, KINDS, nowInstant } from '@field-service/rules';
 import { workspaceView } from '../reads/views.js';
 import { findWorkspace } from '../reads/workspaces.js';
-import { withSight } from '../sight/sight.js';
+import { withScope } from '../scope/scope.js';
 import { readChanges } from './changes.js';
 import { readCursor, readerPrefixOf, writeCursor } from './cursor.js';
 import { countFirstSync, readFirstSync } from './first-sync.js';
-import { addSightChanges, addSiteNames, findSightChanges, MOST_SIGHT_CHANGES } from './sites-in-sight.js';
+import { addScopeChanges, addSiteNames, findScopeChanges, MOST_SCOPE_CHANGES } from './sites-in-scope.js';
 
-/** Where the device goes on from, with a limited member's `sightChanges` since. Null if it must start afresh. */
+/** Where the device goes on from, with a limited member's `scopeChanges` since. Null if it must start afresh. */
 const resume = async (actor, workspace, place) => {
   if (!place || place.firstSync || !isLimited(actor)) return place;
-  const sightChanges = await findSightChanges(actor, workspace, place.position);
-  return sightChanges.length > MOST_SIGHT_CHANGES ? null : { ...place, sightChanges };
+  const scopeChanges = await findScopeChanges(actor, workspace, place.position);
+  return scopeChanges.length > MOST_SCOPE_CHANGES ? null : { ...place, scopeChanges };
 };
 
 /** One page of what changed after `cursor`, as far as the member may see it. `text()` gives the answer's body. */
 export const readFeed = async (member, cursor, wasHeld) => {
   const workspace = await findWorkspace(member.workspaceId);
-  const actor = await withSight(member, workspace);
+  const actor = await withScope(member, workspace);
   const prefix = readerPrefixOf(workspace, actor);
   const known = await resume(actor, workspace, readCursor(prefix, cursor, workspace));
   // Whatever changes during a first sync follows it.
@@ -29,8 +29,8 @@ export const readFeed = async (member, cursor, wasHeld) => {
   const counting = known ? undefined : countFirstSync(actor, workspace);
   const [{ page, firstSync, position = start.position }, total] = await Promise.all([reading, counting]);
   if (isLimited(actor)) {
-    const reached = start.sightChanges?.filter(({ seq }) => seq <= position) ?? [];
-    await addSightChanges(page, workspace, reached);
+    const reached = start.scopeChanges?.filter(({ seq }) => seq <= position) ?? [];
+    await addScopeChanges(page, workspace, reached);
     await addSiteNames(page);
   }
   const fields = {

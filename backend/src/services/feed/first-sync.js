@@ -5,7 +5,7 @@ import { readerPrefixOf, writeCursor } from './cursor.js';
 import { addOldLatest, countHeld, findHeld, LATEST_KEPT } from './held-records.js';
 import { asLargeRead } from './large-reads.js';
 import { Page } from './page.js';
-import { addSites } from './sites-in-sight.js';
+import { addSites } from './sites-in-scope.js';
 
 const MOST_READ_AHEAD = 16;
 const READ_AHEAD_MS = 5000;
@@ -20,7 +20,7 @@ export const countFirstSync = (actor, { latest }) =>
 
 /** Adds a limited member's next sites after `lastId`, each with what is there. Returns the last one's id, if more follow. */
 const addNextSites = async (page, workspace, lastId = '') => {
-  const left = page.actor.sight.siteIds.filter((id) => id > lastId);
+  const left = page.actor.scope.siteIds.filter((id) => id > lastId);
   const siteIds = left.slice(0, seesAll(page.actor, 'tasks') ? SITES_WITH_ALL_WORK : LIMITS.pageSize);
   await addSites(page, workspace, siteIds);
   return left.length > siteIds.length ? siteIds.at(-1) : null;

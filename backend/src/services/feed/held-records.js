@@ -60,7 +60,7 @@ export const findHeld = async (member, kind, place, { now, limit, withId }) => {
 };
 
 export const countHeld = (member, kind, now) => {
-  if (kind === 'locations' && isLimited(member)) return member.sight.siteIds.length;
+  if (kind === 'locations' && isLimited(member)) return member.scope.siteIds.length;
   const { part, hint } = partOf(member, kind);
   return RECORDS[kind].collection.countDocuments({ ...part, ...notAged(kind, now) }, { hint });
 };

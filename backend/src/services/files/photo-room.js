@@ -2,7 +2,7 @@ import { DAY_MS, declareRefusals, Refusal } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { PhotoUsage } from '../../models/photo-files.model.js';
 import { RECORDS } from '../../models/records.model.js';
-import { eraseFile, findFiles, settleUpload } from './photo-store.js';
+import { eraseFile, findFiles, closeUpload } from './photo-store.js';
 
 const GB = 2 ** 30;
 
@@ -26,14 +26,14 @@ const eraseDeletedIn = async ({ workspaceId, erasedUpTo = 0 }, signal) => {
 };
 
 // No request lasts a day, so the process that was taking such an upload was killed.
-const settleAbandonedIn = async ({ workspaceId, uploadIds = [] }) => {
-  for (const id of uploadIds) if (Date.now() - id.getTimestamp() > DAY_MS) await settleUpload(workspaceId, id);
+const closeAbandonedIn = async ({ workspaceId, uploadIds = [] }) => {
+  for (const id of uploadIds) if (Date.now() - id.getTimestamp() > DAY_MS) await closeUpload(workspaceId, id);
 };
 
 /** Erases the files of photos that have been deleted, and the parts of abandoned uploads, which gives their room back. */
 export const eraseDeletedPhotos = async (signal) => {
   for await (const usage of PhotoUsage.collection.find()) {
-    await settleAbandonedIn(usage);
+    await closeAbandonedIn(usage);
     await eraseDeletedIn(usage, signal);
   }
 };

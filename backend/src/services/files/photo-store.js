@@ -25,7 +25,7 @@ export const findFiles = (photos) => {
 export const readFile = (file) => bucket().openDownloadStream(file._id);
 
 /** Counts an upload's file as stored, or without one erases its chunks. A second call changes nothing. */
-export const settleUpload = async (workspaceId, uploadId) => {
+export const closeUpload = async (workspaceId, uploadId) => {
   // The database may have stored the file and then failed to say so.
   const file = await PhotoFile.collection.findOne({ _id: uploadId }, { readConcern: { level: 'local' } });
   if (!file) await PhotoChunk.collection.deleteMany({ files_id: uploadId });
@@ -47,7 +47,7 @@ export const writeFile = async (photo, size, type, chunks) => {
     if (error.code === DUPLICATE_KEY) return false;
     throw error;
   } finally {
-    await settleUpload(workspaceId, id);
+    await closeUpload(workspaceId, id);
   }
 };
 

@@ -18,7 +18,7 @@ declareRefusals({
 
 const tooLarge = () => new Refusal('body_too_large', { bytes: LIMITS.photoBytes });
 
-// Its author may have lost sight of a photo by now, with its task, and the file is still wanted.
+// A photo may have left its author's scope by now, with its task, and the file is still wanted.
 const findOwnPhoto = async (member, id) => {
   const { workspaceId, userId } = member;
   const photo = await RECORDS.photos.collection.findOne({ workspaceId, id, fileId: id, authorId: userId });

@@ -31,7 +31,7 @@ const distanceTo = (segments, place) =>
   segments.reduce((least, segment) => Math.min(least, apart(footOn(segment, place), place)), Infinity);
 
 /** The file has no town borders, so a place counts as in the town unless it is much nearer to a neighbouring one. */
-const townTestOf = (town, settlements) => {
+const townFilterFor = (town, settlements) => {
   const namesakes = settlements.filter(({ name }) => keyOf(name) === keyOf(town.name));
   // The file may spell the town's name otherwise, or stop short of its middle.
   const itself = namesakes.length ? namesakes : settlements.filter((one) => apart(one, MIDDLE) < BORDER.slackM);
@@ -65,7 +65,7 @@ const findInTown = async (mapFile, town) => {
   const wanted = streetsNamedIn(town.partsBefore);
   if (!wanted.size) return null;
   const { settlements, roads, houses, pointOf } = await readTownPlan(mapFile, town, wanted);
-  const isInTown = townTestOf(town, settlements);
+  const isInTown = townFilterFor(town, settlements);
 
   for (const [key, number] of wanted) {
     const pieces = roads.filter((road) => road.key === key);

@@ -28,8 +28,8 @@ export const readTownPlan = async (mapFile, town, wanted) => {
     // The short way round, for a town by the 180° meridian.
     const left = ((square.x - middle.x + 1.5 * across) % across) - across / 2;
     const top = square.y - middle.y;
-    const placeOf = ({ x, y }) => ({ x: (left + x / feature.extent) * side, y: (top + y / feature.extent) * side });
-    return feature.loadGeometry().map((line) => line.map(placeOf));
+    const inMetres = ({ x, y }) => ({ x: (left + x / feature.extent) * side, y: (top + y / feature.extent) * side });
+    return feature.loadGeometry().map((line) => line.map(inMetres));
   };
 
   const [settlements, roads, crossed] = [[], [], []];

@@ -23,7 +23,7 @@ const pagesOf = async (cursor) => {
   return pages;
 };
 
-/** A limited member's regions, and the ids and codes that sites out of their sight have taken. */
+/** A limited member's regions, and the ids and codes that sites out of their scope have taken. */
 const limitOf = async (member) => {
   const hidden = { workspaceId: member.workspaceId, $nor: [withinLimit(member, 'locations')] };
   const taken = (field) => RECORDS.locations.collection.distinct(field, { ...hidden, [field]: { $gt: '' } });

@@ -3,14 +3,14 @@ import { cleanText } from './clean-text.js';
 import { nameKeyOf, oneLine } from './rows.js';
 
 // A site's memory of its imports is stored with it, as `imported`:
-//   said      what they last said, in the form of a row's `said`
-//   lists     the keys of the lists that have described it
-//   stamps    for each value that an import wrote, the time in `fieldEdits`. Any other time there is an edit in the app
-//   regionId  the region that the name in `said` stood for
-//   importId  the last import that changed the site
-//   isOrigin  an import created the site, so what `said` lacks was blank
+//   said       what they last said, in the form of a row's `said`
+//   lists      the keys of the lists that have described it
+//   writtenAt  for each value that an import wrote, the time in `fieldEdits`. Any other time there is an edit in the app
+//   regionId   the region that the name in `said` stood for
+//   importId   the last import that changed the site
+//   isOrigin   an import created the site, so what `said` lacks was blank
 
-const NO_MEMORY = { said: {}, lists: [], stamps: {} };
+const NO_MEMORY = { said: {}, lists: [], writtenAt: {} };
 const LISTS_REMEMBERED = 5;
 // About 10 cm. A spreadsheet that rounds to six decimals has not moved anything.
 const SAME_DEGREES = 1e-6;
@@ -32,12 +32,12 @@ export const isNews = ({ said, isOrigin }, key, value) =>
   key in said ? !isSame(said[key], value) : !(isOrigin && isBlank(value));
 
 /** Whether the site's value under this key was last set by a person, not by an import. */
-export const isEditedInApp = (site, { said, stamps }, key) =>
-  site.fieldEdits?.[key]?.at !== stamps[key] || (key in said && !isSame(said[key], siteValueOf(site, key)));
+export const isEditedInApp = (site, { said, writtenAt }, key) =>
+  site.fieldEdits?.[key]?.at !== writtenAt[key] || (key in said && !isSame(said[key], siteValueOf(site, key)));
 
 // A list may correct the name or position of a site that was made by hand, but not wipe what was typed about it.
 const losesTyping = (site, memory, { key, from, to }) => {
-  const isAsTyped = site.createdAt && !memory.isOrigin && !(key in memory.stamps) && !isBlank(from);
+  const isAsTyped = site.createdAt && !memory.isOrigin && !(key in memory.writtenAt) && !isBlank(from);
   return isAsTyped && (isBlank(to) || key === 'notes' || Boolean(siteFieldIdOf(key)));
 };
 
@@ -72,9 +72,9 @@ export const hasToLearn = (memory, said, list) =>
   !memory.lists.includes(list) || Object.keys(said).some((key) => isNews(memory, key, said[key]));
 
 /** The memory, with the site's values under these keys marked as written by an import. */
-export const stamped = (memory, site, keys) => ({
+export const withWriteTimes = (memory, site, keys) => ({
   ...memory,
-  stamps: { ...memory.stamps, ...Object.fromEntries(keys.map((key) => [key, site.fieldEdits[key]?.at])) },
+  writtenAt: { ...memory.writtenAt, ...Object.fromEntries(keys.map((key) => [key, site.fieldEdits[key]?.at])) },
 });
 
 export const memoryAfter = (memory, { said, regionId = memory.regionId }, list) => ({

@@ -1,7 +1,7 @@
 import { codeKeyOf, maySee, Refusal, sitePayloadOf } from '@field-service/rules';
 import { Import, ImportStep } from '../../models/imports.model.js';
 import { commit } from '../writes/commit.js';
-import { compareRow, firstMemory, memoryAfter, memoryOf, stamped } from './memory.js';
+import { compareRow, firstMemory, memoryAfter, memoryOf, withWriteTimes } from './memory.js';
 import { writeSites } from './site-writer.js';
 
 // Few enough that a step with every field at its longest still fits in one document.
@@ -27,7 +27,7 @@ const updateSite = (site, item, writer, { id: importId, list }) => {
     return { outcome: 'unchanged' };
   }
   const values = Object.fromEntries(changes.map(({ key, to }) => [key, to]));
-  const remembered = (saved) => stamped({ ...learnt, importId }, saved, Object.keys(values));
+  const remembered = (saved) => withWriteTimes({ ...learnt, importId }, saved, Object.keys(values));
   const refusal = writer.perform('location.update', { ...sitePayloadOf(values), id: site.id }, remembered);
   const replaced = changes.map(({ key, from, isEdited }) => ({ key, from, isEdited }));
   return refusal ? rejected(refusal) : { outcome: 'updated', undo: { id: site.id, replaced, memory } };

@@ -3,7 +3,7 @@ import { Import, ImportStep } from '../../models/imports.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { audit } from '../team/audit.js';
 import { commit } from '../writes/commit.js';
-import { isEditedInApp, memoryOf, stamped } from './memory.js';
+import { isEditedInApp, memoryOf, withWriteTimes } from './memory.js';
 import { importsSeenBy, mayUndo } from './past-imports.js';
 import { MOST_ENTRIES_SENT, writeSites } from './site-writer.js';
 
@@ -40,7 +40,7 @@ const takeBackUpdate = (site, memory, writer, { replaced, memory: earlier }) => 
   if (!untouched.length) return false;
   const payload = { ...sitePayloadOf(Object.fromEntries(untouched.map(({ key, from }) => [key, from]))), id: site.id };
   const imported = untouched.filter(({ isEdited }) => !isEdited).map(({ key }) => key);
-  const refusal = writer.perform('location.update', payload, (saved) => stamped(earlier, saved, imported));
+  const refusal = writer.perform('location.update', payload, (saved) => withWriteTimes(earlier, saved, imported));
   return !refusal && untouched.length === replaced.length;
 };
 

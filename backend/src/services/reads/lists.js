@@ -1,7 +1,7 @@
 import { DECLARATIONS, instantField, invalidField, memoised, Refusal, validate } from '@field-service/rules';
 import { z } from 'zod';
 import { RECORDS, statusIndexOf } from '../../models/records.model.js';
-import { withSiteNames } from '../sight/site-names.js';
+import { withSiteNames } from '../scope/site-names.js';
 import { pageOf, pageSchema, singleValue } from './paging.js';
 import { visibleTo } from './visibility.js';
 

@@ -5,7 +5,7 @@ export const recordView = (member, kind, record) => {
   const declaration = DECLARATIONS[kind];
   const view = declaration.viewOf(record, member);
   if (!declaration.underLimit.view || !isLimited(member)) return view;
-  return { ...view, ...declaration.underLimit.view(view, member, member.sight.has) };
+  return { ...view, ...declaration.underLimit.view(view, member, member.scope.has) };
 };
 
 export const userView = ({ id, name, email, phone }) => ({ id, name, email, phone: phone ?? null });

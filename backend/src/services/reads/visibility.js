@@ -3,14 +3,14 @@ import { groupsOf, isLimited, isWithinLimit, seesAll, SITE_ID_FIELDS } from '@fi
 /** The query for stored records, or departures, whose audience has one of the member's groups. */
 export const addressedTo = (member) => ({ workspaceId: member.workspaceId, audience: { $in: groupsOf(member) } });
 
-/** The query for what the member's role sees of a kind, whatever their limit. It suits only sites known to be in sight. */
+/** The query for what the member's role sees of a kind, whatever their limit. It suits only sites known to be in scope. */
 export const allowedByRole = (member, kind) =>
   seesAll(member, kind) ? { workspaceId: member.workspaceId } : addressedTo(member);
 
-const waysToSee = ({ userId, regionIds, sight }, kind) => {
-  if (sight.seenIds[kind]) return [{ id: { $in: sight.seenIds[kind] } }];
-  if (kind === 'locations') return [{ regionId: { $in: regionIds } }, { id: { $in: [...sight.asGuest] } }];
-  return SITE_ID_FIELDS[kind] && [{ audience: userId }, { [SITE_ID_FIELDS[kind]]: { $in: sight.siteIds } }];
+const waysToSee = ({ userId, regionIds, scope }, kind) => {
+  if (scope.seenIds[kind]) return [{ id: { $in: scope.seenIds[kind] } }];
+  if (kind === 'locations') return [{ regionId: { $in: regionIds } }, { id: { $in: [...scope.asGuest] } }];
+  return SITE_ID_FIELDS[kind] && [{ audience: userId }, { [SITE_ID_FIELDS[kind]]: { $in: scope.siteIds } }];
 };
 
 /** The rules' `isWithinLimit` as a query. It is empty for a member with no limit, and otherwise has only `$and`. */
@@ -45,5 +45,5 @@ export const asPredicate = (query) => {
 export const visibilityCheckFor = (member, kind) => {
   const isAllowed = asPredicate(allowedByRole(member, kind));
   if (!isLimited(member)) return isAllowed;
-  return (record) => isAllowed(record) && isWithinLimit(member, kind, record, member.sight.has);
+  return (record) => isAllowed(record) && isWithinLimit(member, kind, record, member.scope.has);
 };

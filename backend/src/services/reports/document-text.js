@@ -1,6 +1,6 @@
 import { memoised } from '@field-service/rules/memoised.js';
 import { canPrint, fontsOf } from './document-fonts.js';
-import { directionOf, RIGHT_TO_LEFT, runsInSightOrder, runsOf } from './document-runs.js';
+import { directionOf, RIGHT_TO_LEFT, runsInScopeOrder, runsOf } from './document-runs.js';
 
 /** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
@@ -67,7 +67,7 @@ export const penOf = (doc, weight) => {
 
   const drawLine = ({ pieces, direction }, size, left, baseline) => {
     const all = (part) => pieces.flatMap((piece) => piece[part]);
-    const runs = direction ? runsInSightOrder(all('letters'), direction) : runsOf(all('runs'));
+    const runs = direction ? runsInScopeOrder(all('letters'), direction) : runsOf(all('runs'));
     let x = left;
     runs.forEach((run, index) => {
       if (index) x += widthOf(runs[index - 1]) * size;

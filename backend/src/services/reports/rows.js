@@ -3,7 +3,7 @@ import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
 import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
-import { withSiteNames } from '../sight/site-names.js';
+import { withSiteNames } from '../scope/site-names.js';
 import { DEFECT_ACTORS } from './selection.js';
 
 /** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */

@@ -19,7 +19,7 @@ export async function* pagesOf(kind, fields, { query, ...options }) {
   }
 }
 
-/** These fields of the records that a page names in `idField`, by id. Deleted ones count, and those out of sight do not. */
+/** These fields of the records that a page names in `idField`, by id. Deleted ones count, and those out of scope do not. */
 export const namedBy = async (member, page, { idField, kind, fields }) => {
   const ids = [...new Set(page.map((record) => record[idField]))].filter(Boolean);
   if (!ids.length) return new Map();

@@ -2,7 +2,7 @@ import { authorNameOf, memoised, RecordSet } from '@field-service/rules';
 import { Workspace } from '../../models/accounts.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { visibleTo } from '../reads/visibility.js';
-import { withSiteNames } from '../sight/site-names.js';
+import { withSiteNames } from '../scope/site-names.js';
 import { COLUMNS, SITES, TASKS } from './columns.js';
 import { namedBy, pagesOf } from './pages.js';
 import { searchFor } from './searches.js';

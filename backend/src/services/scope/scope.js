@@ -35,7 +35,7 @@ const findWhole = (kind, workspace) =>
   });
 
 /** What a limited member sees, at the workspace's `counter` or later. */
-class Sight {
+class Scope {
   constructor({ counter }, inRegions, taskSiteIds) {
     Object.assign(this, { counter, inRegions, asGuest: new Set(taskSiteIds.filter((id) => !inRegions.has(id))) });
     /** For each kind that has its own rule under a limit, the ids of the records that pass it. */
@@ -50,20 +50,20 @@ class Sight {
   }
 }
 
-/** The member, with their `sight` if they are limited. Every read of records for such a member needs it. */
-export const withSight = async (member, knownWorkspace) => {
+/** The member, with their `scope` if they are limited. Every read of records for such a member needs it. */
+export const withScope = async (member, knownWorkspace) => {
   if (!isLimited(member)) return member;
   const workspace = knownWorkspace ?? (await findWorkspace(member.workspaceId));
-  if (member.sight?.counter === workspace.counter) return member;
+  if (member.scope?.counter === workspace.counter) return member;
   const [inRegions, taskSiteIds, ...wholeKinds] = await Promise.all([
     findRegionSiteIds(member, workspace),
     findTaskSiteIds(member),
     ...KINDS_WITH_OWN_RULE.map((kind) => findWhole(kind, workspace)),
   ]);
-  const sight = new Sight(workspace, inRegions, taskSiteIds);
+  const scope = new Scope(workspace, inRegions, taskSiteIds);
   KINDS_WITH_OWN_RULE.forEach((kind, place) => {
-    const seen = [...wholeKinds[place]].filter((record) => isWithinLimit(member, kind, record, sight.has));
-    sight.seenIds[kind] = seen.map(({ id }) => id);
+    const seen = [...wholeKinds[place]].filter((record) => isWithinLimit(member, kind, record, scope.has));
+    scope.seenIds[kind] = seen.map(({ id }) => id);
   });
-  return { ...member, sight };
+  return { ...member, scope };
 };

@@ -20,7 +20,7 @@ const SUMMARIES = {
 };
 
 /** Which sites someone sees. Its value is their `regionIds`. */
-const SightField = ({ value, onChange, error }) => {
+const ScopeField = ({ value, onChange, error }) => {
   const regions = useChoices('regions');
   const [isAdding, setAdding] = useState(false);
   const chosen = regions.filter(({ id }) => value?.includes(id));
@@ -68,4 +68,4 @@ const SightField = ({ value, onChange, error }) => {
 
 const styles = StyleSheet.create({ regions: { gap: space.tight } });
 
-export default SightField;
+export default ScopeField;

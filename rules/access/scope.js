@@ -1,7 +1,7 @@
 import { declareRefusals } from '../errors.js';
 import { isLimited } from './permissions.js';
 
-// A limited member's sight is the sites of their regions, and any other site while they have an open task there. At
+// A limited member's scope is the sites of their regions, and any other site while they have an open task there. At
 // such a site they are a guest, who works there but edits nothing.
 
 declareRefusals({ outside_regions: [403, 'You can add and edit only within your own regions.'] });

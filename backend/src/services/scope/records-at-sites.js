@@ -19,7 +19,7 @@ export const findBy = async (kind, field, ids, query, projection) => {
 };
 
 /**
- * Per kind, what the member sees because these sites are in sight, which leaves out their own work. It goes from each
+ * Per kind, what the member sees because these sites are in scope, which leaves out their own work. It goes from each
  * record to its children, and so costs nothing for other sites. `conditionOf(kind)` narrows it.
  */
 export const findAtSites = async (member, { latest }, siteIds, { conditionOf = () => ({}), projection } = {}) => {

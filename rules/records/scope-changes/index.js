@@ -1,5 +1,5 @@
 import { isLimited } from '../../access/permissions.js';
-import { isInRegionsOf } from '../../access/sight.js';
+import { isInRegionsOf } from '../../access/scope.js';
 import { Kind, NEVER } from '../../engine/kind.js';
 import { isOpen } from '../tasks/status.js';
 
@@ -7,15 +7,15 @@ const throughRegion = (regionId) => `region ${regionId}`;
 const throughTasks = (userId) => `tasks ${userId}`;
 
 /** The ways by which a limited member comes to see sites. */
-export const sightGroupsOf = ({ userId, regionIds }) => [throughTasks(userId), ...regionIds.map(throughRegion)];
+export const scopeGroupsOf = ({ userId, regionIds }) => [throughTasks(userId), ...regionIds.map(throughRegion)];
 
 /** For each of the member's groups that has ever gained or lost the site, when it last did. */
-export const sightChangeTimesOf = (member, siteId, records) =>
-  sightGroupsOf(member).flatMap((group) => records.get('sightChanges', `${group} ${siteId}`)?.at ?? []);
+export const scopeChangeTimesOf = (member, siteId, records) =>
+  scopeGroupsOf(member).flatMap((group) => records.get('scopeChanges', `${group} ${siteId}`)?.at ?? []);
 
 const noteChange = (group, siteId, decision) => {
   const { workspaceId } = decision.actor;
-  decision.put('sightChanges', { id: `${group} ${siteId}`, workspaceId, group, siteId, at: decision.now });
+  decision.put('scopeChanges', { id: `${group} ${siteId}`, workspaceId, group, siteId, at: decision.now });
 };
 
 const followSite = (site, before, decision) => {
@@ -41,12 +41,12 @@ const followTask = (task, before, decision) => {
 };
 
 /**
- * Says when a site last entered or left the sight of a group of limited members. No device gets these records. By them
+ * Says when a site last entered or left the scope of a group of limited members. No device gets these records. By them
  * the feed knows which sites to look at again, and the rules know what someone could see when they went offline.
  */
-export const sightChanges = new Kind({
-  name: 'sightChanges',
-  noun: 'change of sight',
+export const scopeChanges = new Kind({
+  name: 'scopeChanges',
+  noun: 'change of scope',
   fields: { group: {}, siteId: {}, at: {} },
   visibility: { seesAll: () => false, audienceOf: ({ group }) => [group] },
   ageing: NEVER,

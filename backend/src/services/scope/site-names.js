@@ -3,10 +3,10 @@ import { RECORDS } from '../../models/records.model.js';
 
 export const KINDS_WITH_SITE_NAME = KINDS.filter((kind) => DECLARATIONS[kind].fields.locationName);
 
-/** A limited member's own work keeps the name of a site that has left their sight. These `records` must be visible. */
+/** A limited member's own work keeps the name of a site that has left their scope. These `records` must be visible. */
 export const withSiteNames = async (member, kind, records) => {
   if (!isLimited(member) || !KINDS_WITH_SITE_NAME.includes(kind)) return records;
-  const ids = new Set(records.map(({ locationId }) => locationId).filter((id) => !member.sight.has(id)));
+  const ids = new Set(records.map(({ locationId }) => locationId).filter((id) => !member.scope.has(id)));
   if (!ids.size) return records;
   const query = { workspaceId: member.workspaceId, id: { $in: [...ids] } };
   const options = { projection: { _id: 0, id: 1, name: 1 }, batchSize: LIMITS.pageSize };

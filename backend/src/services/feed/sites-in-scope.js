@@ -1,26 +1,26 @@
-import { DECLARATIONS, KINDS, nowInstant, seesAll, sightGroupsOf } from '@field-service/rules';
+import { DECLARATIONS, KINDS, nowInstant, seesAll, scopeGroupsOf } from '@field-service/rules';
 import { changesIndexOf, RECORDS } from '../../models/records.model.js';
 import { allowedByRole, visibilityCheckFor } from '../reads/visibility.js';
-import { findAtSites, findBy } from '../sight/records-at-sites.js';
-import { KINDS_WITH_SITE_NAME, withSiteNames } from '../sight/site-names.js';
+import { findAtSites, findBy } from '../scope/records-at-sites.js';
+import { KINDS_WITH_SITE_NAME, withSiteNames } from '../scope/site-names.js';
 import { addOldLatest, notAged } from './held-records.js';
 import { AS_JSON } from './page.js';
 
-// Nothing is rewritten when a site enters or leaves a limited member's sight. Their feed adds or removes its records.
+// Nothing is rewritten when a site enters or leaves a limited member's scope. Their feed adds or removes its records.
 
 /** When more sites than this have changed since a device last asked, starting it afresh is quicker. */
-export const MOST_SIGHT_CHANGES = 250;
+export const MOST_SCOPE_CHANGES = 250;
 
-const sightChangesOf = (member) => ({ workspaceId: member.workspaceId, audience: { $in: sightGroupsOf(member) } });
+const scopeChangesOf = (member) => ({ workspaceId: member.workspaceId, audience: { $in: scopeGroupsOf(member) } });
 
-/** Up to one more than `MOST_SIGHT_CHANGES` of the member's changes of sight that are numbered after `from`. */
-export const findSightChanges = async (member, { latest }, from) => {
-  if (!(latest.sightChanges > from)) return [];
-  const options = { hint: changesIndexOf({ byAudience: true }), limit: MOST_SIGHT_CHANGES + 1 };
-  return RECORDS.sightChanges.collection.find({ ...sightChangesOf(member), seq: { $gt: from } }, options).toArray();
+/** Up to one more than `MOST_SCOPE_CHANGES` of the member's changes of scope that are numbered after `from`. */
+export const findScopeChanges = async (member, { latest }, from) => {
+  if (!(latest.scopeChanges > from)) return [];
+  const options = { hint: changesIndexOf({ byAudience: true }), limit: MOST_SCOPE_CHANGES + 1 };
+  return RECORDS.scopeChanges.collection.find({ ...scopeChangesOf(member), seq: { $gt: from } }, options).toArray();
 };
 
-/** Adds the sites, which are in sight, and all that a device holds because of them. */
+/** Adds the sites, which are in scope, and all that a device holds because of them. */
 export const addSites = async (page, workspace, siteIds) => {
   const now = nowInstant();
   const options = { conditionOf: (kind) => ({ ...notAged(kind, now), seq: { $gt: 0 } }), projection: AS_JSON };
@@ -56,11 +56,11 @@ const reviewMentions = async (page, { latest }, siteIds) => {
   }
 };
 
-/** Brings a limited member's device into line at the sites that these changes of sight name. */
-export const addSightChanges = async (page, workspace, sightChanges) => {
-  if (!sightChanges.length) return;
-  const { has } = page.actor.sight;
-  const siteIds = [...new Set(sightChanges.map(({ siteId }) => siteId))];
+/** Brings a limited member's device into line at the sites that these changes of scope name. */
+export const addScopeChanges = async (page, workspace, scopeChanges) => {
+  if (!scopeChanges.length) return;
+  const { has } = page.actor.scope;
+  const siteIds = [...new Set(scopeChanges.map(({ siteId }) => siteId))];
   const lostIds = siteIds.filter((id) => !has(id));
   await Promise.all([
     addSites(page, workspace, siteIds.filter(has)),
@@ -72,11 +72,11 @@ export const addSightChanges = async (page, workspace, sightChanges) => {
 };
 
 /** Those of a limited member's departures that may concern their device, so that it hears nothing of other sites. */
-export const departuresInSight = async (member, departures) => {
-  const elsewhere = departures.map(({ siteId }) => siteId).filter((id) => id && !member.sight.has(id));
-  const onceSeen = { ...sightChangesOf(member), siteId: { $in: elsewhere } };
-  const lostIds = new Set(elsewhere.length ? await RECORDS.sightChanges.collection.distinct('siteId', onceSeen) : []);
-  const isKnown = ({ siteId }) => !siteId || member.sight.has(siteId) || lostIds.has(siteId);
+export const departuresInScope = async (member, departures) => {
+  const elsewhere = departures.map(({ siteId }) => siteId).filter((id) => id && !member.scope.has(id));
+  const onceSeen = { ...scopeChangesOf(member), siteId: { $in: elsewhere } };
+  const lostIds = new Set(elsewhere.length ? await RECORDS.scopeChanges.collection.distinct('siteId', onceSeen) : []);
+  const isKnown = ({ siteId }) => !siteId || member.scope.has(siteId) || lostIds.has(siteId);
   return departures.filter(isKnown).map(({ ids, wasPrivate }) => {
     const seen = Object.entries(ids).filter(([kind]) => !wasPrivate || seesAll(member, kind));
     return { ids: Object.fromEntries(seen) };
