@@ -31,23 +31,19 @@ export const hidesText = (text) => untilNone(() => screen.queryAllByText(text));
 
 // Sync can redraw the screen at any moment, and an event sent to a control that has gone is dropped. So the control is
 // found and used in one step.
-const actOn = (find, action) =>
+const actOn = (label, action) =>
   waitFor(() => {
-    const control = find();
-    if (control.props.accessibilityState?.disabled) throw new Error('The control is disabled.');
+    const control = screen.queryAllByLabelText(label).at(-1);
+    if (!control || control.props.accessibilityState?.disabled) throw new Error(`Nothing enabled is labelled ${label}`);
     action(control);
   });
 
 /** Taps each control in turn, once it is there and enabled. */
 export const tap = async (...labels) => {
-  for (const label of labels) await actOn(() => screen.getAllByLabelText(label).at(-1), fireEvent.press);
+  for (const label of labels) await actOn(label, fireEvent.press);
 };
 
-export const type = (label, text) =>
-  actOn(
-    () => screen.getByLabelText(label),
-    (field) => fireEvent.changeText(field, text),
-  );
+export const type = (label, text) => actOn(label, (field) => fireEvent.changeText(field, text));
 
 /** Waits for a check that may call the server. */
 export const eventually = (check) => waitFor(check, { interval: 100 });
