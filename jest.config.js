@@ -15,13 +15,24 @@ const TRANSFORMED = [
   'yocto-queue',
   'react-error-boundary',
 ];
-const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED.join('|')})`];
+
+// The code is compiled for Hermes, as it is for phones. `id` names the cache, which is otherwise one for each checkout.
+const compiledFor = (platform) => ({
+  id: `field-service-${platform ?? 'node'}`,
+  transform: {
+    '\\.[jt]sx?$': [
+      '<rootDir>/test/support/transform.js',
+      { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+});
 
 // What draws no screen runs once, in plain Node.
 const logic = {
   displayName: 'logic',
   testMatch: ['<rootDir>/test/logic/*.test.js', '<rootDir>/test/sync-*.test.js'],
-  transformIgnorePatterns,
+  ...compiledFor(),
 };
 
 const phone = (platform) => ({
@@ -39,7 +50,7 @@ const phone = (platform) => ({
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
-  transformIgnorePatterns,
+  ...compiledFor(platform),
 });
 
 module.exports = {
