@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { invalidField } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { formatCount } from '../text.js';
 import { INVALID_DATE, toInstant } from '../time.js';
@@ -54,6 +55,11 @@ export const instantField = (label) =>
 
 export const latitudeField = numberBetween('Latitude', -90, 90);
 export const longitudeField = numberBetween('Longitude', -180, 180);
+/** Refuses a position that lacks one of its two numbers. `field` is where the message is shown. */
+export const requireWholePosition = (lat, lng, field = 'lat') => {
+  if ((lat === null) !== (lng === null)) throw invalidField(field, 'Give both latitude and longitude, or neither.');
+};
+
 export const nameField = requiredText('Name', LIMITS.name);
 
 export const bodyOf = (shape) => z.object(shape, { error: 'Send a JSON object.' });

@@ -10,6 +10,7 @@ import {
   signInSchema,
   validate,
 } from '@field-service/rules';
+import { DUPLICATE_KEY } from '../database/error-codes.js';
 import { requireMember } from '../middleware/access.middleware.js';
 import { Session, User, Workspace } from '../models/accounts.model.js';
 import { audit } from '../services/team/audit.js';
@@ -29,8 +30,6 @@ import {
   updateMember,
 } from '../services/team/members.js';
 import { recordView, userView, workspaceView } from '../services/reads/views.js';
-
-const DUPLICATE_KEY = 11000;
 
 const refuseTakenEmail = (error) => {
   throw error.code === DUPLICATE_KEY ? new Refusal('email_taken') : error;

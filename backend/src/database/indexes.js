@@ -1,6 +1,7 @@
 import mongoose from 'mongoose';
+import { NAMESPACE_NOT_FOUND } from './error-codes.js';
 
-const [NAMESPACE_NOT_FOUND, INDEX_NOT_FOUND] = [26, 27];
+const INDEX_NOT_FOUND = 27;
 
 /** Makes the model's collection, or the one given in its place, with the model's indexes. */
 export const buildIndexes = ({ schema, collection }, target = collection) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { Installation, Workspace } from '../models/accounts.model.js';
+import { DUPLICATE_KEY, NAMESPACE_NOT_FOUND } from './error-codes.js';
 import { buildIndexes } from './indexes.js';
 
 // Replaces collections all or nothing, at sizes that no transaction could hold. The new ones are filled under other
@@ -12,8 +13,8 @@ export const RESTORE_CHECK_MS = 500;
 
 const PREFIX = 'staged.';
 const FENCE = 'fence';
-const [NAMESPACE_NOT_FOUND, DUPLICATE_KEY] = [26, 11000];
-const RESTORE = { _id: 'restore' };
+// Format 1 stored an unfinished restore under this id too.
+const RESTORE = { _id: 'swap' };
 
 const staged = (id, name) => mongoose.connection.db.collection(`${PREFIX}${id}.${name}`);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { authorise } from '../../access/permissions.js';
 import { invalidField } from '../../errors.js';
-import { bodyOf, latitudeField, longitudeField } from '../../schemas/fields.js';
+import { bodyOf, latitudeField, longitudeField, requireWholePosition } from '../../schemas/fields.js';
 
 export const DEFAULT_WORKDAY = { from: '08:00', to: '16:30', weekdays: [1, 2, 3, 4, 5], baseLat: null, baseLng: null };
 
@@ -31,7 +31,6 @@ export const setWorkday = ({ id, from, to, weekdays, baseLat = null, baseLng = n
   const minutes = minutesOf(to) - minutesOf(from);
   if (minutes <= 0) throw invalidField('to', 'The working day must end after it starts.');
   if (minutes > LONGEST_DAY_H * 60) throw invalidField('to', `A working day lasts at most ${LONGEST_DAY_H} hours.`);
-  if ((baseLat === null) !== (baseLng === null))
-    throw invalidField('baseLat', 'Give both latitude and longitude, or neither.');
+  requireWholePosition(baseLat, baseLng, 'baseLat');
   return decision.put('members', { ...member, workday: { from, to, weekdays, baseLat, baseLng } });
 };

@@ -1,5 +1,6 @@
 import { authorise } from '../../access/permissions.js';
-import { invalidField, Refusal } from '../../errors.js';
+import { Refusal } from '../../errors.js';
+import { requireWholePosition } from '../../schemas/fields.js';
 import { asOpenAgain } from './assignment.js';
 import { complete } from './completion.js';
 import { isHandOver, overtakingOf, requireEvidenceFor } from './overtaken.js';
@@ -56,7 +57,7 @@ const reopen = (task, move, { unseen }, decision) => {
 };
 
 export const changeStatus = ({ id, status, from: given, lat = null, lng = null }, decision) => {
-  if ((lat === null) !== (lng === null)) throw invalidField('lat', 'Give both latitude and longitude, or neither.');
+  requireWholePosition(lat, lng);
   const task = decision.findEver('tasks', id);
   requireEvidenceFor(task, decision);
   const overtaking = overtakingOf(task, decision);

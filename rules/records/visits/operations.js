@@ -1,5 +1,6 @@
 import { distanceM } from '../../geo/distance.js';
 import { invalidField } from '../../errors.js';
+import { requireWholePosition } from '../../schemas/fields.js';
 import { severityField } from '../defects/fields.js';
 import { requireEvidenceFor } from '../tasks/overtaken.js';
 import { visitSchema } from './fields.js';
@@ -8,7 +9,7 @@ import { reportIssue, reportNoAccess } from './outcomes.js';
 // A visit is field evidence, so it is kept even if its site or task has since been deleted.
 const logVisit = ({ severity, ...visit }, decision) => {
   const { locationId, taskId, lat = null, lng = null } = visit;
-  if ((lat === null) !== (lng === null)) throw invalidField('lat', 'Give both latitude and longitude, or neither.');
+  requireWholePosition(lat, lng);
   const location = decision.findEver('locations', locationId);
   const task = taskId && decision.findEver('tasks', taskId);
   if (task) {

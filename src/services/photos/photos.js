@@ -87,14 +87,14 @@ const closePhotos = () => {
   usePhotoQueue.setState(usePhotoQueue.getInitialState());
 };
 
-const scopeOf = ({ member }) => member && `${member.id} ${visibilityKeyOf(member)}`;
+const readerOf = ({ member }) => member && `${member.id} ${visibilityKeyOf(member)}`;
 
 /** Sends and fetches the signed-in member's photos. Fetched ones go when they leave, and unsent ones stay for them. */
 export const startPhotos = () => {
   let isStopped = false;
   currentPhotos();
   const unsubscribe = useSession.subscribe(async (session, before) => {
-    if (scopeOf(session) === scopeOf(before)) return;
+    if (readerOf(session) === readerOf(before)) return;
     closePhotos();
     await eraseCachedPhotos().catch(ignore);
     if (!isStopped && useSession.getState().member) currentPhotos();

@@ -1,8 +1,8 @@
 import { pipeline } from 'node:stream/promises';
 import mongoose from 'mongoose';
+import { DUPLICATE_KEY } from '../../database/error-codes.js';
 import { PHOTO_BUCKET, PhotoChunk, PhotoFile, PhotoUsage } from '../../models/photo-files.model.js';
 
-const DUPLICATE_KEY = 11000;
 // A photo from the app fits in one chunk, so an upload that is cut short has written nothing.
 const CHUNK_BYTES = 512 * 1024;
 const ERASED_AT_ONCE = 500;

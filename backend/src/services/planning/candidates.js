@@ -1,5 +1,6 @@
 import { LIMITS } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
+import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 
 const FIELDS = ['id', 'locationId', 'assigneeId', 'dueAt', 'urgent', 'durationMin', 'plannedOn', 'plannedOrder'];
@@ -9,7 +10,7 @@ const findOpen = (member, condition, options) => {
   const query = { $and: [visibleTo(member, 'tasks'), { completedAt: null, deleted: false }, condition] };
   return RECORDS.tasks.collection
     .find(query, { batchSize, ...options })
-    .project(Object.fromEntries(FIELDS.map((field) => [field, 1])))
+    .project(only(...FIELDS))
     .toArray();
 };
 
@@ -34,7 +35,7 @@ export const findCandidates = async (member, { day, userIds, taskIds }, today) =
   ]);
   const tasks = [...new Map(lists.flat().map((task) => [task.id, task])).values()];
   const ofTasks = { ...visibleTo(member, 'locations'), id: { $in: tasks.map(({ locationId }) => locationId) } };
-  const projection = { _id: 0, id: 1, lat: 1, lng: 1, regionId: 1 };
+  const projection = only('id', 'lat', 'lng', 'regionId');
   const sites = await RECORDS.locations.collection.find(ofTasks, { projection, batchSize }).toArray();
   const siteById = new Map(sites.map((site) => [site.id, site]));
   return tasks

@@ -49,13 +49,13 @@ const dueDayOf = ({ programme, zone }, standing, task, moves) => {
   return task.createdBy === programme.id ? dayOf(moves[0]?.from ?? task.dueAt, zone) : programme.startOn;
 };
 
-const roundsAt = (scope, site, standing, { tasksAt, movesOf, failuresOf, defectsAt }) => {
-  const { from, to, today, zone } = scope;
+const roundsAt = (request, site, standing, { tasksAt, movesOf, failuresOf, defectsAt }) => {
+  const { from, to, today, zone } = request;
   const tasks = tasksAt(site.id);
   const rounds = tasks
     .map((task) => ({
       task,
-      dueOn: dueDayOf(scope, standing, task, movesOf(task.id)),
+      dueOn: dueDayOf(request, standing, task, movesOf(task.id)),
       doneOn: dayOf(task.completedAt, zone),
       failures: failuresOf(task.id),
     }))
@@ -75,8 +75,8 @@ const roundsAt = (scope, site, standing, { tasksAt, movesOf, failuresOf, defects
  * counts if it was due, overdue or done in the period. Every covered site has at least one, and a site that has left
  * the programme has only those that were done.
  */
-export const roundsIn = async (scope) => {
-  const { member, programme } = scope;
+export const roundsIn = async (request) => {
+  const { member, programme } = request;
   const fields = ['locationId', 'deleted', 'taskId', 'nextDueOn', 'lastTaskId', 'lastDueOn', 'lastDoneOn'];
   const found = await readFields(member, 'programmeSites', { programmeId: programme.id }, fields);
   const standings = new Map(found.map((standing) => [standing.locationId, standing]));
@@ -85,8 +85,8 @@ export const roundsIn = async (scope) => {
   return async function* () {
     for (let start = 0; start < sites.length; start += PAGE_SITES) {
       const page = sites.slice(start, start + PAGE_SITES);
-      const evidence = await readEvidence(scope, page);
-      yield page.flatMap((site) => roundsAt(scope, site, standings.get(site.id), evidence));
+      const evidence = await readEvidence(request, page);
+      yield page.flatMap((site) => roundsAt(request, site, standings.get(site.id), evidence));
     }
   };
 };

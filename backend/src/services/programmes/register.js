@@ -76,8 +76,8 @@ const aboutSheet = ({ programme: { title, every }, from, to, today, zone }) => (
 export const registerFor = async (member, programmeId, { from, to }) => {
   const programme = await findVisible(member, 'programmes', programmeId);
   const { timeZone: zone } = await catchUp(member.workspaceId);
-  const scope = { member, programme, from, to, zone, today: dayOf(nowInstant(), zone) };
-  const [usual, readRounds] = await Promise.all([columnsFor(member), roundsIn(scope)]);
+  const request = { member, programme, from, to, zone, today: dayOf(nowInstant(), zone) };
+  const [usual, readRounds] = await Promise.all([columnsFor(member), roundsIn(request)]);
   const sheetOf = (title, columns, isListed) => {
     const rowOf = (round) => columns.map(({ cellOf }) => cellOf(round) ?? null);
     async function* pages() {
@@ -87,5 +87,5 @@ export const registerFor = async (member, programmeId, { from, to }) => {
   };
   const finding = { header: 'Finding', width: 28, cellOf: findingOf };
   const withFinding = usual.map((column) => (column.header === 'Outcome' ? finding : column));
-  return [sheetOf('Exceptions', withFinding, findingOf), sheetOf('Register', usual, () => true), aboutSheet(scope)];
+  return [sheetOf('Exceptions', withFinding, findingOf), sheetOf('Register', usual, () => true), aboutSheet(request)];
 };

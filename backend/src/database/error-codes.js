@@ -1,0 +1,4 @@
+// The codes by which MongoDB names the failures that more than one module expects.
+
+export const NAMESPACE_NOT_FOUND = 26;
+export const DUPLICATE_KEY = 11000;
