@@ -1,7 +1,10 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { startPrivateDatabase } from '../backend/src/database/private-database.js';
+import { forkStandIn } from '../backend/test/support/fork-stand-in.js';
+import { addToPool } from '../backend/test/support/stand-in-pool.js';
 import { throwawayFolder } from '../backend/test/support/throwaway.js';
 
 const testsIn = (folder) =>
@@ -11,17 +14,50 @@ const testsIn = (folder) =>
 
 // Screens run under one phone's preset, or with `--both-phones` under each.
 const PHONES = process.argv.includes('--both-phones') ? ['ios', 'android'] : ['ios'];
+// Tests spend much of their time waiting for the server, so no core is kept free.
+const WORKERS = Number(process.env.TEST_WORKERS ?? Math.min(availableParallelism() + 1, 6));
+// One file runs ahead of the rest and fills Jest's cache. Otherwise each worker would compile React Native for itself.
+const FIRST_FILE = 'test/main-job.test.js';
 
-const STEPS = [
-  ['node_modules/eslint/bin/eslint.js', '.'],
-  ['node_modules/prettier/bin/prettier.cjs', '--check', '.'],
-  ['--test', `--test-concurrency=${availableParallelism() + 1}`, ...testsIn('rules/test'), ...testsIn('backend/test')],
-  ['node_modules/jest/bin/jest.js', '--selectProjects', 'logic', ...PHONES],
+const JEST = 'node_modules/jest/bin/jest.js';
+const ESLINT = ['node_modules/eslint/bin/eslint.js', '.', '--cache', '--cache-location=node_modules/.cache/eslint/'];
+const PRETTIER = ['node_modules/prettier/bin/prettier.cjs', '--check', '.', '--cache'];
+const FIRST_SCREENS = PHONES.map((phone) => [JEST, FIRST_FILE, '--selectProjects', phone]);
+const RULES_AND_API = ['--test', `--test-concurrency=${WORKERS}`, ...testsIn('rules/test'), ...testsIn('backend/test')];
+const APP = [
+  JEST,
+  `--maxWorkers=${WORKERS}`,
+  `--testPathIgnorePatterns=${FIRST_FILE}`,
+  '--selectProjects',
+  'logic',
+  ...PHONES,
 ];
 
-// One database server for the whole run. Each test file takes its own database on it.
+// One database server for the whole run. Each stand-in takes its own database on it.
 const database = await startPrivateDatabase(throwawayFolder());
-const env = { ...process.env, TEST_MONGODB_URI: database.uri };
-const passed = STEPS.every((args) => spawnSync(process.execPath, args, { stdio: 'inherit', env }).status === 0);
-await database.stop();
+const pool = throwawayFolder();
+Object.assign(process.env, { TEST_MONGODB_URI: database.uri, TEST_STAND_IN_POOL: pool });
+const standIns = [];
+
+const passes = async (args) => (await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'exit'))[0] === 0;
+
+/** Runs the commands side by side, with at least `poolSize` stand-ins for them to borrow. */
+const runStage = async (commands, poolSize) => {
+  while (standIns.length < poolSize) {
+    standIns.push(await forkStandIn({}));
+    await addToPool(pool, standIns.at(-1));
+  }
+  return (await Promise.all(commands.map(passes))).every(Boolean);
+};
+
+let passed;
+try {
+  passed =
+    (await runStage([ESLINT, PRETTIER, ...FIRST_SCREENS], PHONES.length)) &&
+    (await runStage([RULES_AND_API], 2)) &&
+    (await runStage([APP], WORKERS));
+} finally {
+  await Promise.all(standIns.map((standIn) => standIn.stop()));
+  await database.stop();
+}
 process.exit(passed ? 0 : 1);

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { camera } from 'expo-image-picker';
 import { moveTo } from 'expo-location';
-import { closeApp, hides, onServer, openApp, shows, tap, type } from './support/app';
+import { closeApp, hides, onServer, openApp, send, shows, tap, type } from './support/app';
 import { newCrew, openTasksAs } from './support/task-crew';
 
 jest.mock('expo-image-picker', () => require('./support/camera-double').picker);
@@ -22,7 +22,7 @@ test('Complete names what is missing, and then finishes the task and logs its vi
   await screen.findByText('Still to answer: Oil; Name plate.');
 
   await type('Oil', 'warm');
-  fireEvent(await shows('Oil'), 'blur');
+  await send('Oil', 'blur');
   await screen.findByText('Enter a number, such as 12.5 or 12,5.');
   await type('Oil', '95,5');
   await tap('Take photo: Name plate');

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { useSession } from '../src/stores/session.store';
 import { appLinkOf } from '../src/utils/invites';
 import {
+  eventually,
   newAccount,
   newAdmin,
   openApp,
@@ -26,6 +27,8 @@ beforeEach(() => {
     return { remove: () => listeners.delete(listener) };
   });
 });
+
+const opensOn = (tab) => eventually(() => expect(screen.queryByLabelText(tab)).toBeSelected());
 
 const linkFrom = async (admin, invite) =>
   appLinkOf({ server: serverUrl(), ...(await admin.api('post', '/invites', invite)) });
@@ -53,7 +56,7 @@ test('an invite asks before it changes the server, and then takes only a passwor
   await tap('Join');
   await screen.findByText(/The server could not do that/);
   await tap('Join');
-  expect(await shows(/^Tasks tab/)).toBeSelected();
+  await opensOn(/^Tasks tab/);
   expect(useSession.getState().member).toMatchObject({ name: 'Ann Lee', role: 'editor' });
 
   follow(appLinkOf({ server: 'https://other.invalid', code: 'ABC234' }));
@@ -86,7 +89,7 @@ test('a link that arrives before signing in goes on to its screen, once', async 
   await shows('Create invite code');
   await tap('Back', 'Settings tab', 'Sign out');
   await signIn(admin);
-  expect(await shows('Map tab')).toBeSelected();
+  await opensOn('Map tab');
 });
 
 test('an admin pastes names, sees who has not joined, and shows one of them a QR code', async () => {

@@ -1,13 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { tell, warn } from '../src/services/platform/toast';
 import { useBasket } from '../src/stores/basket.store';
-import { newAdmin, openAppAs, shows, tap } from './support/app';
+import { newAdmin, openAppAs, send, shows, tap } from './support/app';
 import { openRoute } from './support/route';
 
-const touch = async (label, pageY, timestamp) =>
-  fireEvent.press(await shows(label), { nativeEvent: { pageX: 350, pageY, timestamp } });
+const touch = (label, pageY, timestamp) => send(label, 'press', { nativeEvent: { pageX: 350, pageY, timestamp } });
 
 test('a second tap on the same spot does nothing, and a quick tap elsewhere counts', async () => {
   const { sites } = await openRoute([1, 2, 3, 4]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { eventually, newMember, setFault, tap } from './support/app';
+import { screen } from '@testing-library/react-native';
+import { eventually, newMember, send, setFault, tap } from './support/app';
 import { inDays, newCrew, openTasksAs, push, tasksOf } from './support/task-crew';
 
 const titlesOf = async (person) => (await tasksOf(person)).map(({ title }) => title).sort();
@@ -52,7 +52,7 @@ test('a hand-over, a new date and a removal all work offline', async () => {
   await tap('More', 'Workload', 'Hand over: Crew viewer', 'Night crew');
   await screen.findByLabelText('Night crew, Pending: 3');
   await tap('Back');
-  fireEvent(await screen.findByLabelText('Mow'), 'longPress');
+  await send('Mow', 'longPress');
   await tap('Remove');
   await screen.findByText('Remove 1 task?');
   await tap('Remove');

@@ -31,7 +31,9 @@ test('a double tap on Start neither completes the task nor starts another', asyn
   const { viewer, assign } = await newCrew();
   for (const title of ['Inspect', 'Paint']) await assign(title);
   await openTasksAs(viewer);
-  const [first, second] = [await screen.findByLabelText('Start Inspect'), await screen.findByLabelText('Start Paint')];
+  const buttons = ['Start Inspect', 'Start Paint'];
+  for (const label of buttons) await screen.findByLabelText(label);
+  const [first, second] = buttons.map((label) => screen.getByLabelText(label));
   const samePlace = { nativeEvent: { pageX: 300, pageY: 300, timestamp: 1 } };
   [first, first, second].forEach((button) => fireEvent.press(button, samePlace));
   await screen.findByLabelText('Complete Inspect');

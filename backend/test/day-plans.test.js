@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { LIMITS } from '@field-service/rules';
 import { newAdmin, newMember } from './support/client.js';
-import { startStandIn } from './support/stand-in.js';
+import { forkStandIn } from './support/fork-stand-in.js';
 
-const { url, stop } = await startStandIn();
+const { url, stop } = await forkStandIn();
 after(stop);
 
 // A Monday.

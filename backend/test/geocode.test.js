@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { distanceKm } from '@field-service/rules';
 import { clientOf, newAdmin } from './support/client.js';
-import { startStandIn } from './support/stand-in.js';
+import { forkStandIn } from './support/fork-stand-in.js';
 
-const { url, stop } = await startStandIn();
+const { url, stop } = await forkStandIn();
 after(stop);
 
 const admin = await newAdmin(url);

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { nowInstant } from '@field-service/rules';
 import { clientOf, newAdmin, newMember, PASSWORD } from './support/client.js';
-import { startStandIn } from './support/stand-in.js';
+import { forkStandIn } from './support/fork-stand-in.js';
 
-const { url, stop } = await startStandIn();
+const { url, stop } = await forkStandIn();
 after(stop);
 
 const HALF_EMOJI = '\ud83d';

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { newAccount, newAdmin, newMember } from './support/client.js';
-import { startStandIn } from './support/stand-in.js';
+import { forkStandIn } from './support/fork-stand-in.js';
 
-const { url, stop } = await startStandIn();
+const { url, stop } = await forkStandIn();
 after(stop);
 
 const ago = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();

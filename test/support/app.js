@@ -18,6 +18,9 @@ import { serverUrl } from './server';
 export { PASSWORD };
 export * from './server';
 
+// React's development build records a stack for every element, which at Jest's 100 frames is much of a test's time.
+Error.stackTraceLimit = 6;
+
 configure({ asyncUtilTimeout: process.env.CI ? 60_000 : 25_000 });
 
 export const shows = (label) => screen.findByLabelText(label);
@@ -31,19 +34,33 @@ export const hidesText = (text) => untilNone(() => screen.queryAllByText(text));
 
 // Sync can redraw the screen at any moment, and an event sent to a control that has gone is dropped. So the control is
 // found and used in one step.
-const actOn = (label, action) =>
-  waitFor(() => {
-    const control = screen.queryAllByLabelText(label).at(-1);
-    if (!control || control.props.accessibilityState?.disabled) throw new Error(`Nothing enabled is labelled ${label}`);
-    action(control);
-  });
-
-/** Taps each control in turn, once it is there and enabled. */
-export const tap = async (...labels) => {
-  for (const label of labels) await actOn(label, fireEvent.press);
+const enabledControl = (label) => {
+  const control = screen.queryAllByLabelText(label).at(-1);
+  const isEnabled = control && !control.props.accessibilityState?.disabled && control.props.editable !== false;
+  if (!isEnabled) throw new Error(`Nothing enabled is labelled ${label}`);
+  return control;
 };
 
-export const type = (label, text) => actOn(label, (field) => fireEvent.changeText(field, text));
+/** Sends an event to a control, once it is there and enabled. */
+export const send = async (label, event, ...details) => {
+  let failure;
+  await waitFor(() => {
+    const control = enabledControl(label);
+    // A handler that throws fails the test. `waitFor` would send the event again.
+    try {
+      fireEvent(control, event, ...details);
+    } catch (error) {
+      failure = error;
+    }
+  });
+  if (failure) throw failure;
+};
+
+export const tap = async (...labels) => {
+  for (const label of labels) await send(label, 'press');
+};
+
+export const type = (label, text) => send(label, 'changeText', text);
 
 /** Waits for a check that may call the server. */
 export const eventually = (check) => waitFor(check, { interval: 100 });

@@ -3,15 +3,27 @@ import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@field-service/rules';
 import { readSettings } from '../../src/config/settings.config.js';
+import { RateCounter, User } from '../../src/models/accounts.model.js';
 import { startServer } from '../../src/start-server.js';
 import { dropDatabase } from './test-database.js';
 import { throwawayFolder } from './throwaway.js';
+
+// Workspaces have only e-mail addresses and rate limits in common, so the next test file needs only those freed.
+const forgetEarlierTests = async () => {
+  await RateCounter.collection.deleteMany({});
+  await User.collection.updateMany({}, [{ $set: { email: { $concat: ['$id', '@example.com'] } } }]);
+};
 
 // PUT /faults takes `{match, delayMs?, status?, dropRequest?, dropReply?, times?}`, and `{}` to clear it.
 // `match` is the start of a request line, such as "POST /api/sync".
 const withFaults = (app) => {
   let fault = {};
   return async (req, res) => {
+    if (req.url === '/reset') {
+      fault = {};
+      await forgetEarlierTests();
+      return res.end();
+    }
     if (req.url === '/faults') {
       fault = { times: Infinity, ...(await json(req)) };
       return res.end();
