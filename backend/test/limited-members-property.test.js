@@ -4,9 +4,9 @@ import { KINDS } from '@field-service/rules';
 import { seededRandom } from '@field-service/rules/planning/random.js';
 import { newAdmin } from './support/client.js';
 import { deviceOf, newMemberOn, succeeded } from './support/limited.js';
-import { startStandIn } from './support/stand-in.js';
+import { forkStandIn } from './support/fork-stand-in.js';
 
-const { url, stop } = await startStandIn();
+const { url, stop } = await forkStandIn();
 after(stop);
 
 const SEEDS = Number(process.env.SEEDS ?? 3);
