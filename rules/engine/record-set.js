@@ -61,9 +61,19 @@ export class RecordSet {
     if (record) table.set(id, record);
     else table.delete(id);
     if (kind === 'locations') this.liveLocations += isLive(record) - isLive(previous);
-    // A cache is loaded before anything follows the records, and these loops would double that work.
-    if (this.indexes[kind].size || this.watchers.length) this.tellFollowers(kind, id, record, previous);
+    if (this.isFollowed(kind)) this.tellFollowers(kind, id, record, previous);
     return previous;
+  }
+
+  /** Stores many records. A cache is loaded before anything follows them, which saves most of the work of `set`. */
+  setAll(kind, list) {
+    const table = this.tables[kind];
+    if (kind === 'locations' || this.isFollowed(kind)) list.forEach((record) => this.set(kind, record.id, record));
+    else list.forEach((record) => table.set(record.id, record));
+  }
+
+  isFollowed(kind) {
+    return this.watchers.length > 0 || this.indexes[kind].size > 0;
   }
 
   tellFollowers(kind, id, record, previous) {

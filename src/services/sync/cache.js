@@ -1,10 +1,13 @@
 import { DECLARATIONS, FORMAT, KINDS, perKind, shapeOf } from '@field-service/rules';
-import { createChunkWriter } from './chunks';
+import { createChunks } from './chunks';
+import { fromColumns, toColumns } from './columns';
 import { NewerData, upgraded } from './upgrades';
 
 const SHAPES = KINDS.map(shapeOf).join();
 // No server knows this cursor, so it answers with a fresh copy.
 const FETCH_AGAIN = 'upgraded';
+// Android cannot read a stored row of more than about 2 MB, and a character takes up to three bytes.
+const MOST_ROW_CHARACTERS = 500_000;
 
 // These upgrade the index. Records are brought up to date by `withNewFields`.
 const UPGRADES = { 1: (index) => ({ ...index, shapes: null }) };
@@ -13,39 +16,49 @@ export const keysUnder = async (storage, prefix) => (await storage.keys()).filte
 
 const withNewFields = (kind, records) => records.map((record) => ({ ...DECLARATIONS[kind].defaults, ...record }));
 
+const textOf = (kind, records) => {
+  const { sentToAll, sentToSome } = DECLARATIONS[kind];
+  return JSON.stringify({ kind, ...toColumns(records, [...sentToAll, ...sentToSome]) });
+};
+
+// Format 1 stored a plain list of records.
+const recordsIn = (stored) => stored.records ?? fromColumns(stored);
+
 /** The server's records on this device, in chunks. An edit rewrites one chunk, and the cursor is saved last. */
 export const createCache = (storage, prefix) => {
   const indexKey = `${prefix}index`;
-  const newKey = () => prefix + Math.random();
-  let chunks = perKind(() => []);
-  // Each is made on its kind's first change, so that opening the cache does not index it.
-  let writers = {};
+  const noChunks = () => perKind(() => createChunks(() => prefix + Math.random()));
+  let chunks = noChunks();
 
-  const allChunks = () => KINDS.flatMap((kind) => chunks[kind].map((chunk) => ({ kind, chunk })));
+  const allChunks = () => KINDS.flatMap((kind) => chunks[kind].list.map((chunk) => ({ kind, chunk })));
 
   const read = async () => {
     const [indexText] = await storage.read([indexKey]);
     const { keys, shapes, state } = upgraded(JSON.parse(indexText), UPGRADES, FORMAT);
     const isCurrent = shapes === SHAPES;
-    const found = perKind(() => []);
+    const found = noChunks();
     (await storage.read(keys)).forEach((text, index) => {
-      const { kind, records } = JSON.parse(text);
-      found[kind].push({
-        key: keys[index],
-        size: text.length,
-        records: isCurrent ? records : withNewFields(kind, records),
-      });
+      const stored = JSON.parse(text);
+      const records = isCurrent ? recordsIn(stored) : withNewFields(stored.kind, recordsIn(stored));
+      found[stored.kind].list.push({ key: keys[index], records });
     });
     chunks = found;
     // The app that saved it may have passed over kinds that it did not know. It serves until there is a signal.
     return isCurrent ? state : { ...state, cursor: FETCH_AGAIN, serverIsCurrent: false };
   };
 
+  /** The chunk as `{chunk, text}`, or its parts if it is too long for one row. */
+  const rowsOf = (kind, chunk) => {
+    const text = textOf(kind, chunk.records);
+    if (text.length <= MOST_ROW_CHARACTERS || chunk.records.length === 1) return [{ chunk, text }];
+    return chunks[kind].split(chunk).flatMap((half) => rowsOf(kind, half));
+  };
+
   return {
-    /** Stores a record, or with `undefined` removes it. */
-    place(kind, id, record) {
-      writers[kind] ??= createChunkWriter(chunks[kind], newKey);
-      writers[kind](id, record);
+    /** Stores a record in place of the `previous` one with its id. Either may be undefined. */
+    place(kind, record, previous) {
+      if (previous) chunks[kind].replace(previous.id, record);
+      else if (record) chunks[kind].add(record);
     },
 
     /**
@@ -62,14 +75,14 @@ export const createCache = (storage, prefix) => {
     },
 
     async save(state) {
-      const all = allChunks();
-      const unsaved = all.filter(({ chunk }) => chunk.isUnsaved);
-      await storage.write(
-        unsaved.map(({ kind, chunk }) => [chunk.key, JSON.stringify({ kind, records: chunk.records })]),
-      );
-      for (const { chunk } of unsaved) chunk.isUnsaved = false;
-      const keys = all.map(({ chunk }) => chunk.key);
+      const unsaved = allChunks().filter(({ chunk }) => chunk.isUnsaved);
+      const rows = unsaved.flatMap(({ kind, chunk }) => rowsOf(kind, chunk));
+      await storage.write(rows.map(({ chunk, text }) => [chunk.key, text]));
+      for (const { chunk } of rows) chunk.isUnsaved = false;
+      const keys = allChunks().map(({ chunk }) => chunk.key);
       await storage.write([[indexKey, JSON.stringify({ format: FORMAT, shapes: SHAPES, state, keys })]]);
+      const keysOfSplit = unsaved.map(({ chunk }) => chunk.key).filter((key) => !keys.includes(key));
+      if (keysOfSplit.length) await storage.remove(keysOfSplit);
     },
 
     /** Takes the cache off the disk. What is in memory is written again by the next save. */
@@ -79,8 +92,7 @@ export const createCache = (storage, prefix) => {
     },
 
     forget() {
-      chunks = perKind(() => []);
-      writers = {};
+      chunks = noChunks();
     },
   };
 };

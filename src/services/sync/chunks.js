@@ -1,20 +1,13 @@
-// Android cannot read a stored row of more than about 2 MB, and a character takes up to three bytes.
-const CHUNK_CHARACTERS = 150_000;
-// New records leave room for those in the chunk to grow.
-const FILLED_TO = 130_000;
+const RECORDS_PER_CHUNK = 500;
+
+const placeIn = (chunk, id) => chunk.records.findIndex((record) => record.id === id);
 
 const takeOut = (chunk, id) => {
-  const index = chunk.records.findIndex((record) => record.id === id);
-  const [record] = chunk.records.splice(index, 1);
-  chunk.size -= JSON.stringify(record).length;
+  chunk.records.splice(placeIn(chunk, id), 1);
   chunk.isUnsaved = true;
 };
 
-/**
- * One kind's records, divided among `chunks` of `{key, records, size, isUnsaved}`, to which this adds as needed.
- * Returns a function that stores a record, or with `undefined` removes it.
- */
-export const createChunkWriter = (chunks, newKey) => {
+const indexById = (chunks) => {
   const chunkById = new Map();
   for (const chunk of chunks) {
     for (const { id } of [...chunk.records]) {
@@ -23,30 +16,55 @@ export const createChunkWriter = (chunks, newKey) => {
       chunkById.set(id, chunk);
     }
   }
+  return chunkById;
+};
 
+/** One kind's records, divided among a `list` of chunks, each `{key, records, isUnsaved}`. */
+export const createChunks = (newKey) => {
+  const list = [];
+  const newChunk = (records) => ({ key: newKey(), records, isUnsaved: true });
+  // Made when a record first changes, so that neither opening the cache nor a first sync has to.
+  let chunkById = null;
   let filling = null;
-  const chunkWithRoomFor = (size) => {
-    if (filling && filling.size + size <= FILLED_TO) return filling;
-    filling = chunks.find((chunk) => chunk.size < FILLED_TO / 2);
-    if (!filling) {
-      filling = { key: newKey(), records: [], size: 0 };
-      chunks.push(filling);
-    }
+
+  const chunkWithRoom = () => {
+    if (filling && filling.records.length < RECORDS_PER_CHUNK) return filling;
+    filling = list.find(({ records }) => records.length < RECORDS_PER_CHUNK / 2);
+    if (!filling) list.push((filling = newChunk([])));
     return filling;
   };
 
-  return (id, record) => {
-    const former = chunkById.get(id);
-    if (former) takeOut(former, id);
-    if (!record) {
-      chunkById.delete(id);
-      return;
-    }
-    const size = JSON.stringify(record).length;
-    const chunk = former && former.size + size <= CHUNK_CHARACTERS ? former : chunkWithRoomFor(size);
-    chunk.records.push(record);
-    chunk.size += size;
-    chunk.isUnsaved = true;
-    chunkById.set(id, chunk);
+  return {
+    list,
+
+    add(record) {
+      const chunk = chunkWithRoom();
+      chunk.records.push(record);
+      chunk.isUnsaved = true;
+      chunkById?.set(record.id, chunk);
+    },
+
+    /** Replaces a record that is here, or with `undefined` removes it. */
+    replace(id, record) {
+      chunkById ??= indexById(list);
+      const chunk = chunkById.get(id);
+      if (record) {
+        chunk.records[placeIn(chunk, id)] = record;
+        chunk.isUnsaved = true;
+      } else {
+        takeOut(chunk, id);
+        chunkById.delete(id);
+      }
+    },
+
+    /** Puts two halves in a chunk's place, and returns them. Both get new keys, so a save that is cut short loses nothing. */
+    split(chunk) {
+      const middle = Math.ceil(chunk.records.length / 2);
+      const halves = [chunk.records.slice(0, middle), chunk.records.slice(middle)].map(newChunk);
+      list.splice(list.indexOf(chunk), 1, ...halves);
+      halves.forEach((half) => half.records.forEach(({ id }) => chunkById?.set(id, half)));
+      filling = null;
+      return halves;
+    },
   };
 };

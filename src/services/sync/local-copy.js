@@ -30,12 +30,15 @@ export const createLocalCopy = (store, newId, member) => {
       changes.forEach(({ kind }) => touched.add(kind));
     });
 
+  /** As the record set's `set`. */
   const set = (kind, id, record) => {
-    if (records.set(kind, id, record) !== record) touched.add(kind);
+    const previous = records.set(kind, id, record);
+    if (previous !== record) touched.add(kind);
+    return previous;
   };
 
   const fill = (kind, list) => {
-    for (let place = 0; place < list.length; place += 1) records.set(kind, list[place].id, list[place]);
+    records.setAll(kind, list);
     touched.add(kind);
   };
 

@@ -33,8 +33,8 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
   let cacheFullAt = null;
 
   const keep = (kind, id, record) => {
-    copy.set(kind, id, record);
-    cache?.place(kind, id, record);
+    const previous = copy.set(kind, id, record);
+    cache?.place(kind, record, previous);
   };
 
   const absorb = ({ reset, removed, changes }) => {
