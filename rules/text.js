@@ -32,7 +32,9 @@ export const plainDigits = (text) =>
 export const foldForSearch = (text) => {
   if (ASCII_ONLY.test(text)) return text.toLowerCase().replace(PUNCTUATION, '');
   // An acute accent that is typed for an apostrophe would fold to a space.
-  return plainDigits(fold(text.replace(/´/g, '')))
+  const folded = fold(text.replace(/´/g, ''));
+  if (ASCII_ONLY.test(folded)) return folded.replace(PUNCTUATION, '');
+  return plainDigits(folded)
     .replace(PUNCTUATION, '')
     .replace(OPTIONAL_MARKS, '')
     .replace(/[ٱىیةک]/g, (letter) => ARABIC_LETTERS[letter]);
@@ -43,7 +45,8 @@ export const plainName = (name) => name.normalize().toLowerCase().replace(/\s+/g
 
 export const isSameName = (a, b) => plainName(a) === plainName(b);
 
-export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+export const formatCount = (count) =>
+  count >= 0 && count < 1000 ? String(count) : String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** "1 site", "2,072 sites". */
 export const counted = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;

@@ -20,6 +20,14 @@ export const BY_TASK_STATUS = {
   mixOf: ({ count, pending, active }) => ({ pending, active, completed: count - pending - active }),
 };
 
+/** For a first sync, which brings the sites before their tasks. Until those are in, no pin can say how its work stands. */
+export const AWAITING_TASKS = {
+  states: [{ id: 'awaited', word: 'with tasks still loading', title: 'Loading tasks', colour: 'meta', glyph: 'dot' }],
+  stateOf: () => 'awaited',
+  mixOf: ({ count }) => ({ awaited: count }),
+  badges: [],
+};
+
 export const AS_POSITIONS = {
   states: [{ id: 'position', word: 'from the file', title: 'Position in the file', colour: 'cream', glyph: 'dot' }],
   stateOf: () => 'position',

@@ -20,8 +20,10 @@ export const wrapLng = (lng) => eastOf(-180, lng);
 export const nearestTo = (other, lng) => eastOf(other - 180, lng);
 
 /** Distance north of the equator on a Mercator map, in the unit of one degree of longitude. */
-export const mercatorY = (lat) =>
-  Math.log(Math.tan(Math.PI / 4 + (Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS) / 2)) / RADIANS;
+export const mercatorY = (lat) => {
+  const onMap = lat > MAX_LAT ? MAX_LAT : lat < -MAX_LAT ? -MAX_LAT : lat;
+  return Math.log(Math.tan(Math.PI / 4 + (onMap * RADIANS) / 2)) / RADIANS;
+};
 
 export const latitudeOf = (y) => Math.atan(Math.sinh(y * RADIANS)) / RADIANS;
 

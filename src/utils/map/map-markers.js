@@ -26,8 +26,13 @@ export const partsInView = (group, viewport, largest = Infinity) => {
   const collect = (part, west, east) => {
     if (part.east < west || part.west >= east || part.top < bottom || part.bottom > top) return;
     const isInside = part.west >= west && part.east < east && part.bottom >= bottom && part.top <= top;
-    if (isInside && part.east - part.west <= largest && part.top - part.bottom <= largest) found.push(part);
-    else for (let index = 0; index < part.parts.length; index += 1) collect(part.parts[index], west, east);
+    if (isInside && part.east - part.west <= largest && part.top - part.bottom <= largest) return found.push(part);
+    for (let index = 0, { parts } = part; index < parts.length; index += 1) {
+      const inner = parts[index];
+      // Most parts are single sites, which need no call of their own.
+      if (inner.parts !== null) collect(inner, west, east);
+      else if (inner.x >= west && inner.x < east && inner.y >= bottom && inner.y <= top) found.push(inner);
+    }
   };
   const west = eastOf(-180, viewport.west);
   const east = west + viewport.east - viewport.west;
@@ -40,7 +45,7 @@ export const partsInView = (group, viewport, largest = Infinity) => {
 export const sitesWithin = (group, { west, east, south, north }) =>
   sitesIn({ parts: partsInView(group, { west, east, bottom: mercatorY(south), top: mercatorY(north) }) });
 
-export const addTo = (lists, key, value) => (lists.has(key) ? lists.get(key).push(value) : lists.set(key, [value]));
+export const addTo = (lists, key, value) => lists.get(key)?.push(value) ?? lists.set(key, [value]);
 export const largestFirst = (a, b) => b.group.count - a.group.count;
 
 /** A site's pin, or a cluster, which may have a `name`. The `label` is what a screen reader says. */
@@ -53,10 +58,8 @@ export const markerOf = ({ key, group, x, y, name }, colouring = BY_TASK_STATUS)
   }
   const counts = colouring.mixOf(group);
   const mix = colouring.states.map((state) => ({ state, count: counts[state.id] })).filter(({ count }) => count);
-  const parts = [
-    ...mix.map(({ state, count }) => `${formatCount(count)} ${state.word}`),
-    ...badges.map(({ id, word }) => `${formatCount(group[id])} ${word}`),
-  ];
+  const parts = mix.map(({ state, count }) => `${formatCount(count)} ${state.word}`);
+  badges.forEach(({ id, word }) => parts.push(`${formatCount(group[id])} ${word}`));
   const label = `${name ?? 'Cluster'}, ${counted(group.count, 'site')}: ${parts.join(', ')}`;
   return { key, label, name, lat: latitudeOf(y), lng: x, group, count: group.count, mix, badges };
 };
@@ -67,16 +70,24 @@ export const withSelected = (marker, selected) => {
   return { ...marker, selected, label: `${marker.label}, ${marker.site ? '' : `${formatCount(selected)} `}selected` };
 };
 
+// A plain loop, because every cell is held against every other at each pan, and phones have no JIT.
+const firstNear = (cells, { x, y }, spacing) => {
+  const squared = spacing * spacing;
+  for (let index = 0, { length } = cells; index < length; index += 1) {
+    const cell = cells[index];
+    const across = cell.x - x;
+    if (across < spacing && across * across + (cell.y - y) * (cell.y - y) < squared) return cell;
+  }
+  return null;
+};
+
 /** Each cell that would touch a fuller one joins it, until few enough are left. */
 export const spacedOut = (cells, spacing) => {
   const kept = [];
   for (const cell of cells) {
-    const { x, y } = cell;
-    const near = kept.find(
-      (other) => (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < spacing * spacing,
-    );
+    const near = firstNear(kept, cell, spacing);
     if (near) near.parts.push(cell.group);
-    else kept.push({ key: cell.key, x, y, parts: [cell.group] });
+    else kept.push({ key: cell.key, x: cell.x, y: cell.y, parts: [cell.group] });
   }
   return kept.length > MAX_MARKERS ? spacedOut(cells, spacing * 1.2) : kept;
 };
@@ -96,8 +107,8 @@ export const clusterSites = (group, viewport, colouring) => {
     const members = joined(parts);
     return { key: `${across} ${cell}`, group: members, x: eastOf(west, members.x), y: members.y };
   });
-  return spacedOut(cells.sort(largestFirst), spacing).map(({ parts, ...at }) =>
-    markerOf({ ...at, group: joined(parts) }, colouring),
+  return spacedOut(cells.sort(largestFirst), spacing).map(({ key, x, y, parts }) =>
+    markerOf({ key, x, y, group: joined(parts) }, colouring),
   );
 };
 

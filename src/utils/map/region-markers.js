@@ -12,11 +12,12 @@ const regionGroups = new WeakMap();
 /** A map from each region's id to the group of its sites among `parts`. Each part is split up only once. */
 const splitByRegion = (parts) => {
   const lists = new Map();
-  parts.forEach((part) => {
-    if (!part.parts) return addTo(lists, part.regionId, part);
-    if (!regionGroups.has(part)) regionGroups.set(part, splitByRegion(part.parts));
-    return regionGroups.get(part).forEach((group, id) => addTo(lists, id, group));
-  });
+  const addGroup = (group, id) => addTo(lists, id, group);
+  for (let index = 0, { length } = parts; index < length; index += 1) {
+    const part = parts[index];
+    if (!part.parts) addTo(lists, part.regionId, part);
+    else (regionGroups.get(part) ?? regionGroups.set(part, splitByRegion(part.parts)).get(part)).forEach(addGroup);
+  }
   lists.forEach((members, id) => lists.set(id, joined(members)));
   return lists;
 };
@@ -27,14 +28,26 @@ const middleOf = (group, west) =>
     ? eastOf(west, group.x)
     : group.parts.reduce((sum, part) => sum + middleOf(part, west) * part.count, 0) / group.count;
 
+/** Of some sites or groups, the one whose middle is nearest to `x` and `y`, as the map counts from `west`. */
+const nearestOf = (parts, x, y, west) => {
+  let nearest = parts[0];
+  let least = Infinity;
+  for (let index = 0, { length } = parts; index < length; index += 1) {
+    const part = parts[index];
+    const across = eastOf(west, part.x) - x;
+    const squared = across * across + (part.y - y) * (part.y - y);
+    if (squared >= least) continue;
+    nearest = part;
+    least = squared;
+  }
+  return nearest;
+};
+
 /** The place of a site near the group's middle. The middle itself may be at sea, or in another region. */
 const centralPlaceOf = (group, west) => {
-  const [x, y] = [middleOf(group, west), group.y];
+  const x = middleOf(group, west);
   let part = group;
-  while (part.parts) {
-    const distances = part.parts.map((one) => Math.hypot(eastOf(west, one.x) - x, one.y - y));
-    part = part.parts[distances.indexOf(distances.reduce((a, b) => Math.min(a, b)))];
-  }
+  while (part.parts) part = nearestOf(part.parts, x, group.y, west);
   return { x: eastOf(west, part.x), y: part.y };
 };
 

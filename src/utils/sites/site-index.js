@@ -1,27 +1,15 @@
-import { byUrgency, isOpen, isOpenDefect, liveSiteFields } from '@field-service/rules';
+import { isOpen, isOpenDefect, liveSiteFields } from '@field-service/rules';
 import { mercatorY } from '../map/map-bounds';
 import { createMatcher } from './site-matcher';
 import { inNameOrder } from './site-order';
-import { OVERDUE, sortOfTask, URGENT } from './site-task-filter';
+import { OVERDUE_SORTS, sortsOfTask, statusOfSite, URGENT_SORTS } from './site-task-filter';
 import { NONE } from '../filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
+import { tasksBySite } from './tasks-by-site';
 
 /** A location with its open `tasks`, as the map and the list show it at `checkedAt`. To `groupOf` it is a group of one. */
-const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields) => {
-  let first = tasks[0];
-  let taskSorts = 0;
-  let marks = 0;
-  for (let index = 0; index < tasks.length; index += 1) {
-    const task = tasks[index];
-    const { dueAt } = task;
-    const sort = sortOfTask(task, checkedAt);
-    taskSorts |= 1 << sort;
-    marks |= sort;
-    // Most tasks are plainly due later, which is quicker to see than their full order.
-    if (!index || (!task.urgent && dueAt && first.dueAt && dueAt > first.dueAt)) continue;
-    if (byUrgency(task, first) < 0) first = task;
-  }
-  const status = first?.status ?? 'completed';
+const siteOf = ({ number, location, tasks, taskSorts, openDefects }, checkedAt, siteFields) => {
+  const status = statusOfSite(tasks, taskSorts);
   const { id, name, type, lat, lng } = location;
   const x = lng === 180 ? -180 : lng;
   const y = mercatorY(lat);
@@ -34,14 +22,15 @@ const siteOf = ({ number, location, tasks, openDefects }, checkedAt, siteFields)
     parts: null, count: 1, x, y, west: x, east: x, bottom: y, top: y,
     pending: status === 'pending' ? 1 : 0,
     active: status === 'active' ? 1 : 0,
-    overdue: marks & OVERDUE ? 1 : 0,
-    urgent: marks & URGENT ? 1 : 0,
+    overdue: taskSorts & OVERDUE_SORTS ? 1 : 0,
+    urgent: taskSorts & URGENT_SORTS ? 1 : 0,
     defective: openDefects ? 1 : 0,
   };
 };
 
 // Later than any instant.
 const NEVER = 'never';
+const NO_TASKS = [];
 
 /** When the next of a site's tasks falls overdue. */
 export const changesAtOf = (site) =>
@@ -57,13 +46,14 @@ export const changesAtOf = (site) =>
  * Each slot has a `number`, its place in `byNumber`, `taskCounts`, `isUrgent` and in the `passed` marks of `passing(test)`.
  */
 export const createSiteIndex = (records) => {
-  const slots = new Map();
+  const slots = [];
+  const numberById = new Map();
   const typeCounts = new Map();
   let stale = [];
   let checkedAt = '';
   let order = null;
   const [byNumber, taskCounts, isUrgent] = [[], [], []];
-  let siteFields = liveSiteFields(records.all('siteFields'));
+  let siteFields = null;
   let sweep = null;
 
   // In the order in which the sites were made, which is their order in memory and several times quicker than any other.
@@ -81,41 +71,42 @@ export const createSiteIndex = (records) => {
   let snapshot = {
     tree: EMPTY_TREE,
     types: [],
-    siteAt: (id) => slots.get(id)?.site,
+    siteAt: (id) => byNumber[numberById.get(id)],
     byNumber,
     taskCounts,
     isUrgent,
     totals: { urgent: 0, defective: 0 },
     passing,
-    byName: () => (order ??= inNameOrder([...slots.values()])),
+    byName: () => (order ??= inNameOrder(slots)),
   };
 
-  const addSlot = (id) => {
-    const number = slots.size;
-    const slot = { number, location: null, tasks: [], openDefects: 0, site: null, nameKey: null, isStale: true };
-    slots.set(id, slot);
-    stale.push(slot);
-    return slot;
+  /** Returns the new slot's number. */
+  const addSlot = (id, location = null) => {
+    const number = slots.length;
+    // prettier-ignore
+    const slot = {
+      id, number, location, tasks: NO_TASKS, taskSorts: 0, openDefects: 0, site: null, nameKey: null, isStale: false,
+    };
+    slots[number] = slot;
+    numberById.set(id, number);
+    return number;
   };
   /** A location's slot, ready to be changed. Its tasks are copied, so that the site made from them stays as it is. */
   const open = (id) => {
-    const slot = slots.get(id) ?? addSlot(id);
+    const slot = slots[numberById.get(id) ?? addSlot(id)];
     if (!slot.isStale) stale.push(Object.assign(slot, { isStale: true, tasks: slot.tasks.slice() }));
+    slot.taskSorts = null;
     return slot;
   };
 
-  records.all('locations').forEach((location) => (addSlot(location.id).location = location));
-  records.all('tasks').forEach((task) => {
-    if (isOpen(task)) (slots.get(task.locationId) ?? addSlot(task.locationId)).tasks.push(task);
-  });
   const countDefect = (defect, step) => defect && isOpenDefect(defect) && (open(defect.locationId).openDefects += step);
-  records.all('defects').forEach((defect) => countDefect(defect, 1));
-  records.watch((kind, record, previous) => {
+
+  const follow = (kind, record, previous) => {
     if (kind === 'locations' && (record || previous)) open((record ?? previous).id).location = record;
     if (kind === 'siteFields' && record?.deleted !== previous?.deleted) {
       // What a search looks through has changed at every site.
       siteFields = liveSiteFields(records.all('siteFields'));
-      slots.forEach((slot, id) => open(id));
+      slots.forEach(({ id }) => open(id));
     }
     if (kind === 'defects') {
       countDefect(previous, -1);
@@ -127,15 +118,32 @@ export const createSiteIndex = (records) => {
       tasks.splice(tasks.indexOf(previous), 1);
     }
     if (record && isOpen(record)) open(record.locationId).tasks.push(record);
-  });
+  };
+
+  // Left to the first `read`, which says what is overdue.
+  const start = () => {
+    siteFields = liveSiteFields(records.all('siteFields'));
+    records.all('locations').forEach((location) => addSlot(location.id, location));
+    const { tasksAt, taskSorts } = tasksBySite(records.all('tasks'), numberById, addSlot, checkedAt);
+    slots.forEach((slot, number) => {
+      slot.tasks = tasksAt(number);
+      slot.taskSorts = taskSorts[number];
+      slot.isStale = true;
+    });
+    stale = slots.slice();
+    records.all('defects').forEach((defect) => countDefect(defect, 1));
+    records.watch(follow);
+  };
 
   const countType = ({ type }, step) => typeCounts.set(type, (typeCounts.get(type) ?? 0) + step);
+  const withSortOf = (sorts, task) => sorts | sortsOfTask(task, checkedAt);
 
   const refresh = () => {
     const [gone, added, edited] = [[], [], []];
     const totals = { ...snapshot.totals };
     stale.forEach((slot) => {
       const { location, site: before } = slot;
+      slot.taskSorts ??= slot.tasks.reduce(withSortOf, 0);
       const site = location && !location.deleted ? siteOf(slot, checkedAt, siteFields) : null;
       slot.site = byNumber[slot.number] = site;
       taskCounts[slot.number] = slot.tasks.length;
@@ -162,6 +170,7 @@ export const createSiteIndex = (records) => {
       if (checkedAt) slots.forEach(({ site }) => site && (site.changesAt ?? changesAtOf(site)) < now && open(site.id));
       checkedAt = now;
     }
+    if (!siteFields) start();
     if (stale.length) refresh();
     return snapshot;
   };
@@ -171,7 +180,7 @@ export const createSiteIndex = (records) => {
 /** Plain `{name, lat, lng}` points as a group that a map can show. */
 export const groupOfPoints = (points) => {
   const sites = points.map((point, number) =>
-    siteOf({ number, location: { id: String(number), ...point }, tasks: [] }),
+    siteOf({ number, location: { id: String(number), ...point }, tasks: [], taskSorts: 0 }),
   );
   return createMatcher(null)({ tree: changeTree(EMPTY_TREE, [], sites) });
 };

@@ -33,6 +33,14 @@ export const searchTextOf = (site) => {
   ));
 };
 
+// A plain loop, and the remembered text is read here, because each call for each site counts on a phone.
+const containsAll = (words) => (site) => {
+  const text = site.searchText ?? searchTextOf(site);
+  let index = 0;
+  while (text.includes(words[index])) if ((index += 1) === words.length) return true;
+  return false;
+};
+
 const both = (first, second) => (site) => first(site) && second(site);
 
 /**
@@ -47,8 +55,8 @@ export const predicateOf = (filters, states) => {
   if (defective) checks.push((site) => site.defective > 0);
   if (compliance) checks.push((site) => states.get(site.id) === compliance);
   else if (programmeId) checks.push((site) => states.has(site.id));
-  // The remembered value is read here, to save a call for each site, which counts on a phone.
-  for (const word of wordsOf(search)) checks.push((site) => (site.searchText ?? searchTextOf(site)).includes(word));
+  const words = wordsOf(search);
+  if (words.length) checks.push(containsAll(words));
   if (fields) checks.push(...fields.map(fieldFilterFor));
   const passesTaskFilter = taskFilterFor(filters);
   if (passesTaskFilter) checks.push(passesTaskFilter);

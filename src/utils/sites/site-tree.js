@@ -4,35 +4,27 @@
 const LEAF_SITES = 128;
 const SMALLEST_SIDE = 1e-6;
 
-const leafAt = (left, bottom, side) => ({ left, bottom, side, sites: [], columns: null, quarters: null });
+const leafAt = (left, bottom, side, sites = []) => ({ left, bottom, side, sites, columns: null, quarters: null });
+const branchAt = ({ left, bottom, side }, quarters) => ({ left, bottom, side, sites: null, columns: null, quarters });
 
 export const EMPTY_TREE = leafAt(-180, -180, 360);
 
 // Here and in `groupOf`, plain loops and locals: they run over every site, and phones have no JIT.
-const byQuarter = (sites, middleX, middleY) => {
+const byQuarter = (sites, middleX, middleY, extent) => {
   const quarters = [[], [], [], []];
+  const isEast = extent.west >= middleX;
+  const isNorth = extent.bottom >= middleY;
+  // A workspace's sites mostly lie in one quarter of the first several squares, which saves visiting them there.
+  if ((isEast || extent.east < middleX) && (isNorth || extent.top < middleY)) {
+    quarters[(isEast ? 1 : 0) + (isNorth ? 2 : 0)] = sites;
+    return quarters;
+  }
   for (let index = 0, { length } = sites; index < length; index += 1) {
     const site = sites[index];
     const quarter = quarters[site.x < middleX ? (site.y < middleY ? 0 : 2) : site.y < middleY ? 1 : 3];
     quarter[quarter.length] = site;
   }
   return quarters;
-};
-
-/** The tree without the sites that are `gone` and with those `added`. */
-export const changeTree = (node, gone, added) => {
-  if (!gone.length && !added.length) return node;
-  const { left, bottom, side } = node;
-  const half = side / 2;
-  if (node.quarters) {
-    const [goneFrom, addedTo] = [gone, added].map((sites) => byQuarter(sites, left + half, bottom + half));
-    return { ...node, quarters: node.quarters.map((one, index) => changeTree(one, goneFrom[index], addedTo[index])) };
-  }
-  const leaving = new Set(gone);
-  const sites = node.sites.length ? node.sites.filter((site) => !leaving.has(site)).concat(added) : added;
-  if (sites.length <= LEAF_SITES || side < SMALLEST_SIDE) return { ...node, sites, columns: null };
-  const quarters = [0, 1, 2, 3].map((index) => leafAt(left + half * (index % 2), bottom + half * (index >> 1), half));
-  return changeTree({ ...node, sites: null, columns: null, quarters }, [], sites);
 };
 
 /**
@@ -80,6 +72,25 @@ export const groupOf = (parts) => {
     bottom,
     top,
   };
+};
+
+/** The tree without the sites that are `gone` and with those `added`. All of both lie within the `extent`. */
+export const changeTree = (node, gone, added, extent) => {
+  if (!gone.length && !added.length) return node;
+  extent ??= groupOf(gone.concat(added));
+  const { left, bottom, side } = node;
+  const half = side / 2;
+  if (node.quarters) {
+    const goneFrom = byQuarter(gone, left + half, bottom + half, extent);
+    const addedTo = byQuarter(added, left + half, bottom + half, extent);
+    const quarters = node.quarters.map((one, index) => changeTree(one, goneFrom[index], addedTo[index], extent));
+    return branchAt(node, quarters);
+  }
+  const leaving = new Set(gone);
+  const sites = node.sites.length ? node.sites.filter((site) => !leaving.has(site)).concat(added) : added;
+  if (sites.length <= LEAF_SITES || side < SMALLEST_SIDE) return leafAt(left, bottom, side, sites);
+  const quarters = [0, 1, 2, 3].map((index) => leafAt(left + half * (index % 2), bottom + half * (index >> 1), half));
+  return changeTree(branchAt(node, quarters), [], sites, node.sites.length ? null : extent);
 };
 
 /** The one group or site that these parts make, or null for none. */

@@ -1,5 +1,5 @@
 import { foldForSearch } from '@field-service/rules';
-import { NONE } from '../filters';
+import { NONE, numberFor } from '../filters';
 
 // A rank is text that sorts tasks: urgent ones, other open ones, each by due instant with the undated last, then the
 // completed. Start and Pause leave it alone, so they do not move a row from under the thumb.
@@ -16,29 +16,30 @@ const MAX_MOVES = 500;
 
 const isListed = (task) => Boolean(task) && !task.deleted;
 
-// The order of the ranks, reached without making one at each comparison.
+// The ranks are sorted as plain text, which spares a phone a call at each comparison.
 const sorted = (tasks) => {
-  const [urgent, dated, undated, completed] = [[], [], [], []];
+  const byRank = new Map();
   tasks.forEach((task) => {
     if (task.deleted) return;
-    if (task.status === 'completed') completed.push(task);
-    else if (task.urgent) urgent.push(task);
-    else (task.dueAt ? dated : undated).push(task);
+    const rank = rankOf(task);
+    const ties = byRank.get(rank);
+    if (ties) ties.push(task);
+    else byRank.set(rank, [task]);
   });
-  urgent.sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : +(rankOf(a) !== rankOf(b))));
-  dated.sort((a, b) => (a.dueAt < b.dueAt ? -1 : +(a.dueAt !== b.dueAt)));
-  completed.sort((a, b) => (a.completedAt < b.completedAt ? -1 : +(a.completedAt !== b.completedAt)));
-  return urgent.concat(dated, undated, completed);
+  const inOrder = [];
+  const add = (task) => inOrder.push(task);
+  [...byRank.keys()].sort().forEach((rank) => byRank.get(rank).forEach(add));
+  return inOrder;
 };
 
 const factsOf = ({ name = '', code, regionId } = {}) => ({
   text: foldForSearch(`${name} ${code ?? ''}`),
-  regionId: regionId ?? NONE,
+  regionNumber: numberFor(regionId ?? NONE),
 });
 
 /**
  * A record set's `tasks` in list order. At the same places, as far as `prepare` has come, `titles` holds each one's
- * folded title and `sites` its site's `{text, regionId}`, so that a filter looks nothing up.
+ * folded title and `sites` its site's `{text, regionNumber}`, so that a filter looks nothing up.
  */
 export class TaskIndex {
   constructor(records, tasks = records.all('tasks')) {
@@ -66,11 +67,13 @@ export class TaskIndex {
 
   /** Fills in `titles` and `sites` for up to `count` more tasks. Returns whether any are left. */
   prepare(count = Infinity) {
-    for (const task of this.tasks.slice(this.sites.length, this.sites.length + count)) {
-      this.titles.push(this.titleOf(task.title));
-      this.sites.push(this.siteOf(task.locationId));
+    const { tasks, titles, sites } = this;
+    for (let at = sites.length, end = Math.min(at + count, tasks.length); at < end; at += 1) {
+      const { title, locationId } = tasks[at];
+      titles[at] = this.titleOf(title);
+      sites[at] = this.siteOf(locationId);
     }
-    return this.sites.length < this.tasks.length;
+    return sites.length < tasks.length;
   }
 
   /** How many tasks rank before `rank`. */

@@ -1,5 +1,5 @@
 import { DAY_MS, fold, isOpen, isOverdue, titleKeyOf } from '@field-service/rules';
-import { NONE, wordsOf } from '../filters';
+import { NONE, numberFor, wordsOf } from '../filters';
 import { formatNear } from './due';
 import { COMPLETED, NOT_URGENT, UNDATED } from './task-index';
 
@@ -16,14 +16,20 @@ const tasksBetween = ({ tasks, titles, sites }, from, to, { assigneeId, status, 
   const words = wordsOf(search);
   if (!assigneeId && !status && !regionId && !words.length) return tasks.slice(from, to);
   const assignee = assigneeId === NONE ? null : assigneeId;
+  const region = numberFor(regionId);
+  const wordCount = words.length;
   const found = [];
+  let count = 0;
   for (let at = from; at < to; at += 1) {
+    if (regionId && sites[at].regionNumber !== region) continue;
     if (assigneeId && tasks[at].assigneeId !== assignee) continue;
     if (status && tasks[at].status !== status) continue;
-    if (regionId && sites[at].regionId !== regionId) continue;
-    let left = words.length;
-    while (left && (sites[at].text.includes(words[left - 1]) || titles[at].includes(words[left - 1]))) left -= 1;
-    if (!left) found.push(tasks[at]);
+    let left = wordCount;
+    for (; left; left -= 1) {
+      const word = words[left - 1];
+      if (!sites[at].text.includes(word) && !titles[at].includes(word)) break;
+    }
+    if (!left) found[count++] = tasks[at];
   }
   return found;
 };
@@ -108,9 +114,11 @@ export const titlesOf = (tasks) => {
   const titles = new Map();
   tasks.forEach((task) => {
     if (task.deleted) return;
-    if (!titles.has(task.title))
-      titles.set(task.title, { text: fold(task.title), key: titleKeyOf(task.title), latest: task, openAt: [] });
-    const used = titles.get(task.title);
+    let used = titles.get(task.title);
+    if (!used) {
+      used = { text: fold(task.title), key: titleKeyOf(task.title), latest: task, openAt: [] };
+      titles.set(task.title, used);
+    }
     if (task.createdAt > used.latest.createdAt) used.latest = task;
     if (isOpen(task)) used.openAt.push(task.locationId);
   });
