@@ -84,7 +84,7 @@ export const startLivePosition = () => {
   const stops = [
     useSession.subscribe((now, before) => {
       if (isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
-      if (before.member?.sharingLocation && !now.member?.sharingLocation) followStopElsewhere();
+      if (now.member !== before.member && now.member && !now.member.sharingLocation) followStopElsewhere();
     }),
     usePosition.subscribe((now, before) => {
       if (now.point !== before.point) offer(now.point);
