@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { tapNotification, tray } from 'expo-notifications';
-import { closeApp, hides, newMember, openApp, openAppAs, alertsDone, shows, tap } from './support/app';
+import { closeApp, hides, newMember, openApp, openAppAs, alertsDone, shows, tap, type } from './support/app';
 import { titles } from './support/phone';
 import { newCrew, push } from './support/task-crew';
 
@@ -45,13 +45,18 @@ test('work assigned while the app was closed alerts once, and the notification o
   expect(titles()).toHaveLength(1);
 });
 
-test('with notifications off, a rescheduled task is announced in the app, and a tap opens it', async () => {
+test('with notifications off, a rescheduled task is announced in the app, and a tap opens it and loses no typed note', async () => {
   const { admin, viewer, assign } = await newCrew();
   const { id } = await assign('Inspect');
+  await assign('Mow');
   tray.status = 'denied';
   await openSynced(viewer);
+  await tap('Tasks tab', 'Mow');
+  await type('Note', 'Gate is stiff');
   await admin.api('patch', `/tasks/${id}`, { dueAt: '2040-01-10T09:00:00.000Z' });
   await tap('Rescheduled: Inspect · Mill Lane · Due Tue 10 Jan 2040, 09:00');
   await screen.findByRole('heading', { name: 'Inspect' });
   expect(titles()).toEqual([]);
+  await tap('Back', 'Mow');
+  await screen.findByDisplayValue('Gate is stiff');
 });

@@ -195,6 +195,21 @@ test('a site whose code was taken meanwhile is corrected, and its task follows i
   expect((await admin.api('get', `/tasks?locationId=${id}`)).items).toMatchObject([{ title: 'Survey' }]);
 });
 
+test('two conflicts on reconnecting are both named, at once and in the Inbox', async () => {
+  await openSynced(await newMember(admin, 'editor'));
+  const regainSignal = await loseSignal();
+  const edit = (op, payload, base) => act(() => currentReplica().submit(op, [{ payload, base }]));
+  await edit('location.update', { id: site.id, notes: 'Asbestos' }, { notes: '' });
+  await edit('task.update', { id: task.id, description: 'Bring a ladder' }, { description: '' });
+  await admin.api('patch', `/locations/${site.id}`, { notes: 'Dog on site' });
+  await admin.api('patch', `/tasks/${task.id}`, { description: 'Bring a torch' });
+  await regainSignal();
+  for (const name of ['Mill Lane', 'Inspect'])
+    await screen.findByText(new RegExp(`^Someone else also changed ${name}`));
+  await tap(/^Inbox/, /^Unread, Conflicts on 2 records/);
+  for (const name of ['Mill Lane', 'Inspect']) await screen.findByLabelText(new RegExp(`^Conflict: ${name}`));
+});
+
 test('signing out with unsent work warns first', async () => {
   await openSynced(admin);
   await queueThreeVisits();

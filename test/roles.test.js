@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { usePosition } from '../src/stores/position.store';
 import { eventually, hides, hidesText, newAdmin, newMember, openApp, openAppAs } from './support/app';
 import { serverUrl, signIn, tap, type } from './support/app';
+import { inDays, push } from './support/task-crew';
 
 const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 const untilStored = (text) => eventually(async () => expect(await stored()).toContain(text));
@@ -65,6 +67,28 @@ test('a demoted editor keeps no filter that hides their own work', async () => {
   expect(screen.queryByText(/Replace fuse/)).toBeNull();
 });
 
+test('a demoted editor keeps nothing that "Show older" fetched, and can read what they were typing', async () => {
+  const { admin, me, colleague, theirs } = await crew('editor');
+  const id = randomUUID();
+  const longAgo = [
+    ['task.create', { id, title: 'Old survey', locationId: theirs.locationId, assigneeId: colleague.user.id }],
+    ['task.status', { id, status: 'active' }],
+    ['task.status', { id, status: 'completed' }],
+  ];
+  await push(admin, longAgo, inDays(-200));
+  await openAppAs(me);
+  await tap('Tasks tab', 'All', 'Done: 0', 'Show older');
+  await screen.findByLabelText('Old survey');
+  await tap('Add task');
+  await type('Title', 'Clear the gutters');
+  await admin.api('patch', `/members/${me.member.id}`, { role: 'viewer' });
+  await tap('See your unsaved text');
+  await screen.findByText('Title: Clear the gutters');
+  await tap('Back', 'Back', 'Done: 0');
+  await screen.findByLabelText('Show older');
+  expect(screen.queryByText(/Old survey/)).toBeNull();
+});
+
 test('a removed member goes to Workspace Setup with the cache cleared', async () => {
   const { admin, me } = await crew('viewer');
   await openAppAs(me);
@@ -81,6 +105,9 @@ test('after sign-out nothing of that person remains for the next', async () => {
   await type('Search sites', 'private search');
   usePosition.setState({ point: { lat: 52.4, lng: -1.5 } });
   await tap('Settings tab');
+  await screen.findByRole('switch', { name: 'Notifications', checked: true });
+  await tap('Notifications');
+  await screen.findByRole('switch', { name: 'Notifications', checked: false });
   await tap('Sign out');
   await screen.findByText('Welcome');
   for (const secret of ['Mill Lane', 'Replace fuse', 'private search', colleague.user.email]) await untilErased(secret);
@@ -90,6 +117,8 @@ test('after sign-out nothing of that person remains for the next', async () => {
   await tap('Tasks tab');
   await screen.findByLabelText('Start Inspect fence');
   expect(screen.queryByText(/Replace fuse/)).toBeNull();
+  await tap('Settings tab');
+  await screen.findByRole('switch', { name: 'Notifications', checked: true });
 });
 
 test('an admin changes a role, then removes the member and hands their task over', async () => {
