@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   closeApp,
   hides,
+  hidesText,
   newAccount,
   newAdmin,
   newMember,
@@ -14,8 +16,12 @@ import {
   type,
   until,
 } from './support/app';
+import { later } from './support/phone';
 
 const typedIn = async (label) => (await screen.findByLabelText(label)).props.value;
+const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const restart = () => closeApp().then(openApp);
+const DRAFT_NOTICE = 'This is your unsaved draft.';
 
 test('an account with no workspace can be deleted', async () => {
   const person = await newAccount('New starter');
@@ -89,6 +95,79 @@ test('a draft outlives a restart and a sign-out, without its password, and a mis
   await tap('Save profile');
   await screen.findByText('corrected@example.com');
   await hides('Drafts');
+});
+
+test('a signed-out form keeps no secret, and the rest for 15 minutes or until someone signs in', async () => {
+  openApp();
+  await tap('Forgot your password?');
+  await type('E-mail', 'priya@example.com');
+  await type('Reset code', 'SECRET-CODE');
+  await type('New password', 'SECRET words');
+  await restart();
+  await tap('Forgot your password?');
+  await screen.findByDisplayValue('priya@example.com');
+  expect(await stored()).not.toContain('SECRET');
+
+  later(16);
+  await restart();
+  await tap('Create an account');
+  expect(await stored()).not.toContain('priya');
+  jest.restoreAllMocks();
+  await type('Name', 'Priya Nair');
+  await restart();
+  await tap('Create an account');
+  await screen.findByDisplayValue('Priya Nair');
+
+  await restart();
+  await signIn(await newAccount('New starter'));
+  await type('Workspace name', 'South Grid');
+  expect(await stored()).not.toContain('Priya');
+  await restart();
+  await screen.findByDisplayValue('South Grid');
+  await tap('Sign out');
+  await screen.findByText('Welcome');
+  expect(await stored()).not.toContain('South Grid');
+});
+
+test('an invite, a member’s limits and a key’s name each keep a draft until it is saved', async () => {
+  const admin = await newAdmin();
+  const viewer = await newMember(admin, 'viewer');
+  await openAppAs(admin);
+  await tap('Settings tab', 'Team', 'Editor');
+  await type('Their name (optional)', 'Priya Nair');
+  await tap('Crew viewer', 'Task sites only', 'Back', 'Back', 'API keys');
+  await type('Name of the system', 'Alarm panel');
+  await restart();
+
+  await tap('Settings tab', 'Team');
+  await screen.findByText(DRAFT_NOTICE);
+  await tap('Create invite code');
+  await hidesText(DRAFT_NOTICE);
+  await until(() => admin.api('get', '/invites'), { items: [{ name: 'Priya Nair', role: 'editor' }] });
+  await tap('Crew viewer', 'Change limits');
+  await until(() => viewer.api('get', '/me'), { member: { regionIds: [] } });
+  await hidesText(DRAFT_NOTICE);
+  await tap('Back', 'Back', 'API keys', 'Create key');
+  await screen.findByText('1 key');
+  await until(() => admin.api('get', '/api-keys'), { items: [{ name: 'Alarm panel' }] });
+  await tap('Back');
+  await hides('Drafts');
+});
+
+test('Team tells namesakes apart, and drops a code that another admin has revoked or can no longer stand by', async () => {
+  const admin = await newAdmin();
+  const namesake = await newMember(admin, 'admin', 'Grid Admin');
+  const invite = () => namesake.api('post', '/invites', { role: 'viewer' });
+  const [revoked, voided] = [await invite(), await invite()];
+  await openAppAs(admin);
+  await tap('Settings tab', 'Team');
+  await screen.findByLabelText(`Grid Admin (${namesake.user.email})`);
+  await screen.findByText(revoked.code);
+  await namesake.api('delete', `/invites/${revoked.code}`);
+  await hidesText(revoked.code);
+  await screen.findByText(voided.code);
+  await admin.api('patch', `/members/${namesake.member.id}`, { role: 'editor' });
+  await hidesText(voided.code);
 });
 
 test('the only member is warned that the workspace goes with their account', async () => {

@@ -6,7 +6,7 @@ import { useDraft } from './useDraft';
 /**
  * A form whose `action(values, changes)` needs the server. `changes` has only the fields that were edited, so that
  * sending it undoes nobody else's edit. A failure shows beside the field it names, or else as `problem`. `drafting`
- * is the options of `useDraft`.
+ * is the options of `useDraft`, which every form must give.
  */
 export const useServerForm = (schema, defaultValues, action, drafting) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });

@@ -1,22 +1,25 @@
 import { accessSchema } from '@field-service/rules';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DraftNotice from '../../components/DraftNotice';
 import Notice from '../../components/Notice';
 import { useServerForm } from '../../hooks/useServerForm';
 import { updateMember } from '../../services/api/team';
 import { tell } from '../../services/platform/toast';
 import { LimitFields } from './AccessFields';
 
-const LimitsForm = ({ member: { id, regionIds, accessUntil } }) => {
+const LimitsForm = ({ member: { id, name, regionIds, accessUntil } }) => {
   const limits = { regionIds, accessUntil };
-  const form = useServerForm(accessSchema, limits, async (values) => {
+  const save = async (values) => {
     // Only what differs is sent, so that it undoes no other admin's change.
-    const differs = ([name, value]) => JSON.stringify(value) !== JSON.stringify(limits[name]);
+    const differs = ([field, value]) => JSON.stringify(value) !== JSON.stringify(limits[field]);
     await updateMember(id, Object.fromEntries(Object.entries(values).filter(differs)));
     tell('Limits changed');
-  });
+  };
+  const form = useServerForm(accessSchema, limits, save, { key: `limits:${id}`, title: `Limits of ${name}` });
   return (
     <Card title="Limits">
+      <DraftNotice draft={form.draft} />
       <LimitFields control={form.control} />
       <Notice>{form.problem}</Notice>
       <Button

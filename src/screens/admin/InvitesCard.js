@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
@@ -13,15 +14,20 @@ import { refreshInvites } from '../invites/useInvites';
 
 const schema = inviteSchema.extend({ name: nullableText('Name', LIMITS.name) });
 
+const BLANK = { ...USUAL_TERMS, name: '' };
+const DRAFTING = { key: 'invite', title: 'Person to invite', labels: { name: 'Name' } };
+
 const InvitesCard = () => {
   const navigation = useNavigation();
-  const { control, submit, busy, problem } = useServerForm(schema, { ...USUAL_TERMS, name: '' }, async (invite) => {
+  const create = async (invite) => {
     await createInvite(invite).finally(refreshInvites);
     setName('');
-  });
+  };
+  const { control, draft, submit, busy, problem } = useServerForm(schema, BLANK, create, DRAFTING);
   const { onChange: setName } = useController({ control, name: 'name' }).field;
   return (
     <Card title="Invite someone">
+      <DraftNotice draft={draft} />
       <TermsFields control={control} />
       <Field control={control} name="name" label="Their name (optional)" onSubmitEditing={submit} />
       <Notice>{problem}</Notice>

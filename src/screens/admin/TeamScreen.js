@@ -5,12 +5,14 @@ import MenuRow from '../../components/MenuRow';
 import { useReady } from '../../hooks/useLocal';
 import NotJoinedCard from '../invites/NotJoinedCard';
 import FirstSync from '../shared/FirstSync';
+import { useAssignees } from '../tasks/useTasks';
 import AdminPage from './AdminPage';
 import InvitesCard from './InvitesCard';
 import { standingOf, useTeam } from './useTeam';
 
 const TeamScreen = ({ navigation }) => {
   const team = useTeam();
+  const distinctNames = new Map(useAssignees().map(({ userId, name }) => [userId, name]));
   const ready = useReady();
   return (
     <AdminPage title="Team">
@@ -21,7 +23,7 @@ const TeamScreen = ({ navigation }) => {
           {team.map((member) => (
             <MenuRow
               key={member.id}
-              title={member.name}
+              title={distinctNames.get(member.userId)}
               detail={standingOf(member)}
               onPress={() => navigation.navigate('Member', { id: member.id })}
             >

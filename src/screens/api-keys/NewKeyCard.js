@@ -2,6 +2,7 @@ import { apiKeySchema } from '@field-service/rules';
 import { useController } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import SwitchRow from '../../components/SwitchRow';
@@ -9,10 +10,12 @@ import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { createApiKey } from '../../services/api/api-keys';
 
+const BLANK = { name: '', readOnly: true };
+const DRAFTING = { key: 'api-key', title: 'Name of a new API key', labels: { name: 'Name' } };
+
 const NewKeyCard = ({ onIssued }) => {
-  const { control, submit, busy, problem } = useServerForm(apiKeySchema, { name: '', readOnly: true }, async (terms) =>
-    onIssued(await createApiKey(terms)),
-  );
+  const create = async (terms) => onIssued(await createApiKey(terms));
+  const { control, draft, submit, busy, problem } = useServerForm(apiKeySchema, BLANK, create, DRAFTING);
   const { value: readOnly, onChange: setReadOnly } = useController({ control, name: 'readOnly' }).field;
   return (
     <Card title="Let another system in">
@@ -20,6 +23,7 @@ const NewKeyCard = ({ onIssued }) => {
         Give each system its own key, such as an alarm panel, QGIS or Power BI. History shows the key’s name beside what
         it does.
       </Text>
+      <DraftNotice draft={draft} />
       <Field control={control} name="name" label="Name of the system" onSubmitEditing={submit} />
       <SwitchRow label="Read-only" icon="eye-outline" selected={readOnly} onPress={() => setReadOnly(!readOnly)} />
       <Text kind="caption">

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
@@ -13,13 +14,14 @@ const JoinForm = ({ invite }) => {
   const user = useSession((session) => session.user);
   const [isNew, setNew] = useState(true);
   const typedWay = isNew ? 'register' : 'signIn';
-  const { control, submit, busy, problem } = useJoinForm(user ? 'signedIn' : typedWay, invite);
+  const { control, draft, submit, busy, problem } = useJoinForm(user ? 'signedIn' : typedWay, invite);
   return (
     <>
       {user ? (
         <Text kind="secondary" centred>{`You are signed in as ${user.email}.`}</Text>
       ) : (
         <>
+          <DraftNotice draft={draft} />
           {isNew && <Field control={control} {...NAME_INPUT} />}
           <Field control={control} {...EMAIL_INPUT} />
           <Field control={control} {...(isNew ? NEW_PASSWORD_INPUT : OWN_PASSWORD_INPUT)} onSubmitEditing={submit} />

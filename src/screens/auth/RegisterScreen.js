@@ -10,7 +10,7 @@ import { useAccountForm } from './useAccountForm';
 const BLANK = { name: '', email: '', phone: '', password: '' };
 
 const RegisterScreen = () => {
-  const form = useAccountForm(register, registerSchema, BLANK);
+  const form = useAccountForm('register', register, registerSchema, BLANK);
   const { control } = form;
   return (
     <FormPage title="Create an account" action="Register" look="secondary" form={form}>

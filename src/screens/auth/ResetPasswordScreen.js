@@ -8,16 +8,19 @@ import { admit, chooseServer } from '../../services/session/session';
 import { useSession } from '../../stores/session.store';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import ServerField, { serverSchema } from './ServerField';
+import { visitorDrafting } from './visitor-drafting';
 
 const schema = passwordResetSchema.extend({ server: serverSchema });
 
+const resetAndSignIn = async ({ server, email, code, password }) => {
+  await chooseServer(server);
+  await resetPassword({ email, code, password });
+  await admit(() => signIn({ email, password }));
+};
+
 const ResetPasswordScreen = () => {
   const blank = { server: useSession.getState().serverUrl, email: '', code: '', password: '' };
-  const form = useServerForm(schema, blank, async ({ server, email, code, password }) => {
-    await chooseServer(server);
-    await resetPassword({ email, code, password });
-    await admit(() => signIn({ email, password }));
-  });
+  const form = useServerForm(schema, blank, resetAndSignIn, visitorDrafting('reset-password'));
   const { control } = form;
   return (
     <FormPage title="Reset password" action="Set new password" look="secondary" form={form}>

@@ -1,5 +1,6 @@
 import { signInSchema } from '@field-service/rules';
 import Button from '../../components/Button';
+import DraftNotice from '../../components/DraftNotice';
 import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
@@ -12,8 +13,10 @@ import ServerField from './ServerField';
 import { signIn } from '../../services/api/account';
 import { useAccountForm } from './useAccountForm';
 
+const BLANK = { email: '', password: '' };
+
 const SignInScreen = ({ navigation }) => {
-  const { control, submit, busy, problem } = useAccountForm(signIn, signInSchema, { email: '', password: '' });
+  const { control, draft, submit, busy, problem } = useAccountForm('sign-in', signIn, signInSchema, BLANK);
   return (
     <Page narrow>
       <EmptyState
@@ -24,6 +27,7 @@ const SignInScreen = ({ navigation }) => {
       />
       <DepartureNotice />
       <ExpoGoNotice />
+      <DraftNotice draft={draft} />
       <ServerField control={control} />
       <Field control={control} {...EMAIL_INPUT} />
       <Field control={control} {...OWN_PASSWORD_INPUT} onSubmitEditing={submit} />

@@ -7,6 +7,7 @@ import { tellAlreadyJoined } from '../../services/links/follow-links';
 import { keepLink, linkTo } from '../../services/platform/links';
 import { admit } from '../../services/session/session';
 import { useSession } from '../../stores/session.store';
+import { visitorDrafting } from './visitor-drafting';
 
 // The account may be this person's own, from an earlier try whose answer was lost.
 const registerOrSignIn = (account) =>
@@ -22,7 +23,7 @@ const WAYS = {
 };
 
 /** A form that gets an account in one of the `WAYS`, joins with the invite's code and goes on to the tasks. */
-export const useJoinForm = (way, { code, name, email }) =>
+export const useJoinForm = (way, { code, workspaceName, name, email }) =>
   useServerForm(
     WAYS[way].schema.extend({ kept: z.boolean() }),
     { name: name ?? '', email: email ?? '', password: '', kept: true },
@@ -32,4 +33,6 @@ export const useJoinForm = (way, { code, name, email }) =>
       keepLink(linkTo('tasks'));
       await admit(() => joinWorkspace({ code }));
     },
+    // The code would name the invite best, but it must not be stored.
+    visitorDrafting(`join:${workspaceName}:${name}:${email}`),
   );

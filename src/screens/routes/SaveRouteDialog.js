@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
+import DraftNotice from '../../components/DraftNotice';
 import Field from '../../components/Field';
 import { useDraft } from '../../hooks/useDraft';
 import { useOperation } from '../../hooks/useOperation';
@@ -30,6 +31,7 @@ const SaveRouteDialog = ({ origin, startLocationId, stops, onClose }) => {
   });
   return (
     <Dialog title="Name this route" unsaved={formState.isDirty} onDiscard={draft.discard} onClose={onClose}>
+      <DraftNotice draft={draft} />
       <Field control={control} name="name" label="Route name" autoFocus onSubmitEditing={save} />
       <Button title="Save" busy={isPending} onPress={save} />
     </Dialog>

@@ -3,6 +3,7 @@ import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { NO_DRAFT } from '../../hooks/useDraft';
 import { useServerForm } from '../../hooks/useServerForm';
 import { deleteAccount } from '../../services/api/account';
 import { leaveForGood } from '../../services/session/session';
@@ -14,9 +15,8 @@ const DeleteAccountScreen = () => {
   // There are none before the first sync.
   const headcount = useRecords(({ records }) => records.all('members').filter(({ removedAt }) => !removedAt).length);
   const erasesWorkspace = Boolean(workspace) && headcount <= 1;
-  const form = useServerForm(accountDeletionSchema, { password: '' }, (data) =>
-    leaveForGood(() => deleteAccount(data)),
-  );
+  const leave = (data) => leaveForGood(() => deleteAccount(data));
+  const form = useServerForm(accountDeletionSchema, { password: '' }, leave, NO_DRAFT);
   return (
     <FormPage title="Delete account" action="Delete for good" look="danger" form={form}>
       <Notice>

@@ -13,7 +13,6 @@ const DRAFTING = {
   key: 'profile',
   title: 'Your profile',
   labels: { name: 'Name', phone: 'Phone', email: 'E-mail' },
-  secrets: ['password'],
 };
 
 const ProfileScreen = ({ navigation }) => {

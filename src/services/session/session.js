@@ -22,6 +22,7 @@ import { describeDeparture } from './departure';
 import { eraseAbandonedCaches, eraseAllOf } from './leftovers';
 import { closePersonalState, followOtherTabs, openPersonalState } from './personal-state';
 import { queueSignOut, sendSignOuts, sessionIdOf } from './sign-outs';
+import { eraseVisitorDrafts, readVisitorDrafts } from './visitor-drafts';
 
 const IDLE_CHECK_MS = 2000;
 
@@ -84,6 +85,7 @@ const adopt = (account, token) =>
     if (!account.token && account.member?.id === session.member?.id) return;
     const { accessEnded, ...rest } = account;
     const departure = accessEnded ? { reason: 'access_ended', ...accessEnded } : null;
+    if (account.token) await eraseVisitorDrafts();
     await enter(account.token || account.member ? { ...rest, departure } : rest);
     await remember();
     if (account.token) await eraseAbandonedCaches(account.user.id).catch(reportCrash);
@@ -122,6 +124,7 @@ const closeAfterLastDay = async () => {
 /** Forgets the token, the cache, the last position and the map's view. Unsent work and drafts stay, for this user in this workspace alone. */
 const forget = async (departure = null) => {
   const { serverUrl, token } = useSession.getState();
+  eraseVisitorDrafts();
   useSession.setState({ ...SIGNED_OUT, departure });
   // The records go even if the keychain refuses: its token is not used without the stored account.
   await clearCredentials(serverUrl, token).catch(() => {});
@@ -191,7 +194,7 @@ export const chooseServer = async (serverUrl) => {
 const restore = async () => {
   const serverUrl = (await storage.read(['server']))[0] ?? DEFAULT_SERVER;
   useSession.setState({ serverUrl });
-  const account = await loadCredentials(serverUrl);
+  const [account] = await Promise.all([loadCredentials(serverUrl), readVisitorDrafts()]);
   if (account) await enter(account);
   else await eraseAbandonedCaches().catch(reportCrash);
   await closeAfterLastDay();
