@@ -7,6 +7,7 @@ import { Dimensions, Linking, Platform } from 'react-native';
 import * as maps from 'react-native-maps';
 import { canShowMap } from '../src/components/map/map-support';
 import MarkerImage from '../src/components/map/MarkerImage';
+import { http } from '../src/services/api/http';
 import { useBasket } from '../src/stores/basket.store';
 import { colours } from '../src/theme';
 import { boundsAround, coordinateOf, regionOf } from '../src/utils/map/map-bounds';
@@ -73,6 +74,23 @@ test('acceptance check 10: region filter', async () => {
   await shows('Moor Top');
   await shows('Fell End');
   expect(screen.queryByLabelText(/Quay/)).toBeNull();
+});
+
+test('pins claim no status until a first sync has ended', async () => {
+  const { admin, add, moor } = await twoRegions();
+  await add('/tasks', { title: 'Inspect', locationId: moor.id });
+  const unfinished = http.interceptors.response.use((response) =>
+    response.config.url === '/sync' ? { ...response, data: { ...response.data, more: true } } : response,
+  );
+  try {
+    await openAppAs(admin);
+    await shows('Fell End, with tasks still loading');
+    expect(screen.getByLabelText('Legend')).toHaveTextContent('Loading tasks');
+  } finally {
+    http.interceptors.response.eject(unfinished);
+  }
+  await shows('Fell End, completed');
+  await shows('Moor Top, pending');
 });
 
 test('pins show their status with a legend, and filters combine', async () => {

@@ -25,6 +25,7 @@ test('after any changes the index agrees with the records', () => {
     locationId: fc.nat(9),
     status: fc.constantFrom('pending', 'active', 'completed'),
     dueAt: fc.constantFrom(null, instant(10), instant(12), instant(14)),
+    urgent: fc.constantFrom(false, false, true),
   });
   const change = fc.oneof(
     fc.tuple(fc.constant('locations'), id, fc.option(location, { nil: undefined })),
@@ -63,6 +64,23 @@ test('after any changes the index agrees with the records', () => {
     }),
     { seed: 1, numRuns: 100 },
   );
+});
+
+test('a filter that leaves out few sites sums up the rest as one that leaves out many does', () => {
+  const tasks = Array.from({ length: 600 }, (_, n) => ({
+    locationId: n,
+    status: n % 3 ? 'pending' : 'active',
+    urgent: n % 5 === 0,
+    dueAt: n % 2 ? instant('01') : null,
+  }));
+  const sites = indexOf(grid(900, 30, 0.01), tasks).read(NOW);
+  for (const isChosen of [({ id }) => id % 31 !== 7, ({ id }) => id >= 30, ({ id }) => id % 2 === 0]) {
+    const chosen = sitesIn(createMatcher(null)(sites)).filter(isChosen);
+    const { x, y, ...totals } = { ...groupOf(chosen), parts: expect.any(Array) };
+    const group = createMatcher(isChosen)(sites);
+    expect(sitesIn(group)).toEqual(chosen);
+    expect(group).toEqual({ ...totals, x: expect.closeTo(x, 9), y: expect.closeTo(y, 9) });
+  }
 });
 
 test("one task's change redoes its own site and tests only that site's neighbours", () => {
