@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { reportCrash, startCrashReports } from '../src/services/platform/crash-reports';
+import { outboxMirror } from '../src/services/platform/outbox-mirror';
+import { openPhotoFolder } from '../src/services/platform/photo-folder';
 import * as timeZones from '../src/utils/time-zones';
-import { newAdmin, newMember, openAppAs, PASSWORD, tap, type } from './support/app';
+import { newAdmin, newMember, openAppAs, PASSWORD, tap, type, until } from './support/app';
 
 const DSN = 'https://key@localhost/1';
 
@@ -28,11 +30,19 @@ test('a member changes their profile and password, and then deletes their accoun
   await tap('Save password');
   await screen.findByText('Password changed');
 
+  const people = [viewer, admin].map(({ user }) => user.id);
+  const photosOf = (userId) => openPhotoFolder(`workspace_${userId}`);
+  for (const id of people) {
+    await outboxMirror.write(id, JSON.stringify({ id, format: 2, owner: `outbox|server|workspace|${id}|` }));
+    await photosOf(id).write('unsent.full', Uint8Array.of(1));
+  }
   await tap('Delete my account');
   await type('Password', 'another long phrase');
   await tap('Delete for good');
   await screen.findByLabelText('Sign in');
   expect((await admin.api('get', '/members')).items.filter(({ removedAt }) => !removedAt)).toHaveLength(1);
+  await until(() => Promise.all(people.map((id) => photosOf(id).names())), [[], ['unsent.full']]);
+  await until(async () => (await outboxMirror.readAll()).map((text) => JSON.parse(text).id), [admin.user.id]);
 });
 
 test('crash reports are off without a DSN and in tests', async () => {

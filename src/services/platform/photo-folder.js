@@ -27,3 +27,9 @@ export const eraseCachedPhotos = async (keptName) => {
   const root = rootOf(true);
   if (root.exists) root.list().forEach((folder) => folder.name === keptName || folder.delete());
 };
+
+/** Erases the unsent photos in every folder whose name passes the test. */
+export const eraseUnsentPhotos = async (isErased) => {
+  const root = rootOf(false);
+  if (root.exists) root.list().forEach((folder) => isErased(folder.name) && folder.delete());
+};

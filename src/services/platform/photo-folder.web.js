@@ -29,3 +29,8 @@ export const eraseCachedPhotos = async (keptName) => {
   const others = (await keysUnder('cache/')).filter((key) => !key.startsWith(`cache/${keptName}/`));
   await delMany(others, store);
 };
+
+export const eraseUnsentPhotos = async (isErased) => {
+  const erased = (await keysUnder('kept/')).filter((key) => isErased(key.split('/')[1]));
+  await delMany(erased, store);
+};

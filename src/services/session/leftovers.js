@@ -1,4 +1,7 @@
+import { outboxMirror } from '../platform/outbox-mirror';
+import { eraseUnsentPhotos } from '../platform/photo-folder';
 import { storage } from '../platform/storage';
+import { eraseMirrored } from '../sync/outbox';
 import { erasePersonalState } from './personal-state';
 
 const CACHE_KEY = /^cache\|(.*)\|([^|]+)\|([^|]+)\|/;
@@ -18,6 +21,9 @@ export const eraseAbandonedCaches = async (exceptUserId) => {
   }
 };
 
-/** Erases what a deleted account kept here, drafts and unsent work too. */
-export const eraseAllOf = async (userId) =>
-  storage.remove((await storage.keys()).filter((key) => key.includes(userId)));
+/** Erases what a deleted account kept here, drafts, unsent work and photos too. */
+export const eraseAllOf = async (userId) => {
+  const isTheirs = (name) => name.includes(userId);
+  await storage.remove((await storage.keys()).filter(isTheirs));
+  await Promise.all([outboxMirror && eraseMirrored(outboxMirror, isTheirs), eraseUnsentPhotos(isTheirs)]);
+};

@@ -20,16 +20,22 @@ export const itemsOf = ({ id, op, shared, parts, createdAt, seenAt }) =>
   }));
 
 // An entry that cannot be read is left where it is, and the others go on.
-const readable = (texts, owner, onNewer) =>
+const readable = (texts, isOwner, onNewer) =>
   texts.flatMap((text) => {
     try {
       const entry = JSON.parse(text);
-      return entry.owner === owner ? [upgraded(entry, UPGRADES, FORMAT)] : [];
+      return isOwner(entry.owner) ? [upgraded(entry, UPGRADES, FORMAT)] : [];
     } catch (error) {
       if (error instanceof NewerData) onNewer();
       return [];
     }
   });
+
+/** Erases the mirror's entries whose owner passes the test. */
+export const eraseMirrored = async (mirror, isOwner) => {
+  const entries = readable(await mirror.readAll(), isOwner, () => {});
+  await mirror.remove(entries.map(({ id }) => id));
+};
 
 /**
  * Unsent and refused work, one key per entry so that no write can damage another. `mirror` holds a second copy, and
@@ -40,7 +46,11 @@ export const createOutbox = ({ storage, mirror, makeRoom, onWarning }, prefix) =
     const stored = await storage.read(await keysUnder(storage, prefix));
     const mirrored = (await mirror?.readAll().catch(() => [])) ?? [];
     let hasNewer = false;
-    const entries = readable([...mirrored, ...stored], prefix, () => (hasNewer = true));
+    const entries = readable(
+      [...mirrored, ...stored],
+      (owner) => owner === prefix,
+      () => (hasNewer = true),
+    );
     if (hasNewer) onWarning(FROM_NEWER_APP);
     const byId = new Map(entries.map((entry) => [entry.id, entry]));
     return [...byId.values()].sort((a, b) => a.order - b.order);
