@@ -96,12 +96,12 @@ export const startAlerts = () => {
       queueAlertWork(async () => (await announceNews()) && soon());
     }, DEBOUNCE_MS);
   };
-  const stamp = ({ ready, versions }) => [ready, versions.tasks, versions.inbox, versions.locations].join();
+  const sourcesOf = ({ ready, versions }) => [ready, versions.tasks, versions.inbox, versions.locations].join();
   const stops = [
     useSession.subscribe(followSession),
     useRecords.subscribe((now, before) => {
       if (now.ready && !before.ready) queueAlertWork(beginNews);
-      if (stamp(now) !== stamp(before)) soon();
+      if (sourcesOf(now) !== sourcesOf(before)) soon();
     }),
     usePosition.subscribe(({ point, access }, before) => {
       if (access !== before.access) refresh();

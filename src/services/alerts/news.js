@@ -50,8 +50,8 @@ export const announceNews = async () => {
   const isArriving = ({ count, topic }) => count > 1 && topic !== 'urgent' && lastLook !== lookBefore;
   const heldIds = new Set(rows.filter(isArriving).flatMap(({ entryIds }) => entryIds));
   const told = entryIdsOf(records).filter((id) => !heldIds.has(id));
-  const settled = rows.filter((row) => !isArriving(row));
-  for (const notice of noticesFor(settled, wordsFor(records, workspace.timeZone))) {
+  const arrived = rows.filter((row) => !isArriving(row));
+  for (const notice of noticesFor(arrived, wordsFor(records, workspace.timeZone))) {
     await (alertsAreOn() ? PushService.notify(notice) : inApp.post(notice));
   }
   await keep(nameOf(member), told);

@@ -22,5 +22,4 @@ export const shareSiteRecord = async (site, { from, to }) =>
     name: `${site.name.replace(/[\s/\\:*?"<>|.#%]+/g, '-')}-${from}-to-${to}.pdf`,
     bytes: await fetchBytes(`/locations/${site.id}/record.pdf`, { from, to }),
     mimeType: 'application/pdf',
-    uti: 'com.adobe.pdf',
   });

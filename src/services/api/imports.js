@@ -2,11 +2,6 @@ import { shareFile } from '../platform/share-file';
 import { bodyOf, fetchFile, http } from './http';
 
 const TIMEOUT_MS = 300_000;
-const UTIS = {
-  csv: 'public.comma-separated-values-text',
-  xlsx: 'org.openxmlformats.spreadsheetml.sheet',
-  geojson: 'public.json',
-};
 
 /** Without `bytes`, the server reads the file that it kept under `params.uploadId`. */
 export const uploadSites = (bytes, params, signal) => {
@@ -27,5 +22,5 @@ export const findCoordinateSystems = async (q, signal) =>
 /** Has the server write all sites, or those with these `ids`, and hands the file to the share sheet. */
 export const shareSites = async (format, ids) => {
   const file = await fetchFile({ url: `/exports/sites.${format}`, ...(ids && { method: 'post', data: { ids } }) });
-  await shareFile({ ...file, name: `sites.${format}`, uti: UTIS[format] });
+  await shareFile({ ...file, name: `sites.${format}` });
 };

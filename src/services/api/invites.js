@@ -15,5 +15,5 @@ export const previewInvite = (code) => bodyOf(http.get(`/invites/${code}`));
 /** Has the server lay out the invites' QR codes as a PDF, and hands that to the share sheet. */
 export const shareInviteSheet = async ({ server, codes }) => {
   const file = await fetchFile({ method: 'post', url: '/invites/sheet', data: { server, codes } });
-  await shareFile({ ...file, name: 'invites.pdf', uti: 'com.adobe.pdf' });
+  await shareFile({ ...file, name: 'invites.pdf' });
 };

@@ -4,5 +4,5 @@ import { fetchFile } from './http';
 /** Has the server build a programme's register for the period, and hands the file to the share sheet. */
 export const shareRegister = async ({ id }, { from, to }) => {
   const file = await fetchFile({ url: `/programmes/${encodeURIComponent(id)}/register.xlsx`, params: { from, to } });
-  await shareFile({ ...file, name: `register-${from}-to-${to}.xlsx`, uti: 'org.openxmlformats.spreadsheetml.sheet' });
+  await shareFile({ ...file, name: `register-${from}-to-${to}.xlsx` });
 };

@@ -2,8 +2,6 @@ import { reportFileName } from '@field-service/rules';
 import { fetchFile, http } from './http';
 import { shareFile } from '../platform/share-file';
 
-const UTIS = { xlsx: 'org.openxmlformats.spreadsheetml.sheet', pdf: 'com.adobe.pdf' };
-
 export const fetchReport = async (filter) => (await http.get('/reports', { params: filter })).data;
 
 export const fetchRecordsBehind = async (figure, filter, limit) =>
@@ -12,5 +10,5 @@ export const fetchRecordsBehind = async (figure, filter, limit) =>
 /** Has the server build the report as `xlsx` or `pdf`, and hands the file to the share sheet. */
 export const shareReport = async (filter, choices, format) => {
   const file = await fetchFile({ url: `/exports/${format}`, params: filter });
-  await shareFile({ ...file, name: reportFileName(filter, choices, format), uti: UTIS[format] });
+  await shareFile({ ...file, name: reportFileName(filter, choices, format) });
 };

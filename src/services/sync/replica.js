@@ -40,9 +40,9 @@ const repeatOf = ({ op, shared, parts, createdAt, seenAt, error }, changes) => {
 /** One member's workspace on this device: the cache, the outbox, and the runner that keeps them in step. */
 export const openReplica = async ({ server, storage, mirror, newId, ...given }) => {
   const { member, store, onWarning } = given;
-  const scope = `${server}|${member.workspaceId}|${member.userId}|`;
-  const cache = createCache(storage, `cache|${scope}`);
-  const outbox = createOutbox({ storage, mirror, makeRoom: cache.evict, onWarning }, `outbox|${scope}`);
+  const owner = `${server}|${member.workspaceId}|${member.userId}|`;
+  const cache = createCache(storage, `cache|${owner}`);
+  const outbox = createOutbox({ storage, mirror, makeRoom: cache.evict, onWarning }, `outbox|${owner}`);
   const copy = createLocalCopy(store, newId, member);
   const closer = new AbortController();
   const known = new Set();
@@ -71,7 +71,7 @@ export const openReplica = async ({ server, storage, mirror, newId, ...given }) 
   await takeUpOutbox();
   copy.publish(standingOf(state));
   // Of several browser tabs, one writes the cache.
-  const release = cacheIsNewer ? null : await storage.claim(`cache|${scope}`);
+  const release = cacheIsNewer ? null : await storage.claim(`cache|${owner}`);
   if (release && !state.cursor) await cache.evict();
 
   const parts = { ...given, outbox, copy, cache: release && cache, closing: closer.signal };
