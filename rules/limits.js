@@ -26,6 +26,7 @@ export const LIMITS = {
   siteFields: 50,
   checks: 200,
   programmes: 100,
+  repeatingTasks: 1_000,
   photoBytes: 5 * MB,
   photosPerRecord: 50,
   plannedPeople: 100,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { clientOf, newAdmin } from './support/client.js';
-import { deviceOf, newMemberOn, succeeded } from './support/limited.js';
+import { deviceOf, newLeaver, newMemberOn, succeeded } from './support/limited.js';
 import { startStandIn } from './support/stand-in.js';
 
 const { url, stop } = await startStandIn();
@@ -14,7 +14,7 @@ const [north, south] = [await make('/regions', { name: 'North' }), await make('/
 const near = await make('/locations', { name: 'Mill Lane', code: 'N1', regionId: north, lat: 52, lng: -1 });
 const far = await make('/locations', { name: 'Quarry', code: 'S1', regionId: south, lat: 51, lng: -1 });
 const foreman = await newMemberOn(admin, { role: 'editor', regionIds: [north] });
-const leaver = await newMemberOn(admin, { role: 'viewer', accessUntil: '2020-01-01T00:00:00Z' });
+const leaver = await newLeaver(admin, 'viewer');
 const YEARLY = { every: { count: 1, unit: 'year' }, leadDays: 0 };
 
 test('a limited editor has the bases, and sets the hours and absences, only of those who share a region', async () => {

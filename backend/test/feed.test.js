@@ -98,6 +98,29 @@ test('a first sync brings 90 days of work and each site’s latest visit, which 
   }
 });
 
+test('a device also holds a site’s latest visit that had access, however many without have followed it', async () => {
+  const admin = await newAdmin(server.url);
+  const viewer = await newMember(admin, 'viewer');
+  const veteran = await newDevice(admin).pull();
+  const daysAgoBySite = [
+    { done: [300, 200], no_access: [150, 10] },
+    { issue: [301], no_access: [201, 151] },
+    { done: [302, 12], no_access: [2] },
+    { no_access: [303, 203] },
+  ];
+  for (const outcomes of daysAgoBySite) {
+    const [{ id: locationId }] = await act(admin, 400, site('Mill Lane'));
+    for (const [outcome, daysAgo] of Object.entries(outcomes)) {
+      for (const days of daysAgo) await act(viewer, days, ['visit.create', { locationId, outcome, note: `${days}` }]);
+    }
+  }
+  const { records } = await veteran.pull();
+  agedOut(records, nowInstant()).forEach(([kind, id]) => records.set(kind, id));
+  for (const device of [veteran, await newDevice(admin).pull(), await newDevice(viewer).pull()]) {
+    assert.deepEqual(device.held('visits', 'note'), ['10', '12', '151', '2', '200', '203', '301']);
+  }
+});
+
 test('older tasks and visits are paged newest first, with none skipped on a tie', async () => {
   const admin = await newAdmin(server.url);
   const [{ id: locationId }] = await act(admin, 400, site('Mill Lane'));

@@ -26,6 +26,21 @@ test('a code tells its holder the workspace and the role, until it is used', asy
   assert.equal((await stranger.get(`/invites/${code}`)).body.error.code, 'code_invalid');
 });
 
+test('an invite is refused if its last day has passed, and runs out with a last day that is near', async () => {
+  const admin = await newAdmin(url);
+  const ended = { role: 'viewer', accessUntil: '2020-01-01T00:00:00Z', people: named('Ann Lee') };
+  for (const path of ['/invites', '/invites/batch']) {
+    const { status, body } = await admin.post(path, ended);
+    assert.deepEqual(
+      [status, body.error.fields],
+      [400, { accessUntil: 'That day has passed. Choose today or later.' }],
+    );
+  }
+  assert.deepEqual((await admin.get('/invites?expired=true')).body.items, []);
+  const accessUntil = new Date(Date.now() + 3_600_000).toISOString();
+  assert.equal((await admin.post('/invites', { role: 'viewer', accessUntil })).body.expiresAt, accessUntil);
+});
+
 test('the same list again invites nobody twice, passes over who has joined, and renews what ran out', async () => {
   const admin = await newAdmin(url);
   const people = [...named('Ann Lee', 'Sam Roy', 'Sam Roy', 'Grid Admin'), { name: 'Bo', email: 'BO@example.com' }];

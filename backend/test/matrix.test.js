@@ -10,7 +10,7 @@ import api from '../src/routes/api.routes.js';
 import { recordView } from '../src/services/reads/views.js';
 import { withScope } from '../src/services/scope/scope.js';
 import { clientOf, newAccount, newAdmin, newMember } from './support/client.js';
-import { newMemberOn } from './support/limited.js';
+import { newLeaver, newMemberOn } from './support/limited.js';
 import { assertDescribed } from './support/openapi.js';
 import { routesOf } from './support/routes.js';
 import { startStandIn } from './support/stand-in.js';
@@ -61,10 +61,10 @@ for (const terms of [
   { role: 'editor', regionIds: [elsewhere] },
   { role: 'viewer', regionIds: [here] },
   { role: 'viewer', regionIds: [elsewhere] },
-  { role: 'editor', accessUntil: '2020-01-01T00:00:00Z' },
 ]) {
   LIMITED_CALLERS.push(await newMemberOn(admin, terms));
 }
+LIMITED_CALLERS.push(await newLeaver(admin, 'editor'));
 
 const SAMPLES = {
   admin,

@@ -75,6 +75,24 @@ test('an imported date starts the count, and a new interval moves only work that
   );
 });
 
+test('a longer interval withdraws the untouched tasks that are no longer due soon, until they are again', async () => {
+  const { admin, make, site, programme, openTasks } = await setUp();
+  const field = await make('/site-fields', { label: 'Last inspected', kind: 'date' });
+  for (const name of ['Mill Lane', 'Quarry']) await site(name, { fields: { [field.id]: addDays(today(), -30) } });
+  const round = await programme({ every: { count: 40, unit: 'day' }, lastDoneFieldId: field.id });
+  const [noted] = await openTasks();
+  await admin.post(`/tasks/${noted.id}/notes`, { text: 'Bring the long ladder' });
+  const tasksAfter = async (edit) => {
+    await admin.patch(`/programmes/${round.id}`, edit);
+    return (await openTasks())
+      .map(({ id, dueAt }) => `${id === noted.id ? 'noted' : 'new'} ${dayOf(dueAt, ZONE)}`)
+      .sort();
+  };
+  const dueOn = addDays(today(), 70);
+  assert.deepEqual(await tasksAfter({ every: { count: 100, unit: 'day' } }), [`noted ${dueOn}`]);
+  assert.deepEqual(await tasksAfter({ leadDays: 70 }), [`new ${dueOn}`, `noted ${dueOn}`]);
+});
+
 test('sites join and leave by themselves, and pausing withdraws only the tasks that nobody has touched', async () => {
   const { admin, make, site, programme, standings, openTasks } = await setUp();
   const north = await make('/regions', { name: 'North' });
@@ -114,6 +132,29 @@ test('one task can be made to repeat, and its last round reopened until work on 
   await move(first, 'completed');
   await move((await openTasks())[0], 'active');
   assert.equal((await move(first, 'active')).body.error.code, 'later_round');
+});
+
+test('among repeating tasks, the job reads only the sites of those that are owed something', async (t) => {
+  const { admin, make, site, programme, openTasks } = await setUp();
+  const repeats = [];
+  for (const name of ['Mill Lane', 'Quarry']) {
+    const task = await make('/tasks', { title: 'Read meter', locationId: (await site(name)).id });
+    repeats.push({ task, round: await programme({ taskId: task.id, every: { count: 1, unit: 'week' } }) });
+  }
+  await runProgrammes();
+  const find = t.mock.method(RECORDS.locations.collection, 'find');
+  const sitesReviewed = async () => {
+    await runProgrammes();
+    const reviews = find.mock.calls.map((call) => call.arguments[0]).filter(({ seq }) => seq);
+    return reviews.flatMap(({ id }) => id.$in);
+  };
+  await site('Ridge');
+  assert.deepEqual(await sitesReviewed(), []);
+  const [{ task, round }] = repeats;
+  await admin.patch(`/locations/${task.locationId}`, { type: 'Secondary' });
+  assert.deepEqual(await sitesReviewed(), [task.locationId]);
+  await admin.patch(`/programmes/${round.id}`, { startOn: addDays(today(), 3) });
+  assert.equal((await openTasks()).find(({ id }) => id === task.id).dueAt, endOfDay(addDays(today(), 3), ZONE));
 });
 
 test('with nothing due the job reads no sites, and no caller can do its work', async (t) => {

@@ -30,14 +30,23 @@ const latestOfEach = (list, { from, keepLatestPer }) => {
     const other = latest.get(record[keepLatestPer]);
     if (!other || other[from] <= record[from]) latest.set(record[keepLatestPer], record);
   }
-  return new Set(latest.values());
+  return latest.values();
+};
+
+/** Whether the record is one that does not stand for the latest of its kind alone. */
+export const isLookedPast = (record, { lookPast }) =>
+  Boolean(lookPast) && Object.keys(lookPast).every((field) => record[field] === lookPast[field]);
+
+const keptOf = (list, ageing) => {
+  const counting = ageing.lookPast ? list.filter((record) => !isLookedPast(record, ageing)) : [];
+  return new Set([...latestOfEach(list, ageing), ...latestOfEach(counting, ageing)]);
 };
 
 /** What a device may drop, as `[kind, id]`. */
 export const agedOut = (records, now) =>
   KINDS.filter((kind) => DECLARATIONS[kind].ageing !== NEVER).flatMap((kind) => {
     const all = records.all(kind);
-    const kept = latestOfEach(all, DECLARATIONS[kind].ageing);
+    const kept = keptOf(all, DECLARATIONS[kind].ageing);
     const aged = all.filter(ageCheckFor(records, kind, now));
     return aged.filter((record) => !kept.has(record)).map(({ id }) => [kind, id]);
   });

@@ -34,7 +34,8 @@ export const inputSchemaOf = (fields) => {
  *   and its children, need nothing: a limited member sees those at the sites in their scope, and their own.) It has any
  *   of `isSeen` and `view`, which take `(record, member, isInScope)` and give whether the member sees the record and
  *   which fields differ for them, and `siteIdFields` and `regionIdFields`, the paths of the ids that those two read.
- * - `ageing` is NEVER, AS_PARENT or `{from, keepLatestPer?}`: devices drop a record `keptDays` after that instant.
+ * - `ageing` is NEVER, AS_PARENT or `{from, keepLatestPer?, lookPast?}`: devices drop a record `keptDays` after that
+ *   instant. They keep the latest for each value of `keepLatestPer`, and the latest that lacks the values of `lookPast`.
  * - `keptWhenDeleted` leaves a deleted record on devices, because others still name it.
  * - `lookups` are the fields that rules may pass to `where`. `keys` computes look-up values that are no field.
  * - `isFew` says that a workspace has so few that rules may read them `all`, or look them up by any field.

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { complianceOn, endOfDay, nextDueOf, spreadSites } from '../index.js';
+import { complianceOn, endOfDay, LIMITS, nextDueOf, spreadSites } from '../index.js';
+import { createWorld } from './support/world.js';
 
 const SIX_MONTHS = { every: { count: 6, unit: 'month' }, startOn: '2027-01-01', leadDays: 14 };
 
@@ -41,4 +42,21 @@ test('sites that were never done are spread evenly, a town to a day', () => {
   const weekly = { ...SIX_MONTHS, every: { count: 1, unit: 'week' } };
   const townDays = new Set(sites.map(({ id }) => `${id % 7} ${nextDueOf(weekly, { share: shares.get(id) })}`));
   assert.deepEqual([...townDays].map((one) => one.slice(-2)).sort(), ['01', '02', '03', '04', '05', '06', '07']);
+});
+
+test('programmes and repeating tasks each have a limit of their own, which an edit cannot get round', () => {
+  const { records, act } = createWorld();
+  const fill = (name, count, locationIds) => {
+    for (let n = 0; n < count; n += 1) records.set('programmes', `${name}${n}`, { id: `${name}${n}`, locationIds });
+  };
+  const create = (fields) => act('editor', 'programme.create', { title: 'Inspect', ...SIX_MONTHS, ...fields }).refusal;
+  fill('round', LIMITS.programmes, []);
+  fill('repeat', LIMITS.repeatingTasks - 1, ['site']);
+  assert.equal(create({ id: 'wide' }).code, 'too_many_programmes');
+  assert.equal(create({ id: 'last', taskId: 'task' }), undefined);
+  assert.equal(
+    create({ id: 'more', locationIds: ['site'] }).message,
+    'A workspace holds at most 1,000 repeating tasks.',
+  );
+  assert.equal(act('editor', 'programme.update', { id: 'last', locationIds: [] }).refusal.code, 'too_many_programmes');
 });

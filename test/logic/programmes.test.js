@@ -63,6 +63,18 @@ test('a preview says what an edit will move, and leaves started work alone', () 
   ]);
 });
 
+test('a preview says which tasks a longer interval or a shorter lead time will withdraw', () => {
+  const { records, put } = world();
+  const movesFor = (edit) => describeMoves(previewOf(records, { ...ROUND, ...edit }, MONDAY));
+  const yearly = { every: { count: 1, unit: 'year' } };
+  const withdrawal = '1 untouched task will be withdrawn until nearer the time.';
+  expect(movesFor({ leadDays: 7 })).toEqual([withdrawal]);
+  expect(movesFor(yearly)).toEqual(['2 sites will fall due later.', withdrawal, '1 started task will not move.']);
+  put('notes', { id: 'ladder', taskId: 'soon' });
+  expect(movesFor({ leadDays: 7 })).toEqual([]);
+  expect(movesFor(yearly)[1]).toBe('1 open task will get a new due date.');
+});
+
 test('a new programme is previewed as even weeks', () => {
   const records = new RecordSet();
   for (let n = 0; n < 56; n += 1)

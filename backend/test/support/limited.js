@@ -16,6 +16,13 @@ export const newMemberOn = async (admin, terms, name = 'Contractor') => {
   return { ...account, ...(await succeeded(account.post('/workspaces/join', { code }))) };
 };
 
+/** A member in this `role` whose last day has passed. */
+export const newLeaver = async (admin, role) => {
+  const leaver = await newMemberOn(admin, { role });
+  const ended = admin.patch(`/members/${leaver.member.id}`, { accessUntil: '2020-01-01T00:00:00Z' });
+  return { ...leaver, member: await succeeded(ended) };
+};
+
 /** Keeps `records` as the app does. `pull()` brings them up to date, and resolves to the pages that it read. */
 export const deviceOf = (client) => {
   const device = { records: new RecordSet(), cursor: '' };

@@ -40,10 +40,14 @@ const reviewed = (programme, site, standing, today, decision) => {
 
   if (!standing.lastTaskId) values.lastDoneOn = values.anchorOn = importedDoneOf(programme, site);
   values.nextDueOn = nextDueOf(programme, { ...standing, ...values });
-  if (task && values.nextDueOn !== standing.nextDueOn)
+  const isDueSoon = values.nextDueOn <= addDays(today, programme.leadDays);
+  if (!task) {
+    if (isDueSoon && !isResting) values.taskId = makeTask(programme, { ...standing, ...values }, decision);
+  } else if (!isDueSoon && !isTouched(task, decision)) {
+    withdraw(task, decision);
+    values.taskId = null;
+  } else if (values.nextDueOn !== standing.nextDueOn) {
     moveTask(task, endOfDay(values.nextDueOn, programme.timeZone), decision);
-  if (!task && !isResting && values.nextDueOn <= addDays(today, programme.leadDays)) {
-    values.taskId = makeTask(programme, { ...standing, ...values }, decision);
   }
   return values;
 };

@@ -23,7 +23,7 @@ export const coverageOf = ({ regionIds = [], types = [], locationIds = [], exclu
 };
 
 /** A programme of one named site is what Repeat makes of a task. */
-export const isRepeatingTask = ({ locationIds }) => locationIds.length === 1;
+export const isRepeatingTask = ({ locationIds }) => locationIds?.length === 1;
 
 /** The day on which the site's own "last done" field says that the work was done, or null. */
 export const importedDoneOf = ({ lastDoneFieldId }, site) => site.fields?.[lastDoneFieldId] ?? null;

@@ -2,13 +2,23 @@ import { mergeEdit } from '../../engine/merge.js';
 import { declareRefusals, invalidField, Refusal, validate } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { bodyOf, idField } from '../../schemas/fields.js';
+import { formatCount } from '../../text.js';
 import { requireAssignable } from '../tasks/assignment.js';
 import { isOpen } from '../tasks/status.js';
+import { isRepeatingTask } from './coverage.js';
 import { newProgrammeSchema, programmeSchema } from './fields.js';
 
 declareRefusals({
-  too_many_programmes: [413, `A workspace holds at most ${LIMITS.programmes} programmes and repeating tasks.`],
+  too_many_programmes: [413, `A workspace holds at most ${LIMITS.programmes} programmes.`],
+  too_many_repeats: [413, `A workspace holds at most ${formatCount(LIMITS.repeatingTasks)} repeating tasks.`],
 });
+
+/** Repeating tasks have a limit of their own, since each costs only one site. */
+const requireRoom = (isRepeat, { records }) => {
+  const count = records.all('programmes').filter((one) => !one.deleted && isRepeatingTask(one) === isRepeat).length;
+  if (isRepeat && count >= LIMITS.repeatingTasks) throw new Refusal('too_many_repeats');
+  if (!isRepeat && count >= LIMITS.programmes) throw new Refusal('too_many_programmes');
+};
 
 const requireReferences = ({ templateId, assigneeId, regionIds = [], lastDoneFieldId }, decision) => {
   if (templateId) decision.find('templates', templateId);
@@ -32,8 +42,7 @@ const repeatTask = (taskId, values, decision) => {
 };
 
 const createProgramme = ({ taskId, ...given }, decision) => {
-  const count = decision.records.all('programmes').filter(({ deleted }) => !deleted).length;
-  if (count >= LIMITS.programmes) throw new Refusal('too_many_programmes');
+  requireRoom(Boolean(taskId) || isRepeatingTask(given), decision);
   requireReferences(given, decision);
   const title = given.title ?? (given.templateId && decision.find('templates', given.templateId).title);
   if (!title) throw invalidField('title', 'Title is required.');
@@ -43,6 +52,8 @@ const createProgramme = ({ taskId, ...given }, decision) => {
 
 const updateProgramme = ({ id, ...patch }, decision) => {
   const programme = decision.find('programmes', id);
+  const isRepeat = isRepeatingTask({ ...programme, ...patch });
+  if (isRepeat !== isRepeatingTask(programme)) requireRoom(isRepeat, decision);
   const changed = Object.entries(patch).filter(([field, value]) => value !== programme[field]);
   requireReferences(Object.fromEntries(changed), decision);
   return decision.update('programmes', programme, mergeEdit(programme, patch, { programmeId: id }, decision));

@@ -11,7 +11,8 @@ export const visits = new Kind({
   noun: 'visit',
   fields: VISIT_FIELDS,
   visibility: thoseWho('visit.see'),
-  ageing: { from: 'at', keepLatestPer: 'locationId' },
+  // A "No access" is no visit to count as the last, so the one before it is kept too.
+  ageing: { from: 'at', keepLatestPer: 'locationId', lookPast: { outcome: 'no_access' } },
   lookups: ['taskId'],
   indexes: [['locationId', 'at', 'userId']],
   operations: visitOperations,

@@ -25,7 +25,7 @@ const LastDayField = ({ value, onChange, error }) => {
   return (
     <ChipField label="How long for" choices={CHOICES} value={Boolean(value)} onChange={choose} error={error}>
       {value ? <DayInput label="Last day" value={isDay ? dayOf(value, zone) : value} onChange={setDay} /> : null}
-      {isDay && (
+      {isDay && !error && (
         <Text kind="secondary" colour={isPast ? colours.warning : undefined}>
           {isPast
             ? 'That day has passed, so they have no access. A later day lets them back in.'

@@ -38,7 +38,8 @@ const SiteVisits = ({ visits: held }) => {
     { locationId: held[0]?.locationId, limit: SHOWN },
     held.length > 0 && held.length < SHOWN,
   );
-  const visits = [...held, ...older.items.filter(({ id }) => !held.some((visit) => visit.id === id))].slice(0, SHOWN);
+  const missing = older.items.filter(({ id }) => !held.some((visit) => visit.id === id));
+  const visits = [...held, ...missing].sort((a, b) => Date.parse(b.at) - Date.parse(a.at)).slice(0, SHOWN);
   return (
     <Card title="Recent visits">
       {visits.map((visit, index) => (

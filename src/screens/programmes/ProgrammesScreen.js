@@ -1,4 +1,5 @@
 import { counted, isRepeatingTask } from '@field-service/rules';
+import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +10,8 @@ import { describeInterval } from '../../utils/programmes/words';
 import FirstSync from '../shared/FirstSync';
 import LookAhead from './LookAhead';
 import ShareRow from './ShareRow';
+
+const PER_PAGE = 50;
 
 const NONE_YET = {
   icon: 'repeat',
@@ -30,6 +33,7 @@ const ProgrammeCard = ({ programme, onPress }) => {
 
 const ProgrammesScreen = ({ navigation }) => {
   const programmes = useProgrammes();
+  const [shown, setShown] = useState(PER_PAGE);
   const empty = useReady() ? <EmptyState {...NONE_YET} /> : <FirstSync />;
   const footer = useCan('programme.manage') && (
     <Button title="New programme" icon="add" onPress={() => navigation.navigate('ProgrammeForm')} />
@@ -39,6 +43,7 @@ const ProgrammesScreen = ({ navigation }) => {
       {programmes.length ? <LookAhead /> : empty}
       {[...programmes]
         .sort((a, b) => isRepeatingTask(a) - isRepeatingTask(b))
+        .slice(0, shown)
         .map((programme) => (
           <ProgrammeCard
             key={programme.id}
@@ -46,6 +51,7 @@ const ProgrammesScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('ProgrammeDetail', { id: programme.id })}
           />
         ))}
+      {programmes.length > shown && <Button title="Show more" look="link" onPress={() => setShown(shown + PER_PAGE)} />}
     </Page>
   );
 };

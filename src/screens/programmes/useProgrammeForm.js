@@ -55,7 +55,7 @@ export const usePreview = (control, id) => {
   const schedule = JSON.parse(useDeferredValue(JSON.stringify(data)));
   return useLocal(
     ['programmePreview', id, schedule, today],
-    id ? ['locations', 'programmeSites', 'tasks'] : ['locations'],
+    id ? ['locations', 'programmeSites', 'tasks', 'history', 'notes', 'photos', 'visits'] : ['locations'],
     (records) => schedule && previewOf(records, { ...schedule, id }, today),
   );
 };

@@ -1,4 +1,12 @@
-import { addDays, coverageOf, importedDoneOf, isStarted, nextDueOf, spreadSites } from '@field-service/rules';
+import {
+  addDays,
+  coverageOf,
+  importedDoneOf,
+  isStarted,
+  isTouched,
+  nextDueOf,
+  spreadSites,
+} from '@field-service/rules';
 import { addLaterRounds, addOn, weeksFrom } from './weeks';
 
 const WEEKS = 52;
@@ -12,8 +20,17 @@ export const previewOf = (records, programme, today) => {
   const standings = new Map(known.map((standing) => [standing.locationId, standing]));
   const sites = records.all('locations').filter(coverageOf(programme));
   const shares = spreadSites(sites.filter((site) => !standings.has(site.id) && !importedDoneOf(programme, site)));
-  const joinedOn = programme.id ? addDays(today, programme.leadDays) : null;
-  const counts = { count: sites.length, joining: 0, earlier: 0, later: 0, movedTasks: 0, started: 0 };
+  const soonUntil = addDays(today, programme.leadDays);
+  const joinedOn = programme.id ? soonUntil : null;
+  const counts = {
+    count: sites.length,
+    joining: 0,
+    earlier: 0,
+    later: 0,
+    movedTasks: 0,
+    withdrawnTasks: 0,
+    started: 0,
+  };
 
   const dueDays = sites.map((site) => {
     const standing = standings.get(site.id) ?? { share: shares.get(site.id), joinedOn, deleted: true };
@@ -21,10 +38,12 @@ export const previewOf = (records, programme, today) => {
     const lastDoneOn = standing.lastTaskId ? standing.lastDoneOn : importedDoneOf(programme, site);
     const dueOn = nextDueOf(programme, { ...standing, lastDoneOn });
     const isHeld = task && isStarted(task);
+    const isWithdrawn = task && dueOn > soonUntil && !isTouched(task, { records });
+    if (isWithdrawn) counts.withdrawnTasks += 1;
     if (standing.deleted) counts.joining += 1;
     else if (dueOn !== standing.nextDueOn) {
       counts[isHeld ? 'started' : dueOn < standing.nextDueOn ? 'earlier' : 'later'] += 1;
-      if (task && !isHeld) counts.movedTasks += 1;
+      if (task && !isHeld && !isWithdrawn) counts.movedTasks += 1;
     }
     return isHeld ? standing.nextDueOn : dueOn;
   });

@@ -16,13 +16,14 @@ export const describeCounts = (counts) =>
     .join(' · ') || 'Nothing is due soon';
 
 /** What an edit will change, a sentence for each count of its preview. */
-export const describeMoves = ({ joining, leaving, earlier, later, movedTasks, started }) =>
+export const describeMoves = ({ joining, leaving, earlier, later, movedTasks, withdrawnTasks, started }) =>
   [
     joining && `${counted(joining, 'site')} will join.`,
     leaving && `${counted(leaving, 'site')} will leave.`,
     earlier && `${counted(earlier, 'site')} will fall due earlier.`,
     later && `${counted(later, 'site')} will fall due later.`,
     movedTasks && `${counted(movedTasks, 'open task')} will get a new due date.`,
+    withdrawnTasks && `${counted(withdrawnTasks, 'untouched task')} will be withdrawn until nearer the time.`,
     started && `${counted(started, 'started task')} will not move.`,
   ].filter(Boolean);
 

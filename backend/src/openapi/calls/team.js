@@ -52,7 +52,7 @@ const POSITION = object({ lat: inputOf(latitudeField), lng: inputOf(longitudeFie
 export default {
   'POST /invites': {
     summary: 'Invite someone',
-    about: LIMITING,
+    about: `${LIMITING} An \`accessUntil\` that has passed is refused, and the invite runs out no later than it.`,
     needs,
     body: inputOf(inviteSchema),
     creates: true,

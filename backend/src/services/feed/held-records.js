@@ -1,4 +1,14 @@
-import { DECLARATIONS, horizonOf, isLimited, KINDS, perKind, seesAll, SITE_ID_FIELDS } from '@field-service/rules';
+import {
+  DECLARATIONS,
+  horizonOf,
+  isLimited,
+  isLookedPast,
+  KINDS,
+  LIMITS,
+  perKind,
+  seesAll,
+  SITE_ID_FIELDS,
+} from '@field-service/rules';
 import { ageFieldOf, firstSyncIndexOf, latestIndexOf, RECORDS } from '../../models/records.model.js';
 import { allowedByRole, visibleTo } from '../reads/visibility.js';
 import { AS_JSON } from './page.js';
@@ -65,26 +75,37 @@ export const countHeld = (member, kind, now) => {
   return RECORDS[kind].collection.countDocuments({ ...part, ...notAged(kind, now) }, { hint });
 };
 
-/** Each of these owners' latest record of the kind, if that is old. Recent ones come with the rest of their kind. */
-const findOldLatest = async (member, kind, ownerIds, now) => {
+/** Each owner's latest of the records that match `query`, if that also meets one of the conditions `wanted`. */
+const findLatest = async (kind, query, wanted, hint) => {
   const { from, keepLatestPer: owner } = DECLARATIONS[kind].ageing;
   const { collection } = RECORDS[kind];
-  const [visible, view] = [allowedByRole(member, kind), viewOf(member, kind)];
-  const isOld = { $lt: horizonOf(kind, now) };
-  if (!(await collection.findOne({ ...visible, [from]: isOld }, { hint: firstSyncIndexOf(kind, view) }))) return [];
-
-  const hint = latestIndexOf(kind, view);
-  const stages = [
-    { $match: { ...visible, [owner]: { $in: ownerIds } } },
-    { $group: { _id: `$${owner}`, latest: { $max: `$${from}` } } },
-    { $match: { latest: isOld } },
-  ];
+  const stages = [{ $match: query }, { $group: { _id: `$${owner}`, latest: { $max: `$${from}` } } }];
   const groups = await collection.aggregate(stages, { hint, allowDiskUse: false }).toArray();
   const times = new Map(groups.map(({ _id, latest }) => [_id, latest]));
-  const candidates = { ...visible, [owner]: { $in: [...times.keys()] }, [from]: { $in: [...times.values()] } };
-  const found = await collection.find(candidates, { hint }).toArray();
+  const candidates = { ...query, [owner]: { $in: [...times.keys()] }, [from]: { $in: [...times.values()] } };
+  const found = await collection.find({ ...candidates, $or: wanted }, { hint, batchSize: LIMITS.pageSize }).toArray();
   const latest = found.filter((record) => times.get(record[owner]) === record[from]);
   return [...new Map(latest.map((record) => [record[owner], record])).values()];
+};
+
+/** The old records of the kind that a device keeps for these owners. Recent ones come with the rest of their kind. */
+const findOldLatest = async (member, kind, ownerIds, now) => {
+  const { ageing } = DECLARATIONS[kind];
+  const { from, keepLatestPer: owner, lookPast } = ageing;
+  const [visible, view] = [allowedByRole(member, kind), viewOf(member, kind)];
+  const horizon = horizonOf(kind, now);
+  const isOld = { [from]: { $lt: horizon } };
+  if (!(await RECORDS[kind].collection.findOne({ ...visible, ...isOld }, { hint: firstSyncIndexOf(kind, view) })))
+    return [];
+
+  const hint = latestIndexOf(kind, view);
+  const ownedBy = (ids) => ({ ...visible, [owner]: { $in: ids } });
+  const latest = await findLatest(kind, ownedBy(ownerIds), lookPast ? [isOld, lookPast] : [isOld], hint);
+  const furtherIds = latest.filter((record) => isLookedPast(record, ageing)).map((record) => record[owner]);
+  const further = furtherIds.length
+    ? await findLatest(kind, { ...ownedBy(furtherIds), $nor: [lookPast] }, [isOld], hint)
+    : [];
+  return [...latest.filter((record) => record[from] < horizon), ...further];
 };
 
 /** Adds the old records that a device keeps for these owners, which the member sees. */

@@ -24,10 +24,16 @@ const unusedCodes = async (count) => {
   return [...codes];
 };
 
+// Nobody could use what they joined after their last day, so an invite runs out no later.
+const expiryOf = ({ accessUntil }) => {
+  const usual = toInstant(Date.now() + LIFE_MS);
+  return accessUntil && accessUntil < usual ? accessUntil : usual;
+};
+
 /** Stores a new invite on these `terms` for each of the `people`. */
 export const issueInvites = async ({ workspaceId, userId }, terms, people, session) => {
   const codes = await unusedCodes(people.length);
-  const shared = { workspaceId, ...terms, expiresAt: toInstant(Date.now() + LIFE_MS), createdBy: userId, usedBy: null };
+  const shared = { workspaceId, ...terms, expiresAt: expiryOf(terms), createdBy: userId, usedBy: null };
   const invites = people.map(({ name = null, email = null }, index) => ({
     code: codes[index],
     name,

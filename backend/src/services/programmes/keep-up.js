@@ -14,18 +14,32 @@ const findStandings = ({ workspaceId, id }, condition) =>
     )
     .toArray();
 
-const findSitesAfter = ({ workspaceId, lastDoneFieldId }, seq) => {
+const findSitesAfter = ({ workspaceId, lastDoneFieldId }, seq, ids) => {
   const lastDone = lastDoneFieldId ? [`fields.${lastDoneFieldId}`] : [];
   const fields = ['id', 'lat', 'lng', 'regionId', 'type', 'deleted', ...lastDone];
   const projection = only(...fields);
-  return RECORDS.locations.collection.find({ workspaceId, seq: { $gt: seq } }, { projection, batchSize }).toArray();
+  const query = { workspaceId, seq: { $gt: seq }, ...(ids && { id: { $in: ids } }) };
+  return RECORDS.locations.collection.find(query, { projection, batchSize }).toArray();
+};
+
+const findJoinedIds = async (programme, condition) =>
+  (await findStandings(programme, condition)).map(({ locationId }) => locationId);
+
+/** The `sites` changed after `seq` that may concern the programme, and the ids of at least those that have joined it. */
+const findChanged = async (programme, seq) => {
+  if (programme.locationIds.length) {
+    const joinedIds = new Set(await findJoinedIds(programme));
+    const ids = [...new Set([...programme.locationIds, ...joinedIds])];
+    return { sites: await findSitesAfter(programme, seq, ids), joinedIds };
+  }
+  const sites = await findSitesAfter(programme, seq);
+  const amongThem = seq ? { locationId: { $in: sites.map(({ id }) => id) } } : {};
+  return { sites, joinedIds: new Set(await findJoinedIds(programme, amongThem)) };
 };
 
 /** Those of the sites changed after `seq` that are in the programme, or should be, with the first turn of each newcomer. */
 const sitesToReview = async (programme, seq, isFirstTime, today) => {
-  const sites = await findSitesAfter(programme, seq);
-  const standings = await findStandings(programme, seq ? { locationId: { $in: sites.map(({ id }) => id) } } : {});
-  const joinedIds = new Set(standings.map(({ locationId }) => locationId));
+  const { sites, joinedIds } = await findChanged(programme, seq);
   const covers = coverageOf(programme);
   // A first review that was cut short is spread over all its sites again, so that each gets the turn that it would have.
   const isNewcomer = (site) =>

@@ -1,9 +1,9 @@
 import { dayOf, nowInstant } from '@field-service/rules';
 import { LRUCache } from 'lru-cache';
 import { Workspace } from '../../models/accounts.model.js';
-import { RECORDS } from '../../models/records.model.js';
 import { createSerialQueues } from '../writes/serial-queues.js';
 import { keepUp } from './keep-up.js';
+import { findOwed } from './owed.js';
 
 const enqueue = createSerialQueues();
 /** For each workspace, the moment at which this process last left nothing undone. */
@@ -20,8 +20,7 @@ export const catchUp = (workspaceId, signal) =>
     const workspace = await Workspace.collection.findOne({ id: workspaceId });
     if (!workspace || isCaughtUp(workspace)) return workspace;
     const moment = momentOf(workspace);
-    const programmes = await RECORDS.programmes.collection.find({ workspaceId }).toArray();
-    for (const programme of programmes) await keepUp(programme, workspace, signal);
+    for (const programme of await findOwed(workspace)) await keepUp(programme, workspace, signal);
     caughtUpAt.set(workspaceId, moment);
     return workspace;
   });

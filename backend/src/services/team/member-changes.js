@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { mayBeLimited, NO_LIMITS, requireSoundAccess, withRegions } from '@field-service/rules';
+import {
+  hasAccessEnded,
+  invalidField,
+  mayBeLimited,
+  NO_LIMITS,
+  requireSoundAccess,
+  withRegions,
+} from '@field-service/rules';
 import { actorWho, requireAnotherAdmin, updateMember } from './members.js';
 
 /** The audit log keeps regions' names, since it must still be true after they are renamed or deleted. */
@@ -9,6 +16,7 @@ const regionNamesOf = (tx, regionIds) => regionIds && regionIds.map((id) => tx.g
 export const approveTerms = (tx, caller, terms) => {
   actorWho(tx, caller, 'team.manage');
   requireSoundAccess(terms, tx);
+  if (hasAccessEnded(terms, tx.now)) throw invalidField('accessUntil', 'That day has passed. Choose today or later.');
   return { ...terms, ...(terms.regionIds && { regionNames: regionNamesOf(tx, terms.regionIds) }) };
 };
 
