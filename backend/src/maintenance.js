@@ -8,7 +8,7 @@ import { DISK_FULL, isDiskFull } from './database/disk-space.js';
 import { reachPrivateDatabase } from './database/private-database.js';
 import { readSettings } from './config/settings.config.js';
 import { User } from './models/accounts.model.js';
-import { checkBackup, restoreBackup, writeBackup } from './database/backup.js';
+import { restoreBackup, writeBackup } from './database/backup.js';
 import { replacePassword } from './services/accounts/credentials.js';
 import { finishRestore } from './database/staged-restore.js';
 
@@ -47,9 +47,7 @@ export const backup = async (file = `field-service-${nowInstant().slice(0, 19).r
 
 export const restore = async (file) => {
   const path = resolve(file);
-  // First, since opening a database creates it.
-  await checkBackup(path);
-  return `Restored ${summary(await withDatabase(() => restoreBackup(path)))} from ${path}`;
+  return `Restored ${summary(await restoreBackup(path, withDatabase))} from ${path}`;
 };
 
 export const resetPassword = (email) =>

@@ -30,7 +30,7 @@ export const startServer = async (settings, wrap = (app) => app) => {
     if (database) started.push(database.stop);
     started.push(() => mongoose.disconnect());
     const shared = await openDatabase(settings.mongoUri ?? database.uri, settings.dbName);
-    started.push(watchAvailability(), listenToOtherProcesses());
+    started.push(watchAvailability(database && settings.dataDir), listenToOtherProcesses());
     started.push(startJobs());
     const app = createApp({ ...settings, ...shared });
     app.locals.mapFile = mapFile;

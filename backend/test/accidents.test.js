@@ -65,6 +65,18 @@ describe('the private database', { concurrency: 2 }, () => {
   });
 });
 
+test(
+  'a cache folder that cannot take MongoDB is named as the cause',
+  { skip: process.platform !== 'linux' },
+  async () => {
+    const DATA_DIR = throwawayFolder();
+    const XDG_CACHE_HOME = join(DATA_DIR, 'a-file');
+    writeFileSync(XDG_CACHE_HOME, '');
+    const { stderr } = await commandWith({ DATA_DIR, XDG_CACHE_HOME, PATH: '', MONGOD_BIN: '' }).run();
+    assert.match(stderr, /^The cache folder \S+ cannot be used: it cannot be written to\.\n.*set MONGOD_BIN/);
+  },
+);
+
 test('restoring a mistyped name creates no database', async () => {
   const DATA_DIR = join(throwawayFolder(), 'data');
   const { stderr } = await commandWith({ DATA_DIR }).run('restore', 'mistyped.backup');

@@ -81,7 +81,11 @@ const readHeader = (bytes) => {
   return { upgrades };
 };
 
-/** Calls `onHeader`, and yields the batches that were written. The file is sound only if this ends without an error. */
+// MongoDB gives every record with its `_id` first, after the record's size and that field's type.
+const ID_NAME = Buffer.from('_id\0');
+const isRecord = (bytes) => ID_NAME.equals(bytes.subarray(5, 5 + ID_NAME.length));
+
+/** Calls `onHeader`, and yields the batches that were written, as BSON. The file is sound only if this ends without an error. */
 export async function* readBackupFile(path, knownCollections, onHeader) {
   let hasHeader;
   let batch = [undefined, []];
@@ -93,13 +97,14 @@ export async function* readBackupFile(path, knownCollections, onHeader) {
           hasHeader = true;
           continue;
         }
-        const document = BSON.deserialize(bytes);
-        if ('_id' in document && batch[0]) batch[1].push(document);
-        else if (!knownCollections.includes(document.collection)) throw new RangeError('An unknown collection');
-        else {
-          if (batch[1].length) yield batch;
-          batch = [document.collection, []];
+        if (batch[0] && isRecord(bytes)) {
+          batch[1].push(bytes);
+          continue;
         }
+        const { collection } = BSON.deserialize(bytes);
+        if (!knownCollections.includes(collection)) throw new RangeError('An unknown collection');
+        if (batch[1].length) yield batch;
+        batch = [collection, []];
       }
     }
     if (!hasHeader) throw new RangeError('No header');

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
 import mongoose from 'mongoose';
 import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
 import { UploadPart } from '../models/imports.model.js';
@@ -8,11 +7,14 @@ import { PhotoChunk, PhotoFile } from '../models/photo-files.model.js';
 import { Position } from '../models/positions.model.js';
 import { readBackupFile, writeBackupFile } from './backup-file.js';
 import { loadModels } from './connection.js';
+import { requireRoomToRestore } from './disk-space.js';
 import { readInstallation } from './installation.js';
 import { pendingRestore, replaceCollections } from './staged-restore.js';
 import { runUpgrades } from './upgrades.js';
 
+const { BSON } = mongoose.mongo;
 const BATCH = 2000;
+const INSERTS_AT_ONCE = 3;
 
 // Every model is backed up but these. Leaving the signing key and the sessions as they are keeps devices signed in,
 // revives no ended session and puts no key in the file. What is short-lived is emptied.
@@ -53,24 +55,52 @@ export const writeBackup = (path, signal) =>
     return counts;
   });
 
-/** Reads the whole file, and throws as a restore would if it is not sound. It needs no database. */
-export const checkBackup = async (path) => {
+/** Reads the whole file, and throws if it is not sound. Resolves to the size of its records. It needs no database. */
+const checkBackup = async (path) => {
   await loadModels();
-  await Readable.from(
-    readBackupFile(path, savedNames(), () => {}),
-    { highWaterMark: 1 },
-  ).forEach(() => {});
+  let bytes = 0;
+  for await (const [, records] of readBackupFile(path, savedNames(), () => {})) {
+    for (const record of records) bytes += record.length;
+  }
+  return bytes;
 };
 
-/** Replaces every record with the backup's, all or nothing. Returns how many each collection now holds. */
-export const restoreBackup = async (path) => {
+/** Inserts the batches a few at a time, so that the database works while the next is read. Returns the counts. */
+const insertBatches = async (batches, staged, onFilled) => {
   const counts = noCounts();
-  let header;
-  const fill = async (staged) => {
-    for await (const [name, records] of readBackupFile(path, savedNames(), (found) => (header = found))) {
-      await staged(name).insertMany(records);
+  const inserts = [];
+  let current;
+  try {
+    for await (const [name, records] of batches) {
+      if (current && name !== current) {
+        while (inserts.length) await inserts.shift();
+        onFilled(current);
+      }
+      current = name;
       counts[name] += records.length;
+      const insert = staged(name).insertMany(records.map((bytes) => BSON.deserialize(bytes)));
+      // It is awaited in its turn.
+      insert.catch(() => {});
+      if (inserts.push(insert) === INSERTS_AT_ONCE) await inserts.shift();
     }
+    await Promise.all(inserts);
+  } finally {
+    await Promise.allSettled(inserts);
+  }
+  return counts;
+};
+
+/**
+ * Replaces every record with the backup's, all or nothing. Returns how many each collection now holds. `open(work)`
+ * runs its work with the database. That may create one, so it is called only if the file is sound.
+ */
+export const restoreBackup = async (path, open = (work) => work()) => {
+  const bytes = await checkBackup(path);
+  let counts;
+  let header;
+  const fill = async (staged, onFilled) => {
+    const batches = readBackupFile(path, savedNames(), (found) => (header = found));
+    counts = await insertBatches(batches, staged, onFilled);
     // A new epoch makes every device sync afresh.
     await staged(Workspace.collection.name).updateMany({}, { $set: { epoch: randomUUID() } });
     // An API key that was revoked since the backup stays revoked.
@@ -78,6 +108,9 @@ export const restoreBackup = async (path) => {
     await staged(KeySecret.collection.name).updateMany({ id: { $in: revoked } }, { $set: REVOKED });
   };
   const upgrade = (collection) => runUpgrades({ collection, done: header.upgrades, report: console.log });
-  await replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade);
+  await open(async () => {
+    await requireRoomToRestore(mongoose.connection.db, bytes);
+    await replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade);
+  });
   return counts;
 };

@@ -22,12 +22,14 @@ export { mongodIdIn };
 
 const [FIRST_PAUSE_MS, LONGEST_PAUSE_MS] = [500, 30_000];
 const ANSWER_MS = 2000;
+const STOPPING_MS = 20_000;
 const LOG_CHECK_MS = 60_000;
 
 // A copy of a data folder has the original's port and password, so the database that answers may be the original's.
+// Only the native call gives one spelling to paths that differ in letter case, as they may on Windows and macOS.
 const servesAnotherFolder = async (admin, dataDir) => {
   const { dbPath } = (await admin.command({ getCmdLineOpts: 1 })).parsed.storage;
-  return !existsSync(dbPath) || realpathSync(dbPath) !== realpathSync(join(dataDir, 'db'));
+  return !existsSync(dbPath) || realpathSync.native(dbPath) !== realpathSync.native(join(dataDir, 'db'));
 };
 
 // It closes the connection in place of an answer.
@@ -42,9 +44,11 @@ const stopOrphan = async (dataDir) => {
   if (wasAsked) await eventually(() => !mongodIdIn(dataDir));
 };
 
-// On Windows a signal kills outright, so that is only for a database that does not answer.
+// On Windows a signal kills outright, so that is only for a database that does not answer. It may be silent because
+// Ctrl+C has reached it too, and so it first gets time to finish stopping.
 const stopMongod = (mongod, dataDir) => {
-  if (mongod.isRunning()) withAdmin(uriOf(dataDir), askToStop, ANSWER_MS).catch(() => mongod.kill());
+  const killLater = () => setTimeout(mongod.kill, process.platform === 'win32' ? STOPPING_MS : 0).unref();
+  if (mongod.isRunning()) withAdmin(uriOf(dataDir), askToStop, ANSWER_MS).catch(killLater);
   return mongod.exited;
 };
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
+import pLimit from 'p-limit';
 import { Installation, Workspace } from '../models/accounts.model.js';
 import { DUPLICATE_KEY, NAMESPACE_NOT_FOUND } from './error-codes.js';
 import { buildIndexes } from './indexes.js';
@@ -13,6 +14,8 @@ export const RESTORE_CHECK_MS = 500;
 
 const PREFIX = 'staged.';
 const FENCE = 'fence';
+// Each build may take 200 MB of the database's memory.
+const INDEXED_AT_ONCE = 2;
 // Format 1 stored an unfinished restore under this id too.
 const RESTORE = { _id: 'swap' };
 
@@ -50,8 +53,9 @@ export const finishRestore = async () => {
 };
 
 /**
- * Replaces the models' collections with those that `fill(staged)` fills and, once they have their indexes,
- * `upgrade(staged)` brings up to date. If either fails, nothing changes.
+ * Replaces the models' collections with those that `fill(staged, onFilled)` fills and, once they have their indexes,
+ * `upgrade(staged)` brings up to date. If either fails, nothing changes. `onFilled(name)` lets a collection be indexed
+ * while the next is filled.
  */
 export const replaceCollections = async (models, fill, upgrade) => {
   const id = randomUUID();
@@ -68,12 +72,21 @@ export const replaceCollections = async (models, fill, upgrade) => {
   const dropOwn = async () => {
     for (const name of [FENCE, ...names]) await staged(id, name).drop().catch(ignoreMissing);
   };
+  const [limit, builds] = [pLimit(INDEXED_AT_ONCE), new Map()];
+  const startIndexing = (name) => {
+    if (builds.has(name)) return;
+    builds.set(name, limit(buildIndexes, models[names.indexOf(name)], stagedCollection(name)));
+    // It is awaited with the others.
+    builds.get(name).catch(() => {});
+  };
   try {
-    await fill(stagedCollection);
-    for (const model of models) await buildIndexes(model, stagedCollection(model.collection.name));
+    await fill(stagedCollection, startIndexing);
+    names.forEach(startIndexing);
+    await Promise.all(builds.values());
     await upgrade?.(stagedCollection);
     await mongoose.connection.db.createCollection(staged(id, FENCE).collectionName);
   } catch (error) {
+    await Promise.allSettled(builds.values());
     await dropOwn();
     throw error;
   }

@@ -39,7 +39,7 @@ outages.on('down', () => {
   for (const res of unanswered) {
     if (res.headersSent) continue;
     res.locals.isAbandoned = true;
-    refuse(res, new Refusal('unavailable'));
+    refuse(res, new Refusal(interruption()));
   }
 });
 

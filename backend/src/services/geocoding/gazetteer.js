@@ -2,15 +2,17 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readFileSync, statSync } from 'node:fs';
-import { access, constants, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { distanceKm, fold } from '@field-service/rules';
 import { userFolders } from '../../config/settings.config.js';
+import { whyUnwritable } from '../../database/disk-space.js';
 
 const { resolve } = createRequire(import.meta.url);
 const PACKER = resolve('./pack-gazetteer.js');
+const INDEX_MB = 25;
 const [TAB, NEWLINE] = Buffer.from('\t\n');
 
 export const SOURCES = {
@@ -38,19 +40,11 @@ const pack = async (file) => {
   return readFile(file);
 };
 
-const canWriteIn = (folder) =>
-  mkdir(folder, { recursive: true })
-    .then(() => access(folder, constants.W_OK))
-    .then(
-      () => true,
-      () => false,
-    );
-
 const readIndex = async () => {
   const cached = join(userFolders.cache, indexName());
   if (existsSync(cached)) return readFile(cached);
-  if (await canWriteIn(userFolders.cache)) return pack(cached);
-  // With a read-only cache folder, the index is packed for this process alone.
+  if (!(await whyUnwritable(userFolders.cache, INDEX_MB))) return pack(cached);
+  // With a read-only or full cache folder, the index is packed for this process alone.
   const folder = await mkdtemp(join(tmpdir(), 'gazetteer-'));
   return pack(join(folder, indexName())).finally(() => rm(folder, { recursive: true, force: true }));
 };
