@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addDays, addIntervals, dayOf, endOfDay, nowInstant } from '@field-service/rules';
+import { Workspace } from '../src/models/accounts.model.js';
 import { RECORDS } from '../src/models/records.model.js';
 import { runProgrammes } from '../src/services/programmes/scheduler.js';
+import { itemOf, sendItems } from './support/aged-workspace.js';
 import { newAdmin, newMember } from './support/client.js';
 import { keepClearOfMidnight } from './support/midnight.js';
 import { rowsOf, workbookOf } from './support/read-export.js';
@@ -155,6 +157,20 @@ test('among repeating tasks, the job reads only the sites of those that are owed
   assert.deepEqual(await sitesReviewed(), [task.locationId]);
   await admin.patch(`/programmes/${round.id}`, { startOn: addDays(today(), 3) });
   assert.equal((await openTasks()).find(({ id }) => id === task.id).dueAt, endOfDay(addDays(today(), 3), ZONE));
+});
+
+test('a programme over several batches takes each site as it is then, and leaves the count of sites alone', async () => {
+  const { admin, programme, standings } = await setUp();
+  const sites = Array.from({ length: 320 }, (_, n) =>
+    itemOf('location.create', { name: `S${n}`, lat: 52, lng: n / 99 }),
+  );
+  await sendItems(admin, sites);
+  const lastId = sites.at(-1).payload.id;
+  const round = await programme({ paused: true });
+  await admin.delete(`/locations/${lastId}`);
+  const ids = (await standings(round, '?limit=500')).map(({ locationId }) => locationId);
+  const { liveLocations } = await Workspace.collection.findOne({ id: admin.workspace.id });
+  assert.deepEqual([ids.length, ids.includes(lastId), liveLocations], [319, false, 319]);
 });
 
 test('with nothing due the job reads no sites, and no caller can do its work', async (t) => {

@@ -45,9 +45,9 @@ export const addOldWork = async (db, admin, task, count) => {
         { $unwind: '$copy' },
         { $set: { ...own, ...(kind === 'visits' && { at: earlier }) } },
         { $unset: ['_id', 'copy'] },
+        { $merge: { into: kind, whenMatched: 'fail' } },
       ];
-      const copies = db.collection(kind).aggregate(stages, { batchSize: 5000 });
-      while (await copies.hasNext()) await db.collection(kind).insertMany(copies.readBufferedDocuments());
+      await db.collection(kind).aggregate(stages).toArray();
     }
   }
 };

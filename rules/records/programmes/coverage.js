@@ -28,17 +28,21 @@ export const isRepeatingTask = ({ locationIds }) => locationIds?.length === 1;
 /** The day on which the site's own "last done" field says that the work was done, or null. */
 export const importedDoneOf = ({ lastDoneFieldId }, site) => site.fields?.[lastDoneFieldId] ?? null;
 
+const cellOf = (degrees) => Math.min(GRID - 1, Math.floor(((degrees + 180) / 360) * GRID));
+
 /** How far along a Hilbert curve over the world the point lies. Points that are close on the curve are neighbours. */
 const curveIndexOf = ({ lat, lng }) => {
-  let [x, y] = [lng, lat].map((degrees) => Math.min(GRID - 1, Math.floor(((degrees + 180) / 360) * GRID)));
+  let x = cellOf(lng);
+  let y = cellOf(lat);
   let index = 0;
-  for (let half = GRID / 2; half >= 1; half /= 2) {
+  // Shifts and masks stand for halving and remainders, which are several times slower.
+  for (let half = GRID >> 1; half >= 1; half >>= 1) {
     const isEast = x >= half;
     const isNorth = y >= half;
     const quarter = isEast ? 3 - isNorth : Number(isNorth);
     index += quarter * half * half;
-    x %= half;
-    y %= half;
+    x &= half - 1;
+    y &= half - 1;
     if (isNorth) continue;
     const turnedX = isEast ? half - 1 - y : y;
     y = isEast ? half - 1 - x : x;
@@ -47,10 +51,18 @@ const curveIndexOf = ({ lat, lng }) => {
   return index;
 };
 
-/** Spreads sites evenly over an interval, neighbours together: by site id, the share of it that passes before their turn. */
-export const spreadSites = (sites) => {
-  const ordered = sites.map((site) => ({ id: site.id, index: curveIndexOf(site) }));
-  ordered.sort((a, b) => a.index - b.index || (a.id < b.id ? -1 : 1));
+/** Spreads sites evenly over an interval, neighbours together: for each, the share of it that passes before its turn. */
+export const sharesOf = (sites) => {
+  const indexes = Float64Array.from(sites.map(curveIndexOf));
+  const order = sites.map((_, n) => n).sort((a, b) => indexes[a] - indexes[b] || (sites[a].id < sites[b].id ? -1 : 1));
+  const shares = new Float64Array(sites.length);
   // Rounded up, so that a share which is exactly some days is not cut to the day before.
-  return new Map(ordered.map(({ id }, place) => [id, Math.ceil((place / ordered.length) * 1e6 + 0.01) / 1e6]));
+  order.forEach((n, place) => (shares[n] = Math.ceil((place / sites.length) * 1e6 + 0.01) / 1e6));
+  return shares;
+};
+
+/** The same by site id. */
+export const spreadSites = (sites) => {
+  const shares = sharesOf(sites);
+  return new Map(sites.map(({ id }, n) => [id, shares[n]]));
 };

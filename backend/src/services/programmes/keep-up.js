@@ -1,10 +1,13 @@
-import { addDays, coverageOf, dayOf, importedDoneOf, nowInstant, spreadSites } from '@field-service/rules';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addDays, coverageOf, dayOf, importedDoneOf, nowInstant, sharesOf } from '@field-service/rules';
 import { ProgrammeProgress } from '../../models/programmes.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { only } from '../reads/projection.js';
 import { actAsProgramme, reviewSites } from './reviews.js';
 
 const batchSize = 5000;
+// Time for a waiting write, which takes several turns of the event loop, to finish.
+const PAUSE_MS = 25;
 
 const findStandings = ({ workspaceId, id }, condition) =>
   RECORDS.programmeSites.collection
@@ -41,15 +44,19 @@ const findChanged = async (programme, seq) => {
 const sitesToReview = async (programme, seq, isFirstTime, today) => {
   const { sites, joinedIds } = await findChanged(programme, seq);
   const covers = coverageOf(programme);
+  const concerned = sites.filter((site) => covers(site) || joinedIds.has(site.id));
   // A first review that was cut short is spread over all its sites again, so that each gets the turn that it would have.
-  const isNewcomer = (site) =>
-    covers(site) && !importedDoneOf(programme, site) && (isFirstTime || !joinedIds.has(site.id));
-  const shares = spreadSites(sites.filter(isNewcomer));
+  const newcomers = concerned.filter(
+    (site) => covers(site) && !importedDoneOf(programme, site) && (isFirstTime || !joinedIds.has(site.id)),
+  );
+  // With 100,000 sites, each of these steps takes long enough that other requests should not wait for all three.
+  const letOthersFinish = () => sites.length > batchSize && sleep(PAUSE_MS);
+  await letOthersFinish();
+  sharesOf(newcomers).forEach((share, n) => (newcomers[n].share = share));
+  await letOthersFinish();
   // A site that joins later gets its whole lead time.
   const joinedOn = isFirstTime ? undefined : addDays(today, programme.leadDays);
-  return sites
-    .filter((site) => covers(site) || joinedIds.has(site.id))
-    .map(({ id }) => ({ locationId: id, share: shares.get(id), joinedOn }));
+  return concerned.map(({ id, share }) => ({ locationId: id, share, joinedOn }));
 };
 
 const reviewChanges = async (programme, workspace, today, signal) => {

@@ -1,8 +1,10 @@
 import { FOUNDER_ROLE } from '@field-service/rules';
+import { RECORDS } from '../../models/records.model.js';
+import { Pace } from '../load/pace.js';
+import { findWorkspace } from '../reads/workspaces.js';
 import { commit } from '../writes/commit.js';
 
-// Small enough that another writer waits well under a quarter of a second for its turn.
-const SITES_PER_COMMIT = 250;
+const [FEWEST_SITES, MOST_SITES] = [100, 500];
 
 /** Runs operations with the programme as their author. `itemsOf(tx)` gives them. */
 export const actAsProgramme = ({ id, workspaceId, title }, itemsOf) =>
@@ -15,17 +17,54 @@ export const actAsProgramme = ({ id, workspaceId, title }, itemsOf) =>
     if (refused) throw refused.refusal;
   });
 
-/** Reviews sites, each given as `{locationId, share?, joinedOn?}`, in batches. */
-export const reviewSites = async (programme, sites, today, signal) => {
-  for (let start = 0; start < sites.length; start += SITES_PER_COMMIT) {
-    signal?.throwIfAborted();
-    await actAsProgramme(programme, (tx) => {
-      ['members', 'programmes', 'templates'].forEach((kind) => tx.want(kind));
-      return sites.slice(start, start + SITES_PER_COMMIT).map((site) => {
-        tx.want('locations', 'id', site.locationId);
-        tx.want('programmeSites', 'locationId', site.locationId);
-        return { op: 'programmeSite.review', payload: { ...site, id: tx.newId(), programmeId: programme.id, today } };
-      });
+const sitesVersionOf = ({ epoch, latest }) => `${epoch} ${latest.locations}`;
+
+/** The batch's sites, and the version of the workspace's sites that they are no older than. */
+const readAhead = async (workspaceId, batch) => {
+  const version = sitesVersionOf(await findWorkspace(workspaceId));
+  const query = { workspaceId, id: { $in: batch.map(({ locationId }) => locationId) } };
+  const options = { projection: { _id: 0, json: 0 }, batchSize: batch.length + 1 };
+  return { version, sites: await RECORDS.locations.collection.find(query, options).toArray() };
+};
+
+const provideSites = (tx, batch, early) => {
+  if (early?.version !== sitesVersionOf(tx.workspace)) {
+    batch.forEach(({ locationId }) => tx.want('locations', 'id', locationId));
+    return;
+  }
+  // The workspace's count has them already.
+  const { liveLocations } = tx;
+  early.sites.forEach((site) => tx.set('locations', site.id, site));
+  tx.liveLocations = liveLocations;
+};
+
+const reviewBatch = async (programme, batch, early, today, pace) => {
+  let startedAt;
+  await actAsProgramme(programme, (tx) => {
+    startedAt = performance.now();
+    ['members', 'programmes', 'templates'].forEach((kind) => tx.want(kind));
+    provideSites(tx, batch, early);
+    return batch.map((site) => {
+      tx.want('programmeSites', 'locationId', site.locationId);
+      return { op: 'programmeSite.review', payload: { id: tx.newId(), programmeId: programme.id, today, ...site } };
     });
+  });
+  pace.note(batch.length, startedAt);
+};
+
+/** Reviews sites, each given as `{locationId, share?, joinedOn?}`. Each batch is read while the one before is written. */
+export const reviewSites = async (programme, sites, today, signal) => {
+  const left = [...sites];
+  const pace = new Pace(FEWEST_SITES, MOST_SITES);
+  let [batch, early] = [left.splice(0, pace.size), null];
+  while (batch.length) {
+    signal?.throwIfAborted();
+    const next = left.splice(0, pace.size);
+    const [, nextEarly] = await Promise.all([
+      reviewBatch(programme, batch, early, today, pace),
+      // If this fails, the next transaction reads its sites itself.
+      next.length ? readAhead(programme.workspaceId, next).catch(() => null) : null,
+    ]);
+    [batch, early] = [next, nextEarly];
   }
 };

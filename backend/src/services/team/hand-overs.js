@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { FOUNDER_ROLE } from '@field-service/rules';
 import { HandOver } from '../../models/accounts.model.js';
 import { firstSyncIndexOf, RECORDS } from '../../models/records.model.js';
+import { Pace } from '../load/pace.js';
 import { openTasksOf } from '../reads/visibility.js';
 import { commit } from '../writes/commit.js';
+import { createSerialQueues } from '../writes/serial-queues.js';
 
 // A member's access ends in one small transaction, which stores a hand-over. Their open tasks then move in batches,
 // between which other writers get their turn. Any process can carry on a hand-over that another began.
 
-const TASKS_PER_BATCH = 250;
+const [FEWEST_TASKS, MOST_TASKS] = [25, 250];
 const CALLER_WAITS_MS = 2000;
+const enqueue = createSerialQueues();
 
 /** Stores that the member's open tasks go to the user `successorId`, or to nobody. So do those on their way to them. */
 export const startHandOver = async ({ workspaceId, userId }, { actorId, successorId }, session) => {
@@ -19,10 +22,10 @@ export const startHandOver = async ({ workspaceId, userId }, { actorId, successo
   return { id, workspaceId };
 };
 
-const findOpenTasks = (member, session) => {
+const findOpenTasks = (member, limit, session) => {
   const hint = firstSyncIndexOf('tasks', { byAudience: true });
   return RECORDS.tasks.collection
-    .find(openTasksOf(member), { session, hint, projection: { id: 1 }, limit: TASKS_PER_BATCH })
+    .find(openTasksOf(member), { session, hint, projection: { id: 1 }, limit, batchSize: limit + 1 })
     .toArray();
 };
 
@@ -41,33 +44,43 @@ const reassign = (tx, { userId, actorId, successorId }, tasks) => {
 };
 
 /** Resolves to whether tasks may be left. */
-const moveBatch = ({ id, workspaceId }) =>
-  commit(workspaceId, async (tx) => {
+const moveBatch = async ({ id, workspaceId }, pace) => {
+  const { size } = pace;
+  let startedAt;
+  const isFull = await commit(workspaceId, async (tx) => {
+    startedAt = performance.now();
     const handOver = await HandOver.collection.findOne({ id }, { session: tx.session });
     if (!handOver) return false;
-    const tasks = await findOpenTasks(handOver, tx.session);
+    const tasks = await findOpenTasks(handOver, size, tx.session);
     tx.want('members');
     tasks.forEach((task) => tx.want('tasks', 'id', task.id));
     await tx.loadWanted();
     await tx.runRules(() => reassign(tx, handOver, tasks));
-    if (tasks.length < TASKS_PER_BATCH) tx.write(HandOver, 'deleteOne', { filter: { id } });
-    return tasks.length === TASKS_PER_BATCH;
+    if (tasks.length < size) tx.write(HandOver, 'deleteOne', { filter: { id } });
+    return tasks.length === size;
   });
+  pace.note(size, startedAt);
+  return isFull;
+};
+
+// The request and the job may both be moving tasks. They take turns, so that other writers wait for one batch only.
+const moveWhile = async (handOver, mayGoOn) => {
+  const pace = new Pace(FEWEST_TASKS, MOST_TASKS);
+  while ((await enqueue(handOver.workspaceId, () => moveBatch(handOver, pace))) && mayGoOn());
+};
 
 /** Most hand-overs end within the request that began them. What is left after a moment falls to `continueHandOvers`. */
 export const handOverBriefly = async (handOver) => {
   const end = performance.now() + CALLER_WAITS_MS;
   try {
-    while ((await moveBatch(handOver)) && performance.now() < end);
+    await moveWhile(handOver, () => performance.now() < end);
   } catch (error) {
     console.error(`A hand-over failed, and will be tried again. ${error.stack}`);
   }
 };
 
 export const continueHandOvers = async (signal) => {
-  const finish = async (handOver) => {
-    while (!signal?.aborted && (await moveBatch(handOver)));
-  };
+  const finish = (handOver) => moveWhile(handOver, () => !signal?.aborted);
   const outcomes = await Promise.allSettled((await HandOver.collection.find().toArray()).map(finish));
   const failure = outcomes.find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;
