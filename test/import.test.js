@@ -32,12 +32,12 @@ test('a file is previewed, corrected, confirmed with progress, and its sites rea
   await openImportAs(admin);
   await choose(
     'Choose file',
-    'Bank;Lat;Lon;Type\nMill;52,41;-1,51;Mast\nWeir;53,2;-2,4;Dam\nLock;50,8;-1,1;Gate\nFord;;;',
+    'Ours;Lat;Lon;Type\nMill;52,41;-1,51;Mast\nWeir;53,2;-2,4;Dam\nLock;50,8;-1,1;Gate\nFord;;;',
   );
   await screen.findByText(/Choose the column that holds the name/);
   expect(screen.queryByLabelText('Confirm import')).toBeNull();
   await tap('Name column');
-  await tap('Bank');
+  await tap('Ours');
   for (const tile of ['To add: 1', 'To update: 1', 'Unchanged: 1', 'Rejected: 1']) await shows(tile);
   expect(screen.getByText('Row 5: Latitude is blank.')).toBeTruthy();
   expect((await shows('Longitude column')).props.accessibilityHint).toBe('Lon');

@@ -96,10 +96,10 @@ test('a new row joins a region that has since been renamed', async () => {
 });
 
 test('choices are remembered for the same headers, and an upload is sent once', async () => {
-  const file = 'Bank,lat,lng,type,kV\nMill,52,1,Branch,11';
+  const file = 'Ours,lat,lng,type,kV\nMill,52,1,Branch,11';
   const admin = await newImporter(url);
   assert.match(tallyOf(await admin.preview(file, { uploadId: 'u1' })), /No column of site names/);
-  await admin.send('', { uploadId: 'u1', name: 'Bank', type: '', keep: 'kV' });
+  await admin.send('', { uploadId: 'u1', name: 'Ours', type: '', keep: 'kV' });
   const [{ id }] = await admin.all('/site-fields');
   await admin.patch(`/site-fields/${id}`, { label: 'Voltage' });
   const { changes } = await admin.send(file.replace('11', '33'));
@@ -169,6 +169,8 @@ test('after any edits in the app, importing the last file again changes nothing'
         const records = await admin.all(path);
         if (records.length) await admin[method](`${path}/${records[place % records.length].id}`, body);
       }
+      // Otherwise the server's own job might do this between the two readings.
+      await clearDeletedSiteFields(new AbortController().signal);
       const before = await state();
       assert.ok((await admin.send(list)).importId);
       assert.deepEqual(await state(), before);

@@ -21,7 +21,7 @@ const sitesIn = async (...request) => {
 };
 const rowsOf = (count, lineOf) => Array.from({ length: count }, (_, index) => lineOf(index)).join('\n');
 
-test('the code, the name and the region are guessed from values as well as headers', async () => {
+test('the code, name, region and type are guessed from values as well as headers', async () => {
   const guess = async (header, lineOf) =>
     (await preview(`${header},lat,lng\n${rowsOf(40, (n) => `${lineOf(n)},52,1`)}`)).columns;
   const numbered = (n) => `${4000 + n},${7000 + n},Site ${n}`;
@@ -30,6 +30,15 @@ test('the code, the name and the region are guessed from values as well as heade
   assert.equal((await guess('Gate code,Phone number,Name', numbered)).code, null);
   const { name, region } = await guess('Name,Asset Name,Area', (n) => `Line ${n % 4},Site ${n >> 1},120.5`);
   assert.deepEqual([name, region], ['Asset Name', null]);
+
+  const typeUnder = async (header, valueOf) => (await guess(`Name,${header}`, (n) => `Site ${n},${valueOf(n)}`)).type;
+  assert.equal(await typeUnder('RecordType', () => 'U'), null);
+  assert.equal(await typeUnder('Charger Type', (n) => (n % 2 ? 'Fast' : 'Slow')), 'Charger Type');
+  for (const header of ['Type', 'Site Type']) assert.equal(await typeUnder(header, () => 'Mast'), header);
+
+  const atStreet = (n) => `Saint ${n % 9},${n} High St,${n} High Street`;
+  assert.equal((await guess('Escuela,Address,Full address', atStreet)).name, 'Escuela');
+  assert.equal((await guess('Operator,Address line,Full address', atStreet)).name, 'Full address');
 });
 
 test('a header may span rows, and a workbook’s codes and merged cells are read as shown', async () => {
@@ -56,6 +65,18 @@ test('a header may span rows, and a workbook’s codes and merged cells are read
       ['00042', 'North', 52.123456],
       ['00007', 'North', 53.5],
     ],
+  );
+});
+
+test('a spreadsheet’s ways of writing a negative number, or none, do not mislead the guesses', async () => {
+  for (const west of ['(4.79)', '4.79-']) {
+    const file = `Name,Easting,Northing,Latitude,Longitude\nMill,201505,51769,50.33,${west}`;
+    assert.deepEqual(await sitesIn(file), [['Mill', 50.33, -4.79]]);
+  }
+  const { sample } = await preview('name,lat,lng,kV\nMill,52,1,11\nWeir,53,1,#DIV/0!\nLock,54,1,NaN', { keep: 'kV' });
+  assert.deepEqual(
+    sample.flatMap(({ fields }) => Object.values(fields)),
+    [11, null, null],
   );
 });
 

@@ -122,10 +122,10 @@ test('a row number, or a code that mostly repeats, is not guessed to be the code
 });
 
 test('any column can be chosen or left out, and a refusal offers the headers', async () => {
-  const file = 'Bank,lat,lng,type\nMill,52,1,Branch';
+  const file = 'Ours,lat,lng,type\nMill,52,1,Branch';
   const { status, body } = await send(file);
-  assert.deepEqual([status, body.headers, body.examples[0]], [400, ['Bank', 'lat', 'lng', 'type'], 'Mill']);
-  assert.deepEqual((await preview(file, { name: 'Bank', lat: 'lng', type: '' })).sample, [
+  assert.deepEqual([status, body.headers, body.examples[0]], [400, ['Ours', 'lat', 'lng', 'type'], 'Mill']);
+  assert.deepEqual((await preview(file, { name: 'Ours', lat: 'lng', type: '' })).sample, [
     { row: 2, name: 'Mill', lat: 1, lng: 52 },
   ]);
   assert.match((await preview(file, { name: 'Branch' })).error.message, /no column called "Branch"/);

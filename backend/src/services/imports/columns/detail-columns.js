@@ -27,9 +27,8 @@ const guessName = (free, chosen) => {
     const variety = `${counted(distinctOf(column), 'different value')} in ${counted(column.values.length, 'row')}`;
     return { column, doubt: `"${column.header}" was taken as the name, but has only ${variety}.` };
   }
-  const addresses = chosen.address ? [chosen.address] : columnsNamed('address', free);
-  if (addresses.length !== 1) return {};
-  return { column: addresses[0], doubt: `No column of names was found, so "${addresses[0].header}" is used.` };
+  const address = chosen.address ?? columnsNamed('address', free)[0];
+  return address ? { column: address, doubt: `No column of names was found, so "${address.header}" is used.` } : {};
 };
 
 const guessCode = (free, { name }) => {
@@ -58,13 +57,21 @@ const guessRegion = (free) => {
   return { column: columnsNamed('region', free).find((one) => !isSize(one)) };
 };
 
-const byHeader =
-  (field, fits = () => true) =>
-  (free) => ({ column: columnsNamed(field, free).find(fits) });
+// "Grid Type" may be the type of something else, and one value in every row does nothing to show that it is the site's.
+const guessType = (free) => {
+  const isUniform = (one) => one.values.length >= FEW_ROWS && distinctOf(one) === 1;
+  const isOfSite = ({ header }) => {
+    const words = wordsOfHeader(header).split(' ');
+    return words.length === 1 || words.some((word) => SITE_WORDS.test(word));
+  };
+  return { column: columnsNamed('type', free).find((one) => !isMeasure(one) && (isOfSite(one) || !isUniform(one))) };
+};
+
+const byHeader = (field) => (free) => ({ column: columnsNamed(field, free)[0] });
 
 /** In the order in which they take their columns. */
 export const GUESSERS = {
-  type: byHeader('type', (column) => !isMeasure(column)),
+  type: guessType,
   region: guessRegion,
   notes: byHeader('notes'),
   radiusM: byHeader('radiusM'),

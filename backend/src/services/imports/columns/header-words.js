@@ -24,9 +24,13 @@ const VOCABULARY = {
   name: {
     within: list(`name, sitename, nom, nombre, nome, naam, navn, namn, nimi, nazwa, nazev, adi, isim, ismi,
       bezeichnung, denominazione, denominacion, название, 名称, 名稱, 名前, 이름, 명칭, ชื่อ`),
-    whole: list(
-      'ad, site, title, label, libelle, rotulo, standort, station, substation, facility, place, location, store',
-    ),
+    // A column that is headed by a kind of place says which one each row is.
+    whole:
+      list(`ad, site, title, label, libelle, rotulo, standort, station, substation, facility, place, location, store,
+      shop, branch, plant, bank, school, hospital, clinic, pharmacy, hotel,
+      sitio, estacion, establecimiento, tienda, sucursal, banco, escuela, farmacia,
+      etablissement, magasin, gare, banque, ecole, hopital, pharmacie,
+      filiale, haltestelle, schule, krankenhaus, apotheke, loja, escola, banca, scuola, okul, hastane`),
     never: list(`owner, operator, company, contact, manager, city, town, country, county, region, state, province,
       district, street, type, file, commune, il, ilce, bolge, mahalle, lang, language`),
   },

@@ -1,13 +1,13 @@
 import { parseDegrees, parsePoint } from '@field-service/rules';
 import { columnsNamed, namesField } from './header-words.js';
-import { DECIMAL_MARKS, readNumber } from './numbers.js';
+import { DECIMAL_MARKS, readNumber, signed } from './numbers.js';
 
 const FINE = /\d[.,]\d.*\d[.,]\d|[°º]|\d[NS]\d|^POINT/i;
 
 const mostly = ({ sample }, test) => sample.filter(test).length > sample.length / 2;
 // Either meaning of the hemisphere O will do to tell which columns hold positions.
 const letterO = 'E';
-const within = (limit) => (text) => Math.abs(parseDegrees(text, null, letterO) ?? Infinity) <= limit;
+const within = (limit) => (text) => Math.abs(parseDegrees(signed(text), null, letterO) ?? Infinity) <= limit;
 // "52,53" is one number with a decimal comma, not a point.
 const isPoint = (text) =>
   parseDegrees(text) === null && Boolean(parsePoint(text, { letterO }) ?? parsePoint(text, { longitudeFirst: true }));

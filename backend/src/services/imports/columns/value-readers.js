@@ -2,7 +2,7 @@ import { quoted } from '../unreadable.js';
 import { DATE_ORDERS, readDate } from './dates.js';
 import { DECIMAL_MARKS, readNumber } from './numbers.js';
 
-const NO_VALUE = /^(-+|–|\?|#?n\/?a|null|none|unknown|tb[acd])$/i;
+const NO_VALUE = /^(-+|–|\?|#?n\/?a|nan|null|none|unknown|tb[acd]|#(div\/0|value|ref|num|name)[!?])$/i;
 // A number would lose a leading zero, the last digits of a long one, or the spaces of a telephone number.
 const IDENTIFIER = /^0\d|^\d{16,}$|^\d{3} \d{3} \d{3}$/;
 
