@@ -16,11 +16,12 @@ export const siteValueOf = (site, key) => {
 };
 
 /** The payload that gives a site these values, by key. */
-export const sitePayloadOf = ({ position, ...values }) => {
-  const payload = { ...position };
+export const sitePayloadOf = (values) => {
+  const payload = {};
   for (const key in values) {
     const id = siteFieldIdOf(key);
     if (id) (payload.fields ??= {})[id] = values[key];
+    else if (key === 'position') Object.assign(payload, values.position);
     else payload[key] = values[key];
   }
   return payload;

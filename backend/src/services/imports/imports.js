@@ -6,6 +6,7 @@ import { visibleTo, withinLimit } from '../reads/visibility.js';
 import { audit } from '../team/audit.js';
 import { runOperations } from '../writes/operations.js';
 import { choicesByListOf, importsSeenBy } from './past-imports.js';
+import { whileSending } from './record-channel.js';
 import { countOf, saveRows } from './saving.js';
 import { MOST_ENTRIES_SENT } from './site-writer.js';
 import { inWorker } from './workers.js';
@@ -17,12 +18,6 @@ const UNCOMPARED = { _id: 0, json: 0, workspaceId: 0, seq: 0, codeKey: 0, create
 const findAll = (member, kind) =>
   RECORDS[kind].collection.find(visibleTo(member, kind), { projection: UNCOMPARED, batchSize: LIMITS.pageSize });
 
-const pagesOf = async (cursor) => {
-  const pages = [];
-  while (await cursor.hasNext()) pages.push(new TextEncoder().encode(JSON.stringify(cursor.readBufferedDocuments())));
-  return pages;
-};
-
 /** A limited member's regions, and the ids and codes that sites out of their scope have taken. */
 const limitOf = async (member) => {
   const hidden = { workspaceId: member.workspaceId, $nor: [withinLimit(member, 'locations')] };
@@ -33,18 +28,18 @@ const limitOf = async (member) => {
 const prepare = async (member, file, signal) => {
   const workspace = {
     workspaceId: member.workspaceId,
-    locationPages: await pagesOf(findAll(member, 'locations')),
     regions: await findAll(member, 'regions').toArray(),
     siteFields: await findAll(member, 'siteFields').toArray(),
     choicesByList: await choicesByListOf(member),
     mayCreateRegions: can(member, 'region.manage'),
     limit: isLimited(member) ? await limitOf(member) : null,
   };
-  // These are handed over, not copied. A small file shares its buffer with others, which must stay.
-  const transferList = [file.bytes, ...workspace.locationPages]
-    .filter(({ length, buffer }) => length && length === buffer.byteLength)
-    .map(({ buffer }) => buffer);
-  const prepared = await inWorker('prepare', { ...file, ...workspace }, { signal, transferList });
+  // The file is handed over, not copied. But a small one shares its buffer with others, which must stay.
+  const { length, buffer } = file.bytes;
+  const ownBuffer = length && length === buffer.byteLength ? [buffer] : [];
+  const prepared = await whileSending(findAll(member, 'locations'), (sitesPort) =>
+    inWorker('prepare', { ...file, ...workspace, sitesPort }, { signal, transferList: [sitesPort, ...ownBuffer] }),
+  );
   if (prepared.report.kept.some(({ isNew }) => isNew)) authorise(member, 'siteField.edit');
   return prepared;
 };
@@ -94,9 +89,14 @@ export const importLocations = async (member, { importId, fileName, ...file }, s
 
   const results = [];
   for (const [index, batch] of work.batches.entries()) {
-    results.push(...(await saveRows(member, run, JSON.parse(batch))));
-    await noteProgress(member, importId, Math.round((total * (index + 1)) / work.batches.length), total);
+    const savedSoFar = Math.round((total * index) / work.batches.length);
+    const [saved] = await Promise.all([
+      saveRows(member, run, JSON.parse(batch)),
+      noteProgress(member, importId, savedSoFar, total),
+    ]);
+    results.push(...saved);
   }
+  await noteProgress(member, importId, total, total);
 
   const [created, updated, held, rejected] = ['created', 'updated', 'held', 'rejected'].map((one) =>
     countOf(results, one),

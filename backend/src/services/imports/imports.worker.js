@@ -1,12 +1,13 @@
 import { Refusal } from '@field-service/rules';
 import { planImport } from './plan.js';
 import { readFile } from './reading.js';
+import { receiveRecords } from './record-channel.js';
 import { reportOf } from './report.js';
 import { Unreadable } from './unreadable.js';
 
 export { listSystems } from './coordinate-systems.js';
 
-// Long lists enter and leave as JSON text, which the main thread can copy without pausing.
+// Long lists leave as JSON text, which the main thread can copy without pausing.
 
 // Sites are saved this many to a transaction, so that other changes get their turn.
 const BATCH_ROWS = 500;
@@ -26,11 +27,11 @@ const accepterOf = ({ accept, decline }) => {
 };
 
 /** Reads a file and plans its import. Gives its `report` and, unless `isPreview`, the `work` to save; or a `fault`. */
-export const prepare = async ({ bytes, asked, isPreview, locationPages, ...workspace }) => {
+export const prepare = async ({ bytes, asked, isPreview, sitesPort, ...workspace }) => {
   let reading;
   try {
     reading = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), asked, workspace);
-    const locations = locationPages.splice(0).flatMap((page) => JSON.parse(new TextDecoder().decode(page)));
+    const locations = await receiveRecords(sitesPort);
     const plan = planImport(reading, { ...workspace, locations }, accepterOf(asked));
     const report = reportOf(reading, plan);
     if (isPreview) return { report };

@@ -74,7 +74,10 @@ export const matchRows = (rows, locations, { workspaceId, list }) => {
   matchBy(codeOf, ({ last }) => codeOf(last));
   matchBy(placeKeyOf, ({ last }) => placeKeyOf(last));
   // An id still tells what the file said that created the site, though the first release kept no memory of it.
-  matchBy((said) => derivedId(workspaceId, placeKeyOf(said)), idOf);
+  matchBy(
+    (said) => derivedId(workspaceId, placeKeyOf(said)),
+    ({ site }) => DERIVED_ID.test(site.id) && site.id,
+  );
   matchBy(
     (said) => said.code && derivedId(workspaceId, rowKeyOf(said)),
     (one) => one.isFromFirstRelease && idOf(one),
@@ -88,7 +91,7 @@ export const matchRows = (rows, locations, { workspaceId, list }) => {
     const groups = groupBy(ofList, ({ last }) => keyOf(last));
     return (said) => (groups.get(keyOf(said))?.length === 1 ? groups.get(keyOf(said)) : []);
   });
-  const claims = openRows().flatMap((row) => {
+  const claims = (ofList.length ? openRows() : []).flatMap((row) => {
     const found = [...new Set(finders.flatMap((find) => find(row.said)))];
     const fitting = found.filter(({ last }) => !last.code || !row.said.code);
     return fitting.map((candidate) => ({ row, candidate, isOnly: fitting.length === 1 }));

@@ -11,7 +11,7 @@ const rejected = ({ message }) => ({ outcome: 'rejected', message });
 
 const createSite = (item, writer, { id: importId, list }) => {
   const { id, regionId } = item;
-  const payload = { ...sitePayloadOf(item.said), id, regionId };
+  const payload = Object.assign(sitePayloadOf(item.said), { id, regionId });
   const refusal = writer.perform('location.create', payload, () => firstMemory(item, list, importId));
   return refusal ? rejected(refusal) : { outcome: 'created', undo: { id } };
 };

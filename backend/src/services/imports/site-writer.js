@@ -5,7 +5,10 @@ import { RECORDS } from '../../models/records.model.js';
 /** An import that changes more sites than this keeps its history entries on the server, where screens fetch them. */
 export const MOST_ENTRIES_SENT = 100;
 
-/** Changes sites in one transaction by the usual operations, and keeps each one's memory of its imports in step. */
+/**
+ * Changes sites in one transaction by the usual operations. What no device is sent is no operation, and is stored beside
+ * them: each site's memory of its imports, and the history of a large import.
+ */
 class SiteWriter {
   constructor(tx, actor, { action, sendsHistory }) {
     Object.assign(this, { tx, actor, action, sendsHistory, unsentEntries: [], memories: [] });
@@ -19,8 +22,9 @@ class SiteWriter {
     if (refusal) return refusal;
     const edit = changes.find((change) => change.kind === 'history' && change.record.locationId === record.id);
     const entry = edit && { ...edit.record, ...(edit.record.action === 'edited' && { action }) };
-    tx.apply(changes.filter((change) => change !== edit));
-    tx.apply([{ kind: 'locations', record: { ...record, imported: JSON.stringify(memoryOf(record)) } }]);
+    const remembering = Object.assign({}, record, { imported: JSON.stringify(memoryOf(record)) });
+    tx.apply(changes.filter((change) => change !== edit && change.record !== record));
+    tx.apply([{ kind: 'locations', record: remembering }]);
     if (entry && this.sendsHistory) tx.apply([{ kind: 'history', record: entry }]);
     else if (entry) this.unsentEntries.push(entry);
     return null;

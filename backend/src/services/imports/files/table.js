@@ -23,7 +23,7 @@ export const readTable = async (bytes, options) => {
   };
   const { headers, crs, prj, ...source } = await readRows(bytes, options, (row, values) => {
     if (!values.some(Boolean)) return;
-    const cells = Array.from(values, cellOf);
+    const cells = [...values].map(cellOf);
     if (!cells.some(Boolean)) return;
     requireFewRows(all.push({ row, cells }));
     requireFewCells((cellCount += cells.length));
