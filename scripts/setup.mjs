@@ -54,6 +54,7 @@ export const buildBrowserApp = () =>
       'app.config.js',
       'assets',
       'index.js',
+      'metro.config.js',
       'package-lock.json',
       'public',
       'rules',
