@@ -17,6 +17,20 @@ test('both people in a conflict are told, and the losing text is in the site’s
   for (const user of [editor, boss]) await expect(user.text(/Replaced, from .*: Asbestos/)).toBeVisible();
 });
 
+test('a reminder that fell due while the page was closed shows on opening it', async ({ admin, open, server }) => {
+  const viewer = await admin.invite('viewer');
+  const task = { title: 'Inspect', locationId: (await newSite(admin, 'Mill Lane')).id, assigneeId: viewer.user.id };
+  const { page, control, text, storedKeys } = await open(viewer);
+  await control(/^Mill Lane, /).waitFor();
+  await expect.poll(storedKeys).toContainEqual(expect.stringMatching(/^cache\|/));
+  await page.goto('about:blank');
+  const dueAt = new Date(Date.now() + 15 * 60_000).toISOString();
+  await admin.post('/tasks', { ...task, dueAt, reminderOffsetMin: 15 });
+  await expect.poll(async () => (await viewer.get('/inbox')).body.items.length).toBe(2);
+  await page.goto(server.url);
+  await expect(text(/^Reminder: Inspect/)).toBeVisible();
+});
+
 test('a new browser repeats no old reminder, and shares the Inbox’s read marks', async ({ admin, open }) => {
   const viewer = await admin.invite('viewer');
   const task = { title: 'Inspect', locationId: (await newSite(admin, 'Mill Lane')).id, assigneeId: viewer.user.id };

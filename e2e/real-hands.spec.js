@@ -101,6 +101,20 @@ test('a note outlives a reload, and can be copied once its task has been handed 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(note);
 });
 
+test('a signed-out form outlives a reload in its own tab, without its password or the choice to stay', async ({
+  open,
+}) => {
+  const user = await open();
+  await user.fill({ 'E-mail': 'priya@example.com', Password: 'secret words' });
+  await user.tap('Keep me signed in');
+  await user.page.reload();
+  await expect(user.control('E-mail')).toHaveValue('priya@example.com');
+  await expect(user.control('Password')).toHaveValue('');
+  await expect(user.control('Keep me signed in')).not.toBeChecked();
+  const next = await open(null, { context: user.context });
+  await expect(next.control('E-mail')).toHaveValue('');
+});
+
 test('a date that is impossible or half typed is never saved', async ({ admin, open, server }) => {
   const task = await newTask(admin);
   const { page, control, tap } = await open(admin, { locale: 'en-US' });
