@@ -1,15 +1,18 @@
 import { runServer } from '../backend/src/run-server.js';
 import { throwawayFolder } from '../backend/test/support/throwaway.js';
 import { addTemplates } from './demo/checklists.mjs';
+import { addOpenJobs, addProgramme } from './demo/open-work.mjs';
 import { addPastWork, followUpDefects } from './demo/past-work.mjs';
 import { foundWorkspace, inviteCrew, PASSWORD } from './demo/people.mjs';
 import { addRegions, addSites } from './demo/sites.mjs';
-import { addProgramme, planWeek } from './demo/week.mjs';
+import { planWeek } from './demo/week.mjs';
 
 const url = await runServer({
   dataDir: throwawayFolder(),
   mongoUri: undefined,
   port: Number(process.env.PORT || 4001),
+  // The generated password is random and short-lived. Hashing it at full strength would double the time to open.
+  passwordCost: 4,
 });
 console.log('Generating a utility with half a year of work…');
 
@@ -20,6 +23,7 @@ await addTemplates(utility);
 await addPastWork(utility);
 await followUpDefects(utility);
 await addProgramme(utility);
+await addOpenJobs(utility);
 await planWeek(utility);
 
 const { dispatcher, technicians, contractor } = utility;

@@ -1,4 +1,14 @@
-import { addDays, dayOf, dayStart, HOUR_MS, inZone, nowInstant, seededRandom, toInstant } from '@field-service/rules';
+import {
+  addDays,
+  dayOf,
+  dayStart,
+  HOUR_MS,
+  inZone,
+  memoised,
+  nowInstant,
+  seededRandom,
+  toInstant,
+} from '@field-service/rules';
 
 export const ZONE = 'Europe/London';
 
@@ -13,11 +23,15 @@ export const near = ({ lat, lng }, spread) => ({
   lng: Number((lng + (random() - random()) * spread * 1.6).toFixed(5)),
 });
 
-const today = dayOf(nowInstant(), ZONE);
+export const NOW = nowInstant();
+const today = dayOf(NOW, ZONE);
 
-export const dayIn = (days) => addDays(today, days);
-export const weekdayOf = (day) => inZone(day, ZONE).weekday;
-export const timeOn = (day, hours) => toInstant(Date.parse(dayStart(day, ZONE)) + Math.round(hours * HOUR_MS));
+// Time zones are slow to work with, and thousands of records share a few hundred days.
+const startOf = memoised((day) => Date.parse(dayStart(day, ZONE)));
+
+export const dayIn = memoised((days) => addDays(today, days));
+export const weekdayOf = memoised((day) => inZone(day, ZONE).weekday);
+export const timeOn = (day, hours) => toInstant(startOf(day) + Math.round(hours * HOUR_MS));
 
 /** The day so many days ago, or the Friday before if that was at a weekend. */
 export const workdayAgo = (days) => dayIn(-days - Math.max(0, weekdayOf(dayIn(-days)) - 5));

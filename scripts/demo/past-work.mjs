@@ -3,7 +3,7 @@ import { between, dayIn, happens, near, pick, random, timeOn, workdayAgo, ZONE }
 import { answerTo, anySeverity, BATTERY_TEST, INSPECTION } from './checklists.mjs';
 
 const DAYS = 182;
-const CALL_OUTS = 360;
+const CALL_OUTS = 240;
 const ISSUES = ['Oil weeping from a gasket', 'Roof leaks over the switchgear', 'Earth strap is corroded'];
 const OBSTACLES = ['The padlock has been changed', 'The track is flooded', 'A vehicle blocks the gate'];
 
@@ -13,6 +13,9 @@ export const JOBS = [
   { title: 'Replace the gate lock', durationMin: 30 },
   { title: 'Investigate an alarm', durationMin: 45 },
   { title: 'Take an oil sample', durationMin: 40 },
+  { title: 'Thermal survey', durationMin: 60 },
+  { title: 'Test the protection relays', durationMin: 90 },
+  { title: 'Service the circuit breaker', durationMin: 120 },
 ];
 
 /** A task's fields for a job, which may be a template. */
@@ -26,26 +29,31 @@ export const taskFor = ({ id, title, durationMin }, site) => ({
 // Most work is logged at its site, some from the road, and some with no position.
 const positionAt = (site) => (happens(0.05) ? {} : near(site, happens(0.04) ? 0.06 : 0.0004));
 
-const doJob = (dispatcher, worker, job, site, day) => {
-  const dueAt = timeOn(addDays(day, happens(0.85) ? between(0, 5) : -between(1, 3)), 18);
-  const fields = { ...taskFor(job, site), assigneeId: worker.user.id, dueAt };
-  const taskId = dispatcher.queue('task.create', fields, timeOn(addDays(day, -10), 9));
-  const position = positionAt(site);
-  const visit = (details, at) =>
-    worker.queue('visit.create', { locationId: site.id, taskId, ...position, ...details }, at);
-  const hour = 8.5 + random() * 6;
-  const [startedAt, endedAt] = [hour, hour + (job.durationMin / 60) * (0.6 + random())].map((at) => timeOn(day, at));
+export const startJob = (worker, taskId, at) =>
+  worker.queue('task.status', { id: taskId, from: 'pending', status: 'active' }, at);
 
-  if (happens(0.06)) visit({ outcome: 'no_access', note: pick(OBSTACLES) }, timeOn(addDays(day, -1), hour));
-  worker.queue('task.status', { id: taskId, from: 'pending', status: 'active' }, startedAt);
-  for (const check of job.checks?.filter(({ required }) => required) ?? []) {
-    worker.queue('answer.set', { taskId, ...answerTo(check) }, endedAt);
+/** Answers a started task's checks, completes it and logs the visit. */
+export const finishJob = (worker, taskId, { checks = [] }, site, at) => {
+  const position = positionAt(site);
+  for (const check of checks.filter(({ required }) => required)) {
+    worker.queue('answer.set', { taskId, ...answerTo(check) }, at);
   }
-  worker.queue('task.status', { id: taskId, from: 'active', status: 'completed', ...position }, endedAt);
-  visit(
-    happens(0.04) ? { outcome: 'issue', note: pick(ISSUES), severity: anySeverity() } : { outcome: 'done' },
-    endedAt,
-  );
+  worker.queue('task.status', { id: taskId, from: 'active', status: 'completed', ...position }, at);
+  const found = happens(0.04) ? { outcome: 'issue', note: pick(ISSUES), severity: anySeverity() } : { outcome: 'done' };
+  worker.queue('visit.create', { locationId: site.id, taskId, ...position, ...found }, at);
+};
+
+const doJob = (dispatcher, worker, job, site, day) => {
+  const dueAt = timeOn(addDays(day, happens(0.94) ? between(0, 5) : -between(1, 3)), 18);
+  const fields = { ...taskFor(job, site), assigneeId: worker.user.id, dueAt };
+  const taskId = dispatcher.queue('task.create', fields, timeOn(day, 9 - 10 * 24));
+  const hour = 8.5 + random() * 6;
+  if (happens(0.06)) {
+    const visit = { locationId: site.id, taskId, ...positionAt(site), outcome: 'no_access', note: pick(OBSTACLES) };
+    worker.queue('visit.create', visit, timeOn(day, hour - 24));
+  }
+  startJob(worker, taskId, timeOn(day, hour));
+  finishJob(worker, taskId, job, site, timeOn(day, hour + (job.durationMin / 60) * (0.6 + random())));
 };
 
 export const addPastWork = async ({ dispatcher, technicians, contractor, sites }) => {

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { DEFAULT_WORKDAY, endOfDay, LIMITS, nowInstant } from '@field-service/rules';
+import { DEFAULT_WORKDAY, endOfDay, inZone, LIMITS, nowInstant } from '@field-service/rules';
 import { clientOf } from '../../backend/test/support/client.js';
-import { dayIn, near, weekdayOf, ZONE } from './chance.mjs';
+import { dayIn, near, NOW, weekdayOf, ZONE } from './chance.mjs';
 
 const TECHNICIANS = 12;
 
@@ -25,6 +25,7 @@ const register = async (url, name, mailbox, role) => {
     user,
     role,
     post,
+    patch: async (path, body) => accepted(await client.patch(path, body)),
     list: async (path, filter) => {
       const query = new URLSearchParams({ ...filter, limit: LIMITS.pageSize });
       return accepted(await client.get(`${path}?${query}`)).items;
@@ -56,18 +57,24 @@ const join = async (admin, name, mailbox, terms) => {
   return { ...person, member };
 };
 
-// One technician of each region starts a five-day rota today, so that there is work to see on a Sunday too.
-const ROTA = [0, 1, 2, 3, 4].map((days) => weekdayOf(dayIn(days)));
+// One technician of each region starts a five-day rota today, on the late shift if the morning is over, so that there
+// is work to see on a Sunday evening too.
+const ROTA = {
+  weekdays: [0, 1, 2, 3, 4].map((days) => weekdayOf(dayIn(days))),
+  ...(inZone(NOW, ZONE).hour >= 13 && { from: '12:00', to: '20:30' }),
+  ...(inZone(NOW, ZONE).hour >= 17 && { from: '15:30', to: '23:59' }),
+};
 
 const joinTechnician = async (admin, index, regions) => {
   const region = regions[index % regions.length];
-  const weekdays = index < regions.length ? ROTA : DEFAULT_WORKDAY.weekdays;
-  const base = near(region, 0.3);
+  const base = near(region, 0.2);
   const mailbox = index ? `technician${index + 1}` : 'viewer';
   const technician = await join(admin, `Technician ${index + 1}`, mailbox, { role: 'viewer' });
-  const workday = { ...DEFAULT_WORKDAY, weekdays, baseLat: base.lat, baseLng: base.lng };
+  const workday = { ...DEFAULT_WORKDAY, ...(index < regions.length && ROTA), baseLat: base.lat, baseLng: base.lng };
   admin.queue('member.workday', { id: technician.member.id, ...workday });
-  return { ...technician, region, weekdays, base };
+  // Numbers from 07700 900000 are kept for fiction, and ring nobody.
+  await technician.patch('/me', { phone: `07700 ${900101 + index}` });
+  return { ...technician, member: { ...technician.member, workday }, region };
 };
 
 export const inviteCrew = async (admin, regions) => {

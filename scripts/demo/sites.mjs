@@ -28,7 +28,7 @@ export const addSites = async (admin, regions) => {
   const sites = Array.from({ length: SITES }, (_, index) => {
     const region = regions[index % regions.length];
     // A few were last inspected over a year ago.
-    const inspectedOn = workdayAgo(between(1, 378));
+    const inspectedOn = workdayAgo(between(1, 372));
     const site = {
       name: `${pick(PLACES)} ${pick(WAYS)} ${index + 1}`,
       code: `S-${index + 1}`,

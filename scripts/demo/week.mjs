@@ -1,63 +1,73 @@
-import { distanceM } from '@field-service/rules';
-import { between, dayIn, happens, OPENED_AT, pick, timeOn, weekdayOf, ZONE } from './chance.mjs';
-import { INSPECTION } from './checklists.mjs';
-import { CONTRACTED_JOB, JOBS, taskFor } from './past-work.mjs';
+import { addDays, DEFAULT_SPEED_KMH, problemOf, proposedDayOf } from '@field-service/rules';
+import { planDay } from '@field-service/rules/planning/plan-day.js';
+import { dayIn, NOW, pick, timeOn, ZONE } from './chance.mjs';
+import { finishJob, JOBS, startJob } from './past-work.mjs';
 
-const OPEN_JOBS = 150;
-const CONTRACTED_JOBS = 6;
+// How much of each day is planned, from today on. The further off a day is, the more is left for what may come up.
+const SHARES_PLANNED = [0.85, 0.9, 0.85, 0.8, 0.7, 0.6, 0.5];
+// A small part of the planner's usual effort, which gives routes good enough to look at in no time.
+const EFFORT = 500_000;
 
-export const addProgramme = async ({ dispatcher, inspectedId }) => {
-  const { id } = await dispatcher.post('/programmes', {
-    templateId: INSPECTION.id,
-    every: { count: 1, unit: 'year' },
-    leadDays: 21,
-    startOn: OPENED_AT.slice(0, 10),
-    lastDoneFieldId: inspectedId,
-    timeZone: ZONE,
-  });
-  // This list is answered once the programme has made its tasks.
-  await dispatcher.list(`/programmes/${id}/sites`);
+const START_OF_TODAY = timeOn(dayIn(0), 0);
+const PLANNED_AT = timeOn(dayIn(-1), 16);
+
+/** Each person's `stops` on a day, from those of the `tasks` that it can still do in time. */
+const proposeDay = (day, share, { members, absences, tasks }) => {
+  const dayBegins = timeOn(day, 0);
+  // Today is planned from its start, so from the tasks that there were then.
+  const isWanted = ({ createdAt, dueAt }) => createdAt < dayBegins && (dueAt < NOW || dueAt >= dayBegins);
+  const setting = { zone: ZONE, speedKmh: DEFAULT_SPEED_KMH, now: START_OF_TODAY };
+  const { problem } = problemOf({ day, members, absences, tasks: tasks.filter(isWanted), ...setting });
+  const people = problem.people.map((person) => ({
+    ...person,
+    toS: person.fromS + Math.round((person.toS - person.fromS) * share),
+  }));
+  const plan = planDay({ ...problem, people, effort: EFFORT });
+  return members.map(({ userId }) => proposedDayOf(userId, problem, plan, day, ZONE));
 };
 
-const addOpenJobs = ({ dispatcher, contractor, sites }) => {
-  const add = (job, site, fields) => {
-    const dueAt = timeOn(dayIn(happens(0.06) ? -between(1, 4) : between(1, 14)), 17);
-    dispatcher.queue('task.create', { ...taskFor(job, site), dueAt, ...fields }, timeOn(dayIn(-5), 9));
-  };
-  const contracted = sites.filter(({ regionId }) => regionId === contractor.region.id).slice(0, CONTRACTED_JOBS);
-  contracted.forEach((site) => add(CONTRACTED_JOB, site, { assigneeId: contractor.user.id }));
-  sites.slice(-OPEN_JOBS).forEach((site) => add(pick(JOBS), site));
+/** Does as much of a stop as its times say has been done by now. */
+const catchUp = (worker, task, { arriveAt, leaveAt }) => {
+  if (arriveAt < NOW) startJob(worker, task.id, arriveAt);
+  const job = JOBS.find(({ title }) => title === task.title) ?? {};
+  if (leaveAt < NOW) finishJob(worker, task.id, job, task.site, leaveAt);
+};
+
+/** What a dispatcher should notice: a fault that nobody has yet, and a deadline that falls before its planned day. */
+const addTroubles = ({ dispatcher, sites }, { id, plannedOn }) => {
+  dispatcher.queue('task.create', { title: 'Transformer alarm', locationId: pick(sites).id, urgent: true });
+  dispatcher.queue('task.update', { id, dueAt: timeOn(addDays(plannedOn, -1), 17) });
   return dispatcher.send();
-};
-
-/** Takes a day's stops out of `waiting`: the task of the region that is due soonest, and its neighbours. */
-const takeStops = (waiting, { region, base }) => {
-  const nearestTo = (place) => (a, b) => distanceM(place, a.site) - distanceM(place, b.site);
-  const local = [...waiting].filter(({ site }) => site.regionId === region.id);
-  const stops = local.sort(nearestTo(local[0]?.site)).slice(0, between(2, 4));
-  stops.forEach((task) => waiting.delete(task));
-  return stops.sort(nearestTo(base));
 };
 
 /** Plans the next seven days for all but one technician, who is away, and leaves some tasks still to plan. */
 export const planWeek = async (utility) => {
-  const { dispatcher, technicians, sites } = utility;
-  await addOpenJobs(utility);
-  const open = await dispatcher.list('/tasks', { status: 'pending' });
-  const waiting = new Set(
-    open
-      .filter(({ assigneeId }) => !assigneeId)
-      .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt))
-      .map(({ id, locationId }) => ({ id, site: sites.find((site) => site.id === locationId) })),
-  );
-  dispatcher.queue('absence.create', { userId: technicians.at(-1).user.id, from: dayIn(0), to: dayIn(6) });
-  for (const plannedOn of [0, 1, 2, 3, 4, 5, 6].map(dayIn)) {
-    for (const technician of technicians.slice(0, -1)) {
-      if (!technician.weekdays.includes(weekdayOf(plannedOn))) continue;
-      takeStops(waiting, technician).forEach(({ id }, plannedOrder) =>
-        dispatcher.queue('task.update', { id, assigneeId: technician.user.id, plannedOn, plannedOrder }),
-      );
-    }
+  const { dispatcher, technicians, contractor, sites } = utility;
+  const crew = [...technicians, contractor];
+  const members = crew.map(({ member }) => member);
+  const absence = { userId: technicians.at(-1).user.id, from: dayIn(0), to: dayIn(6) };
+  dispatcher.queue('absence.create', absence);
+
+  const waiting = new Map();
+  for (const task of await dispatcher.list('/tasks', { status: 'pending' })) {
+    const site = sites.find(({ id }) => id === task.locationId);
+    waiting.set(task.id, { ...task, site, lat: site.lat, lng: site.lng, regionId: site.regionId });
   }
-  await dispatcher.send();
+  const movable = [];
+  SHARES_PLANNED.forEach((share, daysAhead) => {
+    const plannedOn = dayIn(daysAhead);
+    const days = proposeDay(plannedOn, share, { members, absences: [absence], tasks: [...waiting.values()] });
+    days.forEach(({ userId, stops }, person) =>
+      stops.forEach((stop, at) => {
+        const task = waiting.get(stop.taskId);
+        const edit = { id: task.id, assigneeId: userId, plannedOn, plannedOrder: at + 1 };
+        waiting.delete(task.id);
+        dispatcher.queue('task.update', edit, task.createdAt < PLANNED_AT ? PLANNED_AT : undefined);
+        catchUp(crew[person], task, stop);
+        if (daysAhead >= 2 && !task.programmeId) movable.push(edit);
+      }),
+    );
+  });
+  for (const person of [dispatcher, ...crew]) await person.send();
+  await addTroubles(utility, movable[0]);
 };
