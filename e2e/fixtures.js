@@ -74,8 +74,7 @@ const userOf = (page) => {
 
 /** Moves a workspace to where it is about noon, so that its day and its week cannot end during the test. */
 exports.moveToNoon = async (admin) => {
-  const hoursBehind = new Date().getUTCHours() - 12;
-  const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+  const timeZone = (await loadClient()).noonZone();
   base.expect((await admin.patch('/workspaces/current', { timeZone })).status).toBe(200);
 };
 

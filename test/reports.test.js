@@ -5,7 +5,7 @@ import { written } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import * as reports from '../src/services/api/reports';
-import { hidesText, newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
+import { hidesText, moveToNoon, newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
 import { controlTicks } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -50,6 +50,7 @@ const pickDay = async (label, day) => {
 /** Three visits and two tasks today. One visit and the completed task are the viewer's, in the North region. */
 const workingDay = async () => {
   const admin = await newAdmin();
+  await moveToNoon(admin);
   const viewer = await newMember(admin, 'viewer');
   const region = await admin.api('post', '/regions', { name: 'North' });
   const mast = await admin.api('post', '/locations', { name: 'Mast', lat: 53, lng: -2, regionId: region.id });
@@ -139,6 +140,7 @@ test('a slow report shows a skeleton, and a failed report or export says so', as
 
 test('an open report counts a task that falls overdue, though no record changes', async () => {
   const admin = await newAdmin();
+  await moveToNoon(admin);
   const site = await admin.api('post', '/locations', { name: 'Depot', lat: 53, lng: -2 });
   const dueAt = new Date(Date.now() + 30 * 60_000).toISOString();
   await admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id, dueAt });

@@ -1,6 +1,6 @@
 // The real server, for the tests of one file, and accounts on it.
 import axios from 'axios';
-import { PASSWORD } from '../../backend/test/support/client';
+import { noonZone, PASSWORD } from '../../backend/test/support/client';
 import { forkStandIn } from '../../backend/test/support/fork-stand-in';
 
 let server;
@@ -35,6 +35,9 @@ export const newAdmin = async () => {
     ...(await account.api('post', '/workspaces', { name: 'North Grid', timeZone: 'Europe/London' })),
   };
 };
+
+/** Call before opening the app, in a test that depends on which day it is. */
+export const moveToNoon = (admin) => admin.api('patch', '/workspaces/current', { timeZone: noonZone() });
 
 export const newMember = async (admin, role, name = `Crew ${role}`) => {
   const account = await newAccount(name);

@@ -35,6 +35,12 @@ export const newAccount = async (url, name) => {
   return { ...clientOf(url, body.token), user: body.user };
 };
 
+/** A time zone where it is about noon, so that a workspace's day, week and month cannot end during a test. */
+export const noonZone = () => {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+};
+
 export const newAdmin = async (url, timeZone = 'Europe/London') => {
   const account = await newAccount(url, 'Grid Admin');
   return { ...account, ...(await account.post('/workspaces', { name: 'North Grid', timeZone })).body };
