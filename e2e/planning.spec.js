@@ -1,6 +1,7 @@
-const { test, expect } = require('./fixtures');
+const { test, expect, moveToNoon } = require('./fixtures');
 
 test('a day is planned and undone, and a task that changed unseen is skipped and named', async ({ admin, open }) => {
+  await moveToNoon(admin);
   const technician = await admin.invite('viewer', 'Asha');
   const tasks = [];
   for (const at of [1, 2, 3]) {
@@ -26,6 +27,7 @@ test('a day is planned and undone, and a task that changed unseen is skipped and
   await phone.page.goto(`${admin.url}/inbox`);
   await phone.text('2 tasks were planned for you').waitFor();
 
+  await desk.reload();
   await desk.tap('Undo plan');
   await expect.poll(assignees).toEqual([null, null, null]);
 });

@@ -1,14 +1,15 @@
-import { dayOf, nowInstant } from '@field-service/rules';
+import { dayOf, DEFAULT_WORKDAY, nowInstant } from '@field-service/rules';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addStops, openSavedRoute, setStopIds, useBasket } from '../src/stores/basket.store';
 import { useSession } from '../src/stores/session.store';
-import { hides, shows, tap, until } from './support/app';
-import { newCrew, openTasksAs } from './support/task-crew';
+import { closeApp, hides, moveToNoon, newMember, openApp, shows, tap, type, until } from './support/app';
+import { inDays, newCrew, openTasksAs, tasksOf } from './support/task-crew';
 
 test("a technician's day follows the plan, resumes part-way, and gives way to urgent work", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const { admin, viewer, sites, assign } = await newCrew();
+  await moveToNoon(admin);
   await openTasksAs(viewer);
   const plannedOn = dayOf(nowInstant(), useSession.getState().workspace.timeZone);
   await assign('Paint', { plannedOn, plannedOrder: 2, locationId: sites[0].id });
@@ -32,6 +33,118 @@ test("a technician's day follows the plan, resumes part-way, and gives way to ur
   await tap('Back');
   await screen.findByLabelText('Route tab');
   await hides(banner);
+});
+
+/** Each planned task as "Paint: stop 1 of Asha", in the order of their titles. */
+const planOf = async (admin, people) =>
+  (await tasksOf(admin))
+    .filter(({ plannedOn }) => plannedOn)
+    .sort((a, b) => a.title.localeCompare(b.title))
+    .map(({ title, plannedOrder, assigneeId }) => {
+      const { name } = people.find(({ user }) => user.id === assigneeId).user;
+      return `${title}: stop ${plannedOrder} of ${name}`;
+    });
+
+const openBoardAs = async (admin) => {
+  await moveToNoon(admin);
+  await openTasksAs(admin);
+  await tap('More', 'Plan');
+};
+
+test('a filtered proposal is adjusted, stores nothing until accepted, and is undone after a restart', async () => {
+  const { admin, viewer, sites, assign } = await newCrew();
+  const asha = await newMember(admin, 'viewer', 'Asha');
+  const outside = await admin.api('post', '/locations', { name: 'Harbour', lat: 53.01, lng: -1.5 });
+  for (const title of ['Paint fence', 'Paint gate', 'Sweep']) await assign(title);
+  await assign('Paint door', { locationId: outside.id });
+  await openBoardAs(admin);
+
+  await tap('Plan the day', 'Filter the tasks');
+  await type('Task title or site', 'varnish');
+  await screen.findByText('No unplanned task matches this filter.');
+  await type('Task title or site', 'paint');
+  await screen.findByText(/from 3 unplanned tasks/);
+  await tap('North', 'Propose a plan');
+  await screen.findByText('Proposed: 2 tasks for 1 person');
+
+  await tap(/^Crew viewer, .*: 2 tasks/, `Paint gate at ${sites[0].name}`, 'Choose a day', /^Asha, /);
+  await screen.findByText('Proposed: 2 tasks for 2 people');
+  await tap(/^Crew viewer, .*: 1 task/, `Take ${sites[0].name} off the plan`, 'Close this day', /^Unplanned/);
+  await screen.findByText('You took it off the plan');
+  await screen.findByText(/^1 left out/);
+  expect(screen.getAllByText('It was not among the tasks chosen for this plan')).toHaveLength(2);
+  expect(await planOf(admin, [])).toEqual([]);
+
+  await tap('Accept plan');
+  await until(() => planOf(admin, [viewer, asha]), ['Paint gate: stop 1 of Asha']);
+  await shows('Undo plan');
+  await closeApp();
+  openApp();
+  await tap('Tasks tab', 'More', 'Plan', 'Undo plan');
+  await until(() => planOf(admin, [viewer, asha]), []);
+  expect((await tasksOf(admin)).map(({ assigneeId }) => assigneeId)).toEqual(Array(4).fill(viewer.user.id));
+});
+
+test('ticked tasks go into the chosen day, where their order can be changed', async () => {
+  const { admin, viewer, sites, assign } = await newCrew();
+  const dueAt = inDays(30);
+  await assign('Paint', { assigneeId: null, dueAt });
+  await assign('Sweep', { assigneeId: null, locationId: sites[1].id });
+  await assign('Weed', { assigneeId: null });
+  await openBoardAs(admin);
+
+  await tap(/^Unplanned/, 'Paint at Mill Lane', 'Sweep at Moor Top', 'Choose a day', /^Crew viewer, /);
+  await until(() => planOf(admin, [viewer]), ['Paint: stop 1 of Crew viewer', 'Sweep: stop 2 of Crew viewer']);
+  await screen.findByText('1 task to plan');
+  await tap(/^Crew viewer, .*: 2 tasks/, 'Move Moor Top earlier');
+  await until(() => planOf(admin, [viewer]), ['Paint: stop 2 of Crew viewer', 'Sweep: stop 1 of Crew viewer']);
+  expect((await tasksOf(admin)).find(({ title }) => title === 'Paint').dueAt).toBe(dueAt);
+});
+
+test('the assignee chooser ranks people by distance, says from where, and calls them', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { admin, viewer, sites, assign } = await newCrew();
+  const { timeZone } = await moveToNoon(admin);
+  const [asha, ben] = [await newMember(admin, 'viewer', 'Asha'), await newMember(admin, 'viewer', 'Ben')];
+  const everyDay = { ...DEFAULT_WORKDAY, weekdays: [1, 2, 3, 4, 5, 6, 7], baseLng: -1.5 };
+  for (const [{ member }, baseLat] of [
+    [viewer, 53],
+    [asha, 53],
+    [ben, 56],
+  ]) {
+    await admin.api('put', `/members/${member.id}/workday`, { ...everyDay, baseLat });
+  }
+  await admin.api('put', `/members/${admin.member.id}/workday`, {
+    ...everyDay,
+    baseLat: 50,
+    from: '18:00',
+    to: '23:00',
+  });
+  const today = dayOf(nowInstant(), timeZone);
+  await admin.api('post', '/absences', { userId: asha.user.id, from: today, to: today });
+  await ben.api('patch', '/me', { phone: '+44 (0)7700 900123', sharingLocation: true });
+  await ben.api('put', '/positions/me', { lat: 53.1, lng: -1.5, accuracyM: 10 });
+  const inHand = await assign('Paint', { locationId: sites[1].id });
+  await viewer.api('post', `/tasks/${inHand.id}/status`, { status: 'active' });
+  const fault = await assign('Fault', { assigneeId: null });
+
+  await openTasksAs(admin);
+  await tap('Fault', 'Reassign task');
+  await screen.findByText(/from their shared position/);
+  expect(screen.getAllByText(/ from their /).map(({ props }) => props.children)).toEqual([
+    expect.stringMatching(/^11(\.1)? km from their shared position, (just now|\d min ago)$/),
+    expect.stringMatching(/^111 km from their current task, started .+\nWorking on Paint$/),
+    '334 km from their base',
+    '0 m from their base',
+  ]);
+  expect(screen.getAllByText(/^(Absent|Outside)/).map(({ props }) => props.children)).toEqual([
+    'Outside their hours, 18:00–23:00',
+    'Absent today',
+  ]);
+  await tap('Call Ben');
+  expect(openUrl).toHaveBeenLastCalledWith('tel:+447700900123');
+  await tap('Ben');
+  await until(() => admin.api('get', `/tasks/${fault.id}`), { assigneeId: ben.user.id });
 });
 
 test("a saved route's start goes with the last of its stops", () => {

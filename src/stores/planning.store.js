@@ -1,23 +1,40 @@
-import { packProposal, unpackProposal, withoutLapsed } from '../utils/planning/kept-proposal';
+import {
+  packMoves,
+  packProposal,
+  stillUndoable,
+  unpackMoves,
+  unpackProposal,
+  withoutLapsed,
+} from '../utils/planning/kept-proposal';
 import { createPersonalStore } from './personal';
 
 /**
  * What the board holds while its user looks at other screens: the `proposal` being adjusted, as `{moves, left}`, the
- * moves that would undo the plan last `accepted`, and the names of the tasks that were `skipped`. The proposal is also
- * kept on the device.
+ * moves that would undo the plan last `accepted`, and the names of the tasks that were `skipped`. The first two are
+ * also kept on the device.
  */
 export const usePlanning = createPersonalStore(
   { proposal: null, accepted: null, skipped: [] },
   {
-    name: 'proposal',
+    name: 'planning',
     isSharedByTabs: true,
-    partialize: ({ proposal }) => proposal && packProposal(proposal),
-    merge: (saved, state) => ({ ...state, proposal: saved ? unpackProposal(saved) : null }),
+    partialize: ({ proposal, accepted }) => ({
+      proposal: proposal && packProposal(proposal),
+      accepted: accepted && packMoves(accepted),
+    }),
+    merge: (saved, state) => ({
+      ...state,
+      proposal: saved?.proposal ? unpackProposal(saved.proposal) : null,
+      accepted: saved?.accepted ? unpackMoves(saved.accepted) : null,
+    }),
   },
 );
 
 export const dropLapsedMoves = (today, members) => {
-  const { proposal } = usePlanning.getState();
-  const standing = proposal && withoutLapsed(proposal, today, members);
-  if (standing !== proposal) usePlanning.setState({ proposal: standing });
+  const { proposal, accepted } = usePlanning.getState();
+  const standing = {
+    proposal: proposal && withoutLapsed(proposal, today, members),
+    accepted: accepted && stillUndoable(accepted, today, members),
+  };
+  if (standing.proposal !== proposal || standing.accepted !== accepted) usePlanning.setState(standing);
 };

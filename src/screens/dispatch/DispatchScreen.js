@@ -26,13 +26,13 @@ import { useCrewNear } from './useCrewNear';
 const TITLE = 'Dispatch a fault';
 const schema = taskSchema.pick({ title: true });
 
-const Candidate = ({ person: { title, detail, remarks, member }, isChosen, onPress }) => (
+const Candidate = ({ person: { title, detail, remarks, warning, member }, isChosen, onPress }) => (
   <Row style={[styles.person, isChosen && styles.chosen]}>
     <Touch
       role="radio"
       aria-checked={isChosen}
       label={title}
-      accessibilityHint={`${remarks}\n${detail}`}
+      accessibilityHint={[remarks, detail, warning].filter(Boolean).join('. ')}
       style={[surfaces.row, styles.fill]}
       onPress={onPress}
     >
@@ -41,6 +41,11 @@ const Candidate = ({ person: { title, detail, remarks, member }, isChosen, onPre
         <Text kind="strong">{title}</Text>
         {remarks ? <Text kind="secondary">{remarks}</Text> : null}
         <Text kind="caption">{detail}</Text>
+        {warning ? (
+          <Text kind="caption" colour={colours.warning}>
+            {warning}
+          </Text>
+        ) : null}
       </View>
     </Touch>
     <CallButton member={member} iconOnly />

@@ -1,23 +1,30 @@
-import { formatCount } from '@field-service/rules';
+import { DEFAULT_WORKDAY, formatCount, inZone } from '@field-service/rules';
 import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useMyDay';
 import { useTeammates } from '../../hooks/useTeammates';
 import { formatDistance } from '../../utils/format';
+import { formatNearInline } from '../../utils/planning/days';
 import { rankByDistance } from '../../utils/planning/nearest';
-import { formatNear } from '../../utils/tasks/due';
 import { useWorkload } from '../tasks/useTasks';
 
 const AWAY_WORDS = { absent: 'Absent today', day_off: 'Not working today', ended: 'Access ended' };
 
 const loadWords = ({ open, overdue }) => `${formatCount(open)} open · ${formatCount(overdue)} overdue`;
 
+const offShiftWords = ({ workday }, clock) => {
+  const { from, to } = workday ?? DEFAULT_WORKDAY;
+  return clock < from || clock >= to ? `Outside their hours, ${from}–${to}` : undefined;
+};
+
 const sourceWords = ({ source, position, task }, now, zone) => {
   if (source === 'position') return `their shared position, ${position.seen}`;
-  return source === 'task' ? `their current task, started ${formatNear(task.startedAt, now, zone)}` : 'their base';
+  return source === 'task'
+    ? `their current task, started ${formatNearInline(task.startedAt, now, zone)}`
+    : 'their base';
 };
 
 /**
- * Who could be given work at a site, as options `{value, title, detail, remarks, member}`: "Unassigned", then the
+ * Who could be given work at a site, as options `{value, title, detail, remarks, warning, member}`: "Unassigned", then the
  * nearest first. Without a site they come by name. Those who are away come last.
  */
 export const useCrewNear = (site) => {
@@ -25,11 +32,11 @@ export const useCrewNear = (site) => {
   const [members, positions] = [useChoices('members'), useTeammates(Boolean(site))];
   const [nobody, ...loads] = useWorkload();
   const { records } = useLocal(['crew'], ['tasks', 'absences'], (all) => ({ records: all }));
+  const clock = inZone(now, zone).toFormat('HH:mm');
   const people = rankByDistance(site, members, { positions, records, day, zone }).map((ranked) => {
     const { member, away, task, source, metres } = ranked;
     const load = loads.find(({ userId }) => userId === member.userId);
     const remarks = [
-      AWAY_WORDS[away],
       source && `${formatDistance(metres)} from ${sourceWords(ranked, now, zone)}`,
       task && `Working on ${task.title}`,
     ];
@@ -38,6 +45,7 @@ export const useCrewNear = (site) => {
       title: load.name,
       detail: loadWords(load),
       remarks: remarks.filter(Boolean).join('\n'),
+      warning: AWAY_WORDS[away] ?? offShiftWords(member, clock),
       member,
     };
   });

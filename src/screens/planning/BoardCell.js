@@ -1,4 +1,5 @@
 import { counted } from '@field-service/rules';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
@@ -36,7 +37,7 @@ const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop }) => {
   const { member, day, stops, away, warnings } = cell;
   const facts = stops.length ? [counted(stops.length, 'task'), loadWords(cell), ...warnings] : [emptyWords(cell)];
   return (
-    <DropZone onDrop={onDrop}>
+    <DropZone onDrop={(taskId) => onDrop(cell, taskId)}>
       {(isOver) => (
         <Touch
           label={`${member.name}, ${formatDay(day)}: ${facts.join(', ')}`}
@@ -48,7 +49,7 @@ const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop }) => {
             isTarget && styles.target,
             (isChosen || isOver) && styles.chosen,
           ]}
-          onPress={onPress}
+          onPress={() => onPress(cell)}
         >
           {stops.length ? (
             <Load cell={cell} colour={colour} />
@@ -83,4 +84,4 @@ const styles = StyleSheet.create({
   travel: { opacity: 0.45 },
 });
 
-export default BoardCell;
+export default memo(BoardCell);

@@ -1,4 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import List from '../../components/List';
+import { useLatest } from '../../components/map/useLatest';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { colours, radii, space } from '../../theme';
@@ -6,7 +9,7 @@ import { formatDay, shortDay } from '../../utils/planning/days';
 import BoardCell from './BoardCell';
 
 const DayHeads = ({ view: { days, day: chosen, today, show } }) => (
-  <View style={[styles.row, styles.heads]}>
+  <View style={styles.row}>
     <View style={styles.person} />
     {days.map((day) => (
       <Touch
@@ -23,60 +26,87 @@ const DayHeads = ({ view: { days, day: chosen, today, show } }) => (
   </View>
 );
 
+const PersonRow = memo(function PersonRow({ row, onlyDay, chosenDay, isTarget, actions }) {
+  const { member, colour, cells } = row;
+  return (
+    <View style={styles.row}>
+      <Touch
+        label={`Hours and absences of ${member.name}`}
+        style={[styles.person, onlyDay && styles.roomyPerson]}
+        onPress={() => actions.openPerson(member)}
+      >
+        <View style={[styles.dot, { backgroundColor: colour }]} />
+        <Text kind="cell" numberOfLines={2} style={styles.column}>
+          {member.name}
+        </Text>
+      </Touch>
+      {cells
+        .filter(({ day }) => !onlyDay || day === onlyDay)
+        .map((cell, column) => (
+          <View key={column} style={styles.column}>
+            <BoardCell
+              cell={cell}
+              colour={colour}
+              isChosen={cell.day === chosenDay}
+              isTarget={isTarget}
+              onPress={actions.press}
+              onDrop={actions.drop}
+            />
+          </View>
+        ))}
+    </View>
+  );
+});
+
+const Key = () => (
+  <Text kind="caption" style={styles.key}>
+    Hours are work + approximate travel / available. Choose a name for that person’s hours and absences.
+  </Text>
+);
+
 /** People by days: the whole week if it `isWide`, and otherwise the chosen day. */
 const BoardGrid = ({ view, isWide, onOpenCell, onOpenPerson }) => {
-  const { rows, ticked, tickedIds, openTasks, placeIn } = view;
-  const draggedWith = (taskId) => (tickedIds.has(taskId) ? ticked : openTasks.filter(({ id }) => id === taskId));
+  const { rows, cell: chosen, ticked, tickedIds, openTasks, placeIn } = view;
+  const latest = useLatest({
+    press: (cell) => (ticked.length ? placeIn(cell, ticked) : onOpenCell(cell)),
+    drop: (cell, taskId) => placeIn(cell, tickedIds.has(taskId) ? ticked : openTasks.filter(({ id }) => id === taskId)),
+    openPerson: onOpenPerson,
+  });
+  // These never change, so that choosing a cell redraws two cells and not the whole crew's week.
+  const actions = useMemo(
+    () => ({
+      press: (cell) => latest.current.press(cell),
+      drop: (cell, taskId) => latest.current.drop(cell, taskId),
+      openPerson: (member) => latest.current.openPerson(member),
+    }),
+    [latest],
+  );
+  const renderItem = ({ item }) => (
+    <PersonRow
+      row={item}
+      onlyDay={!isWide && view.day}
+      chosenDay={item.member === chosen?.member && chosen.day}
+      isTarget={ticked.length > 0}
+      actions={actions}
+    />
+  );
   return (
     <>
       {isWide && <DayHeads view={view} />}
-      <ScrollView contentContainerStyle={styles.rows}>
-        {rows.map(({ member, colour, cells }) => (
-          <View key={member.id} style={styles.row}>
-            <Touch
-              label={`Hours and absences of ${member.name}`}
-              style={styles.person}
-              onPress={() => onOpenPerson(member)}
-            >
-              <View style={[styles.dot, { backgroundColor: colour }]} />
-              <Text kind="cell" numberOfLines={2} style={styles.column}>
-                {member.name}
-              </Text>
-            </Touch>
-            {cells
-              .filter(({ day }) => isWide || day === view.day)
-              .map((cell) => (
-                <View key={cell.key} style={styles.column}>
-                  <BoardCell
-                    cell={cell}
-                    colour={colour}
-                    isChosen={cell === view.cell}
-                    isTarget={ticked.length > 0}
-                    onPress={() => (ticked.length ? placeIn(cell, ticked) : onOpenCell(cell))}
-                    onDrop={(taskId) => placeIn(cell, draggedWith(taskId))}
-                  />
-                </View>
-              ))}
-          </View>
-        ))}
-        <Text kind="caption" style={styles.key}>
-          Hours are work + approximate travel / available. Choose a name for that person’s hours and absences.
-        </Text>
-      </ScrollView>
+      <List data={rows} keyExtractor={({ member }) => member.id} renderItem={renderItem} ListFooterComponent={Key} />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  rows: { gap: space.tight, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
-  row: { flexDirection: 'row', gap: space.tight },
-  heads: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
+  row: { flexDirection: 'row', gap: space.tight, paddingHorizontal: space.gutter, paddingBottom: space.tight },
   head: { justifyContent: 'center', borderRadius: radii.field },
   chosenHead: { backgroundColor: colours.cream },
   person: { width: 104, flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  roomyPerson: { width: 150 },
   dot: { width: 10, height: 10, borderRadius: 5 },
   column: { flex: 1 },
-  key: { paddingTop: space.tight },
+  key: { paddingTop: space.tight, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 });
 
 export default BoardGrid;

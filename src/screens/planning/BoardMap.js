@@ -16,7 +16,11 @@ const BoardMap = ({ view: { rows, day, cell: chosen, unplanned, ticked, tick } }
   );
   const hasRoutes = routes.length > 0;
   const selectedIds = useMemo(() => sitesOf(ticked), [ticked]);
-  const unplannedIds = useMemo(() => sitesOf(unplanned), [unplanned]);
+  const unplannedIds = useMemo(() => (hasRoutes ? null : sitesOf(unplanned)), [hasRoutes, unplanned]);
+  const offRouteIds = useMemo(() => {
+    const stopIds = new Set(routes.flatMap(({ stops }) => stops.map(({ id }) => id)));
+    return new Set([...selectedIds].filter((id) => !stopIds.has(id)));
+  }, [routes, selectedIds]);
   const select = (ids, { add }) => {
     const inArea = new Set(ids);
     tick([...(add ? ticked : []), ...unplanned.filter(({ locationId }) => inArea.has(locationId))]);
@@ -24,7 +28,7 @@ const BoardMap = ({ view: { rows, day, cell: chosen, unplanned, ticked, tick } }
   return (
     <SitesMap
       routes={routes}
-      siteIds={hasRoutes ? selectedIds : unplannedIds}
+      siteIds={unplannedIds ?? offRouteIds}
       selectedIds={selectedIds}
       fitKey={routes.map(({ id }) => id).join()}
       onSelect={hasRoutes ? undefined : select}

@@ -9,7 +9,7 @@ import { Draggable } from './dragging';
 const BoardTask = ({ view: { siteOf, tickedIds, toggle }, task, lead = '', facts, warning, children }) => {
   const site = siteOf(task)?.name ?? 'Unknown site';
   const isTicked = tickedIds.has(task.id);
-  const detail = [task.title, ...facts].filter(Boolean).join(' · ');
+  const detail = facts.filter(Boolean).join(' · ');
   return (
     <Draggable id={task.id}>
       <View style={[styles.row, isTicked && styles.ticked]}>
@@ -35,6 +35,9 @@ const BoardTask = ({ view: { siteOf, tickedIds, toggle }, task, lead = '', facts
                 </Text>
               )}
               {site}
+            </Text>
+            <Text kind="caption" numberOfLines={1}>
+              {task.title}
             </Text>
             <Text kind="caption">{detail}</Text>
             {warning ? (

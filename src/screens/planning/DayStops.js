@@ -5,8 +5,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useNow, useZone } from '../../hooks/useLocal';
 import { colours, space } from '../../theme';
-import { clockAt, formatDay } from '../../utils/planning/days';
-import { formatNear } from '../../utils/tasks/due';
+import { clockAt, formatDay, formatNearInline } from '../../utils/planning/days';
 import { loadWords } from './BoardCell';
 import BoardTask from './BoardTask';
 
@@ -22,7 +21,7 @@ const DayStops = ({ view, onClose }) => {
       task={task}
       lead={`${index + 1}. `}
       facts={[`approx. ${clockAt(day, arriveS, zone)}–${clockAt(day, leaveS, zone)}`]}
-      warning={isLate && `Misses its deadline, ${formatNear(task.dueAt, now, zone)}`}
+      warning={isLate && `Misses its deadline, ${formatNearInline(task.dueAt, now, zone)}`}
     >
       <Action title={`Move ${name} earlier`} icon="arrow-up" disabled={!index} onPress={() => view.shift(task, -1)} />
       <Action

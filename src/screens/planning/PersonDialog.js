@@ -11,10 +11,8 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useAll, useCan } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
-import { formatDay, WEEKDAY_NAMES } from '../../utils/planning/days';
+import { formatSpan, WEEKDAY_NAMES } from '../../utils/planning/days';
 import ReplanOffer from './ReplanOffer';
-
-const spanOf = ({ from, to }) => (from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`);
 
 /** A member's hours and absences. Recording an absence over planned work offers to replan it. */
 const PersonDialog = ({ view, member, onProposed, onClose }) => {
@@ -64,10 +62,10 @@ const PersonDialog = ({ view, member, onProposed, onClose }) => {
           {!absences.length && <Text kind="secondary">None is coming up.</Text>}
           {absences.map((absence) => (
             <Row key={absence.id}>
-              <Text style={styles.half}>{spanOf(absence)}</Text>
+              <Text style={styles.half}>{formatSpan(absence)}</Text>
               {mayManage && (
                 <Button
-                  title={`Remove absence ${spanOf(absence)}`}
+                  title={`Remove absence ${formatSpan(absence)}`}
                   icon="trash-outline"
                   iconOnly
                   look="link"

@@ -7,6 +7,7 @@ import { tell } from '../../services/platform/toast';
 import { usePlanning } from '../../stores/planning.store';
 import { colours, space } from '../../theme';
 import { isRealMove } from '../../utils/planning/board';
+import { formatSpan } from '../../utils/planning/days';
 
 const Bar = ({ title, detail, children }) => (
   <Row wrap style={styles.bar}>
@@ -31,6 +32,7 @@ const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
     ({ seen, place }) =>
       place.plannedOn && (place.plannedOn !== seen.plannedOn || place.assigneeId !== seen.assigneeId),
   );
+  const leftOut = unplanned.filter(({ id }) => proposal.left.has(id) || proposal.moves.has(id));
   const people = new Set(planned.map(({ place }) => place.assigneeId)).size;
   return (
     <Bar
@@ -39,7 +41,7 @@ const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
           ? `Proposed: ${counted(planned.length, 'task')} for ${counted(people, 'person', 'people')}`
           : 'This proposal adds no tasks'
       }
-      detail={`${formatCount(unplanned.length)} left out. Adjust it as you like: nobody is told until you accept.`}
+      detail={`${formatCount(leftOut.length)} left out. Adjust it as you like: nobody is told until you accept.`}
     >
       <Action title="Discard" look="secondary" onPress={() => discard(proposal)} />
       <Action
@@ -51,6 +53,11 @@ const ProposalBar = ({ proposal, view: { moves, unplanned } }) => {
       />
     </Bar>
   );
+};
+
+const spanOfPlan = (undoingMoves) => {
+  const days = [...undoingMoves.values()].flatMap(({ seen }) => seen.plannedOn ?? []).sort();
+  return days.length ? ` for ${formatSpan({ from: days[0], to: days.at(-1) })}` : '';
 };
 
 /** The next step on the board. `onChooseDay` is given where the days are out of sight. */
@@ -68,8 +75,11 @@ const PlanBar = ({ view, onPlan, onChooseDay }) => {
   if (proposal) return <ProposalBar proposal={proposal} view={view} />;
   if (accepted) {
     return (
-      <Bar title="Plan accepted" detail="Each person gets one notice, and sees their day in this order.">
-        <Action title="Undo plan" look="secondary" busy={moves.isPending} onPress={() => moves.undo(accepted)} />
+      <Bar
+        title={`Plan accepted${spanOfPlan(accepted)}`}
+        detail="Each person gets one notice, and sees their day in this order."
+      >
+        <Action title="Undo plan" look="secondary" busy={moves.isPending} onPress={moves.undoPlan} />
         <Action title="Done" onPress={() => usePlanning.setState({ accepted: null })} />
       </Bar>
     );

@@ -1,17 +1,19 @@
 import { counted, formatCount, LIMITS } from '@field-service/rules';
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import ChipField from '../../components/ChipField';
 import Dialog from '../../components/Dialog';
 import Labelled from '../../components/Labelled';
+import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
 import { useChoices } from '../../hooks/useLocal';
+import { space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
-import { tasksMatching } from './UnplannedTasks';
 import { isTechnician } from './useBoard';
 import { usePropose } from './usePropose';
 
@@ -20,6 +22,27 @@ const idsOf = (rows) => rows.map(({ member }) => member.userId);
 const usualCrew = (rows) => {
   const technicians = rows.filter(({ member }) => isTechnician(member));
   return idsOf(technicians.length ? technicians : rows);
+};
+
+/** Most plans are for the usual crew, so their names stay folded away until they are asked for. */
+const PeopleField = ({ rows, userIds, onChange }) => {
+  const [isOpen, setOpen] = useState(false);
+  const hasAll = rows.every(({ member }) => userIds.includes(member.userId));
+  const toggle = (id) => onChange(userIds.includes(id) ? userIds.filter((other) => other !== id) : [...userIds, id]);
+  if (!isOpen) {
+    const detail = hasAll ? 'Everyone' : counted(userIds.length, 'technician');
+    return <MenuRow title="Choose people" icon="people-outline" detail={detail} onPress={() => setOpen(true)} />;
+  }
+  return (
+    <Labelled label="People">
+      <Row wrap>
+        <Chip title="Everyone" selected={hasAll} onPress={() => onChange(hasAll ? [] : idsOf(rows))} />
+        {rows.map(({ member: { userId, name } }) => (
+          <Chip key={userId} title={name} selected={userIds.includes(userId)} onPress={() => toggle(userId)} />
+        ))}
+      </Row>
+    </Labelled>
+  );
 };
 
 const TaskFilter = ({ filter, onChange }) => {
@@ -43,10 +66,11 @@ const TaskFilter = ({ filter, onChange }) => {
   );
 };
 
-const obstacleTo = ({ userIds, days, tasks }) => {
+const obstacleTo = ({ userIds, days, tasks }, isFiltered) => {
   if (!userIds.length) return 'Choose who to plan for.';
   if (!days.length) return 'None of these people has working hours left then.';
-  return tasks.length ? null : 'There are no unplanned tasks for these people.';
+  if (tasks.length) return null;
+  return isFiltered ? 'No unplanned task matches this filter.' : 'There are no unplanned tasks for these people.';
 };
 
 const scopeOf = ({ userIds, days, tasks }) => {
@@ -58,7 +82,12 @@ const scopeOf = ({ userIds, days, tasks }) => {
 };
 
 /** Asks for a proposal for one day or, if it `isWeek`, for each working day in view. */
-const PlanDialog = ({ view: { rows, unplanned, siteOf, today, ...view }, isWeek, onProposed, onClose }) => {
+const PlanDialog = ({
+  view: { rows, unplanned, siteOf, tasksMatching, today, ...view },
+  isWeek,
+  onProposed,
+  onClose,
+}) => {
   const [day, setDay] = useState(view.day);
   const [userIds, setUserIds] = useState(() => usualCrew(rows));
   const [filter, setFilter] = useState(null);
@@ -66,41 +95,40 @@ const PlanDialog = ({ view: { rows, unplanned, siteOf, today, ...view }, isWeek,
 
   const people = rows.filter(({ member }) => userIds.includes(member.userId));
   const isWorked = (at) => people.some(({ cells }) => cells[at].availableS > 0);
+  const chosenIds = new Set(userIds);
   const isWanted = (task) =>
-    (!task.assigneeId || userIds.includes(task.assigneeId)) &&
+    (!task.assigneeId || chosenIds.has(task.assigneeId)) &&
     (!filter?.regionId || siteOf(task)?.regionId === filter.regionId);
   const request = {
     userIds: idsOf(people),
     days: view.days.filter((one, at) => (isWeek || one === day) && isWorked(at)),
-    tasks: tasksMatching(unplanned.filter(isWanted), filter?.search ?? '', siteOf),
+    tasks: tasksMatching(unplanned.filter(isWanted), filter?.search ?? ''),
   };
-  const obstacle = obstacleTo(request);
-  const hasAll = people.length === rows.length;
-  const toggle = (id) => setUserIds(userIds.includes(id) ? userIds.filter((other) => other !== id) : [...userIds, id]);
+  const obstacle = obstacleTo(request, filter?.search || filter?.regionId);
 
   return (
-    <Dialog title={isWeek ? 'Plan the week' : 'Plan the day'} onClose={onClose}>
-      {!isWeek && (
-        <ChipField
-          label="Day"
-          choices={view.days.map((value) => ({ value, title: shortDay(value, today) }))}
-          value={day}
-          onChange={setDay}
-        />
-      )}
-      <Labelled label="People">
-        <Row wrap>
-          <Chip title="Everyone" selected={hasAll} onPress={() => setUserIds(hasAll ? [] : idsOf(rows))} />
-          {rows.map(({ member: { userId, name } }) => (
-            <Chip key={userId} title={name} selected={userIds.includes(userId)} onPress={() => toggle(userId)} />
-          ))}
-        </Row>
-      </Labelled>
-      {filter ? (
-        <TaskFilter filter={filter} onChange={setFilter} />
-      ) : (
-        <Button title="Filter the tasks" look="link" onPress={() => setFilter({ search: '', regionId: null })} />
-      )}
+    <Dialog fill title={isWeek ? 'Plan the week' : 'Plan the day'} onClose={onClose}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.choices}>
+        {!isWeek && (
+          <ChipField
+            label="Day"
+            choices={view.days.map((value) => ({ value, title: shortDay(value, today) }))}
+            value={day}
+            onChange={setDay}
+          />
+        )}
+        <PeopleField rows={rows} userIds={userIds} onChange={setUserIds} />
+        {filter ? (
+          <TaskFilter filter={filter} onChange={setFilter} />
+        ) : (
+          <MenuRow
+            title="Filter the tasks"
+            icon="funnel-outline"
+            detail="All that are unplanned"
+            onPress={() => setFilter({ search: '', regionId: null })}
+          />
+        )}
+      </ScrollView>
       <Text kind="secondary" aria-live="polite">
         {isPending && dayInHand ? `Planning ${formatDay(dayInHand)}…` : (obstacle ?? scopeOf(request))}
       </Text>
@@ -109,5 +137,7 @@ const PlanDialog = ({ view: { rows, unplanned, siteOf, today, ...view }, isWeek,
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({ choices: { gap: space.gap } });
 
 export default PlanDialog;

@@ -1,4 +1,4 @@
-import { foldForSearch, formatCount } from '@field-service/rules';
+import { formatCount } from '@field-service/rules';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import List from '../../components/List';
@@ -7,43 +7,31 @@ import Text from '../../components/Text';
 import { useNameOf, useNow, useZone } from '../../hooks/useLocal';
 import { usePlanning } from '../../stores/planning.store';
 import { space } from '../../theme';
-import { wordsOf } from '../../utils/filters';
-import { formatDay } from '../../utils/planning/days';
+import { formatDay, formatNearInline } from '../../utils/planning/days';
 import { whyLeftOut } from '../../utils/planning/proposals';
-import { formatMinutes, formatNear } from '../../utils/tasks/due';
+import { formatMinutes } from '../../utils/tasks/due';
 import BoardTask from './BoardTask';
-
-/** The tasks with each word of the search in their title or their site's name. */
-export const tasksMatching = (tasks, search, siteOf) => {
-  const words = wordsOf(search);
-  if (!words.length) return tasks;
-  return tasks.filter((task) => {
-    const text = foldForSearch(`${task.title} ${siteOf(task)?.name ?? ''}`);
-    return words.every((word) => text.includes(word));
-  });
-};
 
 const UnplannedTask = ({ view, task }) => {
   const [now, zone, assignee] = [useNow(), useZone(), useNameOf(task.assigneeId)];
   const reason = usePlanning(({ proposal }) => proposal && whyLeftOut(proposal, task.id));
   const missed = task.plannedOn && task.plannedOn < view.today && `Not done on ${formatDay(task.plannedOn)}`;
-  const due = task.dueAt && `${task.dueAt < now ? 'Was due' : 'Due'} ${formatNear(task.dueAt, now, zone)}`;
+  const due = task.dueAt && `${task.dueAt < now ? 'Was due' : 'Due'} ${formatNearInline(task.dueAt, now, zone)}`;
   const facts = [formatMinutes(task.durationMin), due, assignee];
   return <BoardTask view={view} task={task} facts={facts} warning={reason ?? missed} />;
 };
 
 /** The work that is in nobody's day, most pressing first, with why a proposal left it out. */
 const UnplannedTasks = ({ view }) => {
-  const { unplanned, siteOf } = view;
-  const isProposed = usePlanning(({ proposal }) => Boolean(proposal));
+  const { unplanned, tasksMatching } = view;
   const [search, setSearch] = useState('');
   const sought = useDeferredValue(search);
-  const tasks = useMemo(() => tasksMatching(unplanned, sought, siteOf), [unplanned, sought, siteOf]);
+  const tasks = useMemo(() => tasksMatching(unplanned, sought), [unplanned, sought, tasksMatching]);
   return (
     <>
       <View style={styles.padded}>
         <Text kind="strong" role="heading">
-          {`${isProposed ? 'Left out' : 'Unplanned'} · ${formatCount(unplanned.length)}`}
+          {`Unplanned · ${formatCount(unplanned.length)}`}
         </Text>
         <SearchBox label="Search unplanned tasks" value={search} onChange={setSearch} />
       </View>

@@ -9,6 +9,7 @@ import { useBoard } from './useBoard';
 import { useMoves } from './useMoves';
 
 const NONE = new Set();
+const NO_TASKS = [];
 
 /** The board with what its user has chosen: the week, a `day` in it, perhaps one person's `cell`, and `ticked` tasks. */
 export const useBoardView = () => {
@@ -26,7 +27,10 @@ export const useBoardView = () => {
   const isNextToPlan = (day) => day > today && members.some((member) => !whyAway(member, [], day));
   const day = days.includes(chosen.day) ? chosen.day : (days.find(isNextToPlan) ?? firstDay);
   const cell = board.rows.find(({ member }) => member.userId === chosen.userId)?.cells[days.indexOf(day)];
-  const ticked = useMemo(() => board.openTasks.filter(({ id }) => tickedIds.has(id)), [board.openTasks, tickedIds]);
+  const ticked = useMemo(
+    () => (tickedIds.size ? board.openTasks.filter(({ id }) => tickedIds.has(id)) : NO_TASKS),
+    [board.openTasks, tickedIds],
+  );
   const untick = () => setTickedIds(NONE);
 
   const arrange = ({ member, day: on }, tasks, outcome) =>
@@ -53,7 +57,7 @@ export const useBoardView = () => {
       const outcome = `${counted(tasks.length, 'task')} planned for ${target.member.name} on ${formatDay(target.day)}`;
       const goAhead = async () => {
         setQuestion(null);
-        if (await arrange(target, withAdded(target.tasks, tasks), outcome)) untick();
+        if (await arrange(target, withAdded(target, tasks, board.siteOf), outcome)) untick();
       };
       const warning = warningFor(
         target.member.userId,

@@ -24,9 +24,12 @@ export const useMoves = () => {
 
   const undo = async (moves) => {
     const undone = await store(moves);
-    if (!undone) return;
-    if (usePlanning.getState().accepted === moves) usePlanning.setState({ accepted: null });
-    tell(`${counted(undone.size, 'task')} put back`);
+    if (undone) tell(`${counted(undone.size, 'task')} put back`);
+    return Boolean(undone);
+  };
+
+  const undoPlan = async () => {
+    if (await undo(usePlanning.getState().accepted)) usePlanning.setState({ accepted: null });
   };
 
   /** `places` are `[taskId, place]`. Resolves to whether they were taken. */
@@ -53,5 +56,5 @@ export const useMoves = () => {
     if (back) usePlanning.setState({ proposal: null, accepted: back.size ? back : null });
   };
 
-  return { move, unplan, accept, undo, isPending };
+  return { move, unplan, accept, undoPlan, isPending };
 };

@@ -16,7 +16,7 @@ const AssigneeChooser = ({ tasks = [], except, ...props }) => {
     .filter(({ value }) => value !== except)
     .map((option) => ({
       ...option,
-      warning: warningFor(option.value, siteIds),
+      warning: [option.warning, warningFor(option.value, siteIds)].filter(Boolean).join('\n'),
       action: option.member && <CallButton member={option.member} iconOnly />,
     }));
   return <Chooser {...props} options={options} />;

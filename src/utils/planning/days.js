@@ -1,14 +1,22 @@
-import { addDays, inZone } from '@field-service/rules';
+import { addDays, inZone, memoised } from '@field-service/rules';
+import { formatNear } from '../tasks/due';
 
 export const weekFrom = (day) => Array.from({ length: 7 }, (_, later) => addDays(day, later));
 
-export const formatDay = (day) => inZone(day, 'UTC').toFormat('ccc d LLL');
+// Remembered, because the board names a day in each of its cells.
+export const formatDay = memoised((day) => inZone(day, 'UTC').toFormat('ccc d LLL'));
+
+export const formatSpan = ({ from, to }) => (from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`);
 
 export const formatWeek = (days) =>
   [days[0], days.at(-1)].map((day) => inZone(day, 'UTC').toFormat('d LLL')).join(' – ');
 
 /** "Today" or "Mon 11", for a day of the week in view. */
 export const shortDay = (day, today) => (day === today ? 'Today' : inZone(day, 'UTC').toFormat('ccc d'));
+
+/** `formatNear` for the middle of a sentence. */
+export const formatNearInline = (instant, now, zone) =>
+  formatNear(instant, now, zone).replace(/^(Yesterday|Today|Tomorrow)/, (word) => word.toLowerCase());
 
 export const clockAt = (day, seconds, zone) => inZone(day, zone).plus({ seconds }).toFormat('HH:mm');
 
