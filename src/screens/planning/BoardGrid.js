@@ -8,6 +8,9 @@ import { colours, radii, space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
 import BoardCell from './BoardCell';
 
+// A row is seven cells, so drawing fewer rows ahead than usual opens the board sooner.
+const DRAW_AHEAD = 80;
+
 const DayHeads = ({ view: { days, day: chosen, today, show } }) => (
   <View style={styles.row}>
     <View style={styles.person} />
@@ -93,7 +96,13 @@ const BoardGrid = ({ view, isWide, onOpenCell, onOpenPerson }) => {
   return (
     <>
       {isWide && <DayHeads view={view} />}
-      <List data={rows} keyExtractor={({ member }) => member.id} renderItem={renderItem} ListFooterComponent={Key} />
+      <List
+        drawDistance={DRAW_AHEAD}
+        data={rows}
+        keyExtractor={({ member }) => member.id}
+        renderItem={renderItem}
+        ListFooterComponent={Key}
+      />
     </>
   );
 };
