@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 const TRANSFORMED = [
   '(jest-)?react-native',
   '@react-native',
@@ -28,10 +26,14 @@ const compiledFor = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
 });
 
+// Reading a global is slow in Jest's sandbox, so the busiest are handed to each module.
+const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
+
 // What draws no screen runs once, in plain Node.
 const logic = {
   displayName: 'logic',
   testMatch: ['<rootDir>/test/logic/*.test.js', '<rootDir>/test/sync-*.test.js'],
+  sandboxInjectedGlobals,
   ...compiledFor(),
 };
 
@@ -50,12 +52,11 @@ const phone = (platform) => ({
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
+  sandboxInjectedGlobals,
   ...compiledFor(platform),
 });
 
 module.exports = {
   projects: [logic, phone('ios'), phone('android')],
   testTimeout: 180_000,
-  // Screen tests spend much of their time waiting for the server, so no core is kept free.
-  maxWorkers: Math.min(availableParallelism() + 1, 6),
 };

@@ -136,7 +136,9 @@ test('an admin changes a role, then removes the member and hands their task over
   await tap('Remove member');
   await tap('Remove');
   await screen.findByText('2 members');
-  expect((await admin.api('get', `/tasks/${mine.id}`)).assigneeId).toBe(colleague.user.id);
+  await eventually(async () =>
+    expect((await admin.api('get', `/tasks/${mine.id}`)).assigneeId).toBe(colleague.user.id),
+  );
 });
 
 test('a reset code sets a new password and signs in', async () => {

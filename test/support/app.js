@@ -1,4 +1,5 @@
 // The whole app on a freshly installed phone, driven by the labels of its controls.
+import { globalAgent } from 'node:http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
@@ -120,3 +121,6 @@ beforeEach(async () => {
 });
 
 afterEach(closeApp);
+
+// A call that the last screen made may still be under way, and would keep Jest's worker alive.
+afterAll(() => globalAgent.destroy());
