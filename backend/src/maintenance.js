@@ -4,7 +4,7 @@ import { counted, nowInstant } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { connectDatabase, openDatabase } from './database/connection.js';
 import { hasPrivateDatabase } from './database/data-folder.js';
-import { DISK_FULL, isDiskFull } from './database/disk-space.js';
+import { DISK_FULL, diskWarningFor, isDiskFull } from './database/disk-space.js';
 import { reachPrivateDatabase } from './database/private-database.js';
 import { readSettings } from './config/settings.config.js';
 import { User } from './models/accounts.model.js';
@@ -22,7 +22,11 @@ const withDatabase = async (work, open = openDatabase) => {
     await finishRestore();
     return await work();
   } catch (error) {
-    throw isDiskFull(error) ? new Error(DISK_FULL) : error;
+    if (isDiskFull(error)) throw new Error(DISK_FULL);
+    // A full disk stops the private database, which then looks only unreachable.
+    const isCutOff = database && mongoose.connection.readyState !== mongoose.STATES.connected;
+    const warning = isCutOff && (await diskWarningFor(settings.dataDir));
+    throw warning ? new Error(warning) : error;
   } finally {
     await mongoose.disconnect();
     await database?.stop();

@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { findMongod } from './mongod-binary.js';
 
 const KEPT_OUTPUT = 2000;
+// A crash prints pages of these, which would bury the line that says why.
+const STACK_LINE = /^\s*(Frame|BACKTRACE): /;
 
 /** Starts a mongod on loopback with these command-line options. `exited` resolves to how it ended, and what it printed. */
 export const spawnMongod = async (options) => {
@@ -14,8 +17,8 @@ export const spawnMongod = async (options) => {
   const path = await findMongod();
   const child = spawn(path, flags, { stdio: ['ignore', 'pipe', 'pipe'] });
   let printed = '';
-  const keep = (text) => (printed = (printed + text).slice(-KEPT_OUTPUT));
-  [child.stdout, child.stderr].forEach((stream) => stream.on('data', keep));
+  const keep = (line) => STACK_LINE.test(line) || (printed = `${printed}${line}\n`.slice(-KEPT_OUTPUT));
+  [child.stdout, child.stderr].forEach((stream) => createInterface(stream).on('line', keep));
   const describe = (status, signal) =>
     `${path} ended with ${signal ?? `status ${status}`}${printed.trim() ? `, and printed:\n${printed.trim()}` : '.'}`;
   const exited = new Promise((resolve) => child.once('close', (...ending) => resolve(describe(...ending))));

@@ -67,10 +67,11 @@ const supervise = (first, dataDir, options) => {
     for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
       const startedAt = Date.now();
       await mongod.exited;
+      const reason = await reasonFor(mongod, dataDir);
       if (Date.now() - startedAt > LONGEST_PAUSE_MS) pauseMs = FIRST_PAUSE_MS;
       await sleep(pauseMs, null, { signal: stopping.signal }).catch(() => {});
       if (stopping.signal.aborted) return;
-      console.error(`The private database stopped, and is being started again. ${await reasonFor(mongod, dataDir)}`);
+      console.error(`The private database stopped, and is being started again. ${reason}`);
       mongod = await spawnMongod(options).catch((error) => console.error(error.message) ?? mongod);
       if (stopping.signal.aborted) stopMongod(mongod, dataDir);
     }

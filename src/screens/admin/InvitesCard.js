@@ -39,7 +39,7 @@ const InvitesCard = () => {
         onPress={() => navigation.navigate('InviteList')}
       />
       <Text kind="caption" centred>
-        Each invite has a link and a QR code, and works once, for 7 days.
+        Each invite has a link and a QR code, and works once, for up to 7 days.
       </Text>
     </Card>
   );

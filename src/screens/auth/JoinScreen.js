@@ -40,7 +40,7 @@ const Invitation = ({ server, code }) => {
   useEffect(() => load(), [load]);
   if (error?.code === 'code_invalid') {
     const hint =
-      'An invite works once, for 7 days. If you have joined with it, sign in. Otherwise ask your admin for a new one.';
+      'An invite works once, for up to 7 days. If you have joined with it, sign in. Otherwise ask your admin for a new one.';
     return (
       <EmptyState icon="key-outline" title={error.message} hint={hint}>
         <Button title="Go on without it" onPress={closeInvite} />
