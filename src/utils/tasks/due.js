@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, dayStart, inZone, MINUTE_MS, toInstant } from '@field-service/rules';
+import { DAY_MS, dayStart, inZone, MINUTE_MS, toInstant } from '@field-service/rules';
 
 const END_OF_WORK = { hour: 17, minute: 0, second: 0, millisecond: 0 };
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -25,8 +25,9 @@ export const quickDueChoices = (now, zone) =>
 
 /** The instant before which a task is overdue, due today and due this week. Weeks end on Sunday. */
 export const dueEnds = (now, zone) => {
-  const day = dayOf(now, zone);
-  return { overdue: now, today: dayStart(day, zone, 1), week: dayStart(day, zone, 8 - inZone(now, zone).weekday) };
+  const time = inZone(now, zone);
+  const day = time.toISODate();
+  return { overdue: now, today: dayStart(day, zone, 1), week: dayStart(day, zone, 8 - time.weekday) };
 };
 
 /** An instant in few words: "Today 17:00", "Tue 5 Jan 09:30", and with its year when that is another. */

@@ -77,11 +77,14 @@ export const openTasksIn = (groups) => [].concat(...openGroupsOf(groups));
 export const countOpen = (groups) => openGroupsOf(groups).reduce((total, { length }) => total + length, 0);
 
 /** The list's first `limit` rows: each group that has tasks, after its heading. */
-export const rowsOf = (groups, limit) =>
-  Object.entries(groups)
-    .filter(([, tasks]) => tasks.length)
-    .flatMap(([id, tasks]) => [{ id, heading: GROUP_LABELS[id], count: tasks.length }, ...tasks.slice(0, limit)])
-    .slice(0, limit);
+export const rowsOf = (groups, limit) => {
+  let rows = [];
+  for (const [id, tasks] of Object.entries(groups)) {
+    if (!tasks.length || rows.length >= limit) continue;
+    rows = rows.concat({ id, heading: GROUP_LABELS[id], count: tasks.length }, tasks.slice(0, limit - rows.length - 1));
+  }
+  return rows;
+};
 
 export const countOverdue = (records, userId, now) =>
   records.where('tasks', 'assigneeId', userId).filter((task) => isOverdue(task, now)).length;
