@@ -63,8 +63,17 @@ const followClock = (listener) => {
 /** The current instant, the same on every screen, and renewed twice a minute so that tasks turn overdue there. */
 export const useNow = () => useSyncExternalStore(followClock, () => (clock.now ??= nowInstant()));
 
+// Drawing the map again for each page of a first sync would hold that sync up. Only the member's own work redraws it.
+const earlyReads = new WeakMap();
+const readEarly = ({ records, versions, waiting }, now) => {
+  if (earlyReads.get(versions)?.waiting !== waiting) {
+    earlyReads.set(versions, { waiting, snapshot: siteIndexOf(records).read(now) });
+  }
+  return earlyReads.get(versions).snapshot;
+};
+
 /** A snapshot of the site index: every live site with its status. */
 export const useSiteIndex = () => {
   const now = useNow();
-  return useRecords(({ records }) => siteIndexOf(records).read(now));
+  return useRecords((state) => (state.ready ? siteIndexOf(state.records).read(now) : readEarly(state, now)));
 };
