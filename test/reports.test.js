@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { written } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import * as reports from '../src/services/api/reports';
-import { hidesText, moveToNoon, newAdmin, newMember, openAppAs, setFault, shows, tap } from './support/app';
+import { hidesText, moveToNoon, newAdmin, newMember, openAppAs, send, setFault, shows, tap } from './support/app';
 import { controlTicks } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -40,10 +40,10 @@ const seesTotals = async (totals) => {
 };
 
 const pickDay = async (label, day) => {
-  const control = await screen.findByLabelText(new RegExp(`^${label}: `));
+  const control = new RegExp(`^${label}: `);
   const date = new Date(`${day}T12:00:00Z`);
-  if (Platform.OS === 'ios') return fireEvent(control, 'valueChange', {}, date);
-  fireEvent.press(control);
+  if (Platform.OS === 'ios') return send(control, 'valueChange', {}, date);
+  await tap(control);
   act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
 };
 
@@ -97,7 +97,7 @@ test('filters narrow the figures, the history and the per-user table', async () 
   await tap('User filter', 'Grid Admin');
   await seesTotals({ Visits: 2, Tasks: 0 });
   await screen.findByText('Keys returned');
-  expect(screen.queryByText('Fence mended')).toBeNull();
+  await hidesText('Fence mended');
 
   await tap('Region filter', 'North');
   await screen.findByText('No visits or tasks');
