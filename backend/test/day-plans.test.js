@@ -53,6 +53,16 @@ test('a viewer sees only their own working day and absences', async () => {
   assert.deepEqual(counts, [0, 1]);
 });
 
+test('two edits of one working day both stand, though the later was made without seeing the earlier', async () => {
+  const { id, workday: seen } = (await newMember(admin, 'editor')).member;
+  await admin.put(`/members/${id}/workday`, { ...seen, weekdays: [6, 7], baseLat: 52, baseLng: -1 });
+  const now = new Date().toISOString();
+  const edit = { op: 'member.workday', payload: { ...seen, id, to: '15:00' }, base: { workday: seen } };
+  await admin.post('/sync', { sentAt: now, items: [{ id: 'edit', createdAt: now, ...edit }] });
+  const { workday } = (await admin.get('/members')).body.items.find((member) => member.id === id);
+  assert.deepEqual(workday, { from: '08:00', to: '15:00', weekdays: [6, 7], baseLat: 52, baseLng: -1 });
+});
+
 test('bad hours, a backwards absence and too large a day are refused with the cause', async () => {
   const answers = [
     await admin.put(`/members/${early.member.id}/workday`, { from: '17:00', to: '08:00', weekdays: [1] }),

@@ -25,9 +25,20 @@ export const workdaySchema = bodyOf({
   baseLng: longitudeField.nullish(),
 });
 
-export const setWorkday = ({ id, from, to, weekdays, baseLat = null, baseLng = null }, decision) => {
+const PARTS = [['from'], ['to'], ['weekdays'], ['baseLat', 'baseLng']];
+
+/** The day as it was sent, except that a part which its author left as they had `seen` it stays as it is `now`. */
+const withEdits = (sent, seen, now) => {
+  const isUntouched = (part) => part.every((field) => JSON.stringify(sent[field]) === JSON.stringify(seen?.[field]));
+  const untouched = PARTS.filter(isUntouched).flat();
+  return { ...sent, ...Object.fromEntries(untouched.map((field) => [field, now[field]])) };
+};
+
+export const setWorkday = ({ id, ...given }, decision) => {
   const member = decision.find('members', id);
   authorise(decision.actor, 'workday.manage', member);
+  const sent = { ...given, baseLat: given.baseLat ?? null, baseLng: given.baseLng ?? null };
+  const { from, to, weekdays, baseLat, baseLng } = withEdits(sent, decision.base.workday, member.workday);
   const minutes = minutesOf(to) - minutesOf(from);
   if (minutes <= 0) throw invalidField('to', 'The working day must end after it starts.');
   if (minutes > LONGEST_DAY_H * 60) throw invalidField('to', `A working day lasts at most ${LONGEST_DAY_H} hours.`);

@@ -14,6 +14,7 @@ import Text from '../../components/Text';
 import { useChoices } from '../../hooks/useLocal';
 import { space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
+import { useAssignees } from '../tasks/useTasks';
 import { isTechnician } from './useBoard';
 import { usePropose } from './usePropose';
 
@@ -27,6 +28,7 @@ const usualCrew = (rows) => {
 /** Most plans are for the usual crew, so their names stay folded away until they are asked for. */
 const PeopleField = ({ rows, userIds, onChange }) => {
   const [isOpen, setOpen] = useState(false);
+  const people = useAssignees().filter(({ userId }) => idsOf(rows).includes(userId));
   const hasAll = rows.every(({ member }) => userIds.includes(member.userId));
   const toggle = (id) => onChange(userIds.includes(id) ? userIds.filter((other) => other !== id) : [...userIds, id]);
   if (!isOpen) {
@@ -37,7 +39,7 @@ const PeopleField = ({ rows, userIds, onChange }) => {
     <Labelled label="People">
       <Row wrap>
         <Chip title="Everyone" selected={hasAll} onPress={() => onChange(hasAll ? [] : idsOf(rows))} />
-        {rows.map(({ member: { userId, name } }) => (
+        {people.map(({ userId, name }) => (
           <Chip key={userId} title={name} selected={userIds.includes(userId)} onPress={() => toggle(userId)} />
         ))}
       </Row>
@@ -73,7 +75,7 @@ const obstacleTo = ({ userIds, days, tasks }, isFiltered) => {
   return isFiltered ? 'No unplanned task matches this filter.' : 'There are no unplanned tasks for these people.';
 };
 
-const scopeOf = ({ userIds, days, tasks }) => {
+const describeRequest = ({ userIds, days, tasks }) => {
   const from =
     tasks.length > LIMITS.plannedTasks
       ? `the ${formatCount(LIMITS.plannedTasks)} most pressing tasks`
@@ -130,7 +132,7 @@ const PlanDialog = ({
         )}
       </ScrollView>
       <Text kind="secondary" aria-live="polite">
-        {isPending && dayInHand ? `Planning ${formatDay(dayInHand)}…` : (obstacle ?? scopeOf(request))}
+        {isPending && dayInHand ? `Planning ${formatDay(dayInHand)}…` : (obstacle ?? describeRequest(request))}
       </Text>
       <Notice>{error?.message}</Notice>
       <Button title="Propose a plan" busy={isPending} disabled={Boolean(obstacle)} onPress={() => propose(request)} />

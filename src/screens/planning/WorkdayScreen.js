@@ -82,9 +82,10 @@ const BaseFields = ({ control }) => {
 };
 
 const WorkdayForm = ({ member: { id, name, workday }, onSaved }) => {
-  const { baseLat, baseLng, ...hours } = workday ?? DEFAULT_WORKDAY;
+  const [asOpened] = useState(workday ?? DEFAULT_WORKDAY);
+  const { baseLat, baseLng, ...hours } = asOpened;
   const save = async (values) => {
-    await currentReplica().submit('member.workday', [{ payload: { ...values, id } }]);
+    await currentReplica().submit('member.workday', [{ payload: { ...values, id }, base: { workday: asOpened } }]);
     tell('Working hours saved');
     onSaved();
   };
