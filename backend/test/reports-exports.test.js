@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { directionOf, runsInScopeOrder } from '../src/services/reports/document-runs.js';
+import { buildExport } from '../src/services/reports/exports.js';
+import { selectForReport } from '../src/services/reports/selection.js';
 import { pagesOf, rowsOf, workbookOf } from './support/read-export.js';
 import { busyWeek, crew, MONDAY_0030, NAME, WEEK } from './support/report-week.js';
 import { startStandIn } from './support/stand-in.js';
@@ -144,6 +146,18 @@ test('visits to a deleted site, and work by a removed member, are still counted 
   for (const sheet of ['Visits', 'Tasks']) {
     assert.deepEqual(rowsOf(book, sheet)[0].slice(1, 4), [NAME, 'North', 'Crew viewer']);
   }
+});
+
+test('an export ends when its caller leaves or its reading fails, and the next one is whole', async () => {
+  const { admin } = await busyWeek(url);
+  const selection = await selectForReport(admin.member, Object.fromEntries(new URLSearchParams(WEEK)));
+  const leaving = new AbortController();
+  const abandoned = buildExport(selection, 'pdf', leaving.signal);
+  leaving.abort();
+  await assert.rejects(abandoned, { name: 'AbortError' });
+  const unreadable = { ...selection, visits: { $unknown: 1 } };
+  await assert.rejects(buildExport(unreadable, 'xlsx', new AbortController().signal), { name: 'MongoServerError' });
+  assert.equal(rowsOf(await bookFor(admin), 'Visits').length, 2);
 });
 
 test('an export stops at 10,000 rows and says so', async () => {

@@ -6,6 +6,7 @@ import { limitField } from '../services/reads/paging.js';
 import { figuresOf } from '../services/reports/figures.js';
 import { newestRows } from '../services/reports/rows.js';
 import { queryBehind, selectForReport } from '../services/reports/selection.js';
+import { visitsByDay } from '../services/reports/visits-by-day.js';
 
 const historyQuery = z.object({ limit: limitField(LIMITS.exportRows, 20) });
 
@@ -18,8 +19,9 @@ const selectionOf = (req, narrowing) =>
   selectForReport(req.member, { ...validate(reportFilterSchema, req.query), ...narrowing });
 
 export const showReport = async (req, res) => {
-  const { perUser, ...figures } = await figuresOf(await selectionOf(req));
-  res.json({ ...figures, ...(can(req.member, 'report.perUser') && { perUser }) });
+  const selection = await selectionOf(req);
+  const [{ perUser, ...figures }, visitsPerDay] = await Promise.all([figuresOf(selection), visitsByDay(selection)]);
+  res.json({ ...figures, visitsPerDay, ...(can(req.member, 'report.perUser') && { perUser }) });
   // The export buttons are now on their screen.
   if (can(req.member, 'report.export')) prepareExport('xlsx').catch((error) => console.error(error.stack));
 };

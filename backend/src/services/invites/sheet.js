@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { inviteLink, ROLE_LABELS } from '@field-service/rules';
-import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import { penOf } from '../reports/document-text.js';
+import { LeanDocument } from '../reports/lean-document.js';
 
 // In points. Twelve cards fill an A4 page.
 const MARGIN = 28;
@@ -25,7 +25,7 @@ const drawQrCode = (doc, text, left, top) => {
 
 /** A PDF with a card to cut out for each invite: whom it is for, its QR code, and what to type instead. */
 export const inviteSheet = async (workspace, server, invites, signal) => {
-  const doc = new PDFDocument({
+  const doc = new LeanDocument({
     size: 'A4',
     margin: 0,
     autoFirstPage: false,

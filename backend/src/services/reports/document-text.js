@@ -5,13 +5,29 @@ import { directionOf, RIGHT_TO_LEFT, runsInScopeOrder, runsOf } from './document
 /** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
 
+const ASCII = /^[ -~]*$/;
 const LETTERS = /.[\p{M}\p{Join_Control}]*/gu;
 // After a letter, a joiner decides its shape in Persian and the Indian scripts.
 const INVISIBLE = /(?<![\p{L}\p{M}])\p{Join_Control}|(?!\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
 
+const emptyLine = (direction) => ({ pieces: [], width: 0, direction });
+
+const extend = (line, piece) => {
+  line.pieces.push(piece);
+  line.width += piece.width;
+  return line;
+};
+
+// On a report's many short lists, flatMap is several times slower.
+const allOf = (pieces, part) => {
+  const all = [];
+  for (const piece of pieces) all.push(...piece[part]);
+  return all;
+};
+
 /**
- * Writes in one weight, in any script. A line has a `width`, in units of the font's size. The pen breaks lines itself,
- * measuring each word once, since a row's height must be known before it is drawn.
+ * Writes on a `LeanDocument` in one weight, in any script. A line has a `width`, in units of the font's size. The pen
+ * breaks lines itself, measuring each word once, since a row's height must be known before it is drawn.
  */
 export const penOf = (doc, weight) => {
   const { main, fontFor } = fontsOf(weight);
@@ -35,7 +51,7 @@ export const penOf = (doc, weight) => {
     return { letters, runs, width: parts.reduce((sum, part) => sum + widthOf(part), 0) };
   };
   const wordOf = memoised((word) => {
-    const texts = word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? [];
+    const texts = ASCII.test(word) ? [...word] : (word.normalize().replace(INVISIBLE, '').match(LETTERS) ?? []);
     // Letters join only within one font. The main font's Arabic is the one that PDF readers can search and copy.
     const letters = texts.map(texts.every(mainLetterOf) ? mainLetterOf : letterOf);
     return pieceOf(letters.filter((letter, index) => letter !== missing || letters[index - 1] !== missing));
@@ -49,14 +65,12 @@ export const penOf = (doc, weight) => {
     const lines = [];
     const place = (piece, gap) => {
       const line = lines.at(-1);
-      const alone = { pieces: [piece], width: piece.width };
-      if (!line.pieces.length) return Object.assign(line, alone);
-      if (line.width + gap.width + piece.width > room) return lines.push({ ...line, ...alone });
-      line.pieces.push(gap, piece);
-      line.width += gap.width + piece.width;
+      if (!line.pieces.length) return extend(line, piece);
+      if (line.width + gap.width + piece.width <= room) return extend(extend(line, gap), piece);
+      lines.push(extend(emptyLine(line.direction), piece));
     };
     for (const paragraph of text.split('\n')) {
-      lines.push({ pieces: [], width: 0, direction: directionOf(paragraph) });
+      lines.push(emptyLine(directionOf(paragraph)));
       for (const word of (paragraph.match(/\S+/g) ?? []).map(wordOf)) {
         if (word.width <= room) place(word, space);
         else word.letters.forEach((letter, index) => place(pieceOfLetter(letter), index ? nothing : space));
@@ -66,12 +80,11 @@ export const penOf = (doc, weight) => {
   };
 
   const drawLine = ({ pieces, direction }, size, left, baseline) => {
-    const all = (part) => pieces.flatMap((piece) => piece[part]);
-    const runs = direction ? runsInScopeOrder(all('letters'), direction) : runsOf(all('runs'));
+    const runs = direction ? runsInScopeOrder(allOf(pieces, 'letters'), direction) : runsOf(allOf(pieces, 'runs'));
     let x = left;
     runs.forEach((run, index) => {
       if (index) x += widthOf(runs[index - 1]) * size;
-      doc.font(run.font, size).text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+      doc.placeText(run.text, run.font, size, x, baseline);
     });
   };
 

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { formatCount } from '@field-service/rules/text.js';
-import PDFDocument from 'pdfkit';
 import { drawTable, MARGIN } from './document-table.js';
 import { MISSING, penOf } from './document-text.js';
+import { LeanDocument } from './lean-document.js';
 
 const LEADING = 1.5;
 const GAP = 12;
@@ -57,8 +57,11 @@ const drawFooters = ({ doc, regular, bold }) => {
   }
 };
 
-export default (summary, tables) => {
-  const doc = new PDFDocument({ size: 'A4', layout: 'landscape', bufferPages: true, info: { Title: summary.title } });
+export default async (arriving, readSummary) => {
+  const tables = [];
+  for await (const table of arriving) tables.push(table);
+  const summary = await readSummary();
+  const doc = new LeanDocument({ size: 'A4', layout: 'landscape', info: { Title: summary.title } });
   const bytes = buffer(doc);
   const sheet = { doc, regular: penOf(doc, 'regular'), bold: penOf(doc, 'bold') };
   drawSummary(sheet, summary);

@@ -1,4 +1,4 @@
-import { availableParallelism } from 'node:os';
+import { MessageChannel } from 'node:worker_threads';
 import { LIMITS, MINUTE_MS, shareRows } from '@field-service/rules';
 import { Piscina } from 'piscina';
 import { totalsOf } from './figures.js';
@@ -9,27 +9,45 @@ import { summaryOf } from './summary.js';
 const workers = new Piscina({
   filename: new URL('exports.worker.js', import.meta.url).href,
   minThreads: 0,
-  maxThreads: Math.ceil(availableParallelism() / 2),
+  maxThreads: 2,
   idleTimeout: 5 * MINUTE_MS,
-  // Both writers make many short-lived objects, which are cheap to collect only while they are young.
-  resourceLimits: { maxYoungGenerationSizeMb: 128 },
+  // The more room a worker has, the longer it leaves its garbage.
+  resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 768 },
 });
 
-const rowsOf = async (selection) => {
-  const limits = shareRows(await totalsOf(selection, LIMITS.exportRows));
-  return Promise.all(['visits', 'tasks'].map((kind) => newestRows(selection, kind, selection[kind], limits[kind])));
+/** Has a worker start and load a format's library, which takes about as long as writing a file. */
+export const prepareExport = async (format) => {
+  if (!workers.threads.length) await workers.run(format, { name: 'loadWriter' });
 };
 
-/** Has a worker start and load a format's library, which takes about as long as writing a file. */
-export const prepareExport = (format) => workers.run(format, { name: 'loadWriter' });
+/** Sends the visits and then the tasks, and resolves to how many there were. */
+const sendRows = async (selection, port, signal) => {
+  const limits = shareRows(await totalsOf(selection, LIMITS.exportRows));
+  let rowCount = 0;
+  for (const kind of ['visits', 'tasks']) {
+    signal.throwIfAborted();
+    const rows = await newestRows(selection, kind, selection[kind], limits[kind]);
+    port.postMessage(rows);
+    rowCount += rows.length;
+  }
+  return rowCount;
+};
 
-/** A report as an `xlsx` or `pdf` file. An aborted `signal` ends the worker that is writing it. */
+const sendParts = async (selection, format, port, signal) => {
+  const [rowCount, summary] = await Promise.all([sendRows(selection, port, signal), summaryOf(selection, format)]);
+  port.postMessage(summary);
+  return { name: summary.fileName, rowCount, truncated: Boolean(summary.notice) };
+};
+
+/**
+ * A report as an `xlsx` or `pdf` file. The worker writes one part while the next is read. An aborted `signal` ends the
+ * reading, and the worker.
+ */
 export const buildExport = async (selection, format, signal) => {
-  const [[visits, tasks], summary] = await Promise.all([
-    rowsOf(selection),
-    summaryOf(selection, format),
-    prepareExport(format),
-  ]);
-  const bytes = await workers.run({ format, visits, tasks, summary }, { signal });
-  return { bytes, name: summary.fileName, rowCount: visits.length + tasks.length, truncated: Boolean(summary.notice) };
+  const { port1: ours, port2: port } = new MessageChannel();
+  const writing = workers.run({ format, zone: selection.workspace.timeZone, port }, { signal, transferList: [port] });
+  // A closed port tells the worker that no more will come. Both sides end before the place in the queue is given up.
+  const reading = sendParts(selection, format, ours, signal).finally(() => ours.close());
+  await Promise.allSettled([reading, writing]);
+  return { ...(await reading), bytes: await writing };
 };

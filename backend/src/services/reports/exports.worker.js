@@ -1,4 +1,5 @@
-import { tablesOf } from './tables.js';
+import { on } from 'node:events';
+import { tableOf } from './tables.js';
 
 // Each writer's library is slow to load, so a worker loads only the one it is asked for.
 const WRITERS = { xlsx: () => import('./workbook.js'), pdf: () => import('./document.js') };
@@ -7,7 +8,17 @@ export const loadWriter = async (format) => {
   await WRITERS[format]();
 };
 
-export default async ({ format, visits, tasks, summary }) => {
+/** Writes a file whose visits, tasks and summary arrive at `port`, in that order. A writer reads them in that order too. */
+export default async ({ format, zone, port }) => {
+  const messages = on(port, 'message', { close: ['close'] });
+  const nextPart = async () => {
+    const { done, value } = await messages.next();
+    if (done) throw new Error('The report was not read to its end.');
+    return value[0];
+  };
+  async function* tables() {
+    for (const title of ['Visits', 'Tasks']) yield tableOf(title, await nextPart(), zone);
+  }
   const { default: write } = await WRITERS[format]();
-  return write(summary, tablesOf({ visits, tasks }, summary.zone));
+  return write(tables(), nextPart);
 };

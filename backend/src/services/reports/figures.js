@@ -4,7 +4,6 @@ import { groupedBy } from '../grouping.js';
 import { breaksIn } from './breaks.js';
 import { COUNT, group } from './group.js';
 import { userNames } from './rows.js';
-import { visitsByDay } from './visits-by-day.js';
 
 const NO_COUNTS = { visitCount: 0, noAccessCount: 0, taskCount: 0, tasksCompleted: 0, overdue: 0 };
 const NOTHING = { ...NO_COUNTS, defectsOpened: 0, defectsClosed: 0, dated: 0, onTime: 0, workMs: 0, breakMs: 0 };
@@ -79,8 +78,7 @@ const previousOf = async ({ filter, workspace, over }) => {
  * for whoever opened or closed it.
  */
 export const figuresOf = async (selection) => {
-  const [visitsPerDay, tallies, previous, nameOf] = await Promise.all([
-    visitsByDay(selection),
+  const [tallies, previous, nameOf] = await Promise.all([
     gather([...whatHappened(selection), ...whatIsOpen(selection)]),
     previousOf(selection),
     userNames(selection.workspace),
@@ -88,7 +86,7 @@ export const figuresOf = async (selection) => {
   const perUser = [...groupedBy(tallies, ({ _id }) => _id)]
     .map(([userId, own]) => ({ userId, name: nameOf(userId), ...figuresFrom(own) }))
     .sort((a, b) => !a.userId - !b.userId || a.name.localeCompare(b.name, 'en', { numeric: true }));
-  return { ...figuresFrom(tallies), previous, visitsPerDay, perUser };
+  return { ...figuresFrom(tallies), previous, perUser };
 };
 
 /** Only the number of a report's visits and tasks, which is quicker to get than its figures. Each query stops counting at `limit`. */

@@ -27,6 +27,8 @@ const TASK_COLUMNS = [
   column('Completed', (row) => row.completedAt, 'time'),
 ];
 
+const COLUMNS = { Visits: VISIT_COLUMNS, Tasks: TASK_COLUMNS };
+
 const PLAIN = /^[ -~]*$/;
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}|\p{Noncharacter_Code_Point}/gu;
 
@@ -44,17 +46,16 @@ const wallClockOf = (zone) => {
   };
 };
 
-/** The tables of both files, as `{title, headers, rows}`. A cell is text, a local date, a number or null. */
-export const tablesOf = ({ visits, tasks }, zone) => {
+/** The table `Visits` or `Tasks` of both files, as `{title, headers, rows}`. A cell is text, a local date, a number or null. */
+export const tableOf = (title, rows, zone) => {
   const writers = { text: printable, time: wallClockOf(zone), metres: Math.round };
   const cellOf = (row, { read, type }) => {
     const value = read(row) ?? null;
     return value === null ? null : writers[type](value);
   };
-  const tableOf = (title, columns, rows) => ({
+  return {
     title,
-    headers: columns.map(({ header }) => header),
-    rows: rows.map((row) => columns.map((one) => cellOf(row, one))),
-  });
-  return [tableOf('Visits', VISIT_COLUMNS, visits), tableOf('Tasks', TASK_COLUMNS, tasks)];
+    headers: COLUMNS[title].map(({ header }) => header),
+    rows: rows.map((row) => COLUMNS[title].map((one) => cellOf(row, one))),
+  };
 };

@@ -10,6 +10,7 @@ const DATE_STYLE = { numFmt: 'yyyy-mm-dd hh:mm', alignment: { horizontal: 'left'
 const TEXT_STYLE = { alignment: { vertical: 'top', wrapText: true } };
 const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];
 const PAGE = { orientation: 'landscape', fitToPage: true, fitToWidth: 1, fitToHeight: 0 };
+const TABLE_COUNT = 2;
 const QUICK_ZIP = { zlib: { level: 1 } };
 
 // A spreadsheet counts time in days.
@@ -21,11 +22,13 @@ const FIGURE_CELLS = {
   duration: TIME,
 };
 
-const textCell = (text) => literal(text) || null;
+const textCell = (text) => literal(text) || undefined;
 
 // LibreOffice does not fit these rows to their text, so the lines are estimated, with room for breaks between words.
 const linesOf = (text, width) =>
-  text.split('\n').reduce((sum, { length }) => sum + Math.ceil((length * 1.15) / width || 1), 0);
+  text.includes('\n')
+    ? text.split('\n').reduce((sum, paragraph) => sum + linesOf(paragraph, width), 0)
+    : Math.ceil((text.length * 1.15) / width || 1);
 
 const isText = (cell) => typeof cell === 'string';
 
@@ -34,7 +37,8 @@ const addTable = (book, { title, headers, rows }) => {
   sheet.columns = headers.map((header, index) => ({ header, width: WIDTHS[index] }));
   sheet.getRow(1).font = BOLD;
   for (const cells of rows) {
-    const row = sheet.addRow(cells.map((cell) => (isText(cell) ? textCell(cell) : cell)));
+    // A null would become a cell with a style to work out, whereas exceljs skips what is undefined.
+    const row = sheet.addRow(cells.map((cell) => (isText(cell) ? textCell(cell) : (cell ?? undefined))));
     // exceljs works out each style object once, and would otherwise give every cell an object of its own.
     row.eachCell((cell, column) => (cell.style = cells[column - 1] instanceof Date ? DATE_STYLE : TEXT_STYLE));
     const lines = Math.max(...cells.map((cell, index) => (isText(cell) ? linesOf(cell, WIDTHS[index]) : 1)));
@@ -72,8 +76,7 @@ const addSummary = (book, { title, facts, figures, perUser }) => {
   sheet.commit();
 };
 
-export default async (summary, tables) => {
-  const { notice } = summary;
+export default async (tables, readSummary) => {
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const book = new ExcelJS.stream.xlsx.WorkbookWriter({
@@ -82,7 +85,9 @@ export default async (summary, tables) => {
     useSharedStrings: true,
     zip: QUICK_ZIP,
   });
-  tables.forEach((table) => addTable(book, table));
+  for await (const table of tables) addTable(book, table);
+  const summary = await readSummary();
+  const { notice } = summary;
   addSummary(book, summary);
   if (notice) {
     const sheet = book.addWorksheet('Notice');
@@ -90,7 +95,7 @@ export default async (summary, tables) => {
     sheet.commit();
   }
   // The tables come first, for programs that read them. For people, the file opens at its last sheet.
-  book.views = [{ activeTab: tables.length + (notice ? 1 : 0) }];
+  book.views = [{ activeTab: TABLE_COUNT + (notice ? 1 : 0) }];
   await book.commit();
   return bytes;
 };

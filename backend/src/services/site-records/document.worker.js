@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { formatCount, writePoint } from '@field-service/rules';
-import PDFDocument from 'pdfkit';
 import { drawTable, MARGIN } from '../reports/document-table.js';
 import { MISSING, penOf } from '../reports/document-text.js';
+import { LeanDocument } from '../reports/lean-document.js';
 import { printable } from '../reports/tables.js';
 import { imagePainterOf } from './document-photos.js';
 import { sectionsOf } from './entries.js';
@@ -81,7 +81,7 @@ const drawFooters = ({ doc, regular, bold }, siteName) => {
 /** Lays out the contents of a site's record, and resolves to the PDF's bytes. */
 export default (contents) => {
   const { site, workspace, from, to, zone } = contents;
-  const doc = new PDFDocument({ size: 'A4', bufferPages: true, info: { Title: `${site.name}, ${from} to ${to}` } });
+  const doc = new LeanDocument({ size: 'A4', info: { Title: `${site.name}, ${from} to ${to}` } });
   const bytes = buffer(doc);
   const [regular, bold] = [penOf(doc, 'regular'), penOf(doc, 'bold')];
   const flow = flowOf({ doc, regular, bold });
