@@ -7,7 +7,8 @@ const writeCsv = ({ columns, pages }, output, signal) =>
   pipeline(
     async function* () {
       yield csvHeader(columns.map(({ header }) => header));
-      for await (const rows of pages) yield csvLines(rows);
+      // Text this long that waits for a slow reader is kept until a full collection, and bytes are not.
+      for await (const rows of pages) yield Buffer.from(csvLines(rows));
     },
     output,
     { signal },

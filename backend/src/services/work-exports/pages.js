@@ -1,30 +1,51 @@
 import { RECORDS } from '../../models/records.model.js';
+import { AS_JSON } from '../feed/page.js';
 import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 
-// One page is all that an export holds, and other requests get their turn between pages.
+// An export holds one page while the next is fetched, and other requests get their turn between pages.
 const PAGE_RECORDS = 500;
+// About 8 MB of sites. Replacing them as others come up would leave far more than that as garbage.
+const MOST_KEPT = 25_000;
 
-/** These fields of the records that a query finds, a page at a time. */
-export async function* pagesOf(kind, fields, { query, ...options }) {
-  const cursor = RECORDS[kind].collection.find(query, {
-    ...options,
-    projection: only(...fields),
-    batchSize: PAGE_RECORDS,
-  });
+// Parsing a record's stored JSON is several times quicker than decoding its fields.
+const recordOf = ({ found }) => (typeof found === 'string' ? JSON.parse(found) : found);
+
+/** The records that a query finds, a page at a time. */
+export async function* pagesOf(kind, { query, ...options }) {
+  const cursor = RECORDS[kind].collection.find(query, { ...options, projection: AS_JSON, batchSize: PAGE_RECORDS });
+  let hasNext = cursor.hasNext();
+  let fetched;
   try {
-    while (await cursor.hasNext()) yield cursor.readBufferedDocuments();
+    while (await hasNext) {
+      const found = cursor.readBufferedDocuments();
+      hasNext = cursor.hasNext();
+      fetched = Promise.allSettled([hasNext]);
+      yield found.map(recordOf);
+    }
   } finally {
+    await fetched;
     await cursor.close();
   }
 }
 
-/** These fields of the records that a page names in `idField`, by id. Deleted ones count, and those out of scope do not. */
-export const namedBy = async (member, page, { idField, kind, fields }) => {
-  const ids = [...new Set(page.map((record) => record[idField]))].filter(Boolean);
-  if (!ids.length) return new Map();
-  const query = { $and: [visibleTo(member, kind), { id: { $in: ids } }] };
-  const options = { projection: only('id', ...fields), batchSize: ids.length + 1 };
-  const found = await RECORDS[kind].collection.find(query, options).toArray();
-  return new Map(found.map((record) => [record.id, record]));
+/**
+ * Returns a function that gives, by id, these fields of the records that a page names in `idField`. Deleted ones count,
+ * and those out of scope do not. The first ones found are kept for later pages.
+ */
+export const lookupOf = (member, { idField, kind, fields }) => {
+  const kept = new Map();
+  return async (page) => {
+    const named = new Map();
+    for (const { [idField]: id } of page) if (id) named.set(id, kept.get(id));
+    const ids = [...named.keys()].filter((id) => !named.get(id));
+    if (!ids.length) return named;
+    const query = { $and: [visibleTo(member, kind), { id: { $in: ids } }] };
+    const options = { projection: only('id', ...fields), batchSize: ids.length + 1 };
+    for (const record of await RECORDS[kind].collection.find(query, options).toArray()) {
+      named.set(record.id, record);
+      if (kept.size < MOST_KEPT) kept.set(record.id, record);
+    }
+    return named;
+  };
 };
