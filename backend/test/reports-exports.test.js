@@ -102,6 +102,7 @@ test('both files give the evidence, the figures and the filter, and are named fo
     1,
   ]);
   const text = (await pagesFor(admin)).join(' ');
+  assert.match(text, /Tasks 1 Completed or open .*Overdue now 0 Whatever the dates/);
   assert.match(text, /Completed on time 100%.*S-7 Logged 5.6 km away 5,600.*S-7 Verified 20 2024-03-05, 13:00/);
 });
 

@@ -53,7 +53,7 @@ export const summaryOf = async (selection, format) => {
         textCell(REPORT_FIGURES[key].label),
         figureCell(key, report[key]),
         figureCell(key, report.previous[key]),
-        textCell(key in report.previous ? changeOf(key, report).text : ''),
+        textCell(changeOf(key, report).text),
       ]),
     },
     perUser: {

@@ -17,7 +17,8 @@ const QUICK_ZIP = { zlib: { level: 1 } };
 const TIME = { numFmt: '[h] "h" m "min"', toNumber: (minutes) => Math.round(minutes) / 1440 };
 const FIGURE_CELLS = {
   count: { numFmt: '#,##0', toNumber: Number },
-  share: { numFmt: '0.0%', toNumber: Number },
+  // As the screen rounds it, where only all of them is 100%.
+  share: { numFmt: '0%', toNumber: (share, text) => parseInt(text, 10) / 100 },
   hours: TIME,
   duration: TIME,
 };
@@ -56,7 +57,7 @@ const addSummary = (book, { title, facts, figures, perUser }) => {
     cells.forEach(({ text, unit, value = null }, index) => {
       const { numFmt, toNumber } = FIGURE_CELLS[unit] ?? {};
       Object.assign(row.getCell(index + 1), {
-        value: value === null ? textCell(text) : toNumber(value),
+        value: value === null ? textCell(text) : toNumber(value, text),
         style: { font, numFmt, alignment: { horizontal: 'left' } },
       });
     });
