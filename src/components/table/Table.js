@@ -9,13 +9,17 @@ import { useRowWindow } from './useRowWindow';
 
 const always = () => true;
 
+const areAllChosen = (rows, chosenIds, canSelect) =>
+  chosenIds?.size > 0 && rows.some(canSelect) && rows.every((row) => chosenIds.has(row.id) || !canSelect(row));
+
 /**
  * A table that draws only the `rows` in view, each having an `id`.
  *
  * - `columns`, which should keep its identity, are `{key, title, width, grow?, spare?, numeric?, sortable?}` with
- *   either `text(row)` or a component `Cell` that takes `{row}`. `columnsWithin` explains `spare`.
+ *   either `text(row)` or a component `Cell` that takes `{row}`. `columnsWithin` explains how they give way.
  * - `sort` is `{key, descending}` or null, and `onSort` gets the next one. The caller puts the rows in order.
  * - `selection`, from `useSelection`, adds a box to each row that `canSelect`. Shift extends it from the last box.
+ *   One that knows whether it `hasAll` of them spares the table a pass over the rows.
  * - A row is spoken as `labelOf(row)` and calls `onOpen(row)`. The one with `openId` is marked.
  * - It returns to the top when `sort` or `resetKey` changes. `empty` stands in for no rows, and `footer` follows them.
  */
@@ -32,8 +36,8 @@ const Table = ({ label, rows, labelOf, sort, onSort, selection, canSelect = alwa
   const actions = useRowActions({ rows, selection, canSelect, onOpen, drawnRows });
   const chosenIds = selection?.chosenIds;
   const hasAll = useMemo(
-    () => chosenIds?.size > 0 && rows.some(canSelect) && rows.every((row) => chosenIds.has(row.id) || !canSelect(row)),
-    [rows, chosenIds, canSelect],
+    () => selection?.hasAll ?? areAllChosen(rows, chosenIds, canSelect),
+    [selection?.hasAll, rows, chosenIds, canSelect],
   );
   const toggleAll = () => (hasAll ? selection.drop(rows) : selection.add(rows.filter(canSelect)));
 

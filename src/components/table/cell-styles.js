@@ -30,15 +30,24 @@ export const cellStyleOf = ({ width, grow = 0, numeric }) => [
 export const leastWidthOf = (columns, hasBoxes) =>
   columns.reduce((total, { width }) => total + width, hasBoxes ? sizes.target : 0);
 
+const without = (columns, { key, mergesInto }) =>
+  columns
+    .filter((column) => column.key !== key)
+    .map((column) => (column.key === mergesInto?.key ? mergesInto : column));
+
 /**
- * The columns left when the `spare` ones have given way to a narrow table, lowest first. The one that is sorted stays,
- * and so do all where the user has asked for more: that table scrolls.
+ * The columns left when the `spare` ones have given way to a narrow table, lowest first. One that `mergesInto` a column
+ * is shown there, in place of the column with that key. Any other stays while it is sorted. Nothing gives way to the
+ * `optional` columns that the user has asked for: that table scrolls.
  */
 export const columnsWithin = (width, columns, hasBoxes, sortedKey) => {
-  if (columns.some(({ optional }) => optional)) return columns;
-  const spare = columns.filter((column) => column.spare && column.key !== sortedKey).sort((a, b) => a.spare - b.spare);
-  return spare.reduce(
-    (kept, column) => (leastWidthOf(kept, hasBoxes) > width ? kept.filter((other) => other !== column) : kept),
-    columns,
-  );
+  const isTooWide = (kept) =>
+    leastWidthOf(
+      kept.filter(({ optional }) => !optional),
+      hasBoxes,
+    ) > width;
+  return columns
+    .filter(({ key, spare, mergesInto }) => spare && (mergesInto || key !== sortedKey))
+    .sort((a, b) => a.spare - b.spare)
+    .reduce((kept, column) => (isTooWide(kept) ? without(kept, column) : kept), columns);
 };

@@ -14,13 +14,18 @@ export const useRowWindow = (count, sort, resetKey) => {
   const [scrolledPast, setScrolledPast] = useState(0);
   const inView = Math.ceil(useWindowDimensions().height / sizes.row);
   const isEmpty = count === 0;
+  const offset = useRef(0);
   useEffect(() => {
-    ref.current?.scrollTo({ y: 0, animated: false });
+    // Scrolling makes a browser lay the page out at once, even when there is no way to go.
+    if (offset.current) ref.current?.scrollTo({ y: 0, animated: false });
     setScrolledPast(0);
   }, [sort?.key, sort?.descending, resetKey, isEmpty]);
 
   const top = Math.max(0, Math.min(scrolledPast, count - inView));
-  const onScroll = ({ nativeEvent }) => setScrolledPast(Math.floor(nativeEvent.contentOffset.y / sizes.row));
+  const onScroll = ({ nativeEvent }) => {
+    offset.current = nativeEvent.contentOffset.y;
+    setScrolledPast(Math.floor(offset.current / sizes.row));
+  };
   return {
     first: Math.max(0, top - SPARE_ROWS),
     // The window is taller than the table, which leaves some to spare below.

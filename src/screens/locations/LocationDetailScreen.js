@@ -1,13 +1,14 @@
-import { byUrgency, isOpen, Refusal } from '@field-service/rules';
+import { byUrgency, Refusal } from '@field-service/rules';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Confirm from '../../components/Confirm';
+import Later from '../../components/Later';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useCanAt } from '../../hooks/useAccess';
-import { useCan, useLocal, useRecord } from '../../hooks/useLocal';
+import { useCan, useLocal, useRecord, useSiteIndex } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell, warn } from '../../services/platform/toast';
 import { colours } from '../../theme';
@@ -33,9 +34,7 @@ const newestFirst = (a, b) => (a.at < b.at) - (a.at > b.at);
 const LocationDetailScreen = ({ navigation, route }) => {
   const { id } = route.params;
   const site = useRecord('locations', id);
-  const tasks = useLocal(['openTasksAtSite', id], ['tasks'], (records) =>
-    records.where('tasks', 'locationId', id).filter(isOpen).sort(byUrgency),
-  );
+  const tasks = [...(useSiteIndex().siteAt(id)?.tasks ?? [])].sort(byUrgency);
   const visits = useLocal(['lastVisitsToSite', id], ['visits'], (records) =>
     records.where('visits', 'locationId', id).sort(newestFirst),
   );
@@ -83,25 +82,32 @@ const LocationDetailScreen = ({ navigation, route }) => {
           <Text selectable>{site.notes}</Text>
         </Card>
       ) : null}
-      <Text kind="section" role="heading">{`Open tasks (${tasks.length})`}</Text>
-      {tasks.slice(0, tasksShown).map((task) => (
-        <TaskCard key={task.id} task={task} />
-      ))}
-      {!tasks.length && <Text kind="secondary">No open tasks to show here.</Text>}
-      {tasks.length > tasksShown && (
-        <Button title="Show more tasks" look="link" onPress={() => setTasksShown(tasksShown + TASKS_PER_PAGE)} />
-      )}
-      <Rebooking field="locationId" id={id} />
-      <SiteVisits visits={visits} />
-      <SitePhotos site={site} />
-      <SiteHistory site={site} />
-      {mayExport && (
-        <Button title="Site record" icon="document-text-outline" look="secondary" onPress={() => setExporting(true)} />
-      )}
-      {exporting && <SiteRecordDialog site={site} onClose={() => setExporting(false)} />}
-      {mayDelete && !site.deleted && (
-        <Button title="Delete site" icon="trash-outline" look="danger" onPress={askToDelete} />
-      )}
+      <Later>
+        <Text kind="section" role="heading">{`Open tasks (${tasks.length})`}</Text>
+        {tasks.slice(0, tasksShown).map((task) => (
+          <TaskCard key={task.id} task={task} />
+        ))}
+        {!tasks.length && <Text kind="secondary">No open tasks to show here.</Text>}
+        {tasks.length > tasksShown && (
+          <Button title="Show more tasks" look="link" onPress={() => setTasksShown(tasksShown + TASKS_PER_PAGE)} />
+        )}
+        <Rebooking field="locationId" id={id} />
+        <SiteVisits visits={visits} />
+        <SitePhotos site={site} />
+        <SiteHistory site={site} />
+        {mayExport && (
+          <Button
+            title="Site record"
+            icon="document-text-outline"
+            look="secondary"
+            onPress={() => setExporting(true)}
+          />
+        )}
+        {exporting && <SiteRecordDialog site={site} onClose={() => setExporting(false)} />}
+        {mayDelete && !site.deleted && (
+          <Button title="Delete site" icon="trash-outline" look="danger" onPress={askToDelete} />
+        )}
+      </Later>
       {deleting && (
         <Confirm
           title={`Delete ${site.name}?`}

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -24,6 +24,8 @@ const MapPane = ({ matches, regions, choice, coveredTop }) => {
   const isDesk = useIsDesk();
   const openId = useOpenId('LocationDetail');
   const openIds = useMemo(() => (isDesk && openId ? new Set([openId]) : null), [isDesk, openId]);
+  // The table and the count answer a click first, and the markers follow.
+  const selectedIds = useDeferredValue(choice.chosenIds?.size ? choice.chosenIds : openIds);
   const select = (ids, { add }) => (add ? choice.add : choice.choose)(ids.map((id) => ({ id })));
   return (
     <MapSurface
@@ -33,7 +35,7 @@ const MapPane = ({ matches, regions, choice, coveredTop }) => {
       colouring={useColouring()}
       withTeammates
       onPressRegion={openRegion}
-      selectedIds={choice.chosenIds?.size ? choice.chosenIds : openIds}
+      selectedIds={selectedIds}
       onSelect={select}
       coveredTop={coveredTop}
       notes={

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
+import Later from '../../components/Later';
 import { canShowMap } from '../../components/map/map-support';
 import Page from '../../components/Page';
 import ColumnChooser from '../../components/table/ColumnChooser';
@@ -65,7 +66,9 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
         />
         {canShowMap() && (
           <View style={[styles.map, { width: mapWidthAt(width) }]}>
-            <TaskMap {...{ groups, filters, chosen }} choose={mayEdit ? list.choose : undefined} add={list.add} />
+            <Later>
+              <TaskMap {...{ groups, filters, chosen }} choose={mayEdit ? list.choose : undefined} add={list.add} />
+            </Later>
           </View>
         )}
       </View>

@@ -1,4 +1,5 @@
 import { STATUS_LABELS } from '@field-service/rules';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import ChipStrip from '../../components/ChipStrip';
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
   search: { flex: 1 },
 });
 
-export default TaskFilters;
+export default memo(TaskFilters);

@@ -36,10 +36,19 @@ export const StatusCell = ({ row }) => {
   );
 };
 
-export const SiteCell = ({ row }) => (
-  <Text kind="label" numberOfLines={2} style={cellStyles.name}>
+export const SiteCell = ({ row, lines = 2 }) => (
+  <Text kind="label" numberOfLines={lines} style={cellStyles.name}>
     {useRecord('locations', row.locationId)?.name ?? row.locationName ?? 'Unknown site'}
   </Text>
+);
+
+export const SiteAndTitleCell = ({ row }) => (
+  <View style={styles.fill}>
+    <SiteCell row={row} lines={1} />
+    <Text kind="caption" colour={isUrgent(row) && colours.danger} numberOfLines={1}>
+      {isUrgent(row) ? `Urgent · ${row.title}` : row.title}
+    </Text>
+  </View>
 );
 
 export const TitleCell = ({ row }) => (
@@ -82,18 +91,30 @@ export const AssigneeCell = ({ row }) => (
   />
 );
 
-export const DueCell = ({ row }) => {
+const useDue = (task) => {
   const now = useNow();
   const zone = useZone();
-  const isQuiet = !row.dueAt || !isOpen(row);
+  const isQuiet = !task.dueAt || !isOpen(task);
+  return {
+    title: task.dueAt ? formatNear(task.dueAt, now, zone) : 'No date',
+    colour: isOverdue(task, now) ? colours.danger : isQuiet && colours.meta,
+  };
+};
+
+export const DueCell = ({ row }) => <EditableCell task={row} field="dueAt" verb="Reschedule" {...useDue(row)} />;
+
+/** For a table that has no room to edit them, as when the task is open beside it. */
+export const AssigneeAndDueCell = ({ row }) => {
+  const due = useDue(row);
   return (
-    <EditableCell
-      task={row}
-      field="dueAt"
-      verb="Reschedule"
-      title={row.dueAt ? formatNear(row.dueAt, now, zone) : 'No date'}
-      colour={isOverdue(row, now) ? colours.danger : isQuiet && colours.meta}
-    />
+    <View style={styles.fill}>
+      <Text kind="cell" colour={!row.assigneeId && colours.active} numberOfLines={1} style={cellStyles.name}>
+        {useAssigneeName(row.assigneeId)}
+      </Text>
+      <Text kind="caption" colour={due.colour} numberOfLines={1}>
+        {due.title}
+      </Text>
+    </View>
   );
 };
 

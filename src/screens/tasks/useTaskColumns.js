@@ -1,4 +1,4 @@
-import { inZone, nowInstant, TASK_STATUSES } from '@field-service/rules';
+import { inZone, TASK_STATUSES } from '@field-service/rules';
 import { useMemo } from 'react';
 import Text from '../../components/Text';
 import { useColumns } from '../../hooks/useColumns';
@@ -8,7 +8,16 @@ import { formatFieldValue } from '../../utils/sites/field-values';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { formatMinutes } from '../../utils/tasks/due';
 import { BY_DUE } from '../../utils/tasks/task-order';
-import { AssigneeCell, DueCell, NextStepCell, SiteCell, StatusCell, TitleCell } from './task-cells';
+import {
+  AssigneeAndDueCell,
+  AssigneeCell,
+  DueCell,
+  NextStepCell,
+  SiteAndTitleCell,
+  SiteCell,
+  StatusCell,
+  TitleCell,
+} from './task-cells';
 
 const byField = (name, more) => ({ keyOf: (task) => task[name], ...more });
 
@@ -25,7 +34,7 @@ const bySite = (read, isText = true) => {
 const BY_SITE_NAME = byField('locationId', {
   keysInOrder: () =>
     siteIndexOf(recordsNow())
-      .read(nowInstant())
+      .read('')
       .byName()
       .map(({ site }) => site.id),
 });
@@ -54,9 +63,19 @@ const fieldColumn = (field) =>
 
 const nameOf = (userId) => recordsNow().where('members', 'userId', userId)[0]?.name;
 
+const SITE = { key: 'site', title: 'Site', width: 136, grow: 2, Cell: SiteCell, order: BY_SITE_NAME };
 const LEADING = [
-  { key: 'site', title: 'Site', width: 136, grow: 3, Cell: SiteCell, order: BY_SITE_NAME },
-  { key: 'title', title: 'Task', width: 130, grow: 2, Cell: TitleCell, order: byField('title', { isText: true }) },
+  SITE,
+  {
+    key: 'title',
+    title: 'Task',
+    width: 130,
+    grow: 3,
+    spare: 2,
+    mergesInto: { ...SITE, title: 'Site, task', width: 140, grow: 4, Cell: SiteAndTitleCell },
+    Cell: TitleCell,
+    order: byField('title', { isText: true }),
+  },
   {
     key: 'status',
     title: 'Status',
@@ -70,12 +89,16 @@ const ASSIGNEE = {
   key: 'assignee',
   title: 'Assignee',
   width: 116,
-  grow: 1,
-  spare: 3,
+  grow: 2,
   Cell: AssigneeCell,
   order: byField('assigneeId', { rankOf: nameOf, isText: true }),
 };
-const DUE = { key: 'due', title: 'Due', width: 152, spare: 2, Cell: DueCell, order: BY_DUE };
+const DUE = { key: 'due', title: 'Due', width: 152, Cell: DueCell, order: BY_DUE };
+const DUE_WITH_ASSIGNEE = {
+  ...DUE,
+  spare: 3,
+  mergesInto: { ...ASSIGNEE, title: 'Assignee, due', width: 134, Cell: AssigneeAndDueCell },
+};
 const NEXT_STEP = { key: 'step', title: 'Next step', width: 116, spare: 3, sortable: false, Cell: NextStepCell };
 
 const OPTIONAL = [
@@ -105,7 +128,12 @@ const OPTIONAL = [
 export const useTaskColumns = (mayEdit) => {
   const fields = useSiteFields();
   const columns = useMemo(
-    () => [...LEADING, ...(mayEdit ? [ASSIGNEE, DUE] : [DUE, NEXT_STEP]), ...OPTIONAL, ...fields.map(fieldColumn)],
+    () => [
+      ...LEADING,
+      ...(mayEdit ? [ASSIGNEE, DUE_WITH_ASSIGNEE] : [DUE, NEXT_STEP]),
+      ...OPTIONAL,
+      ...fields.map(fieldColumn),
+    ],
     [mayEdit, fields],
   );
   return useColumns('tasks', columns);

@@ -21,16 +21,18 @@ const prepareInSlices = () => {
   return () => clearTimeout(timer);
 };
 
-const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0 };
+const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0, hasAll: false };
 
 /** The chosen tasks that are still open, whether or not the `groups` list them, and how many they do not. */
 const chosenAmong = (groups, chosenIds) => {
   if (!chosenIds) return NOTHING_CHOSEN;
-  const listed = openTasksIn(groups).filter(({ id }) => chosenIds.has(id));
-  if (listed.length === chosenIds.size) return { chosen: listed, hiddenCount: 0 };
+  const open = openTasksIn(groups);
+  const listed = open.filter(({ id }) => chosenIds.has(id));
+  const hasAll = listed.length > 0 && listed.length === open.length;
+  if (listed.length === chosenIds.size) return { chosen: listed, hiddenCount: 0, hasAll };
   const { records } = useRecords.getState();
   const chosen = [...chosenIds].map((id) => records.get('tasks', id)).filter((task) => task && isOpen(task));
-  return { chosen, hiddenCount: chosen.length - listed.length };
+  return { chosen, hiddenCount: chosen.length - listed.length, hasAll };
 };
 
 const narrowedTo = (groups, ids) =>

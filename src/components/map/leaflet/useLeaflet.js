@@ -95,15 +95,21 @@ export const useLeaflet = (layer, { still = false, scrollWheelZoom = false, free
 
   useEffect(() => {
     const node = element.current;
-    let created;
-    const observer = new ResizeObserver(() => {
+    let created, timer;
+    const fillNode = () => {
       if (!node.clientWidth || !node.clientHeight) return;
       if (created) created.invalidateSize();
       else setMap((created = createMap(node, { still, scrollWheelZoom })));
+    };
+    // An observer is called before the page is painted, and a panel that opens should not wait for the map.
+    const observer = new ResizeObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(fillNode);
     });
     observer.observe(node);
     return () => {
       observer.disconnect();
+      clearTimeout(timer);
       created?.remove();
     };
   }, [still, scrollWheelZoom]);
