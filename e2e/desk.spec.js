@@ -133,6 +133,9 @@ test('a panel has its own address, gives way to the next, and asks before typed 
   const { page, tap, fill, control } = await open(admin, DESK);
   await tap('Tasks tab');
   await openRow(control(taskAt(0)));
+  await expect(control(/^Cluster, 6 sites.*1 selected/)).toBeVisible();
+  await expect(control('Sort by Assignee, due')).toBeInViewport({ ratio: 1 });
+  await expect(control(taskAt(0))).toContainText(/Mast 0.*Inspect.*Unassigned.*1 Jan 2040/);
   await tap('Edit task');
   await fill({ Title: 'Inspect the fence' });
   await openRow(control(taskAt(3)));

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Text from '../components/Text';
@@ -57,11 +57,9 @@ const Inbox = ({ navigation, isNarrow }) => {
 
 const tabOf = ({ state, params }) => state?.routes[state.index ?? 0].name ?? params?.screen ?? TABS[0].name;
 
-/** The tabs and the menu, down the side of a desk. `state` and `navigation` are the stack's. */
-const SideNavigation = ({ state: { routes }, navigation }) => {
+const Links = memo(function Links({ current, navigation }) {
   const isNarrow = useWindowDimensions().width < sizes.wideDesk;
   const menu = useMenu();
-  const current = menu.find(({ name }) => name === routes[1]?.name)?.name ?? tabOf(routes[0]);
 
   const tabs = TABS.map(({ name, icon, useCount }) => ({
     name,
@@ -91,6 +89,12 @@ const SideNavigation = ({ state: { routes }, navigation }) => {
       </View>
     </SafeAreaView>
   );
+});
+
+/** The tabs and the menu, down the side of a desk. `state` and `navigation` are the stack's. */
+const SideNavigation = ({ state: { routes }, navigation }) => {
+  const current = useMenu().find(({ name }) => name === routes[1]?.name)?.name ?? tabOf(routes[0]);
+  return <Links current={current} navigation={navigation} />;
 };
 
 const styles = StyleSheet.create({

@@ -232,4 +232,11 @@ describe('over the sites', () => {
     ]);
     expect(initialsOf('𠮷田')).toBe('𠮷');
   });
+
+  test('a teammate between two clusters steps aside, and covers neither count', () => {
+    const { scale } = viewport;
+    const clusters = [32, -32].map((up) => ({ lat: up / scale, lng: -20 / scale }));
+    const [{ lng }] = teammateMarkers([at('Bo', 0)], viewport, clusters);
+    expect((lng - clusters[0].lng) * scale).toBeCloseTo(44);
+  });
 });

@@ -16,7 +16,7 @@ export const cellStyles = StyleSheet.create({
     marginHorizontal: -space.gap,
     paddingHorizontal: space.gap,
   },
-  /** A site's name, which takes a second line before it is cut short. */
+  /** A name or a title, which takes a second line before it is cut short. */
   name: { flexShrink: 1, lineHeight: 16 },
   numeric: { justifyContent: 'flex-end' },
 });

@@ -55,18 +55,18 @@ export const siteColumns = ({ regions, siteFields, from }) => {
     text: ({ location }) => location[key] ?? '',
   });
   return [
-    { key: 'name', title: 'Site', width: 228, grow: true, Cell: NameCell, sortKey: (site, { nameKey }) => nameKey },
-    { key: 'region', title: 'Region', width: 130, spare: 2, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
+    { key: 'name', title: 'Site', width: 200, grow: true, Cell: NameCell, sortKey: (site, { nameKey }) => nameKey },
+    { key: 'region', title: 'Region', width: 130, spare: 1, text: ({ regionId }) => regionNames.get(regionId) ?? '' },
     {
       key: 'open',
       title: 'Open',
       width: 72,
-      spare: 3,
+      spare: 2,
       numeric: true,
       text: ({ tasks }) => (tasks.length ? formatCount(tasks.length) : ''),
       sortKey: ({ tasks }) => tasks.length,
     },
-    { key: 'due', title: 'Next due', width: 145, spare: 1, Cell: DueCell, sortKey: firstDueOf },
+    { key: 'due', title: 'Next due', width: 145, spare: 3, Cell: DueCell, sortKey: firstDueOf },
     optional('code', 'Code', 100),
     optional('type', 'Type', 130),
     optional('address', 'Address', 200),

@@ -81,8 +81,14 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
 const styles = StyleSheet.create({
   tiles: { width: 320, marginVertical: -space.tight },
   button: { minHeight: sizes.target },
-  filters: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.gap, paddingLeft: space.gutter },
-  route: { minHeight: sizes.target, marginLeft: 'auto', marginRight: space.gutter },
+  filters: {
+    ...surfaces.row,
+    flexWrap: 'wrap',
+    gap: space.tight,
+    paddingVertical: space.gap,
+    paddingHorizontal: space.gutter,
+  },
+  route: { minHeight: sizes.target, marginLeft: 'auto' },
   nextJob: { maxWidth: sizes.column, marginTop: space.gap, marginHorizontal: space.gutter },
   panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.edge },
   map: { borderLeftWidth: 1, borderLeftColor: colours.controlEdge },

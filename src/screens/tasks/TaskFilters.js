@@ -1,5 +1,5 @@
 import { STATUS_LABELS } from '@field-service/rules';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import ChipStrip from '../../components/ChipStrip';
@@ -14,7 +14,9 @@ import { useAssignees } from './useTasks';
 
 const optionsOf = (any, entries) => [[null, any], ...entries].map(([value, title]) => ({ value, title }));
 
-/** The search and the filters, on two lines unless they stand `inLine`. */
+const BleedingStrip = (props) => <ChipStrip bleed {...props} />;
+
+/** The search and the filters, on two lines unless they stand `inLine`, in a row that wraps. */
 const TaskFilters = ({ inLine, filters, onChange }) => {
   const myId = useMe()?.userId;
   const seesAll = useCan('task.edit');
@@ -23,6 +25,8 @@ const TaskFilters = ({ inLine, filters, onChange }) => {
   const bind = (name) => ({ value: filters[name], onChange: (value) => onChange({ ...filters, [name]: value }) });
   const assignee = bind('assigneeId');
   const isFiltering = Object.keys(NO_FILTERS).some((name) => name !== 'search' && filters[name]);
+  // A mouse cannot swipe a strip along.
+  const Chips = inLine ? Fragment : BleedingStrip;
   return (
     <>
       <Row style={[styles.tight, inLine && styles.inLine]}>
@@ -30,7 +34,7 @@ const TaskFilters = ({ inLine, filters, onChange }) => {
         {seesAll && <Chip title="All" selected={!assignee.value} onPress={() => assignee.onChange(null)} />}
         {seesAll && <Chip title="Mine" selected={assignee.value === myId} onPress={() => assignee.onChange(myId)} />}
       </Row>
-      <ChipStrip bleed={!inLine}>
+      <Chips>
         {isFiltering && (
           <Chip title="Clear" label="Clear filters" icon="close" role="button" onPress={() => onChange(NO_FILTERS)} />
         )}
@@ -56,14 +60,14 @@ const TaskFilters = ({ inLine, filters, onChange }) => {
           options={optionsOf('Any region', [...regions, [NONE, 'No region']])}
           {...bind('regionId')}
         />
-      </ChipStrip>
+      </Chips>
     </>
   );
 };
 
 const styles = StyleSheet.create({
   tight: { gap: space.tight },
-  inLine: { width: 350, marginRight: -space.gap },
+  inLine: { width: 350 },
   search: { flex: 1 },
 });
 

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
+import { useRecord } from '../../hooks/useLocal';
+import { useOpenId } from '../../hooks/useOpenId';
 import { openTasksIn } from '../../utils/tasks/task-list';
 import SitesMap from '../map/SitesMap';
 
@@ -7,14 +9,18 @@ const sitesOf = (tasks) => new Set(tasks.map(({ locationId }) => locationId));
 
 /**
  * The sites of a list's open tasks, or of its completed ones if it has no others. Drawing round sites calls `choose`
- * with their listed tasks, or `add` while Shift is held.
+ * with their listed tasks, or `add` while Shift is held. It marks the selection, or else the task in the panel.
  */
 const TaskMap = ({ groups, filters, chosen, choose, add }) => {
   const navigation = useNavigation();
   const open = useMemo(() => openTasksIn(groups), [groups]);
   const listed = open.length ? open : groups.done;
   const siteIds = useMemo(() => sitesOf(listed), [listed]);
-  const selectedIds = useMemo(() => chosen && sitesOf(chosen), [chosen]);
+  const inPanel = useDeferredValue(useRecord('tasks', useOpenId('TaskDetail')));
+  const selectedIds = useMemo(
+    () => (chosen?.length ? sitesOf(chosen) : inPanel && sitesOf([inPanel])),
+    [chosen, inPanel],
+  );
 
   const select = (ids, { add: isAdding }) => {
     const inside = new Set(ids);

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import CellButton from '../../components/table/CellButton';
 import Table from '../../components/table/Table';
 import Text from '../../components/Text';
-import { colours, space } from '../../theme';
+import { colours } from '../../theme';
 import { FIGURES, filtersFor, handOverWords } from './workload-figures';
 
 const NameCell = ({ row }) => (
-  <Text kind="label" numberOfLines={1} style={styles.name}>
+  <Text kind="label" numberOfLines={1}>
     {row.name}
   </Text>
 );
@@ -69,7 +69,6 @@ const WorkloadTable = ({ people, onShow, onHandOver, ...table }) => {
 };
 
 const styles = StyleSheet.create({
-  name: { paddingLeft: space.tight },
   load: { flex: 1, flexDirection: 'row', height: 8 },
   overdue: { backgroundColor: colours.danger },
   inTime: { backgroundColor: colours.inputEdge },

@@ -1,7 +1,6 @@
 import { completionWarning, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Badge from '../../components/Badge';
 import { cellStyles } from '../../components/table/cell-styles';
 import CellButton from '../../components/table/CellButton';
 import Text from '../../components/Text';
@@ -52,12 +51,14 @@ export const SiteAndTitleCell = ({ row }) => (
 );
 
 export const TitleCell = ({ row }) => (
-  <>
-    {isUrgent(row) && <Badge title="Urgent" colour={colours.danger} />}
-    <Text kind="cell" numberOfLines={1} style={styles.fill}>
-      {row.title}
-    </Text>
-  </>
+  <Text kind="cell" numberOfLines={2} style={cellStyles.name}>
+    {isUrgent(row) && (
+      <Text kind="label" colour={colours.danger}>
+        {'Urgent · '}
+      </Text>
+    )}
+    {row.title}
+  </Text>
 );
 
 const EditableCell = ({ task, field, title, prompt, verb, colour }) => {

@@ -4,8 +4,9 @@ import { spacedOut } from './map-markers';
 const STOP_SPACING_PX = 22;
 const TEAMMATE_SPACING_PX = 44;
 // A teammate's marker points at them from above or below, so that it leaves the site where they stand in sight.
-const TEAMMATE_LIFT_PX = 32;
-const TEAMMATE_ROOM_PX = 30;
+// Where both sides are crowded it steps a little aside, since a count that is covered cannot be read or tapped.
+const TEAMMATE_PLACES = [0, 12, -12, 24, -24].flatMap((right) => [32, -32, 42, -42].map((up) => ({ right, up })));
+const CLEAR_PX = { across: 44, up: 31 };
 
 /** The items in view as `{key, x, y, parts}`, with those that would overlap as parts of the first. */
 const mergedInView = (items, { west, east, bottom, top, scale }, spacingPx) =>
@@ -51,18 +52,25 @@ export const initialsOf = (name) => {
 
 /**
  * Teammates by their initials. Those that would overlap share a marker, which is dim if all their fixes are doubtful.
- * It stands above them, unless it would cover less of the `others`, and of other teammates, from below.
+ * It takes the first of TEAMMATE_PLACES that is clear of the `others` and of other teammates, or else the clearest.
  */
 export const teammateMarkers = (teammates, viewport, others = []) => {
   if (!teammates.length) return [];
-  const [lift, enough] = [TEAMMATE_LIFT_PX / viewport.scale, TEAMMATE_ROOM_PX / viewport.scale];
+  const { scale } = viewport;
   const taken = others.map(({ lat, lng }) => ({ x: lng, y: mercatorY(lat) }));
-  const roomAt = (x, y) => taken.reduce((least, at) => Math.min(least, Math.hypot(at.x - x, at.y - y)), enough);
+  const roomAt = (x, y) =>
+    taken.reduce(
+      (least, at) => Math.min(least, scale * Math.hypot((at.x - x) / CLEAR_PX.across, (at.y - y) / CLEAR_PX.up)),
+      1,
+    );
+  const placeFor = (x, y) =>
+    TEAMMATE_PLACES.map(({ right, up }) => ({ x: x + right / scale, y: y + up / scale, isBelow: up < 0 }))
+      .map((place) => ({ ...place, room: roomAt(place.x, place.y) }))
+      .reduce((best, place) => (place.room > best.room ? place : best));
   const keyed = teammates.map((teammate) => ({ ...teammate, key: `teammate ${teammate.id}` }));
 
   return mergedInView(keyed, viewport, TEAMMATE_SPACING_PX).map(({ key, x, y, parts }) => {
-    const isBelow = roomAt(x, y - lift) > roomAt(x, y + lift);
-    const place = { x, y: isBelow ? y - lift : y + lift };
+    const place = placeFor(x, y);
     taken.push(place);
     const names = parts.map(({ name }) => name);
     return {
@@ -70,8 +78,8 @@ export const teammateMarkers = (teammates, viewport, others = []) => {
       label: parts.length > 1 ? `${parts.length} teammates: ${names.join(', ')}` : parts[0].label,
       text: `${initialsOf(names[0])}${parts.length > 1 ? `+${parts.length - 1}` : ''}`,
       lat: latitudeOf(place.y),
-      lng: x,
-      isBelow,
+      lng: place.x,
+      isBelow: place.isBelow,
       isDim: parts.every(({ isDoubtful }) => isDoubtful),
       teammates: parts,
     };
