@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme';
 
@@ -13,6 +13,8 @@ export const useRowWindow = (count, sort, resetKey) => {
   const ref = useRef(null);
   const [scrolledPast, setScrolledPast] = useState(0);
   const inView = Math.ceil(useWindowDimensions().height / sizes.row);
+  // The window is taller than the table, which leaves some to spare below. A new table is painted before it has those.
+  const notYet = useDeferredValue(0, SPARE_ROWS);
   const isEmpty = count === 0;
   const offset = useRef(0);
   useEffect(() => {
@@ -28,8 +30,7 @@ export const useRowWindow = (count, sort, resetKey) => {
   };
   return {
     first: Math.max(0, top - SPARE_ROWS),
-    // The window is taller than the table, which leaves some to spare below.
-    last: top + inView,
+    last: top + inView - notYet,
     scrolling: { ref, onScroll, scrollEventThrottle: 16 },
   };
 };
