@@ -84,7 +84,7 @@ export const authorise = (member, action, record) => {
 export const canForAll = (member, action) => cellOf(member, action) === YES;
 
 /** The field values that a record needs for the member to be allowed: `{}` for all, or `{assigneeId}` and the like. */
-export const scopeOf = (member, action) => {
+export const ownerConditionOf = (member, action) => {
   authorise(member, action);
   const cell = cellOf(member, action);
   return cell === YES ? {} : { [cell]: member.userId };

@@ -1,8 +1,7 @@
-import { counted, hasAccessEnded, inZone, isLimited, seesSite } from '@field-service/rules';
+import { counted, hasAccessEnded, isLimited, seesSite } from '@field-service/rules';
+import { formatDate } from './format';
 
 const MOST_NAMED = 3;
-
-export const formatLastDay = (instant, zone) => inZone(instant, zone).toFormat('d LLL yyyy');
 
 /** Which sites someone sees, from their regions' names, or null for no limit. */
 export const scopeWords = (names, mostNamed = Infinity) => {
@@ -22,7 +21,7 @@ export const limitPhrasesOf = (person, { records, zone, now }) => {
   const lastDay = hasAccessEnded(person, now) ? 'access ended' : 'last day';
   return [
     names && scopeWords(names.sort(), MOST_NAMED),
-    accessUntil && `${lastDay} ${formatLastDay(accessUntil, zone)}`,
+    accessUntil && `${lastDay} ${formatDate(accessUntil, zone)}`,
   ].filter(Boolean);
 };
 
@@ -30,7 +29,7 @@ export const limitPhrasesOf = (person, { records, zone, now }) => {
 export const assignmentWarning = (userId, siteIds, { records, zone, now }) => {
   const [member] = records.where('members', 'userId', userId);
   if (hasAccessEnded(member, now))
-    return `Their last day was ${formatLastDay(member.accessUntil, zone)}, so they cannot do this.`;
+    return `Their last day was ${formatDate(member.accessUntil, zone)}, so they cannot do this.`;
   if (!isLimited(member)) return null;
   const shown = [...new Set(siteIds)]
     .map((id) => records.get('locations', id))

@@ -3,7 +3,6 @@ import {
   counted,
   DECLARATIONS,
   formatCount,
-  inZone,
   OUTCOME_LABELS,
   SEVERITY_LABELS,
   siteFieldIdOf,
@@ -11,7 +10,7 @@ import {
   VERDICT_LABELS,
   writePoint,
 } from '@field-service/rules';
-import { formatWhen } from './format';
+import { formatDateWithWeekday, formatWhen } from './format';
 
 // Any field of any kind, as people read it. A field needs a line here only if its name or its value would not do.
 
@@ -48,8 +47,6 @@ const WORDINGS = {
 const MOST_LISTED = 25;
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
-
-export const formatDay = (day) => inZone(day, 'UTC').toFormat('ccc d LLL yyyy');
 
 export const holdsInstant = (field) => field.endsWith('At');
 
@@ -92,9 +89,9 @@ export const wordsFor = (records, zone) => {
     }
     if (typeof given === 'boolean') return given ? 'Yes' : 'No';
     if (holdsInstant(key)) return when(given);
-    if (holdsDay(key)) return formatDay(given);
+    if (holdsDay(key)) return formatDateWithWeekday(given);
     return WORDINGS[key]?.(given) ?? given.label ?? String(given);
   };
 
-  return { when, day: formatDay, person, name, field, fields: (keys) => listed(keys.map(field)), value };
+  return { when, day: formatDateWithWeekday, person, name, field, fields: (keys) => listed(keys.map(field)), value };
 };

@@ -1,5 +1,10 @@
 import { formatDistance as formatDistanceIn, inZone } from '@field-service/rules';
 
+/** "9 Jan 2027", for a day, or for an instant in its `zone`. */
+export const formatDate = (when, zone = 'UTC') => inZone(when, zone).toFormat('d LLL yyyy');
+
+export const formatDateWithWeekday = (day) => inZone(day, 'UTC').toFormat('ccc d LLL yyyy');
+
 export const formatWhen = (instant, zone) => inZone(instant, zone).toFormat('ccc d LLL yyyy, HH:mm');
 
 let unit;

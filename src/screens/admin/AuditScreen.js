@@ -12,11 +12,11 @@ import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
 import { fetchAuditPage } from '../../services/api/team';
 import { space } from '../../theme';
-import { formatLastDay, scopeWords } from '../../utils/access';
-import { formatWhen } from '../../utils/format';
+import { scopeWords } from '../../utils/access';
+import { formatDate, formatWhen } from '../../utils/format';
 import AdminPage from './AdminPage';
 
-const lastDayOf = (instant, zone) => (instant ? formatLastDay(instant, zone) : 'none');
+const lastDayOf = (instant, zone) => (instant ? formatDate(instant, zone) : 'none');
 
 const inviteLimitsOf = ({ regionNames, accessUntil, zone }) => {
   const limits = [regionNames && scopeWords(regionNames), accessUntil && `last day ${lastDayOf(accessUntil, zone)}`];

@@ -1,4 +1,4 @@
-import { answerText, inZone, limitsText } from '@field-service/rules';
+import { answerText, limitsText } from '@field-service/rules';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
@@ -9,6 +9,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
 import { colours, space } from '../../theme';
+import { formatDate } from '../../utils/format';
 import Photos from '../photos/Photos';
 import AnswerControls from './AnswerControls';
 
@@ -19,7 +20,7 @@ const colourOf = (answer, isMissed) => {
 
 const EarlierReadings = ({ readings }) => {
   const zone = useZone();
-  const words = readings.map((one) => `${answerText(one)} (${inZone(one.answeredAt, zone).toFormat('d LLL yyyy')})`);
+  const words = readings.map((one) => `${answerText(one)} (${formatDate(one.answeredAt, zone)})`);
   return <Fact icon="time-outline">{`Earlier here: ${words.join(', ')}`}</Fact>;
 };
 

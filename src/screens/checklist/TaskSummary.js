@@ -2,7 +2,6 @@ import {
   completionPlace,
   completionWarning,
   formatMinutes,
-  inZone,
   isOpen,
   isOverdue,
   STATUS_LABELS,
@@ -15,7 +14,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useNameOf, useNow, useZone } from '../../hooks/useLocal';
 import { colours, space } from '../../theme';
-import { distanceUnit, formatWhen } from '../../utils/format';
+import { distanceUnit, formatDateWithWeekday, formatWhen } from '../../utils/format';
 import { REMINDER_LABELS } from '../../utils/tasks/due';
 import PendingBadge from '../shared/PendingBadge';
 
@@ -41,7 +40,7 @@ const TaskSummary = ({ task, site }) => {
       <Fact icon="time-outline">{task.dueAt ? `Due ${formatWhen(task.dueAt, zone)}` : 'No due date'}</Fact>
       {isOpen(task) && task.plannedOn ? (
         <Fact icon="calendar-outline">
-          {`Planned for ${inZone(task.plannedOn, zone).toFormat('ccc d LLL yyyy')}, about ${formatMinutes(task.durationMin)}`}
+          {`Planned for ${formatDateWithWeekday(task.plannedOn)}, about ${formatMinutes(task.durationMin)}`}
         </Fact>
       ) : null}
       {isOpen(task) && task.dueAt && task.reminderOffsetMin ? (

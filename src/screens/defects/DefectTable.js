@@ -1,4 +1,4 @@
-import { inZone, SEVERITY_LABELS } from '@field-service/rules';
+import { SEVERITY_LABELS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import CellButton from '../../components/table/CellButton';
@@ -6,6 +6,7 @@ import Table from '../../components/table/Table';
 import Text from '../../components/Text';
 import { useZone } from '../../hooks/useLocal';
 import { useOpenId } from '../../hooks/useOpenId';
+import { formatDate } from '../../utils/format';
 import { fixTaskLinkOf } from './DefectActions';
 import { SEVERITY_COLOURS } from './DefectCard';
 
@@ -28,7 +29,7 @@ const DefectTable = ({ defects, areOpen, empty, onCloseDefect }) => {
   const navigation = useNavigation();
   const zone = useZone();
   const columns = useMemo(() => {
-    const day = (instant) => inZone(instant, zone).toFormat('d LLL yyyy');
+    const day = (instant) => formatDate(instant, zone);
     const Close = ({ row }) => (
       <CellButton title="Close" label={`Close: ${row.text}`} icon="checkmark" onPress={() => onCloseDefect(row)} />
     );

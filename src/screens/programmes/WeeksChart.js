@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { colours, space } from '../../theme';
-import { shortDay } from '../../utils/programmes/words';
+import { formatDate } from '../../utils/format';
 
 const HEIGHT = 110;
 const MOST_WIDE_BARS = 20;
@@ -18,7 +18,7 @@ const WeeksChart = ({ label, weeks, unit }) => {
     .filter(({ amount }) => amount)
     .map(({ from, amount, limit }) => {
       const against = limit === undefined ? '' : ` of ${formatCount(Math.round(limit))}`;
-      return `from ${shortDay(from)}, ${counted(Math.ceil(amount), unit)}${against}`;
+      return `from ${formatDate(from)}, ${counted(Math.ceil(amount), unit)}${against}`;
     });
   return (
     <Row accessible role="img" aria-label={`${label}: ${spoken.join('; ') || 'none'}`} style={styles.chart}>
@@ -37,8 +37,8 @@ const WeeksChart = ({ label, weeks, unit }) => {
           ))}
         </View>
         <Row style={styles.ends}>
-          <Text kind="caption">{shortDay(weeks[0].from)}</Text>
-          <Text kind="caption">{shortDay(weeks.at(-1).to)}</Text>
+          <Text kind="caption">{formatDate(weeks[0].from)}</Text>
+          <Text kind="caption">{formatDate(weeks.at(-1).to)}</Text>
         </Row>
       </View>
     </Row>

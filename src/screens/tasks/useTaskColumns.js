@@ -1,9 +1,10 @@
-import { inZone, TASK_STATUSES } from '@field-service/rules';
+import { TASK_STATUSES } from '@field-service/rules';
 import { useMemo } from 'react';
 import Text from '../../components/Text';
 import { useColumns } from '../../hooks/useColumns';
 import { useSiteFields } from '../../hooks/useSiteFields';
 import { recordsNow, useRecords } from '../../stores/records.store';
+import { formatDate } from '../../utils/format';
 import { formatFieldValue } from '../../utils/sites/field-values';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { formatMinutes } from '../../utils/tasks/due';
@@ -107,7 +108,7 @@ const OPTIONAL = [
     title: 'Planned day',
     width: 130,
     optional: true,
-    text: ({ plannedOn }) => plannedOn && inZone(plannedOn, 'UTC').toFormat('d LLL yyyy'),
+    text: ({ plannedOn }) => plannedOn && formatDate(plannedOn),
     order: byField('plannedOn'),
   },
   {

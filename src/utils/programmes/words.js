@@ -1,13 +1,12 @@
-import { counted, formatCount, inZone } from '@field-service/rules';
+import { counted, formatCount } from '@field-service/rules';
+import { formatDate } from '../format';
 import { COMPLIANCE_STATES } from './compliance';
 import { shortfallIn } from './look-ahead';
-
-export const shortDay = (day) => inZone(day, 'UTC').toFormat('d LLL yyyy');
 
 export const describeInterval = ({ count, unit }) => `Every ${count === 1 ? unit : counted(count, unit)}`;
 
 export const describeStanding = ({ lastDoneOn, nextDueOn }) =>
-  [lastDoneOn && `Last done ${shortDay(lastDoneOn)}`, `Due ${shortDay(nextDueOn)}`].filter(Boolean).join(' · ');
+  [lastDoneOn && `Last done ${formatDate(lastDoneOn)}`, `Due ${formatDate(nextDueOn)}`].filter(Boolean).join(' · ');
 
 /** The sites that need attention. */
 export const describeCounts = (counts) =>
@@ -36,7 +35,7 @@ export const describeFit = (weeks) => {
     const { week, hours } = shortfall;
     return {
       colour: 'danger',
-      text: `The work does not fit: by ${shortDay(week.to)} the crew is ${hoursOf(hours)} short.`,
+      text: `The work does not fit: by ${formatDate(week.to)} the crew is ${hoursOf(hours)} short.`,
     };
   }
   const peak = weeks.find(({ amount, limit }) => amount > limit);
@@ -44,6 +43,6 @@ export const describeFit = (weeks) => {
   const excess = hoursOf(peak.amount - peak.limit);
   return {
     colour: 'warning',
-    text: `The week from ${shortDay(peak.from)} is ${excess} over, so start its work early.`,
+    text: `The week from ${formatDate(peak.from)} is ${excess} over, so start its work early.`,
   };
 };

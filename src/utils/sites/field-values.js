@@ -1,9 +1,9 @@
-import { inZone } from '@field-service/rules';
+import { formatDate } from '../format';
 
 /** A site field's value as people read it, or '' if there is none. */
 export const formatFieldValue = ({ kind }, value) => {
   if (value === undefined || value === null) return '';
-  return kind === 'date' ? inZone(value, 'UTC').toFormat('d LLL yyyy') : String(value);
+  return kind === 'date' ? formatDate(value) : String(value);
 };
 
 /** The site's values for these site fields, on one line, for a search to look through. */

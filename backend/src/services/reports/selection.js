@@ -1,4 +1,4 @@
-import { canForAll, dayStart, nowInstant, scopeOf } from '@field-service/rules';
+import { canForAll, dayStart, nowInstant, ownerConditionOf } from '@field-service/rules';
 import { Workspace } from '../../models/accounts.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { visibleTo, withinLimit } from '../reads/visibility.js';
@@ -34,7 +34,7 @@ export const selectForReport = async (member, filter) => {
     ],
   });
   const tasksWhere = (condition) =>
-    narrowed('tasks', scopeOf(member, 'task.see'), 'assigneeId', { deleted: false, ...condition });
+    narrowed('tasks', ownerConditionOf(member, 'task.see'), 'assigneeId', { deleted: false, ...condition });
   const defectsBy = (dateField, range) => {
     const userField = DEFECT_ACTORS[dateField];
     const scope = canForAll(member, 'defect.manage') ? {} : { [userField]: member.userId };
@@ -50,7 +50,7 @@ export const selectForReport = async (member, filter) => {
       range,
       atSites,
       over,
-      visits: narrowed('visits', scopeOf(member, 'visit.see'), 'userId', { at: range }),
+      visits: narrowed('visits', ownerConditionOf(member, 'visit.see'), 'userId', { at: range }),
       // A task is dated by its completion, else its due date, else its creation. Each query is named for that field.
       tasks: {
         completedAt: tasksWhere({ completedAt: range }),
