@@ -10,11 +10,9 @@ import { useAll, useZone } from '../../hooks/useLocal';
 import { useWords } from '../../hooks/useWords';
 import { capitalised, referredKindOf } from '../../utils/field-words';
 import { kindOf } from '../../utils/outbox-entries';
-import SiteChooser from '../shared/SiteChooser';
+import { SitePicker } from '../shared/SiteChooser';
 
 const LONG_TEXTS = ['description', 'notes', 'note', 'text', 'remark', 'reason'];
-
-const SitePicker = ({ onChoose, ...props }) => <SiteChooser {...props} onChoose={({ id }) => onChoose(id)} />;
 
 const SiteSelect = (props) => {
   const title = useWords().name('locations', props.value);

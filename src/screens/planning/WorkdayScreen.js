@@ -16,7 +16,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { tell } from '../../services/platform/toast';
 import { currentReplica } from '../../services/session/session';
 import { WEEKDAY_NAMES } from '../../utils/planning/days';
-import { typedNumber } from '../../utils/planning/typed-number';
+import { typedNumber } from '../../utils/typed-number';
 import FirstSync from '../shared/FirstSync';
 import SiteChooser from '../shared/SiteChooser';
 

@@ -12,7 +12,7 @@ import { tell } from '../../services/platform/toast';
 import { useRecords } from '../../stores/records.store';
 import { minutesEachOf } from '../../utils/programmes/look-ahead';
 import { previewOf } from '../../utils/programmes/preview';
-import { typedNumber } from '../templates/CheckDialog';
+import { typedNumber } from '../../utils/typed-number';
 
 const SCHEDULE = {
   every: { count: 6, unit: 'month' },

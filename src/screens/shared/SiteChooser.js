@@ -26,4 +26,7 @@ const SiteChooser = ({ title, value, noneTitle, except = [], onChoose, onClose }
   );
 };
 
+/** The same as a `Select`'s Picker, which chooses the site's id. */
+export const SitePicker = ({ onChoose, ...props }) => <SiteChooser {...props} onChoose={({ id }) => onChoose(id)} />;
+
 export default SiteChooser;

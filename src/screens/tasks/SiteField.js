@@ -7,9 +7,7 @@ import Select from '../../components/Select';
 import { useChoices, useRecord, useSiteIndex } from '../../hooks/useLocal';
 import { useRecords } from '../../stores/records.store';
 import { colours } from '../../theme';
-import SiteChooser from '../shared/SiteChooser';
-
-const SitePicker = ({ onChoose, ...props }) => <SiteChooser {...props} onChoose={({ id }) => onChoose(id)} />;
+import { SitePicker } from '../shared/SiteChooser';
 
 const RegionPicker = ({ onChoose, onClose }) => {
   const sites = useSiteIndex()

@@ -1,4 +1,4 @@
-import { CHECK_KIND_LABELS, checkSchema, numberBetween, readDecimal } from '@field-service/rules';
+import { CHECK_KIND_LABELS, checkSchema, numberBetween } from '@field-service/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,11 +9,9 @@ import Field from '../../components/Field';
 import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { useDraft } from '../../hooks/useDraft';
+import { typedNumber } from '../../utils/typed-number';
 
 const KINDS = Object.entries(CHECK_KIND_LABELS).map(([value, title]) => ({ value, title }));
-
-/** Typed text as a number, or null when there is none. */
-export const typedNumber = (text) => (text.trim() ? readDecimal(text) : null);
 
 const valuesOf = ({ unit = '', min = '', max = '', options = [], ...check }, place) => ({
   ...check,

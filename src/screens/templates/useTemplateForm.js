@@ -9,7 +9,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { editOf, useOperation } from '../../hooks/useOperation';
 import { tell } from '../../services/platform/toast';
 import { checksFromLines } from '../../utils/evidence/template-checks';
-import { typedNumber } from './CheckDialog';
+import { typedNumber } from '../../utils/typed-number';
 
 const fromForm = (values) => ({ ...values, durationMin: typedNumber(values.durationMin) });
 const resolver = zodResolver(z.preprocess(fromForm, templateSchema));

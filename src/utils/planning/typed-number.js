@@ -1,4 +1,0 @@
-import { plainDigits } from '@field-service/rules';
-
-/** What was typed as a number, with a point or a comma. Nothing is null, and anything else is NaN. */
-export const typedNumber = (text) => (text.trim() ? Number(plainDigits(text).replace(',', '.')) : null);
