@@ -82,7 +82,7 @@ test('a longer interval withdraws the untouched tasks that are no longer due soo
   const field = await make('/site-fields', { label: 'Last inspected', kind: 'date' });
   for (const name of ['Mill Lane', 'Quarry']) await site(name, { fields: { [field.id]: addDays(today(), -30) } });
   const round = await programme({ every: { count: 40, unit: 'day' }, lastDoneFieldId: field.id });
-  const [noted] = await openTasks();
+  const [noted, untouched] = await openTasks();
   await admin.post(`/tasks/${noted.id}/notes`, { text: 'Bring the long ladder' });
   const tasksAfter = async (edit) => {
     await admin.patch(`/programmes/${round.id}`, edit);
@@ -93,6 +93,8 @@ test('a longer interval withdraws the untouched tasks that are no longer due soo
   const dueOn = addDays(today(), 70);
   assert.deepEqual(await tasksAfter({ every: { count: 100, unit: 'day' } }), [`noted ${dueOn}`]);
   assert.deepEqual(await tasksAfter({ leadDays: 70 }), [`new ${dueOn}`, `noted ${dueOn}`]);
+  const restored = (await admin.post(`/tasks/${untouched.id}/restore`)).body;
+  assert.equal(dayOf(restored.dueAt, ZONE), dueOn);
 });
 
 test('sites join and leave by themselves, and pausing withdraws only the tasks that nobody has touched', async () => {

@@ -22,9 +22,11 @@ const makeTask = (programme, { locationId, nextDueOn }, decision) => {
   return createTask(task, decision).id;
 };
 
-const moveTask = (task, dueAt, decision) => {
+/** Notes in history that the task is now due on this day, and returns its new `dueAt`. */
+const reschedule = (task, dueOn, { timeZone }, decision) => {
+  const dueAt = endOfDay(dueOn, timeZone);
   decision.log({ taskId: task.id }, 'rescheduled', { from: task.dueAt, to: dueAt });
-  decision.update('tasks', task, { dueAt });
+  return dueAt;
 };
 
 /** Where the site should stand, given where it does. Makes, moves or withdraws its task to match. */
@@ -43,11 +45,16 @@ const reviewed = (programme, site, standing, today, decision) => {
   const isDueSoon = values.nextDueOn <= addDays(today, programme.leadDays);
   if (!task) {
     if (isDueSoon && !isResting) values.taskId = makeTask(programme, { ...standing, ...values }, decision);
-  } else if (!isDueSoon && !isTouched(task, decision)) {
-    withdraw(task, decision);
+    return values;
+  }
+  const hasMoved = values.nextDueOn !== standing.nextDueOn;
+  const dueAt = hasMoved ? reschedule(task, values.nextDueOn, programme, decision) : task.dueAt;
+  if (!isDueSoon && !isTouched(task, decision)) {
+    // It keeps its new date, since it may yet be restored, or turn out to have been done offline.
+    withdraw({ ...task, dueAt }, decision);
     values.taskId = null;
-  } else if (values.nextDueOn !== standing.nextDueOn) {
-    moveTask(task, endOfDay(values.nextDueOn, programme.timeZone), decision);
+  } else if (hasMoved) {
+    decision.update('tasks', task, { dueAt });
   }
   return values;
 };
