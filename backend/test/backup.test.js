@@ -169,10 +169,13 @@ test('a cut, damaged, foreign or missing file changes nothing', async () => {
   assert.deepEqual(await collectionNames(), names);
 });
 
-test('a restore that would fill the disk changes nothing, and says how much room it needs', async (t) => {
+test('a restore that would fill the disk says how much room it needs, and only drops what a killed one left', async (t) => {
   const { admin, path } = await backedUpAdmin();
+  const names = await collectionNames();
+  await db.collection('staged.killed.tasks').insertOne({ id: 'stray' });
   t.mock.method(db, 'stats', async () => ({ fsTotalSize: 2 ** 30, fsUsedSize: 2 ** 30 - 400 * 2 ** 20 }));
   await assert.rejects(restoreBackup(path), /Nothing was restored: .* has 400 MB free, and this needs 50\d MB/);
+  assert.deepEqual(await collectionNames(), names);
   assert.deepEqual(await sitesOf(admin), ['Before', 'Later']);
 });
 

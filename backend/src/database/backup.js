@@ -99,6 +99,8 @@ export const restoreBackup = async (path, open = (work) => work()) => {
   let counts;
   let header;
   const fill = async (staged, onFilled) => {
+    // Only now is the copy that a killed restore left gone, which may be what took the room.
+    await requireRoomToRestore(mongoose.connection.db, bytes);
     const batches = readBackupFile(path, savedNames(), (found) => (header = found));
     counts = await insertBatches(batches, staged, onFilled);
     // A new epoch makes every device sync afresh.
@@ -108,9 +110,6 @@ export const restoreBackup = async (path, open = (work) => work()) => {
     await staged(KeySecret.collection.name).updateMany({ id: { $in: revoked } }, { $set: REVOKED });
   };
   const upgrade = (collection) => runUpgrades({ collection, done: header.upgrades, report: console.log });
-  await open(async () => {
-    await requireRoomToRestore(mongoose.connection.db, bytes);
-    await replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade);
-  });
+  await open(() => replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade));
   return counts;
 };
