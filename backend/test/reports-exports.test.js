@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { directionOf, runsInScopeOrder } from '../src/services/reports/document-runs.js';
+import { directionOf, runsInVisualOrder } from '../src/services/reports/document-runs.js';
 import { buildExport } from '../src/services/reports/exports.js';
 import { selectForReport } from '../src/services/reports/selection.js';
 import { pagesOf, rowsOf, workbookOf } from './support/read-export.js';
@@ -74,7 +74,7 @@ test('the PDF has a font for every script, and sets words in their order', async
   for (const note of notes.slice(0, 4)) assert.ok(text.includes(note), note);
 
   const fromTheLeft = (line) =>
-    runsInScopeOrder(
+    runsInVisualOrder(
       [...line].map((letter) => ({ text: letter, font: 'any' })),
       directionOf(line),
     ).map((run) => run.text);

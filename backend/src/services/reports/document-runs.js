@@ -28,7 +28,7 @@ export const directionOf = (paragraph) => {
  * is read from the right, and nothing else. So whatever goes against its script, as Arabic digits do and the spaces
  * between Hebrew words, is a run of its own.
  */
-export const runsInScopeOrder = (letters, direction) => {
+export const runsInVisualOrder = (letters, direction) => {
   const line = letters.map(({ text }) => text).join('');
   const embedding = bidi.getEmbeddingLevels(line, direction);
   const places = [];

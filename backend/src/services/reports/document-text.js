@@ -1,6 +1,6 @@
 import { memoised } from '@field-service/rules/memoised.js';
 import { canPrint, fontsOf } from './document-fonts.js';
-import { directionOf, RIGHT_TO_LEFT, runsInScopeOrder, runsOf } from './document-runs.js';
+import { directionOf, RIGHT_TO_LEFT, runsInVisualOrder, runsOf } from './document-runs.js';
 
 /** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
@@ -80,7 +80,7 @@ export const penOf = (doc, weight) => {
   };
 
   const drawLine = ({ pieces, direction }, size, left, baseline) => {
-    const runs = direction ? runsInScopeOrder(allOf(pieces, 'letters'), direction) : runsOf(allOf(pieces, 'runs'));
+    const runs = direction ? runsInVisualOrder(allOf(pieces, 'letters'), direction) : runsOf(allOf(pieces, 'runs'));
     let x = left;
     runs.forEach((run, index) => {
       if (index) x += widthOf(runs[index - 1]) * size;
