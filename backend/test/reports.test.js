@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY_MS, dayOf, MINUTE_MS, nowInstant, toInstant } from '@field-service/rules';
-import { newAdmin } from './support/client.js';
+import { newAdmin, noonZone } from './support/client.js';
 import { busyWeek, crew, MONDAY_0030, WEEK } from './support/report-week.js';
 import { startStandIn } from './support/stand-in.js';
 
@@ -27,6 +27,35 @@ test("a report counts by the workspace's days, empty ones included", async () =>
     perUser.map(({ name }) => name),
     ['Crew viewer', 'Grid Admin', 'Unassigned'],
   );
+});
+
+test('a task with no assignee counts for who completed it', async () => {
+  const admin = await newAdmin(url, noonZone());
+  const site = (await admin.post('/locations', { name: 'Quarry', lat: 52, lng: -1 })).body;
+  await admin.post('/tasks', { title: 'Waiting', locationId: site.id });
+  const task = (await admin.post('/tasks', { title: 'Taken up', locationId: site.id })).body;
+  for (const status of ['active', 'pending', 'active', 'completed']) {
+    await admin.post(`/tasks/${task.id}/status`, { status });
+  }
+  const today = dayOf(task.createdAt, admin.workspace.timeZone);
+  const get = async (path, query = '') => (await admin.get(`${path}?from=${today}&to=${today}${query}`)).body;
+  const rows = async (query) =>
+    (await get('/reports/records', `&figure=taskCount${query}`)).items.map((row) => `${row.task}: ${row.user}`);
+
+  const { perUser } = await get('/reports');
+  assert.deepEqual(
+    perUser.map(({ name, taskCount, tasksCompleted }) => [name, taskCount, tasksCompleted]),
+    [
+      ['Grid Admin', 1, 1],
+      ['Unassigned', 1, 0],
+    ],
+  );
+  const own = `&userId=${admin.user.id}`;
+  assert.deepEqual(
+    [await rows(own), await rows('&unassigned=true')],
+    [['Taken up: Grid Admin'], ['Waiting: Unassigned']],
+  );
+  assert.deepEqual(String(await get('/exports/tasks.csv', own)).match(/Taken up|Waiting/g), ['Taken up']);
 });
 
 test('filters narrow a report, and a viewer gets only their own figures', async () => {

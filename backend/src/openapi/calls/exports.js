@@ -39,7 +39,7 @@ const siteFiles = (extension, format, mediaType) => {
 export default {
   'GET /exports/tasks.csv': workFile(
     'tasks',
-    'As in reports, a task is dated by its completion, else its due date, else its creation, and counts for its assignee.',
+    'As in reports, a task is dated by its completion, else its due date, else its creation, and counts for its assignee, else for who completed it.',
   ),
   'GET /exports/visits.csv': workFile('visits', 'A visit counts for whoever made it, on that day.'),
   'GET /exports/answers.csv': workFile('answers', 'An answer counts for whoever gave it, on that day.'),

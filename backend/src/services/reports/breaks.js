@@ -14,8 +14,8 @@ const msAtWork = (steps) =>
   }, 0);
 
 /**
- * For each of a selection's completed tasks that was paused or reopened, `{_id, breakMs}`: its assignee, and how much of
- * the time from its start to its completion was not spent on it. None of the tasks was started before `since`.
+ * For each of a selection's completed tasks that was paused or reopened, `{_id, breakMs}`: whom it counts for, and how much
+ * of the time from its start to its completion was not spent on it. None of the tasks was started before `since`.
  */
 export const breaksIn = async ({ workspace: { id: workspaceId }, range, tasks }, since) => {
   const read = (kind, query, ...fields) =>
@@ -32,14 +32,15 @@ export const breaksIn = async ({ workspace: { id: workspaceId }, range, tasks },
     { ...tasks.completedAt, ...isBroken },
     'id',
     'assigneeId',
+    'completedBy',
     'startedAt',
     'completedAt',
   );
   const isStep = { taskId: { $in: broken.map(({ id }) => id) }, action: { $in: ['started', 'paused', 'completed'] } };
   const steps = await read('history', { workspaceId, ...isStep }, 'taskId', 'action', 'at', 'receivedAt');
   const stepsByTask = groupedBy(steps.sort(inTimeOrder), ({ taskId }) => taskId);
-  return broken.map(({ id, assigneeId, startedAt, completedAt }) => {
+  return broken.map(({ id, assigneeId, completedBy, startedAt, completedAt }) => {
     const sinceStart = stepsByTask.get(id)?.filter(({ at }) => at >= startedAt && at <= completedAt) ?? [];
-    return { _id: assigneeId, breakMs: msBetween(startedAt, completedAt) - msAtWork(sinceStart) };
+    return { _id: assigneeId ?? completedBy, breakMs: msBetween(startedAt, completedAt) - msAtWork(sinceStart) };
   });
 };

@@ -2,6 +2,7 @@ import { dayOf, FIGURE_KEYS, MINUTE_MS, nowInstant, periodBefore, REPORT_FIGURES
 import { RECORDS } from '../../models/records.model.js';
 import { groupedBy } from '../grouping.js';
 import { breaksIn } from './breaks.js';
+import { CREDITED } from './credit.js';
 import { COUNT, group } from './group.js';
 import { userNames } from './rows.js';
 
@@ -31,7 +32,7 @@ const add = (a, b) => Object.fromEntries(Object.keys(NOTHING).map((field) => [fi
 const byAssignee = (query, sums) => group('tasks', query, { _id: '$assigneeId', ...sums });
 
 const completedWork = async (selection) => {
-  const tallies = await byAssignee(selection.tasks.completedAt, COMPLETED_SUMS);
+  const tallies = await group('tasks', selection.tasks.completedAt, { _id: CREDITED, ...COMPLETED_SUMS });
   const [since] = tallies.flatMap(({ firstStart }) => firstStart ?? []).sort();
   return since ? tallies.concat(await breaksIn(selection, since)) : tallies;
 };

@@ -4,6 +4,7 @@ import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
 import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 import { withSiteNames } from '../scope/site-names.js';
+import { CREDITED } from './credit.js';
 import { DEFECT_ACTORS } from './selection.js';
 
 /** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
@@ -42,7 +43,7 @@ const VISIT_ROW = only('id', 'at', 'locationId', 'userId', 'outcome', 'taskId', 
 
 const TASK_ROW = {
   ...only('id', 'locationId', 'dueAt', 'startedAt', 'completedAt', 'completedDistanceM'),
-  userId: '$assigneeId',
+  userId: CREDITED,
   outcome: '$status',
   task: '$title',
   note: '$description',

@@ -2,12 +2,12 @@ import { canForAll, dayStart, nowInstant, ownerConditionOf } from '@field-servic
 import { Workspace } from '../../models/accounts.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { visibleTo, withinLimit } from '../reads/visibility.js';
-
-// An index alone can answer "is not text", whereas a test for null reads each record.
-const NO_TIME = { $not: { $gte: '' } };
+import { creditsTo, NO_TEXT } from './credit.js';
 
 /** For each date of a defect, the field that says whose doing it was. */
 export const DEFECT_ACTORS = { createdAt: 'createdBy', closedAt: 'closedBy' };
+
+const by = (userField) => (userId) => ({ [userField]: userId });
 
 const siteConditionOf = async (member, { regionId, locationId }) => {
   if (!regionId) return locationId ? { locationId } : {};
@@ -26,19 +26,24 @@ export const selectForReport = async (member, filter) => {
     siteConditionOf(member, filter),
   ]);
   // By the owner's field and not the audience, because the reports' indexes hold the former.
-  const narrowed = (kind, scope, userField, condition) => ({
+  const narrowed = (kind, scope, ofUser, condition) => ({
     $and: [
       { workspaceId, ...scope, ...withinLimit(member, kind) },
-      { ...(filter.userId !== undefined && { [userField]: filter.userId }), ...atSites },
+      { ...(filter.userId !== undefined && ofUser(filter.userId)), ...atSites },
       condition,
     ],
   });
-  const tasksWhere = (condition) =>
-    narrowed('tasks', ownerConditionOf(member, 'task.see'), 'assigneeId', { deleted: false, ...condition });
+  const tasksWhere = (condition, ofUser = by('assigneeId')) =>
+    narrowed('tasks', ownerConditionOf(member, 'task.see'), ofUser, { deleted: false, ...condition });
+  // The index alone answers a choice between whole queries, but not a choice inside one.
+  const completedIn = (range) =>
+    filter.userId === undefined
+      ? tasksWhere({ completedAt: range })
+      : { $or: creditsTo(filter.userId).map((credit) => tasksWhere({ completedAt: range }, () => credit)) };
   const defectsBy = (dateField, range) => {
     const userField = DEFECT_ACTORS[dateField];
     const scope = canForAll(member, 'defect.manage') ? {} : { [userField]: member.userId };
-    return narrowed('defects', scope, userField, { deleted: false, [dateField]: range });
+    return narrowed('defects', scope, by(userField), { deleted: false, [dateField]: range });
   };
 
   const over = ({ from, to }) => {
@@ -50,14 +55,14 @@ export const selectForReport = async (member, filter) => {
       range,
       atSites,
       over,
-      visits: narrowed('visits', ownerConditionOf(member, 'visit.see'), 'userId', { at: range }),
+      visits: narrowed('visits', ownerConditionOf(member, 'visit.see'), by('userId'), { at: range }),
       // A task is dated by its completion, else its due date, else its creation. Each query is named for that field.
       tasks: {
-        completedAt: tasksWhere({ completedAt: range }),
-        dueAt: tasksWhere({ completedAt: NO_TIME, dueAt: range }),
-        createdAt: tasksWhere({ completedAt: NO_TIME, dueAt: NO_TIME, createdAt: range }),
+        completedAt: completedIn(range),
+        dueAt: tasksWhere({ completedAt: NO_TEXT, dueAt: range }),
+        createdAt: tasksWhere({ completedAt: NO_TEXT, dueAt: NO_TEXT, createdAt: range }),
       },
-      overdue: tasksWhere({ completedAt: NO_TIME, dueAt: { $lt: nowInstant() } }),
+      overdue: tasksWhere({ completedAt: NO_TEXT, dueAt: { $lt: nowInstant() } }),
       defects: { createdAt: defectsBy('createdAt', range), closedAt: defectsBy('closedAt', range) },
     };
   };

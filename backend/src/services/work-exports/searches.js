@@ -3,6 +3,7 @@ import { inWorkspace } from '../../models/define.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
 import { visibleTo } from '../reads/visibility.js';
+import { creditsTo } from '../reports/credit.js';
 
 // Each search follows an order that edits leave alone, so a record that changes during a long download comes once.
 
@@ -11,7 +12,7 @@ const MOST_SORTED = 50_000;
 // A task's date moves as it is worked on, so tasks go by id. A few are found by date and sorted, and many are read
 // straight from the index of ids.
 const tasksSearch = async (where, range) => {
-  const live = (dates) => where('assigneeId', { deleted: false, ...dates });
+  const live = (dates) => where((userId) => ({ $or: creditsTo(userId) }), { deleted: false, ...dates });
   const byId = { sort: { id: 1 }, hint: inWorkspace('id') };
   if (!range) return { query: live(), ...byId };
   const datings = [
@@ -27,16 +28,20 @@ const tasksSearch = async (where, range) => {
 const SEARCHES = {
   tasks: tasksSearch,
   visits: (where, range) => ({
-    query: where('userId', { ...(range && { at: range }) }),
+    query: where((userId) => ({ userId }), { ...(range && { at: range }) }),
     sort: { at: 1 },
     hint: REPORT_INDEXES.visits,
   }),
   answers: (where, range) => ({
-    query: where('answeredBy', { deleted: false, parentGone: false, ...(range && { answeredAt: range }) }),
+    query: where((answeredBy) => ({ answeredBy }), {
+      deleted: false,
+      parentGone: false,
+      ...(range && { answeredAt: range }),
+    }),
     hint: inWorkspace('locationId', 'kind', 'answeredAt'),
   }),
   defects: (where, range) => ({
-    query: where('createdBy', { deleted: false, ...(range && { createdAt: range }) }),
+    query: where((createdBy) => ({ createdBy }), { deleted: false, ...(range && { createdAt: range }) }),
     sort: { createdAt: 1 },
   }),
 };
@@ -45,11 +50,11 @@ const SEARCHES = {
 export const searchFor = async (member, kind, { from, to, regionId, locationId, userId }, zone) => {
   const inRegion = { ...visibleTo(member, 'locations'), regionId };
   const atSites = regionId && { locationId: { $in: await RECORDS.locations.collection.distinct('id', inRegion) } };
-  const where = (userField, condition) => ({
+  const where = (ofUser, condition) => ({
     $and: [
       visibleTo(member, kind),
       { ...atSites },
-      { ...(locationId && { locationId }), ...(userId && { [userField]: userId }), ...condition },
+      { ...(locationId && { locationId }), ...(userId && ofUser(userId)), ...condition },
     ],
   });
   const range = { ...(from && { $gte: dayStart(from, zone) }), ...(to && { $lt: dayStart(to, zone, 1) }) };
