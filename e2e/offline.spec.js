@@ -77,3 +77,21 @@ test('importing says that it needs a connection before a file is chosen', async 
   await context.setOffline(false);
   await expect(text('Importing needs a connection.')).toBeHidden();
 });
+
+test('a site opened during a first sync does not claim to have no tasks', async ({ admin, open }) => {
+  await newTask(admin);
+  const user = await open();
+  const isPull = ({ pathname }) => pathname === '/api/sync';
+  await user.context.route(isPull, async (route) => {
+    const page = await (await route.fetch()).json();
+    await user.context.route(isPull, (next) => next.abort());
+    await route.fulfill({ json: { ...page, more: true } });
+  });
+  await user.signIn(admin);
+  await user.tap('Mill Lane, with tasks still loading');
+  await user.text('Open tasks are still loading').waitFor();
+  for (const claim of ['No open tasks', 'No visits']) await expect(user.text(claim)).toBeHidden();
+  await expect(user.control('Delete site')).toBeHidden();
+  await user.context.unrouteAll();
+  await user.text('Open tasks (1)').waitFor();
+});

@@ -30,6 +30,17 @@ test('a day is planned and undone, and a task that changed unseen is skipped and
   await desk.reload();
   await desk.tap('Undo plan');
   await expect.poll(assignees).toEqual([null, null, null]);
+  await desk.control('Plan the day').waitFor();
+  await expect(desk.text(/^Skipped \d/)).toHaveText('Skipped 1 task that changed meanwhile');
+
+  await desk.tap('Dismiss skipped tasks', 'Plan the day', 'Propose a plan');
+  await desk.text('Proposed: 3 tasks for 1 person').waitFor();
+  await admin.patch(`/tasks/${tasks[0].id}`, { title: 'Paint', durationMin: 40 });
+  await desk.page.getByLabel(/^Asha, .*3 tasks, 4.5 h work/).waitFor();
+  await desk.tap('Accept plan');
+  await desk.control('Undo plan').waitFor();
+  await desk.reload();
+  await expect(desk.page.getByRole('alert').filter({ hasText: 'Skipped 1 task' })).toContainText('at Mast 1');
 });
 
 test('distances follow the workspace into miles', async ({ admin, open }) => {

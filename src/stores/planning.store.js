@@ -10,7 +10,7 @@ import { createPersonalStore } from './personal';
 
 /**
  * What the board holds while its user looks at other screens: the `proposal` being adjusted, as `{moves, left}`, the
- * moves that would undo the plan last `accepted`, and the names of the tasks that were `skipped`. The first two are
+ * moves that would undo the plan last `accepted`, and the tasks that were `skipped`, each as `[id, name]`. All are
  * also kept on the device.
  */
 export const usePlanning = createPersonalStore(
@@ -18,14 +18,16 @@ export const usePlanning = createPersonalStore(
   {
     name: 'planning',
     isSharedByTabs: true,
-    partialize: ({ proposal, accepted }) => ({
+    partialize: ({ proposal, accepted, skipped }) => ({
       proposal: proposal && packProposal(proposal),
       accepted: accepted && packMoves(accepted),
+      skipped,
     }),
     merge: (saved, state) => ({
       ...state,
       proposal: saved?.proposal ? unpackProposal(saved.proposal) : null,
       accepted: saved?.accepted ? unpackMoves(saved.accepted) : null,
+      skipped: saved?.skipped ?? [],
     }),
   },
 );

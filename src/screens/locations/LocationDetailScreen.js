@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useCanAt } from '../../hooks/useAccess';
-import { useCan, useLocal, useRecord, useSiteIndex } from '../../hooks/useLocal';
+import { useCan, useLocal, useReady, useRecord, useSiteIndex } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { tell, warn } from '../../services/platform/toast';
 import { colours } from '../../theme';
@@ -17,6 +17,7 @@ import OpenDefects from '../defects/OpenDefects';
 import SiteHistory from '../history/SiteHistory';
 import SitePhotos from '../photos/SitePhotos';
 import SiteCompliance from '../programmes/SiteCompliance';
+import FirstSync from '../shared/FirstSync';
 import Unavailable, { NO_SITE } from '../shared/Unavailable';
 import TaskCard from '../tasks/TaskCard';
 import SiteRecordDialog from '../visits/SiteRecordDialog';
@@ -34,6 +35,8 @@ const newestFirst = (a, b) => (a.at < b.at) - (a.at > b.at);
 const LocationDetailScreen = ({ navigation, route }) => {
   const { id } = route.params;
   const site = useRecord('locations', id);
+  // A first sync brings the sites before what is at them.
+  const ready = useReady();
   const tasks = [...(useSiteIndex().siteAt(id)?.tasks ?? [])].sort(byUrgency);
   const visits = useLocal(['lastVisitsToSite', id], ['visits'], (records) =>
     records.where('visits', 'locationId', id).sort(newestFirst),
@@ -83,16 +86,19 @@ const LocationDetailScreen = ({ navigation, route }) => {
         </Card>
       ) : null}
       <Later>
-        <Text kind="section" role="heading">{`Open tasks (${tasks.length})`}</Text>
+        <Text kind="section" role="heading">
+          {ready ? `Open tasks (${tasks.length})` : 'Open tasks are still loading'}
+        </Text>
         {tasks.slice(0, tasksShown).map((task) => (
           <TaskCard key={task.id} task={task} />
         ))}
-        {!tasks.length && <Text kind="secondary">No open tasks to show here.</Text>}
+        {!ready && <FirstSync />}
+        {ready && !tasks.length && <Text kind="secondary">No open tasks to show here.</Text>}
         {tasks.length > tasksShown && (
           <Button title="Show more tasks" look="link" onPress={() => setTasksShown(tasksShown + TASKS_PER_PAGE)} />
         )}
         <Rebooking field="locationId" id={id} />
-        <SiteVisits visits={visits} />
+        {(ready || visits.length > 0) && <SiteVisits visits={visits} />}
         <SitePhotos site={site} />
         <SiteHistory site={site} />
         {mayExport && (
@@ -104,7 +110,7 @@ const LocationDetailScreen = ({ navigation, route }) => {
           />
         )}
         {exporting && <SiteRecordDialog site={site} onClose={() => setExporting(false)} />}
-        {mayDelete && !site.deleted && (
+        {ready && mayDelete && !site.deleted && (
           <Button title="Delete site" icon="trash-outline" look="danger" onPress={askToDelete} />
         )}
       </Later>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
 import Chooser from '../../components/Chooser';
 import { useIsDesk } from '../../hooks/useDesk';
-import { useCan, useChoices } from '../../hooks/useLocal';
+import { useCan, useChoices, useReady } from '../../hooks/useLocal';
 import { tell, warn } from '../../services/platform/toast';
 import { space } from '../../theme';
 import { NO_REGION } from '../../utils/sites/site-search';
@@ -22,6 +22,7 @@ const isTooMany = (records, noun) => {
 /** What can be done with the selected `sites`: add a task, assign their open tasks, set their region, or route them. */
 const SelectionActions = ({ sites, onAddTask }) => {
   const [isDesk, canAssign, canEdit] = [useIsDesk(), useCan('task.edit'), useCan('location.edit')];
+  const ready = useReady();
   const regions = useChoices('regions');
   const { reassign } = useBulkEdit();
   const setRegion = useSetRegion();
@@ -30,7 +31,8 @@ const SelectionActions = ({ sites, onAddTask }) => {
 
   const openTasks = () => sites.flatMap(({ tasks }) => tasks);
   const askWho = () => {
-    if (!openTasks().length) tell('These sites have no open tasks. Add a task first.');
+    if (!ready) tell('Tasks are still loading. Try again when the pins have their colours.');
+    else if (!openTasks().length) tell('These sites have no open tasks. Add a task first.');
     else if (!isTooMany(openTasks(), 'task')) setAsking('assignee');
   };
   const askWhere = () => isTooMany(sites, 'site') || setAsking('region');

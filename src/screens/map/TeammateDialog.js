@@ -6,8 +6,9 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import MenuRow from '../../components/MenuRow';
 import Text from '../../components/Text';
-import { useLocal, useNow, useRecord, useZone } from '../../hooks/useLocal';
+import { useLocal, useNow, useReady, useRecord, useZone } from '../../hooks/useLocal';
 import { workOfDay } from '../../utils/map/teammate-day';
+import FirstSync from '../shared/FirstSync';
 import CallButton from './CallButton';
 
 const MOST_LISTED = 4;
@@ -37,7 +38,7 @@ const TaskLines = ({ title, tasks, none, onOpen }) => (
 );
 
 const TeammateDay = ({ teammate: { member, seen }, onOpen, onZoom }) => {
-  const zone = useZone();
+  const [ready, zone] = [useReady(), useZone()];
   const today = dayOf(useNow(), zone);
   const { active, waiting, doneCount } = useLocal(['teammate-day', member.userId, today, zone], ['tasks'], (records) =>
     workOfDay(
@@ -51,13 +52,19 @@ const TeammateDay = ({ teammate: { member, seen }, onOpen, onZoom }) => {
     <>
       <Text kind="secondary">{`Seen ${seen}`}</Text>
       <CallButton member={member} />
-      <TaskLines title="Working on" tasks={active} none="No task is started." onOpen={onOpen} />
-      <TaskLines
-        title={`Today: ${doneCount} done, ${waiting.length} to come`}
-        tasks={waiting}
-        none="Nothing else is planned or due."
-        onOpen={onOpen}
-      />
+      {ready ? (
+        <>
+          <TaskLines title="Working on" tasks={active} none="No task is started." onOpen={onOpen} />
+          <TaskLines
+            title={`Today: ${doneCount} done, ${waiting.length} to come`}
+            tasks={waiting}
+            none="Nothing else is planned or due."
+            onOpen={onOpen}
+          />
+        </>
+      ) : (
+        <FirstSync />
+      )}
       <Button title="Zoom to their position" icon="locate" look="secondary" onPress={onZoom} />
     </>
   );

@@ -18,10 +18,11 @@ const SkippedTasks = () => {
   const skippedHere = usePlanning(({ skipped }) => skipped);
   const refused = useRecords(({ parked }) => parked).filter(isSkippedMove);
   const nameOf = (payload) => subjectOf('task.update', payload, useRecords.getState().records) ?? 'A removed task';
-  const names = [
-    ...skippedHere,
-    ...refused.flatMap(({ parts }) => parts.map((part) => part.subject ?? nameOf(part.payload))),
-  ];
+  const skippedByServer = refused
+    .flatMap(({ parts }) => parts)
+    .map(({ payload, subject }) => [payload.id, subject ?? nameOf(payload)]);
+  // A task that the plan skipped is skipped again by its undoing, and is named once.
+  const names = [...new Map([...skippedHere, ...skippedByServer]).values()];
   if (!names.length) return null;
   const dismiss = () => {
     usePlanning.setState({ skipped: [] });

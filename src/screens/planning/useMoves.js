@@ -18,7 +18,7 @@ export const useMoves = () => {
     const { parts, skipped } = editsFor(moves, recordsNow());
     const tasks = await runMany('task.update', parts);
     if (!tasks) return null;
-    usePlanning.setState({ skipped: skipped.map((task) => subjectOf('task.update', task, recordsNow())) });
+    usePlanning.setState({ skipped: skipped.map((task) => [task.id, subjectOf('task.update', task, recordsNow())]) });
     return new Map(tasks.map((task) => [task.id, { seen: task, place: planSlotOf(moves.get(task.id).seen) }]));
   };
 
