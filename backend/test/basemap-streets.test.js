@@ -6,6 +6,7 @@ import { distanceM, tileAt } from '@field-service/rules';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { readSettings } from '../src/config/settings.config.js';
+import { openMapFile } from '../src/services/basemap/map-file.js';
 import { newAdmin } from './support/client.js';
 import { startStandIn } from './support/stand-in.js';
 import { nearTruro, writeStreetMap } from './fixtures/street-map.js';
@@ -37,6 +38,10 @@ test('a wrong or damaged map file stops the start with one sentence', async () =
   const bytes = readFileSync(GOOD);
   const fileOf = (name, content) => (writeFileSync(join(folder, name), content), join(folder, name));
   const tilesStart = Number(bytes.readBigUInt64LE(56));
+  const whole = await openMapFile(GOOD);
+  const outskirts = await whole.storedTile(tileAt(nearTruro(2400, 0), 15)).finally(whole.close);
+  const outskirtsAt = bytes.lastIndexOf(outskirts);
+  const blankOutskirts = Buffer.from(bytes).fill(0, outskirtsAt, outskirtsAt + outskirts.length);
   for (const [path, fault] of [
     [join(folder, 'missing'), 'does not exist'],
     [folder, 'is a folder, not a PMTiles file'],
@@ -44,6 +49,7 @@ test('a wrong or damaged map file stops the start with one sentence', async () =
     [fileOf('short', bytes.subarray(0, -10)), 'is cut short, so copy or download it again'],
     [fileOf('no-index', Buffer.from(bytes).fill(1, 127, 150)), 'is damaged, so copy or download it again'],
     [fileOf('no-tiles', Buffer.from(bytes).fill(1, tilesStart)), 'is damaged, so copy or download it again'],
+    [fileOf('blank-outskirts', blankOutskirts), 'is damaged, so copy or download it again'],
     [writeStreetMap(join(folder, 'old'), { roadKind: 'pmap:kind' }), 'is not a version 4 Protomaps base map'],
   ]) {
     await assert.rejects(startWith(path), { message: `MAP_FILE names ${path}, which ${fault}.` });

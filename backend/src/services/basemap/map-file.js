@@ -12,6 +12,7 @@ const BASEMAP_VERSION = 4;
 const HEAD_BYTES = 16_384;
 // In a map of the whole world, each of the file's directories takes megabytes.
 const DIRECTORIES_KEPT = 16;
+const SAMPLED_SHARES = [0.1, 0.3, 0.5, 0.7, 0.9];
 const OSM_CREDIT = '© OpenStreetMap contributors';
 
 class UnusableMap extends Error {}
@@ -63,9 +64,13 @@ const readMapFile = async (path, file) => {
   };
 
   const { minLon: west, maxLon: east, minLat: south, maxLat: north, minZoom, maxZoom } = header;
-  // Reading every tile could take hours, so the middle one of each zoom stands for the rest.
-  const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  for (let zoom = minZoom; zoom <= maxZoom; zoom += 1) await layersOf(tileAt(middle, zoom));
+  // Reading every tile could take hours, so these stand for the rest: the middle one of each zoom, and a grid of the
+  // deepest, which fill most of the file.
+  const placeAt = (across, up) => ({ lat: south + (north - south) * up, lng: west + (east - west) * across });
+  for (let zoom = minZoom; zoom < maxZoom; zoom += 1) await layersOf(tileAt(placeAt(0.5, 0.5), zoom));
+  for (const across of SAMPLED_SHARES) {
+    for (const up of SAMPLED_SHARES) await layersOf(tileAt(placeAt(across, up), maxZoom));
+  }
 
   const edition = createHash('sha256').update(head).digest('hex').slice(0, 12);
   const description = { edition, bounds: { west, east, south, north }, maxZoom, credit: creditOf(metadata) };
