@@ -96,6 +96,14 @@ test('the task table sorts, selects and edits by mouse and by keyboard', async (
   await expect(page).toHaveURL(`${server.url}/tasks`);
 });
 
+test('added columns come into view', async ({ admin, open }) => {
+  await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
+  await admin.post('/site-fields', { label: 'Voltage', kind: 'number' });
+  const { page, tap } = await open(admin, DESK);
+  await tap('Columns', 'Type', 'Voltage', 'Close');
+  await expect(page.getByRole('columnheader').filter({ hasText: 'Voltage' })).toBeInViewport({ ratio: 0.99 });
+});
+
 test('an added column and an unsaved bulk edit outlive a reload', async ({ admin, open, grid }) => {
   const { reload, tap, control, text } = await open(admin, DESK);
   await tap('Tasks tab', 'Columns', 'Duration', 'Close');

@@ -45,6 +45,11 @@ test('at a desk, a lasso or a box selects sites in the map and the table, for on
   ]);
   await page.keyboard.up('Shift');
   await expect(text('3 selected')).toBeVisible();
+  await tap('Add to route');
+  const toast = page.getByRole('alert').filter({ hasText: '3 sites added to the route' });
+  const [table, actions] = [await page.getByRole('grid').boundingBox(), await control('Set region').boundingBox()];
+  const liesOverRows = ({ y, height }) => y > table.y && y + height < actions.y;
+  await expect.poll(async () => liesOverRows(await toast.boundingBox())).toBe(true);
   await tap('Set region', 'Coast');
   await expect.poll(() => listed(`/locations?regionId=${coast.id}`)).toEqual(['Moor', 'Pier', 'Quay']);
   await page.keyboard.press('Escape');

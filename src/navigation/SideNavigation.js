@@ -12,8 +12,6 @@ import { colours, sizes, space } from '../theme';
 import SideLink from './SideLink';
 import { TABS } from './tab-list';
 
-const WIDTH = { narrow: 88, wide: 200 };
-
 /** The menu's screens follow this many tabs: the map, and the tasks that they open from on a phone. */
 const TABS_BEFORE_MENU = 2;
 
@@ -76,7 +74,7 @@ const Links = memo(function Links({ current, navigation }) {
 
   return (
     <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={styles.side}>
-      <View style={[styles.fill, { width: isNarrow ? WIDTH.narrow : WIDTH.wide }]}>
+      <View style={[styles.fill, { width: sizes.sideNavigation[isNarrow ? 'narrow' : 'wide'] }]}>
         {!isNarrow && <Masthead />}
         <ScrollView contentContainerStyle={[styles.links, isNarrow && styles.narrowLinks]}>
           <Search navigation={navigation} isNarrow={isNarrow} />

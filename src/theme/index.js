@@ -57,6 +57,7 @@ export const sizes = {
   desk: 1024,
   /** From here the side navigation has its names beside its icons, and a panel is wider. */
   wideDesk: 1280,
+  sideNavigation: { narrow: 88, wide: 200 },
 };
 
 const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };

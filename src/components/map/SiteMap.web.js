@@ -22,6 +22,7 @@ const SiteMap = (props) => {
   useEffect(() => {
     if (!map) return;
     map.on('moveend', () => latest.current.onViewChange(boundsOf(map)));
+    map.on('creditwrap', ({ height }) => latest.current.onCreditWrap?.(height));
     layer.current = markerLayer(map, {
       onPress: (marker) => latest.current.onPress(marker),
       onLongPress: (marker) => latest.current.onLongPress(marker),

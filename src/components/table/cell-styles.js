@@ -37,15 +37,11 @@ const without = (columns, { key, mergesInto }) =>
 
 /**
  * The columns left when the `spare` ones have given way to a narrow table, lowest first. One that `mergesInto` a column
- * is shown there, in place of the column with that key. Any other stays while it is sorted. Nothing gives way to the
- * `optional` columns that the user has asked for: that table scrolls.
+ * is shown there, in place of the column with that key. Any other stays while it is sorted. If the rest are still too
+ * wide, the table scrolls.
  */
 export const columnsWithin = (width, columns, hasBoxes, sortedKey) => {
-  const isTooWide = (kept) =>
-    leastWidthOf(
-      kept.filter(({ optional }) => !optional),
-      hasBoxes,
-    ) > width;
+  const isTooWide = (kept) => leastWidthOf(kept, hasBoxes) > width;
   return columns
     .filter(({ key, spare, mergesInto }) => spare && (mergesInto || key !== sortedKey))
     .sort((a, b) => a.spare - b.spare)

@@ -7,7 +7,7 @@ import Text from '../../components/Text';
 
 const PRECISION_LABELS = {
   exact: 'Exact position',
-  address: 'Address of one of your sites',
+  address: 'At this address',
   street: 'Somewhere on this street',
   town: 'Town centre',
 };

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { canShowMap } from '../../components/map/map-support';
 import Page from '../../components/Page';
 import ColumnChooser from '../../components/table/ColumnChooser';
@@ -7,7 +7,7 @@ import { useColumns } from '../../hooks/useColumns';
 import { useChoices } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
 import { useSiteFields } from '../../hooks/useSiteFields';
-import { colours } from '../../theme';
+import { colours, sizes } from '../../theme';
 import EscapeKey from '../shared/EscapeKey';
 import ExportMatches from './ExportMatches';
 import MapOverlay from './MapOverlay';
@@ -26,6 +26,7 @@ const DeskSites = ({ actions }) => {
   const [regions, siteFields, from] = [useChoices('regions'), useSiteFields(), useRoughPosition(true)];
   const columns = useMemo(() => siteColumns({ regions, siteFields, from }), [regions, siteFields, from]);
   const { shown, chooser } = useColumns('sites', columns);
+  const isWide = useWindowDimensions().width >= sizes.wideDesk && shown.some(({ optional }) => optional);
   const choice = useSelection();
   const withMap = canShowMap();
   const { sites, test, matches } = useSites(withMap);
@@ -43,7 +44,7 @@ const DeskSites = ({ actions }) => {
       <SiteFilters types={sites.types} regions={regions} />
       <NoMapNotice />
       <View style={styles.panes}>
-        <View style={withMap ? styles.table : styles.fill}>
+        <View style={withMap ? [styles.table, isWide && styles.wideTable] : styles.fill}>
           <SiteTable sites={sites} test={test} columns={shown} choice={choice} />
         </View>
         {withMap ? <MapPane matches={matches} regions={regions} choice={choice} /> : <MapOverlay />}
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
   search: { flex: 1.3, maxWidth: 380 },
   panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.edge },
   table: { width: '51%', borderRightWidth: 1, borderRightColor: colours.edge },
+  wideTable: { width: '60%' },
 });
 
 export default DeskSites;

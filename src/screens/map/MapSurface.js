@@ -59,6 +59,7 @@ const MapSurface = (props) => {
   const [tapped, setTapped] = useState(null);
   const [spot, setSpot] = useState(null);
   const [isLegendOpen, setLegendOpen] = useState(false);
+  const [creditWrap, setCreditWrap] = useState(0);
   const isRoomy = size.width >= ROOM_FOR_LEGEND;
 
   const open = onPressSite ?? (({ id }) => navigation.navigate('LocationDetail', { id }));
@@ -102,6 +103,7 @@ const MapSurface = (props) => {
         onViewChange={camera.keepView}
         onPress={press}
         onLongPress={hold}
+        onCreditWrap={setCreditWrap}
       />
       {area.picker}
       <MapTools top={coveredTop} notes={allNotes}>
@@ -118,7 +120,7 @@ const MapSurface = (props) => {
           <MapTool title="Show legend" icon="help" isOn={isLegendOpen} onPress={() => setLegendOpen(!isLegendOpen)} />
         )}
       </MapTools>
-      {children}
+      <View style={[styles.overlays, { bottom: creditWrap }]}>{children}</View>
       {tapped && (
         <TeammateDialog
           teammates={tapped}
@@ -131,6 +133,9 @@ const MapSurface = (props) => {
   );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  overlays: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});
 
 export default MapSurface;

@@ -27,7 +27,9 @@ export const addAllToRoute = (sites) => {
   const added = sites.map(({ id }) => id).filter((id) => !before.includes(id));
   if (!added.length) return tell('These sites are on the route already.');
   if (!addStops(added)) {
-    return warn(`A route holds ${LIMITS.maxStops} stops, and has room for ${LIMITS.maxStops - before.length} more.`);
+    const room = LIMITS.maxStops - before.length;
+    const advice = room ? `Select at most ${counted(room, 'site')} to add.` : 'Remove one to add another.';
+    return warn(`A route holds ${LIMITS.maxStops} stops. ${advice}`);
   }
   const undo = () => useBasket.setState(({ stopIds }) => ({ stopIds: stopIds.filter((id) => !added.includes(id)) }));
   return tell(`${counted(added.length, 'site')} added to the route`, { action: { label: 'Undo', onPress: undo } });

@@ -7,14 +7,31 @@ import { addTowns } from './town-layer';
 export const MAX_ZOOM = 19;
 
 const TOWNS_CREDIT = 'Towns: GeoNames, CC BY 4.0';
+const CREDIT_LINE_PX = 14;
 const OVER_GRID = { maxZoom: MAX_ZOOM, zIndex: 2 };
 
+/** The map hears `creditwrap` with the `height` that the credit takes beyond its first line. */
 const addCredit = (map, text) => {
-  const style = { margin: 0, fontSize: '10px', lineHeight: '14px', whiteSpace: 'normal', color: colours.meta };
+  const style = {
+    margin: 0,
+    fontSize: '10px',
+    lineHeight: `${CREDIT_LINE_PX}px`,
+    whiteSpace: 'normal',
+    color: colours.meta,
+  };
   const credit = Object.assign(L.control({ position: 'bottomleft' }), { onAdd: () => caption(text, style) }).addTo(map);
   // Leaflet stacks a bottom corner's controls upwards, and this one belongs at the foot.
-  credit.getContainer().parentNode.append(credit.getContainer());
-  return credit;
+  const element = credit.getContainer();
+  element.parentNode.append(element);
+  const report = () => map.fire('creditwrap', { height: Math.max(0, element.offsetHeight - CREDIT_LINE_PX) });
+  const observer = new ResizeObserver(report);
+  observer.observe(element);
+  const remove = () => {
+    observer.disconnect();
+    credit.remove();
+    report();
+  };
+  return { remove };
 };
 
 const addStreets = (map, streets) => {
