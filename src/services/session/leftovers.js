@@ -22,8 +22,8 @@ export const eraseAbandonedCaches = async (exceptUserId) => {
 };
 
 /** Erases what a deleted account kept here, drafts, unsent work and photos too. */
-export const eraseAllOf = async (userId) => {
-  const isTheirs = (name) => name.includes(userId);
+export const eraseAllOf = async (user, member) => {
+  const isTheirs = (name) => [user, member].some((one) => one && name.includes(one.id));
   await storage.remove((await storage.keys()).filter(isTheirs));
   await Promise.all([outboxMirror && eraseMirrored(outboxMirror, isTheirs), eraseUnsentPhotos(isTheirs)]);
 };

@@ -157,10 +157,10 @@ export const signOut = () =>
 /** Makes the `call` that deletes the account, and erases all that it kept on this device. */
 export const leaveForGood = (call) =>
   serialQueue(async () => {
-    const { user } = useSession.getState();
+    const { user, member } = useSession.getState();
     await call();
     await forget();
-    await eraseAllOf(user.id);
+    await eraseAllOf(user, member);
   });
 
 const checkLastDay = () => serialQueue(closeAfterLastDay).catch(reportCrash);
