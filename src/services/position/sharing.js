@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import { usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
-import { updateAccount } from '../api/account';
+import { fetchAccount, updateAccount } from '../api/account';
 import { storage } from '../platform/storage';
 import { findMe } from './position';
 
@@ -55,10 +55,13 @@ export const sendUnsentStop = () =>
 
 /** After a stop on another device, this one stays off even when that one starts again. */
 export const followStopElsewhere = () =>
-  serialQueue(() => {
+  serialQueue(async () => {
     const { member } = useSession.getState();
     const isOnHere = usePosition.getState().sharingChoices?.[member?.id] === 'on';
-    return isOnHere && !member.sharingLocation && choose(member.id, undefined);
+    if (!isOnHere || member.sharingLocation) return;
+    // A page of the feed may have been read before this device started sharing, and have arrived afterwards.
+    const account = await fetchAccount().catch(() => null);
+    if (!account?.member?.sharingLocation) await choose(member.id, undefined);
   }).catch(() => {});
 
 /** Rejects with a sentence for the user. */
