@@ -7,10 +7,13 @@ import { withSiteNames } from '../scope/site-names.js';
 import { CREDITED } from './credit.js';
 import { DEFECT_ACTORS } from './selection.js';
 
+// Other requests get their turn between batches.
+const batchSize = 1000;
+
 /** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
 export const lookUp = async (kind, member, ids, ...fields) => {
   const query = { ...visibleTo(member, kind), id: { $in: [...new Set(ids)].filter(Boolean) } };
-  const records = await RECORDS[kind].collection.find(query, { projection: only('id', ...fields) }).toArray();
+  const records = await RECORDS[kind].collection.find(query, { projection: only('id', ...fields), batchSize }).toArray();
   return new Map(records.map((record) => [record.id, record]));
 };
 
@@ -36,8 +39,8 @@ const newest = ($match, dateField, $limit, $project) => [
 ];
 
 // Without the hint, MongoDB spends longer trying every index than reading the rows.
-const read = (kind, stages, limit) =>
-  RECORDS[kind].collection.aggregate(stages, { hint: REPORT_INDEXES[kind], batchSize: limit + 1 }).toArray();
+const read = (kind, stages) =>
+  RECORDS[kind].collection.aggregate(stages, { hint: REPORT_INDEXES[kind], batchSize }).toArray();
 
 const VISIT_ROW = only('id', 'at', 'locationId', 'userId', 'outcome', 'taskId', 'note', 'verified', 'distanceM');
 
@@ -49,7 +52,7 @@ const TASK_ROW = {
   note: '$description',
 };
 
-const newestVisits = (query, limit) => read('visits', newest(query, 'at', limit, VISIT_ROW), limit);
+const newestVisits = (query, limit) => read('visits', newest(query, 'at', limit, VISIT_ROW));
 
 // Each query is cut to its own newest by the index, which is quicker than sorting all of them together.
 const newestTasks = (queries, limit) => {
@@ -60,14 +63,14 @@ const newestTasks = (queries, limit) => {
     return newest({ ...queries[dateField], ...undated }, dateField, limit, fields);
   });
   const unions = others.map((pipeline) => ({ $unionWith: { coll: RECORDS.tasks.collection.name, pipeline } }));
-  return read('tasks', [...first, ...unions, { $sort: { at: -1 } }, { $limit: limit }], limit);
+  return read('tasks', [...first, ...unions, { $sort: { at: -1 } }, { $limit: limit }]);
 };
 
 const newestDefects = (queries, limit, member) => {
   const [[dateField, query]] = Object.entries(queries);
   const dated = { at: `$${dateField}`, userId: `$${DEFECT_ACTORS[dateField]}` };
   const fields = { ...only('id', 'locationId', 'text', 'severity', 'status'), ...dated };
-  return read('defects', newest({ $and: [query, visibleTo(member, 'defects')] }, dateField, limit, fields), limit);
+  return read('defects', newest({ $and: [query, visibleTo(member, 'defects')] }, dateField, limit, fields));
 };
 
 const NEWEST = { visits: newestVisits, tasks: newestTasks, defects: newestDefects };
