@@ -98,15 +98,20 @@ test("an admin's tile address reaches everyone's layer switch, and is told our o
   }
 });
 
-test('a credit that takes several lines stays clear of the sharing switch', async ({ admin, open, server }) => {
+test('a layer that does not load says so, in lines that stay clear of the sharing switch', async ({
+  admin,
+  open,
+  server,
+}) => {
   await admin.post('/locations', { name: 'Moor Top', lat: 55, lng: -2 });
   const credit = 'Flown in May for the county survey, under licence. '.repeat(3).trim();
   await admin.post('/map-layers', { name: 'Aerial', url: `${server.url}/no-tiles/{z}/{x}/{y}.png`, credit });
   const { control, tap, text } = await open(admin);
   await tap('Map layer', 'Aerial');
+  const warning = text(`This layer did not load here. Check your connection, or choose another. · ${credit}`);
   const gap = async () => {
     const { y, height } = await control('Share my position').boundingBox();
-    return (await text(credit).boundingBox()).y - y - height;
+    return (await warning.boundingBox()).y - y - height;
   };
   await expect.poll(gap).toBeGreaterThan(0);
 });

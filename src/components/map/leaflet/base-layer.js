@@ -7,6 +7,7 @@ import { addTowns } from './town-layer';
 export const MAX_ZOOM = 19;
 
 const TOWNS_CREDIT = 'Towns: GeoNames, CC BY 4.0';
+const NO_PICTURES = 'This layer did not load here. Check your connection, or choose another.';
 const CREDIT_LINE_PX = 14;
 const OVER_GRID = { maxZoom: MAX_ZOOM, zIndex: 2 };
 
@@ -30,6 +31,28 @@ const addCredit = (map, text) => {
     observer.disconnect();
     credit.remove();
     report();
+  };
+  return { remove };
+};
+
+/** Picture tiles with their credit, and a warning while none of the tiles last asked for has come. */
+const addPictures = (map, url, credit) => {
+  let [note, shown, hasAny] = [null, null, false];
+  const show = (text) => {
+    if (text === shown) return;
+    note?.remove();
+    [note, shown] = [text ? addCredit(map, text) : null, text];
+  };
+  show(credit);
+  const handlers = {
+    loading: () => (hasAny = false),
+    tileload: () => (hasAny = true),
+    load: () => show(hasAny ? credit : [NO_PICTURES, credit].filter(Boolean).join(' · ')),
+  };
+  const layer = L.tileLayer(url, OVER_GRID).on(handlers).addTo(map);
+  const remove = () => {
+    layer.off(handlers).remove();
+    show(null);
   };
   return { remove };
 };
@@ -62,14 +85,10 @@ const addStreets = (map, streets) => {
  * Returns how to `remove` it, and `layOutTowns`, which keeps their names clear of `takenBoxes()`.
  */
 export const addBaseLayer = (map, { url, streets, credit }, { takenBoxes, corner }) => {
+  if (url) return addPictures(map, url, credit);
   const hasStreetsAt = (point) => streets && isWithin(streets.bounds, point);
-  const towns = url ? null : addTowns(map, { takenBoxes, corner, hasStreetsAt });
-  const credits = [credit, towns && TOWNS_CREDIT].filter(Boolean).join(' · ');
-  const parts = [
-    towns,
-    url && L.tileLayer(url, OVER_GRID).addTo(map),
-    streets && addStreets(map, streets),
-    credits && addCredit(map, credits),
-  ].filter(Boolean);
-  return { layOutTowns: towns?.layOut, remove: () => parts.forEach((part) => part.remove()) };
+  const towns = addTowns(map, { takenBoxes, corner, hasStreetsAt });
+  const credits = [credit, TOWNS_CREDIT].filter(Boolean).join(' · ');
+  const parts = [towns, streets && addStreets(map, streets), addCredit(map, credits)].filter(Boolean);
+  return { layOutTowns: towns.layOut, remove: () => parts.forEach((part) => part.remove()) };
 };
