@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
+import Later from '../../components/Later';
 import SitesMap from '../map/SitesMap';
 
 const sitesOf = (tasks) => new Set(tasks.map(({ locationId }) => locationId));
 
 /** The chosen cell's route, or every route of the day. Until there is one, it shows where the unplanned work is. */
-const BoardMap = ({ view: { rows, day, cell: chosen, unplanned, ticked, tick } }) => {
+const DayMap = memo(function DayMap({ view: { rows, day, cell: chosen, unplanned, ticked, tick } }) {
   const routes = useMemo(
     () =>
       rows.flatMap(({ colour, cells }) =>
@@ -34,6 +35,13 @@ const BoardMap = ({ view: { rows, day, cell: chosen, unplanned, ticked, tick } }
       onSelect={hasRoutes ? undefined : select}
     />
   );
-};
+});
+
+// The board answers a click first, and the map follows.
+const BoardMap = ({ view }) => (
+  <Later>
+    <DayMap view={useDeferredValue(view)} />
+  </Later>
+);
 
 export default BoardMap;

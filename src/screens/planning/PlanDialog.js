@@ -1,5 +1,5 @@
 import { counted, formatCount, LIMITS } from '@field-service/rules';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -68,6 +68,15 @@ const TaskFilter = ({ filter, onChange }) => {
   );
 };
 
+/** The unplanned tasks that pass the filter, and that these people could be given. */
+const tasksFor = (userIds, filter, { unplanned, siteOf, tasksMatching }) => {
+  const chosenIds = new Set(userIds);
+  const isWanted = (task) =>
+    (!task.assigneeId || chosenIds.has(task.assigneeId)) &&
+    (!filter?.regionId || siteOf(task)?.regionId === filter.regionId);
+  return tasksMatching(unplanned.filter(isWanted), filter?.search ?? '');
+};
+
 const obstacleTo = ({ userIds, days, tasks }, isFiltered) => {
   if (!userIds.length) return 'Choose who to plan for.';
   if (!days.length) return 'None of these people has working hours left then.';
@@ -97,16 +106,19 @@ const PlanDialog = ({
 
   const people = rows.filter(({ member }) => userIds.includes(member.userId));
   const isWorked = (at) => people.some(({ cells }) => cells[at].availableS > 0);
-  const chosenIds = new Set(userIds);
-  const isWanted = (task) =>
-    (!task.assigneeId || chosenIds.has(task.assigneeId)) &&
-    (!filter?.regionId || siteOf(task)?.regionId === filter.regionId);
+  // The box answers a key first, and the count follows.
+  const counting = useDeferredValue(filter);
+  const tasks = useMemo(
+    () => tasksFor(userIds, counting, { unplanned, siteOf, tasksMatching }),
+    [userIds, counting, unplanned, siteOf, tasksMatching],
+  );
   const request = {
     userIds: idsOf(people),
     days: view.days.filter((one, at) => (isWeek || one === day) && isWorked(at)),
-    tasks: tasksMatching(unplanned.filter(isWanted), filter?.search ?? ''),
+    tasks,
   };
-  const obstacle = obstacleTo(request, filter?.search || filter?.regionId);
+  const obstacle = obstacleTo(request, counting?.search || counting?.regionId);
+  const send = () => propose({ ...request, tasks: tasksFor(userIds, filter, { unplanned, siteOf, tasksMatching }) });
 
   return (
     <Dialog fill title={isWeek ? 'Plan the week' : 'Plan the day'} onClose={onClose}>
@@ -135,7 +147,7 @@ const PlanDialog = ({
         {isPending && dayInHand ? `Planning ${formatDay(dayInHand)}…` : (obstacle ?? describeRequest(request))}
       </Text>
       <Notice>{error?.message}</Notice>
-      <Button title="Propose a plan" busy={isPending} disabled={Boolean(obstacle)} onPress={() => propose(request)} />
+      <Button title="Propose a plan" busy={isPending} disabled={Boolean(obstacle)} onPress={send} />
     </Dialog>
   );
 };
