@@ -118,7 +118,7 @@ const UPKEEP_TOURS = {
   plan: [
     ['to plan'],
     ['Hours and absences of Crew viewer', 'Absences'],
-    ['Close', 'Plan the day', 'Everyone', 'Nothing changes until you accept'],
+    ['Close', 'Plan the day', 'Choose people', 'Everyone', 'Nothing changes until you accept'],
     ['Propose a plan', 'Proposed: '],
     [/^Grid Admin, .*: \d tasks?, /, /approx\. \d\d:\d\d/],
   ],

@@ -1,3 +1,4 @@
+const { expect } = require('@playwright/test');
 const { installProbe } = require('./probe');
 
 const GAP_MS = 175;
@@ -62,8 +63,8 @@ exports.startWalk = async (page) => {
       return names;
     };
     await goTo(address, true);
+    await expect.poll(() => probe('namesAt', address), `Something can be tapped at ${address}`).not.toEqual([]);
     let inView = await look([]);
-    if (!inView.length) throw new Error(`Nothing can be tapped at ${address}`);
 
     while (waiting.size) {
       const candidates = [...inView.filter((name) => waiting.has(name)), ...[...waiting.keys()].reverse()];
