@@ -13,7 +13,9 @@ const batchSize = 1000;
 /** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
 export const lookUp = async (kind, member, ids, ...fields) => {
   const query = { ...visibleTo(member, kind), id: { $in: [...new Set(ids)].filter(Boolean) } };
-  const records = await RECORDS[kind].collection.find(query, { projection: only('id', ...fields), batchSize }).toArray();
+  const records = await RECORDS[kind].collection
+    .find(query, { projection: only('id', ...fields), batchSize })
+    .toArray();
   return new Map(records.map((record) => [record.id, record]));
 };
 
