@@ -1,5 +1,5 @@
 import { isOpen } from '@field-service/rules';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
 import { useRecords } from '../../stores/records.store';
@@ -21,13 +21,11 @@ const prepareInSlices = () => {
   return () => clearTimeout(timer);
 };
 
-const NO_IDS = new Set();
 const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0, hasAll: false };
 
 /** The chosen tasks that are still open, whether or not the `groups` list them, and how many they do not. */
 const chosenAmong = (groups, chosenIds) => {
   if (!chosenIds) return NOTHING_CHOSEN;
-  if (!chosenIds.size) return { ...NOTHING_CHOSEN, chosen: [] };
   const open = openTasksIn(groups);
   const listed = open.filter(({ id }) => chosenIds.has(id));
   const hasAll = listed.length > 0 && listed.length === open.length;
@@ -63,17 +61,13 @@ export const useTaskList = (mayEdit) => {
     [held, older.tasks, onlyIds],
   );
 
-  // Boxes answer a click at once. Counting takes a pass over every listed task, and follows.
-  const laggingIds = useDeferredValue(chosenIds);
-  const countedIds = chosenIds && (laggingIds ?? NO_IDS);
-
   const stop = () => {
     selection.stop();
     if (filters.chosenOnly) setFilters({ ...filters, chosenOnly: false });
   };
   return {
     ...selection,
-    ...useMemo(() => chosenAmong(groups, countedIds), [groups, countedIds]),
+    ...useMemo(() => chosenAmong(groups, chosenIds), [groups, chosenIds]),
     groups,
     ends,
     older,
