@@ -48,6 +48,17 @@ test('a reset code is void once either party changes role, or its issuer is remo
   }
 });
 
+test('a member’s base, which may be their home, is erased when they delete their account', async () => {
+  const admin = await newAdmin(url);
+  const viewer = await newMember(admin, 'viewer');
+  const { id, workday } = viewer.member;
+  const storedBase = async () => (await db.collection('members').findOne({ id })).workday.baseLat;
+  await admin.put(`/members/${id}/workday`, { ...workday, baseLat: 52.5, baseLng: -1 });
+  assert.equal(await storedBase(), 52.5);
+  await viewer.delete('/me', { password: PASSWORD });
+  assert.equal(await storedBase(), null);
+});
+
 test('a reset clears the count of wrong passwords', async () => {
   const admin = await newAdmin(url);
   const viewer = await newMember(admin, 'viewer');

@@ -1,4 +1,4 @@
-import { authorise, can, invalidField, Refusal } from '@field-service/rules';
+import { authorise, can, DEFAULT_WORKDAY, invalidField, Refusal } from '@field-service/rules';
 import { Invite, ResetCode, User } from '../../models/accounts.model.js';
 import { Position } from '../../models/positions.model.js';
 
@@ -39,9 +39,15 @@ export const requireSuccessor = (tx, member, successorId) => {
   }
 };
 
-/** Ends the member's access, and keeps only their name. */
+/** Ends the member's access, and keeps only their name. Their base goes too, since it may be their home. */
 export const retire = (tx, member) =>
-  updateMember(tx, member, { removedAt: tx.now, email: null, phone: null, sharingLocation: false });
+  updateMember(tx, member, {
+    removedAt: tx.now,
+    email: null,
+    phone: null,
+    sharingLocation: false,
+    workday: DEFAULT_WORKDAY,
+  });
 
 /** Voids the invites and reset codes that the member has issued, and any reset code issued for them. */
 export const voidCodesOf = async ({ workspaceId, userId }, session) => {
