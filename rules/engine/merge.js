@@ -18,10 +18,9 @@ const fieldsOf = (patch) => new Set(Object.keys(patch).map((key) => (key === 'la
 
 /**
  * Merges an edit field by field: the later edit of each field stands, and latitude and longitude count as one.
- * A value that loses, or is overwritten unseen, goes into the conflicts and into the subject's history.
- * Returns the fields to store.
+ * A value that loses, or is overwritten unseen, goes into the conflicts and to `onConflict`. Returns the fields to store.
  */
-export const mergeEdit = (record, patch, subject, decision) => {
+export const mergeFields = (record, patch, decision, onConflict) => {
   const { madeAt: at, now, base, actor } = decision;
   const fields = { fieldEdits: { ...record.fieldEdits } };
 
@@ -45,8 +44,12 @@ export const mergeEdit = (record, patch, subject, decision) => {
       const conflict = wins ? { field, kept: proposed, lost: current } : { field, kept: current, lost: proposed };
       decision.conflicts.push(conflict);
       const [keptBy, lostBy] = wins ? [actor.userId, last?.by ?? null] : [last.by, actor.userId];
-      decision.log(subject, 'conflict', { ...conflict, keptBy, lostBy });
+      onConflict({ ...conflict, keptBy, lostBy });
     }
   }
   return fields;
 };
+
+/** As `mergeFields`, with each conflict put into the history of the `subject`, such as `{taskId}`. */
+export const mergeEdit = (record, patch, subject, decision) =>
+  mergeFields(record, patch, decision, (conflict) => decision.log(subject, 'conflict', conflict));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decide, inbox } from '../index.js';
+import { decide, DEFAULT_WORKDAY, EXAMPLE_TILE_URL, inbox } from '../index.js';
 import { createWorld, minute } from './support/world.js';
 
 const entriesOf = (world, userId) => world.records.where('inbox', 'userId', userId);
@@ -53,6 +53,33 @@ test('both people in a conflict are told, and one who is no longer an editor can
   const values = { name: 'Pump', fields: ['notes'], keptBy: 'admin', lostBy: 'editor' };
   assert.deepEqual(inbox.viewOf(entry, { role: 'editor' }).notices, [{ kind: 'locations', id: 'site', values }]);
   assert.equal(inbox.viewOf(entry, { role: 'viewer' }).notices, undefined);
+});
+
+test('of two crossed edits of a working day the later stands part by part, whichever arrives first, and both are told', () => {
+  const world = createWorld();
+  const edit = (who, change, at) =>
+    world.act(
+      who,
+      'member.workday',
+      { id: 'viewer', ...DEFAULT_WORKDAY, ...change },
+      { at, now: minute(30), base: { workday: DEFAULT_WORKDAY } },
+    );
+  edit('admin', { to: '18:00' }, minute(20));
+  const { conflicts, changes, record } = edit('editor', { to: '15:00', baseLat: 52, baseLng: -1 }, minute(10));
+  assert.deepEqual(record.workday, { ...DEFAULT_WORKDAY, to: '18:00', baseLat: 52, baseLng: -1 });
+  assert.deepEqual(conflicts, [{ field: 'workdayEnd', kept: '18:00', lost: '15:00' }]);
+  assert.deepEqual([topicsOf(world, 'editor'), topicsOf(world, 'admin')], [['conflict'], ['conflict']]);
+  assert.ok(changes.every(({ kind }) => kind !== 'history'));
+});
+
+test('of two crossed edits of a map layer the later stands, and the other is told', () => {
+  const world = createWorld();
+  world.act('admin', 'mapLayer.create', { id: 'layer', name: 'Aerial', url: EXAMPLE_TILE_URL });
+  const rename = (name, at) =>
+    world.act('admin', 'mapLayer.update', { id: 'layer', name }, { at, now: minute(30), base: { name: 'Aerial' } });
+  rename('Later', minute(20));
+  assert.equal(rename('Earlier', minute(10)).record.name, 'Later');
+  assert.deepEqual(topicsOf(world, 'admin'), ['conflict']);
 });
 
 test('only its owner marks an entry as read, and no caller can add one', () => {

@@ -29,6 +29,7 @@ const LABELS = {
   lat: 'latitude',
   lng: 'longitude',
   value: 'answer',
+  url: 'tile address',
 };
 
 const WORDINGS = {

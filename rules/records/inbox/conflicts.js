@@ -21,15 +21,17 @@ declareTopics({
   },
 });
 
-/** Watches history: tells both people whose edits crossed. */
-export const tellOfConflict = (entry, before, decision) => {
-  if (before || entry.action !== 'conflict') return;
-  const about = history.parentOf(entry);
+/** Tells both people whose edits crossed on the record that `about` names, as `{kind, id}`. */
+export const tellOfConflict = (about, { keptBy, lostBy }, decision) => {
   const { name, title, label, text } = decision.findEver(about.kind, about.id);
-  const { keptBy, lostBy } = entry;
   const fields = decision.conflicts.filter(({ reason }) => !reason).map(({ field }) => field);
   const shortName = Array.from(name ?? title ?? label ?? text)
     .slice(0, NAME_LENGTH)
     .join('');
   notify(decision, [keptBy, lostBy], { topic: 'conflict', about, values: { name: shortName, fields, keptBy, lostBy } });
+};
+
+/** Watches history. A kind that has none calls `tellOfConflict` itself. */
+export const followConflicts = (entry, before, decision) => {
+  if (!before && entry.action === 'conflict') tellOfConflict(history.parentOf(entry), entry, decision);
 };

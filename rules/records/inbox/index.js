@@ -6,7 +6,7 @@ import { Kind } from '../../engine/kind.js';
 import { Refusal, sentenceOf } from '../../errors.js';
 import { bodyOf } from '../../schemas/fields.js';
 import { formatCount } from '../../text.js';
-import { tellOfConflict } from './conflicts.js';
+import { followConflicts } from './conflicts.js';
 import { notify } from './notify.js';
 import { declareTopics, TOPICS } from './topics.js';
 
@@ -66,6 +66,6 @@ export const inbox = new Kind({
       serverOnly: true,
     },
   },
-  watches: { history: tellOfConflict },
+  watches: { history: followConflicts },
   reads: { list: true },
 });

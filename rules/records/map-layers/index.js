@@ -1,7 +1,9 @@
 import { ALL_MEMBERS } from '../../access/audiences.js';
 import { Kind, NEVER } from '../../engine/kind.js';
+import { mergeFields } from '../../engine/merge.js';
 import { declareRefusals, Refusal } from '../../errors.js';
 import { bodyOf } from '../../schemas/fields.js';
+import { tellOfConflict } from '../inbox/conflicts.js';
 import { MAP_LAYER_FIELDS, mapLayerSchema } from './fields.js';
 
 export * from './fields.js';
@@ -35,7 +37,11 @@ export const mapLayers = new Kind({
     'mapLayer.update': {
       needs: 'workspace.manage',
       schema: mapLayerSchema.partial(),
-      run: ({ id, ...patch }, decision) => decision.update('mapLayers', decision.find('mapLayers', id), patch),
+      run: ({ id, ...patch }, decision) => {
+        const layer = decision.find('mapLayers', id);
+        const tell = (conflict) => tellOfConflict({ kind: 'mapLayers', id }, conflict, decision);
+        return decision.update('mapLayers', layer, mergeFields(layer, patch, decision, tell));
+      },
     },
     'mapLayer.delete': {
       needs: 'workspace.manage',

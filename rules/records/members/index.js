@@ -35,6 +35,8 @@ export const members = new MemberKind({
     // When the member last held each earlier role, so that work done offline in that role is kept.
     formerRoles: { serverOnly: true },
     workday: { ...FOR_PLANNING, default: DEFAULT_WORKDAY },
+    // When each part of the working day last changed, and by whom.
+    fieldEdits: { serverOnly: true },
     // Null for all sites. An empty list leaves only the sites of their open tasks.
     regionIds: { ...FOR_PLANNING, default: null },
     limitedAt: { ...FOR_PLANNING, default: null },

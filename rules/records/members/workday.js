@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { authorise } from '../../access/permissions.js';
+import { mergeFields } from '../../engine/merge.js';
 import { invalidField } from '../../errors.js';
 import { bodyOf, latitudeField, longitudeField, requireWholePosition } from '../../schemas/fields.js';
+import { tellOfConflict } from '../inbox/conflicts.js';
 
 export const DEFAULT_WORKDAY = { from: '08:00', to: '16:30', weekdays: [1, 2, 3, 4, 5], baseLat: null, baseLng: null };
 
@@ -25,23 +27,43 @@ export const workdaySchema = bodyOf({
   baseLng: longitudeField.nullish(),
 });
 
-const PARTS = [['from'], ['to'], ['weekdays'], ['baseLat', 'baseLng']];
+/** The parts of a day that are each merged by themselves, under the names by which a conflict calls them. */
+const partsOf = ({ from, to, weekdays, baseLat = null, baseLng = null }) => ({
+  workdayStart: from,
+  workdayEnd: to,
+  weekdays,
+  base: { baseLat, baseLng },
+});
 
-/** The day as it was sent, except that a part which its author left as they had `seen` it stays as it is `now`. */
-const withEdits = (sent, seen, now) => {
-  const isUntouched = (part) => part.every((field) => JSON.stringify(sent[field]) === JSON.stringify(seen?.[field]));
-  const untouched = PARTS.filter(isUntouched).flat();
-  return { ...sent, ...Object.fromEntries(untouched.map((field) => [field, now[field]])) };
+const workdayOf = ({ workdayStart, workdayEnd, weekdays, base }) => ({
+  from: workdayStart,
+  to: workdayEnd,
+  weekdays,
+  ...base,
+});
+
+// A whole day is sent, so only the parts that differ from what its author saw are edits. A member has no history:
+// everyone would see it, and it would keep a base, which may be their home.
+const mergeWorkday = (member, sent, decision) => {
+  const seen = decision.base.workday ? partsOf(decision.base.workday) : {};
+  const edits = Object.entries(partsOf(sent)).filter(
+    ([part, value]) => JSON.stringify(value) !== JSON.stringify(seen[part]),
+  );
+  const current = { ...partsOf(member.workday ?? DEFAULT_WORKDAY), fieldEdits: member.fieldEdits };
+  const tell = (conflict) => tellOfConflict({ kind: 'members', id: member.id }, conflict, decision);
+  decision.base = seen;
+  const { fieldEdits, ...merged } = mergeFields(current, Object.fromEntries(edits), decision, tell);
+  return { fieldEdits, workday: workdayOf({ ...current, ...merged }) };
 };
 
-export const setWorkday = ({ id, ...given }, decision) => {
+export const setWorkday = ({ id, ...sent }, decision) => {
   const member = decision.find('members', id);
   authorise(decision.actor, 'workday.manage', member);
-  const sent = { ...given, baseLat: given.baseLat ?? null, baseLng: given.baseLng ?? null };
-  const { from, to, weekdays, baseLat, baseLng } = withEdits(sent, decision.base.workday, member.workday);
+  const merged = mergeWorkday(member, sent, decision);
+  const { from, to, baseLat, baseLng } = merged.workday;
   const minutes = minutesOf(to) - minutesOf(from);
   if (minutes <= 0) throw invalidField('to', 'The working day must end after it starts.');
   if (minutes > LONGEST_DAY_H * 60) throw invalidField('to', `A working day lasts at most ${LONGEST_DAY_H} hours.`);
   requireWholePosition(baseLat, baseLng, 'baseLat');
-  return decision.put('members', { ...member, workday: { from, to, weekdays, baseLat, baseLng } });
+  return decision.put('members', { ...member, ...merged });
 };

@@ -7,7 +7,7 @@ import { useSession } from '../../stores/session.store';
 /** The screen that shows one record of a kind, by its `id`. */
 export const DETAIL_SCREENS = { tasks: 'TaskDetail', locations: 'LocationDetail', defects: 'DefectDetail' };
 
-const LIST_SCREENS = { regions: 'Regions', templates: 'Templates' };
+const LIST_SCREENS = { regions: 'Regions', templates: 'Templates', siteFields: 'SiteFields', mapLayers: 'MapLayers' };
 
 export const markRead = (entryIds) => {
   const { records } = useRecords.getState();
@@ -23,6 +23,7 @@ export const routeOf = ({ topic, kind, id }) => {
   const { records, parked } = useRecords.getState();
   if (topic === 'refused' && parked.length) return ['NeedsAttention'];
   if (topic === 'access_ended') return id ? ['Member', { id }] : ['Team'];
+  if (kind === 'members') return ['Workday', { id }];
   if (DETAIL_SCREENS[kind]) return records.get(kind, id) && [DETAIL_SCREENS[kind], { id }];
   if (LIST_SCREENS[kind]) return [LIST_SCREENS[kind]];
   if (!TOPICS[topic]?.isOwnWork) return undefined;
