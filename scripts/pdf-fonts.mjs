@@ -1,6 +1,6 @@
 import { cpSync } from 'node:fs';
 import { posix } from 'node:path';
-import { copyOf, FONT_FILES } from '../backend/src/services/reports/font-files.js';
+import { copyOf, FONT_FILES } from '../backend/src/services/pdf/font-files.js';
 
 const licenceOf = (file) => posix.join(file, '../../LICENSE');
 

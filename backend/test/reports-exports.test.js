@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { directionOf, runsInVisualOrder } from '../src/services/reports/document-runs.js';
+import { directionOf, runsInVisualOrder } from '../src/services/pdf/runs.js';
 import { buildExport } from '../src/services/reports/exports.js';
 import { selectForReport } from '../src/services/reports/selection.js';
 import { pagesOf, rowsOf, workbookOf } from './support/read-export.js';

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   accountDeletionSchema,
+  bodyOf,
   emailChangeSchema,
   hasAccessEnded,
+  idField,
   nowInstant,
   profileSchema,
   Refusal,
@@ -73,6 +75,20 @@ export const signIn = async (req, res) => {
 export const signOut = async (req, res) => {
   await Session.deleteOne({ id: req.session.id });
   if (req.member) await erasePosition(req.member);
+  res.status(204).end();
+};
+
+const signOutSchema = bodyOf({ sessionId: idField('Session') });
+
+/**
+ * Ends a session by its id, which only its token tells. So a device that signed out with no signal can say so later,
+ * without keeping the token for whoever picks the device up next.
+ */
+export const signOutById = async (req, res) => {
+  const session = await Session.findOneAndDelete({ id: validate(signOutSchema, req.body).sessionId }).lean();
+  const user = session && (await User.findOne({ id: session.userId }).lean());
+  const member = user && (await membershipOf(user));
+  if (member) await erasePosition(member);
   res.status(204).end();
 };
 

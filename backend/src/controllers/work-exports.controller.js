@@ -1,7 +1,7 @@
 import { invalidField, MINUTE_MS, reportFilterSchema } from '@field-service/rules';
 import { z } from 'zod';
+import { writeCsv } from '../services/csv-files.js';
 import { readListQuery } from '../services/reads/paging.js';
-import { SITE_FORMATS } from '../services/site-exports/formats.js';
 import { audit } from '../services/team/audit.js';
 import { workTableFor } from '../services/work-exports/work-exports.js';
 
@@ -18,5 +18,5 @@ export const exportAsCsv = (kind) => async (req, res, signal) => {
   // Some tools ask for the headers first, and would wait while every row was read and dropped.
   if (req.method === 'HEAD') return res.attachment(`${kind}.csv`).end();
   await audit(req.member, 'csv.export', { name: kind });
-  await SITE_FORMATS.csv(table, res.attachment(`${kind}.csv`).setTimeout(SILENT_READER_MS), signal);
+  await writeCsv(table, res.attachment(`${kind}.csv`).setTimeout(SILENT_READER_MS), signal);
 };

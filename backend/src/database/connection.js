@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import mongoose from 'mongoose';
 import { DISK_FULL, isDiskFull } from './disk-space.js';
+import { AUTHENTICATION_FAILED } from './error-codes.js';
 import { prepareDatabase, readInstallation } from './installation.js';
 
 // The first wire version that has a bulk write across collections.
 const MONGODB_8 = 25;
 const MODELS_FOLDER = new URL('../models/', import.meta.url);
-const [UNAUTHORISED, AUTHENTICATION_FAILED] = [13, 18];
+const UNAUTHORISED = 13;
 
 /** What this process, and any server process, calls itself to the database. */
 export const CLIENT_NAME = `field-service-tracking ${randomUUID()}`;

@@ -1,11 +1,12 @@
 import mongoose from 'mongoose';
 import { DATABASE_USER, passwordOf, portOf, uriOf } from './data-folder.js';
+import { AUTHENTICATION_FAILED } from './error-codes.js';
 import { eventually, withAdmin } from './mongod.js';
 
 export const SET_NAME = 'private';
 // The least that MongoDB can resize it to. Left alone, it grows to a twentieth of the disk.
 export const OPLOG_MB = 990;
-const [AUTHENTICATION_FAILED, INVALID_CONFIGURATION, NOT_INITIALISED] = [18, 93, 94];
+const [INVALID_CONFIGURATION, NOT_INITIALISED] = [93, 94];
 
 // Forms the set on the first run, and tells it its new address after the port has changed.
 const becomePrimary = async (admin, port) => {

@@ -5,6 +5,7 @@ import {
   showAccount,
   signIn,
   signOut,
+  signOutById,
   updateAccount,
 } from '../controllers/accounts.controller.js';
 import { changePassword, resetPassword } from '../controllers/passwords.controller.js';
@@ -15,6 +16,7 @@ export default Router()
   .post('/auth/register', json, register)
   .post('/auth/sign-in', json, signIn)
   .post('/auth/sign-out', signedIn, signOut)
+  .post('/auth/sign-out-by-id', json, signOutById)
   .post('/auth/reset-password', json, resetPassword)
   .get('/me', signedIn, showAccount)
   .patch('/me', signedIn, json, updateAccount)

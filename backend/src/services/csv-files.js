@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import Papa from 'papaparse';
 
 // A spreadsheet runs a cell that starts like a formula. Text that already starts with apostrophes gets one more, so
@@ -17,7 +18,19 @@ const guardedRow = (cells) => cells.map(guarded);
 export const unguarded = (text) => (text[0] === "'" && LIKE_A_FORMULA.test(text) ? text.slice(1) : text);
 
 /** Rows of cells as lines of CSV. Text stays text in a spreadsheet, and numbers stay numbers. */
-export const csvLines = (rows) => (rows.length ? Papa.unparse(rows.map(guardedRow), FORMAT) + NEWLINE : '');
+const csvLines = (rows) => (rows.length ? Papa.unparse(rows.map(guardedRow), FORMAT) + NEWLINE : '');
 
 /** The first line of a CSV file, after the mark by which Excel knows UTF-8. */
-export const csvHeader = (headers) => `\ufeff${csvLines([headers])}`;
+const csvHeader = (headers) => `\ufeff${csvLines([headers])}`;
+
+/** Writes a table of `columns` and `pages` of rows to a stream. */
+export const writeCsv = ({ columns, pages }, output, signal) =>
+  pipeline(
+    async function* () {
+      yield csvHeader(columns.map(({ header }) => header));
+      // Text this long that waits for a slow reader is kept until a full collection, and bytes are not.
+      for await (const rows of pages) yield Buffer.from(csvLines(rows));
+    },
+    output,
+    { signal },
+  );

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { authorise, can, DAY_MS, isLimited, LIMITS, MINUTE_MS, nowInstant, Refusal } from '@field-service/rules';
 import { Import, ImportProgress } from '../../models/imports.model.js';
 import { RECORDS } from '../../models/records.model.js';
+import { whileFeeding } from '../load/feed-worker.js';
 import { visibleTo, withinLimit } from '../reads/visibility.js';
 import { audit } from '../team/audit.js';
 import { runOperations } from '../writes/operations.js';
 import { choicesByListOf, importsSeenBy } from './past-imports.js';
-import { whileSending } from './record-channel.js';
+import { sendRecords } from './record-channel.js';
 import { countOf, saveRows } from './saving.js';
 import { MOST_ENTRIES_SENT } from './site-writer.js';
 import { inWorker } from './workers.js';
@@ -37,8 +38,15 @@ const prepare = async (member, file, signal) => {
   // The file is handed over, not copied. But a small one shares its buffer with others, which must stay.
   const { length, buffer } = file.bytes;
   const ownBuffer = length && length === buffer.byteLength ? [buffer] : [];
-  const prepared = await whileSending(findAll(member, 'locations'), (sitesPort) =>
-    inWorker('prepare', { ...file, ...workspace, sitesPort }, { signal, transferList: [sitesPort, ...ownBuffer] }),
+  const [prepared] = await whileFeeding(
+    (sitesPort, stop) =>
+      inWorker(
+        'prepare',
+        { ...file, ...workspace, sitesPort },
+        { signal: stop, transferList: [sitesPort, ...ownBuffer] },
+      ),
+    (port, stop) => sendRecords(findAll(member, 'locations'), port, stop),
+    signal,
   );
   if (prepared.report.kept.some(({ isNew }) => isNew)) authorise(member, 'siteField.edit');
   return prepared;

@@ -2,8 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { inviteLink, ROLE_LABELS } from '@field-service/rules';
 import QRCode from 'qrcode';
-import { penOf } from '../reports/document-text.js';
-import { LeanDocument } from '../reports/lean-document.js';
+import { LeanDocument } from '../pdf/lean-document.js';
+import { penOf } from '../pdf/pen.js';
 
 // In points. Twelve cards fill an A4 page.
 const MARGIN = 28;

@@ -2,6 +2,7 @@ import { DECLARATIONS, instantField, invalidField, memoised, Refusal, validate }
 import { z } from 'zod';
 import { RECORDS, statusIndexOf } from '../../models/records.model.js';
 import { withSiteNames } from '../scope/site-names.js';
+import { siteConditionOf } from './look-ups.js';
 import { pageOf, pageSchema, singleValue } from './paging.js';
 import { visibleTo } from './visibility.js';
 
@@ -53,10 +54,7 @@ export const readList = async (member, kind, query) => {
   const conditions = filtersOf(kind)
     .filter(([field]) => query[field] !== undefined)
     .map(([field]) => ({ [field]: query[field] }));
-  if (query.regionId && isFilteredBySite(kind)) {
-    const inRegion = { ...visibleTo(member, 'locations'), regionId: query.regionId };
-    conditions.push({ locationId: { $in: await RECORDS.locations.collection.distinct('id', inRegion) } });
-  }
+  if (query.regionId && isFilteredBySite(kind)) conditions.push(await siteConditionOf(member, query));
   const filter = liveRecords(member, kind, ...conditions);
   const isByStatusAlone = conditions.length === 1 && query.status;
   const { items, next } = await (query.before

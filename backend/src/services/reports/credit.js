@@ -11,3 +11,6 @@ export const creditsTo = (userId) => {
   const unassigned = { assigneeId: NO_TEXT, completedBy: userId };
   return userId ? [{ assigneeId: userId }, unassigned] : [unassigned];
 };
+
+/** Returns a function that gives the condition for one user's records, of a kind whose user is in this field. */
+export const by = (userField) => (userId) => ({ [userField]: userId });

@@ -1,13 +1,13 @@
 import { buffer } from 'node:stream/consumers';
 import { formatCount } from '@field-service/rules/text.js';
-import { drawTable, MARGIN } from './document-table.js';
-import { MISSING, penOf } from './document-text.js';
-import { LeanDocument } from './lean-document.js';
+import { drawFooters } from '../pdf/footers.js';
+import { LeanDocument } from '../pdf/lean-document.js';
+import { penOf } from '../pdf/pen.js';
+import { drawTable, MARGIN } from '../pdf/table.js';
 
 const LEADING = 1.5;
 const GAP = 12;
 const FACT_LEFT = 130;
-const MISSING_KEY = `${MISSING} marks characters that this PDF's font lacks. The Excel export has them.`;
 const WIDTHS = {
   Figures: [240, 140, 140, 250],
   'Per user': [120, 46, 46, 60, 54, 56, 60, 84, 72, 88, 84],
@@ -48,15 +48,6 @@ const drawSummary = (sheet, { title, facts, notice, figures, perUser }) => {
   if (perUser.rows.length) drawFigures(perUser, y + GAP);
 };
 
-const drawFooters = ({ doc, regular, bold }) => {
-  const { count } = doc.bufferedPageRange();
-  const key = regular.missedAny || bold.missedAny ? ` · ${MISSING_KEY}` : '';
-  for (let page = 0; page < count; page += 1) {
-    doc.switchToPage(page);
-    regular.draw(regular.wrap(`Page ${page + 1} of ${count}${key}`, 8), 8, MARGIN, doc.page.height - MARGIN + 10);
-  }
-};
-
 export default async (arriving, readSummary) => {
   const tables = [];
   for await (const table of arriving) tables.push(table);
@@ -70,7 +61,7 @@ export default async (arriving, readSummary) => {
     const counted = `${title} (${formatCount(rows.length)})`;
     drawTable(sheet, { title: counted, headers, widths: WIDTHS[title], rows: rows.map(rowTexts) });
   }
-  drawFooters(sheet);
+  drawFooters(sheet, { remedy: 'The Excel export has them.' });
   doc.end();
   return bytes;
 };

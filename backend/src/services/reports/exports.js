@@ -1,6 +1,6 @@
-import { MessageChannel } from 'node:worker_threads';
 import { LIMITS, MINUTE_MS, shareRows } from '@field-service/rules';
 import { Piscina } from 'piscina';
+import { whileFeeding } from '../load/feed-worker.js';
 import { totalsOf } from './figures.js';
 import { newestRows } from './rows.js';
 import { summaryOf } from './summary.js';
@@ -44,10 +44,11 @@ const sendParts = async (selection, format, port, signal) => {
  * reading, and the worker.
  */
 export const buildExport = async (selection, format, signal) => {
-  const { port1: ours, port2: port } = new MessageChannel();
-  const writing = workers.run({ format, zone: selection.workspace.timeZone, port }, { signal, transferList: [port] });
-  // A closed port tells the worker that no more will come. Both sides end before the place in the queue is given up.
-  const reading = sendParts(selection, format, ours, signal).finally(() => ours.close());
-  await Promise.allSettled([reading, writing]);
-  return { ...(await reading), bytes: await writing };
+  const task = { format, zone: selection.workspace.timeZone };
+  const [bytes, facts] = await whileFeeding(
+    (port, stop) => workers.run({ ...task, port }, { signal: stop, transferList: [port] }),
+    (port, stop) => sendParts(selection, format, port, stop),
+    signal,
+  );
+  return { ...facts, bytes };
 };

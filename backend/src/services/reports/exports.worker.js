@@ -10,12 +10,8 @@ export const loadWriter = async (format) => {
 
 /** Writes a file whose visits, tasks and summary arrive at `port`, in that order. A writer reads them in that order too. */
 export default async ({ format, zone, port }) => {
-  const messages = on(port, 'message', { close: ['close'] });
-  const nextPart = async () => {
-    const { done, value } = await messages.next();
-    if (done) throw new Error('The report was not read to its end.');
-    return value[0];
-  };
+  const messages = on(port, 'message');
+  const nextPart = async () => (await messages.next()).value[0];
   async function* tables() {
     for (const title of ['Visits', 'Tasks']) yield tableOf(title, await nextPart(), zone);
   }

@@ -1,6 +1,7 @@
 import { completionWarning, keyNameOf, visitWarning } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
+import { lookUp } from '../reads/look-ups.js';
 import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 import { withSiteNames } from '../scope/site-names.js';
@@ -9,15 +10,6 @@ import { DEFECT_ACTORS } from './selection.js';
 
 // Other requests get their turn between batches.
 const batchSize = 1000;
-
-/** Some fields of those of these records that the member may see, by id. Deleted records are included, since their history is still reported. */
-export const lookUp = async (kind, member, ids, ...fields) => {
-  const query = { ...visibleTo(member, kind), id: { $in: [...new Set(ids)].filter(Boolean) } };
-  const records = await RECORDS[kind].collection
-    .find(query, { projection: only('id', ...fields), batchSize })
-    .toArray();
-  return new Map(records.map((record) => [record.id, record]));
-};
 
 /** Resolves to a function that names a user or an API key, also one that has been removed. */
 export const userNames = async (workspace) => {

@@ -1,19 +1,11 @@
 import { canForAll, dayStart, nowInstant, ownerConditionOf } from '@field-service/rules';
 import { Workspace } from '../../models/accounts.model.js';
-import { RECORDS } from '../../models/records.model.js';
-import { visibleTo, withinLimit } from '../reads/visibility.js';
-import { creditsTo, NO_TEXT } from './credit.js';
+import { siteConditionOf } from '../reads/look-ups.js';
+import { withinLimit } from '../reads/visibility.js';
+import { by, creditsTo, NO_TEXT } from './credit.js';
 
 /** For each date of a defect, the field that says whose doing it was. */
 export const DEFECT_ACTORS = { createdAt: 'createdBy', closedAt: 'closedBy' };
-
-const by = (userField) => (userId) => ({ [userField]: userId });
-
-const siteConditionOf = async (member, { regionId, locationId }) => {
-  if (!regionId) return locationId ? { locationId } : {};
-  const sites = { ...visibleTo(member, 'locations'), regionId, ...(locationId && { id: locationId }) };
-  return { locationId: { $in: await RECORDS.locations.collection.distinct('id', sites) } };
-};
 
 /**
  * The queries for what a member's report covers. The screen and the exports are built from the same ones. A `userId` of
@@ -26,9 +18,9 @@ export const selectForReport = async (member, filter) => {
     siteConditionOf(member, filter),
   ]);
   // By the owner's field and not the audience, because the reports' indexes hold the former.
-  const narrowed = (kind, scope, ofUser, condition) => ({
+  const narrowed = (kind, ownOnly, ofUser, condition) => ({
     $and: [
-      { workspaceId, ...scope, ...withinLimit(member, kind) },
+      { workspaceId, ...ownOnly, ...withinLimit(member, kind) },
       { ...(filter.userId !== undefined && ofUser(filter.userId)), ...atSites },
       condition,
     ],
@@ -42,8 +34,8 @@ export const selectForReport = async (member, filter) => {
       : { $or: creditsTo(filter.userId).map((credit) => tasksWhere({ completedAt: range }, () => credit)) };
   const defectsBy = (dateField, range) => {
     const userField = DEFECT_ACTORS[dateField];
-    const scope = canForAll(member, 'defect.manage') ? {} : { [userField]: member.userId };
-    return narrowed('defects', scope, by(userField), { deleted: false, [dateField]: range });
+    const ownOnly = canForAll(member, 'defect.manage') ? {} : { [userField]: member.userId };
+    return narrowed('defects', ownOnly, by(userField), { deleted: false, [dateField]: range });
   };
 
   const over = ({ from, to }) => {

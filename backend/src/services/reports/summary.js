@@ -6,9 +6,10 @@ import {
   reportFileName,
   truncationNotice,
 } from '@field-service/rules';
+import { printable } from '../printable.js';
+import { lookUp } from '../reads/look-ups.js';
 import { figuresOf } from './figures.js';
-import { lookUp, userNames } from './rows.js';
-import { printable } from './tables.js';
+import { userNames } from './rows.js';
 
 const choicesOf = async ({ member, workspace, filter: { regionId, userId, locationId } }) => {
   const find = async (kind, id, unknown) =>

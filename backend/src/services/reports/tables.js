@@ -2,6 +2,7 @@
 import { OUTCOME_LABELS, STATUS_LABELS } from '@field-service/rules/labels.js';
 import { DAY_MS, inZone, MINUTE_MS, toInstant } from '@field-service/rules/time.js';
 import { memoised } from '@field-service/rules/memoised.js';
+import { printable } from '../printable.js';
 
 const OUTCOMES = { ...OUTCOME_LABELS, ...STATUS_LABELS };
 
@@ -28,12 +29,6 @@ const TASK_COLUMNS = [
 ];
 
 const COLUMNS = { Visits: VISIT_COLUMNS, Tasks: TASK_COLUMNS };
-
-const PLAIN = /^[ -~]*$/;
-const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}|\p{Noncharacter_Code_Point}/gu;
-
-/** Drops what XML forbids and fonts cannot draw: control characters, lone surrogates and non-characters. */
-export const printable = (text) => (PLAIN.test(text) ? text : text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, ''));
 
 /** Turns an instant into a Date whose UTC fields read as the zone's clock did. Asking the zone is slow, so it is cached. */
 const wallClockOf = (zone) => {

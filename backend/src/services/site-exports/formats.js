@@ -1,18 +1,7 @@
 import { pipeline } from 'node:stream/promises';
-import { csvHeader, csvLines } from '../csv-files.js';
+import { writeCsv } from '../csv-files.js';
 import { writeWorkbook } from '../xlsx-files.js';
 import { EXPORT_HEADERS } from './headers.js';
-
-const writeCsv = ({ columns, pages }, output, signal) =>
-  pipeline(
-    async function* () {
-      yield csvHeader(columns.map(({ header }) => header));
-      // Text this long that waits for a slow reader is kept until a full collection, and bytes are not.
-      for await (const rows of pages) yield Buffer.from(csvLines(rows));
-    },
-    output,
-    { signal },
-  );
 
 const writeGeoJson = ({ columns, pages }, output, signal) => {
   const featureOf = (row) => {

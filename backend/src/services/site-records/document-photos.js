@@ -26,8 +26,9 @@ export const imagePainterOf = (doc) => {
   const opened = new Map();
   return (image, left, top, fit) => {
     if (!image) return 'Still on the phone';
+    if (image.type === 'image/webp') return 'A PDF cannot show this file, as it is a WebP image. See it in the app.';
     if (!opened.has(image)) opened.set(image, openImage(doc, image));
-    if (!opened.get(image)) return 'A PDF cannot show this file. See it in the app.';
+    if (!opened.get(image)) return 'A PDF cannot show this file, as it is damaged or too large.';
     doc.image(opened.get(image), left, top, { fit, align: 'center', valign: 'center' });
     return null;
   };

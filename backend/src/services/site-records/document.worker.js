@@ -1,9 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import { formatCount, writePoint } from '@field-service/rules';
-import { drawTable, MARGIN } from '../reports/document-table.js';
-import { MISSING, penOf } from '../reports/document-text.js';
-import { LeanDocument } from '../reports/lean-document.js';
-import { printable } from '../reports/tables.js';
+import { drawFooters } from '../pdf/footers.js';
+import { LeanDocument } from '../pdf/lean-document.js';
+import { penOf } from '../pdf/pen.js';
+import { drawTable, MARGIN } from '../pdf/table.js';
+import { printable } from '../printable.js';
 import { imagePainterOf } from './document-photos.js';
 import { sectionsOf } from './entries.js';
 
@@ -68,16 +69,6 @@ const flowOf = (sheet) => {
   };
 };
 
-const drawFooters = ({ doc, regular, bold }, siteName) => {
-  const { count } = doc.bufferedPageRange();
-  const key = regular.missedAny || bold.missedAny ? ` · ${MISSING} marks characters that this PDF's font lacks.` : '';
-  for (let page = 0; page < count; page += 1) {
-    doc.switchToPage(page);
-    const words = regular.wrap(`Page ${page + 1} of ${count}${key} · ${printable(siteName)}`, CAPTION_SIZE);
-    regular.draw(words.slice(0, 1), CAPTION_SIZE, MARGIN, doc.page.height - MARGIN + GAP);
-  }
-};
-
 /** Lays out the contents of a site's record, and resolves to the PDF's bytes. */
 export default (contents) => {
   const { site, workspace, from, to, zone } = contents;
@@ -101,7 +92,7 @@ export default (contents) => {
       flow.photos(photos);
     }
   }
-  drawFooters({ doc, regular, bold }, site.name);
+  drawFooters({ doc, regular, bold }, { name: printable(site.name) });
   doc.end();
   return bytes;
 };

@@ -1,7 +1,6 @@
 import { RECORDS } from '../../models/records.model.js';
 import { AS_JSON } from '../feed/page.js';
-import { only } from '../reads/projection.js';
-import { visibleTo } from '../reads/visibility.js';
+import { lookUp } from '../reads/look-ups.js';
 
 // An export holds one page while the next is fetched, and other requests get their turn between pages.
 const PAGE_RECORDS = 500;
@@ -33,18 +32,15 @@ export async function* pagesOf(kind, { query, ...options }) {
  * Returns a function that gives, by id, these fields of the records that a page names in `idField`. Deleted ones count,
  * and those out of scope do not. The first ones found are kept for later pages.
  */
-export const lookupOf = (member, { idField, kind, fields }) => {
+export const cachedLookUp = (member, { idField, kind, fields }) => {
   const kept = new Map();
   return async (page) => {
     const named = new Map();
     for (const { [idField]: id } of page) if (id) named.set(id, kept.get(id));
     const ids = [...named.keys()].filter((id) => !named.get(id));
-    if (!ids.length) return named;
-    const query = { $and: [visibleTo(member, kind), { id: { $in: ids } }] };
-    const options = { projection: only('id', ...fields), batchSize: ids.length + 1 };
-    for (const record of await RECORDS[kind].collection.find(query, options).toArray()) {
-      named.set(record.id, record);
-      if (kept.size < MOST_KEPT) kept.set(record.id, record);
+    for (const [id, record] of await lookUp(kind, member, ids, ...fields)) {
+      named.set(id, record);
+      if (kept.size < MOST_KEPT) kept.set(id, record);
     }
     return named;
   };

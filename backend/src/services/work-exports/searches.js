@@ -2,8 +2,9 @@ import { dayStart } from '@field-service/rules';
 import { inWorkspace } from '../../models/define.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
+import { siteConditionOf } from '../reads/look-ups.js';
 import { visibleTo } from '../reads/visibility.js';
-import { creditsTo } from '../reports/credit.js';
+import { by, creditsTo } from '../reports/credit.js';
 
 // Each search follows an order that edits leave alone, so a record that changes during a long download comes once.
 
@@ -28,12 +29,12 @@ const tasksSearch = async (where, range) => {
 const SEARCHES = {
   tasks: tasksSearch,
   visits: (where, range) => ({
-    query: where((userId) => ({ userId }), { ...(range && { at: range }) }),
+    query: where(by('userId'), { ...(range && { at: range }) }),
     sort: { at: 1 },
     hint: REPORT_INDEXES.visits,
   }),
   answers: (where, range) => ({
-    query: where((answeredBy) => ({ answeredBy }), {
+    query: where(by('answeredBy'), {
       deleted: false,
       parentGone: false,
       ...(range && { answeredAt: range }),
@@ -41,21 +42,16 @@ const SEARCHES = {
     hint: inWorkspace('locationId', 'kind', 'answeredAt'),
   }),
   defects: (where, range) => ({
-    query: where((createdBy) => ({ createdBy }), { deleted: false, ...(range && { createdAt: range }) }),
+    query: where(by('createdBy'), { deleted: false, ...(range && { createdAt: range }) }),
     sort: { createdAt: 1 },
   }),
 };
 
 /** The `query`, with its options, for the records of a kind that a member's export holds. */
 export const searchFor = async (member, kind, { from, to, regionId, locationId, userId }, zone) => {
-  const inRegion = { ...visibleTo(member, 'locations'), regionId };
-  const atSites = regionId && { locationId: { $in: await RECORDS.locations.collection.distinct('id', inRegion) } };
+  const atSites = await siteConditionOf(member, { regionId, locationId });
   const where = (ofUser, condition) => ({
-    $and: [
-      visibleTo(member, kind),
-      { ...atSites },
-      { ...(locationId && { locationId }), ...(userId && ofUser(userId)), ...condition },
-    ],
+    $and: [visibleTo(member, kind), atSites, { ...(userId && ofUser(userId)), ...condition }],
   });
   const range = { ...(from && { $gte: dayStart(from, zone) }), ...(to && { $lt: dayStart(to, zone, 1) }) };
   return SEARCHES[kind](where, from || to ? range : null);

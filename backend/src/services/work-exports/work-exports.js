@@ -4,7 +4,7 @@ import { RECORDS } from '../../models/records.model.js';
 import { visibleTo } from '../reads/visibility.js';
 import { withSiteNames } from '../scope/site-names.js';
 import { COLUMNS, SITES, TASKS } from './columns.js';
-import { lookupOf, pagesOf } from './pages.js';
+import { cachedLookUp, pagesOf } from './pages.js';
 import { searchFor } from './searches.js';
 
 const namesFor = async (member) => {
@@ -22,10 +22,10 @@ export const workTableFor = async (member, kind, filter) => {
   const { timeZone } = await Workspace.collection.findOne({ id: member.workspaceId });
   const [search, names] = await Promise.all([searchFor(member, kind, filter, timeZone), namesFor(member)]);
   const columns = COLUMNS[kind];
-  const lookups = [SITES, TASKS].map((named) => lookupOf(member, named));
+  const lookUps = [SITES, TASKS].map((named) => cachedLookUp(member, named));
   async function* pages() {
     for await (const page of pagesOf(kind, search)) {
-      const [sites, tasks] = await Promise.all(lookups.map((lookUp) => lookUp(page)));
+      const [sites, tasks] = await Promise.all(lookUps.map((lookUp) => lookUp(page)));
       for (const { locationId, locationName: name } of await withSiteNames(member, kind, page)) {
         if (name) sites.set(locationId, { name });
       }

@@ -1,6 +1,6 @@
 import { memoised } from '@field-service/rules/memoised.js';
-import { canPrint, fontsOf } from './document-fonts.js';
-import { directionOf, RIGHT_TO_LEFT, runsInVisualOrder, runsOf } from './document-runs.js';
+import { canPrint, fontsOf } from './fonts.js';
+import { directionOf, RIGHT_TO_LEFT, runsInVisualOrder, runsOf } from './runs.js';
 
 /** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
