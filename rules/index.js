@@ -18,7 +18,6 @@ export * from './planning/index.js';
 export * from './records/index.js';
 export * from './reports.js';
 export * from './schemas/accounts.js';
-export * from './schemas/days.js';
 export * from './schemas/fields.js';
 export * from './schemas/invites.js';
 export * from './text.js';

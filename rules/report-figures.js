@@ -1,4 +1,5 @@
-import { FAR_M, formatDistance } from './records/visits/presence.js';
+import { formatDistance } from './geo/distance.js';
+import { FAR_M } from './records/visits/presence.js';
 import { counted, formatCount } from './text.js';
 
 const NO_FIGURE = '–';
@@ -10,7 +11,7 @@ const formatHours = (minutes) => {
 };
 
 /** "45 min", "2 h 5 min", "3 d 4 h", or a dash when there is nothing to measure. */
-export const formatMinutes = (minutes) => {
+const formatElapsed = (minutes) => {
   if (minutes === null) return NO_FIGURE;
   const hours = Math.floor(Math.round(minutes) / 60);
   return hours >= 24 ? `${Math.floor(hours / 24)} d ${hours % 24} h` : formatHours(minutes);
@@ -22,7 +23,7 @@ const percentOf = (share) => Math.min(Math.round(share * 100), share < 1 ? 99 : 
 const UNITS = {
   count: { round: Math.round, write: formatCount, writeChange: formatCount },
   hours: { round: Math.round, write: formatHours },
-  duration: { round: Math.round, write: formatMinutes },
+  duration: { round: Math.round, write: formatElapsed },
   share: { round: percentOf, write: (percent) => `${percent}%`, writeChange: (points) => counted(points, 'point') },
 };
 

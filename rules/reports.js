@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
-import { addDays, daysBetween } from './records/programmes/schedule.js';
-import { dayField } from './schemas/days.js';
-import { idField } from './schemas/fields.js';
+import { dayField, idField } from './schemas/fields.js';
 import { formatCount } from './text.js';
-import { inZone } from './time.js';
+import { addDays, daysBetween, inZone } from './time.js';
 
 export * from './report-figures.js';
 

@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
+import { memoised } from './memoised.js';
 
 // Instants are canonical ISO strings in UTC, so they compare and sort as text. Days are "YYYY-MM-DD".
 
@@ -23,3 +24,12 @@ export const dayOf = (instant, zone) => inZone(instant, zone).toISODate();
 /** The instant at which a day begins in the zone, optionally some days later. */
 export const dayStart = (day, zone, daysLater = 0) =>
   toInstant(inZone(day, zone).plus({ days: daysLater }).startOf('day').toMillis());
+
+const dayEndsIn = memoised((zone) => memoised((day) => toInstant(Date.parse(dayStart(day, zone, 1)) - 1000)));
+
+/** The last second of a day in the zone. */
+export const endOfDay = (day, zone) => dayEndsIn(zone)(day);
+
+export const addDays = (day, days) => toInstant(Date.parse(day) + days * DAY_MS).slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;

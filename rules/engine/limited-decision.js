@@ -2,7 +2,7 @@ import { can } from '../access/permissions.js';
 import { actingAt, isInRegionsOf, seesSite } from '../access/scope.js';
 import { isWithinLimit, withInheritance } from '../access/visibility.js';
 import { Refusal } from '../errors.js';
-import { FORMER_ACCESS_MS } from '../records/members/access.js';
+import { isRecentAccess } from '../records/members/access.js';
 import { scopeChangeTimesOf } from '../records/scope-changes/index.js';
 import { Decision } from './decision.js';
 import { DECLARATIONS, SITE_ID_FIELDS } from './kinds.js';
@@ -70,8 +70,7 @@ export class LimitedDecision extends Decision {
   wasOvertakenAt(instant) {
     // `base.assigneeId` says that the actor's device still showed the task.
     const wasUnknown = this.madeAt <= instant || this.isUnseen(instant) || this.base.assigneeId !== undefined;
-    const isRecent = Date.parse(this.now) - Date.parse(instant) <= FORMER_ACCESS_MS;
-    return FIELD_WORK.includes(this.needs) && wasUnknown && isRecent;
+    return FIELD_WORK.includes(this.needs) && wasUnknown && isRecentAccess(instant, this.now);
   }
 
   wasInScope(siteId) {

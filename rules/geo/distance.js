@@ -16,3 +16,15 @@ export const distanceM = (a, b) => Math.round(distanceKm(a, b) * 1000);
 /** The sum of the straight legs through the points, in order. */
 export const pathKm = (points) =>
   points.reduce((total, point, index) => (index ? total + distanceKm(points[index - 1], point) : 0), 0);
+
+const YARDS_PER_MILE = 1760;
+
+const inMiles = (miles) =>
+  miles < 0.5 ? `${Math.round(miles * YARDS_PER_MILE)} yd` : `${miles.toFixed(miles < 100 ? 1 : 0)} mi`;
+
+const inKilometres = (metres) =>
+  metres < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(metres < 100_000 ? 1 : 0)} km`;
+
+/** Metres in a workspace's `unit`, 'km' or 'mi'. */
+export const formatDistance = (metres, unit) =>
+  unit === 'mi' ? inMiles(metres / 1000 / KM_PER_MILE) : inKilometres(metres);

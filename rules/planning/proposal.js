@@ -3,10 +3,9 @@ import { isInRegionsOf } from '../access/scope.js';
 import { declareRefusals } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { memoised } from '../memoised.js';
-import { dayField } from '../schemas/days.js';
-import { bodyOf, idField } from '../schemas/fields.js';
+import { bodyOf, dayField, idField } from '../schemas/fields.js';
 import { formatCount } from '../text.js';
-import { dayOf, dayStart, toInstant } from '../time.js';
+import { DAY_MS, dayOf, dayStart, toInstant } from '../time.js';
 import { timetableOf } from './timetable.js';
 import { isPastLastDay, secondsInto, shiftOf, whyAway } from './workdays.js';
 
@@ -62,7 +61,7 @@ export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now }
   };
 
   // Urgent first, then what is due by that day, then each later day in turn, and undated work last.
-  const laterRankOf = memoised((dueAt) => (dueAt ? Date.parse(dayOf(dueAt, zone)) / 86_400_000 + 2 : 2 ** 29));
+  const laterRankOf = memoised((dueAt) => (dueAt ? Date.parse(dayOf(dueAt, zone)) / DAY_MS + 2 : 2 ** 29));
   const rankOf = ({ urgent, dueAt }) => {
     if (urgent) return 0;
     return dueAt && dueAt < end ? 1 : laterRankOf(dueAt);

@@ -2,8 +2,17 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../access/permissions.js';
 import { accessSchema } from '../records/members/access.js';
-import { isTimeZone } from '../time.js';
-import { bodyOf, idField, nameField, nullableText, numberBetween, oneOf, requiredText } from './fields.js';
+import {
+  bodyOf,
+  idField,
+  nameField,
+  nullableText,
+  numberBetween,
+  oneOf,
+  requiredText,
+  timeZoneField,
+  yesOrNo,
+} from './fields.js';
 
 const typedEmail = requiredText('E-mail', 254).toLowerCase();
 const typedPassword = z.string({ error: 'Password is required.' }).min(1, 'Password is required.');
@@ -20,8 +29,6 @@ const newPassword = z
 /** A code as typed: letter case, spaces and dashes are ignored. */
 const typedCode = requiredText('Code', 64).transform((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase());
 
-const timeZone = requiredText('Time zone', 64).refine(isTimeZone, 'Use a time zone name such as Europe/London.');
-
 export const registerSchema = bodyOf({
   name: nameField,
   email: typedEmail.regex(z.regexes.unicodeEmail, 'Enter an e-mail address such as name@example.com.'),
@@ -31,7 +38,7 @@ export const registerSchema = bodyOf({
 
 export const signInSchema = bodyOf({ email: typedEmail, password: typedPassword });
 
-export const workspaceSchema = bodyOf({ name: nameField, timeZone: timeZone.optional() });
+export const workspaceSchema = bodyOf({ name: nameField, timeZone: timeZoneField.optional() });
 
 export const joinSchema = bodyOf({ code: typedCode });
 
@@ -44,7 +51,7 @@ export const memberChangeSchema = roleSchema
 
 export const profileSchema = registerSchema
   .pick({ name: true, phone: true })
-  .extend({ sharingLocation: z.boolean({ error: 'Location sharing must be true or false.' }) })
+  .extend({ sharingLocation: yesOrNo('Location sharing') })
   .partial();
 
 export const emailChangeSchema = registerSchema.pick({ email: true }).extend({ password: typedPassword });

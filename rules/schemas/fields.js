@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { invalidField } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { formatCount } from '../text.js';
-import { INVALID_DATE, toInstant } from '../time.js';
+import { INVALID_DATE, isTimeZone, toInstant } from '../time.js';
 
 // Text that was cut through an emoji has no UTF-8 form, so the database would hold something else than was checked.
 const wellFormed = (value) =>
@@ -36,6 +36,8 @@ export const numberBetween = (label, min, max, unit = '') => {
 
 export const oneOf = (label, values) => z.literal(values, { error: `${label} must be one of: ${values.join(', ')}.` });
 
+export const yesOrNo = (label) => z.boolean({ error: `${label} must be true or false.` });
+
 export const idField = (label) => {
   const error = ({ input }) => (input ? `${label} is not a valid id.` : `${label} is required.`);
   return z.string({ error }).regex(/^[\w-]{1,64}$/, { error });
@@ -52,6 +54,18 @@ export const instantField = (label) =>
     })
     .transform(toInstant)
     .refine((instant) => /^\d{4}-/.test(instant), `${label} is out of range.`);
+
+export const dayField = (label) => {
+  const error = `${label} must be a real date, written YYYY-MM-DD.`;
+  return z.iso
+    .date({ error, abort: true })
+    .refine((day) => day >= '1970' && day < '3000', { error: `${label} is out of range.`, abort: true });
+};
+
+export const timeZoneField = requiredText('Time zone', 64).refine(
+  isTimeZone,
+  'Use a time zone name such as Europe/London.',
+);
 
 export const latitudeField = numberBetween('Latitude', -90, 90);
 export const longitudeField = numberBetween('Longitude', -180, 180);

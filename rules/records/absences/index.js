@@ -2,8 +2,7 @@ import { thoseWho } from '../../access/audiences.js';
 import { authorise } from '../../access/permissions.js';
 import { EDIT_FIELDS, inputSchemaOf, Kind } from '../../engine/kind.js';
 import { invalidField } from '../../errors.js';
-import { dayField } from '../../schemas/days.js';
-import { bodyOf, idField } from '../../schemas/fields.js';
+import { bodyOf, dayField, idField } from '../../schemas/fields.js';
 
 const fields = {
   userId: { input: idField('Member'), refersTo: 'members', filter: true },

@@ -1,8 +1,7 @@
-import { z } from 'zod';
 import { ALL_MEMBERS } from '../../access/audiences.js';
 import { inputSchemaOf, Kind, NEVER } from '../../engine/kind.js';
 import { declareRefusals, Refusal } from '../../errors.js';
-import { bodyOf, nameField } from '../../schemas/fields.js';
+import { bodyOf, nameField, yesOrNo } from '../../schemas/fields.js';
 import { tellDispatchers } from './news.js';
 
 export const MOST_API_KEYS = 50;
@@ -16,7 +15,7 @@ declareRefusals({
 
 const API_KEY_FIELDS = {
   name: { input: nameField },
-  readOnly: { input: z.boolean({ error: 'readOnly must be true or false.' }), default: false, serverOnly: true },
+  readOnly: { input: yesOrNo('readOnly'), default: false, serverOnly: true },
   createdBy: { serverOnly: true },
   createdAt: { serverOnly: true },
   deleted: { default: false },

@@ -8,8 +8,10 @@ import { declareTopics } from '../inbox/topics.js';
 
 const MOST_REGIONS = 2000;
 
-/** For how long field work is still taken from someone who could do it when they did. */
-export const FORMER_ACCESS_MS = 30 * DAY_MS;
+const FORMER_ACCESS_MS = 30 * DAY_MS;
+
+/** Whether field work is still taken from someone who could do it until this instant. */
+export const isRecentAccess = (until, now) => Date.parse(now) - Date.parse(until) <= FORMER_ACCESS_MS;
 
 export const NO_LIMITS = { regionIds: null, accessUntil: null };
 
@@ -48,7 +50,7 @@ export const requireSoundAccess = ({ role, regionIds, accessUntil }, records) =>
 
 /** The fields that give the member these regions from `now` on. */
 export const withRegions = (member, regionIds, now) => {
-  const isRecent = ({ until }) => Date.parse(now) - Date.parse(until) <= FORMER_ACCESS_MS;
+  const isRecent = ({ until }) => isRecentAccess(until, now);
   const formerLimits = [...(member.formerLimits ?? []).filter(isRecent), { regionIds: member.regionIds, until: now }];
   return { regionIds, limitedAt: regionIds && now, formerLimits };
 };

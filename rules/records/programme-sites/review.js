@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { bodyOf } from '../../schemas/fields.js';
+import { addDays, endOfDay } from '../../time.js';
 import { importedDoneOf } from '../programmes/coverage.js';
-import { addDays, endOfDay, nextDueOf } from '../programmes/schedule.js';
+import { nextDueOf } from '../programmes/schedule.js';
 import { canTakeWork } from '../tasks/assignment.js';
 import { createTask } from '../tasks/create.js';
 import { covers, findProgrammeSite, isStarted, isTouched, withdraw } from './rounds.js';

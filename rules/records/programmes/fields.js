@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { EDIT_FIELDS, inputSchemaOf } from '../../engine/kind.js';
 import { LIMITS } from '../../limits.js';
-import { dayField } from '../../schemas/days.js';
-import { idField, numberBetween, oneOf, plainText, requiredText } from '../../schemas/fields.js';
+import {
+  dayField,
+  idField,
+  numberBetween,
+  oneOf,
+  plainText,
+  requiredText,
+  timeZoneField,
+  yesOrNo,
+} from '../../schemas/fields.js';
 import { formatCount } from '../../text.js';
-import { isTimeZone } from '../../time.js';
 import { taskDurationField } from '../tasks/fields.js';
 
 /** The units of an interval, each with the most of it that an interval may have: twenty years. */
@@ -43,7 +50,7 @@ export const PROGRAMME_FIELDS = {
   types: { input: listOf('Types', requiredText('Type', LIMITS.name)), default: [] },
   locationIds: { input: listOf('Sites', idField('Site')), default: [] },
   excludedIds: { input: listOf('Excluded sites', idField('Site')), default: [] },
-  paused: { input: z.boolean({ error: 'Paused must be true or false.' }), default: false },
+  paused: { input: yesOrNo('Paused'), default: false },
   // The workspace's, which the server keeps current, so that a rule can tell on which day a task was done.
   timeZone: { default: 'UTC' },
   createdBy: {},
@@ -55,5 +62,5 @@ export const programmeSchema = inputSchemaOf(PROGRAMME_FIELDS);
 /** A template may stand in for the title. `taskId` makes that one task repeat: it is the first round, due on `startOn`. */
 export const newProgrammeSchema = programmeSchema.partial({ title: true }).extend({
   taskId: idField('Task').optional(),
-  timeZone: requiredText('Time zone', 64).refine(isTimeZone, 'That is not a time zone.').optional(),
+  timeZone: timeZoneField.optional(),
 });

@@ -1,13 +1,9 @@
 import { memoised } from '../../memoised.js';
-import { DAY_MS, dayStart, inZone, toInstant } from '../../time.js';
+import { addDays, daysBetween, inZone } from '../../time.js';
 
 // When a site's rounds fall due. Days here are calendar days, "YYYY-MM-DD", so no clock change can move them.
 
 const MEAN_DAYS = { day: 1, week: 7, month: 365.25 / 12, year: 365.25 };
-
-export const addDays = (day, days) => toInstant(Date.parse(day) + days * DAY_MS).slice(0, 10);
-
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 const stepperOf = ({ count, unit }) =>
   memoised((times) =>
@@ -51,11 +47,6 @@ export const nextDueOf = ({ every, from, startOn }, { lastDoneOn, lastDueOn, anc
     lastDoneOn > lastDueOn ? lastDoneOn : lastDueOn,
   );
 };
-
-const dayEndsIn = memoised((zone) => memoised((day) => toInstant(Date.parse(dayStart(day, zone, 1)) - 1000)));
-
-/** The last second of a day in the zone. */
-export const endOfDay = (day, zone) => dayEndsIn(zone)(day);
 
 export const COMPLIANCE_LABELS = { overdue: 'Overdue', never: 'Never done', due_soon: 'Due soon', in_date: 'In date' };
 

@@ -1,14 +1,13 @@
-import { z } from 'zod';
 import { EDIT_FIELDS, inputSchemaOf } from '../../engine/kind.js';
 import { LIMITS } from '../../limits.js';
-import { oneOf, requiredText } from '../../schemas/fields.js';
+import { oneOf, requiredText, yesOrNo } from '../../schemas/fields.js';
 
 export const SITE_FIELD_KINDS = { text: 'Text', number: 'Number', date: 'Date' };
 
 export const SITE_FIELD_FIELDS = {
   label: { input: requiredText('Label', LIMITS.name) },
   kind: { input: oneOf('Kind', Object.keys(SITE_FIELD_KINDS)), default: 'text' },
-  warning: { input: z.boolean({ error: 'Warning must be true or false.' }), default: false },
+  warning: { input: yesOrNo('Warning'), default: false },
   // Fields are shown in the order in which they were added.
   order: {},
   // Whether a site has ever had a value for it.

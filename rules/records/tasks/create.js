@@ -1,5 +1,6 @@
 import { seesSite } from '../../access/scope.js';
 import { invalidField, Refusal, validate } from '../../errors.js';
+import { plainName } from '../../text.js';
 import { codeKeyOf } from '../locations/fields.js';
 import { assignment, requireAssignable } from './assignment.js';
 import { taskSchema } from './fields.js';
@@ -7,7 +8,7 @@ import { taskSchema } from './fields.js';
 const essentials = taskSchema.pick({ title: true, locationId: true });
 
 /** Two titles name the same job if their keys are equal: letter case and spacing are ignored. */
-export const titleKeyOf = (title) => title.normalize().toLowerCase().replace(/\s+/g, ' ').trim();
+export const titleKeyOf = (title) => plainName(title).trim();
 
 const siteIdOf = ({ locationId, locationCode }, { actor, records }) => {
   if (locationCode === undefined) return locationId;

@@ -11,6 +11,7 @@ import {
   oneOf,
   plainText,
   requiredText,
+  yesOrNo,
 } from '../../schemas/fields.js';
 import { TASK_STATUSES } from './status.js';
 
@@ -18,7 +19,7 @@ export const REMINDER_OFFSETS_MIN = [15, 60, 1440];
 export const DEFAULT_DURATION_MIN = 30;
 
 const statusField = oneOf('Status', TASK_STATUSES);
-const yesOrNo = (label) => z.boolean({ error: `${label} must be true or false.` });
+
 const plannedOnField = z.iso.date({ error: 'Planned day must be a date, as YYYY-MM-DD.' });
 const plannedOrderField = numberBetween('Planned order', 0, LIMITS.plannedTasks);
 

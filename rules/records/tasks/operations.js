@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bodyOf } from '../../schemas/fields.js';
+import { bodyOf, yesOrNo } from '../../schemas/fields.js';
 import { createTask } from './create.js';
 import { updateTask } from './edit.js';
 import { newTaskSchema, statusSchema, taskSchema } from './fields.js';
@@ -9,9 +9,7 @@ import { changeStatus } from './status-change.js';
 import { isOpen } from './status.js';
 
 // A whole record may be sent back with its changes, so a `status` is ignored unless it is all that was asked for.
-const editSchema = taskSchema
-  .extend({ status: z.unknown(), ifUnchanged: z.boolean({ error: 'ifUnchanged must be true or false.' }) })
-  .partial();
+const editSchema = taskSchema.extend({ status: z.unknown(), ifUnchanged: yesOrNo('ifUnchanged') }).partial();
 
 const markOpened = ({ id }, decision) => {
   const task = decision.findEver('tasks', id);

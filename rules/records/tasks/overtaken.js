@@ -1,13 +1,11 @@
 import { can, canForAll } from '../../access/permissions.js';
 import { Refusal } from '../../errors.js';
 import { inTimeOrder } from '../history/order.js';
-import { FORMER_ACCESS_MS } from '../members/access.js';
+import { isRecentAccess } from '../members/access.js';
 
 // Work is overtaken when the desk hands its task on, removes it or lowers its author's role before the work arrives.
 
 const HAND_OVERS = ['assigned', 'completion_counted'];
-
-const isRecent = (instant, { now }) => Date.parse(now) - Date.parse(instant) <= FORMER_ACCESS_MS;
 
 /** A task's history, oldest first. */
 export const historyOf = (task, { records }) => records.where('history', 'taskId', task.id).sort(inTimeOrder);
@@ -48,12 +46,12 @@ export const overtakingOf = (task, decision) => {
 const couldInFormerRole = (task, decision) =>
   Object.entries(decision.actor.formerRoles ?? {}).some(([role, until]) => {
     const wasUnknown = decision.isUnseen(until) || decision.base.assigneeId !== undefined;
-    return wasUnknown && isRecent(until, decision) && can({ ...decision.actor, role }, 'task.work', task);
+    return wasUnknown && isRecentAccess(until, decision.now) && can({ ...decision.actor, role }, 'task.work', task);
   });
 
 const requireRecent = (overtaking, code, decision) => {
   if (!overtaking) throw new Refusal('not_found', { what: 'task' });
-  if (!isRecent(overtaking.receivedAt ?? overtaking.at, decision)) throw new Refusal(code);
+  if (!isRecentAccess(overtaking.receivedAt ?? overtaking.at, decision.now)) throw new Refusal(code);
 };
 
 /**

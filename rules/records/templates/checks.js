@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../limits.js';
-import { idField, oneOf, plainText, requiredText } from '../../schemas/fields.js';
+import { idField, oneOf, plainText, requiredText, yesOrNo } from '../../schemas/fields.js';
 
 export const CHECK_KIND_LABELS = {
   pass_fail: 'Pass or fail',
@@ -34,7 +34,7 @@ export const checkSchema = z
       id: idField('A check’s id'),
       label: requiredText('A check’s label', LIMITS.title),
       kind: oneOf('A check’s kind', Object.keys(CHECK_KIND_LABELS)),
-      required: z.boolean({ error: 'Required must be true or false.' }).optional(),
+      required: yesOrNo('Required').optional(),
       unit: plainText('Unit', UNIT_LENGTH).optional(),
       min: limitField('The lowest reading'),
       max: limitField('The highest reading'),

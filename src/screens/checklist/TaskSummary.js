@@ -1,11 +1,4 @@
-import {
-  completionPlace,
-  completionWarning,
-  formatMinutes,
-  isOpen,
-  isOverdue,
-  STATUS_LABELS,
-} from '@field-service/rules';
+import { completionPlace, completionWarning, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
 import { StyleSheet } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -15,7 +8,7 @@ import Text from '../../components/Text';
 import { useNameOf, useNow, useZone } from '../../hooks/useLocal';
 import { colours, space } from '../../theme';
 import { distanceUnit, formatDateWithWeekday, formatWhen } from '../../utils/format';
-import { REMINDER_LABELS } from '../../utils/tasks/due';
+import { formatMinutes, REMINDER_LABELS } from '../../utils/tasks/due';
 import PendingBadge from '../shared/PendingBadge';
 
 const TaskSummary = ({ task, site }) => {

@@ -1,6 +1,7 @@
-import { counted, formatMinutes } from '@field-service/rules';
+import { counted } from '@field-service/rules';
 import { useLocal } from '../../hooks/useLocal';
 import { byName } from '../../utils/format';
+import { formatMinutes } from '../../utils/tasks/due';
 
 /** The templates that have not been deleted, by title. */
 export const useTemplates = () =>
