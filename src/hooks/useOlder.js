@@ -1,6 +1,7 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { fetchOlderPage } from '../services/api/older-records';
+import { usePagedList } from './usePagedList';
+
+const NONE = [];
 
 /**
  * Pages the completed `tasks` or the `visits` that are too old for this device to hold, newest first. `params` are the
@@ -8,13 +9,9 @@ import { fetchOlderPage } from '../services/api/older-records';
  * some of the same records. Such a task's notes and history are at `/tasks/:id/notes` and `/tasks/:id/history`.
  */
 export const useOlder = (kind, params, enabled = false) => {
-  const { data, error, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['older', kind, params],
-    queryFn: ({ pageParam }) => fetchOlderPage(kind, params, pageParam),
-    initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
+  const fetchPage = (after) => fetchOlderPage(kind, params, after);
+  const { data, error, isFetching, hasNextPage, fetchNextPage } = usePagedList(['older', kind, params], fetchPage, {
     enabled,
   });
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  return { items, error, isFetching, hasMore: !data || hasNextPage, showMore: () => fetchNextPage() };
+  return { items: data ?? NONE, error, isFetching, hasMore: !data || hasNextPage, showMore: () => fetchNextPage() };
 };

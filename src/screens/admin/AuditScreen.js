@@ -1,5 +1,4 @@
 import { counted } from '@field-service/rules';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
@@ -10,6 +9,7 @@ import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
+import { usePagedList } from '../../hooks/usePagedList';
 import { fetchAuditPage } from '../../services/api/team';
 import { space } from '../../theme';
 import { scopeWords } from '../../utils/access';
@@ -73,13 +73,8 @@ const Entry = ({ entry: { actorId, action, details, at } }) => {
 };
 
 const AuditScreen = () => {
-  const log = useInfiniteQuery({
-    queryKey: ['audit'],
-    queryFn: ({ pageParam }) => fetchAuditPage(pageParam),
-    initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
-  });
-  const entries = log.data?.pages.flatMap(({ items }) => items);
+  const log = usePagedList(['audit'], fetchAuditPage);
+  const entries = log.data;
   return (
     <AdminPage title="Audit log">
       {log.isPending && <Skeleton />}

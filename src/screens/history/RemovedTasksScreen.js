@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -10,6 +10,7 @@ import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
+import { usePagedList } from '../../hooks/usePagedList';
 import { useWords } from '../../hooks/useWords';
 import { fetchRemovedTasks, restoreTask } from '../../services/api/history';
 import { tell, warn } from '../../services/platform/toast';
@@ -34,13 +35,7 @@ const RemovedTask = ({ task, busy, onRestore }) => {
 };
 
 const RemovedTasksScreen = ({ navigation }) => {
-  const list = useInfiniteQuery({
-    queryKey: ['removed-tasks'],
-    queryFn: ({ pageParam }) => fetchRemovedTasks(pageParam),
-    initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
-    refetchOnMount: 'always',
-  });
+  const list = usePagedList(['removed-tasks'], fetchRemovedTasks, { refetchOnMount: 'always' });
   const restoring = useMutation({
     mutationFn: restoreTask,
     onSuccess: ({ id }) =>
@@ -68,7 +63,7 @@ const RemovedTasksScreen = ({ navigation }) => {
   return (
     <Page fill title="Removed tasks" onBack={navigation.goBack}>
       <List
-        data={list.data?.pages.flatMap(({ items }) => items) ?? []}
+        data={list.data ?? []}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { formatCount } from '@field-service/rules';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import Page from '../../components/Page';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useNameOf, useZone } from '../../hooks/useLocal';
+import { usePagedList } from '../../hooks/usePagedList';
 import { fetchImports } from '../../services/api/imports';
 import { formatWhen } from '../../utils/format';
 import UndoImport, { undoSummaryOf } from './import/UndoImport';
@@ -31,13 +31,15 @@ const ImportCard = ({ run }) => {
 };
 
 const PastImportsScreen = ({ navigation }) => {
-  const { data, error, isPending, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['imports'],
-    queryFn: ({ pageParam }) => fetchImports({ limit: PAGE_IMPORTS, after: pageParam }),
-    initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
-  });
-  const runs = data?.pages.flatMap(({ items }) => items);
+  const {
+    data: runs,
+    error,
+    isPending,
+    refetch,
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage,
+  } = usePagedList(['imports'], (after) => fetchImports({ limit: PAGE_IMPORTS, after }));
   return (
     <Page title="Past imports" onBack={navigation.goBack}>
       {isPending && <Skeleton />}
