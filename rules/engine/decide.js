@@ -47,7 +47,8 @@ const newDecision = (item, context) =>
  * server as the authority.
  *
  * `item` is `{op, payload, at, base?}`: `at` is when it was done, and `base` holds the values that its author saw.
- * `context` is `{actor, records, now, newId}`, where `actor` is a member and `records` a RecordSet.
+ * `context` is `{actor, records, now, newId}`, where `actor` is a member and `records` a RecordSet. It may have
+ * `compiled(schema)`, which gives a faster form of a schema.
  *
  * Returns `{changes: [{kind, record}], conflicts, record}` or `{changes, refusal}`: a refusal may leave history.
  */
@@ -58,7 +59,8 @@ export const decide = (item, context) => {
     if (!operation) throw new Refusal('unknown_op');
     authorise(context.actor, operation.needs);
     if (operation.serverOnly && !context.actor.isServer) throw new Refusal('unknown_op');
-    const result = operation.run(validate(operation.schema, item.payload), decision);
+    const schema = context.compiled?.(operation.schema) ?? operation.schema;
+    const result = operation.run(validate(schema, item.payload), decision);
     tellWatchers(decision);
     const record = decision.records.changed[operation.kind]?.get(result?.id) ?? result;
     return { changes: decision.changes, conflicts: decision.conflicts, record };

@@ -33,7 +33,9 @@ const flattened = ({ fields, ...site }) => {
 };
 
 export const withoutCleared = (values) =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
+  Object.values(values).includes(null)
+    ? Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null))
+    : values;
 
 /** As `mergeEdit`, with each of the site's own fields merged by itself. */
 export const mergeSiteEdit = (site, patch, decision) => {

@@ -84,9 +84,15 @@ export const memoryAfter = (memory, { said, regionId = memory.regionId }, list) 
   regionId,
 });
 
+const withoutBlanks = (said) => {
+  const filled = {};
+  for (const key in said) if (!isBlank(said[key])) filled[key] = said[key];
+  return filled;
+};
+
 /** The memory of a site that this row creates. */
 export const firstMemory = ({ said, regionId }, list, importId) => ({
-  said: Object.fromEntries(Object.entries(said).filter(([, value]) => !isBlank(value))),
+  said: withoutBlanks(said),
   lists: [list],
   regionId,
   importId,

@@ -1,8 +1,11 @@
 import { codeKeyOf, fold, LIMITS, locationSchema } from '@field-service/rules';
+import { z } from 'zod';
 
 const ONE_LINE_FIELDS = ['name', 'type', 'address'];
 const TOTAL = /^(grand )?(totals?|totale|totaal|sum|summe|gesamt|toplam|razem):?$/i;
 const SHIFTED = 'This row has more cells than the header. Put quotes around values that contain the separator.';
+
+const siteSchema = z.compile(locationSchema);
 
 const rounded = (degrees) => Math.round(degrees * 1e6);
 
@@ -35,7 +38,7 @@ const siteOf = (cell, columns, { fault, ...fields }) => {
   if (columns.notes) fields.notes = cell('notes');
   if (cell('code')) fields.code = cell('code');
   if (cell('radiusM')) fields.radiusM = metresOf(cell('radiusM'));
-  const { data, error } = locationSchema.safeParse(fields);
+  const { data, error } = siteSchema.safeParse(fields);
   if (error) return { fault: error.issues[0].message };
   const { lat, lng, ...said } = data;
   said.position = { lat, lng };

@@ -1,4 +1,4 @@
-import { authorise, decide } from '@field-service/rules';
+import { authorise } from '@field-service/rules';
 import { storedFormOf } from '../../database/stored-form.js';
 import { RECORDS } from '../../models/records.model.js';
 
@@ -17,8 +17,7 @@ class SiteWriter {
   /** Runs an operation on a site, which then remembers `memoryOf(site)`. Returns its refusal, if any. */
   perform(op, payload, memoryOf, actor = this.actor) {
     const { tx, action } = this;
-    const context = { actor, records: tx, now: tx.now, newId: () => tx.newId() };
-    const { changes, record, refusal } = decide({ op, payload, at: tx.now }, context);
+    const { changes, record, refusal } = tx.decide(actor, { op, payload });
     if (refusal) return refusal;
     const edit = changes.find((change) => change.kind === 'history' && change.record.locationId === record.id);
     const entry = edit && { ...edit.record, ...(edit.record.action === 'edited' && { action }) };

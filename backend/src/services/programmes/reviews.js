@@ -1,6 +1,7 @@
 import { FOUNDER_ROLE } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { Pace } from '../load/pace.js';
+import { only } from '../reads/projection.js';
 import { findWorkspace } from '../reads/workspaces.js';
 import { commit } from '../writes/commit.js';
 
@@ -23,19 +24,15 @@ const sitesVersionOf = ({ epoch, latest }) => `${epoch} ${latest.locations}`;
 const readAhead = async (workspaceId, batch) => {
   const version = sitesVersionOf(await findWorkspace(workspaceId));
   const query = { workspaceId, id: { $in: batch.map(({ locationId }) => locationId) } };
-  const options = { projection: { _id: 0, json: 0 }, batchSize: batch.length + 1 };
-  return { version, sites: await RECORDS.locations.collection.find(query, options).toArray() };
+  // A review changes no site, so each can be read as devices get it, which is several times quicker to decode.
+  const options = { projection: only('json'), batchSize: batch.length + 1 };
+  const found = await RECORDS.locations.collection.find(query, options).toArray();
+  return { version, sites: found.map(({ json }) => JSON.parse(json)) };
 };
 
 const provideSites = (tx, batch, early) => {
-  if (early?.version !== sitesVersionOf(tx.workspace)) {
-    batch.forEach(({ locationId }) => tx.want('locations', 'id', locationId));
-    return;
-  }
-  // The workspace's count has them already.
-  const { liveLocations } = tx;
-  early.sites.forEach((site) => tx.set('locations', site.id, site));
-  tx.liveLocations = liveLocations;
+  if (early?.version === sitesVersionOf(tx.workspace)) tx.provide('locations', early.sites);
+  else batch.forEach(({ locationId }) => tx.want('locations', 'id', locationId));
 };
 
 const reviewBatch = async (programme, batch, early, today, pace) => {

@@ -1,10 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { actorOfKey, decide, DECLARATIONS, LIMITS, nowInstant, RecordSet, Refusal } from '@field-service/rules';
+import {
+  actorOfKey,
+  decide,
+  DECLARATIONS,
+  LIMITS,
+  memoised,
+  nowInstant,
+  RecordSet,
+  Refusal,
+} from '@field-service/rules';
 import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
 import { RECORDS } from '../../models/records.model.js';
 
 // The kinds that are read whole seldom change. A key names the kind's last change, so it cannot go stale.
 const wholeKinds = new LRUCache({ maxSize: 20_000, sizeCalculation: (records) => records.length + 1 });
+
+// Checking a payload is otherwise most of the work of deciding it.
+const compiled = memoised(z.compile);
 
 /** The part of a workspace that one transaction has read, and the changes that it has laid over that. */
 export class Transaction extends RecordSet {
@@ -87,16 +100,21 @@ export class Transaction extends RecordSet {
 
   async load({ kind, field, values }) {
     const finding = DECLARATIONS[kind].isFew ? this.findWhole(kind) : this.find(kind, { [field]: { $in: values } });
-    for (const record of await finding) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
+    this.provide(kind, await finding);
+  }
+
+  /** Takes in records as they are stored. The workspace's count of sites has them already. */
+  provide(kind, records) {
+    const { liveLocations } = this;
+    for (const record of records) if (!this.tables[kind].has(record.id)) this.set(kind, record.id, record);
+    this.liveLocations = liveLocations;
   }
 
   async loadWanted() {
-    const { liveLocations } = this;
     // A session runs one command at a time.
     if (this.session) for (const lookup of this.wanted.values()) await this.load(lookup);
     else await Promise.all(Array.from(this.wanted.values(), (lookup) => this.load(lookup)));
     this.wanted.clear();
-    this.liveLocations = liveLocations;
   }
 
   /**
@@ -139,10 +157,15 @@ export class Transaction extends RecordSet {
     return id;
   }
 
+  /** Decides one operation, and changes nothing. Use inside `runRules`. */
+  decide(actor, item) {
+    const { now } = this;
+    return decide({ at: now, ...item }, { actor, records: this, now, newId: () => this.newId(), compiled });
+  }
+
   /** Decides one operation and applies it. Use inside `runRules`. */
   perform(actor, item) {
-    const { now } = this;
-    const outcome = decide({ at: now, ...item }, { actor, records: this, now, newId: () => this.newId() });
+    const outcome = this.decide(actor, item);
     this.apply(outcome.changes);
     return outcome;
   }

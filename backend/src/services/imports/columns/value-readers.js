@@ -55,5 +55,5 @@ export const readerOf = ({ header, values }, kind, answers) => {
   }
   const fuller = second.size > first.size ? second : first;
   const reading = disputed ? readings[ways.indexOf(answers[choice])] : fuller;
-  return { read: (text) => (!text || NO_VALUE.test(text) ? null : reading.get(text)) };
+  return { read: (text) => reading.get(text) ?? (!text || NO_VALUE.test(text) ? null : undefined) };
 };
