@@ -13,7 +13,8 @@ import { pendingRestore, replaceCollections } from './staged-restore.js';
 import { runUpgrades } from './upgrades.js';
 
 const { BSON } = mongoose.mongo;
-const BATCH = 2000;
+// Larger batches stay in memory long enough to slow a restore with garbage collection.
+const BATCH = 500;
 const INSERTS_AT_ONCE = 3;
 
 // Every model is backed up but these. Leaving the signing key and the sessions as they are keeps devices signed in,

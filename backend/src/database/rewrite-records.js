@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { DECLARATIONS } from '@field-service/rules';
 import { storedFormOf } from './stored-form.js';
 
-const BATCH = 2000;
+const BATCH = 500;
 
 const findParents = async (collection, { parents }, records) => {
   const found = new Map();
