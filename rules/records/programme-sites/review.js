@@ -7,7 +7,7 @@ import { canTakeWork } from '../tasks/assignment.js';
 import { createTask } from '../tasks/create.js';
 import { covers, findProgrammeSite, isStarted, isTouched, withdraw } from './rounds.js';
 
-const makeTask = (programme, { locationId, nextDueOn }, decision) => {
+const makeTask = (programme, locationId, nextDueOn, decision) => {
   const template = programme.templateId && decision.records.get('templates', programme.templateId);
   const task = {
     id: decision.newId(),
@@ -42,10 +42,10 @@ const reviewed = (programme, site, standing, today, decision) => {
   if (values.deleted || (task && isStarted(task))) return values;
 
   if (!standing.lastTaskId) values.lastDoneOn = values.anchorOn = importedDoneOf(programme, site);
-  values.nextDueOn = nextDueOf(programme, { ...standing, ...values });
+  values.nextDueOn = nextDueOf(programme, Object.assign({}, standing, values));
   const isDueSoon = values.nextDueOn <= addDays(today, programme.leadDays);
   if (!task) {
-    if (isDueSoon && !isResting) values.taskId = makeTask(programme, { ...standing, ...values }, decision);
+    if (isDueSoon && !isResting) values.taskId = makeTask(programme, site.id, values.nextDueOn, decision);
     return values;
   }
   const hasMoved = values.nextDueOn !== standing.nextDueOn;
@@ -66,7 +66,7 @@ const review = ({ today, ...newcomer }, decision) => {
   const [programme, site] = [decision.findEver('programmes', programmeId), decision.findEver('locations', locationId)];
   if (!standing && !covers(programme, site)) return null;
   const values = reviewed(programme, site, standing ?? newcomer, today, decision);
-  if (!standing) return decision.create('programmeSites', { ...newcomer, ...values });
+  if (!standing) return decision.create('programmeSites', Object.assign(newcomer, values));
   const differs = Object.keys(values).some((field) => values[field] !== standing[field]);
   return differs ? decision.put('programmeSites', { ...standing, ...values }) : standing;
 };
