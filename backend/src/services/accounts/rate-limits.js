@@ -2,7 +2,7 @@ import { MINUTE_MS, Refusal } from '@field-service/rules';
 import mongoose from 'mongoose';
 import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateCounter } from '../../models/accounts.model.js';
-import { createSerialQueues } from '../writes/serial-queues.js';
+import { createSerialQueues } from '../load/serial-queues.js';
 import { digestOf } from './codes.js';
 
 const RATES = {

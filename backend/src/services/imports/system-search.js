@@ -16,7 +16,8 @@ export const searchSystems = async (search) => {
   const words = foldForSearch(search).split(/\s+/).filter(Boolean);
   const hasAll = (text) => words.every((word) => text.includes(word));
   const rankOf = ({ title }) => words.filter((word) => title.split(/[ :]/).includes(word)).length + hasAll(title);
-  const found = (await (systems ??= loadSystems())).filter(({ text }) => words.length && hasAll(text));
+  systems ??= await loadSystems();
+  const found = systems.filter(({ text }) => words.length && hasAll(text));
   const ranked = found.map((one) => ({ ...one, rank: rankOf(one) })).sort((a, b) => b.rank - a.rank);
   return ranked.slice(0, MOST_FOUND).map(({ system }) => system);
 };

@@ -1,18 +1,9 @@
 import { dayOf, dayStart } from '@field-service/rules';
-import { RECORDS } from '../../models/records.model.js';
 import { listsBy } from '../grouping.js';
-import { only } from '../reads/projection.js';
-import { visibleTo } from '../reads/visibility.js';
+import { readFields } from '../reads/look-ups.js';
 
 // Other requests get their turn between pages.
 const PAGE_SITES = 500;
-
-/** These fields of the records that the member sees and that meet the condition. */
-export const readFields = (member, kind, condition, fields, sort) => {
-  const projection = only(...fields);
-  const options = { projection, sort, allowDiskUse: true, batchSize: 5000 };
-  return RECORDS[kind].collection.find({ $and: [visibleTo(member, kind), condition] }, options).toArray();
-};
 
 const TASK_FIELDS = ['id', 'locationId', 'createdBy', 'dueAt', 'completedAt', 'completedBy', 'completedDistanceM'];
 

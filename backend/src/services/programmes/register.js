@@ -1,6 +1,7 @@
 import { completionWarning, counted, dayOf, FAR_M, nowInstant } from '@field-service/rules';
 import { findVisible } from '../reads/lists.js';
-import { readFields, roundsIn } from './register-rounds.js';
+import { namesFor } from '../reads/names.js';
+import { roundsIn } from './register-rounds.js';
 import { catchUp } from './scheduler.js';
 
 const OUTCOMES = {
@@ -12,9 +13,10 @@ const OUTCOMES = {
 };
 
 /** Why a round belongs on the first sheet, or null. */
-const findingOf = ({ outcome, task }) => {
+const findingOf = ({ outcome, task }, distanceUnit) => {
   if (outcome === 'notDue') return null;
-  return [outcome !== 'done' && OUTCOMES[outcome], task && completionWarning(task)].filter(Boolean).join('; ') || null;
+  const warning = task && completionWarning(task, distanceUnit);
+  return [outcome !== 'done' && OUTCOMES[outcome], warning].filter(Boolean).join('; ') || null;
 };
 
 const onTimeOf = ({ outcome, dueOn, doneOn }) => {
@@ -23,17 +25,15 @@ const onTimeOf = ({ outcome, dueOn, doneOn }) => {
 };
 
 const columnsFor = async (member) => {
-  const namesOf = async (kind, key) =>
-    new Map((await readFields(member, kind, {}, [key, 'name'])).map((one) => [one[key], one.name]));
-  const [regions, people] = await Promise.all([namesOf('regions', 'id'), namesOf('members', 'userId')]);
+  const { regions, nameOf } = await namesFor(member);
   return [
     { header: 'Code', width: 16, cellOf: ({ site }) => site.code || null },
     { header: 'Site', width: 34, cellOf: ({ site }) => site.name },
-    { header: 'Region', cellOf: ({ site }) => regions.get(site.regionId) },
+    { header: 'Region', cellOf: ({ site }) => regions.get(site.regionId)?.name },
     { header: 'Outcome', width: 22, cellOf: ({ outcome }) => OUTCOMES[outcome] },
     { header: 'Due', width: 12, isDate: true, cellOf: ({ dueOn }) => dueOn },
     { header: 'Done', width: 12, isDate: true, cellOf: ({ doneOn }) => doneOn },
-    { header: 'Done by', cellOf: ({ task }) => task && (people.get(task.completedBy) ?? 'A former member') },
+    { header: 'Done by', cellOf: ({ task }) => task && nameOf(task.completedBy) },
     { header: 'On time', width: 9, cellOf: onTimeOf },
     {
       header: 'Distance from site (m)',
@@ -75,7 +75,7 @@ const aboutSheet = ({ programme: { title, every }, from, to, today, zone }) => (
 /** The sheets of a programme's register for the days `from` and `to`, for `writeWorkbook`. */
 export const registerFor = async (member, programmeId, { from, to }) => {
   const programme = await findVisible(member, 'programmes', programmeId);
-  const { timeZone: zone } = await catchUp(member.workspaceId);
+  const { timeZone: zone, distanceUnit } = await catchUp(member.workspaceId);
   const request = { member, programme, from, to, zone, today: dayOf(nowInstant(), zone) };
   const [usual, readRounds] = await Promise.all([columnsFor(member), roundsIn(request)]);
   const sheetOf = (title, columns, isListed) => {
@@ -85,7 +85,11 @@ export const registerFor = async (member, programmeId, { from, to }) => {
     }
     return { title, columns, pages: pages() };
   };
-  const finding = { header: 'Finding', width: 28, cellOf: findingOf };
+  const finding = { header: 'Finding', width: 28, cellOf: (round) => findingOf(round, distanceUnit) };
   const withFinding = usual.map((column) => (column.header === 'Outcome' ? finding : column));
-  return [sheetOf('Exceptions', withFinding, findingOf), sheetOf('Register', usual, () => true), aboutSheet(request)];
+  return [
+    sheetOf('Exceptions', withFinding, finding.cellOf),
+    sheetOf('Register', usual, () => true),
+    aboutSheet(request),
+  ];
 };

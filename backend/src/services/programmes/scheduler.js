@@ -1,7 +1,7 @@
 import { dayOf, nowInstant } from '@field-service/rules';
 import { LRUCache } from 'lru-cache';
 import { Workspace } from '../../models/accounts.model.js';
-import { createSerialQueues } from '../writes/serial-queues.js';
+import { createSerialQueues } from '../load/serial-queues.js';
 import { keepUp } from './keep-up.js';
 import { findOwed } from './owed.js';
 

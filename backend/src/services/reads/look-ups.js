@@ -5,14 +5,17 @@ import { visibleTo } from './visibility.js';
 // Other requests get their turn between batches.
 const batchSize = 1000;
 
+/** These fields of the records that the member sees and that meet the condition. */
+export const readFields = (member, kind, condition, fields, sort) => {
+  const options = { projection: only(...fields), sort, allowDiskUse: true, batchSize };
+  return RECORDS[kind].collection.find({ $and: [visibleTo(member, kind), condition] }, options).toArray();
+};
+
 /** Some fields of those of these records that the member may see, by id. Deleted ones count, since history names them. */
 export const lookUp = async (kind, member, ids, ...fields) => {
   const wanted = [...new Set(ids)].filter(Boolean);
   if (!wanted.length) return new Map();
-  const query = { $and: [visibleTo(member, kind), { id: { $in: wanted } }] };
-  const records = await RECORDS[kind].collection
-    .find(query, { projection: only('id', ...fields), batchSize })
-    .toArray();
+  const records = await readFields(member, kind, { id: { $in: wanted } }, ['id', ...fields]);
   return new Map(records.map((record) => [record.id, record]));
 };
 

@@ -3,9 +3,9 @@ import { FOUNDER_ROLE } from '@field-service/rules';
 import { HandOver } from '../../models/accounts.model.js';
 import { firstSyncIndexOf, RECORDS } from '../../models/records.model.js';
 import { Pace } from '../load/pace.js';
+import { createSerialQueues } from '../load/serial-queues.js';
 import { openTasksOf } from '../reads/visibility.js';
 import { commit } from '../writes/commit.js';
-import { createSerialQueues } from '../writes/serial-queues.js';
 
 // A member's access ends in one small transaction, which stores a hand-over. Their open tasks then move in batches,
 // between which other writers get their turn. Any process can carry on a hand-over that another began.

@@ -1,21 +1,9 @@
-import { authorNameOf, memoised, RecordSet } from '@field-service/rules';
 import { Workspace } from '../../models/accounts.model.js';
-import { RECORDS } from '../../models/records.model.js';
-import { visibleTo } from '../reads/visibility.js';
+import { namesFor } from '../reads/names.js';
 import { withSiteNames } from '../scope/site-names.js';
 import { COLUMNS, SITES, TASKS } from './columns.js';
 import { cachedLookUp, pagesOf } from './pages.js';
 import { searchFor } from './searches.js';
-
-const namesFor = async (member) => {
-  const records = new RecordSet();
-  for (const kind of ['members', 'apiKeys', 'programmes', 'regions']) {
-    const projection = { _id: 0, id: 1, userId: 1, name: 1, title: 1 };
-    const found = await RECORDS[kind].collection.find(visibleTo(member, kind), { projection }).toArray();
-    found.forEach((record) => records.set(kind, record.id, record));
-  }
-  return { regions: records.tables.regions, nameOf: memoised((userId) => authorNameOf(records, userId)) };
-};
 
 /** The tasks, visits, answers or defects that the member sees and the filter leaves, as `columns` and `pages` of rows. */
 export const workTableFor = async (member, kind, filter) => {
