@@ -162,6 +162,19 @@ test('a panel has its own address, gives way to the next, and asks before typed 
   await expect(page.getByRole('row').last()).toHaveAccessibleName('Tasks of Unassigned');
 });
 
+test('a panel leaves its site’s pin in view', async ({ admin, open }) => {
+  for (const [name, lng] of Object.entries({ West: -4, Middle: -2, East: 0 })) {
+    await admin.post('/locations', { name, lat: 53, lng });
+  }
+  const { tap, control } = await open(admin, DESK);
+  await tap(/^East, /);
+  await control('Close panel').waitFor();
+  await expect(control(/^East, .*selected/)).toBeInViewport({ ratio: 1 });
+  await expect(control(/^West, /)).not.toBeInViewport();
+  await openRow(control('West'));
+  await expect(control(/^West, .*selected/)).toBeInViewport({ ratio: 1 });
+});
+
 test('/ finds a site, a task and a person', async ({ admin, open, server, grid }) => {
   const { page, tap, control, text } = await open(admin, DESK);
   const search = async (words) => {

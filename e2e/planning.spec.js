@@ -43,6 +43,35 @@ test('a day is planned and undone, and a task that changed unseen is skipped and
   await expect(desk.page.getByRole('alert').filter({ hasText: 'Skipped 1 task' })).toContainText('at Mast 1');
 });
 
+test('the board is one stop for Tab, and the arrows reach every day of a crew taller than the window', async ({
+  admin,
+  open,
+}) => {
+  const names = Array.from({ length: 12 }, (_, at) => `Technician ${at + 1}`);
+  for (const name of names) await admin.invite('viewer', name);
+  const { page, control, text } = await open(admin, { viewport: { width: 1440, height: 500 } });
+  const press = async (...keys) => {
+    for (const key of keys) await page.keyboard.press(key);
+  };
+  await page.goto(`${admin.url}/plan`);
+  await control('Next week').focus();
+  await press('Tab');
+  await expect(control('Hours and absences of Technician 1')).toBeFocused();
+  await press('ArrowUp');
+  await expect(page.getByLabel(/^All routes on/).first()).toBeFocused();
+
+  await press(...names.map(() => 'ArrowDown'), 'End', 'ArrowLeft');
+  const cell = page.getByLabel(/^Technician 12, /).nth(5);
+  await expect(cell).toBeFocused();
+  await expect(cell).toBeInViewport();
+  await press('Enter');
+  await expect(text(/^Technician 12 · /)).toBeVisible();
+  await press('Tab');
+  await expect(page.getByRole('grid').locator(':focus')).toHaveCount(0);
+  await press('Shift+Tab');
+  await expect(cell).toBeFocused();
+});
+
 test('distances follow the workspace into miles', async ({ admin, open }) => {
   const [member] = (await admin.get('/members')).body.items;
   await admin.put(`/members/${member.id}/workday`, {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, tint } from '../theme';
 import Text from './Text';
@@ -12,4 +13,4 @@ const styles = StyleSheet.create({
   badge: { fontSize: 13, paddingHorizontal: 8, paddingVertical: 3, borderRadius: radii.badge, overflow: 'hidden' },
 });
 
-export default Badge;
+export default memo(Badge);

@@ -10,14 +10,17 @@ import {
   toWallTime,
 } from '../../src/utils/tasks/due';
 import { NONE } from '../../src/utils/filters';
+import { withPlanFirst } from '../../src/utils/planning/today';
 import { TaskIndex, taskIndexOf } from '../../src/utils/tasks/task-index';
 import {
   countDue,
   groupTasks,
   isNewFor,
   NO_FILTERS,
+  openTasksMatching,
   rowsOf,
   sitesWithOpenTask,
+  tasksWithIds,
   titlesOf,
   workloadOf,
 } from '../../src/utils/tasks/task-list';
@@ -163,6 +166,7 @@ test('whatever changes, the index kept up to date lists what a new one would', (
     dueAt: fc.option(instant),
     completedAt: instant,
     locationId: siteId,
+    assigneeId: fc.constantFrom('u', 'v', null),
     deleted: fc.constantFrom(false, false, false, true),
   });
   const anySite = fc.record({
@@ -184,18 +188,46 @@ test('whatever changes, the index kept up to date lists what a new one would', (
       (records) => taskIndexOf(records).prepare(2),
     ),
   );
-  const rows = ({ tasks, titles, sites }) => tasks.map((one, at) => [one, titles[at], sites[at]]);
+  const rows = ({ tasks, titles, sites, knownTitles, knownSites }) =>
+    tasks.map((one, at) => [one, knownTitles.facts[titles[at]], knownSites.facts[sites[at]]]);
   const times = ({ tasks }) => tasks.map((one) => (one.status === 'completed' ? one.completedAt : one.dueAt));
   const property = fc.property(fc.array(step, { maxLength: 60, size: 'max' }), (steps) => {
     const records = recordsWith(TASKS);
     taskIndexOf(records);
     steps.forEach((run) => run(records));
     const [kept, fresh] = [taskIndexOf(records), new TaskIndex(records)];
+    for (const some of [kept.tasks, kept.tasks.filter(({ urgent }) => !urgent), [...kept.tasks].reverse()]) {
+      expect(kept.siteIdsOf(some)).toEqual(some.map(({ locationId }) => locationId));
+      expect(kept.assigneeIdsOf(some)).toEqual(some.map(({ assigneeId }) => assigneeId));
+    }
     [kept, fresh].forEach((index) => index.prepare());
     expect(times(kept)).toEqual(times(fresh));
     expect(rows(kept)).toEqual(expect.arrayContaining(rows(fresh)));
   });
   fc.assert(property, { seed: 4, numRuns: 300 });
+});
+
+test.each([
+  [{ search: 'sisli inspect' }, 'late,tonight,sunday,monday'],
+  [{ search: 'mast' }, 'undated'],
+  [{ search: 'mast inspect' }, ''],
+  [{ regionId: NONE }, 'undated'],
+  [{ regionId: 'r', search: 'paint' }, ''],
+])('the open tasks that match %j are "%s"', (filters, ids) =>
+  expect(idsOf(openTasksMatching(taskIndexOf(recordsWith(TASKS)), filters))).toBe(ids),
+);
+
+test('tasks are found by their ids in list order, also when the list is behind the records', () => {
+  const [records, ids] = [recordsWith(TASKS), new Set(['monday', 'late'])];
+  expect(idsOf(tasksWithIds(TASKS, ids, records))).toBe('late,monday');
+  records.set('tasks', 'late', { ...TASKS[0], title: 'Paint' });
+  expect(idsOf(tasksWithIds(TASKS, ids.add('gone'), records))).toBe('late,monday');
+});
+
+test.each(['late', 'tonight', 'monday', 'undated'])('a table sorts by due date though "%s" is planned first', (id) => {
+  const planned = TASKS.map((one) => (one.id === id ? { ...one, plannedOn: '2026-03-25' } : one));
+  const groups = withPlanFirst(listOf(recordsWith(planned)), '2026-03-25');
+  expect(idsOf(tableRowsOf(groups, BY_DUE, false))).toBe('late,tonight,sunday,monday,undated,finished');
 });
 
 describe('urgent tasks', () => {

@@ -5,7 +5,10 @@ jest.mock('react-native-maps', () => {
   const { Children, createElement, useImperativeHandle } = require('react');
   const { Platform, Pressable, StyleSheet, View } = require('react-native');
   const MapView = ({ ref, ...props }) => {
-    useImperativeHandle(ref, () => ({ animateToRegion: (region) => props.onRegionChangeComplete?.(region, {}) }));
+    useImperativeHandle(ref, () => ({
+      animateToRegion: (region) => props.onRegionChangeComplete?.(region, {}),
+      animateCamera: () => {},
+    }));
     return createElement(View, props);
   };
   const isSized = (child) => ['width', 'height'].every((side) => StyleSheet.flatten(child.props.style)?.[side] > 0);

@@ -24,9 +24,10 @@ const MapMarker = memo(
 
 /**
  * Markers and lines over a `layer`. It opens on `view`, moves whenever `target` changes, and reports where it came to
- * rest. Markers have no long-press of their own, so `onLongPress` is given the point that was held.
+ * rest. Markers have no long-press of their own, so `onLongPress` is given the point that was held. A new `pin` is
+ * brought to the middle, which stays in view when a panel takes part of the map's room.
  */
-const SiteMap = ({ markers, lines, layer, isCovered, view, target, me, onViewChange, onPress, onLongPress }) => {
+const SiteMap = ({ markers, lines, layer, isCovered, view, target, pin, me, onViewChange, onPress, onLongPress }) => {
   const map = useRef(null);
   const [firstTarget] = useState(target);
   useEffect(() => {
@@ -34,6 +35,10 @@ const SiteMap = ({ markers, lines, layer, isCovered, view, target, me, onViewCha
   }, [firstTarget, target]);
 
   const latest = useLatest({ markers, onPress });
+  useEffect(() => {
+    if (pin) map.current?.animateCamera({ center: coordinateOf(pin) }, { duration: 300 });
+  }, [pin]);
+
   const press = useCallback(
     (key) => {
       const marker = latest.current.markers.find((one) => one.key === key);

@@ -1,19 +1,29 @@
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { colours } from '../../theme';
+import { CLEARANCE } from '../../utils/map/map-bounds';
 import { positionIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
 import { useLatest } from './useLatest';
+
+const PAN_CLEAR = {
+  paddingTopLeft: [CLEARANCE.sides, CLEARANCE.top],
+  paddingBottomRight: [CLEARANCE.sides, CLEARANCE.bottom],
+  animate: false,
+};
 
 const boundsOf = (map) => {
   const bounds = map.getBounds();
   return { west: bounds.getWest(), east: bounds.getEast(), south: bounds.getSouth(), north: bounds.getNorth() };
 };
 
-/** Markers and lines. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. */
+/**
+ * Markers and lines. It opens on `view`, moves whenever `target` changes, and reports where it came to rest. It brings a
+ * new `pin` into view, and keeps it there when a panel takes part of its room.
+ */
 const SiteMap = (props) => {
-  const { markers, lines, view, target, me } = props;
+  const { markers, lines, view, target, pin, me } = props;
   const { element, map, keepTownsClear } = useLeaflet(props.layer, { scrollWheelZoom: true, freeCorner: 'bottomleft' });
   const latest = useLatest(props);
   const layer = useRef(null);
@@ -32,6 +42,14 @@ const SiteMap = (props) => {
   useEffect(() => {
     if (map) showBounds(map, target && target !== firstTarget ? target : latest.current.view);
   }, [map, firstTarget, target, latest]);
+
+  useEffect(() => {
+    if (!map || !pin) return undefined;
+    const showPin = () => map.panInside(inView(map, pin), PAN_CLEAR);
+    showPin();
+    map.on('resize', showPin);
+    return () => void map.off('resize', showPin);
+  }, [map, pin]);
 
   useEffect(() => {
     if (!map) return;

@@ -19,7 +19,7 @@ const areAllChosen = (rows, chosenIds, canSelect) =>
  *   either `text(row)` or a component `Cell` that takes `{row}`. `columnsWithin` explains how they give way.
  * - `sort` is `{key, descending}` or null, and `onSort` gets the next one. The caller puts the rows in order.
  * - `selection`, from `useSelection`, adds a box to each row that `canSelect`. Shift extends it from the last box.
- *   One that knows whether it `hasAll` of them spares the table a pass over the rows.
+ *   One that lists them as `selectable`, and knows whether it `hasAll`, spares the table a pass over the rows.
  * - A row is spoken as `labelOf(row)` and calls `onOpen(row)`. The one with `openId` is marked.
  * - It returns to the top when `sort` or `resetKey` changes. `empty` stands in for no rows, and `footer` follows them.
  */
@@ -39,7 +39,8 @@ const Table = ({ label, rows, labelOf, sort, onSort, selection, canSelect = alwa
     () => selection?.hasAll ?? areAllChosen(rows, chosenIds, canSelect),
     [selection?.hasAll, rows, chosenIds, canSelect],
   );
-  const toggleAll = () => (hasAll ? selection.drop(rows) : selection.add(rows.filter(canSelect)));
+  const toggleAll = () =>
+    hasAll ? selection.drop(rows) : selection.add(selection.selectable ?? rows.filter(canSelect));
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

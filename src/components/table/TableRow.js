@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { createContext, memo, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours } from '../../theme';
 import Text from '../Text';
@@ -8,18 +8,25 @@ import TickBox from './TickBox';
 
 const STEPS = { ArrowUp: -1, ArrowDown: 1 };
 
-const Cells = memo(function Cells({ row, columns }) {
-  return columns.map((column) => (
-    <View key={column.key} role="cell" style={cellStyleOf(column)}>
-      {column.Cell ? (
-        <column.Cell row={row} />
-      ) : (
-        <Text kind="cell" numberOfLines={1}>
-          {column.text(row)}
-        </Text>
-      )}
+// A row reaches its cells this way, so that a sort or a search redraws what they say and not the boxes round it.
+const RowContext = createContext(null);
+
+const Value = ({ column }) => {
+  const row = useContext(RowContext);
+  if (column.Cell) return <column.Cell row={row} />;
+  return (
+    <Text kind="cell" numberOfLines={1}>
+      {column.text(row)}
+    </Text>
+  );
+};
+
+const Cell = memo(function Cell({ column }) {
+  return (
+    <View role="cell" style={cellStyleOf(column)}>
+      <Value column={column} />
     </View>
-  ));
+  );
 });
 
 /** Enter opens it, Space ticks it, and the arrows move to its neighbours. With `isChosen` undefined it has no box. */
@@ -62,7 +69,11 @@ const TableRow = ({ row, index, label, columns, actions, hasBoxes, isChosen, isO
           {canTick && <TickBox label={`Select ${label}`} isTicked={isChosen} tabIndex={-1} onPress={tick} />}
         </View>
       )}
-      <Cells row={row} columns={columns} />
+      <RowContext value={row}>
+        {columns.map((column) => (
+          <Cell key={column.key} column={column} />
+        ))}
+      </RowContext>
     </Touch>
   );
 };

@@ -13,9 +13,9 @@ export const useRowWindow = (count, sort, resetKey) => {
   const ref = useRef(null);
   const [scrolledPast, setScrolledPast] = useState(0);
   const inView = Math.ceil(useWindowDimensions().height / sizes.row);
-  // The window is taller than the table, which leaves some to spare below. A new table is painted before it has those.
-  const notYet = useDeferredValue(0, SPARE_ROWS);
   const isEmpty = count === 0;
+  // The window is taller than the table, which leaves some to spare below. New rows are painted before there are those.
+  const notYet = useDeferredValue(isEmpty ? SPARE_ROWS : 0, SPARE_ROWS);
   const offset = useRef(0);
   useEffect(() => {
     // Scrolling makes a browser lay the page out at once, even when there is no way to go.

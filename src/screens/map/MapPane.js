@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useColouring } from '../../hooks/useColouring';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useOpenId } from '../../hooks/useOpenId';
@@ -25,7 +26,7 @@ const MapPane = ({ matches, regions, choice, coveredTop }) => {
   const openId = useOpenId('LocationDetail');
   const openIds = useMemo(() => (isDesk && openId ? new Set([openId]) : null), [isDesk, openId]);
   // The table and the count answer a click first, and the markers follow.
-  const selectedIds = useDeferredValue(choice.chosenIds?.size ? choice.chosenIds : openIds);
+  const selectedIds = useAfterPaint(choice.chosenIds?.size ? choice.chosenIds : openIds);
   const select = (ids, { add }) => (add ? choice.add : choice.choose)(ids.map((id) => ({ id })));
   return (
     <MapSurface

@@ -21,6 +21,7 @@ import SpotChooser from './SpotChooser';
 import TeammateDialog from './TeammateDialog';
 import { useAreaSelection } from './useAreaSelection';
 import { useMarkers } from './useMarkers';
+import { usePanelPin } from './usePanelPin';
 
 const AROUND_PERSON_M = 2000;
 const ROOM_FOR_LEGEND = 460;
@@ -51,6 +52,7 @@ const MapSurface = (props) => {
 
   const { layer } = useMapLayers();
   const isShown = useIsShown();
+  const pin = usePanelPin({ group, routes, isShown });
   const me = usePosition(({ point }) => point);
   const teammates = useTeammates(withTeammates);
   const { markers, lines } = useMarkers({ group, regions, colouring, selectedIds, routes, teammates }, viewport);
@@ -99,6 +101,7 @@ const MapSurface = (props) => {
         isCovered={!isShown}
         view={view}
         target={target}
+        pin={pin}
         me={me}
         onViewChange={camera.keepView}
         onPress={press}

@@ -5,7 +5,7 @@ import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { colours, radii, space } from '../../theme';
 import { formatDay, hoursOf } from '../../utils/planning/days';
-import { DropZone } from './dragging';
+import { DropCell } from './dragging';
 
 const AWAY_WORDS = { absent: 'Absent', day_off: 'Day off', ended: 'Access ended' };
 
@@ -15,29 +15,42 @@ export const loadWords = ({ workS, travelS, availableS }) =>
 const emptyWords = ({ away, availableS }) =>
   AWAY_WORDS[away] ?? (availableS ? `${hoursOf(availableS)} h free` : 'Day over');
 
-const Load = ({ cell: { stops, workS, travelS, availableS, warnings }, colour }) => (
-  <>
-    <Text kind="label">{counted(stops.length, 'task')}</Text>
+const Track = ({ cell: { workS, travelS, availableS }, colour }) => {
+  const wholeS = Math.max(availableS, workS + travelS, 1);
+  const partOf = (seconds) => ({ width: `${(100 * seconds) / wholeS}%`, backgroundColor: colour });
+  return (
     <View style={styles.track}>
-      <View style={{ flex: workS, backgroundColor: colour }} />
-      <View style={[styles.travel, { flex: travelS, backgroundColor: colour }]} />
-      <View style={{ flex: Math.max(0, availableS - workS - travelS) }} />
+      <View style={partOf(workS)} />
+      <View style={[styles.travel, partOf(travelS)]} />
     </View>
-    <Text kind="caption">{`${hoursOf(workS)}+${hoursOf(travelS)} / ${hoursOf(availableS)}\u00a0h`}</Text>
-    {warnings.map((warning) => (
-      <Text key={warning} kind="caption" colour={colours.danger}>
-        {warning}
-      </Text>
-    ))}
-  </>
-);
+  );
+};
+
+// Most of a cell's lines are the same from one week to the next.
+const Line = memo(Text);
+
+const Load = memo(function Load({ cell, colour }) {
+  const { stops, workS, travelS, availableS, warnings } = cell;
+  return (
+    <>
+      <Line kind="label">{counted(stops.length, 'task')}</Line>
+      <Track cell={cell} colour={colour} />
+      <Line kind="caption">{`${hoursOf(workS)}+${hoursOf(travelS)} / ${hoursOf(availableS)}\u00a0h`}</Line>
+      {warnings.length > 0 && (
+        <Line kind="caption" colour={colours.danger}>
+          {warnings.join('\n')}
+        </Line>
+      )}
+    </>
+  );
+});
 
 /** One person's day on the board. While it `isTarget`, a tap puts the ticked tasks in it. */
-const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop }) => {
+const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop, ...keyboard }) => {
   const { member, day, stops, away, warnings } = cell;
   const facts = stops.length ? [counted(stops.length, 'task'), loadWords(cell), ...warnings] : [emptyWords(cell)];
   return (
-    <DropZone onDrop={(taskId) => onDrop(cell, taskId)}>
+    <DropCell onDrop={(taskId) => onDrop(cell, taskId)}>
       {(isOver) => (
         <Touch
           label={`${member.name}, ${formatDay(day)}: ${facts.join(', ')}`}
@@ -50,17 +63,18 @@ const BoardCell = ({ cell, colour, isChosen, isTarget, onPress, onDrop }) => {
             (isChosen || isOver) && styles.chosen,
           ]}
           onPress={() => onPress(cell)}
+          {...keyboard}
         >
           {stops.length ? (
             <Load cell={cell} colour={colour} />
           ) : (
-            <Text kind="caption" centred>
+            <Line kind="caption" centred>
               {facts[0]}
-            </Text>
+            </Line>
           )}
         </Touch>
       )}
-    </DropZone>
+    </DropCell>
   );
 };
 

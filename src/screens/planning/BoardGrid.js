@@ -1,61 +1,80 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import List from '../../components/List';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLatest } from '../../components/map/useLatest';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { colours, radii, space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
 import BoardCell from './BoardCell';
+import { useGridKeys } from './useGridKeys';
+import { useRowsInView } from './useRowsInView';
 
-// A row is seven cells, so drawing fewer rows ahead than usual opens the board sooner.
-const DRAW_AHEAD = 80;
+const ROW_HEIGHT = 61;
+const WARNING_HEIGHT = 17;
 
-const DayHeads = ({ view: { days, day: chosen, today, show } }) => (
-  <View style={styles.row}>
-    <View style={styles.person} />
-    {days.map((day) => (
-      <Touch
-        key={day}
-        label={`All routes on ${formatDay(day)}`}
-        style={[styles.column, styles.head, day === chosen && styles.chosenHead]}
-        onPress={() => show(day)}
-      >
-        <Text kind="label" centred colour={day === chosen ? colours.onCream : undefined}>
-          {shortDay(day, today)}
-        </Text>
-      </Touch>
+const likelyHeightOf = ({ cells }) =>
+  ROW_HEIGHT + WARNING_HEIGHT * Math.max(...cells.map(({ warnings }) => warnings.length));
+
+const DayHeads = ({ view: { days, day: chosen, today, show }, keys: { stop, propsAt } }) => (
+  <View role="row" aria-rowindex={1} style={styles.row}>
+    <View role="cell" style={styles.person} />
+    {days.map((day, at) => (
+      <View key={at} role="columnheader" style={styles.column}>
+        <Touch
+          label={`All routes on ${formatDay(day)}`}
+          style={[styles.head, day === chosen && styles.chosenHead]}
+          onPress={() => show(day)}
+          {...propsAt(-1, at + 1, stop.row === -1 && stop.column === at + 1)}
+        >
+          <Text kind="label" centred colour={day === chosen ? colours.onCream : undefined}>
+            {shortDay(day, today)}
+          </Text>
+        </Touch>
+      </View>
     ))}
   </View>
 );
 
-const PersonRow = memo(function PersonRow({ row, onlyDay, chosenDay, isTarget, actions }) {
-  const { member, colour, cells } = row;
+const Person = memo(function Person({ member, colour, isRoomy, onPress, ...keyboard }) {
   return (
-    <View style={styles.row}>
+    <View role="rowheader" style={isRoomy ? styles.roomyPerson : styles.person}>
       <Touch
         label={`Hours and absences of ${member.name}`}
-        style={[styles.person, onlyDay && styles.roomyPerson]}
-        onPress={() => actions.openPerson(member)}
+        style={styles.name}
+        onPress={() => onPress(member)}
+        {...keyboard}
       >
         <View style={[styles.dot, { backgroundColor: colour }]} />
         <Text kind="cell" numberOfLines={2} style={styles.column}>
           {member.name}
         </Text>
       </Touch>
+    </View>
+  );
+});
+
+const PersonRow = memo(function PersonRow({ row, at, gap, onlyDay, chosenDay, stopColumn, isTarget, actions }) {
+  const { member, colour, cells } = row;
+  const keyboardAt = (column) => actions.propsAt(at, column, column === stopColumn);
+  return (
+    <View
+      role="row"
+      aria-rowindex={at + (onlyDay ? 1 : 2)}
+      style={[styles.row, gap > 0 && { marginTop: gap }]}
+      onLayout={({ nativeEvent }) => actions.measured(at, nativeEvent.layout.height)}
+    >
+      <Person {...{ member, colour }} isRoomy={Boolean(onlyDay)} onPress={actions.openPerson} {...keyboardAt(0)} />
       {cells
         .filter(({ day }) => !onlyDay || day === onlyDay)
         .map((cell, column) => (
-          <View key={column} style={styles.column}>
-            <BoardCell
-              cell={cell}
-              colour={colour}
-              isChosen={cell.day === chosenDay}
-              isTarget={isTarget}
-              onPress={actions.press}
-              onDrop={actions.drop}
-            />
-          </View>
+          <BoardCell
+            key={column}
+            {...{ cell, colour, isTarget }}
+            isChosen={cell.day === chosenDay}
+            onPress={actions.press}
+            onDrop={actions.drop}
+            {...keyboardAt(column + 1)}
+          />
         ))}
     </View>
   );
@@ -70,6 +89,14 @@ const Key = () => (
 /** People by days: the whole week if it `isWide`, and otherwise the chosen day. */
 const BoardGrid = ({ view, isWide, onOpenCell, onOpenPerson }) => {
   const { rows, cell: chosen, ticked, tickedIds, openTasks, placeIn } = view;
+  const keys = useGridKeys({
+    rowCount: rows.length,
+    columnCount: 1 + (isWide ? view.days.length : 1),
+    hasHeads: isWide,
+  });
+  const { stop, propsAt } = keys;
+  const guess = rows.length ? likelyHeightOf(rows[0]) : ROW_HEIGHT;
+  const { drawn, rest, measured, scrolling } = useRowsInView(rows.length, guess, stop.row);
   const latest = useLatest({
     press: (cell) => (ticked.length ? placeIn(cell, ticked) : onOpenCell(cell)),
     drop: (cell, taskId) => placeIn(cell, tickedIds.has(taskId) ? ticked : openTasks.filter(({ id }) => id === taskId)),
@@ -81,29 +108,36 @@ const BoardGrid = ({ view, isWide, onOpenCell, onOpenPerson }) => {
       press: (cell) => latest.current.press(cell),
       drop: (cell, taskId) => latest.current.drop(cell, taskId),
       openPerson: (member) => latest.current.openPerson(member),
+      propsAt,
+      measured,
     }),
-    [latest],
-  );
-  const renderItem = ({ item }) => (
-    <PersonRow
-      row={item}
-      onlyDay={!isWide && view.day}
-      chosenDay={item.member === chosen?.member && chosen.day}
-      isTarget={ticked.length > 0}
-      actions={actions}
-    />
+    [latest, propsAt, measured],
   );
   return (
-    <>
-      {isWide && <DayHeads view={view} />}
-      <List
-        drawDistance={DRAW_AHEAD}
-        data={rows}
-        keyExtractor={({ member }) => member.id}
-        renderItem={renderItem}
-        ListFooterComponent={Key}
-      />
-    </>
+    <View
+      role="grid"
+      aria-label="People by days"
+      aria-rowcount={rows.length + Number(isWide)}
+      style={styles.column}
+      onKeyDown={keys.onKeyDown}
+    >
+      {isWide && <DayHeads view={view} keys={keys} />}
+      <ScrollView role="rowgroup" tabIndex={-1} {...scrolling}>
+        {drawn.map(({ at, gap }) => (
+          <PersonRow
+            key={rows[at].member.id}
+            row={rows[at]}
+            {...{ at, gap, actions }}
+            onlyDay={!isWide && view.day}
+            chosenDay={rows[at].member === chosen?.member && chosen.day}
+            stopColumn={at === stop.row && stop.column}
+            isTarget={ticked.length > 0}
+          />
+        ))}
+        <View style={{ height: rest }} />
+        <Key />
+      </ScrollView>
+    </View>
   );
 };
 
@@ -111,7 +145,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.tight, paddingHorizontal: space.gutter, paddingBottom: space.tight },
   head: { justifyContent: 'center', borderRadius: radii.field },
   chosenHead: { backgroundColor: colours.cream },
-  person: { width: 104, flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  person: { width: 104 },
+  name: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.tight },
   roomyPerson: { width: 150 },
   dot: { width: 10, height: 10, borderRadius: 5 },
   column: { flex: 1 },

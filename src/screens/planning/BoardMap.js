@@ -1,11 +1,10 @@
-import { memo, useDeferredValue, useMemo } from 'react';
-import Later from '../../components/Later';
+import { memo, useMemo } from 'react';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import SitesMap from '../map/SitesMap';
-
-const sitesOf = (tasks) => new Set(tasks.map(({ locationId }) => locationId));
+import { sitesOf } from '../tasks/useTasks';
 
 /** The chosen cell's route, or every route of the day. Until there is one, it shows where the unplanned work is. */
-const DayMap = memo(function DayMap({ view: { rows, day, cell: chosen, unplanned, ticked, tick } }) {
+const DayMap = memo(function DayMap({ rows, day, cell: chosen, unplanned, ticked, tick }) {
   const routes = useMemo(
     () =>
       rows.flatMap(({ colour, cells }) =>
@@ -38,10 +37,10 @@ const DayMap = memo(function DayMap({ view: { rows, day, cell: chosen, unplanned
 });
 
 // The board answers a click first, and the map follows.
-const BoardMap = ({ view }) => (
-  <Later>
-    <DayMap view={useDeferredValue(view)} />
-  </Later>
-);
+const BoardMap = ({ view: { rows, day, cell, unplanned, ticked, tick } }) => {
+  const current = useMemo(() => ({ rows, day, cell, unplanned, ticked }), [rows, day, cell, unplanned, ticked]);
+  const shown = useAfterPaint(current, null);
+  return shown && <DayMap {...shown} tick={tick} />;
+};
 
 export default BoardMap;

@@ -6,9 +6,8 @@ import { colours, space, surfaces } from '../../theme';
 import { Draggable } from './dragging';
 
 /** A task that can be ticked or dragged. `lead` goes before its site's name, and children are its buttons. */
-const BoardTask = ({ view: { siteOf, tickedIds, toggle }, task, lead = '', facts, warning, children }) => {
+const BoardTask = ({ task, siteOf, isTicked, toggle, lead = '', facts, warning, children }) => {
   const site = siteOf(task)?.name ?? 'Unknown site';
-  const isTicked = tickedIds.has(task.id);
   const detail = facts.filter(Boolean).join(' · ');
   return (
     <Draggable id={task.id}>

@@ -17,8 +17,10 @@ const DayStops = ({ view, onClose }) => {
   const { member, day, stops, warnings } = view.cell;
   const renderItem = ({ item: { task, name, arriveS, leaveS, isLate }, index }) => (
     <BoardTask
-      view={view}
       task={task}
+      siteOf={view.siteOf}
+      isTicked={view.tickedIds.has(task.id)}
+      toggle={view.toggle}
       lead={`${index + 1}. `}
       facts={[`approx. ${clockAt(day, arriveS, zone)}–${clockAt(day, leaveS, zone)}`]}
       warning={isLate && `Misses its deadline, ${formatNearInline(task.dueAt, now, zone)}`}

@@ -1,5 +1,5 @@
 import { counted, formatCount, LIMITS } from '@field-service/rules';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -11,9 +11,12 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useChoices } from '../../hooks/useLocal';
+import { recordsNow } from '../../stores/records.store';
 import { space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
+import { taskIndexOf } from '../../utils/tasks/task-index';
 import { useAssignees } from '../tasks/useTasks';
 import { isTechnician } from './useBoard';
 import { usePropose } from './usePropose';
@@ -69,12 +72,10 @@ const TaskFilter = ({ filter, onChange }) => {
 };
 
 /** The unplanned tasks that pass the filter, and that these people could be given. */
-const tasksFor = (userIds, filter, { unplanned, siteOf, tasksMatching }) => {
-  const chosenIds = new Set(userIds);
-  const isWanted = (task) =>
-    (!task.assigneeId || chosenIds.has(task.assigneeId)) &&
-    (!filter?.regionId || siteOf(task)?.regionId === filter.regionId);
-  return tasksMatching(unplanned.filter(isWanted), filter?.search ?? '');
+const tasksFor = (userIds, filter, unplannedMatching) => {
+  const [tasks, chosenIds] = [unplannedMatching(filter), new Set(userIds)];
+  const assigneeIds = taskIndexOf(recordsNow()).assigneeIdsOf(tasks);
+  return tasks.filter((task, at) => !assigneeIds[at] || chosenIds.has(assigneeIds[at]));
 };
 
 const obstacleTo = ({ userIds, days, tasks }, isFiltered) => {
@@ -93,12 +94,7 @@ const describeRequest = ({ userIds, days, tasks }) => {
 };
 
 /** Asks for a proposal for one day or, if it `isWeek`, for each working day in view. */
-const PlanDialog = ({
-  view: { rows, unplanned, siteOf, tasksMatching, today, ...view },
-  isWeek,
-  onProposed,
-  onClose,
-}) => {
+const PlanDialog = ({ view: { rows, unplannedMatching, today, ...view }, isWeek, onProposed, onClose }) => {
   const [day, setDay] = useState(view.day);
   const [userIds, setUserIds] = useState(() => usualCrew(rows));
   const [filter, setFilter] = useState(null);
@@ -107,18 +103,15 @@ const PlanDialog = ({
   const people = rows.filter(({ member }) => userIds.includes(member.userId));
   const isWorked = (at) => people.some(({ cells }) => cells[at].availableS > 0);
   // The box answers a key first, and the count follows.
-  const counting = useDeferredValue(filter);
-  const tasks = useMemo(
-    () => tasksFor(userIds, counting, { unplanned, siteOf, tasksMatching }),
-    [userIds, counting, unplanned, siteOf, tasksMatching],
-  );
+  const counting = useAfterPaint(filter);
+  const tasks = useMemo(() => tasksFor(userIds, counting, unplannedMatching), [userIds, counting, unplannedMatching]);
   const request = {
     userIds: idsOf(people),
     days: view.days.filter((one, at) => (isWeek || one === day) && isWorked(at)),
     tasks,
   };
   const obstacle = obstacleTo(request, counting?.search || counting?.regionId);
-  const send = () => propose({ ...request, tasks: tasksFor(userIds, filter, { unplanned, siteOf, tasksMatching }) });
+  const send = () => propose({ ...request, tasks: tasksFor(userIds, filter, unplannedMatching) });
 
   return (
     <Dialog fill title={isWeek ? 'Plan the week' : 'Plan the day'} onClose={onClose}>

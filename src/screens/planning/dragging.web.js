@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 const TYPE = 'application/x-task-id';
 const BOX = { display: 'flex', flexDirection: 'column', flexGrow: 1, minWidth: 0 };
+const CELL = { ...BOX, flexBasis: 0 };
 
 export const Draggable = ({ id, children }) => (
   <div draggable style={BOX} onDragStart={({ dataTransfer }) => dataTransfer.setData(TYPE, id)}>
@@ -9,8 +10,8 @@ export const Draggable = ({ id, children }) => (
   </div>
 );
 
-/** Hands `onDrop` the id of a Draggable. `children(isOver)` draws the zone. */
-export const DropZone = ({ onDrop, children }) => {
+/** A grid's cell, which hands `onDrop` the id of a Draggable. `children(isOver)` draws what is in it. */
+export const DropCell = ({ onDrop, children }) => {
   const [isOver, setOver] = useState(false);
   const hover = (event) => {
     if (!event.dataTransfer.types.includes(TYPE)) return;
@@ -23,7 +24,14 @@ export const DropZone = ({ onDrop, children }) => {
     onDrop(event.dataTransfer.getData(TYPE));
   };
   return (
-    <div style={BOX} onDragEnter={hover} onDragOver={hover} onDragLeave={() => setOver(false)} onDrop={drop}>
+    <div
+      role="gridcell"
+      style={CELL}
+      onDragEnter={hover}
+      onDragOver={hover}
+      onDragLeave={() => setOver(false)}
+      onDrop={drop}
+    >
       {children(isOver)}
     </div>
   );

@@ -1,10 +1,12 @@
 import { addDays, counted, whyAway } from '@field-service/rules';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAssignmentWarning } from '../../hooks/useAccess';
 import { useChoices } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useMyDay';
+import { recordsNow } from '../../stores/records.store';
 import { placesInDay, withAdded } from '../../utils/planning/board';
 import { formatDay, weekFrom } from '../../utils/planning/days';
+import { tasksWithIds } from '../../utils/tasks/task-list';
 import { useBoard } from './useBoard';
 import { useMoves } from './useMoves';
 
@@ -28,9 +30,14 @@ export const useBoardView = () => {
   const day = days.includes(chosen.day) ? chosen.day : (days.find(isNextToPlan) ?? firstDay);
   const cell = board.rows.find(({ member }) => member.userId === chosen.userId)?.cells[days.indexOf(day)];
   const ticked = useMemo(
-    () => (tickedIds.size ? board.openTasks.filter(({ id }) => tickedIds.has(id)) : NO_TASKS),
+    () => (tickedIds.size ? tasksWithIds(board.openTasks, tickedIds, recordsNow()) : NO_TASKS),
     [board.openTasks, tickedIds],
   );
+  const toggle = useCallback(
+    ({ id }) => setTickedIds((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id])),
+    [],
+  );
+  const tick = useCallback((tasks) => setTickedIds(new Set(tasks.map(({ id }) => id))), []);
   const untick = () => setTickedIds(NONE);
 
   const arrange = ({ member, day: on }, tasks, outcome) =>
@@ -45,12 +52,9 @@ export const useBoardView = () => {
 
   return {
     ...board,
-    ...{ moves, today, days, day, cell, ticked, tickedIds, untick },
+    ...{ moves, today, days, day, cell, ticked, tickedIds, tick, toggle, untick },
     turnWeek: (step) => setChosen({ ...chosen, firstDay: addDays(firstDay, step * 7) }),
     show: (on, userId = null) => setChosen({ firstDay: days.includes(on) ? firstDay : on, day: on, userId }),
-    tick: (tasks) => setTickedIds(new Set(tasks.map(({ id }) => id))),
-    toggle: ({ id }) =>
-      setTickedIds((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id])),
     question,
     dropQuestion: () => setQuestion(null),
     placeIn: (target, tasks) => {

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
-import Later from '../../components/Later';
 import { canShowMap } from '../../components/map/map-support';
 import Page from '../../components/Page';
 import ColumnChooser from '../../components/table/ColumnChooser';
@@ -27,10 +25,6 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
   const { width } = useWindowDimensions();
   const listInDayOrder = useDayOrder(list, isMine);
   const columns = useTaskColumns(mayEdit);
-  // The table answers a key or a click first, and the map follows.
-  const groups = useDeferredValue(list.groups);
-  const filters = useDeferredValue(list.filters);
-  const chosen = useDeferredValue(list.chosen);
 
   const actions = (
     <>
@@ -66,9 +60,7 @@ const TaskDesk = ({ title, list, mayEdit, isMine, empty, footer }) => {
         />
         {canShowMap() && (
           <View style={[styles.map, { width: mapWidthAt(width) }]}>
-            <Later>
-              <TaskMap {...{ groups, filters, chosen }} choose={mayEdit ? list.choose : undefined} add={list.add} />
-            </Later>
+            <TaskMap list={list} maySelect={mayEdit} />
           </View>
         )}
       </View>

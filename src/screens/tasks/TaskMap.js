@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useRecord } from '../../hooks/useLocal';
 import { useOpenId } from '../../hooks/useOpenId';
 import { openTasksIn } from '../../utils/tasks/task-list';
 import SitesMap from '../map/SitesMap';
-
-const sitesOf = (tasks) => new Set(tasks.map(({ locationId }) => locationId));
+import { sitesOf } from './useTasks';
 
 /**
  * The sites of a list's open tasks, or of its completed ones if it has no others. Drawing round sites calls `choose`
  * with their listed tasks, or `add` while Shift is held. It marks the selection, or else the task in the panel.
  */
-const TaskMap = ({ groups, filters, chosen, choose, add }) => {
+const ListMap = memo(function ListMap({ groups, filters, chosen, choose, add }) {
   const navigation = useNavigation();
   const open = useMemo(() => openTasksIn(groups), [groups]);
   const listed = open.length ? open : groups.done;
   const siteIds = useMemo(() => sitesOf(listed), [listed]);
-  const inPanel = useDeferredValue(useRecord('tasks', useOpenId('TaskDetail')));
+  const inPanel = useAfterPaint(useRecord('tasks', useOpenId('TaskDetail')));
   const selectedIds = useMemo(
-    () => (chosen?.length ? sitesOf(chosen) : inPanel && sitesOf([inPanel])),
+    () => (chosen?.length ? sitesOf(chosen) : inPanel && new Set([inPanel.locationId])),
     [chosen, inPanel],
   );
 
@@ -42,6 +42,13 @@ const TaskMap = ({ groups, filters, chosen, choose, add }) => {
       withTeammates
     />
   );
+});
+
+/** The map of a `useTaskList`. The table answers a key or a click first, and the map follows. */
+const TaskMap = ({ list: { groups, filters, chosen, choose, add }, maySelect }) => {
+  const current = useMemo(() => ({ groups, filters, chosen }), [groups, filters, chosen]);
+  const shown = useAfterPaint(current, null);
+  return shown && <ListMap {...shown} choose={maySelect ? choose : undefined} add={add} />;
 };
 
-export default memo(TaskMap);
+export default TaskMap;

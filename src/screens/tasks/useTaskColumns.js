@@ -8,6 +8,7 @@ import { formatDate } from '../../utils/format';
 import { formatFieldValue } from '../../utils/sites/field-values';
 import { siteIndexOf } from '../../utils/sites/site-index';
 import { formatMinutes } from '../../utils/tasks/due';
+import { taskIndexOf } from '../../utils/tasks/task-index';
 import { BY_DUE } from '../../utils/tasks/task-order';
 import {
   AssigneeAndDueCell,
@@ -22,17 +23,20 @@ import {
 
 const byField = (name, more) => ({ keyOf: (task) => task[name], ...more });
 
+const bySiteId = (more) =>
+  byField('locationId', { keysOf: (tasks) => taskIndexOf(recordsNow()).siteIdsOf(tasks), ...more });
+
 /** Orders by what `read(site, records)` finds at each task's site. */
 const bySite = (read, isText = true) => {
   const rankOf = (id) => {
     const site = recordsNow().get('locations', id);
     return site && read(site, recordsNow());
   };
-  return byField('locationId', { rankOf, isText });
+  return bySiteId({ rankOf, isText });
 };
 
 // The site index keeps its sites in the order of their names, which is far quicker than comparing them again.
-const BY_SITE_NAME = byField('locationId', {
+const BY_SITE_NAME = bySiteId({
   keysInOrder: () =>
     siteIndexOf(recordsNow())
       .read('')
@@ -92,7 +96,11 @@ const ASSIGNEE = {
   width: 116,
   grow: 2,
   Cell: AssigneeCell,
-  order: byField('assigneeId', { rankOf: nameOf, isText: true }),
+  order: byField('assigneeId', {
+    keysOf: (tasks) => taskIndexOf(recordsNow()).assigneeIdsOf(tasks),
+    rankOf: nameOf,
+    isText: true,
+  }),
 };
 const DUE = { key: 'due', title: 'Due', width: 152, Cell: DueCell, order: BY_DUE };
 const DUE_WITH_ASSIGNEE = {

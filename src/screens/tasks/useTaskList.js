@@ -1,36 +1,22 @@
 import { isOpen } from '@field-service/rules';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useLocal } from '../../hooks/useLocal';
 import { useSelection } from '../../hooks/useSelection';
-import { useRecords } from '../../stores/records.store';
+import { recordsNow } from '../../stores/records.store';
 import { taskIndexOf } from '../../utils/tasks/task-index';
-import { groupTasks, NO_FILTERS, openTasksIn } from '../../utils/tasks/task-list';
+import { groupTasks, NO_FILTERS, openTasksIn, tasksWithIds } from '../../utils/tasks/task-list';
 import { useOlderTasks } from './useOlderTasks';
-import { useDueEnds } from './useTasks';
-
-const PREPARED_AT_ONCE = 3000;
-const PAUSE_MS = 20;
-
-// Gets the index ready for a search in slices after the list is drawn, so that neither has to wait for it.
-const prepareInSlices = () => {
-  let timer;
-  const next = () => {
-    if (taskIndexOf(useRecords.getState().records).prepare(PREPARED_AT_ONCE)) timer = setTimeout(next, PAUSE_MS);
-  };
-  timer = setTimeout(next, PAUSE_MS);
-  return () => clearTimeout(timer);
-};
+import { useDueEnds, usePreparedIndex } from './useTasks';
 
 const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0, hasAll: false };
 
-/** The chosen tasks that are still open, whether or not the `groups` list them, and how many they do not. */
-const chosenAmong = (groups, chosenIds) => {
+/** The chosen tasks that are still open, whether or not they are among the `open` ones listed, and how many are not. */
+const chosenAmong = (open, chosenIds) => {
   if (!chosenIds) return NOTHING_CHOSEN;
-  const open = openTasksIn(groups);
-  const listed = open.filter(({ id }) => chosenIds.has(id));
+  const records = recordsNow();
+  const listed = tasksWithIds(open, chosenIds, records);
   const hasAll = listed.length > 0 && listed.length === open.length;
   if (listed.length === chosenIds.size) return { chosen: listed, hiddenCount: 0, hasAll };
-  const { records } = useRecords.getState();
   const chosen = [...chosenIds].map((id) => records.get('tasks', id)).filter((task) => task && isOpen(task));
   return { chosen, hiddenCount: chosen.length - listed.length, hasAll };
 };
@@ -53,13 +39,14 @@ export const useTaskList = (mayEdit) => {
     const index = taskIndexOf(records);
     return { held: groupTasks(index, filters, ends), hasTasks: index.tasks.length > 0 };
   });
-  useEffect(prepareInSlices, [held]);
+  usePreparedIndex(held);
   const older = useOlderTasks(filters, ends);
   const onlyIds = filters.chosenOnly ? chosenIds : null;
   const groups = useMemo(
     () => (onlyIds ? narrowedTo(held, onlyIds) : { ...held, done: held.done.concat(older.tasks) }),
     [held, older.tasks, onlyIds],
   );
+  const selectable = useMemo(() => openTasksIn(groups), [groups]);
 
   const stop = () => {
     selection.stop();
@@ -67,7 +54,8 @@ export const useTaskList = (mayEdit) => {
   };
   return {
     ...selection,
-    ...useMemo(() => chosenAmong(groups, chosenIds), [groups, chosenIds]),
+    ...useMemo(() => chosenAmong(selectable, chosenIds), [selectable, chosenIds]),
+    selectable,
     groups,
     ends,
     older,

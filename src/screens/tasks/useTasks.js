@@ -1,11 +1,28 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useChoices, useLocal, useNow, useZone } from '../../hooks/useLocal';
-import { useRecords } from '../../stores/records.store';
+import { recordsNow, useRecords } from '../../stores/records.store';
 import { dueEnds } from '../../utils/tasks/due';
 import { NONE } from '../../utils/filters';
 import { COMPLETED, taskIndexOf } from '../../utils/tasks/task-index';
 import { NO_WORK, titlesOf, workloadOf } from '../../utils/tasks/task-list';
 import { useLateCount } from './useLateCount';
+
+const PREPARED_AT_ONCE = 3000;
+const PAUSE_MS = 20;
+
+const prepareInSlices = () => {
+  let timer;
+  const next = () => {
+    if (taskIndexOf(recordsNow()).prepare(PREPARED_AT_ONCE)) timer = setTimeout(next, PAUSE_MS);
+  };
+  timer = setTimeout(next, PAUSE_MS);
+  return () => clearTimeout(timer);
+};
+
+/** Gets the index ready for a search in slices after these `tasks` are drawn, so that neither has to wait for it. */
+export const usePreparedIndex = (tasks) => useEffect(prepareInSlices, [tasks]);
+
+export const sitesOf = (tasks) => new Set(taskIndexOf(recordsNow()).siteIdsOf(tasks));
 
 const countOpenIn = (records) => taskIndexOf(records).countBefore(COMPLETED);
 

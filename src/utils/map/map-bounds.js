@@ -7,7 +7,7 @@ const SMALLEST_MARGIN = 0.00005;
 const AROUND_ONE_SPOT_M = 500;
 const MARGIN = 0.03;
 // In points: the map's buttons, and half a marker.
-const CLEARANCE = { sides: 72, top: 64, bottom: 78 };
+export const CLEARANCE = { sides: 72, top: 64, bottom: 78 };
 
 const WORLD = { west: -170, east: 170, south: -55, north: 72 };
 

@@ -1,6 +1,7 @@
 import { counted, distanceM, formatCount } from '@field-service/rules';
 import { badgesOf, BY_TASK_STATUS, stateAt } from './colourings';
 import { clearOfControls, eastOf, fitBounds, latitudeOf, mercatorY, nearestTo } from './map-bounds';
+import { addTo } from '../lists';
 import { joined, sitesIn } from '../sites/site-tree';
 
 export const MAX_MARKERS = 150;
@@ -45,7 +46,6 @@ export const partsInView = (group, viewport, largest = Infinity) => {
 export const sitesWithin = (group, { west, east, south, north }) =>
   sitesIn({ parts: partsInView(group, { west, east, bottom: mercatorY(south), top: mercatorY(north) }) });
 
-export const addTo = (lists, key, value) => lists.get(key)?.push(value) ?? lists.set(key, [value]);
 export const largestFirst = (a, b) => b.group.count - a.group.count;
 
 /** A site's pin, or a cluster, which may have a `name`. The `label` is what a screen reader says. */

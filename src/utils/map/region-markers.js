@@ -1,7 +1,8 @@
 import { NO_REGION } from '../sites/site-search';
 import { joined } from '../sites/site-tree';
 import { eastOf } from './map-bounds';
-import { addTo, largestFirst, markerOf, partsInView, spacedOut } from './map-markers';
+import { addTo } from '../lists';
+import { largestFirst, markerOf, partsInView, spacedOut } from './map-markers';
 
 // Wider than between clusters, to leave room for the names.
 const SPACING_PX = 72;

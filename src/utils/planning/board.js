@@ -11,6 +11,7 @@ import {
   timetableOf,
   travelSeconds,
 } from '@field-service/rules';
+import { addTo } from '../lists';
 import { whyUnavailable } from './away';
 
 // A move is `{seen, place}`: a task as it was stored when the move was decided, and the `assigneeId`, `plannedOn` and
@@ -27,10 +28,8 @@ export const sortOntoBoard = (openTasks, moves, today) => {
   const unplanned = [];
   for (const stored of openTasks) {
     const task = moves?.has(stored.id) ? { ...stored, ...moves.get(stored.id).place, updatedAt: null } : stored;
-    const key = standingPlanOf(task, today) && cellKeyOf(task.assigneeId, task.plannedOn);
-    if (!key) unplanned.push(task);
-    else if (planned.has(key)) planned.get(key).push(task);
-    else planned.set(key, [task]);
+    if (task.plannedOn && standingPlanOf(task, today)) addTo(planned, cellKeyOf(task.assigneeId, task.plannedOn), task);
+    else unplanned.push(task);
   }
   planned.forEach((tasks) => tasks.sort(byPlannedOrder));
   return { planned, unplanned };

@@ -1,4 +1,4 @@
-import { DAY_MS, dayStart, inZone, MINUTE_MS, toInstant } from '@field-service/rules';
+import { DAY_MS, dayStart, inZone, memoised, MINUTE_MS, toInstant } from '@field-service/rules';
 
 const END_OF_WORK = { hour: 17, minute: 0, second: 0, millisecond: 0 };
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -30,12 +30,16 @@ export const dueEnds = (now, zone) => {
   return { overdue: now, today: dayStart(day, zone, 1), week: dayStart(day, zone, 8 - time.weekday) };
 };
 
+// Remembered, because time zones are slow and a table names an instant in each of its rows.
+const wallTimesIn = memoised((zone) => memoised((instant) => toWallTime(instant, zone).split('T')));
+const dayNames = memoised((format) => memoised((day) => inZone(day, 'UTC').toFormat(format)));
+
 /** An instant in few words: "Today 17:00", "Tue 5 Jan 09:30", and with its year when that is another. */
 export const formatNear = (instant, now, zone) => {
-  const [time, today] = [inZone(instant, zone), inZone(now, zone)];
-  const days = (Date.parse(time.toISODate()) - Date.parse(today.toISODate())) / DAY_MS;
-  const day = NEAR_DAYS[days] ?? time.toFormat(time.year === today.year ? 'ccc d LLL' : 'd LLL yyyy');
-  return `${day} ${time.toFormat('HH:mm')}`;
+  const [[day, clock], [today]] = [instant, now].map(wallTimesIn(zone));
+  const days = (Date.parse(day) - Date.parse(today)) / DAY_MS;
+  const format = day.slice(0, 4) === today.slice(0, 4) ? 'ccc d LLL' : 'd LLL yyyy';
+  return `${NEAR_DAYS[days] ?? dayNames(format)(day)} ${clock}`;
 };
 
 /** "45 min", "2 h" or "1 h 30 min". */

@@ -1,5 +1,6 @@
 import { foldForSearch } from '@field-service/rules';
 import { NONE, numberFor } from '../filters';
+import { addTo } from '../lists';
 
 // A rank is text that sorts tasks: urgent ones, other open ones, each by due instant with the undated last, then the
 // completed. Start and Pause leave it alone, so they do not move a row from under the thumb.
@@ -19,13 +20,7 @@ const isListed = (task) => Boolean(task) && !task.deleted;
 // The ranks are sorted as plain text, which spares a phone a call at each comparison.
 const sorted = (tasks) => {
   const byRank = new Map();
-  tasks.forEach((task) => {
-    if (task.deleted) return;
-    const rank = rankOf(task);
-    const ties = byRank.get(rank);
-    if (ties) ties.push(task);
-    else byRank.set(rank, [task]);
-  });
+  tasks.forEach((task) => task.deleted || addTo(byRank, rankOf(task), task));
   const inOrder = [];
   const add = (task) => inOrder.push(task);
   [...byRank.keys()].sort().forEach((rank) => byRank.get(rank).forEach(add));
@@ -37,15 +32,29 @@ const factsOf = ({ name = '', code, regionId } = {}) => ({
   regionNumber: numberFor(regionId ?? NONE),
 });
 
+/** Numbers the values that many tasks share. `facts` holds what `describe` said of each, at its number. */
+class Numbering {
+  constructor(describe) {
+    this.describe = describe;
+    this.numbers = new Map();
+    this.facts = [];
+  }
+
+  numberOf(value) {
+    return this.numbers.get(value) ?? this.numbers.set(value, this.facts.push(this.describe(value)) - 1).get(value);
+  }
+}
+
 /**
- * A record set's `tasks` in list order. At the same places, as far as `prepare` has come, `titles` holds each one's
- * folded title and `sites` its site's `{text, regionNumber}`, so that a filter looks nothing up.
+ * A record set's `tasks` in list order. At the same places, as far as `prepare` has come, `titles`, `sites` and
+ * `assignees` hold numbers from the three numberings. Reading those is many times quicker than visiting each task.
  */
 export class TaskIndex {
   constructor(records, tasks = records.all('tasks')) {
     this.records = records;
-    this.titleTexts = new Map();
-    this.siteFacts = new Map();
+    this.knownTitles = new Numbering(foldForSearch);
+    this.knownSites = new Numbering((id) => ({ id, ...factsOf(records.get('locations', id)) }));
+    this.knownAssignees = new Numbering((id) => id);
     this.build(tasks);
   }
 
@@ -53,27 +62,39 @@ export class TaskIndex {
     this.tasks = sorted(tasks);
     this.titles = [];
     this.sites = [];
+    this.assignees = [];
     /** For each task changed since `catchUp`, the version that the index holds. */
     this.outdated = new Map();
   }
 
-  titleOf(title) {
-    return this.titleTexts.get(title) ?? this.titleTexts.set(title, foldForSearch(title)).get(title);
-  }
-
-  siteOf(id) {
-    return this.siteFacts.get(id) ?? this.siteFacts.set(id, factsOf(this.records.get('locations', id))).get(id);
-  }
-
-  /** Fills in `titles` and `sites` for up to `count` more tasks. Returns whether any are left. */
+  /** Numbers up to `count` more tasks. Returns whether any are left. */
   prepare(count = Infinity) {
-    const { tasks, titles, sites } = this;
+    const { tasks, titles, sites, assignees, knownTitles, knownSites, knownAssignees } = this;
     for (let at = sites.length, end = Math.min(at + count, tasks.length); at < end; at += 1) {
-      const { title, locationId } = tasks[at];
-      titles[at] = this.titleOf(title);
-      sites[at] = this.siteOf(locationId);
+      const { title, locationId, assigneeId } = tasks[at];
+      titles[at] = knownTitles.numberOf(title);
+      sites[at] = knownSites.numberOf(locationId);
+      assignees[at] = knownAssignees.numberOf(assigneeId);
     }
     return sites.length < tasks.length;
+  }
+
+  /** The `field` of each of some tasks. While they come in list order, `valueAt` their place saves visiting them. */
+  valuesOf(some, field, valueAt) {
+    const [{ tasks }, prepared] = [this, this.sites.length];
+    let at = 0;
+    return some.map((task) => {
+      while (at < prepared && tasks[at] !== task) at += 1;
+      return at < prepared ? valueAt(at) : task[field];
+    });
+  }
+
+  siteIdsOf(some) {
+    return this.valuesOf(some, 'locationId', (at) => this.knownSites.facts[this.sites[at]].id);
+  }
+
+  assigneeIdsOf(some) {
+    return this.valuesOf(some, 'assigneeId', (at) => this.knownAssignees.facts[this.assignees[at]]);
   }
 
   /** How many tasks rank before `rank`. */
@@ -90,19 +111,21 @@ export class TaskIndex {
   note(kind, record, previous) {
     const id = (record ?? previous)?.id;
     if (kind === 'tasks' && !this.outdated.has(id)) this.outdated.set(id, previous);
-    if (kind === 'locations' && this.siteFacts.has(id)) Object.assign(this.siteFacts.get(id), factsOf(record));
+    const { numbers, facts } = this.knownSites;
+    if (kind === 'locations' && numbers.has(id)) Object.assign(facts[numbers.get(id)], factsOf(record));
   }
 
   move(before, task) {
     const from = isListed(before) ? this.tasks.indexOf(before, this.countBefore(rankOf(before))) : -1;
-    if (from >= 0) [this.tasks, this.titles, this.sites].forEach((column) => column.splice(from, 1));
+    if (from >= 0) [this.tasks, this.titles, this.sites, this.assignees].forEach((column) => column.splice(from, 1));
     if (!isListed(task)) return;
     // With a character added, a rank comes after all its ties.
     const to = from >= 0 && rankOf(before) === rankOf(task) ? from : this.countBefore(`${rankOf(task)}!`);
     this.tasks.splice(to, 0, task);
     if (to > this.sites.length) return;
-    this.titles.splice(to, 0, this.titleOf(task.title));
-    this.sites.splice(to, 0, this.siteOf(task.locationId));
+    this.titles.splice(to, 0, this.knownTitles.numberOf(task.title));
+    this.sites.splice(to, 0, this.knownSites.numberOf(task.locationId));
+    this.assignees.splice(to, 0, this.knownAssignees.numberOf(task.assigneeId));
   }
 
   catchUp() {

@@ -11,27 +11,61 @@ const GROUP_LABELS = { urgent: 'Urgent', ...DUE_LABELS, done: 'Done' };
 /** The list lays out every row that it is given, so it gets more only as it is scrolled. */
 export const ROWS_PER_PAGE = 200;
 
-// The hot loop of every filter and keystroke. Without a JIT, each call or iterator in it costs milliseconds.
-const tasksBetween = ({ tasks, titles, sites }, from, to, { assigneeId, status, regionId, search }) => {
+// These are the hot loops of every filter and keystroke. Without a JIT, each call or iterator in them costs milliseconds.
+
+/** Marks the places in the index that a search or a region rules out. Each site and title is tested only once a word. */
+const ruledOutBy = (index, { search, regionId }) => {
   const words = wordsOf(search);
-  if (!assigneeId && !status && !regionId && !words.length) return tasks.slice(from, to);
+  if (!words.length && !regionId) return null;
+  index.prepare();
+  const { titles, sites, knownTitles, knownSites } = index;
+  const { length } = sites;
+  const ruledOut = new Uint8Array(length);
+  const demand = (ofSite, ofTitle) => {
+    const [sitePasses, titlePasses] = [knownSites.facts.map(ofSite), knownTitles.facts.map(ofTitle)];
+    for (let at = 0; at < length; at += 1) if (!sitePasses[sites[at]] && !titlePasses[titles[at]]) ruledOut[at] = 1;
+  };
+  for (const word of words) {
+    demand(
+      ({ text }) => text.includes(word),
+      (title) => title.includes(word),
+    );
+  }
+  if (regionId) {
+    const region = numberFor(regionId);
+    demand(
+      ({ regionNumber }) => regionNumber === region,
+      () => false,
+    );
+  }
+  return ruledOut;
+};
+
+const tasksBetween = ({ tasks }, from, to, { assigneeId, status }, ruledOut) => {
+  if (!assigneeId && !status && !ruledOut) return tasks.slice(from, to);
   const assignee = assigneeId === NONE ? null : assigneeId;
-  const region = numberFor(regionId);
-  const wordCount = words.length;
   const found = [];
   let count = 0;
   for (let at = from; at < to; at += 1) {
-    if (regionId && sites[at].regionNumber !== region) continue;
+    if (ruledOut && ruledOut[at]) continue;
     if (assigneeId && tasks[at].assigneeId !== assignee) continue;
     if (status && tasks[at].status !== status) continue;
-    let left = wordCount;
-    for (; left; left -= 1) {
-      const word = words[left - 1];
-      if (!sites[at].text.includes(word) && !titles[at].includes(word)) break;
-    }
-    if (!left) found[count++] = tasks[at];
+    found[count++] = tasks[at];
   }
   return found;
+};
+
+/** The open tasks that pass a `search` and a `regionId` as they would in `groupTasks`, in list order. */
+export const openTasksMatching = (index, filters) =>
+  tasksBetween(index, 0, index.countBefore(COMPLETED), NO_FILTERS, ruledOutBy(index, { ...NO_FILTERS, ...filters }));
+
+const FEW_IDS = 200;
+
+/** Those of the tasks that have these ids. A few are found by identity, which is quicker than reading every task's id. */
+export const tasksWithIds = (tasks, ids, records) => {
+  const places = ids.size <= FEW_IDS && Array.from(ids, (id) => tasks.indexOf(records.get('tasks', id)));
+  if (!places || places.includes(-1)) return tasks.filter(({ id }) => ids.has(id));
+  return places.sort((a, b) => a - b).map((at) => tasks[at]);
 };
 
 const dueGroupOf = ({ dueAt }, ends) =>
@@ -45,12 +79,12 @@ export const groupTasks = (index, filters, ends) => {
   const { due } = filters;
   const rankAfter = { urgent: NOT_URGENT, ...ends, later: UNDATED, none: COMPLETED };
   const isWanted = (group) => !due || group === due || (due === 'week' && group === 'today');
-  if (filters.regionId || filters.search) index.prepare();
+  const ruledOut = ruledOutBy(index, filters);
   const groups = {};
   let from = 0;
   for (const group of Object.keys(GROUP_LABELS)) {
     const to = group === 'done' ? index.tasks.length : index.countBefore(rankAfter[group]);
-    groups[group] = group === 'urgent' || isWanted(group) ? tasksBetween(index, from, to, filters) : [];
+    groups[group] = group === 'urgent' || isWanted(group) ? tasksBetween(index, from, to, filters, ruledOut) : [];
     from = to;
   }
   groups.urgent = groups.urgent.filter((task) => isWanted(dueGroupOf(task, ends)));

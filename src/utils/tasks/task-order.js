@@ -1,4 +1,5 @@
 import { byName } from '../format';
+import { addTo } from '../lists';
 
 const isBlank = ({ name }) => name === null || name === undefined || name === '';
 const bySize = ({ name: a }, { name: b }) => (a < b ? -1 : Number(a > b));
@@ -13,16 +14,11 @@ const sortedKeys = (keys, { rankOf = (key) => key, isText }) =>
 /**
  * Sorts rows in an `order`, blanks last and ties as they were. Many rows share a `keyOf(row)`, such as a site's id, so
  * only the keys are compared: by `rankOf(key)`, as people read names if it `isText`. An order that knows its
- * `keysInOrder()` needs neither.
+ * `keysInOrder()` needs neither, and one may have a quicker way to the `keysOf(rows)`.
  */
 export const sortRows = (rows, order, descending) => {
   const groups = new Map();
-  for (const row of rows) {
-    const key = order.keyOf(row);
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  }
+  (order.keysOf?.(rows) ?? rows.map(order.keyOf)).forEach((key, at) => addTo(groups, key, rows[at]));
   const keys = order.keysInOrder?.() ?? sortedKeys([...groups.keys()], order);
   const sorted = [];
   const take = (key) => {
@@ -36,22 +32,28 @@ export const sortRows = (rows, order, descending) => {
 
 export const BY_DUE = { keyOf: ({ dueAt }) => dueAt };
 
-// Open tasks mostly come by due date already, and hardly two share one, which would make this the slowest sort.
 const isByDue = (tasks) =>
   tasks.every(({ dueAt }, at) => !at || !dueAt || (tasks[at - 1].dueAt && tasks[at - 1].dueAt <= dueAt));
-const sortOpen = (tasks, order, descending) => {
-  if (order !== BY_DUE || !isByDue(tasks)) return sortRows(tasks, order, descending);
+
+// Open tasks mostly come by due date already, and hardly two share one, which would make this the slowest sort. The
+// `telling` ones show whether they do.
+const sortOpen = (tasks, telling, order, descending) => {
+  if (order !== BY_DUE || !isByDue(telling)) return sortRows(tasks, order, descending);
   if (!descending) return tasks;
-  const dated = tasks.filter(BY_DUE.keyOf);
-  return dated.reverse().concat(tasks.slice(dated.length));
+  const datedCount = tasks.findLastIndex(BY_DUE.keyOf) + 1;
+  return tasks.slice(0, datedCount).reverse().concat(tasks.slice(datedCount));
 };
 
 /** A list's groups as one table. However it is sorted, urgent tasks come first and completed ones last. */
 export const tableRowsOf = ({ urgent, done, ...byDue }, order, descending) => {
   const others = [].concat(...Object.values(byDue));
   if (!order) return urgent.concat(others, done);
-  return sortOpen(urgent, order, descending).concat(
-    sortOpen(others, order, descending),
+  // Only Today is ever rearranged: it then holds the day's plan, and stands first.
+  const telling = [].concat(
+    ...Object.values(byDue).map((tasks) => (tasks === byDue.today ? tasks : tasks.slice(0, 1))),
+  );
+  return sortOpen(urgent, urgent, order, descending).concat(
+    sortOpen(others, telling, order, descending),
     sortRows(done, order, descending),
   );
 };
