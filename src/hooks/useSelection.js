@@ -1,23 +1,34 @@
 import { useMemo, useState } from 'react';
 
-/** The rows ticked in a list, kept across searches and filters. `chosenIds` is null unless rows are being selected. */
+const NOTHING = { chosenIds: null, lastAdded: null };
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/**
+ * The rows ticked in a list, kept across searches and filters. `chosenIds` is null unless rows are being selected.
+ * `lastAdded` holds the rows given to the last change, if that added them.
+ */
 export const useSelection = () => {
-  const [chosenIds, setChosenIds] = useState(null);
+  const [chosen, setChosen] = useState(NOTHING);
   const [actions] = useState(() => {
     const change = (edit) =>
-      setChosenIds((before) => {
-        const ids = new Set(before);
+      setChosen(({ chosenIds }) => {
+        const ids = new Set(chosenIds);
         edit(ids);
-        return ids;
+        return { ...NOTHING, chosenIds: ids };
       });
     return {
-      start: () => setChosenIds(new Set()),
-      stop: () => setChosenIds(null),
-      choose: (rows) => setChosenIds(new Set(rows.map(({ id }) => id))),
-      add: (rows) => change((ids) => rows.forEach(({ id }) => ids.add(id))),
+      start: () => setChosen({ ...NOTHING, chosenIds: new Set() }),
+      stop: () => setChosen(NOTHING),
+      choose: (rows) => setChosen({ ...NOTHING, chosenIds: new Set(idsOf(rows)) }),
+      add: (rows) =>
+        setChosen(({ chosenIds }) => ({
+          chosenIds: new Set([...(chosenIds ?? [])].concat(idsOf(rows))),
+          lastAdded: rows,
+        })),
       drop: (rows) => change((ids) => rows.forEach(({ id }) => ids.delete(id))),
       toggle: (id) => change((ids) => ids.delete(id) || ids.add(id)),
     };
   });
-  return useMemo(() => ({ chosenIds, ...actions }), [chosenIds, actions]);
+  return useMemo(() => ({ ...chosen, ...actions }), [chosen, actions]);
 };

@@ -1,4 +1,5 @@
 import { formatCount } from '@field-service/rules';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
@@ -12,6 +13,7 @@ const SideLink = ({
   title,
   label = title,
   icon,
+  currentIcon = icon,
   useCount = useNoCount,
   hint,
   isNews,
@@ -30,7 +32,7 @@ const SideLink = ({
       style={[styles.link, isNarrow ? styles.stacked : styles.inLine, isCurrent && styles.current]}
       onPress={onPress}
     >
-      <Icon name={icon} colour={ink} />
+      <Icon name={isCurrent ? currentIcon : icon} colour={ink} />
       <Text
         kind={isNarrow ? 'caption' : 'label'}
         colour={ink}
@@ -66,4 +68,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
 });
 
-export default SideLink;
+export default memo(SideLink);

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Text from '../components/Text';
@@ -26,7 +26,7 @@ const Masthead = () => (
   </View>
 );
 
-const Search = ({ navigation, isNarrow }) => {
+const Search = memo(function Search({ navigation, isNarrow }) {
   const [isOpen, setOpen] = useState(false);
   const open = () => setOpen(true);
   useKey('/', open);
@@ -36,9 +36,9 @@ const Search = ({ navigation, isNarrow }) => {
       {isOpen && <SearchEverything navigation={navigation} onClose={() => setOpen(false)} />}
     </>
   );
-};
+});
 
-const Inbox = ({ navigation, isNarrow }) => {
+const Inbox = memo(function Inbox({ navigation, isNarrow }) {
   const count = useUnreadCount();
   return (
     <SideLink
@@ -51,26 +51,30 @@ const Inbox = ({ navigation, isNarrow }) => {
       onPress={() => navigation.navigate('Inbox', undefined, { pop: true })}
     />
   );
-};
+});
 
 const tabOf = ({ state, params }) => state?.routes[state.index ?? 0].name ?? params?.screen ?? TABS[0].name;
 
-const Links = memo(function Links({ current, navigation }) {
-  const isNarrow = useWindowDimensions().width < sizes.wideDesk;
-  const menu = useMenu();
-
+const linksOf = (menu, navigation) => {
   const tabs = TABS.map(({ name, icon, useCount }) => ({
     name,
     title: name,
     label: `${name} tab`,
-    icon: name === current ? icon : `${icon}-outline`,
+    icon: `${icon}-outline`,
+    currentIcon: icon,
     useCount,
     onPress: () => navigation.navigate('Tabs', { screen: name }, { pop: true }),
   }));
   const openOverTabs = (name) =>
     navigation.dispatch((stack) => CommonActions.reset({ index: 1, routes: [stack.routes[0], { name }] }));
   const screens = menu.map((entry) => ({ ...entry, onPress: () => openOverTabs(entry.name) }));
-  const links = [...tabs.slice(0, TABS_BEFORE_MENU), ...screens, ...tabs.slice(TABS_BEFORE_MENU)];
+  return [...tabs.slice(0, TABS_BEFORE_MENU), ...screens, ...tabs.slice(TABS_BEFORE_MENU)];
+};
+
+const Links = memo(function Links({ current, navigation }) {
+  const isNarrow = useWindowDimensions().width < sizes.wideDesk;
+  const menu = useMenu();
+  const links = useMemo(() => linksOf(menu, navigation), [menu, navigation]);
 
   return (
     <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={styles.side}>

@@ -93,7 +93,7 @@ test.each([
 });
 
 test('workload and repeats count only open tasks', () => {
-  expect(Object.fromEntries(workloadOf(TASKS, ENDS))).toEqual({
+  expect(Object.fromEntries(workloadOf(taskIndexOf(recordsWith(TASKS)), ENDS))).toEqual({
     u: { pending: 3, active: 1, overdue: 1, today: 1 },
     [NONE]: { pending: 1, active: 0, overdue: 0, today: 0 },
   });
@@ -190,6 +190,7 @@ test('whatever changes, the index kept up to date lists what a new one would', (
   );
   const rows = ({ tasks, titles, sites, knownTitles, knownSites }) =>
     tasks.map((one, at) => [one, knownTitles.facts[titles[at]], knownSites.facts[sites[at]]]);
+  const valuesOf = ({ numbers, known }) => Array.from(numbers, (number) => known.values[number]);
   const times = ({ tasks }) => tasks.map((one) => (one.status === 'completed' ? one.completedAt : one.dueAt));
   const property = fc.property(fc.array(step, { maxLength: 60, size: 'max' }), (steps) => {
     const records = recordsWith(TASKS);
@@ -197,8 +198,8 @@ test('whatever changes, the index kept up to date lists what a new one would', (
     steps.forEach((run) => run(records));
     const [kept, fresh] = [taskIndexOf(records), new TaskIndex(records)];
     for (const some of [kept.tasks, kept.tasks.filter(({ urgent }) => !urgent), [...kept.tasks].reverse()]) {
-      expect(kept.siteIdsOf(some)).toEqual(some.map(({ locationId }) => locationId));
-      expect(kept.assigneeIdsOf(some)).toEqual(some.map(({ assigneeId }) => assigneeId));
+      expect(valuesOf(kept.bySite(some))).toEqual(some.map(({ locationId }) => locationId));
+      expect(valuesOf(kept.byAssignee(some))).toEqual(some.map(({ assigneeId }) => assigneeId));
     }
     [kept, fresh].forEach((index) => index.prepare());
     expect(times(kept)).toEqual(times(fresh));
@@ -238,6 +239,7 @@ describe('urgent tasks', () => {
     expect(idsOf(rowsOf(listOf(records), 5))).toBe('Urgent,leak,alarm,Overdue,late');
     expect(idsOf(rowsOf(listOf(records, { due: 'overdue' }), 9))).toBe('Urgent,leak,Overdue,late');
     expect(countDue(listOf(records), 'overdue', ENDS)).toBe(2);
+    expect(workloadOf(taskIndexOf(records), ENDS).get('u')).toEqual({ pending: 5, active: 1, overdue: 2, today: 1 });
   });
 
   // A copy of the order goes without its short cut.

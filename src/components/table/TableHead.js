@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours } from '../../theme';
 import Text from '../Text';
@@ -13,7 +14,7 @@ const nextSort = (sort, { key, numeric = false }) => {
   return Boolean(sort.descending) === numeric ? { key, descending: !numeric } : null;
 };
 
-const Heading = ({ column, sort, onSort }) => {
+const Heading = memo(function Heading({ column, sort, onSort }) {
   const { key, title, numeric, sortable = true } = column;
   const direction = sort?.key === key ? (sort.descending ? 'descending' : 'ascending') : undefined;
   const look = { kind: 'label', colour: direction ? colours.cream : colours.meta };
@@ -35,7 +36,7 @@ const Heading = ({ column, sort, onSort }) => {
       )}
     </View>
   );
-};
+});
 
 const TableHead = ({ columns, sort, onSort, hasAll, onToggleAll }) => (
   <View role="row" aria-rowindex={1} style={[cellStyles.row, cellStyles.rule, styles.head]}>
@@ -45,7 +46,7 @@ const TableHead = ({ columns, sort, onSort, hasAll, onToggleAll }) => (
       </View>
     )}
     {columns.map((column) => (
-      <Heading key={column.key} column={column} sort={sort} onSort={onSort} />
+      <Heading key={column.key} column={column} sort={sort?.key === column.key ? sort : null} onSort={onSort} />
     ))}
   </View>
 );

@@ -1,11 +1,12 @@
 import { counted } from '@field-service/rules';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
 import { colours, radii, space } from '../../theme';
 import { formatDay, hoursOf } from '../../utils/planning/days';
 import { DropCell } from './dragging';
+import LoadBar from './LoadBar';
 
 const AWAY_WORDS = { absent: 'Absent', day_off: 'Day off', ended: 'Access ended' };
 
@@ -15,26 +16,16 @@ export const loadWords = ({ workS, travelS, availableS }) =>
 const emptyWords = ({ away, availableS }) =>
   AWAY_WORDS[away] ?? (availableS ? `${hoursOf(availableS)} h free` : 'Day over');
 
-const Track = ({ cell: { workS, travelS, availableS }, colour }) => {
-  const wholeS = Math.max(availableS, workS + travelS, 1);
-  const partOf = (seconds) => ({ width: `${(100 * seconds) / wholeS}%`, backgroundColor: colour });
-  return (
-    <View style={styles.track}>
-      <View style={partOf(workS)} />
-      <View style={[styles.travel, partOf(travelS)]} />
-    </View>
-  );
-};
-
 // Most of a cell's lines are the same from one week to the next.
 const Line = memo(Text);
 
 const Load = memo(function Load({ cell, colour }) {
   const { stops, workS, travelS, availableS, warnings } = cell;
+  const percentOf = (seconds) => Math.round((100 * seconds) / Math.max(availableS, workS + travelS, 1));
   return (
     <>
       <Line kind="label">{counted(stops.length, 'task')}</Line>
-      <Track cell={cell} colour={colour} />
+      <LoadBar work={percentOf(workS)} travel={percentOf(travelS)} colour={colour} />
       <Line kind="caption">{`${hoursOf(workS)}+${hoursOf(travelS)} / ${hoursOf(availableS)}\u00a0h`}</Line>
       {warnings.length > 0 && (
         <Line kind="caption" colour={colours.danger}>
@@ -94,8 +85,6 @@ const styles = StyleSheet.create({
   warned: { borderColor: colours.danger },
   target: { borderStyle: 'dashed', borderColor: colours.inputEdge },
   chosen: { borderColor: colours.cream, backgroundColor: colours.chosen },
-  track: { flexDirection: 'row', height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colours.edge },
-  travel: { opacity: 0.45 },
 });
 
 export default memo(BoardCell);

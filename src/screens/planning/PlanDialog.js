@@ -17,6 +17,7 @@ import { recordsNow } from '../../stores/records.store';
 import { space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
 import { taskIndexOf } from '../../utils/tasks/task-index';
+import { tasksOpenTo } from '../../utils/tasks/task-list';
 import { useAssignees } from '../tasks/useTasks';
 import { isTechnician } from './useBoard';
 import { usePropose } from './usePropose';
@@ -72,11 +73,8 @@ const TaskFilter = ({ filter, onChange }) => {
 };
 
 /** The unplanned tasks that pass the filter, and that these people could be given. */
-const tasksFor = (userIds, filter, unplannedMatching) => {
-  const [tasks, chosenIds] = [unplannedMatching(filter), new Set(userIds)];
-  const assigneeIds = taskIndexOf(recordsNow()).assigneeIdsOf(tasks);
-  return tasks.filter((task, at) => !assigneeIds[at] || chosenIds.has(assigneeIds[at]));
-};
+const tasksFor = (userIds, filter, unplannedMatching) =>
+  tasksOpenTo(taskIndexOf(recordsNow()), unplannedMatching(filter), userIds);
 
 const obstacleTo = ({ userIds, days, tasks }, isFiltered) => {
   if (!userIds.length) return 'Choose who to plan for.';

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Confirm from '../../components/Confirm';
+import Later from '../../components/Later';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
@@ -151,7 +152,7 @@ const TaskPage = ({ task, isOlder, navigation }) => {
       ) : (
         <>
           {above}
-          {below}
+          <Later>{below}</Later>
         </>
       )}
     </Page>

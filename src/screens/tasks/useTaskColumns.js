@@ -24,7 +24,7 @@ import {
 const byField = (name, more) => ({ keyOf: (task) => task[name], ...more });
 
 const bySiteId = (more) =>
-  byField('locationId', { keysOf: (tasks) => taskIndexOf(recordsNow()).siteIdsOf(tasks), ...more });
+  byField('locationId', { numbered: (tasks) => taskIndexOf(recordsNow()).bySite(tasks), ...more });
 
 /** Orders by what `read(site, records)` finds at each task's site. */
 const bySite = (read, isText = true) => {
@@ -97,7 +97,7 @@ const ASSIGNEE = {
   grow: 2,
   Cell: AssigneeCell,
   order: byField('assigneeId', {
-    keysOf: (tasks) => taskIndexOf(recordsNow()).assigneeIdsOf(tasks),
+    numbered: (tasks) => taskIndexOf(recordsNow()).byAssignee(tasks),
     rankOf: nameOf,
     isText: true,
   }),

@@ -11,10 +11,11 @@ import { useDueEnds, usePreparedIndex } from './useTasks';
 const NOTHING_CHOSEN = { chosen: null, hiddenCount: 0, hasAll: false };
 
 /** The chosen tasks that are still open, whether or not they are among the `open` ones listed, and how many are not. */
-const chosenAmong = (open, chosenIds) => {
+const chosenAmong = (open, chosenIds, lastAdded) => {
   if (!chosenIds) return NOTHING_CHOSEN;
   const records = recordsNow();
-  const listed = tasksWithIds(open, chosenIds, records);
+  // Selecting them all needs no search for which they are.
+  const listed = lastAdded === open ? open : tasksWithIds(open, chosenIds, records);
   const hasAll = listed.length > 0 && listed.length === open.length;
   if (listed.length === chosenIds.size) return { chosen: listed, hiddenCount: 0, hasAll };
   const chosen = [...chosenIds].map((id) => records.get('tasks', id)).filter((task) => task && isOpen(task));
@@ -34,6 +35,7 @@ export const useTaskList = (mayEdit) => {
   const filters = useMemo(() => (mayEdit ? wanted : { ...wanted, assigneeId: null }), [wanted, mayEdit]);
   const selection = useSelection();
   const chosenIds = mayEdit ? selection.chosenIds : null;
+  const { lastAdded } = selection;
   const ends = useDueEnds();
   const { held, hasTasks } = useLocal(['tasks', 'list', filters, ends], ['tasks', 'locations'], (records) => {
     const index = taskIndexOf(records);
@@ -54,7 +56,7 @@ export const useTaskList = (mayEdit) => {
   };
   return {
     ...selection,
-    ...useMemo(() => chosenAmong(selectable, chosenIds), [selectable, chosenIds]),
+    ...useMemo(() => chosenAmong(selectable, chosenIds, lastAdded), [selectable, chosenIds, lastAdded]),
     selectable,
     groups,
     ends,

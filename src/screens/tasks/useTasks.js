@@ -4,7 +4,7 @@ import { recordsNow, useRecords } from '../../stores/records.store';
 import { dueEnds } from '../../utils/tasks/due';
 import { NONE } from '../../utils/filters';
 import { COMPLETED, taskIndexOf } from '../../utils/tasks/task-index';
-import { NO_WORK, titlesOf, workloadOf } from '../../utils/tasks/task-list';
+import { NO_WORK, siteIdsOf, titlesOf, workloadOf } from '../../utils/tasks/task-list';
 import { useLateCount } from './useLateCount';
 
 const PREPARED_AT_ONCE = 3000;
@@ -22,7 +22,7 @@ const prepareInSlices = () => {
 /** Gets the index ready for a search in slices after these `tasks` are drawn, so that neither has to wait for it. */
 export const usePreparedIndex = (tasks) => useEffect(prepareInSlices, [tasks]);
 
-export const sitesOf = (tasks) => new Set(taskIndexOf(recordsNow()).siteIdsOf(tasks));
+export const sitesOf = (tasks) => siteIdsOf(taskIndexOf(recordsNow()), tasks);
 
 const countOpenIn = (records) => taskIndexOf(records).countBefore(COMPLETED);
 
@@ -58,7 +58,7 @@ export const useAssigneeName = (userId) =>
 export const useWorkload = () => {
   const members = useAssignees();
   const ends = useDueEnds();
-  const loads = useLocal(['tasks', 'workload', ends], ['tasks'], (records) => workloadOf(records.all('tasks'), ends));
+  const loads = useLocal(['tasks', 'workload', ends], ['tasks'], (records) => workloadOf(taskIndexOf(records), ends));
   return [{ userId: null, name: 'Unassigned' }, ...members].map(({ userId, name }) => {
     const id = userId ?? NONE;
     const load = loads.get(id) ?? NO_WORK;

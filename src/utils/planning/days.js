@@ -1,4 +1,4 @@
-import { addDays, inZone, memoised } from '@field-service/rules';
+import { addDays, inZone, memoised, toInstant } from '@field-service/rules';
 import { formatNear } from '../tasks/due';
 
 export const weekFrom = (day) => Array.from({ length: 7 }, (_, later) => addDays(day, later));
@@ -18,7 +18,10 @@ export const shortDay = (day, today) => (day === today ? 'Today' : inZone(day, '
 export const formatNearInline = (instant, now, zone) =>
   formatNear(instant, now, zone).replace(/^(Yesterday|Today|Tomorrow)/, (word) => word.toLowerCase());
 
-export const clockAt = (day, seconds, zone) => inZone(day, zone).plus({ seconds }).toFormat('HH:mm');
+const midnightsIn = memoised((zone) => memoised((day) => inZone(day, zone).toMillis()));
+
+export const clockAt = (day, seconds, zone) =>
+  inZone(toInstant(midnightsIn(zone)(day) + seconds * 1000), zone).toFormat('HH:mm');
 
 /** Seconds as hours, to a tenth. */
 export const hoursOf = (seconds) => Math.round(seconds / 360) / 10;

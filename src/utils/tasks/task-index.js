@@ -1,6 +1,6 @@
 import { foldForSearch } from '@field-service/rules';
 import { NONE, numberFor } from '../filters';
-import { addTo } from '../lists';
+import { addTo, Numbering } from '../lists';
 
 // A rank is text that sorts tasks: urgent ones, other open ones, each by due instant with the undated last, then the
 // completed. Start and Pause leave it alone, so they do not move a row from under the thumb.
@@ -32,19 +32,6 @@ const factsOf = ({ name = '', code, regionId } = {}) => ({
   regionNumber: numberFor(regionId ?? NONE),
 });
 
-/** Numbers the values that many tasks share. `facts` holds what `describe` said of each, at its number. */
-class Numbering {
-  constructor(describe) {
-    this.describe = describe;
-    this.numbers = new Map();
-    this.facts = [];
-  }
-
-  numberOf(value) {
-    return this.numbers.get(value) ?? this.numbers.set(value, this.facts.push(this.describe(value)) - 1).get(value);
-  }
-}
-
 /**
  * A record set's `tasks` in list order. At the same places, as far as `prepare` has come, `titles`, `sites` and
  * `assignees` hold numbers from the three numberings. Reading those is many times quicker than visiting each task.
@@ -53,8 +40,8 @@ export class TaskIndex {
   constructor(records, tasks = records.all('tasks')) {
     this.records = records;
     this.knownTitles = new Numbering(foldForSearch);
-    this.knownSites = new Numbering((id) => ({ id, ...factsOf(records.get('locations', id)) }));
-    this.knownAssignees = new Numbering((id) => id);
+    this.knownSites = new Numbering((id) => factsOf(records.get('locations', id)));
+    this.knownAssignees = new Numbering();
     this.build(tasks);
   }
 
@@ -79,22 +66,27 @@ export class TaskIndex {
     return sites.length < tasks.length;
   }
 
-  /** The `field` of each of some tasks. While they come in list order, `valueAt` their place saves visiting them. */
-  valuesOf(some, field, valueAt) {
-    const [{ tasks }, prepared] = [this, this.sites.length];
-    let at = 0;
-    return some.map((task) => {
+  /**
+   * The `numbers` that the `known` numbering gives to the `field` of some tasks. While those come in list order, the
+   * numbers are read from the `column` and no task is visited.
+   */
+  numbered(some, field, known, column) {
+    const [{ tasks }, { length }, prepared] = [this, some, column.length];
+    const numbers = new Int32Array(length);
+    for (let place = 0, at = 0; place < length; place += 1) {
+      const task = some[place];
       while (at < prepared && tasks[at] !== task) at += 1;
-      return at < prepared ? valueAt(at) : task[field];
-    });
+      numbers[place] = at < prepared ? column[at] : known.numberOf(task[field]);
+    }
+    return { numbers, known };
   }
 
-  siteIdsOf(some) {
-    return this.valuesOf(some, 'locationId', (at) => this.knownSites.facts[this.sites[at]].id);
+  bySite(some) {
+    return this.numbered(some, 'locationId', this.knownSites, this.sites);
   }
 
-  assigneeIdsOf(some) {
-    return this.valuesOf(some, 'assigneeId', (at) => this.knownAssignees.facts[this.assignees[at]]);
+  byAssignee(some) {
+    return this.numbered(some, 'assigneeId', this.knownAssignees, this.assignees);
   }
 
   /** How many tasks rank before `rank`. */

@@ -59,6 +59,20 @@ const tasksBetween = ({ tasks }, from, to, { assigneeId, status }, ruledOut) => 
 export const openTasksMatching = (index, filters) =>
   tasksBetween(index, 0, index.countBefore(COMPLETED), NO_FILTERS, ruledOutBy(index, { ...NO_FILTERS, ...filters }));
 
+export const siteIdsOf = (index, tasks) => {
+  const { numbers, known } = index.bySite(tasks);
+  const isUsed = new Uint8Array(known.values.length);
+  for (let at = 0, { length } = numbers; at < length; at += 1) isUsed[numbers[at]] = 1;
+  return new Set(known.values.filter((id, number) => isUsed[number]));
+};
+
+/** Those of the tasks that nobody has, or one of these people. */
+export const tasksOpenTo = (index, tasks, userIds) => {
+  const { numbers, known } = index.byAssignee(tasks);
+  const isWanted = known.values.map((id) => !id || userIds.includes(id));
+  return tasks.filter((task, at) => isWanted[numbers[at]]);
+};
+
 const FEW_IDS = 200;
 
 /** Those of the tasks that have these ids. A few are found by identity, which is quicker than reading every task's id. */
@@ -134,16 +148,24 @@ export const isNewFor = (userId, task, now) =>
 export const NO_WORK = { pending: 0, active: 0, overdue: 0, today: 0 };
 
 /** Counts of open tasks for each assignee, and for `NONE`. */
-export const workloadOf = (tasks, ends) => {
-  const loads = new Map();
-  tasks.forEach((task) => {
-    if (!isOpen(task)) return;
-    const key = task.assigneeId ?? NONE;
-    const load = loads.get(key) ?? loads.set(key, { ...NO_WORK }).get(key);
-    load[task.status] += 1;
-    if (task.dueAt !== null && task.dueAt < ends.today) load[task.dueAt < ends.overdue ? 'overdue' : 'today'] += 1;
-  });
-  return loads;
+export const workloadOf = (index, ends) => {
+  const open = index.tasks.slice(0, index.countBefore(COMPLETED));
+  const { numbers, known } = index.byAssignee(open);
+  const loads = known.values.map(() => ({ ...NO_WORK }));
+  // A task's place in the index tells when it is due, unless it is urgent.
+  const [urgentEnd, overdueEnd, todayEnd] = [NOT_URGENT, ends.overdue, ends.today].map((rank) =>
+    index.countBefore(rank),
+  );
+  for (let at = 0, { length } = open; at < length; at += 1) {
+    const load = loads[numbers[at]];
+    if (open[at].status === 'active') load.active += 1;
+    else load.pending += 1;
+    if (at >= todayEnd) continue;
+    const due = at < urgentEnd ? dueGroupOf(open[at], ends) : at < overdueEnd ? 'overdue' : 'today';
+    if (due === 'overdue') load.overdue += 1;
+    if (due === 'today') load.today += 1;
+  }
+  return new Map(known.values.map((userId, number) => [userId ?? NONE, loads[number]]));
 };
 
 /** Each title in use, latest first, as `{text, key, latest, openAt}`, with its latest task and where it is open. */

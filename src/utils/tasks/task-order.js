@@ -1,5 +1,5 @@
 import { byName } from '../format';
-import { addTo } from '../lists';
+import { Numbering } from '../lists';
 
 const isBlank = ({ name }) => name === null || name === undefined || name === '';
 const bySize = ({ name: a }, { name: b }) => (a < b ? -1 : Number(a > b));
@@ -11,22 +11,38 @@ const sortedKeys = (keys, { rankOf = (key) => key, isText }) =>
     .sort(isText ? byName : bySize)
     .map(({ key }) => key);
 
+const numbered = (rows, keyOf) => {
+  const known = new Numbering();
+  return { numbers: rows.map((row) => known.numberOf(keyOf(row))), known };
+};
+
 /**
  * Sorts rows in an `order`, blanks last and ties as they were. Many rows share a `keyOf(row)`, such as a site's id, so
  * only the keys are compared: by `rankOf(key)`, as people read names if it `isText`. An order that knows its
- * `keysInOrder()` needs neither, and one may have a quicker way to the `keysOf(rows)`.
+ * `keysInOrder()` needs neither, and one may have its rows' keys `numbered(rows)` already.
  */
 export const sortRows = (rows, order, descending) => {
-  const groups = new Map();
-  (order.keysOf?.(rows) ?? rows.map(order.keyOf)).forEach((key, at) => addTo(groups, key, rows[at]));
-  const keys = order.keysInOrder?.() ?? sortedKeys([...groups.keys()], order);
-  const sorted = [];
-  const take = (key) => {
-    groups.get(key)?.forEach((row) => sorted.push(row));
-    groups.delete(key);
+  const { length } = rows;
+  if (length < 2) return rows;
+  const { numbers, known } = order.numbered?.(rows) ?? numbered(rows, order.keyOf);
+
+  // A counting sort, whose plain loops are quick even the first time that they run.
+  const sizes = new Int32Array(known.values.length);
+  for (let at = 0; at < length; at += 1) sizes[numbers[at]] += 1;
+  const isUsed = (key, number) => sizes[number] > 0;
+  const keys = order.keysInOrder?.() ?? sortedKeys(known.values.filter(isUsed), order);
+  const places = new Int32Array(sizes.length);
+  let taken = 0;
+  const makeRoom = (number) => {
+    if (!sizes[number]) return;
+    places[number] = taken;
+    taken += sizes[number];
+    sizes[number] = 0;
   };
-  (descending ? keys.reverse() : keys).forEach(take);
-  [...groups.keys()].forEach(take);
+  (descending ? keys.reverse() : keys).forEach((key) => makeRoom(known.numbers.get(key)));
+  for (let number = 0; taken < length; number += 1) makeRoom(number);
+  const sorted = rows.slice();
+  for (let at = 0; at < length; at += 1) sorted[places[numbers[at]]++] = rows[at];
   return sorted;
 };
 
