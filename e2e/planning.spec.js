@@ -54,7 +54,7 @@ test('the board is one stop for Tab, and the arrows reach every day of a crew ta
     for (const key of keys) await page.keyboard.press(key);
   };
   await page.goto(`${admin.url}/plan`);
-  await control('Next week').focus();
+  await control('Plan the day').focus();
   await press('Tab');
   await expect(control('Hours and absences of Technician 1')).toBeFocused();
   await press('ArrowUp');
@@ -64,12 +64,12 @@ test('the board is one stop for Tab, and the arrows reach every day of a crew ta
   const cell = page.getByLabel(/^Technician 12, /).nth(5);
   await expect(cell).toBeFocused();
   await expect(cell).toBeInViewport();
-  await press('Enter');
-  await expect(text(/^Technician 12 · /)).toBeVisible();
   await press('Tab');
-  await expect(page.getByRole('grid').locator(':focus')).toHaveCount(0);
+  await expect(control('Search unplanned tasks')).toBeFocused();
   await press('Shift+Tab');
   await expect(cell).toBeFocused();
+  await press('Enter');
+  await expect(text(/^Technician 12 · /)).toBeVisible();
 });
 
 test('distances follow the workspace into miles', async ({ admin, open }) => {

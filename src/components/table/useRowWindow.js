@@ -1,9 +1,12 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme';
+import { useAfterPaint } from '../useAfterPaint';
 
 /** Rows drawn above those in view, so that scrolling, Tab and the arrows always find the next one there. */
 const SPARE_ROWS = 4;
+/** Building rows takes several times as long as filling them, so a new table paints these before it builds the rest. */
+const FIRST_ROWS = 8;
 
 /**
  * Which of `count` rows to draw, and the props of the view that scrolls them. A list that recycles its rows would
@@ -12,10 +15,10 @@ const SPARE_ROWS = 4;
 export const useRowWindow = (count, sort, resetKey) => {
   const ref = useRef(null);
   const [scrolledPast, setScrolledPast] = useState(0);
+  // The window is taller than the table, which leaves some to spare below.
   const inView = Math.ceil(useWindowDimensions().height / sizes.row);
   const isEmpty = count === 0;
-  // The window is taller than the table, which leaves some to spare below. New rows are painted before there are those.
-  const notYet = useDeferredValue(isEmpty ? SPARE_ROWS : 0, SPARE_ROWS);
+  const most = useAfterPaint(isEmpty ? FIRST_ROWS : Infinity, FIRST_ROWS);
   const offset = useRef(0);
   useEffect(() => {
     // Scrolling makes a browser lay the page out at once, even when there is no way to go.
@@ -30,7 +33,7 @@ export const useRowWindow = (count, sort, resetKey) => {
   };
   return {
     first: Math.max(0, top - SPARE_ROWS),
-    last: top + inView - notYet,
+    last: top + Math.min(inView, most),
     scrolling: { ref, onScroll, scrollEventThrottle: 16 },
   };
 };

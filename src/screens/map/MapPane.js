@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useColouring } from '../../hooks/useColouring';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useOpenId } from '../../hooks/useOpenId';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useRecord } from '../../hooks/useLocal';
 import { useOpenId } from '../../hooks/useOpenId';

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import SitesMap from '../map/SitesMap';
 import { sitesOf } from '../tasks/useTasks';
 

@@ -11,7 +11,7 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useChoices } from '../../hooks/useLocal';
 import { recordsNow } from '../../stores/records.store';
 import { space } from '../../theme';

@@ -39,16 +39,16 @@ const WeekButtons = ({ view: { days, today, turnWeek } }) => (
 );
 
 const MapOverTasks = ({ view }) => (
-  <>
+  <View style={styles.upwards}>
+    <View style={styles.fill}>
+      {view.cell ? <DayStops view={view} onClose={() => view.show(view.day)} /> : <UnplannedTasks view={view} />}
+    </View>
     {canShowMap() && (
       <View style={styles.fill}>
         <BoardMap view={view} />
       </View>
     )}
-    <View style={styles.fill}>
-      {view.cell ? <DayStops view={view} onClose={() => view.show(view.day)} /> : <UnplannedTasks view={view} />}
-    </View>
-  </>
+  </View>
 );
 
 /** A phone has room for one day, and for one `pane` of it. */
@@ -120,22 +120,26 @@ const PlanScreen = ({ navigation }) => {
   const person = view.rows.find(({ member }) => member.id === dialog.memberId)?.member;
   return (
     <Page fill width="100%" title="Plan" onBack={navigation.goBack} actions={<WeekButtons view={view} />}>
-      {isDesk ? (
-        <View style={styles.panes}>
-          <View style={styles.grid}>{grid}</View>
-          <View style={styles.side}>
-            <MapOverTasks view={view} />
+      <View style={styles.upwards}>
+        <PlanBar
+          view={view}
+          onPlan={(span) => setDialog({ span })}
+          onChooseDay={isGridHidden && (() => showDay(view.day))}
+        />
+        <SkippedTasks />
+        {isDesk ? (
+          <View style={styles.panes}>
+            <View style={styles.grid}>{grid}</View>
+            <View style={styles.side}>
+              <MapOverTasks view={view} />
+            </View>
           </View>
-        </View>
-      ) : (
-        <PhoneBoard view={view} grid={grid} pane={pane} onPane={setPane} />
-      )}
-      <SkippedTasks />
-      <PlanBar
-        view={view}
-        onPlan={(span) => setDialog({ span })}
-        onChooseDay={isGridHidden && (() => showDay(view.day))}
-      />
+        ) : (
+          <View style={styles.fill}>
+            <PhoneBoard view={view} grid={grid} pane={pane} onPane={setPane} />
+          </View>
+        )}
+      </View>
       {dialog.span && <PlanDialog view={view} isWeek={dialog.span === 'week'} onProposed={showDay} onClose={close} />}
       {view.question && (
         <Confirm
@@ -153,6 +157,8 @@ const PlanScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Tab reaches the bar before the long list of tasks, and that before the map's many pins.
+  upwards: { flex: 1, flexDirection: 'column-reverse' },
   panes: { flex: 1, flexDirection: 'row' },
   grid: { flex: 7, paddingTop: space.gap },
   side: { flex: 3, borderLeftWidth: 1, borderLeftColor: colours.controlEdge, backgroundColor: colours.table },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import List from '../../components/List';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useNameOf, useNow, useZone } from '../../hooks/useLocal';
 import { usePlanning } from '../../stores/planning.store';
 import { space } from '../../theme';

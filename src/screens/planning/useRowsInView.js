@@ -1,9 +1,12 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useAfterPaint } from '../../components/useAfterPaint';
 
 // Drawn above what is in view. The window is taller than the grid, which leaves as much to spare below.
 const SPARE_HEIGHT = 150;
 const SCROLL_STEP = 50;
+// A new grid paints this much before it builds the rest.
+const FIRST_HEIGHT = 300;
 
 /**
  * Which of `count` rows of differing heights to draw: those in view, and the one `kept` wherever it is. Each comes as
@@ -11,7 +14,7 @@ const SCROLL_STEP = 50;
  * high until it is `measured`. A list that recycles its rows would leave them out of order and lose the focus.
  */
 export const useRowsInView = (count, guess, kept) => {
-  const reach = useWindowDimensions().height;
+  const reach = Math.min(useWindowDimensions().height, useAfterPaint(Infinity, FIRST_HEIGHT));
   const [top, setTop] = useState(0);
   const heights = useRef([]);
   const [, redraw] = useState();

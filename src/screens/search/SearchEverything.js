@@ -9,7 +9,7 @@ import { detailOf, NO_FILTERS as ANY_SITE, predicateOf } from '../../utils/sites
 import { taskIndexOf } from '../../utils/tasks/task-index';
 import { groupTasks, NO_FILTERS as ANY_TASK } from '../../utils/tasks/task-list';
 import { tableRowsOf } from '../../utils/tasks/task-order';
-import { useAssignees, useDueEnds, usePreparedIndex } from '../tasks/useTasks';
+import { useAssignees, useDueEnds } from '../tasks/useTasks';
 
 const MOST_OF_A_KIND = 4;
 
@@ -67,7 +67,6 @@ const SearchEverything = ({ navigation, onClose }) => {
   const people = useAssignees();
   const sites = useSiteIndex();
   const ends = useDueEnds();
-  usePreparedIndex();
   const find = useCallback(
     (search) =>
       wordsOf(search).length

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useRecord } from '../../hooks/useLocal';
 import { useOpenId } from '../../hooks/useOpenId';
 import { openTasksIn } from '../../utils/tasks/task-list';

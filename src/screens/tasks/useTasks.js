@@ -19,14 +19,18 @@ const prepareInSlices = () => {
   return () => clearTimeout(timer);
 };
 
-/** Gets the index ready for a search in slices after these `tasks` are drawn, so that neither has to wait for it. */
-export const usePreparedIndex = (tasks) => useEffect(prepareInSlices, [tasks]);
+/** Gets the index ready for a search in slices, once there are `tasks` and whenever they change, so that nothing waits. */
+export const usePreparedIndex = (tasks) => useEffect(() => (tasks ? prepareInSlices() : undefined), [tasks]);
 
 export const sitesOf = (tasks) => siteIdsOf(taskIndexOf(recordsNow()), tasks);
 
 const countOpenIn = (records) => taskIndexOf(records).countBefore(COMPLETED);
 
-export const useOpenCount = () => useLateCount(countOpenIn);
+export const useOpenCount = () => {
+  const count = useLateCount(countOpenIn);
+  usePreparedIndex(count);
+  return count;
+};
 
 export const useTitles = () => useLocal(['tasks', 'titles'], ['tasks'], (records) => titlesOf(records.all('tasks')));
 
