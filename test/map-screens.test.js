@@ -258,8 +258,14 @@ describe('at a desk, with the table beside the map', () => {
     const { admin, sites } = await openWide();
     await admin.api('post', '/tasks', { title: 'Inspect', locationId: sites[3].id });
     await shows('Site 3, pending');
+    // The pin is drawn with its new face, and once more a moment later, to tell the map to stop watching it.
+    const pins = () => Marker.mock.calls.map(([{ title, tracksViewChanges }]) => [title, tracksViewChanges]);
+    await waitFor(() => expect(pins()).toContainEqual(['Site 3, pending', false]));
+    expect(pins()).toEqual([
+      ['Site 3, pending', true],
+      ['Site 3, pending', false],
+    ]);
     expect(drawn()).toHaveLength(1);
-    expect(Marker).toHaveBeenCalledTimes(1);
   });
 
   test('typing in search redraws no pin or row that stays', async () => {

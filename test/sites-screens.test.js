@@ -117,7 +117,7 @@ test('the detail shows the site, its work and its distance, and an edit shows at
   const { admin, site } = await openWithMill({ address: '4 Mill Lane, Coventry', notes: 'Key safe at the gate' });
   await admin.api('post', '/tasks', { title: 'Inspect', locationId: site.id });
   await admin.api('post', '/visits', { locationId: site.id, outcome: 'issue', note: 'Fence down' });
-  await tap('Mill Lane, pending');
+  await tap('Mill Lane, pending, with an open defect');
   for (const text of [
     'ML-1',
     '4 Mill Lane, Coventry',

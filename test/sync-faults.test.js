@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS, toInstant } from '@field-service/rules';
+import { DAY_MS, LIMITS, MINUTE_MS, toInstant } from '@field-service/rules';
 import { groupRefused } from '../src/utils/outbox-entries';
 import { newAdmin, newMember } from './support/server';
 import { newDevice, sleep } from './support/device';
@@ -24,7 +24,6 @@ test('a visit whose reply is dropped is sent again and saved once', async () => 
   const posts = [];
   const device = await online(admin, { tamper: (body) => void posts.push(body) });
   device.blocks = (method) => method === 'get';
-  await sleep(100);
   device.losses.push('reply');
   await device.submit('visit.create', { locationId: site.id, outcome: 'done' });
   await device.until(() => posts.length > 1);
@@ -96,11 +95,21 @@ const yearFast = ({ sentAt, items, ...rest }) => ({
   items: items.map((item) => ({ ...item, createdAt: inAYear(item.createdAt) })),
 });
 
+// With a clock that is wrong, the server dates work later by its time in transit. No test's upload takes this long.
+const tenMinutesAgo = ({ items, ...rest }) => ({
+  ...rest,
+  items: items.map((item) => ({
+    ...item,
+    seenAt: null,
+    createdAt: toInstant(Date.parse(item.createdAt) - 10 * MINUTE_MS),
+  })),
+});
+
 test.each([
-  ['the earlier', 'right', undefined],
-  ['the later', 'right', undefined],
-  ['the earlier', 'a year fast', yearFast],
-  ['the later', 'a year fast', yearFast],
+  ['the earlier', 'right', tenMinutesAgo],
+  ['the later', 'right', tenMinutesAgo],
+  ['the earlier', 'a year fast', (body) => yearFast(tenMinutesAgo(body))],
+  ['the later', 'a year fast', (body) => yearFast(tenMinutesAgo(body))],
 ])(
   'of two offline edits the later name stands, when %s syncs first and the earlier clock is %s',
   async (who, clock, tamper) => {
@@ -111,7 +120,6 @@ test.each([
       { id: site.id, name: 'Earlier', notes: 'Dog' },
       { name: site.name, notes: '' },
     );
-    await sleep(1000);
     await later.submit('location.update', { id: site.id, name: 'Later', type: 'Mast' }, { name: site.name, type: '' });
     const [first, second] = who === 'the earlier' ? [earlier, later] : [later, earlier];
     for (const device of [first, second, first]) await device.caughtUp();
@@ -139,7 +147,6 @@ test('the note and visit of a technician whose task was reassigned while offline
 test('full storage evicts the cache for the outbox, and past that the user is told and nothing shows', async () => {
   const device = await online(admin);
   device.offline = true;
-  await sleep(100);
   device.capacity = Math.min([...device.disk.values()].join('').length, LIMITS.note);
   await device.submit('note.create', { taskId: task.id, text: 'Fits once the cache has gone' });
   const tooLong = device.submit('note.create', { taskId: task.id, text: 'x'.repeat(LIMITS.note) });

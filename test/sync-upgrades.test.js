@@ -71,8 +71,11 @@ test('no signal, a slow link, a failing server and a fault of our own are told a
   await setFault({ match: 'GET /api/sync', status: 500 });
   await meets('server');
   await setFault({ match: 'POST /api/sync', delayMs: 1500 });
+  // This one passes by itself, so it is listened for.
+  const problems = [];
+  device.store.subscribe(({ problem }) => problems.push(problem));
   await device.submit('location.create', SITE);
-  await meets('slow');
+  await device.until(() => problems.includes('slow'));
   await meets(null);
   expect(device.faults).toEqual([]);
   device.rewrite = (page) => ({ ...page, removed: null });

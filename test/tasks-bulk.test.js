@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useRecords } from '../src/stores/records.store';
 import { closeApp, eventually, hides, newMember, openApp, setFault, shows, tap, type, until } from './support/app';
 import { inDays, newCrew, openTasksAs, tasksOf } from './support/task-crew';
 
@@ -51,6 +52,8 @@ test('a round made offline skips the site that a colleague has covered meanwhile
   await assign('INSPECT');
   await setFault({});
   await screen.findByText('Urgent · 1');
+  // A pull can bring the colleague's task before the round has been sent.
+  await until(useRecords.getState, { waiting: [] });
   expect(await tasksOf(admin)).toHaveLength(2);
   expect((await byTitle(admin)).Inspect).toMatchObject({ locationId: sites[1].id, urgent: true, durationMin: 90 });
   expect(screen.queryByText(/attention/)).toBeNull();

@@ -48,7 +48,7 @@ test("my list marks new work, gives distances and puts today's sites on the rout
   gps.answers.foreground = 'granted';
   await goTo({ lat: 53.01, lng: -1.5 });
   await openTasksAs(viewer);
-  expect(await screen.findAllByText('New')).toHaveLength(2);
+  await eventually(() => expect(screen.queryAllByText('New').length).toBe(2));
   expect([gps.prompts, screen.queryByText(/ km$/)]).toEqual([[], null]);
   await tap('Show distances');
   await screen.findByText('1.1 km');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import getPort from 'get-port';
@@ -35,7 +36,10 @@ describe('the private database', { concurrency: 2 }, () => {
     const processId = mongodIdIn(dataDir);
     await withAdmin(original.uri, async (admin) => {
       await admin.command({ fsync: 1, lock: true });
-      cpSync(dataDir, copyDir, { recursive: true, filter: (path) => !/diagnostic|WiredTiger(Tmp|Prep)log/.test(path) });
+      await cp(dataDir, copyDir, {
+        recursive: true,
+        filter: (path) => !/diagnostic|WiredTiger(Tmp|Prep)log/.test(path),
+      });
       await admin.command({ fsyncUnlock: 1 });
       const copy = await reachPrivateDatabase(copyDir);
       await copy.stop();

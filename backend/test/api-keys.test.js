@@ -3,15 +3,16 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { authorNameOf, MOST_API_KEYS, nowInstant, RecordSet } from '@field-service/rules';
 import mongoose from 'mongoose';
-import { restoreBackup, writeBackup } from '../src/database/backup.js';
-import { eventually } from '../src/database/mongod.js';
+import { writeBackup } from '../src/database/backup.js';
 import { Workspace } from '../src/models/accounts.model.js';
 import { KeySecret } from '../src/models/key-secrets.model.js';
 import api from '../src/routes/api.routes.js';
 import { runOperations } from '../src/services/writes/operations.js';
 import { clientOf, newAdmin, newMember, PASSWORD } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
 import { newMemberOn, succeeded } from './support/limited.js';
 import { operationAt } from './support/openapi.js';
+import { restoreUnder } from './support/restore.js';
 import { routesOf } from './support/routes.js';
 import { startStandIn } from './support/stand-in.js';
 import { throwawayFolder } from './support/throwaway.js';
@@ -124,9 +125,9 @@ test('a repeating alarm makes one task, and dispatchers who see its site hear of
 test('revoking stops a key at once, a held request too, and history still names it', async () => {
   const { admin, key } = await newScene();
   const task = await succeeded(key.post('/tasks', ALARM));
-  const held = key.get(`/sync?wait=25&cursor=${(await succeeded(key.get('/sync'))).cursor}`);
+  const held = await holdPull(key);
   assert.equal((await admin.delete(`/api-keys/${key.id}`)).status, 204);
-  assert.deepEqual([await codeOf(key.get('/tasks')), await codeOf(held)], ['key_invalid', 'key_invalid']);
+  assert.deepEqual([await codeOf(key.get('/tasks')), await codeOf(held.answer)], ['key_invalid', 'key_invalid']);
   assert.equal(await codeOf(admin.delete(`/api-keys/${key.id}`)), 'not_found');
   assert.deepEqual(await itemsOf(admin, '/api-keys'), []);
   assert.deepEqual(
@@ -157,8 +158,8 @@ test('a restore keeps keys working, and revives none that was revoked', async ()
   const path = join(throwawayFolder(), 'keys.backup');
   await writeBackup(path);
   await admin.delete(`/api-keys/${leaked.id}`);
-  await restoreBackup(path);
-  await eventually(async () => (await key.get('/tasks')).status === 200);
+  await restoreUnder(url, path);
+  await succeeded(key.get('/tasks'));
   assert.equal(await codeOf(leaked.get('/tasks')), 'key_invalid');
   assert.deepEqual(
     (await itemsOf(admin, '/api-keys')).map(({ id }) => id),

@@ -12,6 +12,8 @@ import { writeBackupFile } from '../src/database/backup-file.js';
 import { restoreBackup, writeBackup } from '../src/database/backup.js';
 import { pendingRestore, replaceCollections } from '../src/database/staged-restore.js';
 import { clientOf, newAdmin, PASSWORD } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
+import { isUp, restoreUnder } from './support/restore.js';
 import { commandWith } from './support/server-process.js';
 import { startStandIn } from './support/stand-in.js';
 import { throwawayFolder } from './support/throwaway.js';
@@ -27,12 +29,8 @@ const newPath = () => join(dataDir, `${(files += 1)}.backup`);
 const addSite = (admin, name) => admin.post('/locations', { name, lat: 1, lng: 1 });
 const sitesOf = async (admin) => (await admin.get('/locations')).body.items.map(({ name }) => name).sort();
 const collectionNames = async () => (await db.collections()).map(({ collectionName }) => collectionName).sort();
-const isUp = async () => (await clientOf(url).get('/health')).status === 200;
 
-const restore = async (path) => {
-  await restoreBackup(path);
-  await eventually(isUp);
-};
+const restore = (path) => restoreUnder(url, path);
 
 /** An admin whose backup holds the site "Before", and who has since added "Later". */
 const backedUpAdmin = async () => {
@@ -98,19 +96,18 @@ test('a restore wakes a held pull, devices start afresh, and pulls wait again al
   const { admin, path } = await backedUpAdmin();
   for (const name of ['C', 'D', 'E']) await addSite(admin, name);
   const { cursor } = (await admin.get('/sync')).body;
-  const held = admin.get(`/sync?cursor=${cursor}&wait=25`);
+  const held = await holdPull(admin);
   await restore(path);
   // Woken in mid-swap it is told to try again. Left alone it would answer 200 with no news.
-  const { status, body: woken } = await held;
+  const { status, body: woken } = await held.answer;
   assert.ok(status === 200 ? woken.reset : woken.error.code === 'restoring');
 
   const { body: afresh } = await admin.get(`/sync?cursor=${cursor}`);
   assert.deepEqual([afresh.reset, afresh.changes.locations.map(({ name }) => name)], [true, ['Before']]);
-  const next = admin.get(`/sync?cursor=${afresh.cursor}&wait=25`);
-  assert.equal(await Promise.race([next, sleep(300, 'held')]), 'held');
+  const next = await holdPull(admin, () => admin.get(`/sync?cursor=${afresh.cursor}&wait=25`));
   await addSite(admin, 'After');
   assert.deepEqual(
-    (await next).body.changes.locations.map(({ name }) => name),
+    (await next.answer).body.changes.locations.map(({ name }) => name),
     ['After'],
   );
 });
@@ -197,7 +194,7 @@ test('the server finishes a restore whose command is killed once it has committe
   assert.ok(await eventually(pendingRestore));
   restoring.kill('SIGKILL');
   assert.equal((await restoring).status, 'SIGKILL');
-  await eventually(async () => !(await pendingRestore()) && isUp());
+  await eventually(async () => !(await pendingRestore()) && isUp(url));
   assert.deepEqual(await sitesOf(admin), ['Before']);
 });
 

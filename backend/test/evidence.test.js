@@ -7,7 +7,7 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dayOf, nowInstant } from '@field-service/rules';
 import mongoose from 'mongoose';
-import { restoreBackup, writeBackup } from '../src/database/backup.js';
+import { writeBackup } from '../src/database/backup.js';
 import { PhotoChunk, PhotoFile, PhotoUsage } from '../src/models/photo-files.model.js';
 import { eraseDeletedPhotos } from '../src/services/files/photo-room.js';
 import { erasePhotoFiles } from '../src/services/files/photo-store.js';
@@ -15,6 +15,7 @@ import { clientOf, newAdmin, newMember } from './support/client.js';
 import { pngOf } from './fixtures/images.js';
 import { keepClearOfMidnight } from './support/midnight.js';
 import { pagesOf } from './support/read-export.js';
+import { restoreUnder } from './support/restore.js';
 import { startStandIn } from './support/stand-in.js';
 import { throwawayFolder } from './support/throwaway.js';
 
@@ -203,6 +204,6 @@ test('a backup brings photos back', async () => {
   const file = join(throwawayFolder(), 'backup.gz');
   await writeBackup(file);
   await PhotoChunk.deleteMany();
-  await restoreBackup(file);
+  await restoreUnder(url, file);
   assert.ok((await admin.get(`/photos/${id}/file`)).body.equals(bytes));
 });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@field-service/rules';
 import { Invite, Session } from '../src/models/accounts.model.js';
-import { newAccount, newAdmin, newMember, PASSWORD } from './support/client.js';
+import { clientOf, newAccount, newAdmin, newMember, PASSWORD } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
 import { startTwoServers } from './support/two-servers.js';
 
 const [url, secondUrl] = await startTwoServers({ proxyHops: 1 });
@@ -42,12 +43,9 @@ test('wrong passwords are counted across processes, for the address that the pro
 
 test('a change made through one process wakes a request held by another', async () => {
   const admin = await newAdmin(url);
-  const { cursor } = (await admin.get('/sync')).body;
-  const headers = { Authorization: `Bearer ${admin.token}` };
-  const held = fetch(`${secondUrl}/api/sync?cursor=${cursor}&wait=25`, { headers });
-  await new Promise((resolve) => setTimeout(resolve, 300));
+  const held = await holdPull(clientOf(secondUrl, admin.token));
   await admin.post('/regions', { name: 'North' });
-  assert.equal((await (await held).json()).changes.regions[0].name, 'North');
+  assert.equal((await held.answer).body.changes.regions[0].name, 'North');
 });
 
 test('an idle connection outlasts a proxy that keeps it for two minutes', async () => {

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { agedOut, DAY_MS, KINDS, LIMITS, nowInstant, RecordSet, toInstant } from '@field-service/rules';
 import { withPush } from '../src/services/feed/push.js';
 import { newAdmin, newMember } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
 import { startStandIn } from './support/stand-in.js';
 
 const server = await startStandIn();
@@ -174,9 +175,8 @@ test('requests woken together each get only what their member may see', async ()
   const admin = await newAdmin(server.url);
   const viewers = [await newMember(admin, 'viewer'), await newMember(admin, 'viewer')];
   const [{ id: locationId }] = await act(admin, 0, site('Mill Lane'));
-  const devices = await Promise.all([admin, ...viewers].map((client) => newDevice(client).pull()));
-  const held = [admin, ...viewers].map((client, index) => client.get(`/sync?wait=20&cursor=${devices[index].cursor}`));
-  await admin.get('/me');
+  const held = [];
+  for (const client of [admin, ...viewers]) held.push((await holdPull(client)).answer);
   const work = viewers.flatMap(({ user }) => {
     const id = randomUUID();
     return [

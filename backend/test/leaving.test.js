@@ -11,6 +11,7 @@ import { retire } from '../src/services/team/members.js';
 import { commit } from '../src/services/writes/commit.js';
 import { itemOf, sendItems } from './support/aged-workspace.js';
 import { clientOf, newAccount, newAdmin, newMember, PASSWORD } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
 import { startTwoServers } from './support/two-servers.js';
 
 const [url, secondUrl] = await startTwoServers();
@@ -89,12 +90,10 @@ test('the end of a session or a membership answers a sync held by another proces
   const statuses = [];
   for (const end of endings) {
     const viewer = await newMember(admin, 'viewer');
-    const device = clientOf(secondUrl, viewer.token);
-    const held = device.get(`/sync?wait=25&cursor=${(await device.get('/sync')).body.cursor}`);
+    const held = await holdPull(clientOf(secondUrl, viewer.token));
     const unwoken = sleep(20_000, { status: 'still held' }, { ref: false });
-    await device.get('/me');
     await end(viewer);
-    statuses.push((await Promise.race([held, unwoken])).status);
+    statuses.push((await Promise.race([held.answer, unwoken])).status);
   }
   assert.deepEqual(statuses, [401, 401, 403]);
 });

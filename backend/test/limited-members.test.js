@@ -7,6 +7,7 @@ import { RECORDS } from '../src/models/records.model.js';
 import { noteLastDays } from '../src/services/jobs/last-days.js';
 import { pngOf } from './fixtures/images.js';
 import { newAdmin } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
 import { deviceOf, newMemberOn, succeeded } from './support/limited.js';
 import { startStandIn } from './support/stand-in.js';
 
@@ -96,7 +97,9 @@ test('a task shows its site to a waiting device, and finishing it leaves only th
   await device.pull();
   assert.deepEqual(namesOn(device), ['Mill Lane']);
 
-  const [, taskId] = await Promise.all([device.pull(20), assign(far)]);
+  const held = await holdPull(limited, () => device.pull(25));
+  const taskId = await assign(far);
+  await held.answer;
   assert.deepEqual([namesOn(device), device.records.all('defects').length], [['Mill Lane', 'Quarry'], 1]);
   await make('/visits', { locationId: far, outcome: 'done' }, limited);
   for (const status of ['active', 'completed']) await succeeded(limited.post(`/tasks/${taskId}/status`, { status }));
@@ -243,13 +246,10 @@ test('the planner gives nobody a task outside their regions, or after their last
 test('after the last day every call is refused, admins hear once of the open tasks, and a later day lets them back', async () => {
   const { admin, limited, assign, change, near } = await setUp('viewer');
   await assign(near);
-  const { cursor } = (await limited.get('/sync')).body;
-  const [held] = await Promise.all([
-    limited.get(`/sync?cursor=${cursor}&wait=20`),
-    change({ accessUntil: '2020-01-01T00:00:00Z' }),
-  ]);
+  const held = await holdPull(limited);
+  await succeeded(change({ accessUntil: '2020-01-01T00:00:00Z' }));
   const answers = [
-    held,
+    await held.answer,
     await limited.get('/locations'),
     await limited.post('/visits', { locationId: near, outcome: 'done' }),
   ];

@@ -7,6 +7,9 @@ import { isGone } from '../src/database/stored-form.js';
 import { RateCounter } from '../src/models/accounts.model.js';
 import { RECORDS } from '../src/models/records.model.js';
 import api from '../src/routes/api.routes.js';
+import { clearDeletedSiteFields } from '../src/services/jobs/deleted-site-fields.js';
+import { noteLastDays } from '../src/services/jobs/last-days.js';
+import { runProgrammes } from '../src/services/programmes/scheduler.js';
 import { recordView } from '../src/services/reads/views.js';
 import { withScope } from '../src/services/scope/scope.js';
 import { clientOf, newAccount, newAdmin, newMember } from './support/client.js';
@@ -178,6 +181,8 @@ const byId = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 // The rows above have left records of every kind.
 test('each member receives the records and fields that the declarations allow, and no others', async () => {
+  // Otherwise the server's own jobs might do this between two readings.
+  await Promise.all([noteLastDays(), clearDeletedSiteFields(new AbortController().signal), runProgrammes()]);
   const stored = new RecordSet();
   for (const kind of KINDS) {
     const found = await RECORDS[kind].collection.find({ workspaceId: admin.workspace.id }).toArray();

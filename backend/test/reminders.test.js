@@ -8,6 +8,7 @@ import { dropOldInboxEntries } from '../src/services/jobs/inbox.js';
 import { remindersBetween, sendDueReminders } from '../src/services/jobs/reminders.js';
 import { clientOf, newAdmin, newMember } from './support/client.js';
 import { forkStandIn } from './support/fork-stand-in.js';
+import { holdPull } from './support/held-pull.js';
 import { startStandIn } from './support/stand-in.js';
 import { newDatabase } from './support/test-database.js';
 
@@ -53,10 +54,10 @@ test('a reminder is put in its assignee’s Inbox once, where entries stay for 3
 
 test('`send` reaches one member once, and wakes their held pull', async () => {
   const { admin, viewer } = await crew();
-  const held = viewer.get(`/sync?cursor=${viewer.cursor}&wait=25`);
+  const held = await holdPull(viewer);
   const greet = () => withPush(admin.workspace.id, (send) => send(viewer.member.id, { id: 'hello' }));
   await greet();
-  const { body } = await held;
+  const { body } = await held.answer;
   assert.deepEqual(body.notices, [{ id: 'hello' }]);
   await greet();
   await admin.post('/regions', { name: 'North' });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { newAccount, newAdmin, newMember } from './support/client.js';
 import { forkStandIn } from './support/fork-stand-in.js';
+import { holdPull } from './support/held-pull.js';
 
 const { url, stop } = await forkStandIn();
 after(stop);
@@ -10,7 +11,7 @@ after(stop);
 const ago = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
 const item = (op, payload, extra) => ({ id: randomUUID(), op, payload, createdAt: ago(0), ...extra });
 const push = async (person, items) => (await person.post('/sync', { sentAt: ago(0), items })).body.results;
-const pull = async (person, cursor = '', wait = 0) => (await person.get(`/sync?cursor=${cursor}&wait=${wait}`)).body;
+const pull = async (person, cursor = '') => (await person.get(`/sync?cursor=${cursor}`)).body;
 
 const crew = async () => {
   const admin = await newAdmin(url);
@@ -29,9 +30,9 @@ test('a reassigned task leaves one viewer and reaches the other, with its notes'
   const { body: note } = await first.post(`/tasks/${task.id}/notes`, { text: 'Gate is stiff' });
   const [before, unseen] = [await pull(first), await pull(second)];
   assert.deepEqual([unseen.changes.tasks, unseen.changes.notes], [[], []]);
-  const held = pull(second, unseen.cursor, 20);
+  const held = await holdPull(second);
   await admin.patch(`/tasks/${task.id}`, { assigneeId: second.user.id });
-  assert.deepEqual((await held).changes.notes, [note]);
+  assert.deepEqual((await held.answer).body.changes.notes, [note]);
   const { removed } = await pull(first, before.cursor);
   assert.deepEqual([removed.tasks, removed.notes], [[task.id], [note.id]]);
   assert.equal((await first.get(`/tasks/${task.id}`)).status, 404);
@@ -127,8 +128,10 @@ for (const [clock, errorMs, measured] of [
   test(`an upload that takes 20 s does not make its edit the later, when its clock is ${clock}`, async () => {
     const { admin, site } = await crew();
     const edit = (notes, createdAt) => item('location.update', { id: site.id, notes }, { createdAt });
-    const onDevice = (secondsAgo) => new Date(Date.now() - secondsAgo * 1000 - errorMs).toISOString();
-    await push(admin, [edit('Later', ago(15 / 60))]);
+    const now = Date.now();
+    const onServer = (secondsAgo) => new Date(now - secondsAgo * 1000).toISOString();
+    const onDevice = (secondsAgo) => onServer(secondsAgo + errorMs / 1000);
+    await push(admin, [edit('Later', onServer(15))]);
     await admin.post('/sync', { sentAt: onDevice(20), ...measured, items: [edit('Earlier', onDevice(25))] });
     assert.equal((await admin.get(`/locations/${site.id}`)).body.notes, 'Later');
   });

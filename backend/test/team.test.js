@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import mongoose from 'mongoose';
 import { clientOf, newAccount, newAdmin, newMember, PASSWORD } from './support/client.js';
+import { holdPull } from './support/held-pull.js';
 import { startStandIn } from './support/stand-in.js';
 
 const { url, stop } = await startStandIn();
@@ -55,9 +56,9 @@ test('a demotion answers a held sync with a reset, and bites on the next call', 
   const admin = await newAdmin(url);
   const editor = await newMember(admin, 'editor');
   await taskFor(admin, admin);
-  const held = editor.get(`/sync?wait=20&cursor=${(await editor.get('/sync')).body.cursor}`);
+  const held = await holdPull(editor);
   await admin.patch(`/members/${editor.member.id}`, { role: 'viewer' });
-  const { body } = await held;
+  const { body } = await held.answer;
   assert.deepEqual([body.reset, body.changes.tasks], [true, []]);
   assert.equal(await statusOf(editor.post('/locations', { name: 'X', lat: 1, lng: 1 })), 403);
 });

@@ -10,6 +10,7 @@ import { STEP_NAMES } from '../src/database/upgrades.js';
 import { clientOf, PASSWORD } from './support/client.js';
 import { forkStandIn } from './support/fork-stand-in.js';
 import { FORMAT_1, loadFormat1, readFixture } from './support/format-1.js';
+import { restoreUnder } from './support/restore.js';
 import { startStandIn } from './support/stand-in.js';
 import { newDatabase, withDatabase } from './support/test-database.js';
 import { throwawayFolder } from './support/throwaway.js';
@@ -101,7 +102,7 @@ test('an upgrade waits for the lease of one that was killed, and says what it is
 test('a format 1 backup opens whole, and one from a newer release is refused', (t) => {
   t.mock.method(console, 'log', () => {});
   return withServer(emptySettings(), async (url) => {
-    await restoreBackup(`${FORMAT_1}/backup.gz`);
+    await restoreUnder(url, `${FORMAT_1}/backup.gz`);
     const newer = join(throwawayFolder(), 'newer');
     writeFileSync(
       newer,

@@ -22,7 +22,8 @@ export * from './server';
 // React's development build records a stack for every element, which at Jest's 100 frames is much of a test's time.
 Error.stackTraceLimit = 6;
 
-configure({ asyncUtilTimeout: process.env.CI ? 60_000 : 25_000 });
+// After a few failures, sync rests for up to 30 seconds before it tries again.
+configure({ asyncUtilTimeout: 60_000 });
 
 export const shows = (label) => screen.findByLabelText(label);
 

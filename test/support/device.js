@@ -35,7 +35,8 @@ const httpOf = (device) => {
     const loss = device.losses.shift();
     if (method === 'post' && device.uploadMs) await sleep(device.uploadMs);
     const data = loss !== 'request' && (await device.person.api(method, path, body).catch(refusal));
-    if (loss) throw noSignal();
+    // An answer that was on its way is lost with the signal.
+    if (loss || device.offline) throw noSignal();
     return { data: device.rewrite?.(data) ?? data };
   };
   return {

@@ -67,3 +67,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// A toast stays until it is tapped or replaced, so that a slow machine cannot miss its words or its Undo.
+jest.mock('../../src/hooks/useToastQueue', () => {
+  const { useToastQueue } = jest.requireActual('../../src/hooks/useToastQueue');
+  const { useMemo } = require('react');
+  const usePausedQueue = () => {
+    const queue = useToastQueue();
+    return useMemo(() => ({ ...queue, isPaused: true }), [queue]);
+  };
+  return { useToastQueue: usePausedQueue };
+});

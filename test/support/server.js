@@ -2,6 +2,9 @@
 import axios from 'axios';
 import { noonZone, PASSWORD } from '../../backend/test/support/client';
 import { forkStandIn } from '../../backend/test/support/fork-stand-in';
+import { keepClearOfMidnight } from '../../backend/test/support/midnight';
+
+const ZONE = 'Europe/London';
 
 let server;
 let accounts = 0;
@@ -14,7 +17,10 @@ export const setFault = (fault) => axios.put(`${server.url}/faults`, fault);
 beforeAll(async () => {
   server = await forkStandIn();
 });
-beforeEach(() => setFault({}));
+beforeEach(async () => {
+  await keepClearOfMidnight(ZONE);
+  await setFault({});
+});
 afterAll(() => server.stop());
 
 const call = (token) => async (method, url, data) =>
@@ -32,7 +38,7 @@ export const newAdmin = async () => {
   const account = await newAccount('Grid Admin');
   return {
     ...account,
-    ...(await account.api('post', '/workspaces', { name: 'North Grid', timeZone: 'Europe/London' })),
+    ...(await account.api('post', '/workspaces', { name: 'North Grid', timeZone: ZONE })),
   };
 };
 

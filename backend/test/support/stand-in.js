@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@field-service/rules';
 import { readSettings } from '../../src/config/settings.config.js';
 import { RateCounter, User } from '../../src/models/accounts.model.js';
+import { countHeldOn } from '../../src/services/feed/announcements.js';
 import { startServer } from '../../src/start-server.js';
 import { dropDatabase } from './test-database.js';
 import { throwawayFolder } from './throwaway.js';
@@ -16,6 +17,7 @@ const forgetEarlierTests = async () => {
 
 // PUT /faults takes `{match, delayMs?, status?, dropRequest?, dropReply?, times?}`, and `{}` to clear it.
 // `match` is the start of a request line, such as "POST /api/sync".
+// GET /held/<workspace id> answers how many pulls are waiting for news.
 const withFaults = (app) => {
   let fault = {};
   return async (req, res) => {
@@ -28,6 +30,7 @@ const withFaults = (app) => {
       fault = { times: Infinity, ...(await json(req)) };
       return res.end();
     }
+    if (req.url.startsWith('/held/')) return res.end(String(countHeldOn(req.url.split('/')[2])));
     if (!fault.match || !`${req.method} ${req.url}`.startsWith(fault.match) || fault.times-- <= 0) return app(req, res);
     const { delayMs = 0, status, dropRequest, dropReply } = fault;
     await sleep(delayMs);

@@ -29,6 +29,9 @@ export const watchFromNow = (workspaceId) => {
   };
 };
 
+/** How many requests this process is holding until the workspace changes. */
+export const countHeldOn = (workspaceId) => emitter.listenerCount(workspaceId);
+
 /** Hears of changes that other server processes commit. Returns a function that stops listening. */
 export const listenToOtherProcesses = () => {
   let stream;
