@@ -29,6 +29,24 @@ test('Back, Forward and reloading follow the screens, and Back asks before typed
   await expect(control('Settings tab')).toBeVisible();
 });
 
+test('a screen that is opened by its address goes back to the screens that lead to it', async ({
+  admin,
+  open,
+  server,
+}) => {
+  const { page, tap } = await open(admin);
+  for (const paths of [
+    [`team/${admin.member.id}`, 'team', 'settings'],
+    ['programme-form', 'programmes', 'tasks'],
+  ]) {
+    await page.goto(`${server.url}/${paths[0]}`);
+    for (const path of paths.slice(1)) {
+      await tap('Back');
+      await expect(page).toHaveURL(`${server.url}/${path}`);
+    }
+  }
+});
+
 test('an address shows a viewer nothing that their role hides', async ({ admin, open, server }) => {
   const { site, task } = await siteWithTask(admin);
   const { page, text } = await open(await admin.invite('viewer'));

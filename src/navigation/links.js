@@ -15,10 +15,11 @@ const withIdsOnly = (address) => {
   return ids.length ? `${path}?${ids.join('&')}` : path;
 };
 
-/** Puts a screen that was opened by its address over the tab that it belongs to. */
-const overItsTab = (state) => {
+/** Puts a screen that was opened by its address over the screen and the tab that lead to it. */
+const withWayBack = (state) => {
   const [home, ...others] = state?.routes ?? [];
-  const tab = SCREENS[others[0]?.name]?.tab;
+  const { under, menu, tab = menu && 'Tasks' } = SCREENS[others[0]?.name] ?? {};
+  if (under) return withWayBack({ ...state, index: others.length + 1, routes: [home, { name: under }, ...others] });
   return tab ? { ...state, routes: [{ ...home, state: { routes: [{ name: tab }] } }, ...others] } : state;
 };
 
@@ -30,5 +31,5 @@ export const LINKS = {
   getInitialURL: takeKeptLink,
   config: { initialRouteName: 'Tabs', screens: PATHS },
   getPathFromState: (state, config) => withIdsOnly(getPathFromState(state, config)),
-  getStateFromPath: (path, config) => overItsTab(getStateFromPath(withIdsOnly(path), config)),
+  getStateFromPath: (path, config) => withWayBack(getStateFromPath(withIdsOnly(path), config)),
 };

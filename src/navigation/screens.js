@@ -17,10 +17,12 @@ import Tabs from './Tabs';
 const TAB_PATHS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
 
 /**
- * Every screen of a member's stack, the tabs first, as `{component, path, needs?, tab?, panel?, menu?, options?}`.
+ * Every screen of a member's stack, the tabs first, as
+ * `{component, path, needs?, tab?, under?, panel?, menu?, options?}`.
  *
  * - `needs` is the permission that it takes.
- * - Opened by its address, it goes back to this `tab`, by default the first.
+ * - Opened by its address, it goes back to the screen that it comes `under`, or else to its `tab`. That is the first
+ *   by default, and Tasks for a screen with a `menu`.
  * - With `panel`, a desk opens it beside the page that is in view.
  * - With `menu`, which is `{title, icon, useCount?, order?}`, it stands in a desk's side navigation, and opens from
  *   Tasks on a phone.

@@ -6,10 +6,10 @@ import TeamScreen from './TeamScreen';
 import WorkspaceScreen from './WorkspaceScreen';
 
 export default {
-  ApiKeys: { component: ApiKeysScreen, path: 'keys', needs: 'team.manage' },
-  Audit: { component: AuditScreen, path: 'audit', needs: 'team.manage' },
-  InviteList: { component: InviteListScreen, path: 'invite-list', needs: 'team.manage' },
-  Member: { component: MemberScreen, path: 'team/:id', needs: 'team.manage', panel: true },
-  Team: { component: TeamScreen, path: 'team', needs: 'team.manage' },
-  Workspace: { component: WorkspaceScreen, path: 'workspace', needs: 'workspace.manage' },
+  ApiKeys: { component: ApiKeysScreen, path: 'keys', tab: 'Settings', needs: 'team.manage' },
+  Audit: { component: AuditScreen, path: 'audit', tab: 'Settings', needs: 'team.manage' },
+  InviteList: { component: InviteListScreen, path: 'invite-list', under: 'Team', needs: 'team.manage' },
+  Member: { component: MemberScreen, path: 'team/:id', under: 'Team', needs: 'team.manage', panel: true },
+  Team: { component: TeamScreen, path: 'team', tab: 'Settings', needs: 'team.manage' },
+  Workspace: { component: WorkspaceScreen, path: 'workspace', tab: 'Settings', needs: 'workspace.manage' },
 };

@@ -1,5 +1,5 @@
 import MapLayersScreen from './MapLayersScreen';
 
 export default {
-  MapLayers: { component: MapLayersScreen, path: 'map-layers', needs: 'workspace.manage' },
+  MapLayers: { component: MapLayersScreen, path: 'map-layers', tab: 'Settings', needs: 'workspace.manage' },
 };

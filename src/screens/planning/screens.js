@@ -6,8 +6,7 @@ export default {
     component: PlanScreen,
     path: 'plan',
     needs: 'task.edit',
-    tab: 'Tasks',
     menu: { title: 'Plan', icon: 'calendar-outline', order: 10 },
   },
-  Workday: { component: WorkdayScreen, path: 'working-hours/:id', needs: 'workday.manage', tab: 'Tasks', panel: true },
+  Workday: { component: WorkdayScreen, path: 'working-hours/:id', needs: 'workday.manage', under: 'Plan', panel: true },
 };

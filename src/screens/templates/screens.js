@@ -8,5 +8,11 @@ export default {
     needs: 'template.manage',
     menu: { title: 'Templates', icon: 'list-outline', order: 50 },
   },
-  TemplateForm: { component: TemplateFormScreen, path: 'template-form/:id?', needs: 'template.manage', panel: true },
+  TemplateForm: {
+    component: TemplateFormScreen,
+    path: 'template-form/:id?',
+    under: 'Templates',
+    needs: 'template.manage',
+    panel: true,
+  },
 };
