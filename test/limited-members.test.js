@@ -21,7 +21,7 @@ const setUp = async (limits) => {
 test('an admin limits an invite and a member, sees that in Team and the audit log, and is warned when assigning', async () => {
   const { admin, north } = await setUp();
   await openAppAs(admin);
-  await tap('Settings tab', 'Team', 'Some regions', 'North', 'Create invite code');
+  await tap('Settings tab', 'Team', 'Limit their sites or days', 'Some regions', 'North', 'Create invite code');
   await onServer(admin, '/invites', [{ regionIds: [north.id], accessUntil: null }]);
 
   await tap('Con Tractor');

@@ -159,8 +159,12 @@ test('an open report counts a task that falls overdue, though no record changes'
 });
 
 test('a figure opens its records, people sort by any figure, and a site narrows the report', async () => {
-  const { admin } = await workingDay();
+  const { admin, depot } = await workingDay();
   await openReportsAs(admin);
+  await seesTotals({ Visits: 3 });
+  expect(screen.queryByLabelText(/^Defects opened/)).toBeNull();
+  await admin.api('post', '/defects', { locationId: depot.id, text: 'Rust', severity: 'minor' });
+  await seesTotals({ 'Defects opened': 1 });
   await tap('Sort filter', 'Visits');
   const people = screen.getAllByLabelText(/, Visits: \d+, /).map(({ props }) => props['aria-label'].split(',')[0]);
   expect(people).toEqual(['Grid Admin', 'Crew viewer', 'Unassigned']);
@@ -177,6 +181,10 @@ test('a new admin is offered sites, crew and a first task in turn', async () => 
   const admin = await newAdmin();
   await openAppAs(admin);
   await screen.findByText('Add your sites');
+  await tap('Reports tab');
+  await screen.findByText('No visits or tasks');
+  expect(screen.queryByLabelText('Visits: 0')).toBeNull();
+  await tap('Tasks tab', 'Go to the map');
   const site = await admin.api('post', '/locations', { name: 'Depot', lat: 53, lng: -2 });
   await shows('Invite your crew');
   await newMember(admin, 'viewer');

@@ -9,6 +9,7 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { useServerForm } from '../../hooks/useServerForm';
 import { createInvite } from '../../services/api/invites';
+import { tell } from '../../services/platform/toast';
 import { TermsFields, USUAL_TERMS } from '../access/AccessFields';
 import { refreshInvites } from '../invites/useInvites';
 
@@ -20,7 +21,9 @@ const DRAFTING = { key: 'invite', title: 'Person to invite', labels: { name: 'Na
 const InvitesCard = () => {
   const navigation = useNavigation();
   const create = async (invite) => {
-    await createInvite(invite).finally(refreshInvites);
+    const { code } = await createInvite(invite).finally(refreshInvites);
+    // On a small phone its row is out of sight.
+    tell(`Invite ${code} is ready to share, below.`);
     setName('');
   };
   const { control, draft, submit, busy, problem } = useServerForm(schema, BLANK, create, DRAFTING);

@@ -1,3 +1,4 @@
+import { FIGURE_KEYS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -34,6 +35,7 @@ const Report = ({ filter, isWide }) => {
   }
   const { visitCount, taskCount, perUser, previous } = report;
   const isEmpty = visitCount + taskCount === 0;
+  const hasFigures = FIGURE_KEYS.some((key) => report[key] || previous[key]);
   const open = (figure, userId = filter.userId) =>
     navigation.navigate('ReportRecords', paramsOf(figure, { ...filter, userId }));
   const comparison = <Text kind="secondary">{`Compared with ${rangeText(previous)}`}</Text>;
@@ -41,17 +43,16 @@ const Report = ({ filter, isWide }) => {
   return (
     <>
       <Notice colour={colours.warning}>{error && `These figures may be out of date. ${error.message}`}</Notice>
-      {exporting && isWide ? <ExportButtons {...exporting} beside={comparison} /> : comparison}
-      <FigureTiles report={report} isWide={isWide} onOpen={open} />
-      {isEmpty ? (
+      {exporting && isWide ? <ExportButtons {...exporting} beside={comparison} /> : hasFigures && comparison}
+      {hasFigures && <FigureTiles report={report} isWide={isWide} onOpen={open} />}
+      {isEmpty && (
         <EmptyState
           icon="bar-chart-outline"
           title="No visits or tasks"
           hint="Choose other dates or filters, or log a visit at a site."
         />
-      ) : (
-        <VisitsChart days={report.visitsPerDay} />
       )}
+      {visitCount > 0 && <VisitsChart days={report.visitsPerDay} />}
       {exporting && !isWide && <ExportButtons {...exporting} />}
       {perUser?.length > 0 && <PerUser users={perUser} isWide={isWide} onOpen={open} />}
       {visitCount > 0 && (

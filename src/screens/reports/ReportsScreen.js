@@ -15,8 +15,12 @@ const ReportsScreen = () => {
   // By the page's own width, which a panel takes from.
   const [isWide, setIsWide] = useState(isDeskNow);
   const now = inZone(useNow(), useZone());
-  const rangeOf = (unit) => ({ from: now.startOf(unit).toISODate(), to: now.endOf(unit).toISODate() });
-  const quickRanges = { 'This week': rangeOf('week'), 'This month': rangeOf('month') };
+  const rangeOf = (unit, day = now) => ({ from: day.startOf(unit).toISODate(), to: day.endOf(unit).toISODate() });
+  const quickRanges = {
+    'This week': rangeOf('week'),
+    'This month': rangeOf('month'),
+    'Last month': rangeOf('month', now.minus({ months: 1 })),
+  };
   const [chosen, setChosen] = useState(quickRanges['This week']);
   // A choice that is no longer on offer must not go on narrowing the report unseen.
   const region = useRecord('regions', chosen.regionId);

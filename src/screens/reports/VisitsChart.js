@@ -15,7 +15,7 @@ const MOST_BARS = 92;
 const describe = (days) => {
   const busy = days.filter(({ count }) => count);
   if (busy.length > MOST_BARS) return `visits on ${formatCount(busy.length)} of ${counted(days.length, 'day')}`;
-  return busy.map(({ day, count }) => `${dayText(day, 'ccc d LLL')}: ${counted(count, 'visit')}`).join(', ') || 'none';
+  return busy.map(({ day, count }) => `${dayText(day, 'ccc d LLL')}: ${counted(count, 'visit')}`).join(', ');
 };
 
 /** One bar a day, or one outline where bars would be too thin. Up to a week names every day, and more its two ends. */

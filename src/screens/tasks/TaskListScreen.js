@@ -8,6 +8,7 @@ import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useCan, useMe, useReady } from '../../hooks/useLocal';
+import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
 import { space } from '../../theme';
 import { NO_FILTERS } from '../../utils/tasks/task-list';
@@ -28,6 +29,12 @@ const NoTasks = ({ onAdd, onShowCompleted }) => (
   >
     {onAdd && <Button title="Create the first task" onPress={onAdd} />}
     {onShowCompleted && <Button title="Completed tasks" look="link" onPress={onShowCompleted} />}
+  </EmptyState>
+);
+
+const NoSites = ({ onShowMap }) => (
+  <EmptyState icon="checkbox-outline" title="No tasks yet" hint="A task is done at a site, so sites come first.">
+    <Button title="Go to the map" onPress={onShowMap} />
   </EmptyState>
 );
 
@@ -59,6 +66,7 @@ const TaskListScreen = ({ navigation, route }) => {
   const myId = useMe()?.userId;
   const ready = useReady();
   const mayHaveOlder = useSession(({ workspace }) => workspace?.createdAt < horizonOf('tasks', nowInstant()));
+  const needsSites = useRecords(({ records }) => !records.liveLocations) && mayEdit && !mayHaveOlder;
   const isMine = !mayEdit || filters.assigneeId === myId;
   const addTask = () => navigation.navigate('TaskForm');
 
@@ -71,6 +79,8 @@ const TaskListScreen = ({ navigation, route }) => {
     <EmptyState icon="search-outline" title="No tasks match" hint="Try another search, or fewer filters.">
       <Button title="Show all tasks" look="secondary" onPress={() => setFilters(NO_FILTERS)} />
     </EmptyState>
+  ) : needsSites ? (
+    <NoSites onShowMap={() => navigation.navigate('Map')} />
   ) : (
     <NoTasks
       onAdd={mayEdit && addTask}
