@@ -37,7 +37,9 @@ test('a file is previewed, corrected, confirmed with progress, and its sites rea
   await screen.findByText(/Choose the column that holds the name/);
   expect(screen.queryByLabelText('Confirm import')).toBeNull();
   await tap('Name column');
-  await tap('Ours');
+  await tap('Ours', 'Back');
+  await screen.findByText('Discard this import?');
+  await tap('Close');
   for (const tile of ['To add: 1', 'To update: 1', 'Unchanged: 1', 'Rejected: 1']) await shows(tile);
   expect(screen.getByText('Row 5: Latitude is blank.')).toBeTruthy();
   expect((await shows('Longitude column')).props.accessibilityHint).toBe('Lon');

@@ -1,4 +1,5 @@
 import Button from '../../../components/Button';
+import DiscardGuard from '../../../components/DiscardGuard';
 import Notice from '../../../components/Notice';
 import Page from '../../../components/Page';
 import Skeleton from '../../../components/Skeleton';
@@ -55,6 +56,8 @@ const Footer = ({ flow: { reading, ticks, picking, preview, saving, choose, chec
 const ImportPreview = ({ flow, ...page }) => {
   const { file, choices, reading, ticks, picking, preview, choose } = flow;
   const hasReport = Boolean(reading.sample);
+  // A draft could not hold the file, so leaving asks instead.
+  const hasChosen = Object.keys(choices).length > 0 || ticks.isChanged;
   const choosing = { reading, choices, onChoose: choose };
   return (
     <Page {...page} footer={<Footer flow={flow} />}>
@@ -74,6 +77,11 @@ const ImportPreview = ({ flow, ...page }) => {
       {hasReport && <ImportEffects report={reading} />}
       {hasReport && <SampleSites sites={reading.sample} />}
       {hasReport && <RejectedRows rows={reading.rejected} />}
+      <DiscardGuard
+        unsaved={hasChosen}
+        title="Discard this import?"
+        message="Your choices for this file will be lost."
+      />
     </Page>
   );
 };

@@ -6,6 +6,7 @@ export const useHeldTicks = () => {
   const toggled = (row) => (exceptions.includes(row) ? exceptions.filter((one) => one !== row) : [...exceptions, row]);
   return {
     has: (row) => exceptions.includes(row) !== isAll,
+    isChanged: isAll || exceptions.length > 0,
     toggle: (row) => setTicks({ isAll, exceptions: toggled(row) }),
     setAll: (ticked) => setTicks({ isAll: ticked, exceptions: [] }),
     params: isAll ? { accept: 'all', decline: exceptions.join() } : { accept: exceptions.join() },
