@@ -2,7 +2,7 @@ import { runServer } from '../backend/src/run-server.js';
 import { throwawayFolder } from '../backend/test/support/throwaway.js';
 import { addTemplates } from './demo/checklists.mjs';
 import { addOpenJobs, addProgramme } from './demo/open-work.mjs';
-import { addPastWork, followUpDefects } from './demo/past-work.mjs';
+import { addPastWork, followUpDefects, readOldNews } from './demo/past-work.mjs';
 import { foundWorkspace, inviteCrew, PASSWORD } from './demo/people.mjs';
 import { addRegions, addSites } from './demo/sites.mjs';
 import { planWeek } from './demo/week.mjs';
@@ -22,6 +22,7 @@ const utility = { ...(await inviteCrew(admin, regions)), ...(await addSites(admi
 await addTemplates(utility);
 await addPastWork(utility);
 await followUpDefects(utility);
+await readOldNews(utility, admin);
 await addProgramme(utility);
 await addOpenJobs(utility);
 await planWeek(utility);

@@ -5,7 +5,7 @@ import { answerTo, anySeverity, BATTERY_TEST, INSPECTION } from './checklists.mj
 const DAYS = 182;
 const CALL_OUTS = 240;
 const ISSUES = ['Oil weeping from a gasket', 'Roof leaks over the switchgear', 'Earth strap is corroded'];
-const OBSTACLES = ['The padlock has been changed', 'The track is flooded', 'A vehicle blocks the gate'];
+export const OBSTACLES = ['The padlock has been changed', 'The track is flooded', 'A vehicle blocks the gate'];
 
 export const CONTRACTED_JOB = { title: 'Clear vegetation', durationMin: 90 };
 export const JOBS = [
@@ -83,3 +83,12 @@ export const followUpDefects = async ({ dispatcher }) => {
   }
   await dispatcher.send();
 };
+
+/** The past has only just reached the server. Reading its notices leaves the bell to this week's. */
+export const readOldNews = ({ dispatcher, contractor, technicians }, admin) =>
+  Promise.all(
+    [admin, dispatcher, contractor, ...technicians].map(async (person) => {
+      for (const { id } of await person.list('/inbox')) person.queue('inbox.read', { id });
+      await person.send();
+    }),
+  );

@@ -1,7 +1,7 @@
 import { addDays, DEFAULT_SPEED_KMH, problemOf, proposedDayOf } from '@field-service/rules';
 import { planDay } from '@field-service/rules/planning/plan-day.js';
 import { dayIn, NOW, pick, timeOn, ZONE } from './chance.mjs';
-import { finishJob, JOBS, startJob } from './past-work.mjs';
+import { finishJob, JOBS, OBSTACLES, startJob } from './past-work.mjs';
 
 // How much of each day is planned, from today on. The further off a day is, the more is left for what may come up.
 const SHARES_PLANNED = [0.85, 0.9, 0.85, 0.8, 0.7, 0.6, 0.5];
@@ -40,6 +40,14 @@ const addTroubles = ({ dispatcher, sites }, { id, plannedOn }) => {
   return dispatcher.send();
 };
 
+/** A locked gate, which the dispatcher has yet to rebook. */
+const addNoAccess = ({ technicians }, site) => {
+  const worker = technicians.find(({ region }) => region.id === site.regionId);
+  const visit = { locationId: site.id, lat: site.lat, lng: site.lng, outcome: 'no_access', note: OBSTACLES[0] };
+  worker.queue('visit.create', visit);
+  return worker.send();
+};
+
 /** Plans the next seven days for all but one technician, who is away, and leaves some tasks still to plan. */
 export const planWeek = async (utility) => {
   const { dispatcher, technicians, contractor, sites } = utility;
@@ -70,4 +78,5 @@ export const planWeek = async (utility) => {
   });
   for (const person of [dispatcher, ...crew]) await person.send();
   await addTroubles(utility, movable[0]);
+  await addNoAccess(utility, sites[0]);
 };
