@@ -162,7 +162,7 @@ test('denied location is explained on the Map, until it is allowed', async () =>
   moveTo(null);
   await openAppAs(await newAdmin());
   await tap(banner);
-  await screen.findByText(/may not use your location, so proximity alerts are off/);
+  await screen.findByText(/not allowed to use your location, so proximity alerts are off/);
   await tap('Allow location');
   await screen.findByLabelText('Open phone settings');
   moveTo(northOfDepot(0));

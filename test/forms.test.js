@@ -175,7 +175,10 @@ test('the only member is warned that the workspace goes with their account', asy
   await openAppAs(admin);
   await tap('Settings tab', 'Delete my account');
   await screen.findByText(/^As you are the only member of North Grid, the workspace is erased too/);
+  await newMember(admin, 'viewer');
+  await screen.findByText(/^You are the only admin of North Grid/);
   await newMember(admin, 'admin');
+  await hidesText(/^You are the only admin/);
   await screen.findByText(/Your name stays on the work that you did/);
 });
 

@@ -1,4 +1,4 @@
-import { dayOf, DEFAULT_WORKDAY, nowInstant } from '@field-service/rules';
+import { addDays, dayOf, DEFAULT_WORKDAY, inZone, nowInstant } from '@field-service/rules';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addStops, openSavedRoute, setStopIds, useBasket } from '../src/stores/basket.store';
@@ -14,6 +14,8 @@ test("a technician's day follows the plan, resumes part-way, and gives way to ur
   const plannedOn = dayOf(nowInstant(), useSession.getState().workspace.timeZone);
   await assign('Paint', { plannedOn, plannedOrder: 2, locationId: sites[0].id });
   await assign('Inspect', { plannedOn, plannedOrder: 1, locationId: sites[1].id });
+  await assign('Sweep', { plannedOn: addDays(plannedOn, 2), plannedOrder: 1 });
+  await screen.findByText(`Planned for ${inZone(addDays(plannedOn, 2), 'UTC').toFormat('ccc d LLL')}`);
   await shows(`Next job: Inspect at ${sites[1].name}`);
   await tap('Route tab');
   await shows(`Stop 2: ${sites[0].name}`);

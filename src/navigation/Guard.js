@@ -11,7 +11,7 @@ export const mayOpen = (member, { needs }) => !needs || can(member, needs);
  */
 const Guard = ({ screen, route, navigation, children }) => {
   if (!useSession(({ member }) => mayOpen(member, screen))) {
-    return <Unavailable title={screen.menu?.title ?? 'No access'} reason={NOT_ALLOWED} onBack={navigation.goBack} />;
+    return <Unavailable title={screen.menu?.title ?? 'Not allowed'} reason={NOT_ALLOWED} onBack={navigation.goBack} />;
   }
   // The tabs start afresh one by one, so that the same one stays in view.
   return route.name === 'Tabs' ? children : <FreshPerRole key={route.params?.id}>{children}</FreshPerRole>;

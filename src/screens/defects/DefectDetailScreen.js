@@ -25,7 +25,7 @@ const ENTRIES_PER_PAGE = 50;
 export const NO_DEFECT = {
   icon: 'checkmark-done-outline',
   title: 'This defect is no longer here',
-  hint: 'It was closed or withdrawn.',
+  hint: 'It was closed or withdrawn, or it is at a site that you do not see.',
 };
 
 const Entry = ({ entry }) => (

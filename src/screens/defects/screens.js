@@ -3,11 +3,11 @@ import DefectDetailScreen from './DefectDetailScreen';
 import DefectFormScreen from './DefectFormScreen';
 import DefectsScreen from './DefectsScreen';
 
-const useCountWithoutTask = () =>
+const useOpenCount = () =>
   useLocal(
-    ['defects-without-task'],
+    ['open-defect-count'],
     ['defects'],
-    (records) => records.where('defects', 'status', 'open').filter(({ fixTaskId }) => !fixTaskId).length,
+    (records) => records.where('defects', 'status', 'open').filter(({ deleted }) => !deleted).length,
   );
 
 export default {
@@ -15,7 +15,7 @@ export default {
     component: DefectsScreen,
     path: 'defects',
     needs: 'defect.manage',
-    menu: { title: 'Defects', icon: 'warning-outline', useCount: useCountWithoutTask, order: 30 },
+    menu: { title: 'Defects', icon: 'warning-outline', useCount: useOpenCount, order: 30 },
   },
   DefectDetail: { component: DefectDetailScreen, path: 'defects/:id', panel: true },
   DefectForm: { component: DefectFormScreen, path: 'sites/:locationId/defect-form/:id?', panel: true },

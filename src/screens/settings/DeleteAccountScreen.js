@@ -1,19 +1,23 @@
-import { accountDeletionSchema } from '@field-service/rules';
+import { accountDeletionSchema, can } from '@field-service/rules';
 import Field from '../../components/Field';
 import FormPage from '../../components/FormPage';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { NO_DRAFT } from '../../hooks/useDraft';
+import { useCan, useChoices } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
 import { deleteAccount } from '../../services/api/account';
 import { leaveForGood } from '../../services/session/session';
-import { useRecords } from '../../stores/records.store';
 import { useSession } from '../../stores/session.store';
+import { colours } from '../../theme';
 
 const DeleteAccountScreen = () => {
   const workspace = useSession((session) => session.workspace);
   // There are none before the first sync.
-  const headcount = useRecords(({ records }) => records.all('members').filter(({ removedAt }) => !removedAt).length);
+  const members = useChoices('members');
+  const headcount = members.length;
+  const admins = members.filter((member) => can(member, 'team.manage'));
+  const isLastAdmin = useCan('team.manage') && admins.length === 1 && headcount > 1;
   const erasesWorkspace = Boolean(workspace) && headcount <= 1;
   const leave = (data) => leaveForGood(() => deleteAccount(data));
   const form = useServerForm(accountDeletionSchema, { password: '' }, leave, NO_DRAFT);
@@ -22,6 +26,9 @@ const DeleteAccountScreen = () => {
       <Notice>
         {erasesWorkspace &&
           `${headcount ? 'As' : 'If'} you are the only member of ${workspace.name}, the workspace is erased too, with all its sites, tasks, visits and photos. Export what you need first.`}
+      </Notice>
+      <Notice colour={colours.warning}>
+        {isLastAdmin && `You are the only admin of ${workspace.name}. First make someone else an admin, under Team.`}
       </Notice>
       <Text>
         {erasesWorkspace

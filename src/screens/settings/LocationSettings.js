@@ -41,7 +41,7 @@ const LocationSettings = () => {
       <Notice colour={colours.warning}>{isStopping && STOP_UNSENT}</Notice>
       {access && !isGranted(access) && (
         <PermissionBanner
-          effect="This app may not use your location, so proximity alerts are off, your position is not shared and visits are saved as unverified."
+          effect="This app is not allowed to use your location, so proximity alerts are off, your position is not shared and visits are saved as unverified."
           action="Allow location"
           ask={askForLocation}
         />

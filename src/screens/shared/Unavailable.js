@@ -16,7 +16,7 @@ export const NO_SITE = { icon: 'location-outline', title: 'Site not found', hint
 export const NO_TASK = {
   icon: 'help-outline',
   title: 'This task is no longer here',
-  hint: 'It was removed or given to someone else. Go back to see your tasks.',
+  hint: 'It was removed, belongs to someone else, or was completed long ago. Go back to see your tasks.',
 };
 
 const DraftsButton = () => {

@@ -1,4 +1,4 @@
-import { completionWarning, distanceM, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
+import { completionWarning, dayOf, distanceM, inZone, isOpen, isOverdue, STATUS_LABELS } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
@@ -48,6 +48,8 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
       };
   const urgency = isUrgent(task) && ['Urgent', seenWords(task, myId, now, zone)].filter(Boolean).join(' · ');
   const warning = completionWarning(task, distanceUnit());
+  const isAhead = isOpen(task) && task.plannedOn && task.plannedOn > dayOf(now, zone);
+  const plan = isAhead && `Planned for ${inZone(task.plannedOn, zone).toFormat('ccc d LLL')}`;
   const spoken = [
     urgency,
     isNew && 'New',
@@ -56,6 +58,7 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
     distance,
     isLate && 'Overdue',
     when,
+    plan,
     assignee,
     warning,
   ];
@@ -100,6 +103,7 @@ const TaskCard = ({ task, isOlder, isMine, selected, onToggle }) => {
           <Fact icon={whenIcon} colour={isLate ? colours.danger : undefined}>
             {when}
           </Fact>
+          {plan ? <Fact icon="calendar-outline">{plan}</Fact> : null}
           {!isMine && (
             <Fact icon="person-outline" numberOfLines={1}>
               {assignee}

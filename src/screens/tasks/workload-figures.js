@@ -6,7 +6,7 @@ export const FIGURES = [
   { key: 'pending', label: 'Pending', filter: { status: 'pending' } },
   { key: 'active', label: 'Active', filter: { status: 'active' }, colour: colours.active },
   { key: 'overdue', label: 'Overdue', filter: { due: 'overdue' }, colour: colours.danger },
-  { key: 'today', label: 'Today', filter: { due: 'today' }, colour: colours.warning },
+  { key: 'today', label: 'Due today', filter: { due: 'today' }, colour: colours.warning },
 ];
 
 export const filtersFor = ({ userId }, filter) => ({ assigneeId: userId ?? NONE, ...filter });

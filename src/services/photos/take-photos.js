@@ -8,7 +8,8 @@ import { warn } from '../platform/toast';
 import { currentPhotos } from './photos';
 import { shrink } from './shrink';
 
-const NO_CAMERA = 'This app may not use the camera. Allow it in the phone’s settings, or choose a photo instead.';
+const NO_CAMERA =
+  'This app is not allowed to use the camera. Allow it in the phone’s settings, or choose a photo instead.';
 const UNREADABLE = 'That file could not be read as a picture. Choose a JPEG, PNG or WebP file.';
 const STORAGE_FULL = 'This device’s storage is full, so the photo was not saved. Free some space and try again.';
 
