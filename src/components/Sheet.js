@@ -22,7 +22,7 @@ const Sheet = ({ title, held, footer, onClose, children }) => {
         snapPoints={SNAP_POINTS}
         topInset={top}
         enableDynamicSizing={false}
-        // The stack slides it in. Any part of it below the window lets a browser scroll its header away.
+        // The stack slides it in.
         animateOnMount={false}
         enableOverDrag={false}
         overDragResistanceFactor={0}

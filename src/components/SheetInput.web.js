@@ -1,2 +1,2 @@
-// The sheet's own input calls focus helpers that react-native-web lacks.
+// A browser's sheet is a plain page.
 export { TextInput as default } from 'react-native';
