@@ -240,7 +240,7 @@ test('the register has every covered site, after what was not done and the weak 
   assert.equal(book.worksheets[0].name, 'Exceptions');
   assert.deepEqual(
     rowsOf(book, 'Exceptions').map((row) => `${row[0]}: ${row[3]}`),
-    ['B: Finished 11.1 km away', 'C: No position', 'D: Not done'],
+    ['B: Finished 11.1 km away', 'C: Unverified', 'D: Not done'],
   );
   const rows = rowsOf(book, 'Register');
   assert.deepEqual(

@@ -4,14 +4,15 @@ import Icon from './Icon';
 import Text from './Text';
 import Touch from './Touch';
 
-const Chip = ({ title, icon, selected = false, role = 'checkbox', ...props }) => {
+/** `narrow` chips share their line, as the seven days of a week do. */
+const Chip = ({ title, icon, selected = false, role = 'checkbox', narrow, ...props }) => {
   const ink = selected ? colours.onCream : colours.cream;
   return (
     <Touch
       label={title}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, narrow && styles.narrow, selected && styles.selected]}
       {...props}
     >
       {icon && <Icon name={icon} size={16} colour={ink} />}
@@ -31,6 +32,7 @@ const styles = StyleSheet.create({
     borderColor: colours.controlEdge,
     maxWidth: 260,
   },
+  narrow: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.tight },
   selected: { backgroundColor: colours.cream },
 });
 

@@ -10,6 +10,6 @@ export const completionPlace = ({ completedDistanceM = null }, unit) =>
 /** The mark for a task that was completed far from its site or with no position, otherwise null. */
 export const completionWarning = ({ completedAt, completedDistanceM = null }, unit) => {
   if (!completedAt) return null;
-  if (completedDistanceM === null) return 'No position';
+  if (completedDistanceM === null) return 'Unverified';
   return completedDistanceM > FAR_M ? `Finished ${formatDistance(completedDistanceM, unit)} away` : null;
 };

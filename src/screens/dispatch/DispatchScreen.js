@@ -77,7 +77,7 @@ const DispatchForm = ({ site, onLeave }) => {
       <DraftNotice draft={form.draft} />
       <Text kind="section">{site.name}</Text>
       <Field control={form.control} name="title" label="What is wrong" selectTextOnFocus />
-      <Labelled label="Who to send, nearest first">
+      <Labelled label="Who to send, nearest first of those at work">
         {people.map((person) => (
           <Candidate
             key={person.value}

@@ -1,6 +1,7 @@
 import { DEFAULT_WORKDAY, workdaySchema } from '@field-service/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -15,6 +16,7 @@ import { useReady, useRecord } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
 import { tell } from '../../services/platform/toast';
 import { currentReplica } from '../../services/session/session';
+import { space } from '../../theme';
 import { WEEKDAY_NAMES } from '../../utils/planning/days';
 import { typedNumber } from '../../utils/typed-number';
 import FirstSync from '../shared/FirstSync';
@@ -43,9 +45,9 @@ const WeekdaysField = ({ control }) => {
   const toggle = (day) => onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
   return (
     <Labelled label="Working days">
-      <Row wrap>
+      <Row wrap style={styles.days}>
         {WEEKDAY_NAMES.map((name, at) => (
-          <Chip key={name} title={name} selected={value.includes(at + 1)} onPress={() => toggle(at + 1)} />
+          <Chip key={name} title={name} selected={value.includes(at + 1)} narrow onPress={() => toggle(at + 1)} />
         ))}
       </Row>
     </Labelled>
@@ -122,5 +124,7 @@ const WorkdayScreen = ({ navigation, route }) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ days: { gap: space.tight } });
 
 export default WorkdayScreen;
