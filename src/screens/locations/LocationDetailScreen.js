@@ -78,8 +78,6 @@ const LocationDetailScreen = ({ navigation, route }) => {
       <SiteSummary site={site} lastVisit={visits.find(({ outcome }) => outcome !== 'no_access')}>
         {site.deleted ? mayDelete && <RestoreButton site={site} /> : <SiteActions site={site} />}
       </SiteSummary>
-      <SiteCompliance site={site} />
-      <SiteFieldValues site={site} />
       {site.notes ? (
         <Card title="Notes">
           <Text selectable>{site.notes}</Text>
@@ -98,6 +96,8 @@ const LocationDetailScreen = ({ navigation, route }) => {
           <Button title="Show more tasks" look="link" onPress={() => setTasksShown(tasksShown + TASKS_PER_PAGE)} />
         )}
         <Rebooking field="locationId" id={id} />
+        <SiteCompliance site={site} />
+        <SiteFieldValues site={site} />
         {(ready || visits.length > 0) && <SiteVisits visits={visits} />}
         <SitePhotos site={site} />
         <SiteHistory site={site} />
