@@ -33,8 +33,11 @@ export const dayIn = memoised((days) => addDays(today, days));
 export const weekdayOf = memoised((day) => inZone(day, ZONE).weekday);
 export const timeOn = (day, hours) => toInstant(startOf(day) + Math.round(hours * HOUR_MS));
 
-/** The day so many days ago, or the Friday before if that was at a weekend. */
-export const workdayAgo = (days) => dayIn(-days - Math.max(0, weekdayOf(dayIn(-days)) - 5));
+/** The day so many days ago, or any weekday before it in its week if that was at a weekend. */
+export const workdayAgo = (days) => {
+  const weekday = weekdayOf(dayIn(-days));
+  return dayIn(weekday > 5 ? -days - weekday + between(1, 5) : -days);
+};
 
 /** When the utility began to use the app. */
 export const OPENED_AT = timeOn(dayIn(-200), 9);
