@@ -49,6 +49,17 @@ test('a site comes with a task, and leaves the screen and the cache when the tas
   expect(await stored()).toContain('Quarry');
 });
 
+test('a limited editor is told that the counts of people’s work are partial', async () => {
+  const { contractor, north, limit } = await setUp();
+  await limit({ role: 'editor', regionIds: [north.id] });
+  await openAppAs(contractor);
+  await tap('Tasks tab', 'More', 'Workload');
+  await screen.findByText(/^Only work at the sites that you see is counted/);
+  await tap('Back', 'More', 'Plan');
+  await shows('Plan the day');
+  await screen.findByText(/^Only work at the sites that you see is counted/);
+});
+
 test('after the last day the app closes the workspace with no signal, and sends what it kept once let back', async () => {
   const { admin, contractor, limit, assign } = await setUp({ accessUntil: new Date(Date.now() + 3_600_000) });
   await assign();

@@ -8,6 +8,7 @@ import { usePlanning } from '../../stores/planning.store';
 import { colours, space } from '../../theme';
 import { isRealMove } from '../../utils/planning/board';
 import { formatSpan } from '../../utils/planning/days';
+import { useLimitedCountsNote } from '../access/limited-counts';
 
 const Bar = ({ title, detail, children }) => (
   <Row wrap style={styles.bar}>
@@ -63,6 +64,7 @@ const spanOfPlan = (undoingMoves) => {
 /** The next step on the board. `onChooseDay` is given where the days are out of sight. */
 const PlanBar = ({ view, onPlan, onChooseDay }) => {
   const { proposal, accepted } = usePlanning();
+  const note = useLimitedCountsNote();
   const { ticked, unplanned, moves } = view;
   if (ticked.length) {
     return (
@@ -87,7 +89,7 @@ const PlanBar = ({ view, onPlan, onChooseDay }) => {
   return (
     <Bar
       title={`${counted(unplanned.length, 'task')} to plan`}
-      detail="Urgent work first, then by due date, with the least travel."
+      detail={note ?? 'Urgent work first, then by due date, with the least travel.'}
     >
       <Action title="Plan the week" look="secondary" onPress={() => onPlan('week')} />
       <Action title="Plan the day" onPress={() => onPlan('day')} />

@@ -12,7 +12,7 @@ import Labelled from '../../components/Labelled';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useReady, useRecord } from '../../hooks/useLocal';
+import { useCan, useReady, useRecord } from '../../hooks/useLocal';
 import { useServerForm } from '../../hooks/useServerForm';
 import { tell } from '../../services/platform/toast';
 import { currentReplica } from '../../services/session/session';
@@ -21,6 +21,7 @@ import { WEEKDAY_NAMES } from '../../utils/planning/days';
 import { typedNumber } from '../../utils/typed-number';
 import FirstSync from '../shared/FirstSync';
 import SiteChooser from '../shared/SiteChooser';
+import Unavailable, { NOT_ALLOWED } from '../shared/Unavailable';
 
 const TITLE = 'Working hours';
 const LABELS = { from: 'Starts at', to: 'Ends at', baseLat: 'Base latitude', baseLng: 'Base longitude' };
@@ -117,6 +118,8 @@ const WorkdayForm = ({ member: { id, name, workday }, onSaved }) => {
 
 const WorkdayScreen = ({ navigation, route }) => {
   const [ready, member] = [useReady(), useRecord('members', route.params.id)];
+  const mayManage = useCan('workday.manage', member);
+  if (member && !mayManage) return <Unavailable title={TITLE} reason={NOT_ALLOWED} onBack={navigation.goBack} />;
   if (member && !member.removedAt) return <WorkdayForm key={member.id} member={member} onSaved={navigation.goBack} />;
   return (
     <Page title={TITLE} onBack={navigation.goBack}>

@@ -8,6 +8,7 @@ import { useToday } from '../../hooks/useMyDay';
 import { colours, space } from '../../theme';
 import { lookAhead } from '../../utils/programmes/look-ahead';
 import { describeFit } from '../../utils/programmes/words';
+import { useLimitedCountsNote } from '../access/limited-counts';
 import WeeksChart from './WeeksChart';
 
 const KINDS = ['programmes', 'programmeSites', 'templates', 'tasks', 'members', 'absences'];
@@ -22,10 +23,12 @@ const Key = ({ colour, children }) => (
 const LookAhead = () => {
   const [today, zone] = [useToday(), useZone()];
   const { weeks, crewSize } = useLocal(['lookAhead', today, zone], KINDS, (records) => lookAhead(records, today, zone));
+  const note = useLimitedCountsNote();
   const fit = describeFit(weeks);
   return (
     <Card title="The next twelve weeks">
       <Text colour={colours[fit.colour]}>{fit.text}</Text>
+      {note && <Text kind="secondary">{note}</Text>}
       <WeeksChart label="Hours falling due" weeks={weeks} unit="hour" />
       <Row wrap style={styles.keys}>
         <Key colour={colours.cream}>Hours due, without travel</Key>

@@ -6,11 +6,13 @@ import Page from '../../components/Page';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Select from '../../components/Select';
+import Text from '../../components/Text';
 import { useIsDesk } from '../../hooks/useDesk';
 import { useLocal, useReady } from '../../hooks/useLocal';
 import { sizes, space, surfaces } from '../../theme';
 import { wordsOf } from '../../utils/filters';
 import { sortRows } from '../../utils/tasks/task-order';
+import { useLimitedCountsNote } from '../access/limited-counts';
 import FirstSync from '../shared/FirstSync';
 import AssigneeChooser from './AssigneeChooser';
 import { useBulkEdit } from './useBulkEdit';
@@ -45,6 +47,7 @@ const HandOver = ({ from: { userId, name }, onClose }) => {
 
 const People = ({ onShow }) => {
   const isDesk = useIsDesk();
+  const note = useLimitedCountsNote();
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState(null);
   const [giver, setGiver] = useState(null);
@@ -70,6 +73,11 @@ const People = ({ onShow }) => {
           />
         )}
       </Row>
+      {note && (
+        <Text kind="secondary" style={[styles.note, !isDesk && surfaces.column]}>
+          {note}
+        </Text>
+      )}
       {isDesk ? <WorkloadTable {...list} sort={sort} onSort={setSort} /> : <WorkloadCards key={sort?.key} {...list} />}
       {giver && <HandOver from={giver} onClose={() => setGiver(null)} />}
     </>
@@ -92,6 +100,7 @@ const WorkloadScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.gutter, paddingVertical: space.gap },
+  note: { paddingHorizontal: space.gutter, paddingBottom: space.gap },
   short: { maxWidth: sizes.form },
   fill: { flex: 1 },
 });
