@@ -18,7 +18,7 @@ export const useRowWindow = (count, sort, resetKey) => {
   // The window is taller than the table, which leaves some to spare below.
   const inView = Math.ceil(useWindowDimensions().height / sizes.row);
   const isEmpty = count === 0;
-  const most = useAfterPaint(isEmpty ? FIRST_ROWS : Infinity, FIRST_ROWS);
+  const most = useAfterPaint(isEmpty ? FIRST_ROWS : Infinity, FIRST_ROWS, { isPressing: true });
   const offset = useRef(0);
   useEffect(() => {
     // Scrolling makes a browser lay the page out at once, even when there is no way to go.

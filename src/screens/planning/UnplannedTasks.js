@@ -47,7 +47,7 @@ const TaskList = memo(function TaskList({ search, unplannedMatching, tickedIds, 
 const UnplannedTasks = ({ view: { unplanned, unplannedMatching, siteOf, today, tickedIds, toggle } }) => {
   const [search, setSearch] = useState('');
   // The board answers a click first, and the box a key. The list follows.
-  const sought = useAfterPaint(search, null);
+  const sought = useAfterPaint(search, null, { isPressing: true });
   return (
     <>
       <View style={styles.padded}>

@@ -14,7 +14,8 @@ const FIRST_HEIGHT = 300;
  * high until it is `measured`. A list that recycles its rows would leave them out of order and lose the focus.
  */
 export const useRowsInView = (count, guess, kept) => {
-  const reach = Math.min(useWindowDimensions().height, useAfterPaint(Infinity, FIRST_HEIGHT));
+  const most = useAfterPaint(Infinity, FIRST_HEIGHT, { isPressing: true });
+  const reach = Math.min(useWindowDimensions().height, most);
   const [top, setTop] = useState(0);
   const heights = useRef([]);
   const [, redraw] = useState();
