@@ -6,7 +6,7 @@ import { Workspace } from '../src/models/accounts.model.js';
 import { RECORDS } from '../src/models/records.model.js';
 import { runProgrammes } from '../src/services/programmes/scheduler.js';
 import { itemOf, sendItems } from './support/aged-workspace.js';
-import { newAdmin, newMember } from './support/client.js';
+import { clientOf, newAdmin, newMember } from './support/client.js';
 import { keepClearOfMidnight } from './support/midnight.js';
 import { rowsOf, workbookOf } from './support/read-export.js';
 import { startStandIn } from './support/stand-in.js';
@@ -249,4 +249,15 @@ test('the register has every covered site, after what was not done and the weak 
   );
   const [dueOn, doneOn] = [new Date(addDays(today(), 3)), new Date(today())];
   assert.deepEqual(rows[0].slice(4), [dueOn, doneOn, 'Grid Admin', 'Yes', 0, 1, 1, doneOn, 'Fence']);
+
+  const { key } = await make('/api-keys', { name: 'Drone' });
+  const missed = (await openTasks()).find(({ dueAt }) => dueAt < endOfDay(addDays(today(), -30), ZONE));
+  const drone = clientOf(admin.url, key);
+  await drone.post(`/tasks/${missed.id}/status`, { status: 'active' });
+  await drone.put(`/tasks/${missed.id}/answers/fence`, { value: 'pass' });
+  await drone.post(`/tasks/${missed.id}/status`, { status: 'completed', lat: 52.1, lng: -1 });
+  await admin.patch('/workspaces/current', { distanceUnit: 'mi' });
+  const later = await workbookOf((await admin.get(`${path}?from=${today()}&to=${today()}`)).body);
+  const [, , , finding, , , doneBy] = rowsOf(later, 'Exceptions').at(-1);
+  assert.deepEqual([finding, doneBy], ['Finished 6.9 mi away', 'Drone (API key)']);
 });
