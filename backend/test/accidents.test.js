@@ -58,6 +58,14 @@ describe('the private database', { concurrency: 2 }, () => {
     assert.equal(existsSync(join(dataDir, 'db.log.2020-01-01T00-00-00')), false);
   });
 
+  test('of a fresh copy is its own, though the original does not answer', async (t) => {
+    const copyDir = throwawayFolder();
+    savePort(copyDir, await getPort());
+    mkdirSync(join(copyDir, 'server.lock'));
+    t.after((await reachPrivateDatabase(copyDir)).stop);
+    assert.ok(mongodIdIn(copyDir));
+  });
+
   test('shows what a mongod that cannot load printed', { skip: process.platform === 'win32' }, async () => {
     const DATA_DIR = throwawayFolder();
     const MONGOD_BIN = join(process.cwd(), 'backend/test/fixtures/broken-mongod.sh');

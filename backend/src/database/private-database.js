@@ -21,7 +21,7 @@ import { asDatabaseUser, OPLOG_MB, prepareReplicaSet, SET_NAME } from './replica
 export { mongodIdIn };
 
 const [FIRST_PAUSE_MS, LONGEST_PAUSE_MS] = [500, 30_000];
-const ANSWER_MS = 2000;
+const [ANSWER_MS, BUSY_ANSWER_MS] = [2000, 10_000];
 const STOPPING_MS = 20_000;
 const LOG_CHECK_MS = 60_000;
 
@@ -117,9 +117,9 @@ export const startPrivateDatabase = async (dataDir) => {
 
 const isRunByServer = async (dataDir) => {
   if (!hasPrivateDatabase(dataDir) || !(await isFolderLocked(dataDir))) return false;
-  // A fresh copy has the original's lock too.
-  const isCopy = withAdmin(uriOf(dataDir), (admin) => servesAnotherFolder(admin, dataDir), ANSWER_MS);
-  return !(await isCopy.catch(() => false));
+  // A fresh copy has the original's lock too, so a database that is silent may be the original's.
+  const servesThisFolder = async (admin) => !(await servesAnotherFolder(admin, dataDir));
+  return withAdmin(uriOf(dataDir), servesThisFolder, BUSY_ANSWER_MS).catch(() => false);
 };
 
 /** The private database of a running server, or else one started for the caller to stop. */
