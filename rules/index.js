@@ -3,6 +3,7 @@ export * from './access/permissions.js';
 export * from './access/scope.js';
 export * from './access/visibility.js';
 export * from './engine/ageing.js';
+export * from './engine/columns.js';
 export * from './engine/decide.js';
 export * from './engine/kind.js';
 export * from './engine/kinds.js';

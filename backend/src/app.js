@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { Refusal } from '@field-service/rules';
 import compression from 'compression';
 import express from 'express';
@@ -6,6 +7,14 @@ import { answerFailure } from './middleware/errors.middleware.js';
 import api from './routes/api.routes.js';
 import { basemapRoutes } from './routes/basemap.routes.js';
 import { browserAppRoutes } from './routes/browser-app.routes.js';
+
+// With the usual levels and chunks, compressing a page of records would take longer than reading it.
+const chunkSize = 128 * 1024;
+const QUICK_COMPRESSION = {
+  level: 2,
+  chunkSize,
+  brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+};
 
 export const createApp = ({
   signingKey,
@@ -28,7 +37,7 @@ export const createApp = ({
   };
   // Tile services ask which site is calling. They are never told a path, which may hold an invite's code.
   const referrerPolicy = { policy: 'strict-origin' };
-  app.use(helmet({ contentSecurityPolicy: { directives }, referrerPolicy }), compression({ level: 2 }));
+  app.use(helmet({ contentSecurityPolicy: { directives }, referrerPolicy }), compression(QUICK_COMPRESSION));
   app.use('/api', (req, res, next) => {
     res.set('Cache-Control', 'no-store');
     next();

@@ -19,8 +19,8 @@ const inReferenceOrder = () => {
     DECLARATIONS[name].references.forEach(({ kind }) => visit(kind));
     ordered.push(name);
   };
-  // A first sync follows this order, and the map can be drawn once it has the sites.
-  ['members', 'locations', ...Object.keys(DECLARATIONS).sort()].forEach(visit);
+  // A first sync follows this order, and the map can be drawn and searched once it has the sites.
+  ['members', 'siteFields', 'locations', ...Object.keys(DECLARATIONS).sort()].forEach(visit);
   return ordered;
 };
 

@@ -21,7 +21,9 @@ const addToIndex = (index, key, record) => {
  */
 export class RecordSet {
   constructor() {
+    /** Per kind: its records by id, or null while they are only in `lists`. */
     this.tables = mapPerKind();
+    this.lists = {};
     this.indexes = mapPerKind();
     /** Per kind: for each id that `apply` changed, the record underneath (undefined for a new one). */
     this.originals = mapPerKind();
@@ -35,11 +37,11 @@ export class RecordSet {
   }
 
   get(kind, id) {
-    return this.tables[kind].get(id);
+    return (this.tables[kind] ?? this.buildTable(kind)).get(id);
   }
 
   all(kind) {
-    return Array.from(this.tables[kind].values());
+    return this.lists[kind]?.slice() ?? Array.from(this.tables[kind].values());
   }
 
   /** The records whose field has this value. A field's index is built on first use and kept current. */
@@ -47,7 +49,9 @@ export class RecordSet {
     let index = this.indexes[kind].get(field);
     if (!index) {
       index = new Map();
-      this.tables[kind].forEach((record) => addToIndex(index, keyOf(kind, record, field), record));
+      (this.tables[kind] ?? this.lists[kind]).forEach((record) =>
+        addToIndex(index, keyOf(kind, record, field), record),
+      );
       this.indexes[kind].set(field, index);
     }
     const group = index.get(value);
@@ -56,7 +60,7 @@ export class RecordSet {
 
   /** Stores a record, or with `undefined` removes it. Returns the one it replaced. */
   set(kind, id, record) {
-    const table = this.tables[kind];
+    const table = this.tables[kind] ?? this.buildTable(kind);
     const previous = table.get(id);
     if (record) table.set(id, record);
     else table.delete(id);
@@ -65,11 +69,25 @@ export class RecordSet {
     return previous;
   }
 
-  /** Stores many records. A cache is loaded before anything follows them, which saves most of the work of `set`. */
-  setAll(kind, list) {
-    const table = this.tables[kind];
-    if (kind === 'locations' || this.isFollowed(kind)) list.forEach((record) => this.set(kind, record.id, record));
-    else list.forEach((record) => table.set(record.id, record));
+  /**
+   * Stores many new records, as from a cache. They stay a plain list until one is wanted by its id, since the map needs
+   * no such look-up, and building their table is a fifth of a cold start.
+   */
+  addAll(kind, list) {
+    if (this.tables[kind]?.size || this.isFollowed(kind)) {
+      list.forEach((record) => this.set(kind, record.id, record));
+      return;
+    }
+    this.tables[kind] = null;
+    (this.lists[kind] ??= []).push(...list);
+    if (kind === 'locations') this.liveLocations += list.filter(isLive).length;
+  }
+
+  buildTable(kind) {
+    const table = new Map();
+    this.lists[kind].forEach((record) => table.set(record.id, record));
+    this.lists[kind] = null;
+    return (this.tables[kind] = table);
   }
 
   isFollowed(kind) {

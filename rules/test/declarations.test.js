@@ -24,3 +24,23 @@ test('a refusal travels as a code and its values, and one from a newer server ke
   assert.equal(sentenceOf(sent), message);
   assert.equal(sentenceOf({ code: 'not_yet_known', message: 'As sent.' }), 'As sent.');
 });
+
+test('records that are added in bulk are listed, counted and found like any others', () => {
+  const sites = [{ id: 'a', regionId: 'north' }, { id: 'b', regionId: 'north', deleted: true }, { id: 'c' }];
+  const loaded = () => {
+    const records = new RecordSet();
+    records.addAll('locations', sites.slice(0, 2));
+    records.addAll('locations', sites.slice(2));
+    return records;
+  };
+  assert.deepEqual([loaded().all('locations'), loaded().liveLocations], [sites, 2]);
+  assert.equal(loaded().get('locations', 'c'), sites[2]);
+
+  const records = loaded();
+  assert.deepEqual(records.where('locations', 'regionId', 'north'), sites.slice(0, 2));
+  assert.equal(records.set('locations', 'a'), sites[0]);
+  records.addAll('locations', [{ id: 'd', regionId: 'north' }]);
+  const idsOf = (list) => list.map(({ id }) => id);
+  assert.deepEqual(idsOf(records.where('locations', 'regionId', 'north')), ['b', 'd']);
+  assert.deepEqual([idsOf(records.all('locations')), records.liveLocations], [['b', 'c', 'd'], 2]);
+});

@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { useRecords } from '../stores/records.store';
 import { useSession } from '../stores/session.store';
 import { byName } from '../utils/format';
-import { siteIndexOf } from '../utils/sites/site-index';
+import { readBareSites, siteIndexOf } from '../utils/sites/site-index';
 
 /**
  * Reads from the local copy at once, with unsent work laid over it. `select(records)` runs again when a record of
@@ -67,12 +67,12 @@ export const useNow = () => useSyncExternalStore(followClock, () => (clock.now ?
 const earlyReads = new WeakMap();
 const readEarly = ({ records, versions, waiting }, now) => {
   if (earlyReads.get(versions)?.waiting !== waiting) {
-    earlyReads.set(versions, { waiting, snapshot: siteIndexOf(records).read(now) });
+    earlyReads.set(versions, { waiting, snapshot: readBareSites(records, now) });
   }
   return earlyReads.get(versions).snapshot;
 };
 
-/** A snapshot of the site index: every live site with its status. */
+/** A snapshot of the site index: every live site, and once the first sync is over, its tasks and status. */
 export const useSiteIndex = () => {
   const now = useNow();
   return useRecords((state) => (state.ready ? siteIndexOf(state.records).read(now) : readEarly(state, now)));

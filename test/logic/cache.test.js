@@ -1,7 +1,6 @@
-import { LIMITS } from '@field-service/rules';
+import { fromColumns, LIMITS, toColumns } from '@field-service/rules';
 import fc from 'fast-check';
 import { createCache } from '../../src/services/sync/cache';
-import { fromColumns, toColumns } from '../../src/services/sync/columns';
 
 const newStorage = (disk = new Map()) => ({
   disk,
@@ -38,6 +37,21 @@ test('records come back from their columns exactly, without the fields that they
     }),
     { seed: 1 },
   );
+});
+
+test('values that never repeat come back too, also when a later record lacks the field', () => {
+  const records = sites.map(({ id, name }, n) => (n === 600 ? { id } : { id, name }));
+  expect(fromColumns(JSON.parse(JSON.stringify(toColumns(records, ['id', 'name']))))).toStrictEqual(records);
+});
+
+test('a record that the first release left in two chunks opens once', async () => {
+  const chunkOf = (...records) => JSON.stringify({ kind: 'locations', records });
+  const disk = new Map([
+    ['cache|index', JSON.stringify({ format: 1, state: {}, keys: ['cache|a', 'cache|b'] })],
+    ['cache|a', chunkOf(sites[0], sites[1])],
+    ['cache|b', chunkOf({ ...sites[0], name: 'Renamed' })],
+  ]);
+  expect((await opened(newStorage(disk))).records.map(({ name }) => name)).toEqual(['Site 1', 'Renamed']);
 });
 
 test('records that grow stay in rows that Android can read, and can still be changed', async () => {

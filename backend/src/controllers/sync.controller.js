@@ -20,6 +20,7 @@ const batchSchema = bodyOf({
 const pullSchema = z.object({
   cursor: z.string({ error: 'Give one cursor.' }).optional(),
   wait: z.coerce.number({ error: 'Wait must be a number of seconds.' }).min(0).default(0),
+  columns: z.stringbool({ error: 'Columns must be true or false.' }).default(false),
 });
 
 export const push = async (req, res) => {
@@ -33,7 +34,7 @@ export const push = async (req, res) => {
 };
 
 export const pull = async (req, res) => {
-  const { cursor, wait } = validate(pullSchema, req.query);
+  const { cursor, wait, columns: inColumns } = validate(pullSchema, req.query);
   const hold = new AbortController();
   const timer = setTimeout(() => hold.abort(), Math.min(wait, MAX_WAIT_S) * 1000);
   res.on('close', () => {
@@ -43,7 +44,7 @@ export const pull = async (req, res) => {
   const { workspaceId } = req.member;
   const visibility = visibilityKeyOf(req.member);
   let changed = watchFromNow(workspaceId);
-  let feed = await readFeed(req.member, cursor);
+  let feed = await readFeed(req.member, cursor, { inColumns });
   if (wait && !feed.hasNews) {
     if (!res.closed)
       res.once(
@@ -52,14 +53,14 @@ export const pull = async (req, res) => {
       );
     while (!feed.hasNews && (await changed(hold.signal))) {
       changed = watchFromNow(workspaceId);
-      feed = await readFeed(req.member, feed.cursor, true);
+      feed = await readFeed(req.member, feed.cursor, { inColumns, wasHeld: true });
     }
     if (res.closed) return;
     // The session or the role may have changed while the request was held.
     await identify(req);
     requireMember(req);
     const seesTheSame = visibilityKeyOf(req.member) === visibility && req.member.workspaceId === workspaceId;
-    if (!seesTheSame) feed = await readFeed(req.member, cursor);
+    if (!seesTheSame) feed = await readFeed(req.member, cursor, { inColumns });
   }
   res.type('json').end(feed.text());
 };

@@ -13,6 +13,7 @@ import { colours, sizes, space } from '../../theme';
 import { sitesWithin } from '../../utils/map/map-markers';
 import { sitesIn } from '../../utils/sites/site-tree';
 import SelectionActions from './SelectionActions';
+import { useAwaitsWork } from './useSites';
 
 const countOfChosen = (chosen, test) => {
   const hidden = test ? chosen.length - chosen.filter(test).length : 0;
@@ -62,6 +63,7 @@ const SelectButton = ({ matches, withMap, choice }) => {
 const SiteCountBar = ({ sites, test, matches, withMap, choice, children }) => {
   const navigation = useNavigation();
   const [isDesk, canAssign] = [useIsDesk(), useCan('task.edit')];
+  const countOfMatches = useAwaitsWork() ? 'Loading tasks' : counted(matches?.count ?? 0, 'site');
   const { chosenIds } = choice;
   // A table always has its boxes, so there an empty selection is none.
   const isSelecting = isDesk ? chosenIds?.size > 0 : Boolean(chosenIds);
@@ -77,7 +79,7 @@ const SiteCountBar = ({ sites, test, matches, withMap, choice, children }) => {
     <View style={[styles.bar, isDesk && styles.roomy]}>
       <View style={styles.line}>
         <Text kind="label" aria-live="polite" style={isDesk && isSelecting ? styles.beforeActions : styles.fill}>
-          {isSelecting ? countOfChosen(chosen, test) : counted(matches?.count ?? 0, 'site')}
+          {isSelecting ? countOfChosen(chosen, test) : countOfMatches}
         </Text>
         {isDesk && actions}
         {!isSelecting && canAssign && matches && (

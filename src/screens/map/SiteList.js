@@ -3,6 +3,7 @@ import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import List from '../../components/List';
 import Text from '../../components/Text';
+import { useReady } from '../../hooks/useLocal';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { colours, space, surfaces } from '../../theme';
 import { inDistanceOrder, oneSection, regionSections, rowsOf } from '../../utils/sites/site-order';
@@ -21,7 +22,7 @@ const RegionHeading = ({ name, colour = colours.meta, count, openTasks }) => (
       <Text kind="strong" role="heading" numberOfLines={1}>
         {name}
       </Text>
-      <Text kind="caption">{`${counted(count, 'site')} · ${counted(openTasks, 'open task')}`}</Text>
+      <Text kind="caption">{`${counted(count, 'site')} · ${useReady() ? counted(openTasks, 'open task') : 'tasks still loading'}`}</Text>
     </View>
   </View>
 );

@@ -1,11 +1,11 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
-import { useSiteIndex } from '../../hooks/useLocal';
+import { useReady, useSiteIndex } from '../../hooks/useLocal';
 import { useSiteStates } from '../../hooks/useProgrammes';
 import { useRecords } from '../../stores/records.store';
 import { useSiteFilters } from '../../stores/site-filters.store';
 import { changesAtOf, siteIndexOf } from '../../utils/sites/site-index';
 import { columnsOf, createMatcher, plainGroupOf } from '../../utils/sites/site-matcher';
-import { searchTextOf, predicateOf } from '../../utils/sites/site-search';
+import { isFilteringByWork, predicateOf, searchTextOf } from '../../utils/sites/site-search';
 import { assigneesOf } from '../../utils/sites/site-task-filter';
 import { leavesOf } from '../../utils/sites/site-tree';
 import { useCamera } from './useCamera';
@@ -29,6 +29,14 @@ const prepareFilters = (records) => {
   return () => clearTimeout(timer);
 };
 
+const NONE_YET = () => false;
+
+/** Whether the filters ask about work that a first sync has yet to bring. Until it has, no site passes them. */
+export const useAwaitsWork = () => {
+  const [ready, isByWork] = [useReady(), useSiteFilters(({ filters }) => isFilteringByWork(filters))];
+  return !ready && isByWork;
+};
+
 /**
  * The site index as `sites`, the filters' `test`, and the group of sites that pass it as `matches` (null for none).
  * Only `withMap` does that group say where its sites are, and does the map follow it. These trail the filters in the
@@ -38,11 +46,13 @@ export const useSites = (withMap) => {
   const sites = useSiteIndex();
   const filters = useDeferredValue(useSiteFilters((state) => state.filters));
   const states = useSiteStates(filters.programmeId, Boolean(filters.programmeId || filters.compliance));
-  const test = useMemo(() => predicateOf(filters, states), [filters, states]);
+  const ready = useReady();
+  const awaitsWork = !ready && isFilteringByWork(filters);
+  const test = useMemo(() => (awaitsWork ? NONE_YET : predicateOf(filters, states)), [awaitsWork, filters, states]);
   const match = useMemo(() => createMatcher(test), [test]);
   const records = useRecords((state) => state.records);
-  useEffect(() => prepareFilters(records), [records]);
+  useEffect(() => (ready ? prepareFilters(records) : undefined), [ready, records]);
   const matches = withMap ? match(sites) : plainGroupOf(sites, test);
-  useCamera(withMap, matches, filters);
+  useCamera(withMap && !awaitsWork, matches, filters);
   return { sites, test, matches };
 };

@@ -12,12 +12,14 @@ import { formatNear } from '../../utils/tasks/due';
 import { countUnsent } from '../../utils/outbox-entries';
 import { SYNC_PROBLEMS } from '../../utils/sync-problems';
 
+const percentOf = ({ progress }) => progress && Math.floor(progress * 100);
+
 const wordsOf = ({ problem, progress, waiting, parked, lastSyncAt }, photos, now, zone) => {
   const unsent = problem ? countUnsent(waiting) : 0;
   const words = [
     SYNC_PROBLEMS[problem]?.label,
     progress !== null &&
-      `${!problem || problem === 'slow' ? 'Downloading your workspace' : 'Download paused'}: ${Math.floor(progress * 100)}%`,
+      `${!problem || problem === 'slow' ? 'Downloading your workspace' : 'Download paused'}: ${percentOf({ progress })}%`,
     unsent && `${counted(unsent, 'change')} waiting`,
     photos && `${counted(photos, 'photo')} waiting to upload`,
     parked.length && `${counted(countUnsent(parked), 'change needs', 'changes need')} attention`,
@@ -37,18 +39,13 @@ const SyncBar = ({ onPress }) => {
   const now = useNow();
   const photos = usePhotoQueue(countUnsentPhotos);
   const words = useRecords((state) => wordsOf(state, photos, now, zone));
-  const progress = useRecords((state) => state.progress);
+  const percent = useRecords(percentOf);
   const icon = useRecords(iconOf);
   if (!words) return null;
   return (
     <View style={styles.frame}>
-      {progress !== null && (
-        <ProgressBar
-          label="Download progress"
-          percent={Math.floor(progress * 100)}
-          colour={colours.warning}
-          style={styles.progress}
-        />
+      {percent !== null && (
+        <ProgressBar label="Download progress" percent={percent} colour={colours.warning} style={styles.progress} />
       )}
       <Touch label={words} onPress={onPress} style={styles.bar}>
         <Icon name={icon} size={16} colour={colours.warning} />

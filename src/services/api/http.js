@@ -19,7 +19,12 @@ const errorOf = ({ response, code }) => {
 };
 
 /** The API. A call resolves to axios's response, or rejects with an Error that has `code`, `fields` and `answer`. */
-export const http = axios.create({ timeout: 20_000, transitional: { clarifyTimeoutError: true } });
+export const http = axios.create({
+  timeout: 20_000,
+  transitional: { clarifyTimeoutError: true },
+  // The server sets no cookies, and looking for one would hold each request back until the browser had answered.
+  withXSRFToken: false,
+});
 
 export const bodyOf = async (call) => (await call).data;
 

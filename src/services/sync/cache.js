@@ -1,6 +1,5 @@
-import { DECLARATIONS, FORMAT, KINDS, perKind, shapeOf } from '@field-service/rules';
+import { columnsOfKind, DECLARATIONS, FORMAT, fromColumns, KINDS, perKind, shapeOf } from '@field-service/rules';
 import { createChunks } from './chunks';
-import { fromColumns, toColumns } from './columns';
 import { NewerData, upgraded } from './upgrades';
 
 const SHAPES = KINDS.map(shapeOf).join();
@@ -16,10 +15,7 @@ export const keysUnder = async (storage, prefix) => (await storage.keys()).filte
 
 const withNewFields = (kind, records) => records.map((record) => ({ ...DECLARATIONS[kind].defaults, ...record }));
 
-const textOf = (kind, records) => {
-  const { sentToAll, sentToSome } = DECLARATIONS[kind];
-  return JSON.stringify({ kind, ...toColumns(records, [...sentToAll, ...sentToSome]) });
-};
+const textOf = (kind, records) => JSON.stringify({ kind, ...columnsOfKind(kind, records) });
 
 // Format 1 stored a plain list of records.
 const recordsIn = (stored) => stored.records ?? fromColumns(stored);
@@ -43,6 +39,7 @@ export const createCache = (storage, prefix) => {
       found[stored.kind].list.push({ key: keys[index], records });
     });
     chunks = found;
+    if (!isCurrent) KINDS.forEach((kind) => chunks[kind].dropRepeats());
     // The app that saved it may have passed over kinds that it did not know. It serves until there is a signal.
     return isCurrent ? state : { ...state, cursor: FETCH_AGAIN, serverIsCurrent: false };
   };

@@ -11,7 +11,7 @@ const indexById = (chunks) => {
   const chunkById = new Map();
   for (const chunk of chunks) {
     for (const { id } of [...chunk.records]) {
-      // A save that was cut short can leave a record in two chunks. The next pull brings it again.
+      // In format 1, a save that was cut short could leave a record in two chunks.
       if (chunkById.has(id)) takeOut(chunkById.get(id), id);
       chunkById.set(id, chunk);
     }
@@ -36,6 +36,10 @@ export const createChunks = (newKey) => {
 
   return {
     list,
+
+    dropRepeats() {
+      chunkById = indexById(list);
+    },
 
     add(record) {
       const chunk = chunkWithRoom();

@@ -38,7 +38,7 @@ export const createLocalCopy = (store, newId, member) => {
   };
 
   const fill = (kind, list) => {
-    records.setAll(kind, list);
+    records.addAll(kind, list);
     touched.add(kind);
   };
 

@@ -1,8 +1,9 @@
-import { ageCheckFor, agedOut, FORMAT, KINDS, MINUTE_MS } from '@field-service/rules';
+import { ageCheckFor, agedOut, FORMAT, KINDS, MINUTE_MS, withColumnsRead } from '@field-service/rules';
 import { OutdatedServer } from './problems';
 
 const HOLD_S = 25;
 const TIMEOUT_MS = 60_000;
+const FIRST_SYNC_SAVE_MS = 1000;
 const CACHE_RETRY_MS = 10 * MINUTE_MS;
 const CACHE_FULL = "This device's storage is full. Free some space, or the app will need a signal to open.";
 
@@ -31,6 +32,8 @@ export const standingOf = ({ whole, hasSites, seenAt, received, total }) => ({
 export const createPuller = ({ member, store, http, outbox, cache, copy, closing, onPage, onWarning }, state) => {
   let caughtUp = false;
   let cacheFullAt = null;
+  let savedAt = -Infinity;
+  let ahead = null;
 
   const keep = (kind, id, record) => {
     const previous = copy.set(kind, id, record);
@@ -43,7 +46,9 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
       cache?.forget();
     }
     for (const kind of KINDS) {
-      removed[kind].forEach((id) => keep(kind, id));
+      // A record that is removed and sent again stays in its chunk, so that a save cut short cannot leave it in two.
+      const sentAgain = new Set(removed[kind].length ? changes[kind].map(({ id }) => id) : []);
+      removed[kind].forEach((id) => sentAgain.has(id) || keep(kind, id));
       changes[kind].forEach((record) => keep(kind, record.id, record));
     }
   };
@@ -52,11 +57,16 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
   const save = async (page) => {
     if (page.reset) await cache.evict();
     if (cacheFullAt && Date.now() - cacheFullAt < CACHE_RETRY_MS) return;
+    // A first sync saves quick pages together, which spares the storage most of its commits. A removal is saved at once,
+    // before any later page can bring its record again.
+    const mayWait = !state.whole && !page.reset && !countOf(page.removed);
+    if (mayWait && performance.now() - savedAt < FIRST_SYNC_SAVE_MS) return;
     await cache.save(state).catch(() => {
       if (!cacheFullAt) onWarning(CACHE_FULL);
       cacheFullAt = Date.now();
       return cache.evict();
     });
+    savedAt = performance.now();
   };
 
   const advance = (page) => {
@@ -104,16 +114,20 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
   /** How long the next pull may wait for news: not at all unless the copy is up to date. */
   const holdSeconds = () => (caughtUp && !store.getState().waiting.length ? HOLD_S : 0);
 
+  /** Asks for the `page` after `cursor`, and notes the entries that had been `sent` by then. */
+  const ask = async (cursor, wait, signal) => {
+    const sent = store.getState().waiting.filter((entry) => entry.sent);
+    const askedAt = Date.now();
+    const { data } = await http.get('/sync', { params: { cursor, wait, columns: true }, signal, timeout: TIMEOUT_MS });
+    return { page: data, sent, askedAt, answeredAt: Date.now() };
+  };
+
   /** Pulls one page, waiting for news for up to `wait` seconds or until `interruption` aborts. */
   const pull = async (wait, interruption) => {
-    const { waiting } = store.getState();
-    const request = {
-      params: { cursor: state.cursor, wait },
-      signal: wait ? interruption : closing,
-      timeout: TIMEOUT_MS,
-    };
-    const askedAt = Date.now();
-    const { data: page } = await http.get('/sync', request);
+    const asking =
+      ahead?.cursor === state.cursor ? ahead.asking : ask(state.cursor, wait, wait ? interruption : closing);
+    ahead = null;
+    const { page, sent, askedAt, answeredAt } = await asking;
     if (closing.aborted) return;
     if ((page.format ?? 1) < FORMAT || KINDS.some((kind) => !page.changes[kind])) {
       state.serverIsCurrent = false;
@@ -123,12 +137,14 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
       onPage(page);
       throw Object.assign(new Error('This account has moved to another workspace.'), { isFailedCall: true });
     }
-    state.clockErrorMs = clockErrorAfter(state.clockErrorMs ?? 0, Date.parse(page.now), askedAt, Date.now());
+    state.clockErrorMs = clockErrorAfter(state.clockErrorMs ?? 0, Date.parse(page.now), askedAt, answeredAt);
     caughtUp = !page.more;
-    await take(
-      page,
-      waiting.filter(({ sent }) => sent),
-    );
+    // The next page of a first sync travels while this one is stored. The pull that takes it up reports its failure.
+    if (page.more && !state.whole && !page.reset) {
+      ahead = { cursor: page.cursor, asking: ask(page.cursor, 0, closing) };
+      ahead.asking.catch(() => {});
+    }
+    await take(withColumnsRead(page), sent);
   };
 
   return {

@@ -2,6 +2,7 @@ import { isOpen, isOpenDefect, liveSiteFields } from '@field-service/rules';
 import { mercatorY } from '../map/map-bounds';
 import { createMatcher } from './site-matcher';
 import { inNameOrder } from './site-order';
+import { searchTextOf } from './site-search';
 import { OVERDUE_SORTS, sortsOfTask, statusOfSite, URGENT_SORTS } from './site-task-filter';
 import { NONE } from '../filters';
 import { changeTree, EMPTY_TREE } from './site-tree';
@@ -52,18 +53,22 @@ export const createSiteIndex = (records) => {
   let stale = [];
   let checkedAt = '';
   let order = null;
-  const [byNumber, taskCounts, isUrgent] = [[], [], []];
+  const [byNumber, taskCounts, isUrgent, searchTexts] = [[], [], [], []];
   let siteFields = null;
   let sweep = null;
 
   // In the order in which the sites were made, which is their order in memory and several times quicker than any other.
+  // A search's main word is looked for in a list of the texts, which takes half as long as visiting each site.
   const passing = (test) => {
     if (sweep?.test === test) return sweep;
+    const { word = null, rest = test } = test ?? {};
     const passed = new Uint8Array(byNumber.length);
     let count = 0;
     for (let number = 0, { length } = byNumber; number < length; number += 1) {
       const site = byNumber[number];
-      if (site && (!test || test(site))) count += passed[number] = 1;
+      if (site === null) continue;
+      if (word !== null && !(searchTexts[number] ??= searchTextOf(site)).includes(word)) continue;
+      if (!rest || rest(site)) count += passed[number] = 1;
     }
     return (sweep = { test, passed, count });
   };
@@ -146,6 +151,7 @@ export const createSiteIndex = (records) => {
       slot.taskSorts ??= slot.tasks.reduce(withSortOf, 0);
       const site = location && !location.deleted ? siteOf(slot, checkedAt, siteFields) : null;
       slot.site = byNumber[slot.number] = site;
+      searchTexts[slot.number] = null;
       taskCounts[slot.number] = slot.tasks.length;
       isUrgent[slot.number] = site?.urgent ?? 0;
       totals.urgent += (site?.urgent ?? 0) - (before?.urgent ?? 0);
@@ -184,6 +190,12 @@ export const groupOfPoints = (points) => {
   );
   return createMatcher(null)({ tree: changeTree(EMPTY_TREE, [], sites) });
 };
+
+const WORK = ['tasks', 'defects'];
+
+/** A snapshot of the sites without their work, which follows no change. It serves while only part of that work is here. */
+export const readBareSites = (records, now) =>
+  createSiteIndex({ all: (kind) => (WORK.includes(kind) ? [] : records.all(kind)), watch() {} }).read(now);
 
 const indexes = new WeakMap();
 

@@ -22,6 +22,11 @@ export const NO_REGION = { id: NONE, name: 'No region' };
 
 export const isFiltering = (filters) => Object.keys(NO_FILTERS).some((name) => filters[name] !== NO_FILTERS[name]);
 
+const WORK_FILTERS = ['status', 'assigneeId', 'overdue', 'urgent', 'defective', 'programmeId', 'compliance'];
+
+/** Whether any filter asks about tasks, defects or programmes, which a first sync brings after the sites. */
+export const isFilteringByWork = (filters) => WORK_FILTERS.some((name) => filters[name] !== NO_FILTERS[name]);
+
 /** What tells a location from its namesakes, on one line. */
 export const detailOf = ({ code, type, address }) => [code, type, address].filter(Boolean).join(' · ');
 
@@ -41,11 +46,14 @@ const containsAll = (words) => (site) => {
   return false;
 };
 
-const both = (first, second) => (site) => first(site) && second(site);
+const bothOf = (first, second) => (site) => first(site) && second(site);
+
+const allOf = (checks) => (checks.length ? checks.reduce(bothOf) : null);
 
 /**
  * A function that tells whether a site passes every filter and contains every word of the search, or null if all do.
  * To filter by programme or compliance, it needs the sites' `states` in that programme.
+ * With a search, it names one `word` and the test for the `rest`, so that a sweep can look for that word by itself.
  */
 export const predicateOf = (filters, states) => {
   const { search, regionId, type, defective, fields, programmeId, compliance } = filters;
@@ -55,10 +63,11 @@ export const predicateOf = (filters, states) => {
   if (defective) checks.push((site) => site.defective > 0);
   if (compliance) checks.push((site) => states.get(site.id) === compliance);
   else if (programmeId) checks.push((site) => states.has(site.id));
-  const words = wordsOf(search);
-  if (words.length) checks.push(containsAll(words));
+  const [word, ...otherWords] = wordsOf(search).sort((a, b) => b.length - a.length);
+  if (otherWords.length) checks.push(containsAll(otherWords));
   if (fields) checks.push(...fields.map(fieldFilterFor));
   const passesTaskFilter = taskFilterFor(filters);
   if (passesTaskFilter) checks.push(passesTaskFilter);
-  return checks.length ? checks.reduce(both) : null;
+  if (!word) return allOf(checks);
+  return Object.assign(allOf([containsAll([word]), ...checks]), { word, rest: allOf(checks) });
 };

@@ -19,6 +19,19 @@ import {
 
 export const tag = 'Batches and the change feed';
 
+const COLUMNS = object({
+  count,
+  first: described(mapOf(anything), 'What each record starts from.'),
+  columns: listOf(
+    object({
+      field: text,
+      values: described(listOf(anything), 'Without `picks`, each record’s value in order.'),
+      'picks?': described(listOf(count), 'For each record, the place of its value in `values`.'),
+      missing: described(number, 'The pick of the records that lack the field, or -1.'),
+    }),
+  ),
+});
+
 const ITEM = {
   ...object({
     id: described(
@@ -75,12 +88,14 @@ export default {
     query: {
       'cursor?': described(text, 'From the last answer. Leave it out the first time.'),
       'wait?': described(number, 'Holds the request until there is news, for up to 25 seconds.'),
+      'columns?': described(yesOrNo, 'Sends long lists of records in `columns`, which is several times smaller.'),
     },
     answer: object({
       changes: described(
         object(perKind((kind) => listOf(record(kind)))),
         'Records to store. A deleted site is one, with `deleted: true`.',
       ),
+      'columns?': described(mapOf(COLUMNS), 'By kind, the records that take the place of its list in `changes`.'),
       removed: described(object(perKind(() => listOf(text))), 'Ids to drop.'),
       cursor: text,
       more: described(yesOrNo, 'Whether another page is ready.'),

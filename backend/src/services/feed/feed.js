@@ -15,7 +15,7 @@ const resume = async (actor, workspace, place) => {
 };
 
 /** One page of what changed after `cursor`, as far as the member may see it. `text()` gives the answer's body. */
-export const readFeed = async (member, cursor, wasHeld) => {
+export const readFeed = async (member, cursor, { wasHeld, inColumns }) => {
   const workspace = await findWorkspace(member.workspaceId);
   const actor = await withScope(member, workspace);
   const prefix = readerPrefixOf(workspace, actor);
@@ -24,7 +24,7 @@ export const readFeed = async (member, cursor, wasHeld) => {
   const start = known ?? { position: workspace.counter, firstSync: { kind: KINDS[0], after: 0 } };
 
   const reading = start.firstSync
-    ? readFirstSync(actor, workspace, start)
+    ? readFirstSync(actor, workspace, start, inColumns)
     : readChanges(actor, workspace, start.position, wasHeld);
   const counting = known ? undefined : countFirstSync(actor, workspace);
   const [{ page, firstSync, position = start.position }, total] = await Promise.all([reading, counting]);
@@ -44,6 +44,6 @@ export const readFeed = async (member, cursor, wasHeld) => {
   return {
     cursor: fields.cursor,
     hasNews: page.size > 0 || fields.more || Boolean(start.firstSync) || workspace.seq > start.position,
-    text: () => page.toText({ ...fields, workspace: workspaceView(workspace), now: nowInstant() }),
+    text: () => page.toText({ ...fields, workspace: workspaceView(workspace), now: nowInstant() }, inColumns),
   };
 };

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isLimited, KINDS, LIMITS, nowInstant, seesAll } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
 import { noticesFor } from '../reads/visibility.js';
@@ -8,6 +9,7 @@ import { Page } from './page.js';
 import { addSites } from './sites-in-scope.js';
 
 const MOST_READ_AHEAD = 16;
+const PAGES_AHEAD = 2;
 const READ_AHEAD_MS = 5000;
 const SITES_WITH_ALL_WORK = 200;
 
@@ -40,11 +42,10 @@ const readPage = async (actor, workspace, { position, firstSync }) => {
       continue;
     }
     const withId = LATEST_KEPT[kind].some(isInUse);
-    const rows = await findHeld(actor, kind, place, { now, limit, withId });
-    rows.forEach(({ found }) => page.add(kind, found));
-    const ownerIds = withId ? rows.map(({ id }) => id) : [];
-    await addOldLatest(page, workspace, kind, ownerIds, now);
-    if (rows.length === limit) return { page, firstSync: { kind, after: rows.at(-1).seq, age: rows.at(-1).age } };
+    const { records, ids, next } = await findHeld(actor, kind, place, { now, limit, withId });
+    records.forEach((record) => page.add(kind, record));
+    await addOldLatest(page, workspace, kind, ids, now);
+    if (next) return { page, firstSync: next };
   }
   // Those numbered after `position` follow with the other changes.
   page.addNotices(await Notice.collection.find({ ...noticesFor(actor), seq: { $lte: position } }).toArray());
@@ -55,21 +56,34 @@ const readAhead = new Map();
 
 /**
  * A `page` of what a device holds, one kind after another from the cursor's `start`, and where the `firstSync` goes on,
- * if it does. That next page is read while this one travels. The last page has the notices.
+ * if it does. The last page has the notices. While one travels, the next are read and, if asked, put `inColumns`.
  */
-export const readFirstSync = async (actor, workspace, start) => {
+export const readFirstSync = async (actor, workspace, start, inColumns) => {
   const prefix = readerPrefixOf(workspace, actor);
   const readFrom = (place) => asLargeRead(actor, () => readPage(actor, workspace, place));
+
+  const readAfter = async ({ firstSync }, pages) => {
+    if (!firstSync || !pages) return;
+    const place = { position: start.position, firstSync };
+    const cursor = writeCursor(prefix, place);
+    if (!readAhead.has(cursor)) {
+      if (readAhead.size >= MOST_READ_AHEAD) return;
+      // The request for a page that failed reads it again, and reports the failure.
+      readAhead.set(
+        cursor,
+        readFrom(place).catch(() => {}),
+      );
+      setTimeout(() => readAhead.delete(cursor), READ_AHEAD_MS).unref();
+    }
+    const read = await readAhead.get(cursor);
+    if (!read) return;
+    await Promise.all([readAfter(read, pages - 1), inColumns && nextTurn().then(() => read.page.toColumns())]);
+  };
+
   const cursor = writeCursor(prefix, start);
   const early = readAhead.get(cursor);
   readAhead.delete(cursor);
   const read = (await early) ?? (await readFrom(start));
-  if (read.firstSync && readAhead.size < MOST_READ_AHEAD) {
-    const next = { position: start.position, firstSync: read.firstSync };
-    const nextCursor = writeCursor(prefix, next);
-    const reading = readFrom(next).catch(() => {});
-    readAhead.set(nextCursor, reading);
-    setTimeout(() => readAhead.delete(nextCursor), READ_AHEAD_MS).unref();
-  }
+  readAfter(read, PAGES_AHEAD).catch(() => {});
   return read;
 };

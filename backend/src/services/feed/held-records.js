@@ -15,6 +15,8 @@ import { AS_JSON } from './page.js';
 
 // The queries for what a member's device holds. Each names its index, by which it passes over all that has aged.
 
+const TOO_LARGE = ['BSONObjectTooLarge', 'ExceededMemoryLimit'];
+
 const viewOf = (member, kind) => ({ byAudience: !seesAll(member, kind) });
 
 /** For each kind, those of which a device holds the latest record for each of its own: for sites, visits. */
@@ -49,24 +51,46 @@ const stretchesAfter = (kind, { after, age }, now) => {
   ];
 };
 
-/** Up to `limit` held records after a `place`, each as `{found, seq, age}`, and `withId` as `{id}` too. */
-export const findHeld = async (member, kind, place, { now, limit, withId }) => {
+// The driver spends far longer on each document than on its bytes, so the database sends a page's records as one.
+const readAsOne = async (member, kind, stretch, { limit, withId }) => {
   const field = ageFieldOf(kind);
   const { part, hint } = partOf(member, kind);
-  const options = {
-    hint,
-    sort: field ? { [field]: 1, seq: 1 } : { seq: 1 },
-    projection: { ...AS_JSON, seq: 1, ...(field && { age: `$${field}` }), ...(withId && { id: 1 }) },
-    batchSize: limit + 1,
-    enableUtf8Validation: false,
+  const together = {
+    _id: null,
+    records: { $push: AS_JSON.found },
+    after: { $last: '$seq' },
+    ...(field && { age: { $last: `$${field}` } }),
+    ...(withId && { ids: { $push: '$id' } }),
   };
-  const rows = [];
-  for (const stretch of stretchesAfter(kind, place, now)) {
-    if (rows.length === limit) break;
-    const query = { ...part, ...stretch };
-    rows.push(...(await RECORDS[kind].collection.find(query, { ...options, limit: limit - rows.length }).toArray()));
+  const stages = [
+    { $match: { ...part, ...stretch } },
+    { $sort: field ? { [field]: 1, seq: 1 } : { seq: 1 } },
+    { $limit: limit },
+    { $group: together },
+  ];
+  const [found] = await RECORDS[kind].collection.aggregate(stages, { hint, enableUtf8Validation: false }).toArray();
+  return { records: [], ids: [], ...found };
+};
+
+/**
+ * Up to `limit` held `records` after a `place`, and `withId` their `ids`. If more may follow, `next` is the place to go
+ * on from. Records so long that they would not fit in one document come in smaller numbers.
+ */
+export const findHeld = async (member, kind, place, { now, limit, withId }) => {
+  const held = { records: [], ids: [] };
+  try {
+    for (const stretch of stretchesAfter(kind, place, now)) {
+      const room = limit - held.records.length;
+      const { records, ids, after, age } = await readAsOne(member, kind, stretch, { limit: room, withId });
+      held.records.push(...records);
+      held.ids.push(...ids);
+      if (records.length === room) return { ...held, next: { kind, after, age } };
+    }
+    return held;
+  } catch (error) {
+    if (!TOO_LARGE.includes(error.codeName) || limit === 1) throw error;
+    return findHeld(member, kind, place, { now, limit: Math.ceil(limit / 4), withId });
   }
-  return rows;
 };
 
 export const countHeld = (member, kind, now) => {

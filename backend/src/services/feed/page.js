@@ -1,9 +1,19 @@
-import { KINDS, perKind } from '@field-service/rules';
+import { columnsOfKind, KINDS, perKind } from '@field-service/rules';
 import { isGone } from '../../database/stored-form.js';
 import { recordView } from '../reads/views.js';
 
 /** Reads a record as its stored JSON alone, or whole where it has none. */
 export const AS_JSON = { _id: 0, found: { $ifNull: ['$json', '$$ROOT'] } };
+
+const FEWEST_IN_COLUMNS = 100;
+const columnTexts = new WeakMap();
+
+const textOf = (list) => `[${list.join()}]`;
+
+const columnTextOf = (kind, list) => {
+  if (!columnTexts.has(list)) columnTexts.set(list, JSON.stringify(columnsOfKind(kind, JSON.parse(textOf(list)))));
+  return columnTexts.get(list);
+};
 
 /** The records of one answer to a member, kept as JSON text. */
 export class Page {
@@ -37,10 +47,19 @@ export class Page {
     this.size += notices.length;
   }
 
-  /** The answer's body, with `fields` beside the records. */
-  toText(fields) {
-    const changes = KINDS.map((kind) => `"${kind}":[${this.changes[kind].join()}]`);
+  /** The long lists as columns, each as `[kind, text]`. They are made once, so add no record afterwards. */
+  toColumns() {
+    const long = KINDS.filter((kind) => this.changes[kind].length >= FEWEST_IN_COLUMNS);
+    return long.map((kind) => [kind, columnTextOf(kind, this.changes[kind])]);
+  }
+
+  /** The answer's body, with `fields` beside the records. With `inColumns`, the long lists go in its `columns`. */
+  toText(fields, inColumns) {
+    const columns = new Map(inColumns ? this.toColumns() : []);
+    const changes = KINDS.map((kind) => `"${kind}":${textOf(columns.has(kind) ? [] : this.changes[kind])}`);
+    const parts = [`"changes":{${changes.join()}}`];
+    if (columns.size) parts.push(`"columns":{${Array.from(columns, ([kind, text]) => `"${kind}":${text}`).join()}}`);
     const rest = JSON.stringify({ removed: this.removed, ...fields });
-    return `{"changes":{${changes.join()}},${rest.slice('{'.length)}`;
+    return `{${parts.join()},${rest.slice('{'.length)}`;
   }
 }

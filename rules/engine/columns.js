@@ -1,5 +1,7 @@
-// Records of one kind repeat their field names and most of their values. Stored by column, each is written and parsed
-// once, which makes the cache several times smaller and quicker to open. The loops are plain, as phones have no JIT.
+import { DECLARATIONS } from './kinds.js';
+
+// Records of one kind repeat their field names and most of their values. By column, each is written and parsed once,
+// which makes a cache or a page of the feed several times smaller and quicker. The loops are plain, as phones have no JIT.
 
 const isSameInAll = (records, field) => {
   const value = records[0]?.[field];
@@ -9,8 +11,21 @@ const isSameInAll = (records, field) => {
   return true;
 };
 
+const SAMPLE = 50;
+
+// Such as ids. Looking for repeats among these would cost time, and save no space.
+const isAlwaysDifferent = (records, field) =>
+  new Set(records.slice(0, SAMPLE).map((record) => record[field])).size === SAMPLE;
+
+/** Each record's value, in order. It is null if any lacks the field, since JSON has no `undefined`. */
+const plainColumnOf = (records, field) => {
+  const values = [];
+  for (let place = 0, { length } = records; place < length; place += 1) values[place] = records[place][field];
+  return values.includes(undefined) ? null : { field, values, missing: -1 };
+};
+
 /** The field's different `values`, and for each record the place of its own among them. */
-const columnOf = (records, field) => {
+const pickedColumnOf = (records, field) => {
   const placeOfValue = new Map();
   const picks = [];
   for (let place = 0, { length } = records; place < length; place += 1) {
@@ -24,6 +39,9 @@ const columnOf = (records, field) => {
   return { field, values, picks, missing: values.indexOf(undefined) };
 };
 
+const columnOf = (records, field) =>
+  (isAlwaysDifferent(records, field) && plainColumnOf(records, field)) || pickedColumnOf(records, field);
+
 /** These `fields` of the records, ready for JSON: the `first` record's values, and a column for each field that varies. */
 export const toColumns = (records, fields) => {
   const first = {};
@@ -36,11 +54,21 @@ export const toColumns = (records, fields) => {
   return { count: records.length, first, columns };
 };
 
+/** Records of a kind as columns, with each field that a device may hold. */
+export const columnsOfKind = (kind, records) => {
+  const { sentToAll, sentToSome } = DECLARATIONS[kind];
+  return toColumns(records, [...sentToAll, ...sentToSome]);
+};
+
 /** The records that `toColumns` was given. */
 export const fromColumns = ({ count, first, columns }) => {
-  const records = [];
+  const records = new Array(count);
   for (let place = 0; place < count; place += 1) records[place] = { ...first };
   for (const { field, values, picks, missing } of columns) {
+    if (!picks) {
+      for (let place = 1; place < count; place += 1) records[place][field] = values[place];
+      continue;
+    }
     const rightAlready = Math.max(missing, 0);
     for (let place = 0; place < count; place += 1) {
       const pick = picks[place];
@@ -48,4 +76,11 @@ export const fromColumns = ({ count, first, columns }) => {
     }
   }
   return records;
+};
+
+/** An answer of the feed, with the records that came in its `columns` put among its `changes`. */
+export const withColumnsRead = ({ columns = {}, ...page }) => {
+  const changes = { ...page.changes };
+  for (const kind in columns) changes[kind] = fromColumns(columns[kind]);
+  return { ...page, changes };
 };
