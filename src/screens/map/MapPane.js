@@ -13,6 +13,7 @@ import ColourBy from './ColourBy';
 import GroupByRegion from './GroupByRegion';
 import MapOverlay from './MapOverlay';
 import MapSurface from './MapSurface';
+import { useWhyNoMatches } from './NoMatches';
 
 const openRegion = ({ id }) => {
   useSiteFilters.setState({ byRegion: false });
@@ -23,6 +24,7 @@ const openRegion = ({ id }) => {
 const MapPane = ({ matches, regions, choice, coveredTop }) => {
   const byRegion = useSiteFilters((state) => state.byRegion);
   const isDesk = useIsDesk();
+  const whyNone = useWhyNoMatches();
   const openId = useOpenId('LocationDetail');
   const openIds = useMemo(() => (isDesk && openId ? new Set([openId]) : null), [isDesk, openId]);
   // The table and the count answer a click first, and the markers follow.
@@ -49,7 +51,7 @@ const MapPane = ({ matches, regions, choice, coveredTop }) => {
       {!matches && !isDesk && (
         <Card style={styles.nothing}>
           <Text kind="strong" centred>
-            No sites match
+            {whyNone.title}
           </Text>
           <Button title="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
         </Card>
