@@ -76,7 +76,7 @@ test('acceptance check 10: region filter', async () => {
   expect(screen.queryByLabelText(/Quay/)).toBeNull();
 });
 
-test('pins claim no status until a first sync has ended', async () => {
+test('pins and filters claim no status until a first sync has ended', async () => {
   const { admin, add, moor } = await twoRegions();
   await add('/tasks', { title: 'Inspect', locationId: moor.id });
   const unfinished = http.interceptors.response.use((response) =>
@@ -86,10 +86,15 @@ test('pins claim no status until a first sync has ended', async () => {
     await openAppAs(admin);
     await shows('Fell End, with tasks still loading');
     expect(screen.getByLabelText('Legend')).toHaveTextContent('Loading tasks');
+    await tap('Status filter', 'No open tasks');
+    await screen.findByText('Tasks are still loading');
+    expect(screen.queryByLabelText('Add task to all')).toBeNull();
   } finally {
     http.interceptors.response.eject(unfinished);
   }
+  await screen.findByText('2 sites');
   await shows('Fell End, completed');
+  await tap('Clear all filters');
   await shows('Moor Top, pending');
 });
 

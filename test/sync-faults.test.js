@@ -170,7 +170,7 @@ test('a first sync reports its progress and resumes where it was cut, and an edi
   const asked = [];
   device.blocks = (method, path) => void asked.push(path);
   await device.until(({ ready }) => ready);
-  expect(asked).not.toContain('/sync?cursor=');
+  expect(asked.filter((path) => path.endsWith('cursor='))).toEqual([]);
   expect(device.all('locations')).toHaveLength(LIMITS.pageSize + 501);
 
   await device.caughtUp();

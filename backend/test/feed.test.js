@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { agedOut, DAY_MS, KINDS, LIMITS, nowInstant, RecordSet, toInstant } from '@field-service/rules';
+import {
+  agedOut,
+  DAY_MS,
+  KINDS,
+  LIMITS,
+  nowInstant,
+  RecordSet,
+  toInstant,
+  withColumnsRead,
+} from '@field-service/rules';
+import { RECORDS } from '../src/models/records.model.js';
 import { withPush } from '../src/services/feed/push.js';
 import { newAdmin, newMember } from './support/client.js';
 import { holdPull } from './support/held-pull.js';
@@ -169,6 +179,28 @@ test('a first sync says its size, and ends equal to the server whatever changes 
       .map(({ id }) => id)
       .sort(),
   );
+});
+
+test('long lists come in columns when asked, and hold the same records', async () => {
+  const admin = await newAdmin(server.url);
+  const [{ id: locationId }] = await act(admin, 0, ...Array.from({ length: 120 }, (_, n) => site(`Şişli ${n}`)));
+  await act(admin, 0, ['task.create', { title: 'Inspect', locationId }]);
+  const [{ body: plain }, { body: packed }] = [await admin.get('/sync'), await admin.get('/sync?columns=true')];
+  assert.deepEqual([plain.columns, Object.keys(packed.columns)], [undefined, ['locations']]);
+  assert.deepEqual(withColumnsRead(packed).changes, plain.changes);
+  assert.equal((await admin.get('/sync?columns=perhaps')).status, 400);
+});
+
+test('records that are too long for one page come in shorter pages', async () => {
+  const admin = await newAdmin(server.url);
+  const sites = await act(admin, 0, site('A'), site('B'), site('C'));
+  for (const { id, name } of sites) {
+    const json = JSON.stringify({ id, name, notes: 'x'.repeat(6_000_000) });
+    await RECORDS.locations.collection.updateOne({ workspaceId: admin.workspace.id, id }, { $set: { json } });
+  }
+  const device = newDevice(admin);
+  assert.equal((await device.pullPage()).more, true);
+  assert.deepEqual((await device.pull()).held('locations', 'name'), ['A', 'B', 'C']);
 });
 
 test('requests woken together each get only what their member may see', async () => {

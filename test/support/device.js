@@ -42,7 +42,9 @@ const httpOf = (device) => {
   return {
     post: (path, body) => overLink('post', path, device.tamper?.(body) ?? body),
     get: (path, { params }) =>
-      sleep(params.wait ? 30 : 0).then(() => overLink('get', `${path}?cursor=${params.cursor}`)),
+      sleep(params.wait ? 30 : 0).then(() =>
+        overLink('get', `${path}?columns=${params.columns}&cursor=${params.cursor}`),
+      ),
   };
 };
 

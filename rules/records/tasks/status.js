@@ -19,7 +19,7 @@ export const isOverdue = (task, now) => task.dueAt !== null && task.dueAt < now 
 
 /** Sorts the most urgent first: those marked urgent, then the earliest due, undated last, and active on a tie. */
 export const byUrgency = (a, b) => {
-  if (Boolean(a.urgent) !== Boolean(b.urgent)) return a.urgent ? -1 : 1;
+  if (!a.urgent !== !b.urgent) return a.urgent ? -1 : 1;
   if (a.dueAt === b.dueAt) return (b.status === 'active') - (a.status === 'active');
   if (a.dueAt === null || b.dueAt === null) return a.dueAt === null ? 1 : -1;
   return a.dueAt < b.dueAt ? -1 : 1;
