@@ -93,7 +93,7 @@ test.each([
 });
 
 test('workload and repeats count only open tasks', () => {
-  expect(Object.fromEntries(workloadOf(taskIndexOf(recordsWith(TASKS)), ENDS))).toEqual({
+  expect(Object.fromEntries(workloadOf(TASKS, ENDS))).toEqual({
     u: { pending: 3, active: 1, overdue: 1, today: 1 },
     [NONE]: { pending: 1, active: 0, overdue: 0, today: 0 },
   });
@@ -239,7 +239,7 @@ describe('urgent tasks', () => {
     expect(idsOf(rowsOf(listOf(records), 5))).toBe('Urgent,leak,alarm,Overdue,late');
     expect(idsOf(rowsOf(listOf(records, { due: 'overdue' }), 9))).toBe('Urgent,leak,Overdue,late');
     expect(countDue(listOf(records), 'overdue', ENDS)).toBe(2);
-    expect(workloadOf(taskIndexOf(records), ENDS).get('u')).toEqual({ pending: 5, active: 1, overdue: 2, today: 1 });
+    expect(workloadOf(records.all('tasks'), ENDS).get('u')).toEqual({ pending: 5, active: 1, overdue: 2, today: 1 });
   });
 
   // A copy of the order goes without its short cut.

@@ -62,7 +62,7 @@ export const useAssigneeName = (userId) =>
 export const useWorkload = () => {
   const members = useAssignees();
   const ends = useDueEnds();
-  const loads = useLocal(['tasks', 'workload', ends], ['tasks'], (records) => workloadOf(taskIndexOf(records), ends));
+  const loads = useLocal(['tasks', 'workload', ends], ['tasks'], (records) => workloadOf(records.all('tasks'), ends));
   return [{ userId: null, name: 'Unassigned' }, ...members].map(({ userId, name }) => {
     const id = userId ?? NONE;
     const load = loads.get(id) ?? NO_WORK;

@@ -17,13 +17,18 @@ const MAX_MOVES = 500;
 
 const isListed = (task) => Boolean(task) && !task.deleted;
 
-// The ranks are sorted as plain text, which spares a phone a call at each comparison.
+// The ranks are sorted as plain text, and the loops are plain, which spares a phone a call for each task and comparison.
 const sorted = (tasks) => {
   const byRank = new Map();
-  tasks.forEach((task) => task.deleted || addTo(byRank, rankOf(task), task));
+  for (let at = 0, { length } = tasks; at < length; at += 1) {
+    const task = tasks[at];
+    if (!task.deleted) addTo(byRank, rankOf(task), task);
+  }
   const inOrder = [];
-  const add = (task) => inOrder.push(task);
-  [...byRank.keys()].sort().forEach((rank) => byRank.get(rank).forEach(add));
+  for (const rank of [...byRank.keys()].sort()) {
+    const tied = byRank.get(rank);
+    for (let at = 0, { length } = tied; at < length; at += 1) inOrder[inOrder.length] = tied[at];
+  }
   return inOrder;
 };
 

@@ -147,32 +147,27 @@ export const isNewFor = (userId, task, now) =>
 
 export const NO_WORK = { pending: 0, active: 0, overdue: 0, today: 0 };
 
-/** Counts of open tasks for each assignee, and for `NONE`. */
-export const workloadOf = (index, ends) => {
-  const open = index.tasks.slice(0, index.countBefore(COMPLETED));
-  const { numbers, known } = index.byAssignee(open);
-  const loads = known.values.map(() => ({ ...NO_WORK }));
-  // A task's place in the index tells when it is due, unless it is urgent.
-  const [urgentEnd, overdueEnd, todayEnd] = [NOT_URGENT, ends.overdue, ends.today].map((rank) =>
-    index.countBefore(rank),
-  );
-  for (let at = 0, { length } = open; at < length; at += 1) {
-    const load = loads[numbers[at]];
-    if (open[at].status === 'active') load.active += 1;
+/** Counts of open tasks for each assignee, and for `NONE`. Visiting them in list order instead would be slower. */
+export const workloadOf = (tasks, ends) => {
+  const loads = new Map();
+  for (let at = 0, { length } = tasks; at < length; at += 1) {
+    const task = tasks[at];
+    if (!isOpen(task)) continue;
+    const key = task.assigneeId ?? NONE;
+    const load = loads.get(key) ?? loads.set(key, { ...NO_WORK }).get(key);
+    if (task.status === 'active') load.active += 1;
     else load.pending += 1;
-    if (at >= todayEnd) continue;
-    const due = at < urgentEnd ? dueGroupOf(open[at], ends) : at < overdueEnd ? 'overdue' : 'today';
-    if (due === 'overdue') load.overdue += 1;
-    if (due === 'today') load.today += 1;
+    if (task.dueAt !== null && task.dueAt < ends.today) load[task.dueAt < ends.overdue ? 'overdue' : 'today'] += 1;
   }
-  return new Map(known.values.map((userId, number) => [userId ?? NONE, loads[number]]));
+  return loads;
 };
 
 /** Each title in use, latest first, as `{text, key, latest, openAt}`, with its latest task and where it is open. */
 export const titlesOf = (tasks) => {
   const titles = new Map();
-  tasks.forEach((task) => {
-    if (task.deleted) return;
+  for (let at = 0, { length } = tasks; at < length; at += 1) {
+    const task = tasks[at];
+    if (task.deleted) continue;
     let used = titles.get(task.title);
     if (!used) {
       used = { text: fold(task.title), key: titleKeyOf(task.title), latest: task, openAt: [] };
@@ -180,7 +175,7 @@ export const titlesOf = (tasks) => {
     }
     if (task.createdAt > used.latest.createdAt) used.latest = task;
     if (isOpen(task)) used.openAt.push(task.locationId);
-  });
+  }
   return [...titles.values()].sort((a, b) => (a.latest.createdAt < b.latest.createdAt ? 1 : -1));
 };
 
