@@ -130,8 +130,8 @@ const UPKEEP_TOURS = {
   ],
   defects: [
     ['Fence is cut'],
-    ['Close: Fence is cut', 'Close this defect'],
-    ['Close', /defect: Fence is cut/, 'History'],
+    ['Close defect: Fence is cut', 'Close this defect'],
+    ['Close', /^(Dangerous|Major|Minor) defect: Fence is cut/, 'History'],
   ],
   templates: [['1 check'], ['Patrol', 'Edit template'], ['Edit Oil', 'Lowest good reading']],
   keys: [['No keys'], ['Create key', 'is required']],

@@ -99,7 +99,7 @@ test('the desk rebooks a No access, and closes a defect with a reason', async ()
   await viewer.api('post', '/defects', { locationId, text: 'Gate 14-B open', severity: 'dangerous' });
   await openTasksAs(admin);
   await tap('More', /^Defects/);
-  const cards = await screen.findAllByLabelText(/ defect: /);
+  const cards = await screen.findAllByLabelText(/^(Dangerous|Major|Minor) defect: /);
   expect(cards.map(({ props }) => props.accessibilityLabel)).toEqual([
     'Dangerous defect: Gate 14-B open',
     'Minor defect: Rust',
@@ -108,7 +108,7 @@ test('the desk rebooks a No access, and closes a defect with a reason', async ()
   await hides('Minor defect: Rust');
   await shows('Dangerous defect: Gate 14-B open');
   await type('Search by site or words', '');
-  await tap('Close: Rust', 'Close defect');
+  await tap('Close defect: Rust', 'Close defect');
   await screen.findByText('Reason is required.');
   await type('Reason', 'Painted');
   await tap('Close defect');

@@ -22,7 +22,7 @@ const CloseDefectDialog = ({ defect, onClose }) => {
   const save = form.handleSubmit(async (values) => {
     if (!(await run('defect.close', values))) return;
     draft.discard();
-    tell('Defect closed.');
+    tell('Defect closed');
     onClose();
   });
   return (

@@ -16,7 +16,7 @@ const DefectActions = ({ defect, onCloseDefect }) => {
   const action = (title) => ({ title, label: `${title}: ${defect.text}`, style: styles.action });
   return (
     <Row>
-      <Button {...action('Close')} look="secondary" onPress={onCloseDefect} />
+      <Button {...action('Close defect')} look="secondary" onPress={onCloseDefect} />
       <Button
         {...action(link.title)}
         look={defect.fixTaskId ? 'secondary' : 'main'}

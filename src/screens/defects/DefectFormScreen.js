@@ -34,7 +34,7 @@ const DefectForm = ({ title, site, defect, navigation }) => {
   const report = async (values) => {
     const created = await run('defect.create', { ...values, locationId: site.id });
     if (created && (await attachPhotos(runMany, form.getValues('photoIds'), { defectId: created.id }))) {
-      tell('Defect saved.');
+      tell('Defect saved');
     }
     return created;
   };

@@ -31,7 +31,12 @@ const DefectTable = ({ defects, areOpen, empty, onCloseDefect }) => {
   const columns = useMemo(() => {
     const day = (instant) => formatDate(instant, zone);
     const Close = ({ row }) => (
-      <CellButton title="Close" label={`Close: ${row.text}`} icon="checkmark" onPress={() => onCloseDefect(row)} />
+      <CellButton
+        title="Close"
+        label={`Close defect: ${row.text}`}
+        icon="checkmark"
+        onPress={() => onCloseDefect(row)}
+      />
     );
     const actions = [
       { key: 'task', title: 'Task', width: 125, Cell: FixTask },

@@ -27,7 +27,7 @@ const ProgrammePage = ({ programme, navigation }) => {
   const remove = async () => {
     close();
     if (!(await run('programme.delete', { id }))) return;
-    tell('Programme deleted.');
+    tell('Programme deleted');
     navigation.goBack();
   };
 

@@ -87,7 +87,7 @@ export const useProgrammeForm = (programme) => {
     if (saved.current || !(await (opened ? update(values) : run('programme.create', { ...values, timeZone })))) return;
     saved.current = true;
     draft.discard();
-    tell('Programme saved.');
+    tell('Programme saved');
     navigation.goBack();
   };
 

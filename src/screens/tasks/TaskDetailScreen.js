@@ -45,7 +45,7 @@ const DeskActions = ({ task, navigation }) => {
   const remove = async () => {
     close();
     if (!(await run('task.delete', { id }))) return;
-    tell('Task removed.', { action: { label: 'Undo', onPress: () => run('task.restore', { id }) } });
+    tell('Task removed', { action: { label: 'Undo', onPress: () => run('task.restore', { id }) } });
     navigation.goBack();
   };
   return (

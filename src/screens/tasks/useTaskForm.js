@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDraft } from '../../hooks/useDraft';
 import { useLocal, useRecord, useZone } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
+import { tell } from '../../services/platform/toast';
 import { repeatOf } from '../../utils/programmes/repeats';
 import { reminderProblem } from '../../utils/tasks/due';
 import { sitesWithOpenTask } from '../../utils/tasks/task-list';
@@ -92,6 +93,8 @@ export const useTaskForm = ({ task, locationIds, ...preset }) => {
     if (!stored) return;
     saved.current = true;
     if (repeat) await run('programme.create', repeatOf({ ...values, id: (task ?? stored).id }, repeat, zone));
+    // The screen that it returns to may not show the new task. A round says so itself.
+    if (!task && !bulk) tell('Task saved');
     draft.discard();
     navigation.goBack();
   });

@@ -73,7 +73,7 @@ export const useTemplateForm = (template) => {
     addLines,
     isSaved: () => isSaved.current,
     save: () =>
-      !isSaved.current && addLines() && form.handleSubmit((values) => finish(store(values), 'Template saved.'))(),
-    remove: () => finish(run('template.delete', { id: opened.id }), 'Template deleted.'),
+      !isSaved.current && addLines() && form.handleSubmit((values) => finish(store(values), 'Template saved'))(),
+    remove: () => finish(run('template.delete', { id: opened.id }), 'Template deleted'),
   };
 };
