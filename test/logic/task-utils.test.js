@@ -186,6 +186,7 @@ test('whatever changes, the index kept up to date lists what a new one would', (
       (records) => records.rollBack(),
       taskIndexOf,
       (records) => taskIndexOf(records).prepare(2),
+      (records) => taskIndexOf(records).prepareAssignees(3),
     ),
   );
   const rows = ({ tasks, titles, sites, knownTitles, knownSites }) =>

@@ -13,7 +13,8 @@ const PAUSE_MS = 20;
 const prepareInSlices = () => {
   let timer;
   const next = () => {
-    if (taskIndexOf(recordsNow()).prepare(PREPARED_AT_ONCE)) timer = setTimeout(next, PAUSE_MS);
+    const index = taskIndexOf(recordsNow());
+    if (index.prepare(PREPARED_AT_ONCE) || index.prepareAssignees(PREPARED_AT_ONCE)) timer = setTimeout(next, PAUSE_MS);
   };
   timer = setTimeout(next, PAUSE_MS);
   return () => clearTimeout(timer);

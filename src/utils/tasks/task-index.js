@@ -38,7 +38,7 @@ const factsOf = ({ name = '', code, regionId } = {}) => ({
 });
 
 /**
- * A record set's `tasks` in list order. At the same places, as far as `prepare` has come, `titles`, `sites` and
+ * A record set's `tasks` in list order. At the same places, as far as they are prepared, `titles`, `sites` and
  * `assignees` hold numbers from the three numberings. Reading those is many times quicker than visiting each task.
  */
 export class TaskIndex {
@@ -59,16 +59,24 @@ export class TaskIndex {
     this.outdated = new Map();
   }
 
-  /** Numbers up to `count` more tasks. Returns whether any are left. */
+  /** Numbers the titles and sites of up to `count` more tasks, for a search. Returns whether any are left. */
   prepare(count = Infinity) {
-    const { tasks, titles, sites, assignees, knownTitles, knownSites, knownAssignees } = this;
+    const { tasks, titles, sites, knownTitles, knownSites } = this;
     for (let at = sites.length, end = Math.min(at + count, tasks.length); at < end; at += 1) {
-      const { title, locationId, assigneeId } = tasks[at];
+      const { title, locationId } = tasks[at];
       titles[at] = knownTitles.numberOf(title);
       sites[at] = knownSites.numberOf(locationId);
-      assignees[at] = knownAssignees.numberOf(assigneeId);
     }
     return sites.length < tasks.length;
+  }
+
+  /** The same for their assignees, which a search need not wait for. */
+  prepareAssignees(count) {
+    const { tasks, assignees, knownAssignees } = this;
+    for (let at = assignees.length, end = Math.min(at + count, tasks.length); at < end; at += 1) {
+      assignees[at] = knownAssignees.numberOf(tasks[at].assigneeId);
+    }
+    return assignees.length < tasks.length;
   }
 
   /**
@@ -119,10 +127,10 @@ export class TaskIndex {
     // With a character added, a rank comes after all its ties.
     const to = from >= 0 && rankOf(before) === rankOf(task) ? from : this.countBefore(`${rankOf(task)}!`);
     this.tasks.splice(to, 0, task);
+    if (to <= this.assignees.length) this.assignees.splice(to, 0, this.knownAssignees.numberOf(task.assigneeId));
     if (to > this.sites.length) return;
     this.titles.splice(to, 0, this.knownTitles.numberOf(task.title));
     this.sites.splice(to, 0, this.knownSites.numberOf(task.locationId));
-    this.assignees.splice(to, 0, this.knownAssignees.numberOf(task.assigneeId));
   }
 
   catchUp() {
