@@ -62,5 +62,6 @@ export const pull = async (req, res) => {
     const seesTheSame = visibilityKeyOf(req.member) === visibility && req.member.workspaceId === workspaceId;
     if (!seesTheSame) feed = await readFeed(req.member, cursor, { inColumns });
   }
+  res.once('finish', feed.prepareNext);
   res.type('json').end(feed.text());
 };

@@ -14,7 +14,10 @@ const resume = async (actor, workspace, place) => {
   return scopeChanges.length > MOST_SCOPE_CHANGES ? null : { ...place, scopeChanges };
 };
 
-/** One page of what changed after `cursor`, as far as the member may see it. `text()` gives the answer's body. */
+/**
+ * One page of what changed after `cursor`, as far as the member may see it. `text()` gives the answer's body. Once that
+ * is sent, `prepareNext()` puts a first sync's next page into columns, while the device is busy with this one.
+ */
 export const readFeed = async (member, cursor, { wasHeld, inColumns }) => {
   const workspace = await findWorkspace(member.workspaceId);
   const actor = await withScope(member, workspace);
@@ -24,10 +27,10 @@ export const readFeed = async (member, cursor, { wasHeld, inColumns }) => {
   const start = known ?? { position: workspace.counter, firstSync: { kind: KINDS[0], after: 0 } };
 
   const reading = start.firstSync
-    ? readFirstSync(actor, workspace, start, inColumns)
+    ? readFirstSync(actor, workspace, start)
     : readChanges(actor, workspace, start.position, wasHeld);
   const counting = known ? undefined : countFirstSync(actor, workspace);
-  const [{ page, firstSync, position = start.position }, total] = await Promise.all([reading, counting]);
+  const [{ page, firstSync, next, position = start.position }, total] = await Promise.all([reading, counting]);
   if (isLimited(actor)) {
     const reached = start.scopeChanges?.filter(({ seq }) => seq <= position) ?? [];
     await addScopeChanges(page, workspace, reached);
@@ -44,6 +47,7 @@ export const readFeed = async (member, cursor, { wasHeld, inColumns }) => {
   return {
     cursor: fields.cursor,
     hasNews: page.size > 0 || fields.more || Boolean(start.firstSync) || workspace.seq > start.position,
+    prepareNext: () => inColumns && next?.then((read) => read?.page.toColumns()).catch(() => {}),
     text: () => page.toText({ ...fields, workspace: workspaceView(workspace), now: nowInstant() }, inColumns),
   };
 };

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isLimited, KINDS, LIMITS, nowInstant, seesAll } from '@field-service/rules';
 import { Notice } from '../../models/notices.model.js';
 import { noticesFor } from '../reads/visibility.js';
@@ -9,7 +8,6 @@ import { Page } from './page.js';
 import { addSites } from './sites-in-scope.js';
 
 const MOST_READ_AHEAD = 16;
-const PAGES_AHEAD = 2;
 const READ_AHEAD_MS = 5000;
 const SITES_WITH_ALL_WORK = 200;
 
@@ -56,34 +54,30 @@ const readAhead = new Map();
 
 /**
  * A `page` of what a device holds, one kind after another from the cursor's `start`, and where the `firstSync` goes on,
- * if it does. The last page has the notices. While one travels, the next are read and, if asked, put `inColumns`.
+ * if it does. The last page has the notices. The two pages that follow are read meanwhile, and `next` promises the first.
  */
-export const readFirstSync = async (actor, workspace, start, inColumns) => {
+export const readFirstSync = async (actor, workspace, start) => {
   const prefix = readerPrefixOf(workspace, actor);
   const readFrom = (place) => asLargeRead(actor, () => readPage(actor, workspace, place));
 
-  const readAfter = async ({ firstSync }, pages) => {
-    if (!firstSync || !pages) return;
-    const place = { position: start.position, firstSync };
+  const readAfter = async (read) => {
+    if (!read?.firstSync) return undefined;
+    const place = { position: start.position, firstSync: read.firstSync };
     const cursor = writeCursor(prefix, place);
-    if (!readAhead.has(cursor)) {
-      if (readAhead.size >= MOST_READ_AHEAD) return;
+    if (!readAhead.has(cursor) && readAhead.size < MOST_READ_AHEAD) {
       // The request for a page that failed reads it again, and reports the failure.
-      readAhead.set(
-        cursor,
-        readFrom(place).catch(() => {}),
-      );
+      const reading = readFrom(place).catch(() => {});
+      readAhead.set(cursor, reading);
       setTimeout(() => readAhead.delete(cursor), READ_AHEAD_MS).unref();
     }
-    const read = await readAhead.get(cursor);
-    if (!read) return;
-    await Promise.all([readAfter(read, pages - 1), inColumns && nextTurn().then(() => read.page.toColumns())]);
+    return readAhead.get(cursor);
   };
 
   const cursor = writeCursor(prefix, start);
   const early = readAhead.get(cursor);
   readAhead.delete(cursor);
   const read = (await early) ?? (await readFrom(start));
-  readAfter(read, PAGES_AHEAD).catch(() => {});
-  return read;
+  const next = readAfter(read);
+  next.then(readAfter);
+  return { ...read, next };
 };
