@@ -83,6 +83,14 @@ test('the task table sorts, selects and edits by mouse and by keyboard', async (
   await expect(control(taskAt(2))).toBeFocused();
   await press(...Array(60).fill('ArrowDown'));
   await expect(control(taskAt(62))).toBeFocused();
+  // On a busy page, many keys arrive within one frame.
+  await page.evaluate(async () => {
+    for (let count = 0; count < 50; count += 1) {
+      document.activeElement.dispatchEvent(new KeyboardEvent('keydown', { key: 'ArrowUp', bubbles: true }));
+      await null;
+    }
+  });
+  await expect(control(taskAt(12))).toBeFocused();
 
   await tap('Sort by Site', 'Sort by Site');
   const first = page.getByRole('row').nth(1);

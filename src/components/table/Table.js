@@ -32,8 +32,8 @@ const Table = ({ label, rows, labelOf, sort, onSort, selection, canSelect = alwa
     [width, rest.columns, hasBoxes, sort?.key],
   );
   const drawnRows = useRef(new Map());
-  const { first, last, scrolling } = useRowWindow(rows.length, sort, resetKey);
-  const actions = useRowActions({ rows, selection, canSelect, onOpen, drawnRows });
+  const { first, last, draw, scrolling } = useRowWindow(rows.length, sort, resetKey);
+  const actions = useRowActions({ rows, selection, canSelect, onOpen, draw, drawnRows });
   const chosenIds = selection?.chosenIds;
   const hasAll = useMemo(
     () => selection?.hasAll ?? areAllChosen(rows, chosenIds, canSelect),

@@ -38,7 +38,7 @@ const TableRow = ({ row, index, label, columns, actions, hasBoxes, isChosen, isO
   const tick = (event) => actions.tick(index, Boolean(event?.shiftKey));
 
   const onKeyDown = (event) => {
-    if (STEPS[event.key]) actions.focus(index + STEPS[event.key]);
+    if (STEPS[event.key]) actions.moveFocus(index, STEPS[event.key]);
     else if (event.key === ' ' && canTick && event.target === event.currentTarget) tick(event);
     else return;
     event.preventDefault();

@@ -10,7 +10,11 @@ export const useRowActions = ({ drawnRows, ...table }) => {
 
   const [actions] = useState({
     open: (index) => latest.current.onOpen?.(latest.current.rows[index]),
-    focus: (index) => drawnRows.current.get(index)?.focus(),
+    moveFocus: (from, step) => {
+      drawnRows.current.get(from + step)?.focus();
+      // The next key may come before the scroll that this causes is reported.
+      latest.current.draw(from + 2 * step);
+    },
     register: (index, view) => {
       drawnRows.current.set(index, view);
       return () => drawnRows.current.delete(index);

@@ -9,8 +9,8 @@ const SPARE_ROWS = 4;
 const FIRST_ROWS = 8;
 
 /**
- * Which of `count` rows to draw, and the props of the view that scrolls them. A list that recycles its rows would
- * leave them out of order for Tab and for a screen reader.
+ * Which of `count` rows to draw, and the props of the view that scrolls them. `draw(index)` brings that row among them.
+ * A list that recycles its rows would leave them out of order for Tab and for a screen reader.
  */
 export const useRowWindow = (count, sort, resetKey) => {
   const ref = useRef(null);
@@ -34,6 +34,7 @@ export const useRowWindow = (count, sort, resetKey) => {
   return {
     first: Math.max(0, top - SPARE_ROWS),
     last: top + Math.min(inView, most),
+    draw: (index) => setScrolledPast((past) => Math.min(Math.max(past, index + 1 - inView), index + SPARE_ROWS)),
     scrolling: { ref, onScroll, scrollEventThrottle: 16 },
   };
 };
