@@ -46,3 +46,17 @@ test('on a wide window, the overdue badge leaves its tab’s name clear', async 
   const [badge, name] = [await boxOf('1'), await boxOf('Tasks')];
   expect(badge.y + badge.height).toBeLessThanOrEqual(name.y);
 });
+
+test('the task table has room for the longest status and due date', async ({ admin, open }) => {
+  const { body: site } = await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
+  await admin.post('/tasks', { title: 'Inspect', locationId: site.id, dueAt: '2060-05-29T23:00:00Z' });
+  const { body: done } = await admin.post('/tasks', { title: 'Paint', locationId: site.id });
+  for (const status of ['active', 'completed']) {
+    await admin.post(`/tasks/${done.id}/status`, { status, lat: site.lat, lng: site.lng });
+  }
+  const { tap, text } = await open(admin, { viewport: { width: 1440, height: 900 } });
+  await tap('Tasks tab');
+  const heightOf = async (words) => (await text(words).boundingBox()).height;
+  await expect.poll(async () => (await heightOf(/^Completed$/)) - (await heightOf(/^Pending$/))).toBe(0);
+  expect(await text('30 May 2060 00:00').evaluate((date) => date.scrollWidth - date.clientWidth)).toBe(0);
+});

@@ -68,13 +68,13 @@ const fieldColumn = (field) =>
 
 const nameOf = (userId) => recordsNow().where('members', 'userId', userId)[0]?.name;
 
-const SITE = { key: 'site', title: 'Site', width: 136, grow: 2, Cell: SiteCell, order: BY_SITE_NAME };
+const SITE = { key: 'site', title: 'Site', width: 124, grow: 2, Cell: SiteCell, order: BY_SITE_NAME };
 const LEADING = [
   SITE,
   {
     key: 'title',
     title: 'Task',
-    width: 130,
+    width: 116,
     grow: 3,
     spare: 2,
     mergesInto: { ...SITE, title: 'Site, task', width: 140, grow: 4, Cell: SiteAndTitleCell },
@@ -84,7 +84,7 @@ const LEADING = [
   {
     key: 'status',
     title: 'Status',
-    width: 98,
+    width: 108,
     spare: 1,
     Cell: StatusCell,
     order: byField('status', { rankOf: (status) => TASK_STATUSES.indexOf(status) }),
@@ -102,7 +102,7 @@ const ASSIGNEE = {
     isText: true,
   }),
 };
-const DUE = { key: 'due', title: 'Due', width: 152, Cell: DueCell, order: BY_DUE };
+const DUE = { key: 'due', title: 'Due', width: 170, Cell: DueCell, order: BY_DUE };
 const DUE_WITH_ASSIGNEE = {
   ...DUE,
   spare: 3,
