@@ -88,6 +88,18 @@ test('clusters zoom, one spot opens a chooser and a long-press fills the basket,
   await expect(page.getByRole('heading', { name: 'Far Point' })).toBeVisible();
 });
 
+test('a pin lies over the dot of someone who stands there, and its name opens it too', async ({ admin, open }) => {
+  await twoRegions(admin);
+  const geolocation = { latitude: 54, longitude: -3 };
+  const { page, control } = await open(admin, { geolocation, permissions: ['geolocation'] });
+  const pin = control('Fell End, completed');
+  const dot = page.locator('.leaflet-marker-pane > :not(.leaflet-interactive)');
+  const levelOf = (marker) => marker.evaluate(({ style }) => Number(style.zIndex));
+  await expect.poll(async () => (await levelOf(pin)) > (await levelOf(dot))).toBe(true);
+  await pin.getByText('Fell End').click();
+  await expect(page.getByRole('heading', { name: 'Fell End' })).toBeVisible();
+});
+
 test('the map names towns without collisions, has a true scale and asks no other server', async ({
   admin,
   open,

@@ -65,7 +65,7 @@ const SiteMap = (props) => {
 
   useEffect(() => {
     if (!map || !me) return undefined;
-    const options = { icon: positionIcon(), interactive: false, keyboard: false, zIndexOffset: 5000 };
+    const options = { icon: positionIcon(), interactive: false, keyboard: false };
     const dot = L.marker(inView(map, me), options).addTo(map);
     return () => void dot.remove();
   }, [map, me, view]);

@@ -1,10 +1,11 @@
 import L from 'leaflet';
-import { colours, fonts, radii, type } from '../../../theme';
+import { colours, fonts, radii, tint, type } from '../../../theme';
 import { mapColours, mapSizes } from '../../../theme/map';
 import { addressOfSvg } from '../svg-address';
 import { shiftedBy } from './labels';
 
 const CITY = 200_000;
+const HALO = 18;
 const ROUND = { borderRadius: '50%', boxSizing: 'border-box' };
 const NAME = { maxWidth: `${mapSizes.caption.width}px` };
 
@@ -44,8 +45,20 @@ export const markerIcon = ({ svg, text, ink, fontSize }, name) => {
   return { icon: iconOf(face, mapSizes.marker), name: name && face.appendChild(caption(name, NAME)) };
 };
 
+/** It lies under the markers, so its halo reaches past one that stands on the same spot. */
 export const positionIcon = () =>
-  iconOf(box({ ...ROUND, height: '100%', background: colours.active, border: `3px solid ${colours.cream}` }), 18);
+  iconOf(
+    box({
+      ...ROUND,
+      height: '100%',
+      background: colours.active,
+      border: `3px solid ${colours.cream}`,
+      boxShadow: `0 0 0 ${HALO}px ${tint(colours.active)}`,
+      outline: `1.5px solid ${colours.active}`,
+      outlineOffset: `${HALO}px`,
+    }),
+    18,
+  );
 
 export const townIcon = ({ name, population }, shift) =>
   iconOf(

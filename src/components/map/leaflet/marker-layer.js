@@ -84,7 +84,8 @@ export const markerLayer = (map, { onPress, onLongPress }) => {
       const shift = free ?? (marker.region && shifts[0]);
       name.hidden = !shift;
       if (!shift) continue;
-      Object.assign(name.style, shiftedBy(shift));
+      // A name takes its marker's taps, unless it may be lying over another marker.
+      Object.assign(name.style, shiftedBy(shift), { pointerEvents: free ? 'auto' : 'none' });
       taken.push(boxAt(map, marker, size, shift));
     }
     return taken;
