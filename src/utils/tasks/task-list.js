@@ -13,51 +13,67 @@ export const ROWS_PER_PAGE = 200;
 
 // These are the hot loops of every filter and keystroke. Without a JIT, each call or iterator in them costs milliseconds.
 
-/** Marks the places in the index that a search or a region rules out. Each site and title is tested only once a word. */
-const ruledOutBy = (index, { search, regionId }) => {
-  const words = wordsOf(search);
+/**
+ * The places in the index that a search and a region leave, in order, or null with neither. Each site and title is
+ * tested only once a word, and each word only where those before it were found.
+ */
+const placesLeftBy = (index, { search, regionId }) => {
+  const words = wordsOf(search).sort((a, b) => b.length - a.length);
   if (!words.length && !regionId) return null;
   index.prepare();
   const { titles, sites, knownTitles, knownSites } = index;
-  const { length } = sites;
-  const ruledOut = new Uint8Array(length);
+  let places = null;
   const demand = (ofSite, ofTitle) => {
-    const [sitePasses, titlePasses] = [knownSites.facts.map(ofSite), knownTitles.facts.map(ofTitle)];
-    for (let at = 0; at < length; at += 1) if (!sitePasses[sites[at]] && !titlePasses[titles[at]]) ruledOut[at] = 1;
+    const [sitePasses, titlePasses] = [knownSites.facts.map(ofSite), ofTitle && knownTitles.facts.map(ofTitle)];
+    const [before, left] = [places, []];
+    for (let step = 0, count = 0, { length } = before ?? sites; step < length; step += 1) {
+      const at = before ? before[step] : step;
+      if (sitePasses[sites[at]] || (titlePasses && titlePasses[titles[at]])) left[count++] = at;
+    }
+    places = left;
   };
+  if (regionId) {
+    const region = numberFor(regionId);
+    demand(({ regionNumber }) => regionNumber === region);
+  }
   for (const word of words) {
     demand(
       ({ text }) => text.includes(word),
       (title) => title.includes(word),
     );
   }
-  if (regionId) {
-    const region = numberFor(regionId);
-    demand(
-      ({ regionNumber }) => regionNumber === region,
-      () => false,
-    );
-  }
-  return ruledOut;
+  return places;
 };
 
-const tasksBetween = ({ tasks }, from, to, { assigneeId, status }, ruledOut) => {
-  if (!assigneeId && !status && !ruledOut) return tasks.slice(from, to);
+/** How many of the ordered `places` come before `place`. */
+const countBelow = (places, place) => {
+  let [low, high] = [0, places.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (places[middle] < place) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+const tasksBetween = ({ tasks }, from, to, { assigneeId, status }, places) => {
+  if (!assigneeId && !status && !places) return tasks.slice(from, to);
   const assignee = assigneeId === NONE ? null : assigneeId;
+  const [start, end] = places ? [countBelow(places, from), countBelow(places, to)] : [from, to];
   const found = [];
   let count = 0;
-  for (let at = from; at < to; at += 1) {
-    if (ruledOut && ruledOut[at]) continue;
-    if (assigneeId && tasks[at].assigneeId !== assignee) continue;
-    if (status && tasks[at].status !== status) continue;
-    found[count++] = tasks[at];
+  for (let step = start; step < end; step += 1) {
+    const task = tasks[places ? places[step] : step];
+    if (assigneeId && task.assigneeId !== assignee) continue;
+    if (status && task.status !== status) continue;
+    found[count++] = task;
   }
   return found;
 };
 
 /** The open tasks that pass a `search` and a `regionId` as they would in `groupTasks`, in list order. */
 export const openTasksMatching = (index, filters) =>
-  tasksBetween(index, 0, index.countBefore(COMPLETED), NO_FILTERS, ruledOutBy(index, { ...NO_FILTERS, ...filters }));
+  tasksBetween(index, 0, index.countBefore(COMPLETED), NO_FILTERS, placesLeftBy(index, { ...NO_FILTERS, ...filters }));
 
 export const siteIdsOf = (index, tasks) => {
   const { numbers, known } = index.bySite(tasks);
@@ -93,12 +109,12 @@ export const groupTasks = (index, filters, ends) => {
   const { due } = filters;
   const rankAfter = { urgent: NOT_URGENT, ...ends, later: UNDATED, none: COMPLETED };
   const isWanted = (group) => !due || group === due || (due === 'week' && group === 'today');
-  const ruledOut = ruledOutBy(index, filters);
+  const places = placesLeftBy(index, filters);
   const groups = {};
   let from = 0;
   for (const group of Object.keys(GROUP_LABELS)) {
     const to = group === 'done' ? index.tasks.length : index.countBefore(rankAfter[group]);
-    groups[group] = group === 'urgent' || isWanted(group) ? tasksBetween(index, from, to, filters, ruledOut) : [];
+    groups[group] = group === 'urgent' || isWanted(group) ? tasksBetween(index, from, to, filters, places) : [];
     from = to;
   }
   groups.urgent = groups.urgent.filter((task) => isWanted(dueGroupOf(task, ends)));
