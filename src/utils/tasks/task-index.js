@@ -1,6 +1,6 @@
 import { foldForSearch } from '@field-service/rules';
 import { NONE, numberFor } from '../filters';
-import { addTo, Numbering } from '../lists';
+import { Numbering } from '../lists';
 
 // A rank is text that sorts tasks: urgent ones, other open ones, each by due instant with the undated last, then the
 // completed. Start and Pause leave it alone, so they do not move a row from under the thumb.
@@ -9,8 +9,10 @@ export const COMPLETED = 'B';
 const URGENT = '#';
 /** After every urgent rank, and before every instant. */
 export const NOT_URGENT = '$';
-const rankOf = ({ status, completedAt, urgent, dueAt }) =>
-  status === 'completed' ? COMPLETED + completedAt : (urgent ? URGENT : '') + (dueAt ?? UNDATED);
+const rankOf = ({ status, completedAt, urgent, dueAt }) => {
+  if (status === 'completed') return COMPLETED + completedAt;
+  return urgent ? URGENT + (dueAt ?? UNDATED) : (dueAt ?? UNDATED);
+};
 
 // Past this many changes, sorting afresh is quicker than moving each task.
 const MAX_MOVES = 500;
@@ -22,12 +24,17 @@ const sorted = (tasks) => {
   const byRank = new Map();
   for (let at = 0, { length } = tasks; at < length; at += 1) {
     const task = tasks[at];
-    if (!task.deleted) addTo(byRank, rankOf(task), task);
+    if (task.deleted) continue;
+    const rank = rankOf(task);
+    const tied = byRank.get(rank);
+    if (tied) tied[tied.length] = task;
+    else byRank.set(rank, [task]);
   }
   const inOrder = [];
+  let count = 0;
   for (const rank of [...byRank.keys()].sort()) {
     const tied = byRank.get(rank);
-    for (let at = 0, { length } = tied; at < length; at += 1) inOrder[inOrder.length] = tied[at];
+    for (let at = 0, { length } = tied; at < length; at += 1) inOrder[count++] = tied[at];
   }
   return inOrder;
 };
