@@ -63,7 +63,7 @@ const aboutSheet = ({ programme: { title, every }, from, to, today, zone }) => (
       ['Exported on', today],
       [
         'Exceptions',
-        `Rounds not done in the period, and those completed over ${FAR_M} m from the site or with no position.`,
+        `Rounds not done in the period, and those completed over ${FAR_M} m from the site or with no position ("Unverified").`,
       ],
       ['Register', 'Every covered site, with a row for each round that was due, overdue or done in the period.'],
       ['Due', 'The day that the programme set, even if its task was given another date.'],
