@@ -77,6 +77,17 @@ test('a page that was read before sharing began does not stop it', async () => {
   await sees(northOfDepot(500));
 });
 
+test('a position that is slow on its way cannot replace a later one', async () => {
+  const { seen, sees } = await openSharing('foreground');
+  const startedAt = Date.now();
+  await setFault({ match: 'PUT /api/positions', delayMs: 2000, times: 1 });
+  await goTo(northOfDepot(200));
+  await goTo(northOfDepot(400));
+  await sees(northOfDepot(400));
+  const [{ at }] = await seen();
+  expect(Date.parse(at)).toBeGreaterThan(startedAt + 1500);
+});
+
 test('a second device that signs in does not share', async () => {
   const { viewer, seen } = await crew();
   await viewer.api('patch', '/me', { sharingLocation: true });

@@ -1,4 +1,5 @@
 import { distanceM, MINUTE_MS } from '@field-service/rules';
+import pLimit from 'p-limit';
 import { isGranted, usePosition } from '../../stores/position.store';
 import { useSession } from '../../stores/session.store';
 import { clearAlerts } from '../alerts';
@@ -20,10 +21,14 @@ let last = null;
 const isOld = () => !last || Date.now() - last.at >= MINUTE_MS;
 const isDue = (point) => Boolean(point) && (isOld() || distanceM(last.point, point) >= MOVED_M);
 
-// A report that fails is dropped, never queued: an old position would mislead.
+// Two reports on their way together could arrive in the wrong order.
+const inTurn = pLimit(1);
+
+// A report that fails, or is outdated before its turn, is dropped: an old position would mislead.
 const report = (point, account) => {
-  last = { point, at: Date.now() };
-  return sendPosition(point, account);
+  const own = { point, at: Date.now() };
+  last = own;
+  return inTurn(() => last === own && sendPosition(point, account));
 };
 
 // The system can wake the app for a fix with no screen, and so no session, loaded.
