@@ -228,7 +228,9 @@ test('kept columns become site fields of the right kind, and a swappable date is
   );
   assert.deepEqual((await admin.preview(file, { keep, kind: 'text:Tested' })).questions, []);
   await admin.send(file, { keep, dateOrder: 'dmy' });
-  assert.deepEqual(Object.values((await admin.site('Mill')).fields), [6.6, '007', '1999-03-14', '2024-02-01']);
+  const { fields } = await admin.site('Mill');
+  for (const id of Object.keys(fields)) assert.match(id, /^f[\da-f]{8}$/);
+  assert.deepEqual(Object.values(fields), [6.6, '007', '1999-03-14', '2024-02-01']);
   const report = await admin.send(file.replace('6,600', 'high'));
   assert.deepEqual(tallyOf(report), { unchanged: 2 });
   assert.match(report.warnings[0], /1 cell under "kV" cannot be read as a number.*"high" in row 2/);

@@ -3,8 +3,9 @@ import { headerOfSiteField } from '../../site-exports/headers.js';
 import { derivedId } from '../derived-ids.js';
 import { kindOf, readerOf } from './value-readers.js';
 
-// Every site repeats the ids of its fields, on every device, so they are short.
-const ID_LENGTH = 8;
+// Every site repeats the ids of its fields, on every device, so they are short. Each begins with a letter, because an
+// object puts keys that are numbers before the rest.
+const ID_DIGITS = 8;
 
 const labelOf = (header) => header.slice(0, LIMITS.name).trim();
 
@@ -19,7 +20,7 @@ const fieldFor = (header, { workspaceId, siteFields }, rememberedId) => {
     live.find((field) => isSameName(headerOfSiteField(field), header) || isSameName(field.label, label));
   if (known) return known;
   for (let attempt = 0; ; attempt += 1) {
-    const id = derivedId(workspaceId, `field ${plainName(label)}`, attempt).slice(0, ID_LENGTH);
+    const id = `f${derivedId(workspaceId, `field ${plainName(label)}`, attempt).slice(0, ID_DIGITS)}`;
     const holder = siteFields.find((field) => field.id === id);
     if (!holder?.deleted) return holder ?? { id, label, isNew: true };
   }
