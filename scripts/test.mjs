@@ -39,7 +39,16 @@ const pool = throwawayFolder();
 Object.assign(process.env, { TEST_MONGODB_URI: database.uri, TEST_STAND_IN_POOL: pool });
 const standIns = [];
 
-const passes = async (args) => (await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'exit'))[0] === 0;
+const passesOnce = async (args) => (await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'exit'))[0] === 0;
+
+// As with the browser's tests, CI gives a second try, and names what needed it as flaky.
+const flaky = [];
+const passes = async (args) => {
+  if (await passesOnce(args)) return true;
+  const passedAgain = Boolean(process.env.CI) && (await passesOnce(args));
+  if (passedAgain) flaky.push(args.slice(0, 2).join(' '));
+  return passedAgain;
+};
 
 /** Runs the commands side by side, with at least `poolSize` stand-ins for them to borrow. */
 const runStage = async (commands, poolSize) => {
@@ -60,4 +69,6 @@ try {
   await Promise.all(standIns.map((standIn) => standIn.stop()));
   await database.stop();
 }
+for (const command of flaky)
+  console.error(`Flaky: "${command}" passed only at its second try. Mend the failure above.`);
 process.exit(passed ? 0 : 1);
