@@ -3,6 +3,7 @@ import { gps, moveTo, tasks } from 'expo-location';
 import { followStopElsewhere, startSharing } from '../src/services/position/sharing';
 import { signOut } from '../src/services/session/session';
 import { usePosition } from '../src/stores/position.store';
+import { useRecords } from '../src/stores/records.store';
 import { useSession } from '../src/stores/session.store';
 import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap } from './support/app';
 import { signIn, until } from './support/app';
@@ -20,6 +21,8 @@ const openSharing = async (access) => {
   const team = await crew();
   allow(access, DEPOT);
   await openAppAs(team.viewer);
+  // A page of the first sync that arrived later would pause sharing for a moment, and the position would be sent again.
+  await until(useRecords.getState, { ready: true });
   await act(startSharing);
   await team.sees(DEPOT);
   if (access === 'always') await waitFor(() => expect(tasks.has('live-position')).toBe(true));
