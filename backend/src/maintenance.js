@@ -8,7 +8,7 @@ import { DISK_FULL, diskWarningFor, isDiskFull } from './database/disk-space.js'
 import { reachPrivateDatabase } from './database/private-database.js';
 import { readSettings } from './config/settings.config.js';
 import { User } from './models/accounts.model.js';
-import { restoreBackup, writeBackup } from './database/backup.js';
+import { restoreBackup, withLastingSnapshots, writeBackup } from './database/backup.js';
 import { replacePassword } from './services/accounts/credentials.js';
 import { finishRestore } from './database/staged-restore.js';
 
@@ -46,7 +46,10 @@ export const backup = async (file = `field-service-${nowInstant().slice(0, 19).r
   const [path, stopping] = [resolve(file), new AbortController()];
   const interrupt = () => stopping.abort(new Error('it was interrupted'));
   process.once('SIGINT', interrupt).once('SIGTERM', interrupt);
-  return `Saved ${summary(await withExistingDatabase(() => writeBackup(path, stopping.signal)))} to ${path}`;
+  const write = () => writeBackup(path, stopping.signal);
+  // The settings of an operator's own database are theirs to change.
+  const counts = await withExistingDatabase(settings.mongoUri ? write : () => withLastingSnapshots(write));
+  return `Saved ${summary(counts)} to ${path}`;
 };
 
 export const restore = async (file) => {

@@ -142,6 +142,23 @@ test('under writes, a backup is one moment, and a restore answers only 201 or 50
   );
 });
 
+test("a backup outlasts the private database's snapshot window, and names that setting of any other", async (t) => {
+  const [admin, settings] = [await newAdmin(url), db.admin()];
+  const setWindow = (seconds) => settings.command({ setParameter: 1, minSnapshotHistoryWindowInSeconds: seconds });
+  let isWriting = true;
+  const writing = (async () => {
+    while (isWriting) await addSite(admin, 'Meanwhile');
+  })();
+  t.after(() => Promise.all([(isWriting = false), writing, setWindow(300)]));
+
+  await setWindow(0);
+  const failure = await eventually(() => writeBackup(newPath()).then(() => null, String));
+  assert.match(failure, /longer than the database's minSnapshotHistoryWindowInSeconds/);
+  assert.match((await run('backup', newPath())).stdout, /^Saved /);
+  const left = await settings.command({ getParameter: 1, minSnapshotHistoryWindowInSeconds: 1 });
+  assert.equal(left.minSnapshotHistoryWindowInSeconds, 300);
+});
+
 test('a cut, damaged, foreign or missing file changes nothing', async () => {
   const { admin, path } = await backedUpAdmin();
   const [good, names] = [readFileSync(path), await collectionNames()];

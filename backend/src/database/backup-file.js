@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { FORMAT } from '@field-service/rules';
 import mongoose from 'mongoose';
+import { SNAPSHOT_TOO_OLD } from './error-codes.js';
 
 // A backup is a gzipped run of BSON documents: a header, then batches of records, each under its collection's name.
 // The header has the `format` of the database, and the `upgrades` that it had had.
@@ -21,6 +22,7 @@ const REASONS = {
   EISDIR: 'it is a folder',
   EACCES: 'permission is denied',
   ENOSPC: 'the disk is full',
+  [SNAPSHOT_TOO_OLD]: "reading took longer than the database's minSnapshotHistoryWindowInSeconds, so raise that",
 };
 const reasonFor = (error) => REASONS[error.code] ?? error.message.replace(/\.$/, '');
 

@@ -16,13 +16,14 @@ const { BSON } = mongoose.mongo;
 // Larger batches stay in memory long enough to slow a restore with garbage collection.
 const BATCH = 500;
 const INSERTS_AT_ONCE = 3;
+const [USUAL_SNAPSHOT_S, LASTING_SNAPSHOT_S] = [5 * 60, 6 * 60 * 60];
 
 // Every model is backed up but these. Leaving the signing key and the sessions as they are keeps devices signed in,
 // revives no ended session and puts no key in the file. What is short-lived is emptied.
 const LEFT_ALONE = [Installation, Session, RateCounter];
 const EMPTIED = [Position, ResetCode, UploadPart];
 
-// A snapshot lasts five minutes, and photos can take hours. They never change, so they are read afterwards, outside it.
+// A snapshot lasts a limited time, and photos can take hours. They never change, so they are read afterwards, outside it.
 // A file's row is stored after its chunks, so in this order each saved row has them all.
 const AFTER_THE_MOMENT = [PhotoFile, PhotoChunk];
 
@@ -55,6 +56,22 @@ export const writeBackup = (path, signal) =>
     await writeBackupFile(path, installation, batches());
     return counts;
   });
+
+/**
+ * Runs `work` while the database keeps its snapshots for longer than its usual five minutes, which years of records may
+ * take to read. That is not the rule, because the space of what a restore drops is freed no sooner.
+ */
+export const withLastingSnapshots = async (work) => {
+  const keepFor = (seconds) =>
+    mongoose.connection.db.admin().command({ setParameter: 1, minSnapshotHistoryWindowInSeconds: seconds });
+  await keepFor(LASTING_SNAPSHOT_S);
+  try {
+    return await work();
+  } finally {
+    // A database that cannot be reached has stopped, and will start with its default.
+    await keepFor(USUAL_SNAPSHOT_S).catch(() => {});
+  }
+};
 
 /** Reads the whole file, and throws if it is not sound. Resolves to the size of its records. It needs no database. */
 const checkBackup = async (path) => {

@@ -3,3 +3,4 @@
 export const AUTHENTICATION_FAILED = 18;
 export const NAMESPACE_NOT_FOUND = 26;
 export const DUPLICATE_KEY = 11000;
+export const SNAPSHOT_TOO_OLD = 239;
