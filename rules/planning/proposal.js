@@ -7,7 +7,7 @@ import { bodyOf, dayField, idField } from '../schemas/fields.js';
 import { formatCount } from '../text.js';
 import { DAY_MS, dayOf, dayStart, toInstant } from '../time.js';
 import { timetableOf } from './timetable.js';
-import { isPastLastDay, secondsInto, shiftOf, whyAway } from './workdays.js';
+import { secondsInto, shiftOf, whyUnavailable } from './workdays.js';
 
 declareRefusals({
   too_many_people: [413, `Plan a day for at most ${LIMITS.plannedPeople} people at a time.`],
@@ -45,7 +45,7 @@ export const byPlannedOrder = (a, b) => (a.plannedOrder ?? Number.MAX_VALUE) - (
 export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now }) => {
   const today = dayOf(now, zone);
   const [start, end] = [day === today ? now : dayStart(day, zone), dayStart(day, zone, 1)];
-  const working = members.filter((member) => !whyAway(member, absences, day) && !isPastLastDay(member, day, zone));
+  const working = members.filter((member) => !whyUnavailable(member, absences, day, zone));
   const people = working.map((member) => {
     const shift = shiftOf(member, day, zone);
     const fromS = day === today ? Math.max(shift.fromS, secondsInto(day, now, zone)) : shift.fromS;

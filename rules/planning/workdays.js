@@ -20,10 +20,15 @@ export const whyAway = (member, absences, day) => {
 };
 
 /** Whether the member's access will have ended by the time that they start work on that day. */
-export const isPastLastDay = (member, day, zone) => {
+const isPastLastDay = (member, day, zone) => {
+  if (!member.accessUntil) return false;
   const { from } = member.workday ?? DEFAULT_WORKDAY;
   return hasAccessEnded(member, toInstant(inZone(`${day}T${from}`, zone).toMillis()));
 };
+
+/** Why the member cannot be counted on that day: `ended` once their access has, or else as `whyAway` says. */
+export const whyUnavailable = (member, absences, day, zone) =>
+  isPastLastDay(member, day, zone) ? 'ended' : whyAway(member, absences, day);
 
 /** The member's `base`, and their usual hours on that day as `fromS` and `toS`. */
 export const shiftOf = (member, day, zone) => {

@@ -1,6 +1,9 @@
 /** Adds the value to the list that a Map holds for this key. */
 export const addTo = (lists, key, value) => lists.get(key)?.push(value) ?? lists.set(key, [value]);
 
+/** The list without the value if it has it, or else with it. */
+export const toggled = (list, value) => (list.includes(value) ? list.filter((one) => one !== value) : [...list, value]);
+
 /** Numbers the values that many rows share. At each one's number, `values` holds it and `facts` what `describe` said. */
 export class Numbering {
   constructor(describe = (value) => value) {

@@ -3,11 +3,11 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { mapColours, pinFrame } from '../../theme/map';
 import { pointOf } from '../../utils/map/map-bounds';
+import { useLatest } from '../useLatest';
 import { markerIcon } from './leaflet/icons';
 import { boxAt } from './leaflet/labels';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
 import { CHOSEN_FACE } from './marker-faces';
-import { useLatest } from './useLatest';
 import { usePinView } from './usePinView';
 
 /** One position with its radius, or without a `point` the `emptyView`. With `onChange`, a tap or a drag moves it. */

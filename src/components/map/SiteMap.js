@@ -2,10 +2,10 @@ import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { Polyline } from 'react-native-maps';
 import { colours } from '../../theme';
 import { boundsOfRegion, coordinateOf, pointOf, regionOf } from '../../utils/map/map-bounds';
+import { useLatest } from '../useLatest';
 import DrawnMarker from './DrawnMarker';
 import { faceOf, lookOf } from './marker-faces';
 import NativeMap from './NativeMap';
-import { useLatest } from './useLatest';
 
 const looksTheSame = ({ marker: a }, { marker: b }) => lookOf(a) === lookOf(b) && a.lat === b.lat && a.lng === b.lng;
 

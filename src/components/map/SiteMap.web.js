@@ -2,10 +2,10 @@ import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { colours } from '../../theme';
 import { CLEARANCE } from '../../utils/map/map-bounds';
+import { useLatest } from '../useLatest';
 import { positionIcon } from './leaflet/icons';
 import { markerLayer } from './leaflet/marker-layer';
 import { FILL, inView, showBounds, useLeaflet } from './leaflet/useLeaflet';
-import { useLatest } from './useLatest';
 
 const PAN_CLEAR = {
   paddingTopLeft: [CLEARANCE.sides, CLEARANCE.top],

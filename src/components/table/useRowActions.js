@@ -1,12 +1,10 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
+import { useLatest } from '../useLatest';
 
 /** What a table's rows can do, by their index. It keeps its identity, so that only a row that changed is redrawn. */
 export const useRowActions = ({ drawnRows, ...table }) => {
-  const latest = useRef(table);
+  const latest = useLatest(table);
   const lastTickedId = useRef(null);
-  useLayoutEffect(() => {
-    latest.current = table;
-  });
 
   const [actions] = useState({
     open: (index) => latest.current.onOpen?.(latest.current.rows[index]),

@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { canShowMap } from '../../components/map/map-support';
-import { useLatest } from '../../components/map/useLatest';
+import { useLatest } from '../../components/useLatest';
 import { useSiteIndex } from '../../hooks/useLocal';
 import { createCamera } from '../../stores/map-camera';
 import { fitGroup } from '../../utils/map/map-markers';

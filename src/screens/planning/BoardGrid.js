@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLatest } from '../../components/map/useLatest';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
+import { useLatest } from '../../components/useLatest';
 import { colours, radii, space } from '../../theme';
 import { formatDay, shortDay } from '../../utils/planning/days';
 import BoardCell from './BoardCell';

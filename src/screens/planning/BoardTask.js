@@ -18,7 +18,7 @@ const BoardTask = ({ task, siteOf, isTicked, toggle, lead = '', facts, warning, 
           label={`${task.title} at ${site}`}
           accessibilityHint={[task.urgent && 'Urgent', detail, warning].filter(Boolean).join('. ')}
           style={[surfaces.row, styles.fill]}
-          onPress={() => toggle(task)}
+          onPress={() => toggle(task.id)}
         >
           <Icon
             name={isTicked ? 'checkbox' : 'square-outline'}

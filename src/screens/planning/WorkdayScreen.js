@@ -17,6 +17,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { tell } from '../../services/platform/toast';
 import { currentReplica } from '../../services/session/session';
 import { space } from '../../theme';
+import { toggled } from '../../utils/lists';
 import { WEEKDAY_NAMES } from '../../utils/planning/days';
 import { typedNumber } from '../../utils/typed-number';
 import FirstSync from '../shared/FirstSync';
@@ -43,7 +44,7 @@ const typedSchema = z.preprocess(
 
 const WeekdaysField = ({ control }) => {
   const { value, onChange } = useController({ control, name: 'weekdays' }).field;
-  const toggle = (day) => onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
+  const toggle = (day) => onChange(toggled(value, day));
   return (
     <Labelled label="Working days">
       <Row wrap style={styles.days}>

@@ -1,8 +1,9 @@
 import { addDays, counted, whyAway } from '@field-service/rules';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAssignmentWarning } from '../../hooks/useAccess';
 import { useChoices } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useMyDay';
+import { useSelection } from '../../hooks/useSelection';
 import { recordsNow } from '../../stores/records.store';
 import { placesInDay, withAdded } from '../../utils/planning/board';
 import { formatDay, weekFrom } from '../../utils/planning/days';
@@ -18,7 +19,8 @@ export const useBoardView = () => {
   const today = useToday();
   const members = useChoices('members');
   const [chosen, setChosen] = useState({ firstDay: today, day: null, userId: null });
-  const [tickedIds, setTickedIds] = useState(NONE);
+  const { chosenIds, choose: tick, toggle, stop: untick } = useSelection();
+  const tickedIds = chosenIds ?? NONE;
   const [question, setQuestion] = useState(null);
   const warningFor = useAssignmentWarning();
   const firstDay = chosen.firstDay > today ? chosen.firstDay : today;
@@ -33,12 +35,6 @@ export const useBoardView = () => {
     () => (tickedIds.size ? tasksWithIds(board.openTasks, tickedIds, recordsNow()) : NO_TASKS),
     [board.openTasks, tickedIds],
   );
-  const toggle = useCallback(
-    ({ id }) => setTickedIds((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id])),
-    [],
-  );
-  const tick = useCallback((tasks) => setTickedIds(new Set(tasks.map(({ id }) => id))), []);
-  const untick = () => setTickedIds(NONE);
 
   const arrange = ({ member, day: on }, tasks, outcome) =>
     moves.move(

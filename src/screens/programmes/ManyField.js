@@ -5,6 +5,7 @@ import Chooser from '../../components/Chooser';
 import Labelled from '../../components/Labelled';
 import Row from '../../components/Row';
 import { space } from '../../theme';
+import { toggled } from '../../utils/lists';
 
 const MOST_CHIPS = 8;
 
@@ -12,8 +13,7 @@ const MOST_CHIPS = 8;
 const ManyField = ({ label, all, options, value: chosen, onChange, error }) => {
   const [isAdding, setAdding] = useState(false);
   const isChosen = ({ value }) => chosen.includes(value);
-  const toggle = (value) =>
-    onChange(chosen.includes(value) ? chosen.filter((one) => one !== value) : [...chosen, value]);
+  const toggle = (value) => onChange(toggled(chosen, value));
   const isLong = options.length > MOST_CHIPS;
   if (!options.length) return null;
   return (

@@ -1,5 +1,6 @@
 import { inZone } from '@field-service/rules';
-import { useNameOf, useRecord } from '../../hooks/useLocal';
+import { useAuthorName } from '../../hooks/useAuthorName';
+import { useRecord } from '../../hooks/useLocal';
 
 export const dayText = (day, format = 'd LLL yyyy') => inZone(day, 'UTC').toFormat(format);
 
@@ -13,6 +14,6 @@ export const rangeText = ({ from, to }) => {
 export const useFilterChoices = ({ regionId, userId, locationId }) =>
   [
     { id: regionId, name: useRecord('regions', regionId)?.name ?? 'Unknown region' },
-    { id: userId, name: useNameOf(userId) ?? 'Former member' },
+    { id: userId, name: useAuthorName(userId) },
     { id: locationId, name: useRecord('locations', locationId)?.name ?? 'Unknown site' },
   ].filter(({ id }) => id);

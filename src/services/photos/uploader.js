@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@field-service/rules';
+import { pause } from '../../utils/pause';
 
 const LONGEST_PAUSE_MS = 30_000;
 const LOOK_AGAIN_MS = 10 * MINUTE_MS;
@@ -23,7 +24,8 @@ export const startUploader = ({ folder, store, send, isInDraft, onChange, onSent
   const closer = new AbortController();
   // For each photo here, `{restsUntil?, isUnattached?, problem?}`. One in a form that is not yet saved is unattached.
   const photos = new Map();
-  let wake = () => {};
+  let interruption;
+  const wake = () => interruption?.abort();
 
   const publish = () => {
     const attached = [...photos].filter(([, { isUnattached }]) => !isUnattached);
@@ -75,21 +77,20 @@ export const startUploader = ({ folder, store, send, isInDraft, onChange, onSent
     publish();
   };
 
-  const pause = (ms) =>
-    new Promise((resolve) => {
-      const timer = setTimeout(resolve, closer.signal.aborted ? 0 : ms);
-      wake = () => resolve(clearTimeout(timer));
-    });
+  const idle = async (ms) => {
+    interruption = new AbortController();
+    if (!closer.signal.aborted) await pause(ms, interruption.signal);
+  };
 
   const run = async () => {
     for (let failures = 0, lookedAt = 0; !closer.signal.aborted;) {
       try {
         if (Date.now() - lookedAt > LONGEST_PAUSE_MS) await lookInFolder().then(() => (lookedAt = Date.now()));
         const id = nextId();
-        await (id ? upload(id).catch((error) => takeRefusal(id, error)) : pause(LONGEST_PAUSE_MS));
+        await (id ? upload(id).catch((error) => takeRefusal(id, error)) : idle(LONGEST_PAUSE_MS));
         failures = 0;
       } catch {
-        await pause(Math.min(LONGEST_PAUSE_MS, 250 * 2 ** (failures += 1)));
+        await idle(Math.min(LONGEST_PAUSE_MS, 250 * 2 ** (failures += 1)));
       }
     }
   };

@@ -1,13 +1,8 @@
+import { pause } from '../../utils/pause';
 import { problemOf } from './problems';
 
 const LONGEST_PAUSE_MS = 30_000;
 const SLOW_AFTER_MS = 8000;
-
-const pause = (ms, signal) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, signal.aborted ? 0 : ms);
-    signal.addEventListener('abort', () => resolve(clearTimeout(timer)));
-  });
 
 const backOffMs = (failures) => Math.min(LONGEST_PAUSE_MS, 500 * 2 ** failures) * (0.5 + Math.random() / 2);
 

@@ -10,9 +10,9 @@ import {
   standingPlanOf,
   timetableOf,
   travelSeconds,
+  whyUnavailable,
 } from '@field-service/rules';
 import { addTo } from '../lists';
-import { whyUnavailable } from './away';
 
 // A move is `{seen, place}`: a task as it was stored when the move was decided, and the `assigneeId`, `plannedOn` and
 // `plannedOrder` that it is to have. Moves are kept in a Map by task id.

@@ -1,5 +1,4 @@
-import { baseOf, distanceM } from '@field-service/rules';
-import { whyUnavailable } from './away';
+import { baseOf, distanceM, whyUnavailable } from '@field-service/rules';
 
 const FURTHEST = Number.MAX_SAFE_INTEGER;
 

@@ -1,5 +1,13 @@
-import { addDays, baseOf, can, dayStart, DEFAULT_DURATION_MIN, isOpen, shiftOf } from '@field-service/rules';
-import { whyUnavailable } from '../planning/away';
+import {
+  addDays,
+  baseOf,
+  can,
+  dayStart,
+  DEFAULT_DURATION_MIN,
+  isOpen,
+  shiftOf,
+  whyUnavailable,
+} from '@field-service/rules';
 import { liveProgrammes, standingsOf } from './compliance';
 import { addLaterRounds, addOn, weeksFrom } from './weeks';
 

@@ -9,6 +9,7 @@ import { dirname, join } from 'node:path';
 import { distanceKm, fold } from '@field-service/rules';
 import { userFolders } from '../../config/settings.config.js';
 import { whyUnwritable } from '../../database/disk-space.js';
+import { loadedOnce } from '../loaded-once.js';
 
 const { resolve } = createRequire(import.meta.url);
 const PACKER = resolve('./pack-gazetteer.js');
@@ -86,11 +87,5 @@ const gazetteerOf = (index) => {
   };
 };
 
-let opening;
-
 /** The gazetteer. Its index is packed once into the user's cache folder, and read once by each process. */
-export const openGazetteer = () =>
-  (opening ??= readIndex().then(gazetteerOf, (error) => {
-    opening = null;
-    throw error;
-  }));
+export const openGazetteer = loadedOnce(async () => gazetteerOf(await readIndex()));

@@ -1,15 +1,13 @@
 import { authorNameOf, memoised, RecordSet } from '@field-service/rules';
-import { RECORDS } from '../../models/records.model.js';
-import { only } from './projection.js';
-import { visibleTo } from './visibility.js';
+import { readFields } from './look-ups.js';
 
-/** For a file that the member exports: the `regions` by id, and `nameOf(id)` for a person, an API key or a programme. */
+/** For a report or an export: the `regions` by id, and `nameOf(id)` for a person, an API key or a programme. */
 export const namesFor = async (member) => {
   const records = new RecordSet();
-  for (const kind of ['members', 'apiKeys', 'programmes', 'regions']) {
-    const projection = only('id', 'userId', 'name', 'title');
-    const found = await RECORDS[kind].collection.find(visibleTo(member, kind), { projection }).toArray();
+  const read = async (kind) => {
+    const found = await readFields(member, kind, {}, ['id', 'userId', 'name', 'title']);
     found.forEach((record) => records.set(kind, record.id, record));
-  }
+  };
+  await Promise.all(['members', 'apiKeys', 'programmes', 'regions'].map(read));
   return { regions: records.tables.regions, nameOf: memoised((userId) => authorNameOf(records, userId)) };
 };

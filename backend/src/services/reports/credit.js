@@ -14,3 +14,6 @@ export const creditsTo = (userId) => {
 
 /** Returns a function that gives the condition for one user's records, of a kind whose user is in this field. */
 export const by = (userField) => (userId) => ({ [userField]: userId });
+
+/** What a report calls whoever has the tasks that count for nobody. */
+export const UNASSIGNED = 'Unassigned';

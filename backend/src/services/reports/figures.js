@@ -1,10 +1,10 @@
 import { dayOf, FIGURE_KEYS, MINUTE_MS, nowInstant, periodBefore, REPORT_FIGURES } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { groupedBy } from '../grouping.js';
+import { namesFor } from '../reads/names.js';
 import { breaksIn } from './breaks.js';
-import { CREDITED } from './credit.js';
+import { CREDITED, UNASSIGNED } from './credit.js';
 import { COUNT, group } from './group.js';
-import { userNames } from './rows.js';
 
 const NO_COUNTS = { visitCount: 0, noAccessCount: 0, taskCount: 0, tasksCompleted: 0, overdue: 0 };
 const NOTHING = { ...NO_COUNTS, defectsOpened: 0, defectsClosed: 0, dated: 0, onTime: 0, workMs: 0, breakMs: 0 };
@@ -79,13 +79,13 @@ const previousOf = async ({ filter, workspace, over }) => {
  * for whoever opened or closed it.
  */
 export const figuresOf = async (selection) => {
-  const [tallies, previous, nameOf] = await Promise.all([
+  const [tallies, previous, { nameOf }] = await Promise.all([
     gather([...whatHappened(selection), ...whatIsOpen(selection)]),
     previousOf(selection),
-    userNames(selection.workspace),
+    namesFor(selection.member),
   ]);
   const perUser = [...groupedBy(tallies, ({ _id }) => _id)]
-    .map(([userId, own]) => ({ userId, name: nameOf(userId), ...figuresFrom(own) }))
+    .map(([userId, own]) => ({ userId, name: userId ? nameOf(userId) : UNASSIGNED, ...figuresFrom(own) }))
     .sort((a, b) => !a.userId - !b.userId || a.name.localeCompare(b.name, 'en', { numeric: true }));
   return { ...figuresFrom(tallies), previous, perUser };
 };

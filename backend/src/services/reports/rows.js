@@ -1,27 +1,16 @@
-import { completionWarning, keyNameOf, visitWarning } from '@field-service/rules';
+import { completionWarning, visitWarning } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
 import { REPORT_INDEXES } from '../../models/report-indexes.model.js';
 import { lookUp } from '../reads/look-ups.js';
+import { namesFor } from '../reads/names.js';
 import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 import { withSiteNames } from '../scope/site-names.js';
-import { CREDITED } from './credit.js';
+import { CREDITED, UNASSIGNED } from './credit.js';
 import { DEFECT_ACTORS } from './selection.js';
 
 // Other requests get their turn between batches.
 const batchSize = 1000;
-
-/** Resolves to a function that names a user or an API key, also one that has been removed. */
-export const userNames = async (workspace) => {
-  const members = await RECORDS.members.collection
-    .find({ workspaceId: workspace.id }, { projection: only('userId', 'name') })
-    .toArray();
-  const names = new Map(members.map(({ userId, name }) => [userId, name]));
-  for await (const key of RECORDS.apiKeys.collection.find({ workspaceId: workspace.id })) {
-    names.set(key.id, keyNameOf(key));
-  }
-  return (userId) => (userId ? (names.get(userId) ?? 'Former member') : 'Unassigned');
-};
 
 const pluck = (records, field) => Array.from(records, (record) => record[field]);
 
@@ -77,19 +66,18 @@ const WARNINGS = { visits: visitWarning, tasks: completionWarning, defects: () =
 export const newestRows = async ({ member, workspace }, kind, query, limit) => {
   if (!limit) return [];
   const rows = await withSiteNames(member, kind, await NEWEST[kind](query, limit, member));
-  const [sites, visitedFor, nameOf] = await Promise.all([
+  const [sites, visitedFor, { regions, nameOf }] = await Promise.all([
     lookUp('locations', member, pluck(rows, 'locationId'), 'name', 'code', 'regionId'),
     lookUp('tasks', member, pluck(rows, 'taskId'), 'title'),
-    userNames(workspace),
+    namesFor(member),
   ]);
-  const regions = await lookUp('regions', member, pluck(sites.values(), 'regionId'), 'name');
   return rows.map((row) => {
     const site = sites.get(row.locationId);
     return Object.assign(row, {
       location: site?.name ?? row.locationName ?? '',
       code: site?.code ?? '',
       region: regions.get(site?.regionId)?.name ?? '',
-      user: nameOf(row.userId),
+      user: row.userId ? nameOf(row.userId) : UNASSIGNED,
       task: row.task ?? visitedFor.get(row.taskId)?.title ?? '',
       warning: WARNINGS[kind](row, workspace.distanceUnit),
     });

@@ -8,15 +8,15 @@ import {
 } from '@field-service/rules';
 import { printable } from '../printable.js';
 import { lookUp } from '../reads/look-ups.js';
+import { namesFor } from '../reads/names.js';
 import { figuresOf } from './figures.js';
-import { userNames } from './rows.js';
 
-const choicesOf = async ({ member, workspace, filter: { regionId, userId, locationId } }) => {
+const choicesOf = async ({ member, filter: { regionId, userId, locationId } }) => {
   const find = async (kind, id, unknown) =>
     id && ((await lookUp(kind, member, [id], 'name')).get(id) ?? { id, name: unknown });
   return [
     await find('regions', regionId, 'Unknown region'),
-    userId && { id: userId, name: (await userNames(workspace))(userId) },
+    userId && { id: userId, name: (await namesFor(member)).nameOf(userId) },
     await find('locations', locationId, 'Unknown site'),
   ];
 };
