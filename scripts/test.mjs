@@ -22,7 +22,9 @@ const FIRST_FILE = 'test/main-job.test.js';
 const JEST = 'node_modules/jest/bin/jest.js';
 const ESLINT = ['node_modules/eslint/bin/eslint.js', '.', '--cache', '--cache-location=node_modules/.cache/eslint/'];
 const PRETTIER = ['node_modules/prettier/bin/prettier.cjs', '--check', '.', '--cache'];
-const FIRST_SCREENS = PHONES.map((phone) => [JEST, FIRST_FILE, '--selectProjects', phone]);
+const FIRST_SCREENS = Object.fromEntries(
+  PHONES.map((phone) => [`${FIRST_FILE} on ${phone}`, [JEST, FIRST_FILE, '--selectProjects', phone]]),
+);
 const RULES_AND_API = ['--test', `--test-concurrency=${WORKERS}`, ...testsIn('rules/test'), ...testsIn('backend/test')];
 const APP = [
   JEST,
@@ -43,32 +45,31 @@ const passesOnce = async (args) => (await once(spawn(process.execPath, args, { s
 
 // As with the browser's tests, CI gives a second try, and names what needed it as flaky.
 const flaky = [];
-const passes = async (args) => {
+const passes = async ([name, args]) => {
   if (await passesOnce(args)) return true;
   const passedAgain = Boolean(process.env.CI) && (await passesOnce(args));
-  if (passedAgain) flaky.push(args.slice(0, 2).join(' '));
+  if (passedAgain) flaky.push(name);
   return passedAgain;
 };
 
-/** Runs the commands side by side, with at least `poolSize` stand-ins for them to borrow. */
+/** Runs the named commands side by side, with at least `poolSize` stand-ins for them to borrow. */
 const runStage = async (commands, poolSize) => {
   while (standIns.length < poolSize) {
     standIns.push(await forkStandIn({}));
     await addToPool(pool, standIns.at(-1));
   }
-  return (await Promise.all(commands.map(passes))).every(Boolean);
+  return (await Promise.all(Object.entries(commands).map(passes))).every(Boolean);
 };
 
 let passed;
 try {
   passed =
-    (await runStage([ESLINT, PRETTIER, ...FIRST_SCREENS], PHONES.length)) &&
-    (await runStage([RULES_AND_API], 2)) &&
-    (await runStage([APP], WORKERS));
+    (await runStage({ ESLint: ESLINT, Prettier: PRETTIER, ...FIRST_SCREENS }, PHONES.length)) &&
+    (await runStage({ 'the rule and API tests': RULES_AND_API }, 2)) &&
+    (await runStage({ "the app's tests": APP }, WORKERS));
 } finally {
   await Promise.all(standIns.map((standIn) => standIn.stop()));
   await database.stop();
 }
-for (const command of flaky)
-  console.error(`Flaky: "${command}" passed only at its second try. Mend the failure above.`);
+for (const name of flaky) console.error(`Flaky: ${name} passed only at the second try. Mend the failure above.`);
 process.exit(passed ? 0 : 1);

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps, moveTo, tasks } from 'expo-location';
-import { followStopElsewhere, startSharing } from '../src/services/position/sharing';
+import { http } from '../src/services/api/http';
+import { startSharing } from '../src/services/position/sharing';
 import { signOut } from '../src/services/session/session';
 import { usePosition } from '../src/stores/position.store';
-import { useRecords } from '../src/stores/records.store';
 import { useSession } from '../src/stores/session.store';
 import { closeApp, hides, newAdmin, newMember, openApp, openAppAs, setFault, shows, tap } from './support/app';
 import { signIn, until } from './support/app';
@@ -21,8 +21,6 @@ const openSharing = async (access) => {
   const team = await crew();
   allow(access, DEPOT);
   await openAppAs(team.viewer);
-  // A page of the first sync that arrived later would pause sharing for a moment, and the position would be sent again.
-  await until(useRecords.getState, { ready: true });
   await act(startSharing);
   await team.sees(DEPOT);
   if (access === 'always') await waitFor(() => expect(tasks.has('live-position')).toBe(true));
@@ -68,16 +66,38 @@ test('background permission is explained before it is asked for', async () => {
   await waitFor(() => expect(tasks.size).toBe(0));
 });
 
-test('a page that was read before sharing began does not stop it', async () => {
-  const { sees } = await openSharing('foreground');
-  const arrive = (sharingLocation) => useSession.setState(({ member }) => ({ member: { ...member, sharingLocation } }));
-  await act(async () => {
-    arrive(false);
-    await followStopElsewhere();
-    arrive(true);
-  });
-  await goTo(northOfDepot(500));
-  await sees(northOfDepot(500));
+test('a page that was read before sharing began does not pause it', async () => {
+  const { viewer, sees } = await crew();
+  // The first page that has the member is held back, and so is every page after it.
+  const held = [];
+  const holder = http.interceptors.response.use((answer) =>
+    answer.data?.changes && (held.length || answer.data.changes.members.length)
+      ? new Promise((resolve) => held.push(() => resolve(answer)))
+      : answer,
+  );
+  try {
+    allow('foreground', DEPOT);
+    await openAppAs(viewer);
+    await waitFor(() => expect(held.length).toBe(1));
+    await act(startSharing);
+    await sees(DEPOT);
+    const { member } = useSession.getState();
+    held[0]();
+    await waitFor(() => expect(useSession.getState().member).not.toBe(member));
+    await goTo(northOfDepot(500));
+    await sees(northOfDepot(500));
+  } finally {
+    http.interceptors.response.eject(holder);
+    held.forEach((release) => release());
+  }
+});
+
+test('a stop on another device stops this one', async () => {
+  const { viewer } = await openSharing('always');
+  await viewer.api('patch', '/me', { sharingLocation: false });
+  await waitFor(() => expect(tasks.size).toBe(0));
+  await tap('Settings tab');
+  expect(screen.getAllByLabelText('Share my position').at(-1)).not.toBeChecked();
 });
 
 test('a position that is slow on its way cannot replace a later one', async () => {

@@ -8,7 +8,14 @@ import { loadCredentials } from '../platform/credentials';
 import { inBackground, onForeground } from '../platform/foreground';
 import { sendPosition } from '../api/positions';
 import { findMeQuietly, pointOf, readAccess, RECENT_FIX_MS } from './position';
-import { followStopElsewhere, isSharing, readSharingChoices, sendUnsentStop, stopSharing } from './sharing';
+import {
+  followStopElsewhere,
+  isChosenHere,
+  isSharing,
+  readSharingChoices,
+  sendUnsentStop,
+  stopSharing,
+} from './sharing';
 import { storage } from '../platform/storage';
 import { warn } from '../platform/toast';
 import { sharingTask } from '../platform/tracker';
@@ -42,7 +49,10 @@ const reportFromBackground = async (fix) => {
   const point = pointOf(fix);
   if (!isDue(point) || Date.now() - fix.timestamp > RECENT_FIX_MS) return;
   const [account] = await Promise.all([currentAccount(), readSharingChoices()]);
-  const refusal = isSharing(account) ? await report(point, account).catch((error) => error) : { code: 'sharing_off' };
+  // The saved account may be older than the start, so the server says whether sharing is still on.
+  const refusal = isChosenHere(account)
+    ? await report(point, account).catch((error) => error)
+    : { code: 'sharing_off' };
   if (refusal.code === 'sharing_off') await queueAlertWork(() => sharingTask.set(false));
   if (['unauthenticated', 'no_workspace'].includes(refusal.code)) await queueAlertWork(clearAlerts);
 };
@@ -88,7 +98,9 @@ export const startLivePosition = () => {
   queueAlertWork(readSharingChoices);
   const stops = [
     useSession.subscribe((now, before) => {
-      if (isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
+      const hasLeft = before.member && !now.member;
+      if (hasLeft) usePosition.setState({ hasStarted: false });
+      if (hasLeft || isSharing(now) !== isSharing(before) || now.restored !== before.restored) resume();
       if (now.member !== before.member && now.member && !now.member.sharingLocation) followStopElsewhere();
     }),
     usePosition.subscribe((now, before) => {

@@ -16,8 +16,12 @@ const serialQueue = pLimit(1);
 const myId = () => useSession.getState().member?.id;
 
 /** Sharing takes the member's choice on this very device, so that another one that signs in stays silent. */
-export const isSharing = (account, { sharingChoices } = usePosition.getState()) =>
-  Boolean(account?.member?.sharingLocation) && sharingChoices?.[account.member.id] === 'on';
+export const isChosenHere = (account, { sharingChoices } = usePosition.getState()) =>
+  sharingChoices?.[account?.member?.id] === 'on';
+
+/** A page of the feed may be older than a start, so it cannot overrule one. Only `followStopElsewhere` does that. */
+export const isSharing = (account, device = usePosition.getState()) =>
+  isChosenHere(account, device) && (device.hasStarted || Boolean(account.member.sharingLocation));
 
 export const isStopUnsent = ({ sharingChoices } = usePosition.getState()) => sharingChoices?.[myId()] === 'stopping';
 
@@ -40,7 +44,7 @@ const choose = async (memberId, choice) => {
 const tellServer = async (sharingLocation) => {
   const { member } = await updateAccount({ sharingLocation });
   if (!member || member.id !== myId()) return;
-  useSession.setState((session) => ({ member: { ...session.member, sharingLocation } }));
+  usePosition.setState({ hasStarted: sharingLocation });
   await choose(member.id, sharingLocation ? 'on' : undefined);
 };
 
@@ -53,13 +57,11 @@ export const sendUnsentStop = () =>
     .catch(() => {})
     .finally(() => (sending = null)));
 
-/** After a stop on another device, this one stays off even when that one starts again. */
+/** Asks the server about a stop that the feed reports. After one, this device stays off even when another starts again. */
 export const followStopElsewhere = () =>
   serialQueue(async () => {
     const { member } = useSession.getState();
-    const isOnHere = usePosition.getState().sharingChoices?.[member?.id] === 'on';
-    if (!isOnHere || member.sharingLocation) return;
-    // A page of the feed may have been read before this device started sharing, and have arrived afterwards.
+    if (!isChosenHere({ member }) || member.sharingLocation) return;
     const account = await fetchAccount().catch(() => null);
     if (!account?.member?.sharingLocation) await choose(member.id, undefined);
   }).catch(() => {});
