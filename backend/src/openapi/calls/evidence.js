@@ -20,7 +20,7 @@ const READING = object({
 export default {
   'PUT /photos/:id/file': {
     summary: 'Send a photo’s image',
-    about: `Only its author may, and up to ${LIMITS.photoBytes / 2 ** 20} MB. The same bytes again are 204, others 409 \`photo_differs\`, and what is no image 400 \`not_an_image\`. A deleted photo is 410 \`photo_deleted\`, and no room is 413 \`photo_quota\` or 507 \`photo_disk_full\`. A site’s PDF prints JPEG and PNG, but not WebP.`,
+    about: `Only its author may, and up to ${LIMITS.photoBytes / 2 ** 20} MB. The same bytes again are 204, others 409 \`photo_differs\`, and what is no image 400 \`not_an_image\`. A deleted photo is 410 \`photo_deleted\`, and no room is 413 \`photo_quota\` or 507 \`photo_disk_full\`. A site’s PDF prints JPEG and PNG, and carries WebP as an attachment.`,
     query,
     body: IMAGE,
   },

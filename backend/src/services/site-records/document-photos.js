@@ -24,9 +24,18 @@ const openImage = (doc, { type, bytes }) => {
 /** Returns a function that draws an image in a box, or else returns why it cannot. Each is embedded once. */
 export const imagePainterOf = (doc) => {
   const opened = new Map();
+  const attached = new Map();
+  // The app sends only JPEG. The API also takes WebP, which a PDF can carry as a file but cannot draw.
+  const attach = (image) => {
+    if (!attached.has(image)) {
+      attached.set(image, `photo-${attached.size + 1}.webp`);
+      doc.file(Buffer.from(image.bytes), { name: attached.get(image), type: image.type });
+    }
+    return `A PDF cannot show a WebP image, so this one is attached as ${attached.get(image)}.`;
+  };
   return (image, left, top, fit) => {
     if (!image) return 'Still on the phone';
-    if (image.type === 'image/webp') return 'A PDF cannot show this file, as it is a WebP image. See it in the app.';
+    if (image.type === 'image/webp') return attach(image);
     if (!opened.has(image)) opened.set(image, openImage(doc, image));
     if (!opened.get(image)) return 'A PDF cannot show this file, as it is damaged or too large.';
     doc.image(opened.get(image), left, top, { fit, align: 'center', valign: 'center' });
