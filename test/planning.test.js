@@ -53,7 +53,7 @@ const openBoardAs = async (admin) => {
   await tap('More', 'Plan');
 };
 
-test('a filtered proposal is adjusted, stores nothing until accepted, and is undone after a restart', async () => {
+test("a proposal's filter and its undoing outlast a restart, and it stores nothing until accepted", async () => {
   const { admin, viewer, sites, assign } = await newCrew();
   const asha = await newMember(admin, 'viewer', 'Asha');
   const outside = await admin.api('post', '/locations', { name: 'Harbour', lat: 53.01, lng: -1.5 });
@@ -66,7 +66,13 @@ test('a filtered proposal is adjusted, stores nothing until accepted, and is und
   await screen.findByText('No unplanned task matches this filter.');
   await type('Task title or site', 'paint');
   await screen.findByText(/from 3 unplanned tasks/);
-  await tap('North', 'Propose a plan');
+  await tap('North');
+  await closeApp();
+  openApp();
+  await tap('Tasks tab', 'More', 'Plan', 'Plan the day');
+  await screen.findByText('This is your unsaved draft.');
+  await screen.findByText(/from 2 unplanned tasks/);
+  await tap('Propose a plan');
   await screen.findByText('Proposed: 2 tasks for 1 person');
 
   await tap(/^Crew viewer, .*: 2 tasks/, `Paint gate at ${sites[0].name}`, 'Choose a day', /^Asha, /);

@@ -1,10 +1,12 @@
 import { counted, formatCount, LIMITS } from '@field-service/rules';
 import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import ChipField from '../../components/ChipField';
 import Dialog from '../../components/Dialog';
+import DraftNotice from '../../components/DraftNotice';
 import Labelled from '../../components/Labelled';
 import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
@@ -12,6 +14,7 @@ import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
 import { useAfterPaint } from '../../components/useAfterPaint';
+import { useDraft } from '../../hooks/useDraft';
 import { useChoices } from '../../hooks/useLocal';
 import { recordsNow } from '../../stores/records.store';
 import { space } from '../../theme';
@@ -22,6 +25,9 @@ import { useAssignees } from '../tasks/useTasks';
 import { isTechnician } from './useBoard';
 import { usePropose } from './usePropose';
 
+// With no `chosenIds`, the plan is for the usual crew.
+const NO_CHOICES = { chosenIds: null, search: '', regionId: null };
+
 const idsOf = (rows) => rows.map(({ member }) => member.userId);
 
 const usualCrew = (rows) => {
@@ -30,12 +36,12 @@ const usualCrew = (rows) => {
 };
 
 /** Most plans are for the usual crew, so their names stay folded away until they are asked for. */
-const PeopleField = ({ rows, userIds, onChange }) => {
+const PeopleField = ({ rows, userIds, isChosen, onChange }) => {
   const [isOpen, setOpen] = useState(false);
   const people = useAssignees().filter(({ userId }) => idsOf(rows).includes(userId));
   const hasAll = rows.every(({ member }) => userIds.includes(member.userId));
   const toggle = (id) => onChange(userIds.includes(id) ? userIds.filter((other) => other !== id) : [...userIds, id]);
-  if (!isOpen) {
+  if (!isOpen && !isChosen) {
     const detail = hasAll ? 'Everyone' : counted(userIds.length, 'technician');
     return <MenuRow title="Choose people" icon="people-outline" detail={detail} onPress={() => setOpen(true)} />;
   }
@@ -51,21 +57,34 @@ const PeopleField = ({ rows, userIds, onChange }) => {
   );
 };
 
+const isNarrowing = ({ search, regionId }) => Boolean(search || regionId);
+
 const TaskFilter = ({ filter, onChange }) => {
+  const [isOpen, setOpen] = useState(false);
   const regions = useChoices('regions').map(({ id, name }) => ({ value: id, title: name }));
+  if (!isOpen && !isNarrowing(filter)) {
+    return (
+      <MenuRow
+        title="Filter the tasks"
+        icon="funnel-outline"
+        detail="All that are unplanned"
+        onPress={() => setOpen(true)}
+      />
+    );
+  }
+  const change = (name) => (value) => {
+    setOpen(true);
+    onChange(name, value);
+  };
   return (
     <>
-      <SearchBox
-        label="Task title or site"
-        value={filter.search}
-        onChange={(search) => onChange({ ...filter, search })}
-      />
+      <SearchBox label="Task title or site" value={filter.search} onChange={change('search')} />
       {regions.length > 0 && (
         <ChipField
           label="Region"
           choices={[{ value: null, title: 'All regions' }, ...regions]}
           value={filter.regionId}
-          onChange={(regionId) => onChange({ ...filter, regionId })}
+          onChange={change('regionId')}
         />
       )}
     </>
@@ -94,9 +113,16 @@ const describeRequest = ({ userIds, days, tasks }) => {
 /** Asks for a proposal for one day or, if it `isWeek`, for each working day in view. */
 const PlanDialog = ({ view: { rows, unplannedMatching, today, ...view }, isWeek, onProposed, onClose }) => {
   const [day, setDay] = useState(view.day);
-  const [userIds, setUserIds] = useState(() => usualCrew(rows));
-  const [filter, setFilter] = useState(null);
-  const { propose, isPending, error, dayInHand } = usePropose(onProposed);
+  const form = useForm({ defaultValues: NO_CHOICES });
+  const { chosenIds, search, regionId } = useWatch({ control: form.control });
+  const draft = useDraft(form, { key: 'plan', title: 'Choices for a plan' });
+  const choose = (name, value) => form.setValue(name, value, { shouldDirty: true });
+  const userIds = useMemo(() => chosenIds ?? usualCrew(rows), [chosenIds, rows]);
+  const filter = useMemo(() => ({ search, regionId }), [search, regionId]);
+  const { propose, isPending, error, dayInHand } = usePropose((firstDay) => {
+    draft.discard();
+    onProposed(firstDay);
+  });
 
   const people = rows.filter(({ member }) => userIds.includes(member.userId));
   const isWorked = (at) => people.some(({ cells }) => cells[at].availableS > 0);
@@ -108,12 +134,19 @@ const PlanDialog = ({ view: { rows, unplannedMatching, today, ...view }, isWeek,
     days: view.days.filter((one, at) => (isWeek || one === day) && isWorked(at)),
     tasks,
   };
-  const obstacle = obstacleTo(request, counting?.search || counting?.regionId);
+  const obstacle = obstacleTo(request, isNarrowing(counting));
   const send = () => propose({ ...request, tasks: tasksFor(userIds, filter, unplannedMatching) });
 
   return (
-    <Dialog fill title={isWeek ? 'Plan the week' : 'Plan the day'} onClose={onClose}>
+    <Dialog
+      fill
+      title={isWeek ? 'Plan the week' : 'Plan the day'}
+      unsaved={Boolean(chosenIds) || isNarrowing(filter)}
+      onDiscard={draft.discard}
+      onClose={onClose}
+    >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.choices}>
+        <DraftNotice draft={draft} />
         {!isWeek && (
           <ChipField
             label="Day"
@@ -122,17 +155,13 @@ const PlanDialog = ({ view: { rows, unplannedMatching, today, ...view }, isWeek,
             onChange={setDay}
           />
         )}
-        <PeopleField rows={rows} userIds={userIds} onChange={setUserIds} />
-        {filter ? (
-          <TaskFilter filter={filter} onChange={setFilter} />
-        ) : (
-          <MenuRow
-            title="Filter the tasks"
-            icon="funnel-outline"
-            detail="All that are unplanned"
-            onPress={() => setFilter({ search: '', regionId: null })}
-          />
-        )}
+        <PeopleField
+          rows={rows}
+          userIds={userIds}
+          isChosen={Boolean(chosenIds)}
+          onChange={(ids) => choose('chosenIds', ids)}
+        />
+        <TaskFilter filter={filter} onChange={choose} />
       </ScrollView>
       <Text kind="secondary" aria-live="polite">
         {isPending && dayInHand ? `Planning ${formatDay(dayInHand)}…` : (obstacle ?? describeRequest(request))}
