@@ -41,7 +41,7 @@ const DeskSites = ({ actions }) => {
   );
   return (
     <Page tab fill width="100%" title="Sites" actions={tools}>
-      <SiteFilters types={sites.types} regions={regions} />
+      <SiteFilters types={sites.types} regions={regions} withMap={withMap} />
       <NoMapNotice />
       <View style={styles.panes}>
         <View style={withMap ? [styles.table, isWide && styles.wideTable] : styles.fill}>

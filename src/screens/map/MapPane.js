@@ -10,7 +10,6 @@ import { useOpenId } from '../../hooks/useOpenId';
 import { changeFilters, mapTabCamera, useSiteFilters } from '../../stores/site-filters.store';
 import { NO_FILTERS } from '../../utils/sites/site-search';
 import ColourBy from './ColourBy';
-import GroupByRegion from './GroupByRegion';
 import MapOverlay from './MapOverlay';
 import MapSurface from './MapSurface';
 import { useWhyNoMatches } from './NoMatches';
@@ -41,12 +40,7 @@ const MapPane = ({ matches, regions, choice, coveredTop }) => {
       selectedIds={selectedIds}
       onSelect={select}
       coveredTop={coveredTop}
-      notes={
-        <>
-          {isDesk && <GroupByRegion />}
-          <ColourBy />
-        </>
-      }
+      tools={<ColourBy />}
     >
       {!matches && !isDesk && (
         <Card style={styles.nothing}>

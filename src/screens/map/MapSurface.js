@@ -30,6 +30,7 @@ const NO_ROUTES = [];
 /**
  * A `group` of sites on a map that follows a `camera`, with its tools. SitesMap describes the other props. `fit()` gives
  * the bounds of everything shown, and `coveredTop` is how much of the map lies under the screen's own controls.
+ * More `tools` join those at the side, where a fit leaves room for them.
  */
 const MapSurface = (props) => {
   const { camera, group, regions, selectedIds, routes = NO_ROUTES, colouring = BY_TASK_STATUS, coveredTop = 0 } = props;
@@ -39,7 +40,7 @@ const MapSurface = (props) => {
     onSelect,
     onPressSite,
     onPressRegion,
-    notes,
+    tools,
     children,
   } = props;
   const navigation = useNavigation();
@@ -81,11 +82,10 @@ const MapSurface = (props) => {
     else if (marker && !props.onHoldSite) tell('Zoom in, then hold a pin to add it to the route.');
   };
 
-  const allNotes = (
+  const notes = (
     <>
       {group && (isRoomy || isLegendOpen) && <MapLegend colouring={colouring} group={group} />}
-      {area.hint || notes}
-      {!area.hint && <NoStreetsNote viewport={viewport} mapHeight={size.height} />}
+      {area.hint || <NoStreetsNote viewport={viewport} mapHeight={size.height} />}
     </>
   );
   return (
@@ -109,7 +109,7 @@ const MapSurface = (props) => {
         onCreditWrap={setCreditWrap}
       />
       {area.picker}
-      <MapTools top={coveredTop} notes={allNotes}>
+      <MapTools top={coveredTop} notes={notes}>
         <MapTool
           title="Fit to sites"
           icon="scan"
@@ -118,6 +118,7 @@ const MapSurface = (props) => {
         />
         <MapTool title="Show my position" icon="locate" busy={locating} onPress={locate} />
         <LayerSwitch />
+        {tools}
         {area.tools}
         {group && !isRoomy && (
           <MapTool title="Show legend" icon="help" isOn={isLegendOpen} onPress={() => setLegendOpen(!isLegendOpen)} />

@@ -61,7 +61,7 @@ const Toggle = ({ name, title, occasional }) => {
   return <Chip title={title} selected={isOn} onPress={() => changeFilters({ [name]: !isOn })} />;
 };
 
-/** The filters' chips. On a phone, one more suits what is shown: grouping `withMap`, and else the list's order. */
+/** The filters' chips. One more suits what is shown: grouping `withMap`, and else the order of a phone's list. */
 const SiteFilters = ({ types, regions, withMap }) => {
   const isDesk = useIsDesk();
   const isNarrowed = useSiteFilters(({ filters }) => isFiltering({ ...filters, search: '' }));
@@ -85,7 +85,7 @@ const SiteFilters = ({ types, regions, withMap }) => {
         />
       )}
       <Filter name="regionId" label="Region" any="All regions" choices={[...regions, NO_REGION]} />
-      {!isDesk && (withMap ? <GroupByRegion /> : <NearestFirst />)}
+      {withMap ? <GroupByRegion /> : !isDesk && <NearestFirst />}
       <Filter name="status" label="Status" any="Any status" choices={STATUSES} />
       <Toggle name="overdue" title="Overdue" />
       <Toggle name="urgent" title="Urgent" occasional />
