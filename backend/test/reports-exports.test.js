@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { directionOf, runsInVisualOrder } from '../src/services/pdf/runs.js';
+import { penOf } from '../src/services/pdf/pen.js';
+import { directionOf, isolated, runsInVisualOrder } from '../src/services/pdf/runs.js';
 import { buildExport } from '../src/services/reports/exports.js';
 import { selectForReport } from '../src/services/reports/selection.js';
 import { pagesOf, rowsOf, workbookOf } from './support/read-export.js';
@@ -80,6 +81,28 @@ test('the PDF has a font for every script, and sets words in their order', async
     ).map((run) => run.text);
   assert.deepEqual(fromTheLeft('محطة (B12) ١٢'), ['١', '٢', ' ', '(', 'B12', ')', ' ', 'محطة']);
   assert.deepEqual(fromTheLeft('Gate תחנת משנה'), ['Gate ', 'משנה', ' ', 'תחנת']);
+});
+
+/** The lines that the pen draws, each as its runs from the left. */
+const drawn = (text, width) => {
+  const lines = [];
+  const pen = penOf({ placeText: (run) => lines.at(-1).push(run) }, 'regular');
+  for (const line of pen.wrap(text, 10, width)) {
+    lines.push([]);
+    pen.draw([line], 10, 0, 0);
+  }
+  return lines.map((runs) => runs.join(''));
+};
+
+test('an Arabic name leaves the sentence round it in order, also across two lines', () => {
+  const [first, last] = ['محمد', 'عبدالرحمن'];
+  const sentence = `${isolated(`${first} ${last}`)}, 8 m away`;
+  assert.deepEqual(drawn(sentence), [`${last} ${first}, 8 m away`]);
+  assert.deepEqual(drawn(`Completed by ${sentence}`, 100), [`Completed by ${first}`, `${last}, 8 m away`]);
+});
+
+test('Thai is broken between its words', () => {
+  assert.deepEqual(drawn('สถานีสูบน้ำภาคเหนือ', 66), ['สถานีสูบน้ำภาค', 'เหนือ']);
 });
 
 test('both files give the evidence, the figures and the filter, and are named for it', async () => {

@@ -4,6 +4,7 @@ import { inviteLink, ROLE_LABELS } from '@field-service/rules';
 import QRCode from 'qrcode';
 import { LeanDocument } from '../pdf/lean-document.js';
 import { penOf } from '../pdf/pen.js';
+import { isolated } from '../pdf/runs.js';
 
 // In points. Twelve cards fill an A4 page.
 const MARGIN = 28;
@@ -54,7 +55,7 @@ export const inviteSheet = async (workspace, server, invites, signal) => {
     y = top + CARD.padding + CARD.nameHeight;
     drawQrCode(doc, inviteLink({ server, code }), left + (CARD.width - CARD.qrSize) / 2, y);
     y += CARD.qrSize + CARD.padding;
-    write(regular, `Scan to join ${workspace.name}`, 8, 1.5);
+    write(regular, `Scan to join ${isolated(workspace.name)}`, 8, 1.5);
     write(bold, inviteLink({ server, code }), 7.5, 2);
     write(regular, `${ROLE_LABELS[role]} · once, until ${when.format(new Date(expiresAt))}`, 7);
   };

@@ -1,6 +1,14 @@
 import { memoised } from '@field-service/rules/memoised.js';
 import { canPrint, fontsOf } from './fonts.js';
-import { directionOf, RIGHT_TO_LEFT, runsInVisualOrder, runsOf } from './runs.js';
+import {
+  directionOf,
+  END_ISOLATE,
+  LTR_ISOLATE,
+  RIGHT_TO_LEFT,
+  RTL_ISOLATE,
+  runsInVisualOrder,
+  runsOf,
+} from './runs.js';
 
 /** What is printed in place of characters that no font here has, such as most emoji. */
 export const MISSING = '[?]';
@@ -8,7 +16,16 @@ export const MISSING = '[?]';
 const ASCII = /^[ -~]*$/;
 const LETTERS = /.[\p{M}\p{Join_Control}]*/gu;
 // After a letter, a joiner decides its shape in Persian and the Indian scripts.
-const INVISIBLE = /(?<![\p{L}\p{M}])\p{Join_Control}|(?!\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
+const INVISIBLE =
+  /(?<![\p{L}\p{M}])\p{Join_Control}|(?![\p{Join_Control}\u2066\u2067\u2069])\p{Default_Ignorable_Code_Point}/gu;
+
+const ISOLATES = new Map([LTR_ISOLATE, RTL_ISOLATE, END_ISOLATE].map((text) => [text, { text, font: null }]));
+
+// Thai and its neighbours put no space between words, so those are found by dictionary.
+const segmenter = new Intl.Segmenter('en', { granularity: 'word' });
+const UNSPACED = /[\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}]/u;
+const partsOf = (word) =>
+  UNSPACED.test(word) ? Array.from(segmenter.segment(word), ({ segment }) => segment) : [word];
 
 const emptyLine = (direction) => ({ pieces: [], width: 0, direction });
 
@@ -25,6 +42,19 @@ const allOf = (pieces, part) => {
   return all;
 };
 
+/** Each line is put in order by itself, so it starts with the isolate that the lines before it left open. */
+const carryIsolates = (lines) => {
+  const open = [];
+  for (const { pieces } of lines) {
+    const letters = allOf(pieces, 'letters');
+    pieces.unshift({ letters: open.slice(0, 1), runs: [], width: 0 });
+    for (const letter of letters) {
+      if (letter.text === END_ISOLATE) open.pop();
+      else if (ISOLATES.has(letter.text)) open.push(letter);
+    }
+  }
+};
+
 /**
  * Writes on a `LeanDocument` in one weight, in any script. A line has a `width`, in units of the font's size. The pen
  * breaks lines itself, measuring each word once, since a row's height must be known before it is drawn.
@@ -35,10 +65,11 @@ export const penOf = (doc, weight) => {
   const pen = { missedAny: false };
 
   const widthsIn = memoised((font) => memoised((text) => font.layout(text).advanceWidth / font.unitsPerEm));
-  const widthOf = ({ text, font }) => widthsIn(font)(text);
+  const widthOf = ({ text, font }) => (font ? widthsIn(font)(text) : 0);
   const missing = { text: MISSING, font: main };
-  const mainLetterOf = memoised((text) => canPrint(main, text) && { text, font: main });
+  const mainLetterOf = memoised((text) => ISOLATES.get(text) ?? (canPrint(main, text) && { text, font: main }));
   const letterOf = memoised((text) => {
+    if (ISOLATES.has(text)) return ISOLATES.get(text);
     const font = fontFor(text);
     pen.missedAny ||= !font;
     return font ? { text, font } : missing;
@@ -69,12 +100,18 @@ export const penOf = (doc, weight) => {
       if (line.width + gap.width + piece.width <= room) return extend(extend(line, gap), piece);
       lines.push(extend(emptyLine(line.direction), piece));
     };
+    const placeWord = (word, gap) => {
+      if (word.width <= room) place(word, gap);
+      else word.letters.forEach((letter, index) => place(pieceOfLetter(letter), index ? nothing : gap));
+    };
     for (const paragraph of text.split('\n')) {
-      lines.push(emptyLine(directionOf(paragraph)));
-      for (const word of (paragraph.match(/\S+/g) ?? []).map(wordOf)) {
-        if (word.width <= room) place(word, space);
-        else word.letters.forEach((letter, index) => place(pieceOfLetter(letter), index ? nothing : space));
+      const direction = directionOf(paragraph);
+      const first = lines.push(emptyLine(direction)) - 1;
+      for (const word of paragraph.match(/\S+/g) ?? []) {
+        if (wordOf(word).width <= room) place(wordOf(word), space);
+        else partsOf(word).forEach((part, index) => placeWord(wordOf(part), index ? nothing : space));
       }
+      if (direction) carryIsolates(lines.slice(first));
     }
     return lines;
   };
@@ -84,7 +121,7 @@ export const penOf = (doc, weight) => {
     let x = left;
     runs.forEach((run, index) => {
       if (index) x += widthOf(runs[index - 1]) * size;
-      doc.placeText(run.text, run.font, size, x, baseline);
+      if (run.font) doc.placeText(run.text, run.font, size, x, baseline);
     });
   };
 

@@ -6,6 +6,9 @@ const bidi = createBidi();
 
 export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+// Unicode's marks round text that has a direction of its own. They take no room, and have no font.
+export const [LTR_ISOLATE, RTL_ISOLATE, END_ISOLATE] = ['\u2066', '\u2067', '\u2069'];
+
 /** Joins neighbouring letters of one font, where `belongTogether(before, after)` agrees. */
 export const runsOf = (letters, belongTogether = () => true) => {
   const runs = [];
@@ -21,6 +24,12 @@ export const runsOf = (letters, belongTogether = () => true) => {
 export const directionOf = (paragraph) => {
   if (!RIGHT_TO_LEFT.test(paragraph)) return null;
   return bidi.getEmbeddingLevels(paragraph).paragraphs[0].level % 2 ? 'rtl' : 'ltr';
+};
+
+/** Users' text, for a sentence of ours. Left bare, an Arabic name would turn the sentence round and take its numbers. */
+export const isolated = (text) => {
+  const direction = directionOf(text);
+  return direction ? `${direction === 'rtl' ? RTL_ISOLATE : LTR_ISOLATE}${text}${END_ISOLATE}` : text;
 };
 
 /**

@@ -12,7 +12,7 @@ const WIDTHS = {
   Figures: [240, 140, 140, 250],
   'Per user': [120, 46, 46, 60, 54, 56, 60, 84, 72, 88, 84],
   Visits: [104, 100, 60, 76, 56, 96, 112, 52, 50, 64],
-  Tasks: [76, 72, 48, 60, 50, 72, 70, 46, 50, 64, 54, 54, 54],
+  Tasks: [76, 72, 56, 60, 50, 72, 66, 46, 50, 60, 54, 54, 54],
 };
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
@@ -25,7 +25,7 @@ const cellText = (cell) => {
 
 const rowTexts = ([date, ...cells]) => [`${WEEKDAYS[date.getUTCDay()]} ${timeText(date, ' ')}`, ...cells.map(cellText)];
 
-const drawSummary = (sheet, { title, facts, notice, figures, perUser }) => {
+const drawSummary = (sheet, { printedTitle, facts, notice, figures, perUser }) => {
   const { doc, regular, bold } = sheet;
   let y = MARGIN;
   const write = (pen, size, text, left = MARGIN) => {
@@ -37,7 +37,7 @@ const drawSummary = (sheet, { title, facts, notice, figures, perUser }) => {
     const rows = table.rows.map((cells) => cells.map(({ text }) => text));
     return drawTable(sheet, { ...table, widths: WIDTHS[table.title], rows }, top);
   };
-  y += write(bold, 20, title) + GAP;
+  y += write(bold, 20, printedTitle) + GAP;
   for (const [label, value] of facts) {
     write(regular, 11, label);
     y += write(bold, 11, value, FACT_LEFT);

@@ -6,6 +6,7 @@ import {
   reportFileName,
   truncationNotice,
 } from '@field-service/rules';
+import { isolated } from '../pdf/runs.js';
 import { printable } from '../printable.js';
 import { lookUp } from '../reads/look-ups.js';
 import { namesFor } from '../reads/names.js';
@@ -36,6 +37,7 @@ export const summaryOf = async (selection, format) => {
   const [region, user, site] = choices.map((choice) => choice && printable(choice.name));
   return {
     title: printable(`${workspace.name}: field report`),
+    printedTitle: printable(`${isolated(workspace.name)}: field report`),
     fileName: reportFileName(filter, choices.filter(Boolean), format),
     zone: workspace.timeZone,
     notice: truncationNotice(report),

@@ -3,6 +3,7 @@ import { formatCount, writePoint } from '@field-service/rules';
 import { drawFooters } from '../pdf/footers.js';
 import { LeanDocument } from '../pdf/lean-document.js';
 import { penOf } from '../pdf/pen.js';
+import { isolated } from '../pdf/runs.js';
 import { drawTable, MARGIN } from '../pdf/table.js';
 import { printable } from '../printable.js';
 import { imagePainterOf } from './document-photos.js';
@@ -77,9 +78,13 @@ export default (contents) => {
   const [regular, bold] = [penOf(doc, 'regular'), penOf(doc, 'bold')];
   const flow = flowOf({ doc, regular, bold });
 
-  flow.write(bold, 20, `${site.name}: site record`);
-  flow.write(regular, 10, [site.code, site.type, site.address, writePoint(site)].filter(Boolean).join(' · '));
-  flow.write(regular, 10, `${workspace} · ${from} to ${to}, times in ${zone}`);
+  flow.write(bold, 20, `${isolated(site.name)}: site record`);
+  flow.write(
+    regular,
+    10,
+    [site.code, site.type, site.address, writePoint(site)].filter(Boolean).map(isolated).join(' · '),
+  );
+  flow.write(regular, 10, `${isolated(workspace)} · ${from} to ${to}, times in ${zone}`);
   for (const { title, entries } of sectionsOf(contents)) {
     flow.start();
     flow.write(bold, 15, `${title} (${formatCount(entries.length)})`);

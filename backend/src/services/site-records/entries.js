@@ -11,6 +11,7 @@ import {
   STATUS_LABELS,
 } from '@field-service/rules';
 import { listsBy } from '../grouping.js';
+import { isolated } from '../pdf/runs.js';
 import { EARLIER_READINGS_SHOWN } from './readings.js';
 
 const oldestFirst = (records, timeOf) => records.toSorted((a, b) => Date.parse(timeOf(a)) - Date.parse(timeOf(b)));
@@ -19,7 +20,7 @@ const oldestFirst = (records, timeOf) => records.toSorted((a, b) => Date.parse(t
 const namerOf = (authors) => {
   const records = new RecordSet();
   for (const [kind, list] of Object.entries(authors)) list.forEach((author) => records.set(kind, author.id, author));
-  return (actorId) => authorNameOf(records, actorId);
+  return (actorId) => isolated(authorNameOf(records, actorId));
 };
 
 const checkKeyOf = ({ templateId, checkId }) => `${templateId} ${checkId}`;
@@ -38,12 +39,14 @@ const answerRowsOf = ({ answers, checklists, earlierReadings, zone }) => {
       .filter(({ answeredAt }) => answeredAt < answer.answeredAt)
       .slice(-EARLIER_READINGS_SHOWN)
       .reverse()
-      .map((reading) => `${answerText(reading)} (${inZone(reading.answeredAt, zone).toFormat('d LLL yyyy')})`);
+      .map(
+        (reading) => `${isolated(answerText(reading))} (${inZone(reading.answeredAt, zone).toFormat('d LLL yyyy')})`,
+      );
   const rowOf = (check, answer) => {
-    const label = limitsText(check) ? `${check.label} (${limitsText(check)})` : check.label;
+    const label = limitsText(check) ? `${isolated(check.label)} (${isolated(limitsText(check))})` : check.label;
     if (!answer) return [label, 'Not answered', ''];
     const warning = answer.failed && answer.kind === 'number' ? ', outside its limits' : '';
-    const said = [answerText(answer) + warning, answer.remark].filter(Boolean).join('. ');
+    const said = [isolated(answerText(answer)) + warning, isolated(answer.remark)].filter(Boolean).join('. ');
     return [answer.label === check.label ? label : answer.label, said, earlierThan(answer).join('\n')];
   };
   return (task) => {
@@ -82,7 +85,7 @@ export const sectionsOf = (contents) => {
         task.assigneeId !== task.completedBy &&
         `Assigned to ${who(task.assigneeId)}`,
       task.dueAt && `Due ${when(task.dueAt)}`,
-      ...notesOf(task.id).map((note) => `${who(note.authorId)}, ${when(note.createdAt)}: ${note.text}`),
+      ...notesOf(task.id).map((note) => `${who(note.authorId)}, ${when(note.createdAt)}: ${isolated(note.text)}`),
     ],
     rows: rowsOf(task),
     photos: photosOf('taskId', task),
@@ -101,7 +104,7 @@ export const sectionsOf = (contents) => {
       defect.text,
       `Reported by ${who(defect.createdBy)} on ${when(defect.createdAt)}`,
       defect.closedAt &&
-        `Closed by ${who(defect.closedBy)} on ${when(defect.closedAt)}: ${defect.closeReason ?? 'its task was completed'}`,
+        `Closed by ${who(defect.closedBy)} on ${when(defect.closedAt)}: ${isolated(defect.closeReason ?? 'its task was completed')}`,
     ],
     photos: photosOf('defectId', defect),
   });
