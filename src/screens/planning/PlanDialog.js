@@ -18,6 +18,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useChoices } from '../../hooks/useLocal';
 import { recordsNow } from '../../stores/records.store';
 import { space } from '../../theme';
+import { toggled } from '../../utils/lists';
 import { formatDay, shortDay } from '../../utils/planning/days';
 import { taskIndexOf } from '../../utils/tasks/task-index';
 import { tasksOpenTo } from '../../utils/tasks/task-list';
@@ -40,7 +41,7 @@ const PeopleField = ({ rows, userIds, isChosen, onChange }) => {
   const [isOpen, setOpen] = useState(false);
   const people = useAssignees().filter(({ userId }) => idsOf(rows).includes(userId));
   const hasAll = rows.every(({ member }) => userIds.includes(member.userId));
-  const toggle = (id) => onChange(userIds.includes(id) ? userIds.filter((other) => other !== id) : [...userIds, id]);
+  const toggle = (id) => onChange(toggled(userIds, id));
   if (!isOpen && !isChosen) {
     const detail = hasAll ? 'Everyone' : counted(userIds.length, 'technician');
     return <MenuRow title="Choose people" icon="people-outline" detail={detail} onPress={() => setOpen(true)} />;
