@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { LIMITS } from '@field-service/rules';
-import { newAdmin, newMember } from './support/client.js';
+import { dayOf, LIMITS, nowInstant } from '@field-service/rules';
+import { newAdmin, newMember, noonZone } from './support/client.js';
 import { forkStandIn } from './support/fork-stand-in.js';
 
 const { url, stop } = await forkStandIn();
@@ -41,6 +41,23 @@ test('a proposal follows bases, hours, absences and the workspace’s speed, and
     .body;
   assert.deepEqual([people[0].stops[0].taskId, left], ['routine', [{ taskId: 'gone', reason: 'not_open' }]]);
   assert.deepEqual((await admin.get('/tasks')).body, before);
+});
+
+test('today’s proposal sets off from where its person last finished a task', async () => {
+  const zone = noonZone();
+  const owner = await newAdmin(url, zone);
+  const workday = { from: '08:00', to: '20:00', weekdays: [1, 2, 3, 4, 5, 6, 7], baseLat: 52, baseLng: -1 };
+  await owner.put(`/members/${owner.member.id}/workday`, workday);
+  await owner.post('/locations', { id: 'moor', name: 'Moor Top', lat: 52.3597, lng: -1 });
+  for (const id of ['first', 'second']) {
+    await owner.post('/tasks', { id, title: id, locationId: 'moor', assigneeId: owner.user.id });
+  }
+  const request = { day: dayOf(nowInstant(), zone), userIds: [owner.user.id] };
+  const travelMin = async () => (await owner.post('/day-plans/proposals', request)).body.people[0].travelMin;
+
+  assert.equal(await travelMin(), 120);
+  for (const status of ['active', 'completed']) await owner.post('/tasks/first/status', { status });
+  assert.equal(await travelMin(), 60);
 });
 
 test('a viewer sees only their own working day and absences', async () => {

@@ -10,13 +10,14 @@ const NO_BASE = 0;
 /** The search's budget: about 0.6 s on one core up to 150 tasks, and 3 s beyond. A handful of tasks needs less. */
 const effortFor = (count) => (count > 150 ? 130e6 : Math.min(30e6, 20_000 * count ** 2));
 
-/** Numbers the places: first "no base", which is no distance from anywhere, then each base and each site. */
+/** Numbers the places: first "no base", which is no distance from anywhere, then each site, base and start. */
 const placesOf = (people, tasks) => {
   const points = [null];
   const add = ({ lat, lng }) => points.push({ lat, lng }) - 1;
   const sites = new Map();
   for (const task of tasks) if (!sites.has(task.locationId)) sites.set(task.locationId, add(task));
-  return { points, sites, bases: people.map(({ base }) => (base ? add(base) : NO_BASE)) };
+  const bases = people.map(({ base }) => (base ? add(base) : NO_BASE));
+  return { points, sites, bases, starts: people.map(({ start }, index) => (start ? add(start) : bases[index])) };
 };
 
 const jobOf = ({ id, durationS, dueS, rank, goesFirst = false, isPlanned }, place) => ({
@@ -44,8 +45,9 @@ const keepPlanned = (tour, jobs) => {
 
 /** Sets the `tours` that could do the job if they did nothing else, or else the `reason` why none can. */
 const findTakers = (job, allowed) => {
-  const outS = (tour) => tour.legs[tour.base][job.place];
-  const inReach = allowed.filter((tour) => tour.fromS + 2 * outS(tour) + job.durationS <= tour.toS);
+  const outS = (tour) => tour.legs[tour.start][job.place];
+  const homeS = (tour) => tour.legs[job.place][tour.base];
+  const inReach = allowed.filter((tour) => tour.fromS + outS(tour) + job.durationS + homeS(tour) <= tour.toS);
   const inTime = inReach.filter((tour) => tour.fromS + outS(tour) + job.durationS <= job.dueS);
   job.tours = (job.tour ? [job.tour] : inTime).filter((tour) => tour.spareS >= 0);
   job.reachS = Math.min(NO_DEADLINE_S, ...job.tours.map(outS));
@@ -57,7 +59,8 @@ const findTakers = (job, allowed) => {
 /**
  * Plans one day. Times are seconds from its start.
  *
- * - `people` are `{id, base, fromS, toS}`, where `base` is a point or null.
+ * - `people` are `{id, base, start?, fromS, toS}`. `base` is a point or null, and they set off from it unless they have a
+ *   `start`.
  * - `tasks` are `{id, locationId, lat, lng, durationS, rank, dueS?, goesFirst?, personIds?, isPlanned?}`. As many as fit
  *   of rank 0 are planned, then of rank 1, and so on, with the least travel. `personIds` limits who may do one. Those
  *   that are already planned come in their order, and stay with their one person. A day that gains nothing keeps
@@ -66,9 +69,11 @@ const findTakers = (job, allowed) => {
  * Returns each person's `taskIds` in order, and what was `left`, with the reason.
  */
 export const planDay = ({ people, tasks, speedKmh, seed = 1, effort = effortFor(tasks.length) }) => {
-  const { points, sites, bases } = placesOf(people, tasks);
+  const { points, sites, bases, starts } = placesOf(people, tasks);
   const legs = travelTable(points, speedKmh);
-  const tours = people.map(({ fromS, toS }, index) => new Tour({ base: bases[index], fromS, toS }, legs));
+  const tours = people.map(
+    ({ fromS, toS }, index) => new Tour({ start: starts[index], base: bases[index], fromS, toS }, legs),
+  );
   const tourOf = new Map(people.map(({ id }, index) => [id, tours[index]]));
   const jobs = tasks.map((task) => jobOf(task, sites.get(task.locationId)));
 

@@ -40,16 +40,18 @@ export const byPlannedOrder = (a, b) => (a.plannedOrder ?? Number.MAX_VALUE) - (
 
 /**
  * What `planDay` needs, and the tasks that are `left` out before it starts. Each of the open `tasks` has its site's
- * `lat`, `lng` and `regionId`. Nobody is given a task outside their regions. Today's plan starts `now`.
+ * `lat`, `lng` and `regionId`. Nobody is given a task outside their regions. Today's plan starts `now`, and during
+ * someone's hours it starts at the site where they last finished a task today, if `lastSites` has one by their id.
  */
-export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now }) => {
+export const problemOf = ({ day, members, absences, tasks, zone, speedKmh, now, lastSites = new Map() }) => {
   const today = dayOf(now, zone);
   const [start, end] = [day === today ? now : dayStart(day, zone), dayStart(day, zone, 1)];
   const working = members.filter((member) => !whyUnavailable(member, absences, day, zone));
   const people = working.map((member) => {
     const shift = shiftOf(member, day, zone);
     const fromS = day === today ? Math.max(shift.fromS, secondsInto(day, now, zone)) : shift.fromS;
-    return { id: member.userId, ...shift, fromS };
+    const start = fromS > shift.fromS ? lastSites.get(member.userId) : undefined;
+    return { id: member.userId, ...shift, start, fromS };
   });
 
   const [chosenIds, workingIds] = [members, working].map((list) => new Set(list.map(({ userId }) => userId)));

@@ -3,8 +3,8 @@ export const ARRIVAL_COST_S = 1800;
 
 /** One person's day while it is being planned: `jobs` in order, with the times that say where another fits. */
 export class Tour {
-  constructor({ base, fromS, toS }, legs) {
-    Object.assign(this, { base, fromS, toS, legs, jobs: [] });
+  constructor({ start, base, fromS, toS }, legs) {
+    Object.assign(this, { start, base, fromS, toS, legs, jobs: [] });
     // For each gap, before a job or before going home: when the last place is left, and how much delay the rest bears.
     this.leaveS = [];
     this.slackS = [];
@@ -14,7 +14,7 @@ export class Tour {
   /** Works out the times again, after `jobs` has changed. */
   update() {
     const { jobs, legs, leaveS, slackS } = this;
-    let [place, clock, travelS, workS, arrivals, firsts] = [this.base, this.fromS, 0, 0, 0, 0];
+    let [place, clock, travelS, workS, arrivals, firsts] = [this.start, this.fromS, 0, 0, 0, 0];
     leaveS[0] = clock;
     for (let index = 0; index < jobs.length; index += 1) {
       const job = jobs[index];
@@ -41,12 +41,12 @@ export class Tour {
 
   /** Notes in `best` this tour's cheapest gap for the job, if it beats `best.cost`. The gap `skipped` is passed over. */
   offer(job, best, skipped) {
-    const { jobs, legs, base, leaveS, slackS } = this;
+    const { jobs, legs, start, base, leaveS, slackS } = this;
     const { place, durationS, dueS } = job;
     const fromJob = legs[place];
     const lastGap = job.goesFirst ? this.firsts : jobs.length;
     let gap = job.goesFirst ? 0 : this.firsts;
-    let previous = gap ? jobs[gap - 1].place : base;
+    let previous = gap ? jobs[gap - 1].place : start;
     for (; gap <= lastGap && leaveS[gap] + durationS <= dueS; gap += 1) {
       const next = gap < jobs.length ? jobs[gap].place : base;
       const detourS = fromJob[previous] + fromJob[next] - legs[previous][next];

@@ -20,9 +20,9 @@ const task = (id, fields) => ({
   ...fields,
 });
 
-const propose = (members, tasks, { absences = [], now = NOW } = {}) => {
+const propose = (members, tasks, { absences = [], now = NOW, lastSites } = {}) => {
   const zone = 'Europe/London';
-  const { problem, left } = problemOf({ day: DAY, members, absences, tasks, zone, speedKmh: 40, now });
+  const { problem, left } = problemOf({ day: DAY, members, absences, tasks, zone, speedKmh: 40, now, lastSites });
   const plan = planDay({ ...problem, effort: 300_000 });
   const people = members.map(({ userId }) => proposedDayOf(userId, problem, plan, DAY, zone));
   return { people, left: [...plan.left, ...left], ids: people.map(({ stops }) => stops.map(({ taskId }) => taskId)) };
@@ -137,6 +137,24 @@ test('a day that gains nothing keeps the order that it was given', () => {
 test('a plan for today starts now', () => {
   const [{ stops }] = propose([member('one')], [task('job')], { now: at('11:15') }).people;
   assert.deepEqual(stops, [{ taskId: 'job', arriveAt: at('11:15'), leaveAt: at('11:45') }]);
+});
+
+test('a plan for today sets off from the site last finished, and still gets home in time', () => {
+  // An hour from the base, at 40 km/h.
+  const north = { lat: 52.3597, lng: -1 };
+  const crew = [member('one', { baseLat: 52, baseLng: -1 })];
+  const lastSites = new Map([['one', north]]);
+  const tasks = [task('at_base', { durationMin: 45 }), task('in_north', north)];
+
+  const late = propose(crew, tasks, { now: at('14:50'), lastSites });
+  assert.deepEqual(late.people[0], {
+    userId: 'one',
+    stops: [{ taskId: 'in_north', arriveAt: at('14:50'), leaveAt: at('15:20') }],
+    travelMin: 60,
+  });
+  assert.deepEqual(late.left, [{ taskId: 'at_base', reason: 'out_of_reach' }]);
+  assert.deepEqual(propose(crew, tasks, { now: at('12:00'), lastSites }).ids, [['in_north', 'at_base']]);
+  assert.equal(propose(crew, tasks, { now: at('06:00'), lastSites }).people[0].travelMin, 120);
 });
 
 test('a plan for today takes work whose due time passed earlier today', () => {

@@ -27,6 +27,22 @@ const findMostPressing = async (member, userIds, today) => {
   return found;
 };
 
+const findSitesOf = async (member, tasks) => {
+  const ofTasks = { ...visibleTo(member, 'locations'), id: { $in: tasks.map(({ locationId }) => locationId) } };
+  const projection = only('id', 'lat', 'lng', 'regionId');
+  const sites = await RECORDS.locations.collection.find(ofTasks, { projection, batchSize }).toArray();
+  return new Map(sites.map((site) => [site.id, site]));
+};
+
+/** The site of the task that each of these people finished last `since` an instant, by their id. */
+export const findLastSites = async (member, userIds, since) => {
+  const query = { $and: [visibleTo(member, 'tasks'), { completedAt: { $gte: since }, assigneeId: { $in: userIds } }] };
+  const options = { sort: { completedAt: 1 }, projection: only('assigneeId', 'locationId') };
+  const done = await RECORDS.tasks.collection.find(query, options).toArray();
+  const siteById = await findSitesOf(member, done);
+  return new Map(done.map(({ assigneeId, locationId }) => [assigneeId, siteById.get(locationId)]));
+};
+
 /** The open tasks to choose from, with what these people have planned that day. Each has its site's position and region. */
 export const findCandidates = async (member, { day, userIds, taskIds }, today) => {
   const lists = await Promise.all([
@@ -34,10 +50,7 @@ export const findCandidates = async (member, { day, userIds, taskIds }, today) =
     findOpen(member, { assigneeId: { $in: userIds }, plannedOn: day }),
   ]);
   const tasks = [...new Map(lists.flat().map((task) => [task.id, task])).values()];
-  const ofTasks = { ...visibleTo(member, 'locations'), id: { $in: tasks.map(({ locationId }) => locationId) } };
-  const projection = only('id', 'lat', 'lng', 'regionId');
-  const sites = await RECORDS.locations.collection.find(ofTasks, { projection, batchSize }).toArray();
-  const siteById = new Map(sites.map((site) => [site.id, site]));
+  const siteById = await findSitesOf(member, tasks);
   return tasks
     .filter((task) => siteById.has(task.locationId))
     .map((task) => ({ ...siteById.get(task.locationId), ...task }));

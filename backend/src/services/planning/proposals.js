@@ -1,5 +1,6 @@
 import {
   dayOf,
+  dayStart,
   DEFAULT_SPEED_KMH,
   invalidField,
   MINUTE_MS,
@@ -12,7 +13,7 @@ import { Workspace } from '../../models/accounts.model.js';
 import { RECORDS } from '../../models/records.model.js';
 import { recordView } from '../reads/views.js';
 import { visibleTo } from '../reads/visibility.js';
-import { findCandidates } from './candidates.js';
+import { findCandidates, findLastSites } from './candidates.js';
 
 const workers = new Piscina({
   filename: new URL('planning.worker.js', import.meta.url).href,
@@ -37,12 +38,14 @@ export const proposeDay = async (member, { day, userIds, taskIds }, signal) => {
     id: member.workspaceId,
   });
   const onThatDay = { ...visibleTo(member, 'absences'), from: { $lte: day }, to: { $gte: day } };
-  const [members, absences, tasks] = await Promise.all([
+  const today = dayOf(now, zone);
+  const [members, absences, tasks, lastSites] = await Promise.all([
     findPeople(member, userIds),
     RECORDS.absences.collection.find(onThatDay).toArray(),
-    findCandidates(member, { day, userIds, taskIds }, dayOf(now, zone)),
+    findCandidates(member, { day, userIds, taskIds }, today),
+    day === today ? findLastSites(member, userIds, dayStart(today, zone)) : undefined,
   ]);
-  const { problem, left } = problemOf({ day, members, absences, tasks, zone, speedKmh, now });
+  const { problem, left } = problemOf({ day, members, absences, tasks, zone, speedKmh, now, lastSites });
   const plan = await workers.run(problem, { signal });
 
   const openIds = new Set(tasks.map(({ id }) => id));
