@@ -17,6 +17,17 @@ test('a programme is set up, colours the map and lets a site go', async ({ admin
   await expect(user.control('Inspect, never done')).toBeHidden();
 });
 
+test('no control of the map lies over a site at the corners of its first view', async ({ admin, open }) => {
+  await admin.post('/locations', { name: 'Fell', lat: 54, lng: -3 });
+  await admin.post('/locations', { name: 'Cliff', lat: 54, lng: 0 });
+  await admin.post('/locations', { name: 'Fen', lat: 52, lng: 0 });
+  const yearly = { every: { count: 1, unit: 'year' }, leadDays: 0, startOn: '2999-01-01' };
+  await admin.post('/programmes', { title: 'Inspect', ...yearly });
+  const user = await open(admin, { viewport: { width: 1440, height: 900 } });
+  await user.tap('Colour by', 'Compliance');
+  for (const name of ['Fell', 'Cliff', 'Fen']) await user.control(`${name}, never done`).click({ trial: true });
+});
+
 test('a task repeats from its own form, and its completion counts offline', async ({ admin, open }) => {
   const { body: site } = await admin.post('/locations', { name: 'Mill Lane', lat: 53, lng: -2 });
   await admin.post('/tasks', { title: 'Mow', locationId: site.id, dueAt: new Date().toISOString() });

@@ -41,6 +41,24 @@ test('one Edit gives overdue work a person and a date, the selection outlives it
   await eventually(async () => expect(await tasksOf(viewer)).toHaveLength(3));
 });
 
+test("removing many tasks leaves a programme's, and says so first", async () => {
+  const { admin, assign } = await newCrew();
+  const weekly = { every: { count: 1, unit: 'week' }, leadDays: 30, startOn: inDays(2).slice(0, 10) };
+  await admin.api('post', '/programmes', { title: 'Inspect', ...weekly });
+  await eventually(async () => expect(await tasksOf(admin)).toHaveLength(2));
+  await assign('Mow');
+  await openTasksAs(admin);
+  await shows('To do: 3');
+  await tap('Select tasks', 'Select all', 'Remove');
+  await screen.findByText('Remove 1 task?');
+  await screen.findByText(/2 tasks belong to a programme, and stay/);
+  await tap('Remove');
+  await until(() => tasksOf(admin), [{ title: 'Inspect' }, { title: 'Inspect' }]);
+  await screen.findByText('2 selected');
+  await tap('Remove');
+  await screen.findByText('Nothing to remove');
+});
+
 test('a round made offline skips the site that a colleague has covered meanwhile', async () => {
   const { admin, sites, assign } = await newCrew();
   await openTasksAs(admin);

@@ -60,7 +60,7 @@ const DispatchForm = ({ site, onLeave }) => {
     if (!chosen) throw new Error('Choose who to send.');
     const payload = { id: randomUUID(), title, locationId: site.id, assigneeId, urgent: true };
     await currentReplica().submit('task.create', [{ payload }]);
-    tell(`Urgent task given to ${chosen.title}`);
+    tell(`Urgent task assigned to ${chosen.title}`);
     onLeave();
   };
   const drafting = { key: `fault:${site.id}`, title: `Fault at ${site.name}`, labels: { title: 'What is wrong' } };

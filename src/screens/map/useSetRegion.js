@@ -1,8 +1,7 @@
 import { counted } from '@field-service/rules';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/platform/toast';
+import { tell, tellUndone } from '../../services/platform/toast';
 import { useRecords } from '../../stores/records.store';
-import { NO_REGION } from '../../utils/sites/site-search';
 
 const moveOf = (id, from, to) => ({ payload: { id, regionId: to }, base: { regionId: from } });
 
@@ -23,9 +22,9 @@ export const useSetRegion = () => {
     };
     const undo = async () => {
       const back = moved.filter(isAsWeLeftIt).map((location) => moveOf(location.id, regionId, location.regionId));
-      if (!back.length || (await runMany('location.update', back))) tell(`${counted(back.length, 'site')} moved back`);
+      if (!back.length || (await runMany('location.update', back))) tellUndone(moved.length - back.length, 'site');
     };
-    const outcome = `${counted(moved.length, 'site')} moved to ${(region ?? NO_REGION).name}`;
+    const outcome = `${counted(moved.length, 'site')} ${region ? `moved to ${region.name}` : 'left with no region'}`;
     return tell(outcome, { action: { label: 'Undo', onPress: undo } });
   };
 };

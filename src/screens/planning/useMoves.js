@@ -1,6 +1,6 @@
 import { counted } from '@field-service/rules';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/platform/toast';
+import { tell, tellUndone } from '../../services/platform/toast';
 import { usePlanning } from '../../stores/planning.store';
 import { recordsNow } from '../../stores/records.store';
 import { subjectOf } from '../../utils/outbox-entries';
@@ -24,7 +24,7 @@ export const useMoves = () => {
 
   const undo = async (moves) => {
     const undone = await store(moves);
-    if (undone) tell(`${counted(undone.size, 'task')} put back`);
+    if (undone) tellUndone(usePlanning.getState().skipped.length, 'task');
     return Boolean(undone);
   };
 

@@ -1,4 +1,4 @@
-import { coverageOf, isRepeatingTask } from '@field-service/rules';
+import { isRepeatingTask } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../components/Button';
@@ -7,6 +7,8 @@ import { useCan, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { useProgramme } from '../../hooks/useProgrammes';
 import { tell } from '../../services/platform/toast';
+import { recordsNow } from '../../stores/records.store';
+import { heldByProgramme } from '../../utils/programmes/held-tasks';
 
 const wayOutOf = (programme, site) =>
   isRepeatingTask(programme)
@@ -33,7 +35,7 @@ const LeaveProgramme = ({ task, children }) => {
   const mayManage = useCan('programme.manage');
   const { run } = useOperation();
   const [isAsking, setAsking] = useState(false);
-  if (!programme || programme.paused || !site || !coverageOf(programme)(site)) return children;
+  if (!programme || !site || !heldByProgramme(recordsNow())(task)) return children;
   if (!mayManage) return null;
 
   const { title, operation, done, ...words } = wayOutOf(programme, site);

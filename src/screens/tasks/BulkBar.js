@@ -2,7 +2,6 @@ import { counted, formatCount } from '@field-service/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import Confirm from '../../components/Confirm';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
@@ -10,7 +9,11 @@ import { useIsDesk } from '../../hooks/useDesk';
 import { colours, sizes, space, surfaces } from '../../theme';
 import AssigneeChooser from './AssigneeChooser';
 import BulkEditDialog from './BulkEditDialog';
+import BulkRemoval from './BulkRemoval';
 import { useBulkEdit } from './useBulkEdit';
+
+const nameOf = (tasks, hiddenCount) =>
+  counted(tasks.length, 'task') + (hiddenCount ? ` (${formatCount(hiddenCount)} hidden)` : '');
 
 const Hidden = ({ count, onShow }) => (
   <Touch label="Show the selected tasks" style={styles.hidden} onPress={onShow}>
@@ -22,16 +25,16 @@ const Hidden = ({ count, onShow }) => (
 );
 
 /** Assigns, edits or removes the tasks chosen in a `useTaskList`, as one action. They stay chosen afterwards. */
-const BulkBar = ({ list: { chosen: tasks, hiddenCount, showChosen, stop } }) => {
+const BulkBar = ({ list: { chosen: tasks, selectable, hiddenCount, showChosen, stop } }) => {
   const { edit, reassign, remove, isPending } = useBulkEdit();
   const isDesk = useIsDesk();
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
-  const these = counted(tasks.length, 'task') + (hiddenCount ? ` (${formatCount(hiddenCount)} hidden)` : '');
+  const these = nameOf(tasks, hiddenCount);
   const button = (name) => ({ title: name, disabled: !tasks.length || isPending, onPress: () => setAsking(name) });
-  const removeAll = () => {
-    close();
-    remove(tasks);
+  const describe = (some) => {
+    const listedIds = new Set(selectable.map(({ id }) => id));
+    return nameOf(some, some.filter(({ id }) => !listedIds.has(id)).length);
   };
 
   return (
@@ -53,7 +56,7 @@ const BulkBar = ({ list: { chosen: tasks, hiddenCount, showChosen, stop } }) => 
       {asking === 'Assign' && (
         <AssigneeChooser
           tasks={tasks}
-          title={`Give ${these} to`}
+          title={`Assign ${these} to`}
           onChoose={(userId) => reassign(tasks, userId)}
           onClose={close}
         />
@@ -66,15 +69,7 @@ const BulkBar = ({ list: { chosen: tasks, hiddenCount, showChosen, stop } }) => 
           onClose={close}
         />
       )}
-      {asking === 'Remove' && (
-        <Confirm
-          title={`Remove ${these}?`}
-          message="Removed tasks leave everyone's lists. They can be restored, with their notes."
-          action="Remove"
-          onConfirm={removeAll}
-          onClose={close}
-        />
-      )}
+      {asking === 'Remove' && <BulkRemoval tasks={tasks} describe={describe} onRemove={remove} onClose={close} />}
     </View>
   );
 };

@@ -43,7 +43,7 @@ const RowEditor = ({ task, field, onClose }) => {
   return (
     <AssigneeChooser
       tasks={[task]}
-      title={`Give ${name} to`}
+      title={`Assign ${name} to`}
       value={task.assigneeId}
       onChoose={(userId) => reassign([task], userId)}
       onClose={onClose}

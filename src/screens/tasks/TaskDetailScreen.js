@@ -67,7 +67,7 @@ const DeskActions = ({ task, navigation }) => {
       {asking === 'who' && (
         <AssigneeChooser
           tasks={[task]}
-          title="Give this task to"
+          title="Assign this task to"
           except={task.assigneeId}
           onChoose={(userId) => reassign([task], userId)}
           onClose={close}

@@ -37,7 +37,7 @@ const HandOver = ({ from: { userId, name }, onClose }) => {
   return (
     <AssigneeChooser
       tasks={tasks}
-      title={`Give ${userId ? `${name}'s ${counted(tasks.length, 'open task')}` : counted(tasks.length, 'unassigned task')} to`}
+      title={`Assign ${userId ? `${name}'s ${counted(tasks.length, 'open task')}` : counted(tasks.length, 'unassigned task')} to`}
       except={userId}
       onChoose={(assigneeId) => reassign(tasks, assigneeId)}
       onClose={onClose}

@@ -1,6 +1,6 @@
 import { counted, nowInstant } from '@field-service/rules';
 import { useOperation } from '../../hooks/useOperation';
-import { tell } from '../../services/platform/toast';
+import { tell, tellUndone } from '../../services/platform/toast';
 import { recordsNow } from '../../stores/records.store';
 import { losesReminder } from '../../utils/tasks/due';
 import { changesSomething, taskEdit, undoingEdits } from './task-edit';
@@ -8,15 +8,13 @@ import { changesSomething, taskEdit, undoingEdits } from './task-edit';
 const partsFor = (tasks) => tasks.map(({ id }) => ({ payload: { id } }));
 
 const handedTo = (userId) =>
-  userId ? `given to ${recordsNow().where('members', 'userId', userId)[0].name}` : 'left unassigned';
+  userId ? `assigned to ${recordsNow().where('members', 'userId', userId)[0].name}` : 'left unassigned';
 
 /** Says what became of `count` tasks. `undo()` resolves to those that it put back, or to null if it was refused. */
 const offerUndo = (count, outcome, undo) => {
   const onPress = async () => {
     const undone = await undo();
-    if (!undone) return;
-    const left = count - undone.length;
-    tell(left ? `Undone, except for ${counted(left, 'task that has', 'tasks that have')} changed since` : 'Undone');
+    if (undone) tellUndone(count - undone.length, 'task');
   };
   tell(`${counted(count, 'task')} ${outcome}`, { action: { label: 'Undo', onPress } });
 };

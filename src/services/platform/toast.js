@@ -1,3 +1,4 @@
+import { counted } from '@field-service/rules';
 import { useToasts } from '../../stores/toasts.store';
 
 let lastId = 0;
@@ -16,6 +17,10 @@ const enqueue = (toast) =>
 
 /** Confirms what the user did, perhaps with an `action` of `{label, onPress}`. With `onPress` it is news to open. */
 export const tell = (text, { action, onPress } = {}) => void enqueue({ text, action, onPress });
+
+/** Confirms an Undo, which left alone the `changed` records, each a `noun`, that someone has changed since. */
+export const tellUndone = (changed, noun) =>
+  tell(changed ? `Undone, except for ${counted(changed, noun)} changed since` : 'Undone');
 
 export const warn = (text, { action, onPress, topic } = {}) =>
   void enqueue({ text, action, onPress, topic, isWarning: true });
