@@ -5,7 +5,7 @@ import { inNameOrder } from './site-order';
 import { searchTextOf } from './site-search';
 import { OVERDUE_SORTS, sortsOfTask, statusOfSite, URGENT_SORTS } from './site-task-filter';
 import { NONE } from '../filters';
-import { changeTree, EMPTY_TREE } from './site-tree';
+import { cellAt, changeTree, EMPTY_TREE } from './site-tree';
 import { tasksBySite } from './tasks-by-site';
 
 /** A location with its open `tasks`, as the map and the list show it at `checkedAt`. To `groupOf` it is a group of one. */
@@ -16,7 +16,7 @@ const siteOf = ({ number, location, tasks, taskSorts, openDefects }, checkedAt, 
   const y = mercatorY(lat);
   // prettier-ignore
   return {
-    number, id, name, type, lat, lng, location, siteFields, tasks, taskSorts, status, openDefects, checkedAt,
+    column: cellAt(x), row: cellAt(y), number, id, name, type, lat, lng, location, siteFields, tasks, taskSorts, status, openDefects, checkedAt,
     regionId: location.regionId ?? NONE,
     // Filled in by the first search, filter or tick of the clock that needs them.
     searchText: null, assignees: null, changesAt: null,

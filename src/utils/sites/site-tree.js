@@ -2,26 +2,43 @@
 // their sites: a change makes new nodes along one path, so whatever was worked out for the other nodes still holds.
 
 const LEAF_SITES = 128;
-const SMALLEST_SIDE = 1e-6;
+const CELLS_ACROSS = 2 ** 28;
 
-const leafAt = (left, bottom, side, sites = []) => ({ left, bottom, side, sites, columns: null, quarters: null });
-const branchAt = ({ left, bottom, side }, quarters) => ({ left, bottom, side, sites: null, columns: null, quarters });
+/**
+ * The number of the finest cell, about 15 cm across, at this `x` or `y`. A site keeps its two as `column` and `row`,
+ * since a phone reads whole numbers several times quicker than fractions.
+ */
+export const cellAt = (degrees) => Math.min(Math.max((degrees + 180) / 360, 0) * CELLS_ACROSS, CELLS_ACROSS - 1) | 0;
 
-export const EMPTY_TREE = leafAt(-180, -180, 360);
+const leafOf = (sites) => ({ sites, columns: null, quarters: null });
+const branchOf = (quarters) => ({ sites: null, columns: null, quarters });
+
+export const EMPTY_TREE = leafOf([]);
 
 // Here and in `groupOf`, plain loops and locals: they run over every site, and phones have no JIT.
-const byQuarter = (sites, middleX, middleY, extent) => {
+
+/** The bits in which the sites' columns or rows differ. */
+const spreadOf = (sites) => {
+  const { column, row } = sites[0];
+  let spread = 0;
+  for (let index = 1, { length } = sites; index < length; index += 1) {
+    const site = sites[index];
+    spread |= (site.column ^ column) | (site.row ^ row);
+  }
+  return spread;
+};
+
+/** Divides sites by one `bit` of their columns and rows. */
+const byQuarter = (sites, bit, spread) => {
   const quarters = [[], [], [], []];
-  const isEast = extent.west >= middleX;
-  const isNorth = extent.bottom >= middleY;
   // A workspace's sites mostly lie in one quarter of the first several squares, which saves visiting them there.
-  if ((isEast || extent.east < middleX) && (isNorth || extent.top < middleY)) {
-    quarters[(isEast ? 1 : 0) + (isNorth ? 2 : 0)] = sites;
+  if (sites.length && !(spread & bit)) {
+    quarters[(sites[0].column & bit ? 1 : 0) + (sites[0].row & bit ? 2 : 0)] = sites;
     return quarters;
   }
   for (let index = 0, { length } = sites; index < length; index += 1) {
     const site = sites[index];
-    const quarter = quarters[site.x < middleX ? (site.y < middleY ? 0 : 2) : site.y < middleY ? 1 : 3];
+    const quarter = quarters[site.column & bit ? (site.row & bit ? 3 : 1) : site.row & bit ? 2 : 0];
     quarter[quarter.length] = site;
   }
   return quarters;
@@ -74,23 +91,18 @@ export const groupOf = (parts) => {
   };
 };
 
-/** The tree without the sites that are `gone` and with those `added`. All of both lie within the `extent`. */
-export const changeTree = (node, gone, added, extent) => {
+/** The tree without the sites that are `gone` and with those `added`. The node's quarters differ in this `bit`. */
+export const changeTree = (node, gone, added, bit = CELLS_ACROSS / 2, spread) => {
   if (!gone.length && !added.length) return node;
-  extent ??= groupOf(gone.concat(added));
-  const { left, bottom, side } = node;
-  const half = side / 2;
+  spread ??= spreadOf(gone.concat(added));
   if (node.quarters) {
-    const goneFrom = byQuarter(gone, left + half, bottom + half, extent);
-    const addedTo = byQuarter(added, left + half, bottom + half, extent);
-    const quarters = node.quarters.map((one, index) => changeTree(one, goneFrom[index], addedTo[index], extent));
-    return branchAt(node, quarters);
+    const [goneFrom, addedTo] = [byQuarter(gone, bit, spread), byQuarter(added, bit, spread)];
+    return branchOf(node.quarters.map((one, at) => changeTree(one, goneFrom[at], addedTo[at], bit >> 1, spread)));
   }
   const leaving = new Set(gone);
   const sites = node.sites.length ? node.sites.filter((site) => !leaving.has(site)).concat(added) : added;
-  if (sites.length <= LEAF_SITES || side < SMALLEST_SIDE) return leafAt(left, bottom, side, sites);
-  const quarters = [0, 1, 2, 3].map((index) => leafAt(left + half * (index % 2), bottom + half * (index >> 1), half));
-  return changeTree(branchAt(node, quarters), [], sites, node.sites.length ? null : extent);
+  if (sites.length <= LEAF_SITES || !bit) return leafOf(sites);
+  return changeTree(branchOf(Array(4).fill(EMPTY_TREE)), [], sites, bit, node.sites.length ? null : spread);
 };
 
 /** The one group or site that these parts make, or null for none. */
