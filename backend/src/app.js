@@ -13,7 +13,7 @@ const chunkSize = 128 * 1024;
 const QUICK_COMPRESSION = {
   level: 2,
   chunkSize,
-  brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+  brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
 export const createApp = ({

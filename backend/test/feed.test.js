@@ -11,6 +11,8 @@ import {
   toInstant,
   withColumnsRead,
 } from '@field-service/rules';
+import { rowJsonOf } from '../src/database/record-json.js';
+import { Workspace } from '../src/models/accounts.model.js';
 import { RECORDS } from '../src/models/records.model.js';
 import { withPush } from '../src/services/feed/push.js';
 import { newAdmin, newMember } from './support/client.js';
@@ -189,6 +191,28 @@ test('long lists come in columns when asked, and hold the same records', async (
   assert.deepEqual([plain.columns, Object.keys(packed.columns)], [undefined, ['locations']]);
   assert.deepEqual(withColumnsRead(packed).changes, plain.changes);
   assert.equal((await admin.get('/sync?columns=perhaps')).status, 400);
+});
+
+test('a large workspace comes in longer pages, whose batches of columns say which fields a record lacks', async () => {
+  const admin = await newAdmin(server.url);
+  const [{ id: locationId }] = await act(admin, 0, site('A'));
+  const tasks = await act(admin, 0, ...Array(LIMITS.pageSize + 1).fill(['task.create', { title: 'Mow', locationId }]));
+  await Workspace.collection.updateOne({ id: admin.workspace.id }, { $inc: { counter: 100_000 } });
+  const stored = await RECORDS.tasks.collection.findOne({ workspaceId: admin.workspace.id, id: tasks[1].id });
+  const json = rowJsonOf('tasks', { ...stored, locationName: null });
+  await RECORDS.tasks.collection.updateOne({ _id: stored._id }, { $set: { json } });
+
+  const [{ body: plain }, { body: packed }] = [await admin.get('/sync'), await admin.get('/sync?columns=true')];
+  assert.deepEqual(
+    packed.columns.tasks.map(({ count }) => count),
+    [1000, 1000, 1],
+  );
+  assert.deepEqual(withColumnsRead(packed).changes, plain.changes);
+  assert.deepEqual(plain.changes.tasks[0], (await admin.get(`/tasks/${tasks[0].id}`)).body);
+  assert.deepEqual(
+    plain.changes.tasks.filter((task) => 'locationName' in task).map(({ id }) => id),
+    [tasks[1].id],
+  );
 });
 
 test('records that are too long for one page come in shorter pages', async () => {

@@ -3,6 +3,14 @@ import { DECLARATIONS } from './kinds.js';
 // Records of one kind repeat their field names and most of their values. By column, each is written and parsed once,
 // which makes a cache or a page of the feed several times smaller and quicker. The loops are plain, as phones have no JIT.
 
+/** The feed sends columns in batches of up to this many records, and a device stores each batch as it comes. */
+export const COLUMN_BATCH = 1000;
+
+export const inColumnBatches = (list) =>
+  Array.from({ length: Math.ceil(list.length / COLUMN_BATCH) }, (_, n) =>
+    list.slice(n * COLUMN_BATCH, (n + 1) * COLUMN_BATCH),
+  );
+
 const isSameInAll = (records, field) => {
   const value = records[0]?.[field];
   for (let place = 1, { length } = records; place < length; place += 1) {
@@ -79,8 +87,8 @@ export const fromColumns = ({ count, first, columns }) => {
 };
 
 /** An answer of the feed, with the records that came in its `columns` put among its `changes`. */
-export const withColumnsRead = ({ columns = {}, ...page }) => {
+export const withColumnsRead = (page) => {
   const changes = { ...page.changes };
-  for (const kind in columns) changes[kind] = fromColumns(columns[kind]);
+  for (const kind in page.columns) changes[kind] = [].concat(...page.columns[kind].map(fromColumns));
   return { ...page, changes };
 };

@@ -1,4 +1,4 @@
-import { fromColumns, LIMITS, toColumns } from '@field-service/rules';
+import { columnsOfKind, fromColumns, LIMITS, toColumns } from '@field-service/rules';
 import fc from 'fast-check';
 import { createCache } from '../../src/services/sync/cache';
 
@@ -52,6 +52,27 @@ test('a record that the first release left in two chunks opens once', async () =
     ['cache|b', chunkOf({ ...sites[0], name: 'Renamed' })],
   ]);
   expect((await opened(newStorage(disk))).records.map(({ name }) => name)).toEqual(['Site 1', 'Renamed']);
+});
+
+test('batches are saved as they came, and a change to one, before or after that, is not lost', async () => {
+  const storage = newStorage();
+  const { cache } = await opened(storage);
+  const batches = [sites.slice(0, 100), sites.slice(100, 400), sites.slice(400)];
+  cache.placeNew(
+    'locations',
+    sites,
+    batches.map((batch) => columnsOfKind('locations', batch)),
+  );
+  const [renamed, added] = [{ ...sites[150], name: 'Renamed' }, { id: 'new' }];
+  cache.place('locations', renamed, sites[150]);
+  cache.place('locations', added);
+  await cache.save({});
+  const expected = sites.with(150, renamed).toSpliced(100, 0, added);
+  expect((await opened(storage)).records).toEqual(expected);
+
+  cache.place('locations', undefined, sites.at(-1));
+  await cache.save({});
+  expect((await opened(storage)).records).toEqual(expected.slice(0, -1));
 });
 
 test('records that grow stay in rows that Android can read, and can still be changed', async () => {

@@ -1,12 +1,13 @@
 import { ALL_MEMBERS, AS_PARENT, audienceOf, DECLARATIONS, EVERYONE, SITE_ID_FIELDS } from '@field-service/rules';
 import { ageFieldOf } from '../models/records.model.js';
+import { rowJsonOf } from './record-json.js';
 
 // Beside its own fields, a stored record has what the feed needs to choose and send it without reading any other:
 //   audience    the groups that see it, unless all members do
 //   closedAt    the instant from which its parent ages, if it ages with its parent
 //   parentGone  whether devices have dropped its parent, if it has one
 //   siteId      the site that its parent belongs to, if it is seen with its parent
-//   json        what the feed sends, made once instead of on every read, unless that depends on the reader
+//   json        what the feed sends, as one text that is quick to read, unless that depends on the reader
 // and its kind's `keys`.
 
 /** Whether devices drop this stored record. */
@@ -37,6 +38,6 @@ export const storedFormOf = (kind, record, findStored) => {
   if (link) stored.parentGone = inherited.parentGone;
   if (SITE_ID_FIELDS[kind] === 'siteId') stored.siteId = inherited.siteId;
   const isSameForAll = !declaration.sentToSome.length && !declaration.underLimit.view && !isGone(kind, stored);
-  stored.json = isSameForAll ? JSON.stringify(declaration.viewOf(record)) : null;
+  stored.json = isSameForAll ? rowJsonOf(kind, record) : null;
   return stored;
 };

@@ -15,7 +15,7 @@ export const keysUnder = async (storage, prefix) => (await storage.keys()).filte
 
 const withNewFields = (kind, records) => records.map((record) => ({ ...DECLARATIONS[kind].defaults, ...record }));
 
-const textOf = (kind, records) => JSON.stringify({ kind, ...columnsOfKind(kind, records) });
+const textOf = (kind, { records, columns }) => JSON.stringify({ kind, ...(columns ?? columnsOfKind(kind, records)) });
 
 // Format 1 stored a plain list of records.
 const recordsIn = (stored) => stored.records ?? fromColumns(stored);
@@ -46,7 +46,7 @@ export const createCache = (storage, prefix) => {
 
   /** The chunk as `{chunk, text}`, or its parts if it is too long for one row. */
   const rowsOf = (kind, chunk) => {
-    const text = textOf(kind, chunk.records);
+    const text = textOf(kind, chunk);
     if (text.length <= MOST_ROW_CHARACTERS || chunk.records.length === 1) return [{ chunk, text }];
     return chunks[kind].split(chunk).flatMap((half) => rowsOf(kind, half));
   };
@@ -56,6 +56,15 @@ export const createCache = (storage, prefix) => {
     place(kind, record, previous) {
       if (previous) chunks[kind].replace(previous.id, record);
       else if (record) chunks[kind].add(record);
+    },
+
+    /** Stores records that are all new. The `batches` of columns that they came in are saved, and not made again. */
+    placeNew(kind, records, batches) {
+      let from = 0;
+      for (const columns of batches) {
+        chunks[kind].addAll(records.slice(from, from + columns.count), columns);
+        from += columns.count;
+      }
     },
 
     /**
@@ -75,7 +84,7 @@ export const createCache = (storage, prefix) => {
       const unsaved = allChunks().filter(({ chunk }) => chunk.isUnsaved);
       const rows = unsaved.flatMap(({ kind, chunk }) => rowsOf(kind, chunk));
       await storage.write(rows.map(({ chunk, text }) => [chunk.key, text]));
-      for (const { chunk } of rows) chunk.isUnsaved = false;
+      for (const { chunk } of rows) Object.assign(chunk, { isUnsaved: false, columns: null });
       const keys = allChunks().map(({ chunk }) => chunk.key);
       await storage.write([[indexKey, JSON.stringify({ format: FORMAT, shapes: SHAPES, state, keys })]]);
       const keysOfSplit = unsaved.map(({ chunk }) => chunk.key).filter((key) => !keys.includes(key));

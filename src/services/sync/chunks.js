@@ -1,10 +1,17 @@
-const RECORDS_PER_CHUNK = 500;
+import { COLUMN_BATCH } from '@field-service/rules';
+
+const RECORDS_PER_CHUNK = COLUMN_BATCH;
 
 const placeIn = (chunk, id) => chunk.records.findIndex((record) => record.id === id);
 
+const markChanged = (chunk) => {
+  chunk.isUnsaved = true;
+  chunk.columns = null;
+};
+
 const takeOut = (chunk, id) => {
   chunk.records.splice(placeIn(chunk, id), 1);
-  chunk.isUnsaved = true;
+  markChanged(chunk);
 };
 
 const indexById = (chunks) => {
@@ -19,10 +26,10 @@ const indexById = (chunks) => {
   return chunkById;
 };
 
-/** One kind's records, divided among a `list` of chunks, each `{key, records, isUnsaved}`. */
+/** One kind's records, divided among a `list` of chunks, each `{key, records, isUnsaved, columns}`. */
 export const createChunks = (newKey) => {
   const list = [];
-  const newChunk = (records) => ({ key: newKey(), records, isUnsaved: true });
+  const newChunk = (records) => ({ key: newKey(), records, isUnsaved: true, columns: null });
   // Made when a record first changes, so that neither opening the cache nor a first sync has to.
   let chunkById = null;
   let filling = null;
@@ -44,8 +51,15 @@ export const createChunks = (newKey) => {
     add(record) {
       const chunk = chunkWithRoom();
       chunk.records.push(record);
-      chunk.isUnsaved = true;
+      markChanged(chunk);
       chunkById?.set(record.id, chunk);
+    },
+
+    /** Adds new records as a chunk of their own, with the `columns` that they came in. */
+    addAll(records, columns) {
+      const chunk = { ...newChunk(records), columns };
+      list.push(chunk);
+      if (chunkById) records.forEach(({ id }) => chunkById.set(id, chunk));
     },
 
     /** Replaces a record that is here, or with `undefined` removes it. */
@@ -54,7 +68,7 @@ export const createChunks = (newKey) => {
       const chunk = chunkById.get(id);
       if (record) {
         chunk.records[placeIn(chunk, id)] = record;
-        chunk.isUnsaved = true;
+        markChanged(chunk);
       } else {
         takeOut(chunk, id);
         chunkById.delete(id);

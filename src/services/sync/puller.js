@@ -40,7 +40,13 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
     cache?.place(kind, record, previous);
   };
 
-  const absorb = ({ reset, removed, changes }) => {
+  const keepAll = (kind, records, batches) => {
+    const previous = records.map((record) => copy.set(kind, record.id, record));
+    if (batches && !previous.some(Boolean)) cache?.placeNew(kind, records, batches);
+    else records.forEach((record, place) => cache?.place(kind, record, previous[place]));
+  };
+
+  const absorb = ({ reset, removed, changes, columns }) => {
     if (reset) {
       KINDS.forEach((kind) => copy.records.all(kind).forEach(({ id }) => copy.set(kind, id)));
       cache?.forget();
@@ -49,7 +55,7 @@ export const createPuller = ({ member, store, http, outbox, cache, copy, closing
       // A record that is removed and sent again stays in its chunk, so that a save cut short cannot leave it in two.
       const sentAgain = new Set(removed[kind].length ? changes[kind].map(({ id }) => id) : []);
       removed[kind].forEach((id) => sentAgain.has(id) || keep(kind, id));
-      changes[kind].forEach((record) => keep(kind, record.id, record));
+      keepAll(kind, changes[kind], columns?.[kind]);
     }
   };
 

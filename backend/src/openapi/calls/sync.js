@@ -95,7 +95,10 @@ export default {
         object(perKind((kind) => listOf(record(kind)))),
         'Records to store. A deleted site is one, with `deleted: true`.',
       ),
-      'columns?': described(mapOf(COLUMNS), 'By kind, the records that take the place of its list in `changes`.'),
+      'columns?': described(
+        mapOf(listOf(COLUMNS)),
+        'By kind, batches of records that take the place of its list in `changes`.',
+      ),
       removed: described(object(perKind(() => listOf(text))), 'Ids to drop.'),
       cursor: text,
       more: described(yesOrNo, 'Whether another page is ready.'),

@@ -10,6 +10,10 @@ import { addSites } from './sites-in-scope.js';
 const MOST_READ_AHEAD = 16;
 const READ_AHEAD_MS = 5000;
 const SITES_WITH_ALL_WORK = 200;
+const LARGE_FROM_CHANGES = 100_000;
+
+/** A large workspace would need hundreds of round trips, so its pages are longer. */
+const pageSizeOf = ({ counter }) => LIMITS.pageSize * (counter < LARGE_FROM_CHANGES ? 1 : 3);
 
 /** About how many records a first sync will bring. */
 export const countFirstSync = (actor, { latest }) =>
@@ -32,7 +36,7 @@ const readPage = async (actor, workspace, { position, firstSync }) => {
   const isInUse = (kind) => workspace.latest[kind];
   for (const kind of KINDS.slice(KINDS.indexOf(firstSync.kind)).filter(isInUse)) {
     const place = kind === firstSync.kind ? firstSync : { kind, after: 0 };
-    const limit = LIMITS.pageSize - page.size;
+    const limit = pageSizeOf(workspace) - page.size;
     if (limit <= 0) return { page, firstSync: place };
     if (kind === 'locations' && isLimited(actor)) {
       const lastId = await addNextSites(page, workspace, place.age);

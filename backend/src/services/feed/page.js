@@ -1,4 +1,5 @@
-import { columnsOfKind, KINDS, perKind } from '@field-service/rules';
+import { inColumnBatches, KINDS, perKind } from '@field-service/rules';
+import { columnsInJson, recordsInJson } from '../../database/record-json.js';
 import { isGone } from '../../database/stored-form.js';
 import { recordView } from '../reads/views.js';
 
@@ -8,10 +9,11 @@ export const AS_JSON = { _id: 0, found: { $ifNull: ['$json', '$$ROOT'] } };
 const FEWEST_IN_COLUMNS = 100;
 const columnTexts = new WeakMap();
 
-const textOf = (list) => `[${list.join()}]`;
-
 const columnTextOf = (kind, list) => {
-  if (!columnTexts.has(list)) columnTexts.set(list, JSON.stringify(columnsOfKind(kind, JSON.parse(textOf(list)))));
+  if (!columnTexts.has(list)) {
+    const batches = inColumnBatches(list).map((batch) => JSON.stringify(columnsInJson(kind, batch)));
+    columnTexts.set(list, `[${batches.join()}]`);
+  }
   return columnTexts.get(list);
 };
 
@@ -34,10 +36,15 @@ export class Page {
     this.size += 1;
   }
 
+  recordsOf(kind) {
+    return recordsInJson(kind, this.changes[kind]);
+  }
+
   /** Keeps only the later copy of a record that was added twice. */
   dropRepeats() {
     for (const kind of KINDS) {
-      this.changes[kind] = [...new Map(this.changes[kind].map((text) => [JSON.parse(text).id, text])).values()];
+      const byId = new Map(this.recordsOf(kind).map(({ id }, place) => [id, this.changes[kind][place]]));
+      this.changes[kind] = [...byId.values()];
       this.removed[kind] = [...new Set(this.removed[kind])];
     }
   }
@@ -56,10 +63,10 @@ export class Page {
   /** The answer's body, with `fields` beside the records. With `inColumns`, the long lists go in its `columns`. */
   toText(fields, inColumns) {
     const columns = new Map(inColumns ? this.toColumns() : []);
-    const changes = KINDS.map((kind) => `"${kind}":${textOf(columns.has(kind) ? [] : this.changes[kind])}`);
-    const parts = [`"changes":{${changes.join()}}`];
-    if (columns.size) parts.push(`"columns":{${Array.from(columns, ([kind, text]) => `"${kind}":${text}`).join()}}`);
-    const rest = JSON.stringify({ removed: this.removed, ...fields });
-    return `{${parts.join()},${rest.slice('{'.length)}`;
+    const changes = perKind((kind) => (columns.has(kind) || !this.changes[kind].length ? [] : this.recordsOf(kind)));
+    const rest = JSON.stringify({ changes, removed: this.removed, ...fields });
+    if (!columns.size) return rest;
+    const columnsText = Array.from(columns, ([kind, text]) => `"${kind}":${text}`).join();
+    return `{"columns":{${columnsText}},${rest.slice('{'.length)}`;
   }
 }

@@ -83,9 +83,10 @@ export const departuresInScope = async (member, departures) => {
   });
 };
 
-export const addSiteNames = async ({ actor, changes }) => {
+export const addSiteNames = async (page) => {
+  const { actor, changes } = page;
   for (const kind of KINDS_WITH_SITE_NAME) {
-    const records = changes[kind].map((text) => JSON.parse(text));
+    const records = page.recordsOf(kind);
     const named = await withSiteNames(actor, kind, records);
     if (named !== records) changes[kind] = named.map((record) => JSON.stringify(record));
   }

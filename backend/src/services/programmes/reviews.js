@@ -1,4 +1,5 @@
 import { FOUNDER_ROLE } from '@field-service/rules';
+import { recordsInJson } from '../../database/record-json.js';
 import { RECORDS } from '../../models/records.model.js';
 import { Pace } from '../load/pace.js';
 import { only } from '../reads/projection.js';
@@ -27,7 +28,8 @@ const readAhead = async (workspaceId, batch) => {
   // A review changes no site, so each can be read as devices get it, which is several times quicker to decode.
   const options = { projection: only('json'), batchSize: batch.length + 1 };
   const found = await RECORDS.locations.collection.find(query, options).toArray();
-  return { version, sites: found.map(({ json }) => JSON.parse(json)) };
+  const jsons = found.map(({ json }) => json);
+  return { version, sites: recordsInJson('locations', jsons) };
 };
 
 const provideSites = (tx, batch, early) => {
