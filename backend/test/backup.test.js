@@ -11,7 +11,7 @@ import { defineModel } from '../src/models/define.model.js';
 import { writeBackupFile } from '../src/database/backup-file.js';
 import { restoreBackup, writeBackup } from '../src/database/backup.js';
 import { pendingRestore, replaceCollections } from '../src/database/staged-restore.js';
-import { clientOf, newAdmin, PASSWORD } from './support/client.js';
+import { clientOf, newAccount, newAdmin, newMember, PASSWORD } from './support/client.js';
 import { holdPull } from './support/held-pull.js';
 import { isUp, restoreUnder } from './support/restore.js';
 import { commandWith } from './support/server-process.js';
@@ -110,6 +110,29 @@ test('a restore wakes a held pull, devices start afresh, and pulls wait again al
     (await next.answer).body.changes.locations.map(({ name }) => name),
     ['After'],
   );
+});
+
+test('a restore lets in nobody who has left since, and no spent invite, but leaves each workspace an admin', async () => {
+  const [admin, founder, path] = [await newAdmin(url), await newAdmin(url), newPath()];
+  const [viewer, deputy, returner] = await Promise.all(
+    ['viewer', 'admin', 'editor'].map((role) => newMember(admin, role)),
+  );
+  const invite = async () => (await admin.post('/invites', { role: 'editor' })).body.code;
+  const [revoked, kept] = [await invite(), await invite()];
+  await writeBackup(path);
+  for (const { member } of [viewer, deputy, returner]) await admin.delete(`/members/${member.id}`);
+  await returner.post('/workspaces/join', { code: await invite() });
+  await admin.delete(`/invites/${revoked}`);
+  await (await newMember(founder, 'admin')).delete(`/members/${founder.member.id}`);
+  assert.equal((await founder.get('/locations')).status, 403);
+
+  await restore(path);
+  const statusesOf = (...people) => Promise.all(people.map(async (one) => (await one.get('/locations')).status));
+  assert.deepEqual(await statusesOf(viewer, deputy, returner, admin, founder), [403, 403, 200, 200, 200]);
+  const joinWith = async (code) => (await (await newAccount(url, 'Late')).post('/workspaces/join', { code })).status;
+  assert.deepEqual([await joinWith(revoked), await joinWith(kept)], [400, 200]);
+  await admin.patch(`/members/${viewer.member.id}`, { accessUntil: null });
+  assert.deepEqual(await statusesOf(viewer), [200]);
 });
 
 test('under writes, a backup is one moment, and a restore answers only 201 or 503 and leaves no mixture', async () => {

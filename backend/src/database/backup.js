@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
 import { Installation, RateCounter, ResetCode, Session, Workspace } from '../models/accounts.model.js';
 import { UploadPart } from '../models/imports.model.js';
-import { KeySecret, REVOKED } from '../models/key-secrets.model.js';
 import { PhotoChunk, PhotoFile } from '../models/photo-files.model.js';
 import { Position } from '../models/positions.model.js';
 import { readBackupFile, writeBackupFile } from './backup-file.js';
 import { loadModels } from './connection.js';
 import { requireRoomToRestore } from './disk-space.js';
+import { keepAccessEnded } from './ended-access.js';
 import { readInstallation } from './installation.js';
 import { pendingRestore, replaceCollections } from './staged-restore.js';
 import { runUpgrades } from './upgrades.js';
@@ -123,11 +123,11 @@ export const restoreBackup = async (path, open = (work) => work()) => {
     counts = await insertBatches(batches, staged, onFilled);
     // A new epoch makes every device sync afresh.
     await staged(Workspace.collection.name).updateMany({}, { $set: { epoch: randomUUID() } });
-    // An API key that was revoked since the backup stays revoked.
-    const revoked = await KeySecret.collection.distinct('id', REVOKED);
-    await staged(KeySecret.collection.name).updateMany({ id: { $in: revoked } }, { $set: REVOKED });
   };
-  const upgrade = (collection) => runUpgrades({ collection, done: header.upgrades, report: console.log });
+  const upgrade = async (collection) => {
+    await runUpgrades({ collection, done: header.upgrades, report: console.log });
+    await keepAccessEnded(collection);
+  };
   await open(() => replaceCollections(modelsBut(...LEFT_ALONE), fill, upgrade));
   return counts;
 };
