@@ -72,6 +72,18 @@ test('the board is one stop for Tab, and the arrows reach every day of a crew ta
   await expect(text(/^Technician 12 · /)).toBeVisible();
 });
 
+test('beside a panel, the board shows one day in place of seven narrow ones', async ({ admin, open }) => {
+  await admin.invite('viewer', 'Asha');
+  const { page, tap } = await open(admin, { viewport: { width: 1440, height: 900 } });
+  const days = page.getByLabel(/^Asha, /).filter({ visible: true });
+  await tap('Plan');
+  await expect(days).toHaveCount(7);
+  await tap('Hours and absences of Asha', 'Working hours and base');
+  await expect(days).toHaveCount(1);
+  await tap('Save hours');
+  await expect(days).toHaveCount(7);
+});
+
 test('distances follow the workspace into miles', async ({ admin, open }) => {
   const [member] = (await admin.get('/members')).body.items;
   await admin.put(`/members/${member.id}/workday`, {

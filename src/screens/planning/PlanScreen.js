@@ -23,6 +23,9 @@ import SkippedTasks from './SkippedTasks';
 import UnplannedTasks from './UnplannedTasks';
 import { useBoardView } from './useBoardView';
 
+// In less, as beside a panel, seven days would break their words.
+const ROOM_FOR_WEEK = 630;
+
 const WeekButtons = ({ view: { days, today, turnWeek } }) => (
   <>
     <Button
@@ -36,6 +39,14 @@ const WeekButtons = ({ view: { days, today, turnWeek } }) => (
     <Text kind="label">{formatWeek(days)}</Text>
     <Button title="Next week" icon="chevron-forward" iconOnly look="link" onPress={() => turnWeek(1)} />
   </>
+);
+
+const DayChips = ({ view: { days, day: chosen, today, show } }) => (
+  <ChipStrip bleed>
+    {days.map((day) => (
+      <Chip key={day} role="radio" title={shortDay(day, today)} selected={day === chosen} onPress={() => show(day)} />
+    ))}
+  </ChipStrip>
 );
 
 const MapOverTasks = ({ view }) => (
@@ -67,19 +78,7 @@ const PhoneBoard = ({ view, grid, pane, onPane }) => {
             <Chip key={name} role="radio" title={title} selected={name === pane} onPress={() => onPane(name)} />
           ))}
         </ChipStrip>
-        {pane !== 'tasks' && (
-          <ChipStrip bleed>
-            {view.days.map((day) => (
-              <Chip
-                key={day}
-                role="radio"
-                title={shortDay(day, view.today)}
-                selected={day === view.day}
-                onPress={() => view.show(day)}
-              />
-            ))}
-          </ChipStrip>
-        )}
+        {pane !== 'tasks' && <DayChips view={view} />}
       </View>
       <View style={styles.fill}>
         {pane === 'people' && grid}
@@ -94,6 +93,9 @@ const PlanScreen = ({ navigation }) => {
   const [ready, isDesk, view] = [useReady(), useIsDesk(), useBoardView()];
   const [pane, setPane] = useState('people');
   const [dialog, setDialog] = useState({});
+  const [hasRoom, setHasRoom] = useState(true);
+  // A hidden screen has no width.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setHasRoom(layout.width >= ROOM_FOR_WEEK);
   const close = () => setDialog({});
   const showDay = (day) => {
     close();
@@ -111,7 +113,7 @@ const PlanScreen = ({ navigation }) => {
   const grid = (
     <BoardGrid
       view={view}
-      isWide={isDesk}
+      isWide={isDesk && hasRoom}
       onOpenCell={(cell) => view.show(cell.day, cell === view.cell ? null : cell.member.userId)}
       onOpenPerson={({ id }) => setDialog({ memberId: id })}
     />
@@ -129,7 +131,14 @@ const PlanScreen = ({ navigation }) => {
         <SkippedTasks />
         {isDesk ? (
           <View style={styles.panes}>
-            <View style={styles.grid}>{grid}</View>
+            <View style={styles.grid} onLayout={measure}>
+              {!hasRoom && (
+                <View style={styles.dayStrip}>
+                  <DayChips view={view} />
+                </View>
+              )}
+              {grid}
+            </View>
             <View style={styles.side}>
               <MapOverTasks view={view} />
             </View>
@@ -162,6 +171,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   grid: { flex: 7, paddingTop: space.gap },
   side: { flex: 3, borderLeftWidth: 1, borderLeftColor: colours.controlEdge, backgroundColor: colours.table },
+  dayStrip: { paddingBottom: space.gap, paddingHorizontal: space.gutter },
   strips: { gap: space.tight, paddingVertical: space.gap, paddingHorizontal: space.gutter },
 });
 

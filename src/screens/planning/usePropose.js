@@ -23,7 +23,10 @@ const untilSent = () =>
     check(useRecords.getState());
   });
 
-/** `propose({days, userIds, tasks})` puts a proposal on the board. Leaving stops the server's work on it. */
+/**
+ * `propose({days, userIds, tasks})` puts a proposal on the board, and gives `onProposed` the first day that it changes.
+ * Leaving stops the server's work on it.
+ */
 export const usePropose = (onProposed) => {
   const caller = useRef(null);
   const [dayInHand, setDayInHand] = useState(null);
@@ -44,7 +47,8 @@ export const usePropose = (onProposed) => {
   });
   const onSuccess = (proposal, { days }) => {
     usePlanning.setState({ proposal, accepted: null, skipped: [] });
-    onProposed(days[0]);
+    const changedDays = new Set([...proposal.moves.values()].map(({ place }) => place.plannedOn));
+    onProposed(days.find((day) => changedDays.has(day)) ?? days[0]);
   };
   return { propose: (request) => mutate(request, { onSuccess }), isPending, error, dayInHand };
 };
