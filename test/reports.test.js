@@ -162,7 +162,10 @@ test('a figure opens its records, people sort by any figure, and a site narrows 
   const { admin, depot } = await workingDay();
   await openReportsAs(admin);
   await seesTotals({ Visits: 3 });
-  expect(screen.queryByLabelText(/^Defects opened/)).toBeNull();
+  await tap('Sort filter');
+  await shows('Time on site');
+  expect(screen.queryByText(/^Defects opened/)).toBeNull();
+  await tap('Close');
   await admin.api('post', '/defects', { locationId: depot.id, text: 'Rust', severity: 'minor' });
   await seesTotals({ 'Defects opened': 1 });
   await tap('Sort filter', 'Visits');

@@ -1,20 +1,11 @@
-import { changeOf, FIGURE_KEYS, formatFigure, REPORT_FIGURES } from '@field-service/rules';
+import { changeOf, formatFigure, REPORT_FIGURES } from '@field-service/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touch from '../../components/Touch';
-import { useCan, useLocal } from '../../hooks/useLocal';
 import { colours, radii, sizes, space, surfaces } from '../../theme';
-
-const DEFECT_FIGURES = FIGURE_KEYS.filter((key) => REPORT_FIGURES[key].kind === 'defects');
-
-// A workspace that records no defects is spared their tiles.
-const useShowsDefects = (report) => {
-  const holdsAny = useLocal(['has-defects'], ['defects'], (records) => records.all('defects').length > 0);
-  const countsAny = DEFECT_FIGURES.some((key) => report[key] || report.previous[key]);
-  return useCan('defect.manage') && (holdsAny || countsAny);
-};
+import { useShownFigures } from './useShownFigures';
 
 const Tile = ({ figure, report, isLarge, style, onOpen }) => {
   const { label, better } = REPORT_FIGURES[figure];
@@ -43,8 +34,7 @@ const Tile = ({ figure, report, isLarge, style, onOpen }) => {
 
 /** A report's figures with their changes: in two rows where the page `isWide`, and otherwise in as many as it takes. */
 const FigureTiles = (props) => {
-  const showsDefects = useShowsDefects(props.report);
-  const figures = FIGURE_KEYS.filter((key) => showsDefects || !DEFECT_FIGURES.includes(key));
+  const figures = useShownFigures(props.report);
   const size = props.isWide && { flexBasis: `${Math.floor(180 / figures.length)}%` };
   const [isLarge, setIsLarge] = useState(props.isWide);
   return (

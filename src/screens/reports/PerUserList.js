@@ -1,4 +1,4 @@
-import { FIGURE_KEYS, REPORT_FIGURES } from '@field-service/rules';
+import { REPORT_FIGURES } from '@field-service/rules';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
@@ -9,13 +9,14 @@ import FigureCell, { figureWords } from './FigureCell';
 
 const USUAL = ['visitCount', 'tasksCompleted', 'averageCompletionMin', 'overdue'];
 const SHARES = [14, 22, 28, 17];
-const SORTS = [
+
+const sortsBy = (figures) => [
   { value: null, title: 'Name' },
-  ...FIGURE_KEYS.map((value) => ({ value, title: REPORT_FIGURES[value].label })),
+  ...figures.map((value) => ({ value, title: REPORT_FIGURES[value].label })),
 ];
 
 /** Four figures under each name, so that long names fit a small phone. Another that is sorted by replaces the average. */
-const PerUserList = ({ users, sort, onSort, onOpen }) => {
+const PerUserList = ({ users, shown, sort, onSort, onOpen }) => {
   const third = sort && !USUAL.includes(sort.key) ? sort.key : USUAL[2];
   const figures = [USUAL[0], USUAL[1], third, USUAL[3]];
   const cells = (cellOf) =>
@@ -30,7 +31,7 @@ const PerUserList = ({ users, sort, onSort, onOpen }) => {
         <Select
           chip
           label="Sort"
-          options={SORTS}
+          options={sortsBy(shown)}
           value={sort?.key ?? null}
           onChange={(key) => onSort(key && { key, descending: true })}
         />

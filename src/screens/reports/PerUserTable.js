@@ -1,4 +1,4 @@
-import { FIGURE_KEYS, REPORT_FIGURES } from '@field-service/rules';
+import { REPORT_FIGURES } from '@field-service/rules';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { cellStyleOf, cellStyles } from '../../components/table/cell-styles';
 import TableHead from '../../components/table/TableHead';
@@ -8,15 +8,16 @@ import FigureCell from './FigureCell';
 const [LETTER_WIDTH, ARROW_AND_PADDING] = [7.5, 38];
 
 const NAME = { key: 'name', title: 'Name', width: 120, grow: 4 };
-const FIGURES = FIGURE_KEYS.map((key) => {
+
+const columnOf = (key) => {
   const title = REPORT_FIGURES[key].heading;
   return { key, title, numeric: true, width: title.length * LETTER_WIDTH + ARROW_AND_PADDING, grow: 1 };
-});
+};
 
-const PerUserTable = ({ users, sort, onSort, onOpen }) => (
+const PerUserTable = ({ users, shown, sort, onSort, onOpen }) => (
   <ScrollView horizontal contentContainerStyle={styles.grows}>
     <View role="table" aria-label="Per user" style={styles.grows}>
-      <TableHead columns={[NAME, ...FIGURES]} sort={sort} onSort={onSort} />
+      <TableHead columns={[NAME, ...shown.map(columnOf)]} sort={sort} onSort={onSort} />
       {users.map((user) => (
         <View key={user.userId ?? 'unassigned'} role="row" style={[cellStyles.row, cellStyles.rule]}>
           <View role="rowheader" style={cellStyleOf(NAME)}>
@@ -24,7 +25,7 @@ const PerUserTable = ({ users, sort, onSort, onOpen }) => (
               {user.name}
             </Text>
           </View>
-          {FIGURES.map((column) => (
+          {shown.map(columnOf).map((column) => (
             <View key={column.key} role="cell" style={cellStyleOf(column)}>
               <FigureCell user={user} figure={column.key} numeric onOpen={onOpen} />
             </View>

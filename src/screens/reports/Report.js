@@ -54,7 +54,7 @@ const Report = ({ filter, isWide }) => {
       )}
       {visitCount > 0 && <VisitsChart days={report.visitsPerDay} />}
       {exporting && !isWide && <ExportButtons {...exporting} />}
-      {perUser?.length > 0 && <PerUser users={perUser} isWide={isWide} onOpen={open} />}
+      {perUser?.length > 0 && <PerUser report={report} isWide={isWide} onOpen={open} />}
       {visitCount > 0 && (
         <Card title="Visit history">
           <RecordRows figure="visitCount" filter={filter} />
