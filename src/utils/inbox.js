@@ -2,22 +2,26 @@ import { DECLARATIONS, horizonOf, inTimeOrder, MINUTE_MS, TOPICS } from '@field-
 
 const MOST_NAMED = 3;
 
-const rowFrom = ({ id, topic, actorId, actorName, readAt }) => ({
-  id,
-  topic,
-  actorId,
-  actorName,
-  isRead: Boolean(readAt),
-  entryIds: [],
-  count: 0,
-  notices: [],
-});
-
-const addTo = (row, { id, at, count, notices }) => {
-  const earlier = row.notices.filter((notice) => !notice.id || !notices.some((later) => later.id === notice.id));
-  row.count += count - (row.notices.length - earlier.length);
-  row.entryIds.push(id);
-  Object.assign(row, { at, notices: [...earlier, ...notices] });
+/** The row for these entries, which are in time order. A record that several of them name counts once, as the last has it. */
+const rowOf = (entries) => {
+  const [{ id, topic, actorId, actorName, readAt }] = entries;
+  const lastToName = new Map();
+  entries.forEach((entry) => entry.notices.forEach((notice) => lastToName.set(notice.id, entry)));
+  const notices = entries.flatMap((entry) =>
+    entry.notices.filter((notice) => !notice.id || lastToName.get(notice.id) === entry),
+  );
+  const unnamedCount = entries.reduce((sum, entry) => sum + entry.count - entry.notices.length, 0);
+  return {
+    id,
+    topic,
+    actorId,
+    actorName,
+    at: entries.at(-1).at,
+    isRead: Boolean(readAt),
+    entryIds: entries.map((entry) => entry.id),
+    count: notices.length + unnamedCount,
+    notices,
+  };
 };
 
 /**
@@ -27,19 +31,19 @@ const addTo = (row, { id, at, count, notices }) => {
 export const inboxRowsOf = (records, now) => {
   const horizon = horizonOf('inbox', now);
   const entries = records.all('inbox').filter(({ topic, notices, at }) => TOPICS[topic] && notices && at >= horizon);
-  const rows = [];
+  const runs = [];
   const latestAlike = new Map();
   for (const entry of entries.sort(inTimeOrder)) {
     const key = [entry.topic, entry.actorId, Boolean(entry.readAt)].join();
-    let row = latestAlike.get(key);
-    if (!row || Date.parse(entry.at) - Date.parse(row.at) >= MINUTE_MS) {
-      row = rowFrom(entry);
-      latestAlike.set(key, row);
-      rows.push(row);
+    let run = latestAlike.get(key);
+    if (!run || Date.parse(entry.at) - Date.parse(run.at(-1).at) >= MINUTE_MS) {
+      run = [];
+      latestAlike.set(key, run);
+      runs.push(run);
     }
-    addTo(row, entry);
+    run.push(entry);
   }
-  return rows.sort(inTimeOrder).reverse();
+  return runs.map(rowOf).sort(inTimeOrder).reverse();
 };
 
 // A refusal is named from what was sent, which for most edits holds no name.
