@@ -41,7 +41,7 @@ const BY_SITE_NAME = bySiteId({
     siteIndexOf(recordsNow())
       .read('')
       .byName()
-      .map(({ site }) => site.id),
+      .map(({ id }) => id),
 });
 
 const siteColumn = ({ read, format = (value) => value, isText, ...column }) => {
