@@ -103,6 +103,21 @@ test('a removed member is told so, and of their unsent work, and is back in once
   await onServer(admin, '/locations', [{ name: 'Yard' }]);
 });
 
+test('a removed member who is back past their last day, as after a restore, is told that and offered no code', async () => {
+  const admin = await newAdmin();
+  const editor = await newMember(admin, 'editor');
+  await openAppAs(editor);
+  await admin.api('delete', `/members/${editor.member.id}`);
+  await screen.findByLabelText('Join with code');
+  await closeApp();
+
+  await editor.api('post', '/workspaces/join', await admin.api('post', '/invites', { role: 'editor' }));
+  await admin.api('patch', `/members/${editor.member.id}`, { accessUntil: '2020-01-01T00:00:00.000Z' });
+  openApp();
+  await screen.findByText(/^Your last day in North Grid has passed/);
+  expect(screen.queryByLabelText('Join with code')).toBeNull();
+});
+
 test('the next person gets none of the last one’s toasts', async () => {
   const admin = await newAdmin();
   await openAppAs(await newMember(admin, 'viewer'));

@@ -99,17 +99,25 @@ const adoptAnswer = async (call, choices) => {
 
 const refreshAccount = () => adoptAnswer(fetchAccount);
 
+/**
+ * Someone past their last day may since have been removed, and so may join another workspace. Someone who was removed may
+ * be back past their last day, as after a restore, and so may not.
+ */
+const followDeparture = ({ accessEnded }, token) => {
+  const { departure, member, token: current } = useSession.getState();
+  if (token !== current || member || Boolean(accessEnded) === (departure?.reason === 'access_ended')) return;
+  useSession.setState({
+    departure: { ...departure, ...accessEnded, reason: accessEnded ? 'access_ended' : 'removed' },
+  });
+};
+
 // Nothing syncs for an account without a workspace, so it has to ask whether another device has joined one.
 const lookForWorkspace = async () => {
   const { token, member } = useSession.getState();
   if (!token || member) return;
   const account = await fetchAccount();
-  if (account.member && !hasAccessEnded(account.member, nowInstant())) await adopt(account, token);
-  // Someone whose last day had passed has since been removed, and so may join another workspace.
-  const { departure } = useSession.getState();
-  if (departure?.reason === 'access_ended' && !account.member && !account.accessEnded) {
-    useSession.setState({ departure: { ...departure, reason: 'removed' } });
-  }
+  if (!account.member) followDeparture(account, token);
+  else if (!hasAccessEnded(account.member, nowInstant())) await adopt(account, token);
 };
 
 const withoutWorkspace = (reason) => ({ member: null, workspace: null, departure: describeDeparture(reason) });
