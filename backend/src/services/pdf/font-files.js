@@ -19,11 +19,14 @@ export const notoOf = (script, weight) => {
   return `@fontsource/noto-sans-${name}/files/noto-sans-${name}-${name}-${NOTO_WEIGHTS[weight]}-normal.woff`;
 };
 
+export const EMOJI = '@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff';
+
 // Plain, but it has every living script, Chinese, Japanese and Korean among them, whatever the file's name says.
 export const LAST_RESORT = '@fontsource/unifont/files/unifont-latin-400-normal.woff';
 
 export const FONT_FILES = [
   ...Object.keys(MAIN).flatMap((weight) => [MAIN[weight], ...SHAPED_SCRIPTS.map((script) => notoOf(script, weight))]),
+  EMOJI,
   LAST_RESORT,
 ];
 

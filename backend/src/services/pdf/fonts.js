@@ -1,6 +1,6 @@
 import { openSync } from 'fontkit';
 import { memoised } from '@field-service/rules/memoised.js';
-import { copyOf, LAST_RESORT, MAIN, notoOf, SHAPED_SCRIPTS } from './font-files.js';
+import { copyOf, EMOJI, LAST_RESORT, MAIN, notoOf, SHAPED_SCRIPTS } from './font-files.js';
 
 const SHAPED = SHAPED_SCRIPTS.map((script) => ({
   script,
@@ -46,7 +46,7 @@ export const fontsOf = (weight) => {
 
   const fontFor = (letter) => {
     const shaped = SHAPED.filter(({ pattern }) => pattern.test(letter)).map(({ script }) => notoOf(script, weight));
-    const file = [...shaped, MAIN[weight], LAST_RESORT].find((one) => canPrint(open(one), letter));
+    const file = [...shaped, MAIN[weight], EMOJI, LAST_RESORT].find((one) => canPrint(open(one), letter));
     return file && open(file);
   };
   return { main: open(MAIN[weight]), fontFor };

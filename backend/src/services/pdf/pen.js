@@ -10,7 +10,7 @@ import {
   runsOf,
 } from './runs.js';
 
-/** What is printed in place of characters that no font here has, such as most emoji. */
+/** What is printed in place of characters that no font here has, such as the rarest Chinese ones. */
 export const MISSING = '[?]';
 
 const ASCII = /^[ -~]*$/;
