@@ -36,13 +36,14 @@ export const writeChanges = async (tx, session) => {
   const fields = { ...own, counter, latest, liveLocations: tx.liveLocations, revision: newRevision() };
   tx.write(Workspace, 'updateOne', { filter: { id: workspaceId, epoch }, update: { $set: fields } });
   const workspaceWrite = tx.writes.pop();
-  // Without a session, nothing has yet kept other writers out.
+  // Without a session, nothing has yet kept other writers out. If one has got in, the upsert breaks the unique id, which
+  // is quicker to learn than each write's own result.
   const mustCheck = !tx.session;
-  if (mustCheck) workspaceWrite.filter.revision = revision;
-  const { updateResults } = await mongoose.connection
+  if (mustCheck) Object.assign(workspaceWrite, { filter: { id: workspaceId, epoch, revision }, upsert: true });
+  const { upsertedCount } = await mongoose.connection
     .getClient()
-    .bulkWrite([workspaceWrite, ...tx.writes], { session, verboseResults: mustCheck })
+    .bulkWrite([workspaceWrite, ...tx.writes], { session })
     .catch(unwrap);
-  if (mustCheck && !updateResults.get(0).matchedCount) throw new Error('The workspace has changed since it was read.');
+  if (mustCheck && upsertedCount) throw new Error('The workspace has gone since it was read.');
   return { ...tx.workspace, ...fields };
 };
