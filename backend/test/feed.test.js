@@ -197,7 +197,7 @@ test('a large workspace comes in longer pages, whose batches of columns say whic
   const admin = await newAdmin(server.url);
   const [{ id: locationId }] = await act(admin, 0, site('A'));
   const tasks = await act(admin, 0, ...Array(LIMITS.pageSize + 1).fill(['task.create', { title: 'Mow', locationId }]));
-  await Workspace.collection.updateOne({ id: admin.workspace.id }, { $inc: { counter: 100_000 } });
+  await Workspace.collection.updateOne({ id: admin.workspace.id }, { $inc: { liveLocations: 30_000 } });
   const stored = await RECORDS.tasks.collection.findOne({ workspaceId: admin.workspace.id, id: tasks[1].id });
   const json = rowJsonOf('tasks', { ...stored, locationName: null });
   await RECORDS.tasks.collection.updateOne({ _id: stored._id }, { $set: { json } });

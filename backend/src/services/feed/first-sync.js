@@ -10,10 +10,10 @@ import { addSites } from './sites-in-scope.js';
 const MOST_READ_AHEAD = 16;
 const READ_AHEAD_MS = 5000;
 const SITES_WITH_ALL_WORK = 200;
-const LARGE_FROM_CHANGES = 100_000;
+const LARGE_FROM_SITES = 30_000;
 
-/** A large workspace would need hundreds of round trips, so its pages are longer. */
-const pageSizeOf = ({ counter }) => LIMITS.pageSize * (counter < LARGE_FROM_CHANGES ? 1 : 3);
+/** Short pages suit a weak signal, but a large workspace would need hundreds of them. */
+const pageSizeOf = ({ liveLocations }) => LIMITS.pageSize * (liveLocations >= LARGE_FROM_SITES ? 3 : 1);
 
 /** About how many records a first sync will bring. */
 export const countFirstSync = (actor, { latest }) =>
