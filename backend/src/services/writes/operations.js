@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DECLARATIONS, LIMITS, OPERATIONS, Refusal } from '@field-service/rules';
 import { AuditEntry } from '../../models/accounts.model.js';
 import { Receipt } from '../../models/records.model.js';
@@ -104,8 +103,7 @@ export const runOperations = async ({ workspaceId, userId }, items) => {
       close();
       return runGroup(tx, opened.requests);
     };
-    // The answers wait a turn, so that the database is already at work on the next group while they go out.
-    opened.answers = commit(workspaceId, work, { usesSession: false }).finally(close).finally(nextTurn);
+    opened.answers = commit(workspaceId, work, { usesSession: false }).finally(close);
     openGroups.set(workspaceId, opened);
     group = opened;
   }

@@ -36,14 +36,13 @@ export const writeChanges = async (tx, session) => {
   const fields = { ...own, counter, latest, liveLocations: tx.liveLocations, revision: newRevision() };
   tx.write(Workspace, 'updateOne', { filter: { id: workspaceId, epoch }, update: { $set: fields } });
   const workspaceWrite = tx.writes.pop();
-  // Without a session, nothing has yet kept other writers out. If one has got in, the upsert breaks the unique id, which
-  // is quicker to learn than each write's own result.
+  // Without a session, nothing has yet kept other writers out.
   const mustCheck = !tx.session;
-  if (mustCheck) Object.assign(workspaceWrite, { filter: { id: workspaceId, epoch, revision }, upsert: true });
-  const { upsertedCount } = await mongoose.connection
+  if (mustCheck) workspaceWrite.filter.revision = revision;
+  const { updateResults } = await mongoose.connection
     .getClient()
-    .bulkWrite([workspaceWrite, ...tx.writes], { session })
+    .bulkWrite([workspaceWrite, ...tx.writes], { session, verboseResults: mustCheck })
     .catch(unwrap);
-  if (mustCheck && upsertedCount) throw new Error('The workspace has gone since it was read.');
+  if (mustCheck && !updateResults.get(0).matchedCount) throw new Error('The workspace has changed since it was read.');
   return { ...tx.workspace, ...fields };
 };
