@@ -24,6 +24,8 @@ const recordOf = (kind, parsed) => {
   return record;
 };
 
+export const recordInJson = (kind, json) => recordOf(kind, JSON.parse(json));
+
 const parseAll = (jsons) => JSON.parse(`[${jsons.join()}]`);
 
 export const recordsInJson = (kind, jsons) => parseAll(jsons).map((parsed) => recordOf(kind, parsed));

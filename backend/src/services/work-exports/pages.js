@@ -1,3 +1,4 @@
+import { recordInJson } from '../../database/record-json.js';
 import { RECORDS } from '../../models/records.model.js';
 import { AS_JSON } from '../feed/page.js';
 import { lookUp } from '../reads/look-ups.js';
@@ -8,7 +9,7 @@ const PAGE_RECORDS = 500;
 const MOST_KEPT = 25_000;
 
 // Parsing a record's stored JSON is several times quicker than decoding its fields.
-const recordOf = ({ found }) => (typeof found === 'string' ? JSON.parse(found) : found);
+const recordOf = (kind, { found }) => (typeof found === 'string' ? recordInJson(kind, found) : found);
 
 /** The records that a query finds, a page at a time. */
 export async function* pagesOf(kind, { query, ...options }) {
@@ -20,7 +21,7 @@ export async function* pagesOf(kind, { query, ...options }) {
       const found = cursor.readBufferedDocuments();
       hasNext = cursor.hasNext();
       fetched = Promise.allSettled([hasNext]);
-      yield found.map(recordOf);
+      yield found.map((one) => recordOf(kind, one));
     }
   } finally {
     await fetched;
