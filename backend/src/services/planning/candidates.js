@@ -1,5 +1,6 @@
 import { LIMITS } from '@field-service/rules';
 import { RECORDS } from '../../models/records.model.js';
+import { lookUp, readFields } from '../reads/look-ups.js';
 import { only } from '../reads/projection.js';
 import { visibleTo } from '../reads/visibility.js';
 
@@ -27,18 +28,15 @@ const findMostPressing = async (member, userIds, today) => {
   return found;
 };
 
-const findSitesOf = async (member, tasks) => {
-  const ofTasks = { ...visibleTo(member, 'locations'), id: { $in: tasks.map(({ locationId }) => locationId) } };
-  const projection = only('id', 'lat', 'lng', 'regionId');
-  const sites = await RECORDS.locations.collection.find(ofTasks, { projection, batchSize }).toArray();
-  return new Map(sites.map((site) => [site.id, site]));
+const findSitesOf = (member, tasks) => {
+  const ids = tasks.map(({ locationId }) => locationId);
+  return lookUp('locations', member, ids, 'lat', 'lng', 'regionId');
 };
 
 /** The site of the task that each of these people finished last `since` an instant, by their id. */
 export const findLastSites = async (member, userIds, since) => {
-  const query = { $and: [visibleTo(member, 'tasks'), { completedAt: { $gte: since }, assigneeId: { $in: userIds } }] };
-  const options = { sort: { completedAt: 1 }, projection: only('assigneeId', 'locationId') };
-  const done = await RECORDS.tasks.collection.find(query, options).toArray();
+  const finished = { completedAt: { $gte: since }, assigneeId: { $in: userIds } };
+  const done = await readFields(member, 'tasks', finished, ['assigneeId', 'locationId'], { completedAt: 1 });
   const siteById = await findSitesOf(member, done);
   return new Map(done.map(({ assigneeId, locationId }) => [assigneeId, siteById.get(locationId)]));
 };
