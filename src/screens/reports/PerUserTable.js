@@ -14,27 +14,30 @@ const columnOf = (key) => {
   return { key, title, numeric: true, width: title.length * LETTER_WIDTH + ARROW_AND_PADDING, grow: 1 };
 };
 
-const PerUserTable = ({ users, shown, sort, onSort, onOpen }) => (
-  <ScrollView horizontal contentContainerStyle={styles.grows}>
-    <View role="table" aria-label="Per user" style={styles.grows}>
-      <TableHead columns={[NAME, ...shown.map(columnOf)]} sort={sort} onSort={onSort} />
-      {users.map((user) => (
-        <View key={user.userId ?? 'unassigned'} role="row" style={[cellStyles.row, cellStyles.rule]}>
-          <View role="rowheader" style={cellStyleOf(NAME)}>
-            <Text kind="label" numberOfLines={1}>
-              {user.name}
-            </Text>
-          </View>
-          {shown.map(columnOf).map((column) => (
-            <View key={column.key} role="cell" style={cellStyleOf(column)}>
-              <FigureCell user={user} figure={column.key} numeric onOpen={onOpen} />
+const PerUserTable = ({ users, shown, sort, onSort, onOpen }) => {
+  const figures = shown.map(columnOf);
+  return (
+    <ScrollView horizontal contentContainerStyle={styles.grows}>
+      <View role="table" aria-label="Per user" style={styles.grows}>
+        <TableHead columns={[NAME, ...figures]} sort={sort} onSort={onSort} />
+        {users.map((user) => (
+          <View key={user.userId ?? 'unassigned'} role="row" style={[cellStyles.row, cellStyles.rule]}>
+            <View role="rowheader" style={cellStyleOf(NAME)}>
+              <Text kind="label" numberOfLines={1}>
+                {user.name}
+              </Text>
             </View>
-          ))}
-        </View>
-      ))}
-    </View>
-  </ScrollView>
-);
+            {figures.map((column) => (
+              <View key={column.key} role="cell" style={cellStyleOf(column)}>
+                <FigureCell user={user} figure={column.key} numeric onOpen={onOpen} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({ grows: { flexGrow: 1 } });
 
