@@ -2,7 +2,7 @@ import { declareRefusals, Refusal } from '../../errors.js';
 import { dayOf } from '../../time.js';
 import { anchorFor, nextDueOf } from '../programmes/schedule.js';
 import { isOpen } from '../tasks/status.js';
-import { covers, findProgrammeSite, isTouched, withdraw } from './rounds.js';
+import { findProgrammeSite, holdsTaskAt, isTouched, withdraw } from './rounds.js';
 
 declareRefusals({
   programme_task: [
@@ -49,7 +49,7 @@ const comeback = (programme, standing, task, before, decision) => {
 
 const removal = (programme, standing, task, decision) => {
   if (standing.taskId !== task.id) return null;
-  if (!programme.paused && covers(programme, decision.findEver('locations', task.locationId))) {
+  if (holdsTaskAt(programme, decision.findEver('locations', task.locationId))) {
     throw new Refusal('programme_task', { title: programme.title });
   }
   return { taskId: null };

@@ -3,7 +3,7 @@ import { Kind, NEVER } from '../../engine/kind.js';
 import { followTask } from './follow-task.js';
 import { reviewOperation } from './review.js';
 
-export { isStarted, isTouched } from './rounds.js';
+export { holdsTaskAt, isStarted, isTouched } from './rounds.js';
 
 /** Where one site stands in one programme. Devices keep it however old the last completion is. */
 export const programmeSites = new Kind({

@@ -10,6 +10,9 @@ export const covers = (programme, site) => {
   return coverages.get(programme)(site);
 };
 
+/** Whether the programme would make this site's task again, so that it cannot be removed. */
+export const holdsTaskAt = (programme, site) => !programme.paused && covers(programme, site);
+
 export const isStarted = (task) => task.status !== 'pending' || Boolean(task.startedAt || task.checklistId);
 
 /** Whether a person has done anything to a programme's task. Everything is read first, so the server loads it together. */

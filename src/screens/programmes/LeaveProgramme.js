@@ -1,4 +1,4 @@
-import { isRepeatingTask } from '@field-service/rules';
+import { holdsTaskAt, isRepeatingTask } from '@field-service/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../components/Button';
@@ -7,8 +7,6 @@ import { useCan, useRecord } from '../../hooks/useLocal';
 import { useOperation } from '../../hooks/useOperation';
 import { useProgramme } from '../../hooks/useProgrammes';
 import { tell } from '../../services/platform/toast';
-import { recordsNow } from '../../stores/records.store';
-import { heldByProgramme } from '../../utils/programmes/held-tasks';
 
 const wayOutOf = (programme, site) =>
   isRepeatingTask(programme)
@@ -35,7 +33,7 @@ const LeaveProgramme = ({ task, children }) => {
   const mayManage = useCan('programme.manage');
   const { run } = useOperation();
   const [isAsking, setAsking] = useState(false);
-  if (!programme || !site || !heldByProgramme(recordsNow())(task)) return children;
+  if (!programme || !site || !holdsTaskAt(programme, site)) return children;
   if (!mayManage) return null;
 
   const { title, operation, done, ...words } = wayOutOf(programme, site);

@@ -3,15 +3,15 @@ import Confirm from '../../components/Confirm';
 import Dialog from '../../components/Dialog';
 import Text from '../../components/Text';
 import { recordsNow } from '../../stores/records.store';
-import { heldByProgramme } from '../../utils/programmes/held-tasks';
+import { isHeldByProgramme } from '../../utils/programmes/held-tasks';
 
 const RESTORABLE = "Removed tasks leave everyone's lists. They can be restored, with their notes.";
 const WAY_OUT = 'To remove one, exclude its site or pause the programme.';
 
 /** Asks before removing those of the `tasks` that no programme holds. `describe` names a list of them. */
 const BulkRemoval = ({ tasks, describe, onRemove, onClose }) => {
-  const isHeld = heldByProgramme(recordsNow());
-  const free = tasks.filter((task) => !isHeld(task));
+  const records = recordsNow();
+  const free = tasks.filter((task) => !isHeldByProgramme(records, task));
   const heldCount = tasks.length - free.length;
   const whyHeld = `${counted(heldCount, 'task belongs to a programme, and stays', 'tasks belong to a programme, and stay')}. ${WAY_OUT}`;
   if (heldCount && !free.length) {
